@@ -1,0 +1,1 @@
+module.exports = { singleQuote: true, printWidth: 90, trailingComma: 'es5' };

@@ -1,0 +1,64 @@
+/** The 96 movements: their facts, joined with their words. */
+import { i18n } from '../../i18n';
+import type {
+  BodySide,
+  Movement,
+  MovementFacts,
+  MovementWords,
+} from '../../types/movement';
+import { chair } from './chair';
+import { floorSeated } from './floorSeated';
+import { kneeling } from './kneeling';
+import { lying } from './lying';
+import { neck } from './neck';
+import { standing } from './standing';
+import { supported } from './supported';
+import { upperBody } from './upperBody';
+import { wall } from './wall';
+
+const OFF_THE_FLOOR: MovementFacts['position'][] = ['either', 'standing', 'chair'];
+
+/** A movement's words for the side being played. */
+export function wordsFor(id: string, side: BodySide = 'left'): MovementWords {
+  return i18n.t(id, {
+    ns: 'movements',
+    returnObjects: true,
+    side: i18n.t(`common.bodySide.${side}`),
+    other: i18n.t(`common.bodySide.${side === 'left' ? 'right' : 'left'}`),
+  }) as MovementWords;
+}
+
+export const movements: Movement[] = [
+  ...neck,
+  ...upperBody,
+  ...standing,
+  ...wall,
+  ...supported,
+  ...chair,
+  ...kneeling,
+  ...floorSeated,
+  ...lying,
+].map((facts) => ({
+  get name() {
+    return i18n.t(`${facts.id}.name`, { ns: 'movements' });
+  },
+  get steps() {
+    return wordsFor(facts.id).steps;
+  },
+  ...facts,
+  illustration: `stills/${facts.id}.webp`,
+  needsFloor: !OFF_THE_FLOOR.includes(facts.position),
+  isStrength: facts.kind === 'strength',
+}));
+
+const byId = new Map(movements.map((movement) => [movement.id, movement]));
+
+export const isKnownMovement = (id: string): boolean => byId.has(id);
+
+export function movementById(id: string): Movement {
+  const movement = byId.get(id);
+  if (!movement) {
+    throw new Error(`The catalog has no movement "${id}"`);
+  }
+  return movement;
+}

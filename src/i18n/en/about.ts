@@ -1,0 +1,2 @@
+/** The wellness, privacy and terms texts. */
+export const about = {};

@@ -1,0 +1,2 @@
+/** Signing in, sync and the account. */
+export const account = {};

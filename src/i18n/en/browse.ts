@@ -1,0 +1,2 @@
+/** Browse. */
+export const browse = {};

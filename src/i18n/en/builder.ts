@@ -1,0 +1,2 @@
+/** The routine builder and its picker. */
+export const builder = {};

@@ -1,0 +1,2 @@
+/** History, the streak and a session. */
+export const history = {};

@@ -1,0 +1,2 @@
+/** Movement Detail. */
+export const movement = {};

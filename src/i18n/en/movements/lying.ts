@@ -1,0 +1,4 @@
+/** Movements lying on the side, front or back. */
+import type { MovementWords } from '../../../types/movement';
+
+export const lying: Record<string, MovementWords> = {};

@@ -1,0 +1,4 @@
+/** Standing movements at a wall. */
+import type { MovementWords } from '../../../types/movement';
+
+export const wall: Record<string, MovementWords> = {};

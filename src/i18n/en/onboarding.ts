@@ -1,0 +1,2 @@
+/** The three onboarding steps. */
+export const onboarding = {};

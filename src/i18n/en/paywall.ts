@@ -1,0 +1,2 @@
+/** The Paywall and the subscription. */
+export const paywall = {};

@@ -1,0 +1,2 @@
+/** The Player and Finish. */
+export const player = {};

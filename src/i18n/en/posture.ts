@@ -1,0 +1,2 @@
+/** Posture check-ins. */
+export const posture = {};

@@ -1,0 +1,2 @@
+/** Routine Detail and swaps. */
+export const routine = {};

@@ -1,0 +1,2 @@
+/** Titles and lines of the built-in routines. */
+export const routines = {};

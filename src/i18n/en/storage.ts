@@ -1,0 +1,2 @@
+/** Loading, saving and deleting her data. */
+export const storage = {};

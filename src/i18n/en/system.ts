@@ -1,0 +1,2 @@
+/** Words that adapters hand to the system. */
+export const system = {};

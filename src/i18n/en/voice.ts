@@ -1,0 +1,2 @@
+/** What the Player says aloud. */
+export const voice = {};

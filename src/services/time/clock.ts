@@ -1,0 +1,33 @@
+/** Builds a Clock from a source of time and of her zone's offset. */
+import type { Clock } from '../../types/device';
+import type { DateTime } from '../../types/records';
+
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
+
+export interface TimeSource extends Pick<Clock, 'now' | 'monotonic'> {
+  /** Minutes that her wall clock is ahead of UTC at an instant. */
+  utcOffsetAt(at: number): number;
+}
+
+export function createClock({ now, monotonic, utcOffsetAt }: TimeSource): Clock {
+  const wallAt = (at: number): number => at + utcOffsetAt(at) * MINUTE;
+  return {
+    now,
+    monotonic,
+    localTime(at = now()) {
+      const wall = new Date(wallAt(at)).toISOString();
+      return { day: wall.slice(0, 10), time: wall.slice(11, 16) };
+    },
+    // A time that happens twice takes the first; one that is skipped moves later.
+    instantOf({ day, time }) {
+      const wall = Date.parse(`${day}T${time}:00Z`);
+      const guesses = [wall - DAY, wall + DAY].map(
+        (near) => wall - utcOffsetAt(near) * MINUTE
+      );
+      return guesses.find((at) => wallAt(at) === wall) ?? guesses[0];
+    },
+  };
+}
+
+export const timestamp = (clock: Clock): DateTime => new Date(clock.now()).toISOString();

@@ -1,0 +1,8 @@
+/** Her reminder. */
+import { createSlice } from '@reduxjs/toolkit';
+
+export const reminderSlice = createSlice({
+  name: 'reminder',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,63 @@
+/** The phone's state, time, storage and permissions. */
+import type { LocalDay } from '../records';
+
+export type Unsubscribe = () => void;
+
+/** A value that changes outside React. Shaped for `useSyncExternalStore`. */
+export interface Signal<Value> {
+  get: () => Value;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+export interface LocalTime {
+  day: LocalDay;
+  /** `HH:mm` */
+  time: string;
+}
+
+/** The only source of time. Instants are milliseconds since the epoch. */
+export interface Clock {
+  now(): number;
+  /** Milliseconds that only go forward, whatever happens to the date. */
+  monotonic(): number;
+  /** Her wall clock at an instant (by default now), in the zone she is in now. */
+  localTime(at?: number): LocalTime;
+  instantOf(local: LocalTime): number;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export type PermissionKind = 'camera' | 'notifications';
+export type PermissionAnswer = 'granted' | 'askable' | 'blocked' | 'unavailable';
+
+export interface Permissions {
+  check(kind: PermissionKind): Promise<PermissionAnswer>;
+  request(kind: PermissionKind): Promise<PermissionAnswer>;
+}
+
+export interface CrashReports {
+  screenShown(routeName: string): void;
+  report(error: unknown): void;
+}
+
+export interface BackButton {
+  /** The handler returns true when it has dealt with the press. */
+  subscribe(handler: () => boolean): Unsubscribe;
+}
+
+export interface SystemLinks {
+  openAppSettings(): void;
+  openSubscriptions(): void;
+}

@@ -1,0 +1,65 @@
+/** A movement of the bundled catalog. */
+import type { AREAS, TARGET_LIMITS } from '../../contract/values';
+
+export type Area = (typeof AREAS)[number];
+export type TargetType = keyof typeof TARGET_LIMITS;
+export type BodySide = 'left' | 'right';
+export type Prop = 'chair' | 'wall';
+export type MovementKind = 'stretch' | 'mobility' | 'strength' | 'breathing';
+
+export type Position =
+  | 'standing'
+  | 'chair'
+  | 'kneeling'
+  | 'floor_seated'
+  | 'side_lying'
+  | 'front_lying'
+  | 'back_lying';
+
+export interface MovementFacts {
+  id: string;
+  /** `either` is done standing or on a chair, whichever she is already in. */
+  position: Position | 'either';
+  prop?: Prop;
+  kind: MovementKind;
+  /** The main area comes first. */
+  areas: Area[];
+  sided: boolean;
+  /** She must roll over or turn round to change sides. */
+  turnsToSwitch?: boolean;
+  defaultTargetType: TargetType;
+  defaultTarget: number;
+  /** A hold goes through its steps once and stays on the last. A cycle repeats them. */
+  rhythm: 'hold' | 'cycle';
+  /**
+   * Seconds for each step after the first, which is the starting position. Figure, lit
+   * step and voice all follow these. Their sum is one rep, or one breath, of a cycle.
+   */
+  beats: number[];
+  /** For a floor movement, the id of its counterpart that needs no floor. */
+  withoutFloor?: string;
+}
+
+/** What is written and spoken. Translations may hold `{{side}}` and `{{other}}`. */
+export interface MovementWords {
+  name: string;
+  /** The first step gets her into the starting position. */
+  steps: string[];
+  feel: string;
+  breath: string;
+  slip: string;
+  easier: string;
+  caution?: { written: string; spoken: string };
+  /** The picture, for screen readers. */
+  description: string;
+}
+
+export interface Movement extends MovementFacts {
+  readonly name: string;
+  /** Worded for the left side. `wordsFor` gives either side. */
+  readonly steps: string[];
+  /** The still's path under assets/. */
+  illustration: string;
+  needsFloor: boolean;
+  isStrength: boolean;
+}

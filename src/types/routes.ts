@@ -1,0 +1,37 @@
+/** Every screen and its parameters. */
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Today: undefined;
+  Browse: undefined;
+  History: undefined;
+  Posture: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ChangeFocus: undefined;
+  RoutineDetail: { routineId: string };
+  MovementDetail: { movementId: string };
+  /** Plays the session that the store's checkpoint holds. */
+  Player: undefined;
+  Finish: { sessionId: string };
+  SessionDetail: { sessionId: string };
+  Builder: { routineId: string } | undefined;
+  Paywall: undefined;
+  NewCheckin: undefined;
+  CheckinDetail: { checkinId: string };
+  CompareCheckins: { checkinIds: [string, string] };
+  Reminders: undefined;
+  LeftOut: undefined;
+  SignIn: undefined;
+  About: { topic: 'wellness' | 'privacy' | 'terms' };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
