@@ -1,0 +1,93 @@
+/** Lays a routine's items out in time: what the Player does when she never touches it. */
+import sum from 'lodash-es/sum';
+
+import { movementById } from '../../catalog/movements';
+import type { BodySide, Movement, Position } from '../../types/movement';
+import type { ItemPlan } from '../../types/records';
+
+export const REST_SECONDS = { default: 10, min: 5, max: 30, step: 5 } as const;
+
+const READY_SECONDS = 10;
+const FLOOR_CHANGE_SECONDS = 15;
+const SWITCH_SECONDS = 5;
+const TURNING_SWITCH_SECONDS = 10;
+
+/** One side of one item, with the gap that leads up to it. */
+export interface Turn {
+  itemIndex: number;
+  item: ItemPlan;
+  movement: Movement;
+  position: Position;
+  /** Null for a movement that has no sides. */
+  side: BodySide | null;
+  gap: 'ready' | 'rest' | 'switch';
+  gapSeconds: number;
+  workSeconds: number;
+}
+
+/**
+ * The position that each item is done in. `either` keeps the one she is in. With none to
+ * keep (first, or just up from the floor) it takes a chair only if one comes next.
+ */
+export function positionsOf(items: readonly Pick<ItemPlan, 'movementId'>[]): Position[] {
+  const given = items.map(({ movementId }) => movementById(movementId).position);
+  let current: Position | undefined;
+  return given.map((position, index) => {
+    if (position !== 'either') {
+      current = position;
+    } else if (current !== 'standing' && current !== 'chair') {
+      const coming = given.find((later, at) => at > index && later !== 'either');
+      current = coming === 'chair' ? 'chair' : 'standing';
+    }
+    return current;
+  });
+}
+
+function sidesOf(item: ItemPlan, movement: Movement): (BodySide | null)[] {
+  if (!movement.sided) {
+    return [null];
+  }
+  return item.side === 'both' ? ['left', 'right'] : [item.side];
+}
+
+export function timelineOf(
+  items: readonly ItemPlan[],
+  restSeconds: number = REST_SECONDS.default
+): Turn[] {
+  const positions = positionsOf(items);
+  const turns: Turn[] = [];
+  let onFloor = false;
+  items.forEach((item, itemIndex) => {
+    const movement = movementById(item.movementId);
+    const opening = itemIndex === 0 ? 'ready' : 'rest';
+    const openingSeconds =
+      (itemIndex === 0 ? READY_SECONDS : restSeconds) +
+      (movement.needsFloor === onFloor ? 0 : FLOOR_CHANGE_SECONDS);
+    const switchSeconds = movement.turnsToSwitch
+      ? TURNING_SWITCH_SECONDS
+      : SWITCH_SECONDS;
+    onFloor = movement.needsFloor;
+    sidesOf(item, movement).forEach((side, sideIndex) =>
+      turns.push({
+        itemIndex,
+        item,
+        movement,
+        position: positions[itemIndex],
+        side,
+        gap: sideIndex === 0 ? opening : 'switch',
+        gapSeconds: sideIndex === 0 ? openingSeconds : switchSeconds,
+        workSeconds: item.target * (item.targetType === 'reps' ? sum(movement.beats) : 1),
+      })
+    );
+  });
+  return turns;
+}
+
+export const secondsOf = (turns: readonly Turn[]): number =>
+  turns.reduce((total, turn) => total + turn.gapSeconds + turn.workSeconds, 0);
+
+/** A routine's length, wherever one is shown or compared. */
+export const routineSeconds = (
+  items: readonly ItemPlan[],
+  restSeconds?: number
+): number => secondsOf(timelineOf(items, restSeconds));
