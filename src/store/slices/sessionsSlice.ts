@@ -1,31 +1,43 @@
-/** Her history, by id. */
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+/** Her history. Read it through selectors/sessions.ts or services/history/. */
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
+import {
+  findSession,
+  removeSessions,
+  upsertSessions,
+  type History,
+} from '../../services/history/pages';
 import type { DateTime, Session } from '../../types/records';
 import { editMarks } from '../edits';
 
+/** Searching Immer's draft would wrap every session in a proxy. */
+const plain = (draft: History): History => original(draft);
+
 export const sessionsSlice = createSlice({
   name: 'sessions',
-  initialState: {} as Record<string, Session>,
+  initialState: [] as History,
   reducers: {
     /** Storing the same session again changes nothing. */
-    sessionStored(sessions, { payload }: PayloadAction<Session>) {
-      sessions[payload.id] ??= payload;
+    sessionStored(draft, { payload }: PayloadAction<Session>) {
+      const history = plain(draft);
+      return findSession(history, payload.id)
+        ? history
+        : upsertSessions(history, [payload]);
     },
     sessionRated(
-      sessions,
+      draft,
       {
         payload: { at, ...rating },
       }: PayloadAction<Pick<Session, 'id' | 'feeling' | 'note'> & { at: DateTime }>
     ) {
-      const session = sessions[rating.id];
-      if (session) {
-        Object.assign(session, rating, editMarks(session, at));
-      }
+      const history = plain(draft);
+      const session = findSession(history, rating.id);
+      return session
+        ? upsertSessions(history, [{ ...session, ...rating, ...editMarks(session, at) }])
+        : history;
     },
-    sessionDeleted(sessions, { payload }: PayloadAction<Session>) {
-      delete sessions[payload.id];
-    },
+    sessionDeleted: (draft, { payload }: PayloadAction<Session>) =>
+      removeSessions(plain(draft), [payload.id]),
   },
 });
 

@@ -1,0 +1,80 @@
+/** What her history says about days and weeks. A session counts for its `localDay`. */
+import range from 'lodash-es/range';
+import sumBy from 'lodash-es/sumBy';
+
+import type { LocalDay, Session } from '../../types/records';
+import { mondayOf, shiftDay } from '../time/days';
+import type { History } from './pages';
+
+const DAY = 86_400_000;
+
+export interface DayMark {
+  day: LocalDay;
+  completed: boolean;
+}
+
+export interface WeekTotal {
+  monday: LocalDay;
+  minutes: number;
+}
+
+const isCompleted = (session: Session): boolean => session.status === 'completed';
+
+/** Newest first. Both days are included. */
+export const sessionsBetween = (
+  history: History,
+  first: LocalDay,
+  last: LocalDay
+): Session[] =>
+  history
+    .filter((page) => page[0].localDay >= first && page[page.length - 1].localDay <= last)
+    .flatMap((page) =>
+      page.filter(({ localDay }) => localDay >= first && localDay <= last)
+    );
+
+/** Days in a row with a completed session. One that reached yesterday stands all today. */
+export function streakOn(history: History, today: LocalDay): number {
+  // Days are read as UTC dates, all of one length: a long streak is counted before the
+  // first screen shows, and this is many times quicker than `daysBetween`.
+  let reached = Date.parse(today);
+  let lastCounted: LocalDay | null = null;
+  let streak = 0;
+  for (const page of history) {
+    for (const session of page) {
+      const { localDay } = session;
+      if (localDay === lastCounted || localDay > today) {
+        continue;
+      }
+      const day = Date.parse(localDay);
+      if (reached - day > DAY) {
+        return streak;
+      }
+      if (isCompleted(session)) {
+        reached = day;
+        lastCounted = localDay;
+        streak += 1;
+      }
+    }
+  }
+  return streak;
+}
+
+/** Monday to Sunday of the week that holds `today`. */
+export const weekMarks = (history: History, today: LocalDay): DayMark[] =>
+  range(7).map((offset) => {
+    const day = shiftDay(mondayOf(today), offset);
+    return { day, completed: sessionsBetween(history, day, day).some(isCompleted) };
+  });
+
+/** Oldest first, ending with this week. Early ends count too. */
+export const weeklyMinutes = (
+  history: History,
+  today: LocalDay,
+  weeks: number
+): WeekTotal[] =>
+  range(1 - weeks, 1).map((offset) => {
+    const monday = shiftDay(mondayOf(today), 7 * offset);
+    const sessions = sessionsBetween(history, monday, shiftDay(monday, 6));
+    const seconds = sumBy(sessions, (session) => session.activeSeconds);
+    return { monday, minutes: Math.round(seconds / 60) };
+  });
