@@ -1,8 +1,30 @@
-/** Her choices for the Player. */
-import { createSlice } from '@reduxjs/toolkit';
+/** Her choices for the Player, and what it has already told her. */
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { REST_SECONDS } from '../../services/player/timeline';
+import type { Preferences } from '../../types/player';
+
+const initialState: Preferences = {
+  sound: 'voice',
+  handsFree: false,
+  restSeconds: REST_SECONDS.default,
+  cautionsMet: [],
+  wellnessNoticeSeen: false,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { restSeconds: 10 },
-  reducers: {},
+  initialState,
+  reducers: {
+    preferencesChanged(preferences, { payload }: PayloadAction<Partial<Preferences>>) {
+      Object.assign(preferences, payload);
+    },
+    cautionMet({ cautionsMet }, { payload: movementId }: PayloadAction<string>) {
+      if (!cautionsMet.includes(movementId)) {
+        cautionsMet.push(movementId);
+      }
+    },
+  },
 });
+
+export const { preferencesChanged, cautionMet } = preferencesSlice.actions;
