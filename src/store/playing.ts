@@ -6,6 +6,7 @@ import { timestamp } from '../services/time/clock';
 import type { Unsubscribe } from '../types/device';
 import type { Outcome, PlayableRoutine } from '../types/player';
 import { editMarks } from './edits';
+import { saveNow } from './persistence/saveNow';
 import { checkpointCleared, checkpointOpened } from './slices/checkpointSlice';
 import { sessionStored } from './slices/sessionsSlice';
 import type { AppThunk } from './types';
@@ -30,6 +31,7 @@ export const closeSession =
       );
     }
     dispatch(checkpointCleared());
+    void dispatch(saveNow());
   };
 
 /** A session that is still open is closed first, as "End" would. */
@@ -44,11 +46,8 @@ export const startSession =
 export const closeIfAbandoned =
   (): AppThunk =>
   (dispatch, getState, { clock }) => {
-    const { checkpoint, sessions } = getState();
-    if (checkpoint && checkpoint.sessionId in sessions) {
-      // The app was killed after History was written and before this was cleared.
-      dispatch(checkpointCleared());
-    } else if (checkpoint && isAbandoned(checkpoint, clock.now())) {
+    const { checkpoint } = getState();
+    if (checkpoint && isAbandoned(checkpoint, clock.now())) {
       dispatch(closeSession('ended_early'));
     }
   };

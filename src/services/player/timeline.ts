@@ -1,9 +1,8 @@
 /** Lays a routine's items out in time: what the Player does when she never touches it. */
-import sum from 'lodash-es/sum';
-
 import { movementById } from '../../catalog/movements';
 import type { BodySide, Movement, Position } from '../../types/movement';
 import type { ItemPlan } from '../../types/records';
+import { cycleSeconds } from '../figure/beats';
 
 export const REST_SECONDS = { default: 10, min: 5, max: 30, step: 5 } as const;
 
@@ -43,6 +42,10 @@ export function positionsOf(items: readonly Pick<ItemPlan, 'movementId'>[]): Pos
   });
 }
 
+/** The time to get down to or up from the floor. She starts a routine off it. */
+export const floorChangeSeconds = (from: Movement | undefined, to: Movement): number =>
+  (from?.needsFloor ?? false) === to.needsFloor ? 0 : FLOOR_CHANGE_SECONDS;
+
 function sidesOf(item: ItemPlan, movement: Movement): (BodySide | null)[] {
   if (!movement.sided) {
     return [null];
@@ -56,17 +59,15 @@ export function timelineOf(
 ): Turn[] {
   const positions = positionsOf(items);
   const turns: Turn[] = [];
-  let onFloor = false;
   items.forEach((item, itemIndex) => {
     const movement = movementById(item.movementId);
     const opening = itemIndex === 0 ? 'ready' : 'rest';
     const openingSeconds =
       (itemIndex === 0 ? READY_SECONDS : restSeconds) +
-      (movement.needsFloor === onFloor ? 0 : FLOOR_CHANGE_SECONDS);
+      floorChangeSeconds(turns.at(-1)?.movement, movement);
     const switchSeconds = movement.turnsToSwitch
       ? TURNING_SWITCH_SECONDS
       : SWITCH_SECONDS;
-    onFloor = movement.needsFloor;
     sidesOf(item, movement).forEach((side, sideIndex) =>
       turns.push({
         itemIndex,
@@ -76,7 +77,8 @@ export function timelineOf(
         side,
         gap: sideIndex === 0 ? opening : 'switch',
         gapSeconds: sideIndex === 0 ? openingSeconds : switchSeconds,
-        workSeconds: item.target * (item.targetType === 'reps' ? sum(movement.beats) : 1),
+        workSeconds:
+          item.target * (item.targetType === 'reps' ? cycleSeconds(movement) : 1),
       })
     );
   });
