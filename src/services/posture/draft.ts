@@ -1,0 +1,120 @@
+/** A check-in being made: its steps, and what she has given so far. It is never stored. */
+import type { Photo } from '../../types/device';
+import type {
+  Facing,
+  Landmark,
+  Landmarks,
+  Point,
+  PostureView,
+  Reading,
+  Size,
+} from '../../types/posture';
+import { findDotProblem, OUTLINE_LANDMARKS, startingDots } from './dots';
+import { measuresOf } from './measures';
+
+type Step =
+  { kind: 'guide' | 'review' } | { kind: 'photo' | 'facing' | 'dots'; view: PostureView };
+
+export const STEPS: Step[] = [
+  { kind: 'guide' },
+  { kind: 'photo', view: 'front' },
+  { kind: 'dots', view: 'front' },
+  { kind: 'photo', view: 'side' },
+  { kind: 'facing', view: 'side' },
+  { kind: 'dots', view: 'side' },
+  { kind: 'review' },
+];
+
+export interface Draft {
+  /** An index into STEPS. */
+  step: number;
+  photos: Partial<Record<PostureView, Photo>>;
+  landmarks: Landmarks;
+  facing: Facing | null;
+}
+
+export const NEW_DRAFT: Draft = {
+  step: 0,
+  photos: {},
+  landmarks: OUTLINE_LANDMARKS,
+  facing: null,
+};
+
+export type DraftEvent =
+  | { type: 'next' | 'back' }
+  | { type: 'retake'; view: PostureView }
+  | { type: 'photo'; view: PostureView; photo: Photo }
+  | { type: 'facing'; facing: Facing }
+  | { type: 'move'; dot: Landmark; to: Point };
+
+function isStepDone({ step, photos, landmarks, facing }: Draft): boolean {
+  const current = STEPS[step];
+  switch (current.kind) {
+    case 'guide':
+      return true;
+    case 'photo':
+      return current.view in photos;
+    case 'facing':
+      return facing !== null;
+    case 'dots': {
+      const photo = photos[current.view];
+      return photo !== undefined && !findDotProblem(current.view, landmarks, photo);
+    }
+    case 'review':
+      return false;
+  }
+}
+
+const advance = (draft: Draft): Draft =>
+  isStepDone(draft) ? { ...draft, step: draft.step + 1 } : draft;
+
+const photoStep = (view: PostureView): number =>
+  STEPS.findIndex((step) => step.kind === 'photo' && step.view === view);
+
+export function updateDraft(draft: Draft, event: DraftEvent): Draft {
+  switch (event.type) {
+    case 'next':
+      return advance(draft);
+    case 'back':
+      return { ...draft, step: Math.max(draft.step - 1, 0) };
+    // The old photo stays until there is a new one, in case she changes her mind.
+    case 'retake':
+      return { ...draft, step: photoStep(event.view) };
+    case 'photo':
+      return {
+        step: photoStep(event.view) + 1,
+        photos: { ...draft.photos, [event.view]: event.photo },
+        landmarks: { ...draft.landmarks, ...startingDots(event.view, event.photo) },
+        facing: event.view === 'side' ? null : draft.facing,
+      };
+    case 'facing':
+      return advance({ ...draft, facing: event.facing });
+    case 'move':
+      return { ...draft, landmarks: { ...draft.landmarks, [event.dot]: event.to } };
+  }
+}
+
+export interface ConfirmedDraft {
+  photos: Record<PostureView, Photo>;
+  reading: Reading;
+}
+
+const sizeOf = ({ width, height }: Photo): Size => ({ width, height });
+
+/** Null until she has confirmed the dots on both photos: nothing else can be saved. */
+export function confirmedDraft(draft: Draft): ConfirmedDraft | null {
+  const { landmarks, facing } = draft;
+  const { front, side } = draft.photos;
+  if (STEPS[draft.step].kind !== 'review' || !front || !side || !facing) {
+    return null;
+  }
+  return {
+    photos: { front, side },
+    reading: {
+      photoSizes: { front: sizeOf(front), side: sizeOf(side) },
+      landmarks,
+      facing,
+      ...measuresOf(landmarks, facing),
+    },
+  };
+}
