@@ -1,0 +1,84 @@
+/**
+ * Makes the store that redux-persist keeps in storage. It takes data that has already
+ * loaded, because after a failed load of its own redux-persist saves defaults over hers.
+ */
+import {
+  persistReducer,
+  persistStore,
+  type PersistedState,
+  type Storage,
+} from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+
+import { createAppStore } from '..';
+import type { Device, Signal } from '../../types/device';
+import { rootReducer } from '../rootReducer';
+import type { AppStore, RootState } from '../types';
+import { createSaver } from './createSaver';
+import { createWriter } from './createWriter';
+import { FORMAT_VERSION } from './format';
+import type { LoadedData } from './loadData';
+
+export interface OpenStore {
+  store: AppStore;
+  saveFailing: Signal<boolean>;
+  /** Saves what is pending. Whatever is dispatched afterwards never reaches storage. */
+  close(): Promise<void>;
+}
+
+export async function openStore(device: Device, loaded: LoadedData): Promise<OpenStore> {
+  const saver = createSaver(createWriter(device.storage, loaded));
+
+  // With `getStoredState` given and `purge` unused, redux-persist only ever writes.
+  const engine: Pick<Storage, 'setItem'> = {
+    setItem: (_key, { _persist, ...state }: RootState & PersistedState) =>
+      saver.offer(state),
+  };
+  const reducer = persistReducer<RootState>(
+    {
+      key: 'root',
+      version: FORMAT_VERSION,
+      storage: engine as Storage,
+      getStoredState: async () => loaded.state,
+      // Gives a slice's new fields their defaults.
+      stateReconciler: autoMergeLevel2,
+      serialize: false,
+      timeout: 0,
+    },
+    rootReducer
+  );
+  const store = createAppStore(device, { reducer, save });
+  const persistor = persistStore(store);
+  await new Promise<void>((rehydrated) => persistor.subscribe(rehydrated));
+
+  let flushing = false;
+  function save(): Promise<boolean> {
+    // redux-persist flushes by dispatching, which calls the store's listeners again.
+    flushing = true;
+    void persistor.flush();
+    flushing = false;
+    return saver.flush();
+  }
+
+  // redux-persist writes from a timer, and Android stops timers in the background.
+  function saveWhileAway(): void {
+    if (!flushing && !device.appActive.get()) {
+      void save();
+    }
+  }
+  const subscriptions = [
+    device.appActive.subscribe(saveWhileAway),
+    store.subscribe(saveWhileAway),
+  ];
+
+  return {
+    store,
+    saveFailing: saver.failing,
+    close() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      void save();
+      persistor.pause();
+      return saver.close();
+    },
+  };
+}

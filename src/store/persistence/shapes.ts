@@ -1,0 +1,91 @@
+/** What each slice must look like to count as readable. */
+import { AREAS, FOCUSES, LENGTHS, SIDES, TARGET_LIMITS } from '../../../contract/values';
+import type { Page } from '../../services/history/pages';
+import type { Entitlement } from '../../types/billing';
+import type { CustomRoutine, ItemPlan, Profile, Session } from '../../types/records';
+import { rootReducer } from '../rootReducer';
+import type { RootState } from '../types';
+import {
+  isFlag,
+  isNumber,
+  isText,
+  like,
+  listOf,
+  oneOf,
+  orNull,
+  recordOf,
+  withFields,
+  type Check,
+} from './checks';
+
+const STARTS_WITH_DAY = /^\d{4}-\d\d-\d\d/;
+const isDate: Check = (value) => typeof value === 'string' && STARTS_WITH_DAY.test(value);
+
+const syncable = {
+  id: isText,
+  editCount: isNumber,
+  updatedAt: isText,
+  syncedAt: orNull(isText),
+};
+
+const areAreas = listOf(oneOf(AREAS));
+
+const areItems = listOf(
+  withFields<ItemPlan>({
+    movementId: isText,
+    targetType: oneOf(Object.keys(TARGET_LIMITS)),
+    target: isNumber,
+    side: oneOf(SIDES),
+  })
+);
+
+const areSessions = listOf(
+  withFields<Session>({
+    ...syncable,
+    ownerId: orNull(isText),
+    routineId: isText,
+    routineTitle: isText,
+    startedAt: isDate,
+    endedAt: isText,
+    localDay: isDate,
+    activeSeconds: isNumber,
+    itemsCompleted: isNumber,
+    itemsTotal: isNumber,
+    status: oneOf(['completed', 'ended_early']),
+    feeling: oneOf([null, 1, 2, 3, 4, 5]),
+    note: orNull(isText),
+  })
+);
+
+const recordChecks: Partial<Record<keyof RootState, Check>> = {
+  sessions: listOf((page) => areSessions(page) && (page as Page).length > 0),
+  profile: orNull(
+    withFields<Profile>({
+      ...syncable,
+      focus: oneOf(FOCUSES),
+      areas: areAreas,
+      preferredMinutes: oneOf(LENGTHS),
+      noFloor: isFlag,
+      leftOut: listOf(isText),
+    })
+  ),
+  routines: recordOf(
+    withFields<CustomRoutine>({
+      ...syncable,
+      title: isText,
+      areas: areAreas,
+      items: areItems,
+      createdAt: isText,
+    })
+  ),
+  entitlement: orNull(withFields<Entitlement>({ premium: isFlag, checkedAt: isText })),
+};
+
+const initialState = rootReducer(undefined, { type: 'storage/defaults' });
+
+export const sliceChecks: Record<string, Check> = {
+  ...Object.fromEntries(
+    Object.entries(initialState).map(([name, initial]) => [name, like(initial)])
+  ),
+  ...recordChecks,
+};
