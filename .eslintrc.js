@@ -54,6 +54,7 @@ module.exports = {
     ],
   },
   overrides: [
+    { files: ['*.config.js'], env: { node: true } },
     {
       files: ['*.ts', '*.tsx'],
       rules: {

@@ -16,6 +16,15 @@ const UNCOMPILED = [
 ];
 const transformIgnorePatterns = [`node_modules/(?!(${UNCOMPILED.join('|')})/)`];
 
+const transform = {
+  ...preset.transform,
+  // Metro and webpack handle import() themselves; Jest needs it turned into require().
+  '^.+\\.(js|ts|tsx)$': [
+    'babel-jest',
+    { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -23,6 +32,7 @@ module.exports = {
       // Rules, data and the server: plain Node, no React Native.
       displayName: 'rules',
       testMatch: ['<rootDir>/**/__tests__/**/*.test.ts'],
+      transform,
       transformIgnorePatterns,
     },
     {
@@ -30,8 +40,10 @@ module.exports = {
       ...preset,
       displayName: 'app',
       testMatch: ['<rootDir>/**/__tests__/**/*.test.tsx'],
+      transform,
       transformIgnorePatterns,
       resolver: 'react-native-worklets/jest/resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUp.ts'],
     },
   ],
 };

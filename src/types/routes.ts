@@ -2,6 +2,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PlayableRoutine } from './player';
+
 export type TabRoutes = {
   Today: undefined;
   Browse: undefined;
@@ -16,8 +18,8 @@ export type StackRoutes = {
   ChangeFocus: undefined;
   RoutineDetail: { routineId: string };
   MovementDetail: { movementId: string };
-  /** Plays the session that the store's checkpoint holds. */
-  Player: undefined;
+  /** Plays the checkpoint's session. `instead` is a routine she started over an unfinished one. */
+  Player: { instead: PlayableRoutine } | undefined;
   Finish: { sessionId: string };
   SessionDetail: { sessionId: string };
   Builder: { routineId: string } | undefined;

@@ -1,2 +1,37 @@
 /** The three onboarding steps. */
-export const onboarding = {};
+export const onboarding = {
+  step: 'Step {{step}} of {{total}}',
+  skip: 'Skip',
+  finish: 'See my routine',
+  focus: {
+    title: 'What would feel good?',
+    subtitle: 'Pick one. You can change it any day.',
+    missing: 'Pick one to go on.',
+  },
+  focuses: {
+    ease_stiffness: {
+      title: 'Ease stiffness',
+      detail: 'Soften the places that feel tight',
+    },
+    posture: { title: 'Improve posture', detail: 'Open your chest and stand tall' },
+    move_freely: {
+      title: 'Move more freely',
+      detail: 'Make reaching and bending easier',
+    },
+    unwind: { title: 'Unwind', detail: 'Breathe out and let the day go' },
+  },
+  areas: {
+    title: 'Where do you feel stiff?',
+    subtitle: 'Tap the figure or the names.',
+    missing: 'Pick at least one area to go on.',
+    all: 'All over',
+  },
+  length: {
+    title: 'How long do you have?',
+    subtitle: 'A little, most days, is plenty.',
+    label: 'Length',
+    noFloor: 'No floor',
+    noFloorDetail: 'Only standing, or on a chair',
+    preview: 'Today you’ll get',
+  },
+};

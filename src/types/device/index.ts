@@ -29,6 +29,8 @@ export interface Device {
   appActive: Signal<boolean>;
   online: Signal<boolean>;
   reducedMotion: Signal<boolean>;
+  /** Her text size setting: 1 is the standard size. */
+  textScale: Signal<number>;
   backButton: BackButton;
   screenReader: ScreenReader;
   links: SystemLinks;

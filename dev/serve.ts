@@ -1,0 +1,28 @@
+/** `npm run dev`: serves the browser preview on loopback. */
+import webpack from 'webpack';
+import WebpackDevServer from 'webpack-dev-server';
+
+const HOST = '127.0.0.1';
+const port = Number(process.env.PORT ?? 3000);
+
+async function serve(): Promise<void> {
+  const config: webpack.Configuration = require('../webpack.config')(
+    {},
+    { mode: 'development' }
+  );
+  const server = new WebpackDevServer(
+    {
+      host: HOST,
+      port,
+      hot: false,
+      static: false,
+      compress: false,
+      client: { logging: 'warn', overlay: { runtimeErrors: false, warnings: false } },
+    },
+    webpack(config)
+  );
+  await server.start();
+  console.log(`Lissom is at http://${HOST}:${port}`);
+}
+
+void serve();

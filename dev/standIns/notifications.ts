@@ -1,0 +1,53 @@
+/** Reminders while the page is open: a banner as a phone shows it, and the browser's own. */
+import type { Clock, Notifications, PlannedNotification } from '../../src/types/device';
+import { note } from './activity';
+import { switches } from './switches';
+
+export const PENDING_KEY = 'lissom-notifications';
+
+const readPending = (): PlannedNotification[] =>
+  JSON.parse(localStorage.getItem(PENDING_KEY) ?? '[]');
+const writePending = (planned: PlannedNotification[]): void =>
+  localStorage.setItem(PENDING_KEY, JSON.stringify(planned));
+
+export function createNotifications(clock: Clock): Notifications {
+  const listeners = new Set<() => void>();
+
+  function show({ title, body }: PlannedNotification): void {
+    const banner = document.createElement('button');
+    const tap = (): void => {
+      banner.remove();
+      listeners.forEach((listener) => listener());
+    };
+    document.body.append(
+      Object.assign(banner, {
+        className: 'banner',
+        ariaLabel: `Notification: ${title}`,
+        textContent: `${title}\n${body}`,
+        onclick: tap,
+      })
+    );
+    if (Notification.permission === 'granted') {
+      new Notification(title, { body }).onclick = tap;
+    }
+  }
+
+  setInterval(() => {
+    const pending = readPending();
+    const due = pending.filter(({ at }) => at <= clock.now());
+    if (due.length > 0) {
+      writePending(pending.filter((planned) => !due.includes(planned)));
+      show(due[due.length - 1]);
+    }
+  }, 1000);
+
+  return {
+    replaceAll: async (planned) => writePending(planned),
+    arePunctual: async () => switches().exactAlarms,
+    openAlarmSettings: () => note('link', 'alarm settings'),
+    onTap(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,76 @@
+/** A Device in memory, for Jest. Its calls are jest.fn() and its signals can be set. */
+import { tzOffset } from '@date-fns/tz';
+
+import { createSignal } from '../../src/services/signal';
+import { createClock } from '../../src/services/time/clock';
+import { controlsInMemory, createFakeStore } from '../standIns/billing';
+import { createTestPhotos } from './photos';
+
+export function createMemoryStorage(values = new Map()) {
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    getMany: async (keys) =>
+      Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
+    getAllKeys: async () => [...values.keys()],
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+    async removeItem(key) {
+      values.delete(key);
+    },
+  };
+}
+
+/** Follows Jest's timers, fake or real. */
+export const createTestClock = (timeZone = 'UTC') =>
+  createClock({
+    now: () => Date.now(),
+    monotonic: () => performance.now(),
+    utcOffsetAt: (at) => tzOffset(timeZone, new Date(at)),
+  });
+
+export function createTestDevice({ clock = createTestClock(), ...overrides } = {}) {
+  const storeControls = controlsInMemory();
+  let token = null;
+  return {
+    clock,
+    appActive: createSignal(true),
+    online: createSignal(true),
+    reducedMotion: createSignal(false),
+    textScale: createSignal(1),
+    backButton: { subscribe: jest.fn(() => jest.fn()) },
+    screenReader: { on: createSignal(false), announce: jest.fn() },
+    links: { openAppSettings: jest.fn(), openSubscriptions: jest.fn() },
+    storage: createMemoryStorage(),
+    tokenStore: {
+      read: async () => token,
+      async write(value) {
+        token = value;
+      },
+      async clear() {
+        token = null;
+      },
+    },
+    speech: { available: createSignal(true), speak: jest.fn(), stop: jest.fn() },
+    chimes: { play: jest.fn() },
+    haptics: { play: jest.fn() },
+    keepAwake: jest.fn(),
+    notifications: {
+      replaceAll: jest.fn(async () => {}),
+      arePunctual: jest.fn(async () => true),
+      openAlarmSettings: jest.fn(),
+      onTap: jest.fn(() => jest.fn()),
+    },
+    permissions: {
+      check: jest.fn(async () => 'granted'),
+      request: jest.fn(async () => 'granted'),
+    },
+    photos: createTestPhotos(),
+    billing: createFakeStore(clock, storeControls),
+    storeControls,
+    crashReports: { screenShown: jest.fn(), report: jest.fn() },
+    apiUrl: null,
+    ...overrides,
+  };
+}

@@ -1,0 +1,121 @@
+/** Drives the app in a page as she would, and the phone around it through the stand-ins. */
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { ACTIVITY_EVENT } from '../../dev/standIns/activity';
+import { BACK_EVENT } from '../../dev/standIns/backButton';
+import { PENDING_KEY } from '../../dev/standIns/notifications';
+import { type Switches, SWITCHES_KEY } from '../../dev/standIns/switches';
+
+/** A Thursday morning. */
+const START = '2027-01-07T09:00:00Z';
+
+export class Phone {
+  /** Console errors and uncaught exceptions. A test fails if any are left at its end. */
+  errors = [];
+  activity = [];
+
+  constructor(readonly page: Page) {
+    page.on(
+      'console',
+      (message) => message.type() === 'error' && this.errors.push(message.text())
+    );
+    page.on('pageerror', (error) => this.errors.push(error.stack));
+  }
+
+  /** A fresh install. The clock starts at `time` and runs; `page.clock` moves it on. */
+  async install({
+    time = START,
+    ...switches
+  }: Partial<Switches> & { time?: string } = {}) {
+    await this.page.clock.install({ time });
+    await this.page.exposeFunction('noteActivity', (entry) => this.activity.push(entry));
+    await this.page.addInitScript(
+      ([event, key, initial]) => {
+        addEventListener(event, ({ detail }) =>
+          window.noteActivity({ ...detail, at: performance.now() })
+        );
+        localStorage[key] ??= initial;
+      },
+      [ACTIVITY_EVENT, SWITCHES_KEY, JSON.stringify(switches)]
+    );
+    await this.page.goto('/');
+  }
+
+  /** A fresh install, with onboarding skipped. */
+  async openToday(options?: Parameters<Phone['install']>[0]) {
+    await this.install(options);
+    await this.tap('Skip');
+    await expect(this.control('Today', 'tab')).toBeVisible();
+  }
+
+  /** Kills the app and opens it again. */
+  async reopen() {
+    await this.page.reload();
+  }
+
+  control(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  /** Text on the screen that is showing, not on those beneath it. */
+  text(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  async tap(...control: Parameters<Phone['control']>) {
+    await this.control(...control).click();
+  }
+
+  async openTab(name: string) {
+    await this.tap(name, 'tab');
+  }
+
+  async answer(name: string) {
+    await this.page
+      .getByRole('dialog')
+      .getByRole('button', { name, exact: true })
+      .click();
+  }
+
+  async flip(switches: Partial<Switches>) {
+    await this.page.evaluate(
+      ([key, changes]) => {
+        localStorage[key] = JSON.stringify({
+          ...JSON.parse(localStorage[key]),
+          ...changes,
+        });
+        dispatchEvent(new Event('storage'));
+      },
+      [SWITCHES_KEY, switches]
+    );
+  }
+
+  async pressSystemBack() {
+    await this.page.evaluate((event) => dispatchEvent(new Event(event)), BACK_EVENT);
+  }
+
+  /** What the app has asked of the phone, such as every `speech` so far. */
+  did(kind: string) {
+    return this.activity
+      .filter((entry) => entry.kind === kind)
+      .map(({ detail }) => detail);
+  }
+
+  pendingNotifications() {
+    return this.page.evaluate(
+      (key) => JSON.parse(localStorage[key] ?? '[]'),
+      PENDING_KEY
+    );
+  }
+
+  async expectAccessible() {
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .setLegacyMode()
+      .analyze();
+    const faults = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+    expect(faults).toEqual([]);
+  }
+}

@@ -1,0 +1,20 @@
+/** A raised surface on the ground. */
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { themedStyles } from '../../hooks/useTheme';
+import { cardShadow, radii, spacing } from '../../theme';
+
+export function Card({ style, ...rest }: ViewProps): ReactElement {
+  return <View style={[useStyles().card, style]} {...rest} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+    boxShadow: cardShadow,
+  },
+}));

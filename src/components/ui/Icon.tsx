@@ -1,0 +1,35 @@
+/** A Material Design icon. The package's own component needs expo-font, so this draws its font. */
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { useColors } from '../../hooks/useTheme';
+import type { ColorName } from '../../theme';
+
+export type IconName = keyof typeof glyphs;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({ name, size = 24, color = 'text' }: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[
+        styles.glyph,
+        { color: colors[color], fontSize: size, lineHeight: size, width: size },
+      ]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: 'MaterialDesignIcons', textAlign: 'center', userSelect: 'none' },
+});

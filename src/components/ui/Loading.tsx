@@ -1,0 +1,21 @@
+/** A spinner in the middle of the room that it is given. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useColors } from '../../hooks/useTheme';
+import { spacing } from '../../theme';
+
+export function Loading(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      size="large"
+      color={useColors().primary}
+      style={styles.spinner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: spacing.xxl } });

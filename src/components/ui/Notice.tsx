@@ -1,0 +1,54 @@
+/** A message in the flow of a screen, with what to do about it as its children. */
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { themedStyles } from '../../hooks/useTheme';
+import { radii, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  message: string;
+  /** Something failed: it is red, and read out when it appears. */
+  error?: boolean;
+  icon?: IconName;
+  children?: ReactNode;
+}
+
+export function Notice({
+  message,
+  error,
+  icon = error ? 'alert-circle-outline' : 'information-outline',
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  useAnnouncement(error ? message : undefined);
+  return (
+    <View style={[styles.notice, error && styles.error]}>
+      <View style={styles.line}>
+        <Icon name={icon} size={22} color={error ? 'danger' : 'primary'} />
+        <AppText
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  notice: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.primarySoft,
+  },
+  error: { backgroundColor: colors.dangerSoft },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,65 @@
+/** A tappable card with a thumbnail: a routine, a movement or a choice. */
+import type { ReactElement, ReactNode } from 'react';
+
+import { useIsCramped, themedStyles } from '../../hooks/useTheme';
+import { cardShadow, radii, spacing } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { RowText } from './RowText';
+import { Stage } from './Stage';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends Pick<
+  TouchableProps,
+  'role' | 'aria-label' | 'disabled' | 'style'
+> {
+  picture: ReactNode;
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Only with the role of a radio or a checkbox. */
+  checked?: boolean;
+  onPress: () => void;
+}
+
+export function PictureRow({
+  picture,
+  title,
+  detail,
+  icon = 'chevron-right',
+  checked,
+  onPress,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={detail ? `${title}, ${detail}` : title}
+      aria-checked={checked}
+      onPress={() => onPress()}
+      style={[styles.row, checked && styles.checked, style]}
+      {...rest}
+    >
+      <Stage aria-hidden size={useIsCramped() ? 48 : 80}>
+        {picture}
+      </Stage>
+      <RowText title={title} detail={detail} />
+      <Icon name={icon} color={checked ? 'primary' : 'textSecondary'} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+    borderWidth: 2,
+    borderRadius: radii.lg,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+    boxShadow: cardShadow,
+  },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
+}));

@@ -1,0 +1,67 @@
+/** A search box with a button that clears it. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { themedStyles, useColors, useTypeStyle } from '../../hooks/useTheme';
+import { cardShadow, radii, spacing, touch } from '../../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface Props {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const { fontFamily, fontSize } = useTypeStyle('body');
+  return (
+    <View style={styles.box}>
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textSecondary}
+        value={value}
+        onChangeText={onChange}
+        allowFontScaling={false}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.input, { fontFamily, fontSize }]}
+      />
+      <View style={styles.glass}>
+        <Icon name="magnify" color="textSecondary" />
+      </View>
+      {value !== '' && (
+        <View style={styles.clear}>
+          <IconButton
+            icon="close-circle"
+            color="textSecondary"
+            label={t('common.clearSearch')}
+            onPress={() => onChange('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  box: { justifyContent: 'center' },
+  input: {
+    minHeight: 52,
+    paddingHorizontal: touch.min,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    boxShadow: cardShadow,
+  },
+  glass: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+}));

@@ -1,0 +1,81 @@
+/** A panel over the screen, for a short choice. Render it only while it is open. */
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles } from '../../hooks/useTheme';
+import { MAX_CONTENT_WIDTH, radii, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, onClose, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim}>
+        <View
+          style={styles.outside}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[styles.panel, { paddingBottom: bottom }]}
+          onAccessibilityEscape={onClose}
+        >
+          <Row style={styles.header}>
+            <AppText
+              role="heading"
+              variant="heading"
+              maxScale={1.25}
+              style={styles.outside}
+            >
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  outside: { flex: 1 },
+  panel: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    maxHeight: '88%',
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.ground,
+  },
+  header: {
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  body: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+}));

@@ -1,0 +1,65 @@
+/** Numbered steps, with the current one lit. */
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { themedStyles } from '../../hooks/useTheme';
+import { radii, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Row } from './Row';
+
+interface Props {
+  steps: readonly string[];
+  /** An index into `steps`. */
+  current?: number;
+}
+
+export function StepList({ steps, current }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="list">
+      {steps.map((step, index) => {
+        const lit = index === current;
+        // The weight stays the same, so that lines do not wrap anew as the light moves.
+        return (
+          <Row
+            key={index}
+            role="listitem"
+            aria-current={lit && 'step'}
+            style={[styles.step, lit && styles.litStep]}
+          >
+            <View style={[styles.number, lit && styles.litNumber]}>
+              <AppText variant="label" color={lit ? 'onFill' : 'primary'} maxScale={1.2}>
+                {index + 1}
+              </AppText>
+            </View>
+            <AppText
+              color={lit || current === undefined ? 'text' : 'textSecondary'}
+              style={styles.text}
+            >
+              {step}
+            </AppText>
+          </Row>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  step: {
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.md,
+  },
+  litStep: { backgroundColor: colors.primarySoft },
+  number: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primarySoft,
+  },
+  litNumber: { backgroundColor: colors.primary },
+  text: { flex: 1 },
+}));

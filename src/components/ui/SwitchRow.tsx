@@ -1,0 +1,53 @@
+/** A setting that is on or off. The whole row is the switch, so it is easy to hit. */
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { themedStyles } from '../../hooks/useTheme';
+import { radii } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { ListRow } from './ListRow';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...text }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <ListRow
+      {...text}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={styles.thumb}>
+            {value && <Icon name="check" size={16} color="primary" />}
+          </View>
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    width: 52,
+    padding: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));

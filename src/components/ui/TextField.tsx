@@ -1,0 +1,67 @@
+/** A labelled field, with its hint or its error beneath. */
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { themedStyles, useColors, useTypeStyle } from '../../hooks/useTheme';
+import { radii, spacing } from '../../theme';
+import { AppText } from './AppText';
+
+interface Props extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function TextField({ label, hint, error, ...input }: Props): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { fontFamily, fontSize } = useTypeStyle('body');
+  useAnnouncement(error);
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="label">
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        allowFontScaling={false}
+        placeholderTextColor={colors.textSecondary}
+        style={[
+          styles.input,
+          { fontFamily, fontSize },
+          input.multiline && styles.multiline,
+          !!error && styles.wrong,
+        ]}
+        {...input}
+      />
+      {error ? (
+        <AppText role="alert" variant="caption" color="danger">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: spacing.xs },
+  input: {
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.md,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+    color: colors.text,
+  },
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  wrong: { borderColor: colors.danger },
+}));

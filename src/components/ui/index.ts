@@ -1,0 +1,27 @@
+/** The kit. Screens compose these, and so share their type, targets and labels. */
+export { AppText } from './AppText';
+export { BackButton } from './BackButton';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chip } from './Chip';
+export { Choice } from './Choice';
+export { EmptyState } from './EmptyState';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { ListRow } from './ListRow';
+export { Loading } from './Loading';
+export { Notice } from './Notice';
+export { PictureRow } from './PictureRow';
+export { Row } from './Row';
+export { RowText } from './RowText';
+export { Screen } from './Screen';
+export { SearchField } from './SearchField';
+export { Section } from './Section';
+export { Sheet } from './Sheet';
+export { Stage } from './Stage';
+export { StepList } from './StepList';
+export { Stepper } from './Stepper';
+export { SwitchRow } from './SwitchRow';
+export { Tag } from './Tag';
+export { TextField } from './TextField';
+export { Touchable } from './Touchable';

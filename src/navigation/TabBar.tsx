@@ -1,0 +1,67 @@
+/** The tab bar: labelled tabs, with a soft pill behind the open one. */
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Icon, type IconName, Touchable } from '../components/ui';
+import { themedStyles } from '../hooks/useTheme';
+import { contentColumn, radii, spacing } from '../theme';
+import type { TabRoutes } from '../types/routes';
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Today: 'white-balance-sunny',
+  Browse: 'magnify',
+  History: 'chart-bar',
+  Posture: 'human',
+  Settings: 'cog-outline',
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[contentColumn, styles.tabs]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const open = index === state.index;
+          const color = open ? 'primary' : 'textSecondary';
+          const label = t(`common.tabs.${name}`);
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={open}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, open && styles.open]}
+            >
+              <Icon name={ICONS[name]} size={26} color={color} />
+              <AppText variant="small" color={color} maxScale={1.1} numberOfLines={1}>
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  tabs: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingVertical: 6 },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    borderRadius: radii.md,
+  },
+  open: { backgroundColor: colors.primarySoft },
+}));

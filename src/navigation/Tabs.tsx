@@ -1,0 +1,26 @@
+/** The five tabs. */
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import type { TabRoutes } from '../types/routes';
+import { screens } from './screens';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Today" component={screens.Today} />
+      <Tab.Screen name="Browse" component={screens.Browse} />
+      <Tab.Screen name="History" component={screens.History} />
+      <Tab.Screen name="Posture" component={screens.Posture} />
+      <Tab.Screen name="Settings" component={screens.Settings} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function BrowseScreen(): null {
+  return null;
+}

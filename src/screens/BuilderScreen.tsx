@@ -1,0 +1,3 @@
+export function BuilderScreen(): null {
+  return null;
+}

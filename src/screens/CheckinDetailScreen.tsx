@@ -1,0 +1,3 @@
+export function CheckinDetailScreen(): null {
+  return null;
+}

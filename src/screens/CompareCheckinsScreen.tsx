@@ -1,0 +1,3 @@
+export function CompareCheckinsScreen(): null {
+  return null;
+}

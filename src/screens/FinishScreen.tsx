@@ -1,0 +1,3 @@
+export function FinishScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LeftOutScreen(): null {
+  return null;
+}

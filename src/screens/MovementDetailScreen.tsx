@@ -1,0 +1,3 @@
+export function MovementDetailScreen(): null {
+  return null;
+}

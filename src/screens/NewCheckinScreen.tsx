@@ -1,0 +1,3 @@
+export function NewCheckinScreen(): null {
+  return null;
+}

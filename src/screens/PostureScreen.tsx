@@ -1,0 +1,3 @@
+export function PostureScreen(): null {
+  return null;
+}

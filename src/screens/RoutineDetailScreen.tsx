@@ -1,0 +1,3 @@
+export function RoutineDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,17 @@
+/** How long the store's last answer is trusted. */
+import type { Entitlement } from '../../types/billing';
+
+const DAY = 24 * 60 * 60_000;
+const TRUSTED_FOR = 7 * DAY;
+
+/**
+ * `expiresAt` plays no part, because the store may have renewed since. An answer from over
+ * a day in the future means that the phone's date was turned back.
+ */
+export function isPremium(entitlement: Entitlement | null, now: number): boolean {
+  if (!entitlement?.premium) {
+    return false;
+  }
+  const age = now - Date.parse(entitlement.checkedAt);
+  return age >= -DAY && age <= TRUSTED_FOR;
+}

@@ -1,0 +1,69 @@
+/** Builds the browser preview: the same app, through react-native-web. */
+const path = require('node:path');
+const HtmlWebpackPlugin = require('html-webpack-plugin');
+const { DefinePlugin } = require('webpack');
+
+/** Libraries that ship JSX, Flow, TypeScript or worklets. */
+const UNCOMPILED =
+  /node_modules[\\/](expo[^\\/]*|@react-native[\\/]assets-registry|react-native-(reanimated|worklets|gesture-handler|circular-progress))[\\/]/;
+
+module.exports = (_env, { mode }) => {
+  const development = mode === 'development';
+  return {
+    mode,
+    context: __dirname,
+    entry: './dev/browser.tsx',
+    output: { path: path.join(__dirname, 'dist/preview'), clean: true },
+    devtool: development && 'cheap-module-source-map',
+    cache: {
+      type: 'filesystem',
+      cacheDirectory: path.join(__dirname, '.cache/webpack'),
+      buildDependencies: { config: [__filename] },
+    },
+    resolve: {
+      alias: { 'react-native$': 'react-native-web' },
+      // The .web files are the libraries' own. The app has none.
+      extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js'],
+    },
+    module: {
+      rules: [
+        // Several libraries mix require() into ES modules and leave out file extensions.
+        { test: /\.js$/, type: 'javascript/auto', resolve: { fullySpecified: false } },
+        {
+          test: /\.(js|tsx?)$/,
+          exclude: { and: [/node_modules/], not: [UNCOMPILED] },
+          loader: 'babel-loader',
+          options: {
+            configFile: false,
+            envName: mode,
+            presets: [
+              [
+                'module:@react-native/babel-preset',
+                // Modules are left to webpack, so that it can split and shake them.
+                {
+                  dev: false,
+                  disableImportExportTransform: true,
+                  unstable_transformProfile: 'hermes-stable',
+                },
+              ],
+            ],
+            plugins: ['react-native-worklets/plugin'],
+          },
+        },
+        { test: /\.(webp|png|ttf|wav)$/, type: 'asset/resource' },
+      ],
+    },
+    plugins: [
+      new HtmlWebpackPlugin({
+        template: 'dev/preview/index.html',
+      }),
+      new DefinePlugin({
+        __DEV__: development,
+        'process.env': JSON.stringify({ EXPO_OS: 'web', NODE_ENV: mode }),
+      }),
+    ],
+    performance: false,
+    stats: 'errors-warnings',
+    infrastructureLogging: { level: 'warn' },
+  };
+};
