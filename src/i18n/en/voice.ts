@@ -1,2 +1,26 @@
-/** What the Player says aloud. */
-export const voice = {};
+/** What the Player says aloud. Every word takes 0.4 s of a slot, so keep these short. */
+export const voice = {
+  ready: 'First: {{name}}.',
+  rest: 'Next: {{name}}.',
+  last: 'Lastly: {{name}}.',
+  name: '{{name}}.',
+  side: { left: 'Left side.', right: 'Right side.' },
+  switch: { left: 'Switch: left side.', right: 'Switch: right side.' },
+  release: { hold: 'And release.', cycle: 'And rest.' },
+  toFloor: 'Come down to the floor in your own time.',
+  fromFloor: 'Get up slowly, in your own time.',
+  standing: 'Do this standing.',
+  chair: 'Sit on your chair.',
+  reps_one: 'Just once.',
+  reps_other: '{{count}} times.',
+  seconds: '{{count}} seconds.',
+  aboutToStart: 'Here we go.',
+  carryOn: { hold: 'Ease back in.', cycle: 'Carry on.' },
+  count: '{{count}}.',
+  lastRep: 'Last one.',
+  keepGoing: 'Keep going at this pace.',
+  halfway: 'Halfway.',
+  nearlyThere: 'Five more seconds.',
+  tapDone: 'Tap Done when you’re ready.',
+  finished: 'That’s your routine finished. Well done.',
+};

@@ -1,0 +1,141 @@
+/** Delivers the planned cues as she reaches them: by voice or chime, and by touch. */
+import { i18n } from '../../i18n';
+import type { ChangeKind, Device } from '../../types/device';
+import type { Preferences } from '../../types/player';
+import {
+  type Cue,
+  planCues,
+  secondsIntoPhase,
+  speakingSeconds,
+  withoutStale,
+} from './cues';
+import { type PlayerState, turnOf } from './machine';
+import { phaseOf, SECOND } from './progress';
+
+export type CueDevice = Pick<
+  Device,
+  'clock' | 'speech' | 'chimes' | 'haptics' | 'screenReader'
+>;
+
+export interface Listener {
+  preferences(): Preferences;
+  cautionHeard(movementId: string): void;
+}
+
+interface Announcer {
+  /** To be called on every tick while the Player runs. */
+  follow(state: PlayerState): void;
+  /** The phase has been made longer: what is still to come moves with its end. */
+  replan(state: PlayerState): void;
+  /** Falls silent and forgets the phase, so that the next one is introduced afresh. */
+  hush(): void;
+  finish(): void;
+}
+
+function changeKindOf(state: PlayerState): ChangeKind {
+  const phase = phaseOf(state.progress, state.timeline);
+  if (phase === 'work') {
+    return 'start';
+  }
+  const isPlannedGap = phase === 'gap' && state.progress.gap.kind === 'planned';
+  return isPlannedGap && turnOf(state).gap === 'switch' ? 'switch' : 'rest';
+}
+
+export function createAnnouncer(device: CueDevice, listener: Listener): Announcer {
+  const { clock, speech, chimes, haptics, screenReader } = device;
+  let place: string | null = null;
+  let coming: Cue[] | null = null;
+  let saying: { until: number; through: string; cautionOf?: string } | null = null;
+
+  function channel(): 'speech' | 'screenReader' | 'chimes' | 'silent' {
+    const { sound } = listener.preferences();
+    if (sound !== 'voice') {
+      return sound;
+    }
+    // Her screen reader says the cues itself, so that there is only ever one voice.
+    if (screenReader.on.get()) {
+      return 'screenReader';
+    }
+    return speech.available.get() ? 'speech' : 'chimes';
+  }
+
+  function mark(kind: ChangeKind): void {
+    haptics.play(kind);
+    if (channel() === 'chimes') {
+      chimes.play(kind);
+    }
+  }
+
+  function say(text: string, cautionOf?: string): void {
+    const through = channel();
+    if (through === 'speech') {
+      speech.speak(text);
+    } else if (through === 'screenReader') {
+      screenReader.announce(text);
+    } else {
+      return;
+    }
+    saying = {
+      until: clock.monotonic() + speakingSeconds(text) * SECOND,
+      through,
+      cautionOf,
+    };
+  }
+
+  function cutOff(): void {
+    speech.stop();
+    saying = null;
+  }
+
+  /** A caution counts as heard only once it has been said to its end. */
+  function settleVoice(): void {
+    if (saying && saying.through !== channel()) {
+      cutOff();
+    } else if (saying && saying.until <= clock.monotonic()) {
+      if (saying.cautionOf) {
+        listener.cautionHeard(saying.cautionOf);
+      }
+      saying = null;
+    }
+  }
+
+  const plan = ({ timeline, progress }: PlayerState): Cue[] =>
+    planCues(timeline, progress, listener.preferences().cautionsMet);
+
+  return {
+    follow(state) {
+      const { timeline, progress } = state;
+      const here = `${progress.turnIndex} ${phaseOf(progress, timeline)}`;
+      if (here !== place) {
+        place = here;
+        coming = null;
+        mark(changeKindOf(state));
+      }
+      settleVoice();
+      if (saying) {
+        return;
+      }
+      // Planned only once the voice is free, so that the words fit the time really left.
+      const now = secondsIntoPhase(timeline, progress);
+      coming = withoutStale(coming ?? plan(state), now);
+      const [next] = coming;
+      if (next && next.at <= now) {
+        coming.shift();
+        say(next.text, next.hasCaution ? turnOf(state).movement.id : undefined);
+      }
+    },
+    replan(state) {
+      const now = secondsIntoPhase(state.timeline, state.progress);
+      coming &&= plan(state).filter((cue) => cue.at > now);
+    },
+    hush() {
+      place = null;
+      cutOff();
+    },
+    finish() {
+      place = null;
+      mark('finish');
+      say(i18n.t('voice.finished'));
+    },
+  };
+}

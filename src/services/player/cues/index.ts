@@ -1,0 +1,52 @@
+/** Plans what the voice says, from the timeline and her place in it. */
+import { wordsFor } from '../../../catalog/movements';
+import { i18n } from '../../../i18n';
+import type { Progress } from '../../../types/player';
+import { phaseOf, SECOND, workLength } from '../progress';
+import type { Turn } from '../timeline';
+import { type Cue, endOf } from './cue';
+import { gapCues } from './gapCues';
+import { workCues } from './workCues';
+
+export { type Cue, speakingSeconds } from './cue';
+
+/** A cue that cannot be started within this many seconds of its time is dropped. */
+const STALE_AFTER = 1;
+
+/** Her place in the current phase, on the scale of its cues' `at`. */
+export function secondsIntoPhase(timeline: readonly Turn[], progress: Progress): number {
+  const { gap, worked, waited } = progress;
+  const elapsed = { gap: gap.length - gap.left, work: worked, waiting: waited };
+  return elapsed[phaseOf(progress, timeline)] / SECOND;
+}
+
+export const withoutStale = (cues: Cue[], seconds: number): Cue[] =>
+  cues.filter((cue) => cue.at + STALE_AFTER >= seconds);
+
+/** The cues from here to the end of the phase that she is in. */
+export function planCues(
+  timeline: readonly Turn[],
+  progress: Progress,
+  cautionsMet: readonly string[]
+): Cue[] {
+  const turn = timeline[progress.turnIndex];
+  const now = secondsIntoPhase(timeline, progress);
+  const caution = cautionsMet.includes(turn.movement.id)
+    ? undefined
+    : wordsFor(turn.movement.id, turn.side ?? undefined).caution?.spoken;
+  switch (phaseOf(progress, timeline)) {
+    case 'gap':
+      return gapCues(timeline, progress, caution);
+    case 'waiting':
+      return [{ at: now, text: i18n.t('voice.tapDone') }];
+    case 'work': {
+      const seconds = workLength(progress, timeline) / SECOND;
+      const cues = withoutStale(workCues(turn, seconds, caution), now);
+      // After a pause no step may be due, and she still needs to hear when to go on.
+      const carryOn = { at: now, text: i18n.t(`voice.carryOn.${turn.movement.rhythm}`) };
+      const isWanted =
+        progress.gap.kind === 'resume' && endOf(carryOn) <= (cues[0]?.at ?? seconds);
+      return isWanted ? [carryOn, ...cues] : cues;
+    }
+  }
+}

@@ -1,0 +1,173 @@
+/** Runs one session: feeds the machine from the clock, and keeps voice, screen and store in step. */
+import type { Device, Signal, Unsubscribe } from '../../types/device';
+import type { Checkpoint, Outcome } from '../../types/player';
+import type { ItemPlan } from '../../types/records';
+import { createSignal } from '../signal';
+import { timestamp } from '../time/clock';
+import { createAnnouncer, type CueDevice, type Listener } from './announcer';
+import {
+  advance,
+  type Command,
+  isRunning,
+  obey,
+  type PlayerState,
+  turnOf,
+  withItemSwapped,
+} from './machine';
+import { SECOND } from './progress';
+import { timelineOf } from './timeline';
+
+/** 30 ticks a second: one for each frame of the figure. */
+const TICK = 33;
+/** Leaves room for a slow write within the 5 s that a kill may cost her. */
+const SAVE_EVERY = 3 * SECOND;
+
+type PlayerDevice = CueDevice & Pick<Device, 'appActive' | 'keepAwake'>;
+
+export interface PlayerHost extends Listener {
+  save(checkpoint: Checkpoint): void;
+  /** Called once, straight after the last save. */
+  close(outcome: Outcome): void;
+}
+
+export interface Player {
+  state: Signal<PlayerState>;
+  /** Seconds into the current turn's work, for the figure. */
+  seconds: Signal<number>;
+  send(command: Command): void;
+  /** Puts another item in the current one's place, for this session only. */
+  swap(item: ItemPlan): void;
+  /** Time passes from now until the returned function is called. */
+  attach(): Unsubscribe;
+}
+
+/** A new session plays at once. One that she comes back to opens paused. */
+export function createPlayer(
+  opened: Checkpoint,
+  device: PlayerDevice,
+  host: PlayerHost
+): Player {
+  const { clock, appActive } = device;
+  const announcer = createAnnouncer(device, host);
+  const state = createSignal<PlayerState>({
+    timeline: timelineOf(opened.routine.items, opened.restSeconds),
+    progress: opened.progress,
+    paused: opened.progress.active > 0 || !appActive.get(),
+    confirming: false,
+    outcome: null,
+  });
+  const seconds = createSignal(opened.progress.worked / SECOND);
+  let checkpoint = opened;
+  let timer: ReturnType<typeof setInterval> | null = null;
+  let countedUntil = 0;
+  let attached = false;
+
+  function save(): void {
+    const { progress } = state.get();
+    if (progress !== checkpoint.progress) {
+      checkpoint = { ...checkpoint, progress, savedAt: timestamp(clock) };
+      host.save(checkpoint);
+    }
+  }
+
+  function setTicking(on: boolean): void {
+    if (on && timer === null) {
+      countedUntil = Math.round(clock.monotonic());
+      timer = setInterval(tick, TICK);
+      device.keepAwake(true);
+    } else if (!on && timer !== null) {
+      clearInterval(timer);
+      timer = null;
+      device.keepAwake(false);
+      announcer.hush();
+    }
+  }
+
+  function moveTo(next: PlayerState): void {
+    const { progress, outcome } = next;
+    const running = attached && isRunning(next);
+    state.set(next);
+    seconds.set(progress.worked / SECOND);
+    setTicking(running);
+    if (running) {
+      announcer.follow(next);
+    }
+    if (
+      !running ||
+      progress.turnIndex !== checkpoint.progress.turnIndex ||
+      progress.active - checkpoint.progress.active >= SAVE_EVERY
+    ) {
+      save();
+    }
+    if (outcome === 'completed') {
+      announcer.finish();
+    }
+    if (outcome) {
+      host.close(outcome);
+    }
+  }
+
+  /** Adds up the clock's differences, never ticks: timers run late. */
+  function caughtUp(): PlayerState {
+    if (timer === null) {
+      return state.get();
+    }
+    const elapsed = Math.round(clock.monotonic()) - countedUntil;
+    countedUntil += elapsed;
+    return advance(state.get(), elapsed, host.preferences().handsFree);
+  }
+
+  function tick(): void {
+    moveTo(caughtUp());
+  }
+
+  function send(command: Command): void {
+    if (state.get().outcome) {
+      return;
+    }
+    const before = caughtUp();
+    const after = obey(before, command);
+    if (command === 'extend') {
+      announcer.replan(after);
+    } else if (after !== before) {
+      announcer.hush();
+    }
+    moveTo(after);
+    save();
+  }
+
+  return {
+    state,
+    seconds,
+    send,
+    swap(item) {
+      send('pause');
+      if (state.get().outcome) {
+        return;
+      }
+      const { routine, restSeconds } = checkpoint;
+      const { itemIndex } = turnOf(state.get());
+      const items = routine.items.map((kept, index) =>
+        index === itemIndex ? item : kept
+      );
+      checkpoint = { ...checkpoint, routine: { ...routine, items } };
+      moveTo(withItemSwapped(state.get(), timelineOf(items, restSeconds)));
+    },
+    attach() {
+      attached = true;
+      setTicking(isRunning(state.get()));
+      const unsubscribe = appActive.subscribe(() => {
+        if (!appActive.get()) {
+          send('pause');
+        }
+      });
+      return () => {
+        attached = false;
+        unsubscribe();
+        if (timer !== null) {
+          tick();
+        }
+      };
+    },
+  };
+}
