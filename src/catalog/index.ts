@@ -1,2 +1,11 @@
 /** The content that ships with the app. */
 export { isKnownMovement, movementById, movements, wordsFor } from './movements';
+export { builtinRoutines, findBuiltin, type CatalogRoutine } from './routines';
+export {
+  areasOf,
+  defaultPlan,
+  itemsPerArea,
+  movementOf,
+  needsFloor,
+  numberedItems,
+} from './routines/items';

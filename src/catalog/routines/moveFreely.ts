@@ -1,0 +1,139 @@
+/** Routines for moving freely: mostly circles, swings and turns, with fewer holds. */
+import type { RoutineSheet } from './sheet';
+
+export const moveFreely: RoutineSheet[] = [
+  {
+    id: 'f74ce04e-fe7c-4f98-853d-5c4862bf8a00',
+    name: 'morning',
+    minutes: 5,
+    cover: 'sweeping-breath',
+    sequence: `shoulder-rolls standing-twist hip-circles heel-toe-rock slow-march
+      side-reach sweeping-breath:40`,
+  },
+  {
+    id: 'ad5d93b3-c64e-4806-a7e3-31281d871800',
+    name: 'reachBendTurn',
+    minutes: 10,
+    cover: 'side-lunge-stretch',
+    sequence: `shoulder-rolls neck-half-circles arm-circles standing-twist hip-circles
+      heel-toe-rock leg-swings side-reach side-lunge-stretch ankle-circles
+      seated-knee-hug sweeping-breath`,
+  },
+  {
+    id: '0c5d8c1a-732c-43e9-bb43-cac708f77b00',
+    name: 'everyWhichWay',
+    minutes: 15,
+    cover: 'goalpost-arms',
+    sequence: `slow-march heel-toe-rock shoulder-rolls neck-turn goalpost-arms
+      standing-twist hip-circles leg-swings side-lunge-stretch side-reach
+      seated-cat-cow point-and-flex seated-figure-four seated-twist
+      sweeping-breath:60`,
+  },
+  {
+    id: 'cfc89549-5143-4bf5-94fe-5037df094100',
+    name: 'freeShoulders',
+    minutes: 5,
+    cover: 'arm-circles',
+    sequence: `shoulder-rolls arm-circles neck-turn:3 goalpost-arms side-reach self-hug`,
+  },
+  {
+    id: '36569e02-d58c-493d-913f-adceabd03600',
+    name: 'turnWithEase',
+    minutes: 10,
+    cover: 'standing-twist',
+    sequence: `shoulder-rolls arm-circles standing-twist neck-turn goalpost-arms
+      side-reach seated-cat-cow neck-half-circles seated-twist ear-to-shoulder
+      sweeping-breath`,
+  },
+  {
+    id: '20efaca3-7271-4133-baf6-5e1a09731a00',
+    name: 'topShelf',
+    minutes: 15,
+    cover: 'overhead-elbow-stretch',
+    sequence: `shoulder-rolls shrug-and-release neck-turn arm-circles standing-twist
+      goalpost-arms wall-angel wall-chest-stretch overhead-elbow-stretch
+      side-reach seated-cat-cow seated-back-arch seated-twist
+      diagonal-neck-stretch overhead-reach sweeping-breath`,
+  },
+  {
+    id: '45bdc540-c5ea-4c3e-9e61-3db853194200',
+    name: 'beforeAWalk',
+    minutes: 5,
+    cover: 'slow-march',
+    sequence: `slow-march heel-toe-rock hip-circles leg-swings heel-raises:8
+      standing-quad:20`,
+  },
+  {
+    id: '4d9b2f34-17ec-4fad-9196-1b919d153000',
+    name: 'springInYourStep',
+    minutes: 10,
+    cover: 'sit-to-stand',
+    sequence: `seated-pelvic-rock ankle-circles toe-lifts sit-to-stand slow-march
+      heel-toe-rock hip-circles leg-swings side-lunge-stretch standing-quad
+      wall-calf-stretch`,
+  },
+  {
+    id: 'eba5d0d3-2bfa-419f-a4a7-44f29e226c00',
+    name: 'longerStride',
+    minutes: 15,
+    cover: 'leg-swings',
+    sequence: `slow-march heel-toe-rock hip-circles leg-swings mini-squat heel-raises
+      side-lunge-stretch standing-hip-flexor bent-knee-calf seated-pelvic-rock
+      ankle-circles point-and-flex seated-hamstring seated-figure-four
+      seated-fold`,
+  },
+  {
+    id: '29082a72-4b1f-426b-b3a5-fdb8508cc700',
+    name: 'allOnAChair',
+    minutes: 10,
+    cover: 'seated-knee-hug',
+    sequence: `shoulder-rolls seated-pelvic-rock seated-cat-cow ankle-circles toe-lifts
+      side-reach seated-twist seated-knee-hug seated-hamstring ear-to-shoulder
+      sweeping-breath`,
+  },
+  {
+    id: '69fcdffc-d776-4ec7-aea7-ff78eedb0600',
+    name: 'nimbleFeet',
+    minutes: 10,
+    cover: 'point-and-flex',
+    sequence: `ankle-circles point-and-flex toe-lifts top-of-foot-stretch heel-toe-rock
+      heel-raises one-leg-balance bent-knee-calf:30 wall-sole-stretch:30`,
+  },
+  {
+    id: 'c2fd29ca-2187-4719-9daf-4cc2052bb100',
+    name: 'matFlow',
+    minutes: 10,
+    cover: 'cat-cow',
+    sequence: `cat-cow inner-thigh-rock thread-the-needle low-lunge knee-sways
+      open-book pelvic-tilt:8 full-body-reach resting-breath`,
+  },
+  {
+    id: '96601c34-a07e-47e5-b9af-3d29cfcd3000',
+    name: 'longFlow',
+    minutes: 15,
+    premium: true,
+    cover: 'low-lunge',
+    sequence: `shoulder-rolls standing-twist hip-circles cat-cow inner-thigh-rock
+      low-lunge kneeling-hamstring kneeling-toe-stretch knee-sways
+      cross-legged-side-bend wide-leg-reach open-book bridge lying-twist
+      resting-breath`,
+  },
+  {
+    id: 'adcc77d3-8c38-4add-a3d5-87c112d45100',
+    name: 'suppleSpine',
+    minutes: 5,
+    premium: true,
+    cover: 'sphinx',
+    sequence: `cat-cow childs-pose-side:20 sphinx open-book both-knees-hug`,
+  },
+  {
+    id: 'e8966fb3-9100-4c84-8d33-bfbbf63d1300',
+    name: 'bendWithEase',
+    minutes: 15,
+    premium: true,
+    cover: 'one-leg-reach',
+    sequence: `hip-circles standing-back-arch hip-hinge cat-cow inner-thigh-rock
+      low-lunge kneeling-hamstring knee-sways one-leg-reach wide-leg-reach
+      pelvic-tilt lying-hamstring knee-to-chest resting-breath`,
+  },
+];

@@ -1,0 +1,16 @@
+/** The short form in which a built-in routine is written. */
+import type { routines } from '../../i18n/en/routines';
+import type { Minutes } from '../../types/records';
+
+export interface RoutineSheet {
+  /** Sessions refer to it, so it never changes. Ends in 00: its items count on from there. */
+  id: string;
+  /** The key of its title and blurb. */
+  name: keyof typeof routines;
+  minutes: Minutes;
+  premium?: true;
+  /** The movement whose picture stands for it. */
+  cover: string;
+  /** Movement ids in order. `id:20` sets a target other than the movement's own. */
+  sequence: string;
+}
