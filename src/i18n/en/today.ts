@@ -1,2 +1,47 @@
-/** Today. */
-export const today = {};
+/** Today, and the movements that she has left out of it. */
+export const today = {
+  greeting: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
+  areas: { all: 'whole body', list: '{{others}} and {{last}}' },
+  reason: {
+    ease_stiffness: 'To ease stiffness in your {{areas}}.',
+    posture: 'For your {{areas}}, with posture in mind.',
+    move_freely: 'To get your {{areas}} moving more freely.',
+    unwind: 'For your {{areas}}, to help you unwind.',
+    plain: 'For your {{areas}}.',
+    elsewhere: 'A change from your usual areas.',
+  },
+  composedTitles: {
+    ease_stiffness: [
+      'Loosen up',
+      'A little more give',
+      'Ease into it',
+      'Shake it loose',
+      'Stretch it out',
+    ],
+    posture: [
+      'Lift and lengthen',
+      'Line yourself up',
+      'Upright, lightly',
+      'Well supported',
+      'In good balance',
+    ],
+    move_freely: [
+      'Room to move',
+      'Round and about',
+      'Light and loose',
+      'Keep it moving',
+      'Limber up',
+    ],
+    unwind: [
+      'A quiet moment',
+      'Soften and settle',
+      'Breathe out',
+      'No hurry',
+      'Let it go',
+    ],
+  },
+};

@@ -1,0 +1,17 @@
+/** What she has ruled out. The suggestion, Browse, swaps and the picker all ask here. */
+import type { Movement } from '../../types/movement';
+
+/** A Profile is one. */
+export interface Limits {
+  noFloor: boolean;
+  leftOut: readonly string[];
+}
+
+/** The no-floor filter, for a movement or a routine. */
+export const passesFloorFilter = (
+  candidate: { needsFloor: boolean },
+  noFloor: boolean
+): boolean => !(noFloor && candidate.needsFloor);
+
+export const isAllowed = (movement: Movement, { noFloor, leftOut }: Limits): boolean =>
+  passesFloorFilter(movement, noFloor) && !leftOut.includes(movement.id);

@@ -1,0 +1,28 @@
+/** Changes to one item: its target, its side or its movement. */
+import clamp from 'lodash-es/clamp';
+
+import { TARGET_LIMITS } from '../../../contract/values';
+import { defaultPlan, movementOf } from '../../catalog';
+import type { Movement } from '../../types/movement';
+import type { ItemPlan } from '../../types/records';
+
+export type ItemChange = Partial<Pick<ItemPlan, 'target' | 'side'>>;
+
+/** The target lands on a step within its limits. Only a sided movement has one side. */
+export function changedItem<Item extends ItemPlan>(
+  item: Item,
+  { target = item.target, side = item.side }: ItemChange
+): Item {
+  const { min, max, step } = TARGET_LIMITS[item.targetType];
+  return {
+    ...item,
+    target: clamp(Math.round(target / step) * step, min, max),
+    side: movementOf(item).sided ? side : 'both',
+  };
+}
+
+/** The new movement brings its own target. If she was sparing one side, she still is. */
+export const swappedItem = <Item extends ItemPlan>(
+  item: Item,
+  movement: Movement
+): Item => changedItem({ ...item, ...defaultPlan(movement) }, { side: item.side });

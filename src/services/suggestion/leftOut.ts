@@ -1,0 +1,29 @@
+/** Takes the movements that she has left out from a suggestion. */
+import minBy from 'lodash-es/minBy';
+
+import type { ItemPlan, Profile } from '../../types/records';
+import type { Limits } from '../routine/limits';
+import { relaxationOf, replaceItems, substitutesFor } from '../routine/substitution';
+import { areasMissed, worksAny } from './coverage';
+
+export function withoutLeftOut<Item extends ItemPlan>(
+  original: readonly Item[],
+  wishes: Limits & Pick<Profile, 'areas'>
+): Item[] {
+  return replaceItems(
+    original,
+    ({ id }) => wishes.leftOut.includes(id),
+    (items, index) => {
+      const others = items.filter((_, at) => at !== index);
+      const atRisk = areasMissed(others, wishes.areas);
+      // Among equal matches: one that saves an area of hers, then one that works any.
+      return minBy(
+        substitutesFor(items, index, wishes),
+        (substitute) =>
+          4 * relaxationOf(substitute) +
+          (worksAny(substitute.movement, atRisk) ? 0 : 2) +
+          (worksAny(substitute.movement, wishes.areas) ? 0 : 1)
+      )?.movement;
+    }
+  ).items;
+}

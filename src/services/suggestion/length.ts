@@ -1,0 +1,60 @@
+/** Brings a routine to her length by easing its targets up or down. */
+import minBy from 'lodash-es/minBy';
+
+import { TARGET_LIMITS } from '../../../contract/values';
+import { movementOf } from '../../catalog';
+import type { Movement } from '../../types/movement';
+import type { ItemPlan } from '../../types/records';
+import { routineSeconds } from '../player/timeline';
+import type { Wishes } from './types';
+
+const WINDOW_SECONDS = 5 * 60;
+/** Near enough to be shown as her number of minutes. */
+export const SLACK_SECONDS = 25;
+
+/** Negative when the routine is longer than she asked for. */
+export const secondsToFill = (items: readonly ItemPlan[], wishes: Wishes): number =>
+  wishes.preferredMinutes * 60 - routineSeconds(items, wishes.restSeconds);
+
+export const isNearHerLength = (items: readonly ItemPlan[], wishes: Wishes): boolean =>
+  Math.abs(secondsToFill(items, wishes)) <= WINDOW_SECONDS;
+
+/** The targets that the app may set unasked. She can go further herself. */
+export function doseOf(movement: Movement): { min: number; max: number } {
+  const usual = movement.defaultTarget;
+  if (movement.defaultTargetType === 'reps') {
+    return { min: Math.ceil(usual * 0.6), max: Math.floor(usual * 1.25) };
+  }
+  if (movement.kind === 'breathing') {
+    return { min: 30, max: 120 };
+  }
+  if (movement.kind === 'mobility') {
+    return { min: 20, max: usual + 15 };
+  }
+  const isRestful = usual > 30;
+  return isRestful ? { min: 30, max: 60 } : { min: 15, max: 30 };
+}
+
+export function fitLength(original: readonly ItemPlan[], wishes: Wishes): ItemPlan[] {
+  const items = [...original];
+  const direction = Math.sign(secondsToFill(items, wishes));
+  const nextTarget = (item: ItemPlan): number =>
+    item.target + direction * TARGET_LIMITS[item.targetType].step;
+  const hasRoom = (item: ItemPlan): boolean => {
+    const { min, max } = doseOf(movementOf(item));
+    return nextTarget(item) >= min && nextTarget(item) <= max;
+  };
+
+  while (direction * secondsToFill(items, wishes) > SLACK_SECONDS) {
+    // The item that would stay nearest its usual target gives way first.
+    const item = minBy(
+      items.filter(hasRoom),
+      (each) => (direction * nextTarget(each)) / movementOf(each).defaultTarget
+    );
+    if (!item) {
+      break;
+    }
+    items[items.indexOf(item)] = { ...item, target: nextTarget(item) };
+  }
+  return items;
+}

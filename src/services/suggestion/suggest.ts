@@ -1,0 +1,89 @@
+/** The daily suggestion. The same request always gives the same routine. */
+import { areasOf, itemsPerArea, needsFloor, numberedItems } from '../../catalog';
+import { i18n } from '../../i18n';
+import type { Answers, ItemPlan, LocalDay } from '../../types/records';
+import { REST_SECONDS } from '../player/timeline';
+import { compose } from './compose';
+import { areasMissed } from './coverage';
+import { withoutLeftOut } from './leftOut';
+import { fitLength, isNearHerLength } from './length';
+import { inTurn } from './luck';
+import { bestRoutines } from './ranking';
+import type { Suggestion, Wishes } from './types';
+import { vary } from './variation';
+
+/** Every suggestion has this id, so a screen that shows one follows it when it changes. */
+export const SUGGESTED_ROUTINE_ID = '5f1d7c52-93be-4a60-8c47-2be6a0d91e00';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export interface SuggestionRequest {
+  /** Her Profile, or her answers so far. */
+  answers: Answers & { leftOut?: readonly string[] };
+  day: LocalDay;
+  premium: boolean;
+  restSeconds?: number;
+  /** How many times she has tapped "Try another" today. */
+  attempt?: number;
+}
+
+interface Draft {
+  title: string;
+  items: ItemPlan[];
+  sourceId: string | null;
+}
+
+function copyOfBest(wishes: Wishes, premium: boolean, turn: number): Draft | null {
+  const rotation = bestRoutines(wishes, premium);
+  if (rotation.length === 0) {
+    return null;
+  }
+  const source = inTurn(rotation, turn);
+  const allowed = withoutLeftOut(source.items, wishes);
+  const varied = vary(allowed, wishes, Math.floor(turn / rotation.length));
+  const items = fitLength(varied ?? allowed, wishes);
+  // What she has left out can leave too little of it to keep these promises.
+  const qualifies =
+    (varied !== null || rotation.length > 1) &&
+    isNearHerLength(items, wishes) &&
+    areasMissed(items, wishes.areas).length === 0;
+  return qualifies ? { title: source.title, items, sourceId: source.id } : null;
+}
+
+function composed(wishes: Wishes, turn: number): Draft {
+  const titles = i18n.t(`today.composedTitles.${wishes.focus}`, { returnObjects: true });
+  return {
+    title: inTurn(titles, turn),
+    items: fitLength(compose(wishes, turn), wishes),
+    sourceId: null,
+  };
+}
+
+export function suggest({
+  answers: { focus, areas, preferredMinutes, noFloor, leftOut = [] },
+  day,
+  premium,
+  restSeconds = REST_SECONDS.default,
+  attempt = 0,
+}: SuggestionRequest): Suggestion {
+  const wishes = { focus, areas, preferredMinutes, noFloor, leftOut, restSeconds };
+  const dayStart = new Date(day);
+  // Counted from year 1, so that even a clock reset to 1970 has a turn before its own.
+  const turn = (dayStart.getTime() - Date.parse('0001-01-01')) / DAY_MS + attempt;
+  const { title, items, sourceId } =
+    (attempt === 0 && copyOfBest(wishes, premium, turn)) || composed(wishes, turn);
+  return {
+    sourceId,
+    routine: {
+      id: SUGGESTED_ROUTINE_ID,
+      title,
+      kind: 'suggested',
+      areas: areasOf(items, itemsPerArea(preferredMinutes)),
+      needsFloor: needsFloor(items),
+      premium: false,
+      ownerId: null,
+      updatedAt: dayStart.toISOString(),
+      items: numberedItems(SUGGESTED_ROUTINE_ID, items),
+    },
+  };
+}
