@@ -12,7 +12,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 8,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [1.5, 2, 2.5],
   },
   {
     id: 'seated-cat-cow',
@@ -24,7 +24,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 40,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [4, 4, 2],
   },
   {
     id: 'seated-twist',
@@ -36,7 +36,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 25,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4.5, 4],
   },
   {
     id: 'seated-back-arch',
@@ -48,7 +48,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 6,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
   },
   {
     id: 'seated-fold',
@@ -60,7 +60,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
   },
   {
     id: 'seated-pelvic-rock',
@@ -72,7 +72,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3, 3, 1.5],
   },
   {
     id: 'seated-figure-four',
@@ -84,7 +84,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
   },
   {
     id: 'seated-knee-hug',
@@ -96,7 +96,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 3, 4],
   },
   {
     id: 'seated-hamstring',
@@ -108,7 +108,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
   },
   {
     id: 'seated-leg-straighten',
@@ -120,7 +120,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 8,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
   },
   {
     id: 'seated-inner-thigh',
@@ -132,7 +132,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4.5, 4],
   },
   {
     id: 'ankle-circles',
@@ -144,7 +144,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [5, 5],
   },
   {
     id: 'point-and-flex',
@@ -180,7 +180,7 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
   },
   {
     id: 'seated-sole-stretch',
@@ -192,6 +192,6 @@ export const chair: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 25,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 3.5, 4],
   },
 ];

@@ -11,7 +11,7 @@ export const floorSeated: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 45,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 3.5, 4],
     withoutFloor: 'seated-inner-thigh',
   },
   {
@@ -23,7 +23,7 @@ export const floorSeated: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
     withoutFloor: 'seated-hamstring',
   },
   {
@@ -35,7 +35,7 @@ export const floorSeated: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4, 4],
     withoutFloor: 'seated-inner-thigh',
   },
   {
@@ -47,7 +47,7 @@ export const floorSeated: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 25,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4.5, 4],
     withoutFloor: 'side-reach',
   },
   {
@@ -59,7 +59,7 @@ export const floorSeated: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
     withoutFloor: 'seated-twist',
   },
   {
@@ -71,7 +71,7 @@ export const floorSeated: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 40,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3, 2, 3, 2],
     withoutFloor: 'hip-circles',
   },
 ];

@@ -11,7 +11,7 @@ export const kneeling: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 45,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 3.5, 2],
     withoutFloor: 'seated-cat-cow',
   },
   {
@@ -23,7 +23,7 @@ export const kneeling: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 45,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
     withoutFloor: 'seated-fold',
   },
   {
@@ -35,7 +35,7 @@ export const kneeling: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 25,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4.5, 4],
     withoutFloor: 'side-reach',
   },
   {
@@ -47,7 +47,7 @@ export const kneeling: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
     withoutFloor: 'cross-body-arm',
   },
   {
@@ -59,7 +59,7 @@ export const kneeling: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4, 4],
     withoutFloor: 'long-back-stretch',
   },
   {
@@ -71,7 +71,7 @@ export const kneeling: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 6,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
     withoutFloor: 'hip-extension',
   },
   {
@@ -83,7 +83,7 @@ export const kneeling: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
     withoutFloor: 'standing-hip-flexor',
   },
   {
@@ -95,7 +95,7 @@ export const kneeling: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
     withoutFloor: 'standing-hamstring',
   },
   {
@@ -119,7 +119,7 @@ export const kneeling: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4.5, 4],
     withoutFloor: 'seated-sole-stretch',
   },
 ];

@@ -38,7 +38,7 @@ export const lying: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 3.5, 4],
     withoutFloor: 'standing-quad',
   },
   {
@@ -50,7 +50,7 @@ export const lying: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4.5, 4],
     withoutFloor: 'standing-back-arch',
   },
   {
@@ -62,7 +62,7 @@ export const lying: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 8,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
     withoutFloor: 'blade-squeeze',
   },
   {
@@ -86,7 +86,7 @@ export const lying: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 10,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
     withoutFloor: 'wall-pelvic-tilt',
   },
   {
@@ -98,7 +98,7 @@ export const lying: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 3.5, 4],
     withoutFloor: 'seated-knee-hug',
   },
   {
@@ -110,7 +110,7 @@ export const lying: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4, 4],
     withoutFloor: 'seated-fold',
   },
   {
@@ -122,7 +122,7 @@ export const lying: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 3, 4],
     withoutFloor: 'seated-twist',
   },
   {
@@ -134,7 +134,7 @@ export const lying: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
     withoutFloor: 'seated-figure-four',
   },
   {
@@ -146,7 +146,7 @@ export const lying: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
     withoutFloor: 'seated-hamstring',
   },
   {
@@ -158,7 +158,7 @@ export const lying: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 3.5, 4],
     withoutFloor: 'overhead-reach',
   },
   {
@@ -170,7 +170,7 @@ export const lying: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3, 2, 3, 2],
     withoutFloor: 'neck-turn',
   },
   {

@@ -11,7 +11,7 @@ export const neck: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
   },
   {
     id: 'neck-turn',
@@ -33,7 +33,7 @@ export const neck: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 8,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
   },
   {
     id: 'chin-to-chest',
@@ -55,7 +55,7 @@ export const neck: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4, 4],
   },
   {
     id: 'neck-half-circles',
@@ -66,7 +66,7 @@ export const neck: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [2.5, 2.5, 2.5, 2.5],
   },
   {
     id: 'front-neck-stretch',
@@ -88,6 +88,6 @@ export const neck: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 3,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [4, 2],
   },
 ];

@@ -11,7 +11,7 @@ export const standing: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [7.5, 7.5],
   },
   {
     id: 'standing-twist',
@@ -22,7 +22,7 @@ export const standing: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3, 3, 1.5],
   },
   {
     id: 'standing-back-arch',
@@ -33,7 +33,7 @@ export const standing: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 6,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
   },
   {
     id: 'hip-circles',
@@ -44,7 +44,7 @@ export const standing: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [5, 5],
   },
   {
     id: 'hip-hinge',
@@ -55,6 +55,6 @@ export const standing: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 8,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
   },
 ];

@@ -12,7 +12,7 @@ export const supported: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 25,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4.5, 4],
   },
   {
     id: 'leg-swings',
@@ -25,7 +25,7 @@ export const supported: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [2.5, 1.5, 1],
   },
   {
     id: 'hip-abduction',
@@ -38,7 +38,7 @@ export const supported: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 8,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
   },
   {
     id: 'hip-extension',
@@ -50,7 +50,7 @@ export const supported: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 8,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
   },
   {
     id: 'slow-march',
@@ -62,7 +62,7 @@ export const supported: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [2, 1.5, 2, 2],
   },
   {
     id: 'standing-quad',
@@ -75,7 +75,7 @@ export const supported: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 3.5, 4],
   },
   {
     id: 'heel-raises',
@@ -111,7 +111,7 @@ export const supported: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [2.5, 3, 2],
   },
   {
     id: 'one-leg-balance',
@@ -124,6 +124,6 @@ export const supported: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 3, 4],
   },
 ];

@@ -11,7 +11,7 @@ export const upperBody: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [2, 2, 2],
   },
   {
     id: 'shrug-and-release',
@@ -33,7 +33,7 @@ export const upperBody: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4.5, 4],
   },
   {
     id: 'overhead-elbow-stretch',
@@ -44,7 +44,7 @@ export const upperBody: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 25,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
   },
   {
     id: 'chest-opener',
@@ -55,7 +55,7 @@ export const upperBody: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4, 4],
   },
   {
     id: 'blade-squeeze',
@@ -66,7 +66,7 @@ export const upperBody: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 10,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
   },
   {
     id: 'forward-reach',
@@ -77,7 +77,7 @@ export const upperBody: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4, 4],
   },
   {
     id: 'self-hug',
@@ -88,7 +88,7 @@ export const upperBody: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 3, 4],
   },
   {
     id: 'overhead-reach',
@@ -121,7 +121,7 @@ export const upperBody: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3, 4, 4],
   },
   {
     id: 'belly-breathing',

@@ -37,7 +37,7 @@ export const wall: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
   },
   {
     id: 'long-back-stretch',
@@ -49,7 +49,7 @@ export const wall: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3, 4.5, 4],
   },
   {
     id: 'wall-pelvic-tilt',
@@ -61,7 +61,7 @@ export const wall: MovementFacts[] = [
     defaultTargetType: 'reps',
     defaultTarget: 10,
     rhythm: 'cycle',
-    beats: [3, 3],
+    beats: [3.5, 2.5],
   },
   {
     id: 'standing-hip-flexor',
@@ -74,7 +74,7 @@ export const wall: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
   },
   {
     id: 'standing-hamstring',
@@ -87,7 +87,7 @@ export const wall: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4.5, 4],
   },
   {
     id: 'outer-hip-stretch',
@@ -100,7 +100,7 @@ export const wall: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 25,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4, 4],
   },
   {
     id: 'wall-calf-stretch',
@@ -112,7 +112,7 @@ export const wall: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 30,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 4, 4],
   },
   {
     id: 'bent-knee-calf',
@@ -124,7 +124,7 @@ export const wall: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 25,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [3.5, 4, 4],
   },
   {
     id: 'wall-sole-stretch',
@@ -136,6 +136,6 @@ export const wall: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'hold',
-    beats: [4, 4],
+    beats: [4, 3.5, 4],
   },
 ];

@@ -1,4 +1,284 @@
 /** Movements on a chair. */
 import type { MovementWords } from '../../../types/movement';
 
-export const chair: Record<string, MovementWords> = {};
+export const chair: Record<string, MovementWords> = {
+  'sit-to-stand': {
+    name: 'Sit-to-stand',
+    steps: [
+      'Sit near the chair’s front edge, feet drawn back, arms reaching forwards.',
+      'Lean well forwards.',
+      'Push up to standing.',
+      'Sit back down slowly.',
+    ],
+    feel: 'Feel your thighs and bottom lift you.',
+    breath: 'Breathe out as you rise, and in as you sit.',
+    slip: 'You drop the last little way. Reach your hips back, and land as if on a box of eggs.',
+    easier: 'Push off with your hands, or raise the seat with a firm cushion.',
+    caution: {
+      written:
+        'If your knees are sore, use a higher seat and help with your hands. Set the chair where it cannot slide.',
+      spoken: 'With sore knees, help with your hands.',
+    },
+    description:
+      'Seen from the side, a woman leans forwards from a chair with her arms out in front, stands up fully, and sits down again.',
+  },
+  'seated-cat-cow': {
+    name: 'Seated cat-cow',
+    steps: [
+      'Sit forwards on the chair, with your hands on your knees.',
+      'Breathe in, arching your back and lifting your chest.',
+      'Breathe out, rounding your back and looking down.',
+      'Come back to upright.',
+    ],
+    feel: 'Feel your whole back curl and uncurl.',
+    breath: 'Let each breath last as long as the movement it goes with.',
+    slip: 'Only your head moves. Start each curve at your hips, and let your head arrive last.',
+    easier: 'Keep looking ahead, and make both curves small.',
+    caution: {
+      written:
+        'If you have osteoporosis, move between upright and a gentle arch, and leave out the rounding.',
+      spoken: 'With osteoporosis, leave out the rounding.',
+    },
+    description:
+      'Seen from the side, a woman on a chair with her hands on her knees arches her back and looks up, then rounds it and looks down.',
+  },
+  'seated-twist': {
+    name: 'Seated twist',
+    steps: [
+      'Sit tall on the chair, with both feet flat.',
+      'Bring your {{other}} hand to your {{side}} knee.',
+      'Turn to the {{side}}, holding the seat behind you.',
+      'Stay here, gazing softly past your shoulder.',
+    ],
+    feel: 'Feel it wind through your waist and ribs.',
+    breath: 'Grow taller as you breathe in, and ease round as you breathe out.',
+    slip: 'Your arms haul you round. Turn only as far as you could without them.',
+    easier: 'Cross your arms on your chest, and turn halfway.',
+    caution: {
+      written:
+        'If you have osteoporosis, stop well short of your full turn, and do not pull with your hands.',
+      spoken: 'With osteoporosis, turn only halfway.',
+    },
+    description:
+      'A woman on a chair turns her chest and head to the {{side}}, with one hand on her opposite knee and the other on the seat behind her.',
+  },
+  'seated-back-arch': {
+    name: 'Seated upper back arch',
+    steps: [
+      'Sit right back in the chair, hands cradling your head, elbows wide.',
+      'Lift your chest and arch over the backrest.',
+      'Bring yourself gently upright.',
+    ],
+    feel: 'Feel your upper back bend and chest open.',
+    breath: 'Take a full breath in as you arch, and let it out as you return.',
+    slip: 'You pull on your head, or let it fall back. Let it lie in your hands, in line with your back.',
+    easier: 'Cross your arms on your chest, and lift it just a little.',
+    description:
+      'Seen from the side, a seated woman with her hands behind her head leans her upper back over the top of the chair.',
+  },
+  'seated-fold': {
+    name: 'Seated forward fold',
+    steps: [
+      'Sit with your feet planted apart and your hands on your thighs.',
+      'Lean forwards, sliding your hands down your shins.',
+      'Let your back round and your head hang.',
+      'Rest here, draped over your legs.',
+    ],
+    feel: 'Feel it spread across your lower back.',
+    breath:
+      'Breathe into the back of your waist. When you finish, come up slowly on a breath in.',
+    slip: 'You hold your head up to look ahead. Let it go, and look under the chair.',
+    easier: 'Stop with your forearms resting on your thighs.',
+    caution: {
+      written:
+        'If you have osteoporosis, avoid folding this deeply. Rest your forearms on your thighs and keep your back long instead.',
+      spoken: 'With osteoporosis, stay up on your forearms.',
+    },
+    description:
+      'Seen from the side, a woman on a chair folds over her thighs, with her head hanging and her hands near her ankles.',
+  },
+  'seated-pelvic-rock': {
+    name: 'Seated pelvic rock',
+    steps: [
+      'Perch on the front of the chair, with your hands on your hips.',
+      'Roll your hips forwards, hollowing your back.',
+      'Roll them back, tucking your tailbone under.',
+      'Find the middle.',
+    ],
+    feel: 'Feel a small rocking low in your back.',
+    breath: 'Breathe in to roll forwards, and out to roll back.',
+    slip: 'Your whole body sways. Keep your shoulders still, as if tipping a bowl of water held in your hips.',
+    easier: 'Sit on a folded towel, and make the rocking tiny.',
+    description:
+      'Seen from the side, a seated woman with her hands on her hips tips them forwards and backwards, while her head stays level.',
+  },
+  'seated-figure-four': {
+    name: 'Seated figure four',
+    steps: [
+      'Sit towards the chair’s front, feet below your knees.',
+      'Lay your {{side}} ankle across your {{other}} thigh.',
+      'Hands on your shin, tip forwards from your hips.',
+      'Hold here, letting your {{side}} knee fall open.',
+    ],
+    feel: 'Feel it deep in your {{side}} hip.',
+    breath: 'Breathe low and slow, and let the hip unclench as you breathe out.',
+    slip: 'You push the top knee down. Let it find its own level, with your toes drawn back.',
+    easier: 'Straighten your lower leg, and cross at the shin instead.',
+    caution: {
+      written:
+        'Crossing one leg over can stir up pelvic pain. If you have it, cross only at the ankles or leave this one out.',
+      spoken: 'With pelvic pain, cross only your ankles.',
+    },
+    description:
+      'A woman on a chair rests her {{side}} ankle on her other thigh, knee out to the side, and leans forwards with a straight back.',
+  },
+  'seated-knee-hug': {
+    name: 'Seated knee hug',
+    steps: [
+      'Sit well back in the chair, with both feet down.',
+      'Lift your {{side}} knee into both hands.',
+      'Draw it in towards your chest.',
+      'Keep hugging, and sit up tall.',
+    ],
+    feel: 'Feel it in your {{side}} hip and lower back.',
+    breath:
+      'Give the knee some room as you breathe in, and gather it closer as you breathe out.',
+    slip: 'You curl down to meet your knee. Stay against the backrest, and bring the knee to you.',
+    easier: 'Hold underneath your thigh, and lift it less.',
+    description:
+      'Seen from the side, a woman sits upright on a chair and hugs her {{side}} knee to her chest with both hands.',
+  },
+  'seated-hamstring': {
+    name: 'Seated hamstring stretch',
+    steps: [
+      'Perch on the chair, hands on your {{other}} thigh.',
+      'Straighten your {{side}} leg, heel down and toes up.',
+      'Tip your chest forwards, keeping your back long.',
+      'Stay where you first feel the stretch.',
+    ],
+    feel: 'Feel it along the back of your {{side}} leg.',
+    breath:
+      'Take slow breaths, and wait for the tightness to ease before you lean further.',
+    slip: 'Your head dives towards your knee. Look at the floor beyond your toes.',
+    easier: 'Keep a bend in your {{side}} knee, and let the foot relax.',
+    caution: {
+      written:
+        'If you have osteoporosis, keep the lean small and your back straight, and do not reach for your foot.',
+      spoken: 'With osteoporosis, keep the lean small.',
+    },
+    description:
+      'Seen from the side, a woman on the edge of a chair leans towards her straight {{side}} leg, its heel on the floor and toes up.',
+  },
+  'seated-leg-straighten': {
+    name: 'Seated leg straighten',
+    steps: [
+      'Sit back in the chair and hold the sides of the seat.',
+      'Straighten your {{side}} leg out in front.',
+      'Bend it slowly back down.',
+    ],
+    feel: 'Feel the top of your {{side}} thigh working.',
+    breath: 'Breathe out as your leg straightens, and in as it bends.',
+    slip: 'You slump backwards to raise the foot. Sit tall, and leave your thigh on the seat.',
+    easier: 'Straighten partway, or slide your heel out along the floor.',
+    description:
+      'Seen from the side, a woman sits upright on a chair and raises her {{side}} foot until the leg points straight ahead.',
+  },
+  'seated-inner-thigh': {
+    name: 'Seated inner thigh stretch',
+    steps: [
+      'Sit on the chair’s front edge, with a hand on each knee.',
+      'Walk your feet wide, toes turned out.',
+      'Lean in a little and ease your knees apart.',
+      'Hold here, with your chest lifted.',
+    ],
+    feel: 'Feel it along both inner thighs.',
+    breath: 'Breathe down into your belly, and let your thighs widen as you breathe out.',
+    slip: 'Your knees roll in while your feet stay wide. Keep each knee above its ankle.',
+    easier: 'Take your feet less wide, and stay upright.',
+    caution: {
+      written:
+        'Wide knees can make pelvic pain worse. If you have it, open only a little and do not press.',
+      spoken: 'With pelvic pain, open only a little.',
+    },
+    description:
+      'A woman faces forwards on a chair with her feet and knees wide apart, her hands easing her knees outwards.',
+  },
+  'ankle-circles': {
+    name: 'Ankle circles',
+    steps: [
+      'Sit and lift your {{side}} foot off the floor.',
+      'Draw a slow circle outwards with your big toe.',
+      'Now circle inwards, as round as you can.',
+    ],
+    feel: 'Feel it all around your {{side}} ankle.',
+    breath: 'Take about one easy breath to each circle.',
+    slip: 'Your whole leg stirs. Keep your shin still, so that only the foot moves.',
+    easier: 'Rest your heel on the floor and circle from there.',
+    description:
+      'A seated woman holds her {{side}} foot just off the floor and circles it at the ankle, one way and then the other.',
+  },
+  'point-and-flex': {
+    name: 'Point and flex',
+    steps: [
+      'Sit and hold your {{side}} leg out, toes up.',
+      'Point your toes away.',
+      'Pull them back up.',
+    ],
+    feel: 'Feel your {{side}} shin, then your calf.',
+    breath: 'Breathe at your own pace, with no need to match your foot.',
+    slip: 'Your toes curl tight and cramp. Point from the ankle, and leave them long.',
+    easier: 'Let your heel rest on the floor.',
+    description:
+      'A seated woman holds her {{side}} leg out in front and tips the foot away from her, then back towards her shin.',
+  },
+  'toe-lifts': {
+    name: 'Seated toe lifts',
+    steps: [
+      'Sit with both feet flat on the floor, side by side.',
+      'Heels down, toes up.',
+      'Lay them down again.',
+    ],
+    feel: 'Feel the fronts of both shins working.',
+    breath: 'Keep your breath flowing, about one to each lift.',
+    slip: 'You rock backwards to help. Sit still, and lift from your ankles.',
+    easier: 'Move your feet further forwards, or lift one at a time.',
+    description:
+      'A seated woman keeps both heels on the floor and lifts the fronts of both feet together.',
+  },
+  'top-of-foot-stretch': {
+    name: 'Top of foot stretch',
+    steps: [
+      'Sit near the front of the chair, holding the seat.',
+      'Slide your {{side}} foot back beneath the chair.',
+      'Roll the tops of your toes onto the floor.',
+      'Hold here, easing your ankle forwards.',
+    ],
+    feel: 'Feel it over the top of your {{side}} foot.',
+    breath: 'Breathe gently. If your sole starts to cramp, let go for a breath.',
+    slip: 'Your heel flops out to one side. Keep it in line with your shin.',
+    easier: 'Rest your toes on a cushion, without pressing.',
+    description:
+      'A seated woman has her {{side}} foot tucked under the chair, with her toes pointing backwards and their tops on the floor.',
+  },
+  'seated-sole-stretch': {
+    name: 'Seated sole stretch',
+    steps: [
+      'Sit with your {{side}} ankle on your {{other}} thigh.',
+      'Wrap your {{side}} hand around those toes.',
+      'Bend them gently back towards your shin.',
+      'Keep them there while your arch lengthens.',
+    ],
+    feel: 'Feel it through the arch of your {{side}} foot.',
+    breath:
+      'Breathe slowly, and loosen your grip a little whenever you notice it tighten.',
+    slip: 'You catch only the tips. Hold all five toes at their base, the big one too.',
+    easier: 'Leave the foot on the floor, and lift its heel so that your toes bend.',
+    caution: {
+      written:
+        'If you have pelvic pain, do not cross your leg. Keep your toes on the floor and lift the heel instead.',
+      spoken: 'With pelvic pain, keep your foot down.',
+    },
+    description:
+      'A woman sits upright with her {{side}} ankle on her other thigh, and draws the toes back with her hand.',
+  },
+};
