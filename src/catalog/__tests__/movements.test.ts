@@ -1,4 +1,6 @@
 /** The catalog's movements: their facts, their pace, and the words that go with them. */
+import sum from 'lodash-es/sum';
+
 import { TARGET_LIMITS } from '../../../contract/values';
 import { movementWords } from '../../i18n/en/movements';
 import type { Movement, MovementWords } from '../../types/movement';
@@ -8,7 +10,6 @@ const WORDS_A_SECOND = 150 / 60;
 const PLACEHOLDER = /\{\{(side|other)\}\}/;
 
 const countWords = (text = '') => text.split(' ').filter(Boolean).length;
-const total = (beats: number[]) => beats.reduce((sum, beat) => sum + beat, 0);
 const sentencesOf = (text: string) => text.split(/(?<=[.?]) /);
 const repeatsIn = (values: string[]) =>
   values.filter((value, index) => values.indexOf(value) !== index);
@@ -100,8 +101,7 @@ describe('pace', () => {
     expect(
       idsWhere(
         ({ rhythm, beats, defaultTarget }) =>
-          rhythm === 'hold' &&
-          total(beats.slice(0, -1)) > Math.min(8, 0.4 * defaultTarget)
+          rhythm === 'hold' && sum(beats.slice(0, -1)) > Math.min(8, 0.4 * defaultTarget)
       )
     ).toEqual([]);
   });
@@ -109,7 +109,7 @@ describe('pace', () => {
   it('counts only cycles in reps: 6 s for strength, 4 to 8 s otherwise', () => {
     expect(
       idsWhere(({ defaultTargetType, rhythm, beats, isStrength }) => {
-        const rep = total(beats);
+        const rep = sum(beats);
         const isPaced = isStrength ? rep === 6 : rep >= 4 && rep <= 8;
         return defaultTargetType === 'reps' && !(rhythm === 'cycle' && isPaced);
       })
@@ -122,7 +122,7 @@ describe('pace', () => {
         ({ defaultTargetType, defaultTarget, rhythm, beats }) =>
           defaultTargetType === 'seconds' &&
           rhythm === 'cycle' &&
-          defaultTarget % total(beats) !== 0
+          defaultTarget % sum(beats) !== 0
       )
     ).toEqual([]);
   });
@@ -301,12 +301,13 @@ describe('wording', () => {
     expect(sentences.filter((sentence) => !/^[A-Z].*\.$/.test(sentence))).toEqual([]);
   });
 
-  it('says where to feel it in 9 words, and each tip in two sentences', () => {
+  it('says the feel in 9 words, the breath in 10, and each tip in two sentences', () => {
     expect(
       idsWhere(({ id }) => {
         const { feel, breath, slip, easier } = wordsFor(id);
         return (
           countWords(feel) > 9 ||
+          countWords(breath) > 10 ||
           [breath, slip, easier].some((tip) => sentencesOf(tip).length > 2)
         );
       })

@@ -31,7 +31,7 @@ export const chair: Record<string, MovementWords> = {
       'Come back to upright.',
     ],
     feel: 'Feel your whole back curl and uncurl.',
-    breath: 'Let each breath last as long as the movement it goes with.',
+    breath: 'Let each breath last as long as its curve.',
     slip: 'Only your head moves. Start each curve at your hips, and let your head arrive last.',
     easier: 'Keep looking ahead, and make both curves small.',
     caution: {
@@ -51,7 +51,7 @@ export const chair: Record<string, MovementWords> = {
       'Stay here, gazing softly past your shoulder.',
     ],
     feel: 'Feel it wind through your waist and ribs.',
-    breath: 'Grow taller as you breathe in, and ease round as you breathe out.',
+    breath: 'Breathe in to grow taller, and out to ease round.',
     slip: 'Your arms haul you round. Turn only as far as you could without them.',
     easier: 'Cross your arms on your chest, and turn halfway.',
     caution: {
@@ -70,7 +70,7 @@ export const chair: Record<string, MovementWords> = {
       'Bring yourself gently upright.',
     ],
     feel: 'Feel your upper back bend and chest open.',
-    breath: 'Take a full breath in as you arch, and let it out as you return.',
+    breath: 'Take a full breath in as you arch.',
     slip: 'You pull on your head, or let it fall back. Let it lie in your hands, in line with your back.',
     easier: 'Cross your arms on your chest, and lift it just a little.',
     description:
@@ -85,8 +85,7 @@ export const chair: Record<string, MovementWords> = {
       'Rest here, draped over your legs.',
     ],
     feel: 'Feel it spread across your lower back.',
-    breath:
-      'Breathe into the back of your waist. When you finish, come up slowly on a breath in.',
+    breath: 'Breathe into your back, and come up slowly afterwards.',
     slip: 'You hold your head up to look ahead. Let it go, and look under the chair.',
     easier: 'Stop with your forearms resting on your thighs.',
     caution: {
@@ -121,7 +120,7 @@ export const chair: Record<string, MovementWords> = {
       'Hold here, letting your {{side}} knee fall open.',
     ],
     feel: 'Feel it deep in your {{side}} hip.',
-    breath: 'Breathe low and slow, and let the hip unclench as you breathe out.',
+    breath: 'Breathe low and slow, and let the hip unclench.',
     slip: 'You push the top knee down. Let it find its own level, with your toes drawn back.',
     easier: 'Straighten your lower leg, and cross at the shin instead.',
     caution: {
@@ -141,8 +140,7 @@ export const chair: Record<string, MovementWords> = {
       'Keep hugging, and sit up tall.',
     ],
     feel: 'Feel it in your {{side}} hip and lower back.',
-    breath:
-      'Give the knee some room as you breathe in, and gather it closer as you breathe out.',
+    breath: 'Gather your knee a little closer as you breathe out.',
     slip: 'You curl down to meet your knee. Stay against the backrest, and bring the knee to you.',
     easier: 'Hold underneath your thigh, and lift it less.',
     description:
@@ -157,8 +155,7 @@ export const chair: Record<string, MovementWords> = {
       'Stay where you first feel the stretch.',
     ],
     feel: 'Feel it along the back of your {{side}} leg.',
-    breath:
-      'Take slow breaths, and wait for the tightness to ease before you lean further.',
+    breath: 'Take slow breaths, and wait for the tightness to ease.',
     slip: 'Your head dives towards your knee. Look at the floor beyond your toes.',
     easier: 'Keep a bend in your {{side}} knee, and let the foot relax.',
     caution: {
@@ -177,7 +174,7 @@ export const chair: Record<string, MovementWords> = {
       'Bend it slowly back down.',
     ],
     feel: 'Feel the top of your {{side}} thigh working.',
-    breath: 'Breathe out as your leg straightens, and in as it bends.',
+    breath: 'Breathe out to straighten, and in to bend.',
     slip: 'You slump backwards to raise the foot. Sit tall, and leave your thigh on the seat.',
     easier: 'Straighten partway, or slide your heel out along the floor.',
     description:
@@ -192,7 +189,7 @@ export const chair: Record<string, MovementWords> = {
       'Hold here, with your chest lifted.',
     ],
     feel: 'Feel it along both inner thighs.',
-    breath: 'Breathe down into your belly, and let your thighs widen as you breathe out.',
+    breath: 'Breathe down into your belly, and let your thighs widen.',
     slip: 'Your knees roll in while your feet stay wide. Keep each knee above its ankle.',
     easier: 'Take your feet less wide, and stay upright.',
     caution: {
@@ -225,7 +222,7 @@ export const chair: Record<string, MovementWords> = {
       'Pull them back up.',
     ],
     feel: 'Feel your {{side}} shin, then your calf.',
-    breath: 'Breathe at your own pace, with no need to match your foot.',
+    breath: 'Breathe at your own pace, slower than your foot.',
     slip: 'Your toes curl tight and cramp. Point from the ankle, and leave them long.',
     easier: 'Let your heel rest on the floor.',
     description:
@@ -254,7 +251,7 @@ export const chair: Record<string, MovementWords> = {
       'Hold here, easing your ankle forwards.',
     ],
     feel: 'Feel it over the top of your {{side}} foot.',
-    breath: 'Breathe gently. If your sole starts to cramp, let go for a breath.',
+    breath: 'Breathe gently, easing off for a moment if you cramp.',
     slip: 'Your heel flops out to one side. Keep it in line with your shin.',
     easier: 'Rest your toes on a cushion, without pressing.',
     description:
@@ -269,8 +266,7 @@ export const chair: Record<string, MovementWords> = {
       'Keep them there while your arch lengthens.',
     ],
     feel: 'Feel it through the arch of your {{side}} foot.',
-    breath:
-      'Breathe slowly, and loosen your grip a little whenever you notice it tighten.',
+    breath: 'Breathe slowly, with your shoulders and your grip soft.',
     slip: 'You catch only the tips. Hold all five toes at their base, the big one too.',
     easier: 'Leave the foot on the floor, and lift its heel so that your toes bend.',
     caution: {

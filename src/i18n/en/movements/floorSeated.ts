@@ -11,8 +11,7 @@ export const floorSeated: Record<string, MovementWords> = {
       'Rest here, and give your thighs time.',
     ],
     feel: 'Feel it high in your inner thighs.',
-    breath:
-      'Breathe down towards your hips, and let your knees drift lower by themselves.',
+    breath: 'Breathe low, and let your knees drift down by themselves.',
     slip: 'You bounce or press your knees. Leave them still, wherever they land.',
     easier: 'Sit on a cushion, and move your feet further away.',
     caution: {
@@ -32,8 +31,7 @@ export const floorSeated: Record<string, MovementWords> = {
       'Hold wherever your hands comfortably land.',
     ],
     feel: 'Feel it behind your {{side}} thigh and knee.',
-    breath:
-      'Lift your chest with each breath in, and fold a little with each breath out.',
+    breath: 'Breathe in to lift your chest, and out to fold.',
     slip: 'You hunch to grab your foot. Your shin is far enough, with your back long.',
     easier: 'Sit on a cushion, with a rolled towel under your {{side}} knee.',
     caution: {
@@ -53,7 +51,7 @@ export const floorSeated: Record<string, MovementWords> = {
       'Stay here, with your toes pointing up.',
     ],
     feel: 'Feel it inside and behind both legs.',
-    breath: 'Wait for a breath out before your fingers creep any further.',
+    breath: 'Wait for a breath out before your fingers creep further.',
     slip: 'Your legs roll inwards as you lean. Keep your kneecaps facing the ceiling.',
     easier: 'Narrow the V, and sit tall with your hands behind you.',
     caution: {
@@ -73,8 +71,7 @@ export const floorSeated: Record<string, MovementWords> = {
       'Hold here, with both hips on the floor.',
     ],
     feel: 'Feel the {{side}} side of your waist lengthen.',
-    breath:
-      'Breathe up into your top ribs, and slide your lower hand out as the air leaves.',
+    breath: 'Breathe up into your top ribs.',
     slip: 'Your {{side}} hip lifts. Come up a little, until it can stay down.',
     easier: 'Sit on a cushion, with your top hand behind your head.',
     caution: {
@@ -94,7 +91,7 @@ export const floorSeated: Record<string, MovementWords> = {
       'Stay here, sitting as tall as you can.',
     ],
     feel: 'Feel it in your {{side}} hip and waist.',
-    breath: 'Breathe in to lift out of your hips, and out to settle into the turn.',
+    breath: 'Breathe in to sit taller, and out to turn.',
     slip: 'You collapse onto your back hand. Bring it close, and use it only as a prop.',
     easier: 'Plant your foot beside the straight leg instead of over it.',
     caution: {
@@ -115,7 +112,7 @@ export const floorSeated: Record<string, MovementWords> = {
       'Return to the middle.',
     ],
     feel: 'Feel your hips roll in and out.',
-    breath: 'Breathe out as your knees fall, and in as they rise.',
+    breath: 'Breathe out each time your knees fall.',
     slip: 'You force your knees to the floor. Let them stop where they like, and let your hip lift.',
     easier: 'Bring your feet closer together, and sway only a little.',
     caution: {

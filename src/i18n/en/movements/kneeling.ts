@@ -11,7 +11,7 @@ export const kneeling: Record<string, MovementWords> = {
       'Let your back level.',
     ],
     feel: 'Feel a wave from your tailbone to your neck.',
-    breath: 'Move at the speed of your breath, and empty it fully as you round.',
+    breath: 'Move at the speed of your breath.',
     slip: 'Your elbows bend and your chest sinks. Keep your arms long, and let your back do the moving.',
     easier: 'Make the wave smaller, with your eyes on the floor.',
     caution: {
@@ -31,7 +31,7 @@ export const kneeling: Record<string, MovementWords> = {
       'Rest here, and let the floor hold you.',
     ],
     feel: 'Feel your lower back widen and lengthen.',
-    breath: 'Breathe into your back ribs, and settle a little with each breath out.',
+    breath: 'Breathe into your back ribs, and settle as they empty.',
     slip: 'You strain to get your head down. Bring the floor to you, with a cushion or stacked fists.',
     easier: 'Tuck a pillow between your bottom and your heels.',
     caution: {
@@ -50,7 +50,7 @@ export const kneeling: Record<string, MovementWords> = {
       'Stay here, drawing your {{side}} hip back.',
     ],
     feel: 'Feel it from your {{side}} armpit to your hip.',
-    breath: 'Fill your {{side}} ribs with air, and let them soften as it leaves.',
+    breath: 'Fill your {{side}} ribs with air, then let them soften.',
     slip: 'Your hips lift and follow your hands. Leave them anchored over your heels.',
     easier: 'Stay up on your forearms, and walk only a little way round.',
     caution: {
@@ -70,7 +70,7 @@ export const kneeling: Record<string, MovementWords> = {
       'Rest here, with your hips above your knees.',
     ],
     feel: 'Feel it around your {{side}} shoulder blade.',
-    breath: 'Breathe into your upper back, and let the arm slide on as you breathe out.',
+    breath: 'As you breathe out, let your arm slide further through.',
     slip: 'You lean on your head. Press into your {{other}} hand, so that your neck stays light.',
     easier: 'Put a pillow under your shoulder and head.',
     caution: {
@@ -90,7 +90,7 @@ export const kneeling: Record<string, MovementWords> = {
       'Stay here, with your forehead near the floor.',
     ],
     feel: 'Feel it under your arms and upper back.',
-    breath: 'Let your chest sink a little each time you breathe out.',
+    breath: 'Let your chest sink each time you breathe out.',
     slip: 'Your hips travel forwards with your hands. Keep your thighs upright, like table legs.',
     easier: 'Rest on your forearms, with a cushion under your forehead.',
     caution: {
@@ -109,7 +109,7 @@ export const kneeling: Record<string, MovementWords> = {
       'Bring both down together.',
     ],
     feel: 'Feel your back, belly and {{side}} hip working.',
-    breath: 'Breathe out as you reach, and in as you come down.',
+    breath: 'Breathe out as you reach, and in as you lower.',
     slip: 'One hip tips up with the leg. Reach long and low, as if balancing a cup on your back.',
     easier: 'Keep both hands down, and move only your leg.',
     caution: {
@@ -129,8 +129,7 @@ export const kneeling: Record<string, MovementWords> = {
       'Hold here, lifting up through your chest.',
     ],
     feel: 'Feel it where your {{side}} thigh meets your hip.',
-    breath:
-      'Rise a little as you breathe in, and let your hips settle as you breathe out.',
+    breath: 'Breathe in to lift, and out to settle your hips.',
     slip: 'You sink into your lower back. Tuck under first, and you will not need to go far.',
     easier: 'Take a shorter step, and hold on to something steady.',
     caution: {
@@ -150,8 +149,7 @@ export const kneeling: Record<string, MovementWords> = {
       'Stay here, with your back long.',
     ],
     feel: 'Feel it from your {{side}} knee to your bottom.',
-    breath:
-      'Reach your chest forwards as you breathe in, and relax the leg as you breathe out.',
+    breath: 'Let your front leg relax with each breath out.',
     slip: 'You sit all the way back on your heel. Keep your hips above the knee that is down.',
     easier: 'Leave your front knee bent, and keep a hand on something steady.',
     caution: {
@@ -170,7 +168,7 @@ export const kneeling: Record<string, MovementWords> = {
       'Glide forwards over your hands again.',
     ],
     feel: 'Feel it inside your {{side}} thigh.',
-    breath: 'Breathe out as you rock back, and in as you come forwards.',
+    breath: 'Breathe out to rock back, and in to come forwards.',
     slip: 'Your back rounds as you go further. Stop where it can still stay flat.',
     easier: 'Bring the straight leg in a little, and rock halfway.',
     caution: {
@@ -189,7 +187,7 @@ export const kneeling: Record<string, MovementWords> = {
       'Stay as long as it feels kind.',
     ],
     feel: 'Feel it through your toes and both soles.',
-    breath: 'This one is strong, so make each breath out long and slow.',
+    breath: 'This one is strong, so breathe out long and slow.',
     slip: 'Your little toes get left out. Reach back and tuck them under too.',
     easier: 'Lean forwards and put your hands on the floor.',
     caution: {

@@ -10,7 +10,7 @@ export const lying: Record<string, MovementWords> = {
       'Bring it back over, until your palms meet.',
     ],
     feel: 'Feel your chest open and upper back turn.',
-    breath: 'Breathe in as the book opens, and out as it closes.',
+    breath: 'Breathe in as the book opens, out as it closes.',
     slip: 'Your top knee slides back with your arm. Keep your knees stacked, even if your hand stays in the air.',
     easier: 'Put your top hand on your ribs, and a pillow under your head.',
     caution: {
@@ -49,8 +49,7 @@ export const lying: Record<string, MovementWords> = {
       'Rest here, with your thighs level.',
     ],
     feel: 'Feel the front of your {{side}} thigh lengthen.',
-    breath:
-      'Breathe into your belly, and press your hip gently forwards as you breathe out.',
+    breath: 'Press your hip gently forwards as you breathe out.',
     slip: 'Your back arches as the knee goes back. Tuck your tailbone, and ask for less.',
     easier: 'Loop a towel around your ankle and hold its ends.',
     description:
@@ -64,7 +63,7 @@ export const lying: Record<string, MovementWords> = {
       'Stay here, looking just beyond your hands.',
     ],
     feel: 'Feel a gentle curve along your back.',
-    breath: 'Breathe into your belly, and feel it press softly on the floor.',
+    breath: 'Breathe until your belly presses softly on the floor.',
     slip: 'Your head sinks between your shoulders. Press your forearms down, and lengthen your neck.',
     easier: 'Slide your elbows further forwards, so that your chest is lower.',
     caution: {
@@ -83,7 +82,7 @@ export const lying: Record<string, MovementWords> = {
       'Lay them gently back down.',
     ],
     feel: 'Feel your shoulder blades draw together and down.',
-    breath: 'Breathe out as you float up, and in as you rest.',
+    breath: 'Breathe out to float up, and in to rest.',
     slip: 'You crane your neck to look ahead. Keep your nose pointing at the floor.',
     easier: 'Leave your forehead on a folded towel, and lift only your arms.',
     caution: {
@@ -102,7 +101,7 @@ export const lying: Record<string, MovementWords> = {
       'Roll slowly down, with your tailbone last.',
     ],
     feel: 'Feel your bottom and thighs do the lifting.',
-    breath: 'Breathe out as your hips rise, and in as they come down.',
+    breath: 'Breathe out as your hips rise, in as they lower.',
     slip: 'You push so high that your back arches. Stop at a straight line from knees to shoulders.',
     easier: 'Squeeze your bottom, and only just clear the floor.',
     caution: {
@@ -121,7 +120,7 @@ export const lying: Record<string, MovementWords> = {
       'Release into a little arch.',
     ],
     feel: 'Feel your lower back flatten and belly firm.',
-    breath: 'Breathe out as your back presses down, and in as it lifts away.',
+    breath: 'Breathe out as your back presses down.',
     slip: 'Your bottom leaves the floor. Keep it down, as this is only a small roll.',
     easier: 'Slip a folded towel under your waist, and press into that.',
     caution: {
@@ -141,8 +140,7 @@ export const lying: Record<string, MovementWords> = {
       'Hold here, with your {{other}} leg long and loose.',
     ],
     feel: 'Feel it behind your {{side}} hip.',
-    breath:
-      'Feel your belly meet your thigh as you breathe in, and draw closer as you breathe out.',
+    breath: 'Breathe in until your belly meets your thigh.',
     slip: 'Your head and shoulders lift to reach. Lay them down, and hold behind your thigh.',
     easier: 'Bend your {{other}} knee and stand that foot on the floor.',
     caution: {
@@ -162,7 +160,7 @@ export const lying: Record<string, MovementWords> = {
       'Rest here, with your head on the floor.',
     ],
     feel: 'Feel your lower back spread into the floor.',
-    breath: 'Let your knees drift away as you breathe in, and return as you breathe out.',
+    breath: 'Let your knees drift in and out with your breath.',
     slip: 'Your chin tips up and your neck tightens. Put a thin cushion under your head.',
     easier: 'Hold behind your thighs, with your knees apart.',
     caution: {
@@ -182,8 +180,7 @@ export const lying: Record<string, MovementWords> = {
       'Rest here, and let your legs go.',
     ],
     feel: 'Feel it from your {{side}} hip to your chest.',
-    breath:
-      'Breathe into your {{side}} waist, and let each breath out be longer than the last.',
+    breath: 'Breathe into your waist, and let it out slowly.',
     slip: 'Your {{side}} shoulder peels off the floor. Raise your knees until it can stay down.',
     easier: 'Let your knees land on a pillow.',
     caution: {
@@ -203,7 +200,7 @@ export const lying: Record<string, MovementWords> = {
       'Stay here, with your shoulders resting down.',
     ],
     feel: 'Feel it deep in your {{side}} buttock.',
-    breath: 'Breathe out slowly, and let your top knee ease away from you.',
+    breath: 'Breathe out slowly, letting your top knee ease away.',
     slip: 'Your tailbone curls off the floor. Let your legs move away until it settles.',
     easier: 'Leave your {{other}} foot on the floor, and your arms by your sides.',
     caution: {
@@ -223,7 +220,7 @@ export const lying: Record<string, MovementWords> = {
       'Hold here. A little bend is fine.',
     ],
     feel: 'Feel it up the back of your {{side}} thigh.',
-    breath: 'Soften the knee as you breathe in, and lengthen it as you breathe out.',
+    breath: 'Breathe in to soften the knee, and out to lengthen.',
     slip: 'You pull the leg so close that it shakes. Let it move away until it is quiet.',
     easier: 'Hold the ends of a towel looped behind your thigh.',
     caution: {
@@ -264,7 +261,7 @@ export const lying: Record<string, MovementWords> = {
       'And slowly back again.',
     ],
     feel: 'Feel your neck turn without any effort.',
-    breath: 'Breathe out as your head rolls away, and in as it comes back.',
+    breath: 'Breathe out each time your head rolls away.',
     slip: 'You lift your head to turn it. Let it roll like a ball on the floor.',
     easier: 'Lie on a thin pillow, and roll just a little each way.',
     caution: {
@@ -283,7 +280,7 @@ export const lying: Record<string, MovementWords> = {
       'Breathe out, and let the wall take your legs.',
     ],
     feel: 'Feel your legs and feet grow quiet.',
-    breath: 'Breathe through your nose if you can, a little longer out than in.',
+    breath: 'Breathe through your nose, a little longer out than in.',
     slip: 'You are so close that your hips lift. Shuffle back until they rest on the floor.',
     easier: 'Move further from the wall, and let your knees bend.',
     caution: {
@@ -302,7 +299,7 @@ export const lying: Record<string, MovementWords> = {
       'Let it all go, and sink into the floor.',
     ],
     feel: 'Feel your whole body come to rest.',
-    breath: 'There is nothing to get right. Let the next breath arrive by itself.',
+    breath: 'Wait, and let the next breath arrive by itself.',
     slip: 'Your jaw and forehead keep working. Part your teeth, and let your eyes close.',
     easier: 'Slide a pillow under your knees.',
     caution: {

@@ -11,7 +11,7 @@ export const neck: Record<string, MovementWords> = {
       'Hold here, and let your jaw go soft.',
     ],
     feel: 'Feel it down the {{side}} side of your neck.',
-    breath: 'Each time you breathe out, let your {{side}} shoulder sink a little.',
+    breath: 'With each breath out, let your {{side}} shoulder sink.',
     slip: 'Your {{other}} shoulder creeps up to meet your ear. Leave it low, and move only your head.',
     easier: 'Tip halfway, and let your {{side}} arm simply hang.',
     caution: {
@@ -30,7 +30,7 @@ export const neck: Record<string, MovementWords> = {
       'Bring your face smoothly back to the front.',
     ],
     feel: 'Feel an easy turn through your neck.',
-    breath: 'Breathe out as you look round, and in as you come back.',
+    breath: 'Breathe out to look round, and in to come back.',
     slip: 'Your chest tries to follow your head. Keep both shoulders facing the front.',
     easier: 'Turn only as far as the corner of the room.',
     caution: {
@@ -49,7 +49,7 @@ export const neck: Record<string, MovementWords> = {
       'Ease forwards to meet them.',
     ],
     feel: 'Feel the back of your neck grow long.',
-    breath: 'Breathe out as your head glides back, and in as it returns.',
+    breath: 'Breathe out as your head glides back.',
     slip: 'It is easy to nod instead. Keep your eyes level, and slide your head like a drawer closing.',
     easier: 'Glide back just a finger’s width.',
     caution: {
@@ -68,7 +68,7 @@ export const neck: Record<string, MovementWords> = {
       'Stay here, letting your head hang softly.',
     ],
     feel: 'Feel it down the back of your neck.',
-    breath: 'Breathe slowly, as if into the space between your shoulder blades.',
+    breath: 'Breathe slowly into the space between your shoulder blades.',
     slip: 'Your upper back slumps along with your head. Keep your chest lifted, so that only your neck curves.',
     easier: 'Make it a small nod, and look at the floor a few steps ahead.',
     caution: {
@@ -88,7 +88,7 @@ export const neck: Record<string, MovementWords> = {
       'Rest here, without pulling at all.',
     ],
     feel: 'Feel it behind your neck, on the {{side}}.',
-    breath: 'Take long breaths out, and let your {{side}} shoulder blade slide down.',
+    breath: 'Breathe out long, letting your shoulder blade slide down.',
     slip: 'Your top hand starts to tug. It only needs to lie there.',
     easier: 'Leave both arms down, and just turn and nod.',
     caution: {
@@ -109,7 +109,7 @@ export const neck: Record<string, MovementWords> = {
       'Bring your chin back down.',
     ],
     feel: 'Feel the stretch travel around your neck.',
-    breath: 'Breathe in as your head rises to one side, and out as it sweeps down.',
+    breath: 'Breathe in at each shoulder, and out through the middle.',
     slip: 'Your head carries on round to the back. Stay in front, as if tracing a necklace with your chin.',
     easier: 'Trace a shorter curve, from one collarbone to the other.',
     caution: {
@@ -128,7 +128,7 @@ export const neck: Record<string, MovementWords> = {
       'Hold here, with your lips lightly closed.',
     ],
     feel: 'Feel it from your {{side}} jaw to your collarbone.',
-    breath: 'Breathe through your nose, and feel your chest rise under your hands.',
+    breath: 'Breathe through your nose, lifting your chest into your hands.',
     slip: 'Your head drops backwards. Think of reaching your chin up, with the back of your neck still long.',
     easier: 'Raise your gaze only to where the wall meets the ceiling.',
     caution: {
@@ -147,8 +147,7 @@ export const neck: Record<string, MovementWords> = {
       'Let the pressure go.',
     ],
     feel: 'Feel the {{side}} side of your neck working.',
-    breath:
-      'Breathe out all through the press, and in as you let go. Never hold your breath.',
+    breath: 'Breathe out all through the press, never holding your breath.',
     slip: 'Your head wins and tips sideways. Match it with your hand, so that neither moves.',
     easier: 'Press with two fingertips instead of your palm.',
     caution: {

@@ -10,7 +10,7 @@ export const standing: Record<string, MovementWords> = {
       'Now circle backwards, just as smoothly.',
     ],
     feel: 'Feel your shoulders warming up.',
-    breath: 'Keep your breath slow and even, whatever your arms are doing.',
+    breath: 'Keep your breath slow, whatever your arms are doing.',
     slip: 'Your shoulders climb towards your ears. Reach out to the walls, and let your neck stay long.',
     easier: 'Put your fingertips on your shoulders and circle your elbows.',
     description:
@@ -25,7 +25,7 @@ export const standing: Record<string, MovementWords> = {
       'Face the front.',
     ],
     feel: 'Feel your waist and back loosen.',
-    breath: 'Let a little breath out at the end of each swing.',
+    breath: 'Let a little breath out with each swing.',
     slip: 'Your knees twist along with you. Keep them pointing over your toes, and turn from the waist.',
     easier: 'Put your hands on your hips and make the turn smaller.',
     caution: {
@@ -44,7 +44,7 @@ export const standing: Record<string, MovementWords> = {
       'Rise back to standing tall.',
     ],
     feel: 'Feel a mild arch above your hands.',
-    breath: 'Breathe in as your chest lifts, and out as you come upright.',
+    breath: 'Breathe in as your chest lifts, and out to return.',
     slip: 'Your head falls back first. Keep your chin slightly tucked, and lead with your chest.',
     easier: 'Only lift your chest and draw your elbows back, without leaning.',
     description:
@@ -58,7 +58,7 @@ export const standing: Record<string, MovementWords> = {
       'Then stir them round the other way.',
     ],
     feel: 'Feel your hips and lower back loosen.',
-    breath: 'Breathe in as your hips pass the front, and out as they pass the back.',
+    breath: 'Let one slow breath carry you all the way round.',
     slip: 'Your shoulders swing round too. Keep your head above your feet, and move from the waist down.',
     easier: 'Make the circles small, with one hand on something steady.',
     description:
@@ -72,7 +72,7 @@ export const standing: Record<string, MovementWords> = {
       'Squeeze your bottom to stand.',
     ],
     feel: 'Feel it in your bottom and behind your thighs.',
-    breath: 'Breathe in as you tip, and out as you stand up.',
+    breath: 'Breathe in as you tip, and out as you stand.',
     slip: 'Your back rounds into a bow. Keep it long, and imagine nudging a door shut behind you.',
     easier: 'Slide your hands down your thighs, and tip half as far.',
     description:

@@ -10,7 +10,7 @@ export const supported: Record<string, MovementWords> = {
       'Hold here, with your {{side}} leg long and straight.',
     ],
     feel: 'Feel it along your {{side}} inner thigh.',
-    breath: 'Breathe out as you shift across, then let your breath settle.',
+    breath: 'Let your breath settle, and your inner thigh with it.',
     slip: 'Your bent knee falls inwards. Sit back a little, and point it over your toes.',
     easier: 'Bring your feet closer together, and stay higher.',
     caution: {
@@ -30,7 +30,7 @@ export const supported: Record<string, MovementWords> = {
       'And down.',
     ],
     feel: 'Feel your {{side}} hip swing freely.',
-    breath: 'Let your breath come and go by itself, as easily as the leg.',
+    breath: 'Let your breath swing as easily as your leg.',
     slip: 'Your body rocks to send the leg higher. Stay tall, and keep the swing low.',
     easier: 'Let your toes brush the floor the whole way.',
     caution: {
@@ -49,7 +49,7 @@ export const supported: Record<string, MovementWords> = {
       'Lower it with control.',
     ],
     feel: 'Feel your outer {{side}} hip working.',
-    breath: 'Breathe out as the leg lifts, and in as it lowers.',
+    breath: 'Breathe out to lift the leg, and in to lower.',
     slip: 'You lean towards the chair to get higher. Stay upright, with your toes facing forwards.',
     easier: 'Tap your toes out to the side instead of lifting.',
     caution: {
@@ -89,7 +89,7 @@ export const supported: Record<string, MovementWords> = {
       'And lower it softly.',
     ],
     feel: 'Feel your hips and thighs waking up.',
-    breath: 'Breathe out as each knee rises, and in as the foot lands.',
+    breath: 'Breathe out as each knee rises.',
     slip: 'You lean back as your knee comes up. Stay tall, and lift it less.',
     easier: 'Peel up one heel at a time, leaving your toes on the floor.',
     caution: {
@@ -109,7 +109,7 @@ export const supported: Record<string, MovementWords> = {
       'Hold here, with your knee pointing at the floor.',
     ],
     feel: 'Feel it down the front of your {{side}} thigh.',
-    breath: 'Breathe evenly, and tuck your tailbone a little as you breathe out.',
+    breath: 'Tuck your tailbone a little as you breathe out.',
     slip: 'Your bent knee drifts out to the side. Keep your knees close, even if your heel moves away.',
     easier: 'Hold your trouser leg, or a towel looped around your ankle.',
     caution: {
@@ -128,7 +128,7 @@ export const supported: Record<string, MovementWords> = {
       'Lower your heels without a sound.',
     ],
     feel: 'Feel your calves and arches working.',
-    breath: 'Breathe out on the way up, and in on the way down.',
+    breath: 'Breathe out going up, and in coming down.',
     slip: 'Your ankles roll outwards at the top. Press down through your big toes.',
     easier: 'Lift just a little, or do it sitting down.',
     description:
@@ -162,7 +162,7 @@ export const supported: Record<string, MovementWords> = {
       'Settle onto flat feet.',
     ],
     feel: 'Feel it roll through your soles and shins.',
-    breath: 'Breathe in as you rock forwards, and out as you rock back.',
+    breath: 'Breathe in rocking forwards, and out rocking back.',
     slip: 'Your bottom pokes out as your toes lift. Stay tall, and let your ankles do the rocking.',
     easier: 'Sit down and rock your feet from there.',
     description:
@@ -177,7 +177,7 @@ export const supported: Record<string, MovementWords> = {
       'Balance here, with your eyes on one spot.',
     ],
     feel: 'Feel your {{side}} foot and hip steadying you.',
-    breath: 'Keep breathing through the wobbles. They are how balance is learnt.',
+    breath: 'Keep breathing through the wobbles. They are part of it.',
     slip: 'Your standing knee locks. Keep it soft, and spread your toes.',
     easier: 'Leave the toes of your lifted foot touching the floor.',
     caution: {

@@ -11,7 +11,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Let them slide down.',
     ],
     feel: 'Feel warmth spread around your shoulders.',
-    breath: 'Breathe in on the way up, and out as they roll back and down.',
+    breath: 'Breathe in as they rise, and out as they fall.',
     slip: 'Your elbows take over the circling. Let your arms hang like empty sleeves.',
     easier: 'Draw smaller circles, or roll one shoulder at a time.',
     description:
@@ -25,8 +25,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Sigh, and let them drop.',
     ],
     feel: 'Feel the tops of your shoulders let go.',
-    breath:
-      'Breathe in through your nose to lift, and sigh out through your mouth to drop.',
+    breath: 'Breathe in to lift, and sigh out through your mouth.',
     slip: 'Your chin pokes forwards as you lift. Keep your head where it is, and bring your shoulders to it.',
     easier: 'Lift halfway, and lower slowly instead of dropping.',
     description:
@@ -56,8 +55,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Hold here, elbow pointing at the ceiling.',
     ],
     feel: 'Feel it behind your {{side}} upper arm.',
-    breath:
-      'Breathe into your {{side}} ribs, and let your fingers slide lower as you breathe out.',
+    breath: 'As you breathe out, let your fingers slide lower.',
     slip: 'Your arm pushes your head forwards. Look straight ahead, even if the elbow comes down a little.',
     easier:
       'Put your {{side}} hand on its own shoulder, and lift the elbow from the front.',
@@ -73,8 +71,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Stay here, broad across your collarbones.',
     ],
     feel: 'Feel it across your chest and shoulders.',
-    breath:
-      'Fill the top of your chest as you breathe in, and keep that width as you breathe out.',
+    breath: 'Fill the very top of your chest with each breath.',
     slip: 'Your lower back arches to lift your hands higher. Keep your ribs over your hips and your hands low.',
     easier: 'If your hands do not meet, hold a scarf between them.',
     description:
@@ -103,7 +100,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Hold here, as if curled around a big ball.',
     ],
     feel: 'Feel your shoulder blades spread apart.',
-    breath: 'Send each breath into your upper back, and feel it widen.',
+    breath: 'Send each breath into your upper back.',
     slip: 'You tip forwards from the hips. Keep your shoulders above them, and sink your chest backwards.',
     easier: 'Reach lower, with your elbows a little bent.',
     caution: {
@@ -123,7 +120,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Stay in the hug, and let your face soften.',
     ],
     feel: 'Feel it across your upper back.',
-    breath: 'Breathe in until you feel your back swell beneath your fingers.',
+    breath: 'Breathe in until your back swells beneath your fingers.',
     slip: 'Your shoulders hunch into the hug. Let your hands coax them down.',
     easier: 'Hold your upper arms or your ribs instead.',
     description:
@@ -137,8 +134,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Keep reaching, long through both sides.',
     ],
     feel: 'Feel it from your waist to your wrists.',
-    breath:
-      'Grow a little taller as you breathe in, and stay that tall as you breathe out.',
+    breath: 'Grow a little taller with every breath in.',
     slip: 'Your ribs jut forwards. Let them settle, and keep your hands where you can just see them.',
     easier: 'Unlace your fingers and reach up in a wide V.',
     description:
@@ -152,7 +148,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Open them wide, like double doors.',
     ],
     feel: 'Feel your chest open and shoulder blades slide.',
-    breath: 'Breathe out as your arms close, and in as they open.',
+    breath: 'Breathe out to close your arms, and in to open.',
     slip: 'Your elbows sink as you tire. Imagine sliding them along a shelf.',
     easier: 'Keep your elbows lower, and stop before your forearms meet.',
     description:
@@ -167,7 +163,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Stay here, reaching out through your fingertips.',
     ],
     feel: 'Feel it along your {{side}} ribs.',
-    breath: 'Breathe into your {{side}} side, as if opening a fan between the ribs.',
+    breath: 'Breathe into your {{side}} ribs, opening them like a fan.',
     slip: 'Your top shoulder rolls forwards. Lean less, and keep your chest facing the front.',
     easier: 'Rest your {{side}} hand on its shoulder, and lead with the elbow.',
     description:
@@ -181,7 +177,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Breathe out slowly, and feel it sink back.',
     ],
     feel: 'Feel your lower hand rise and fall.',
-    breath: 'In through your nose for four, and out through soft lips for six.',
+    breath: 'Breathe in for a count of four, out for six.',
     slip: 'Your chest does all the moving. Take in less air, and let your top hand stay quiet.',
     easier: 'If the count feels long, follow your own pace.',
     description:
@@ -195,7 +191,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Breathe out, and feel them draw gently together.',
     ],
     feel: 'Feel your ribs widen at the sides.',
-    breath: 'Sip the air in through your nose, and let it out as if cooling soup.',
+    breath: 'In through your nose, then out as if cooling soup.',
     slip: 'Your shoulders rise with the breath. Send the air sideways instead of up.',
     easier: 'Cross your arms and hold the opposite ribs, which asks less of your wrists.',
     description:
@@ -209,7 +205,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Breathe out, and float them all the way down.',
     ],
     feel: 'Feel your whole chest lift and settle.',
-    breath: 'Let the breath lead, so that your arms arrive just as it ends.',
+    breath: 'Let your arms arrive just as each breath ends.',
     slip: 'Your arms hurry down ahead of your breath. Lower them as if through water.',
     easier: 'Sweep up only to shoulder height.',
     description:

@@ -10,7 +10,7 @@ export const wall: Record<string, MovementWords> = {
       'Push the wall away again.',
     ],
     feel: 'Feel your chest and arms working.',
-    breath: 'Breathe in on the way to the wall, and out as you push.',
+    breath: 'Breathe in towards the wall, and out as you push.',
     slip: 'Your hips sag towards the wall. Move in one straight line from head to heels.',
     easier: 'Stand half a step closer, and bend your elbows less.',
     caution: {
@@ -29,7 +29,7 @@ export const wall: Record<string, MovementWords> = {
       'Draw your elbows back down.',
     ],
     feel: 'Feel it around and between your shoulder blades.',
-    breath: 'Breathe in as your arms slide up, and out as they come down.',
+    breath: 'Breathe in to slide up, and out to come down.',
     slip: 'Your back peels away as your arms rise. Keep your ribs on the wall, and stop lower.',
     easier: 'Let your hands hover in front of the wall instead of touching it.',
     description:
@@ -44,8 +44,7 @@ export const wall: Record<string, MovementWords> = {
       'Stay here, keeping that elbow slightly soft.',
     ],
     feel: 'Feel it across your chest, on the {{side}}.',
-    breath:
-      'Breathe in beneath your {{side}} collarbone, and soften there as you breathe out.',
+    breath: 'Breathe into the space beneath your {{side}} collarbone.',
     slip: 'Your {{side}} shoulder rolls forwards. Draw it back and down before you turn.',
     easier: 'Slide your hand down to waist height, and turn less.',
     description:
@@ -60,7 +59,7 @@ export const wall: Record<string, MovementWords> = {
       'Hold here, long from your hands to your hips.',
     ],
     feel: 'Feel it under your arms and behind your legs.',
-    breath: 'Reach your hips a little further back with every breath out.',
+    breath: 'Reach your hips further back with every breath out.',
     slip: 'Your head hangs and your back humps. Bend your knees, and keep your ears between your arms.',
     easier: 'Keep your hands at head height, and lower only partway.',
     caution: {
@@ -79,7 +78,7 @@ export const wall: Record<string, MovementWords> = {
       'Let the small hollow return.',
     ],
     feel: 'Feel your lower back meet the wall.',
-    breath: 'Breathe out and draw your belly in as you tuck. Breathe in to let go.',
+    breath: 'Breathe out as you tuck, drawing your belly in.',
     slip: 'Your legs do the pushing. Keep your knees still, and roll your hips with your lower belly.',
     easier: 'Step your heels further from the wall, and bend your knees a little more.',
     description:
@@ -94,7 +93,7 @@ export const wall: Record<string, MovementWords> = {
       'Stay tall here, shoulders above your hips.',
     ],
     feel: 'Feel the front of your {{side}} hip open.',
-    breath: 'As you breathe out, gently squeeze the {{side}} side of your bottom.',
+    breath: 'Gently squeeze your bottom each time you breathe out.',
     slip: 'Your lower back arches and the stretch vanishes. Shorten your step, and tuck under again.',
     easier: 'Take half a step back, and keep your knees almost straight.',
     description:
@@ -109,8 +108,7 @@ export const wall: Record<string, MovementWords> = {
       'Hold here, with your tailbone reaching back.',
     ],
     feel: 'Feel it behind your {{side}} thigh.',
-    breath:
-      'Lengthen your back as you breathe in, and sit back a little as you breathe out.',
+    breath: 'Breathe in to lengthen, and out to sit back.',
     slip: 'You reach for your toes and your back curls. Rest your free hand on your thigh, and lead with your chest.',
     easier: 'Put your front foot flat, and let that knee bend slightly.',
     caution: {
@@ -130,7 +128,7 @@ export const wall: Record<string, MovementWords> = {
       'Stay in this curve, both feet grounded.',
     ],
     feel: 'Feel it down your outer {{side}} hip.',
-    breath: 'Breathe into your {{side}} waist, and let the hip drift as you breathe out.',
+    breath: 'Breathe into your waist, and let the hip drift.',
     slip: 'Your bottom slides backwards. Move straight sideways, as if between two panes of glass.',
     easier: 'Leave your feet side by side, and just ease your hip across.',
     caution: {
@@ -165,7 +163,7 @@ export const wall: Record<string, MovementWords> = {
       'Stay low, with both heels on the floor.',
     ],
     feel: 'Feel it just above your {{side}} heel.',
-    breath: 'Breathe steadily, and sink a fraction as the air leaves.',
+    breath: 'Breathe steadily, sinking a fraction as the air leaves.',
     slip: 'Your back heel peels up. Bring that foot closer, and sink straight down.',
     easier: 'Bend less, and lean more on your hands.',
     description:
@@ -180,7 +178,7 @@ export const wall: Record<string, MovementWords> = {
       'Wait here while your sole lengthens.',
     ],
     feel: 'Feel it under your {{side}} foot.',
-    breath: 'Breathe slowly, and unclench your toes each time you breathe out.',
+    breath: 'Unclench your toes each time you breathe out.',
     slip: 'Your heel slides away from the wall. Plant it close, and move only your knee.',
     easier: 'Prop your toes lower, and leave your knee where it is.',
     description:
