@@ -13,9 +13,11 @@ export function useStartRoutine(): (routine: PlayableRoutine) => void {
       return;
     }
     store.dispatch(closeIfAbandoned());
-    if (!store.getState().checkpoint) {
+    const unfinished = store.getState().checkpoint !== null;
+    if (!unfinished) {
       store.dispatch(startSession(routine));
     }
-    navigation.navigate('Player');
+    // With a session unfinished, the Player opens on that one and asks which she wants.
+    navigation.navigate('Player', unfinished ? { instead: routine } : undefined);
   };
 }

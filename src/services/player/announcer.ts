@@ -9,8 +9,9 @@ import {
   speakingSeconds,
   withoutStale,
 } from './cues';
+import { currentPhase, isSwitching } from './display';
 import { type PlayerState, turnOf } from './machine';
-import { phaseOf, SECOND } from './progress';
+import { SECOND } from './progress';
 
 export type CueDevice = Pick<
   Device,
@@ -33,12 +34,10 @@ interface Announcer {
 }
 
 function changeKindOf(state: PlayerState): ChangeKind {
-  const phase = phaseOf(state.progress, state.timeline);
-  if (phase === 'work') {
+  if (currentPhase(state) === 'work') {
     return 'start';
   }
-  const isPlannedGap = phase === 'gap' && state.progress.gap.kind === 'planned';
-  return isPlannedGap && turnOf(state).gap === 'switch' ? 'switch' : 'rest';
+  return isSwitching(state) ? 'switch' : 'rest';
 }
 
 export function createAnnouncer(device: CueDevice, listener: Listener): Announcer {
@@ -105,7 +104,7 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
   return {
     follow(state) {
       const { timeline, progress } = state;
-      const here = `${progress.turnIndex} ${phaseOf(progress, timeline)}`;
+      const here = `${progress.turnIndex} ${currentPhase(state)}`;
       if (here !== place) {
         place = here;
         coming = null;

@@ -1,13 +1,23 @@
-/** The numbers that the Player shows. None changes more than once a second. */
+/** What the Player shows of its state. Nothing here changes more than once a second. */
 import sumBy from 'lodash-es/sumBy';
 
 import { cycleSeconds, stepAt } from '../figure/beats';
 import { type PlayerState, turnOf } from './machine';
-import { type Phase, phaseOf, SECOND, workLength } from './progress';
-import { secondsOf } from './timeline';
+import { type Phase, phaseOf, SECOND, secondsLeft, workLength } from './progress';
+import type { Turn } from './timeline';
 
 export const currentPhase = ({ progress, timeline }: PlayerState): Phase =>
   phaseOf(progress, timeline);
+
+/** In the timeline's own gap of this kind, not a lead-in that she caused. */
+const isIn = (state: PlayerState, kind: Turn['gap']): boolean =>
+  currentPhase(state) === 'gap' &&
+  state.progress.gap.kind === 'planned' &&
+  turnOf(state).gap === kind;
+
+export const isOpening = (state: PlayerState): boolean => isIn(state, 'ready');
+
+export const isSwitching = (state: PlayerState): boolean => isIn(state, 'switch');
 
 export const isCountingReps = (state: PlayerState): boolean =>
   turnOf(state).item.targetType === 'reps' && currentPhase(state) !== 'gap';
@@ -38,17 +48,16 @@ export function countNow(state: PlayerState): number {
   );
 }
 
-/** Null once the last rep is over. */
-export const litStep = (state: PlayerState): number | null =>
+/** After the last rep she is back in the starting position. */
+export const litStep = (state: PlayerState): number =>
   currentPhase(state) === 'waiting'
-    ? null
+    ? 0
     : stepAt(turnOf(state).movement, state.progress.worked / SECOND).step;
 
-export function secondsLeft({ progress, timeline }: PlayerState): number {
-  const ofThisTurn = progress.gap.left + workLength(progress, timeline) - progress.worked;
-  return (
-    Math.ceil(ofThisTurn / SECOND) + secondsOf(timeline.slice(progress.turnIndex + 1))
-  );
+/** In whole minutes until the last one. */
+export function roughSecondsLeft({ progress, timeline }: PlayerState): number {
+  const seconds = secondsLeft(progress, timeline);
+  return seconds < 60 ? seconds : Math.round(seconds / 60) * 60;
 }
 
 /** How much of the current item is behind her, all its sides together, from 0 to 1. */
@@ -60,3 +69,7 @@ export function itemShare(state: PlayerState): number {
     sides.indexOf(turn) * turn.workSeconds + Math.floor(progress.worked / SECOND);
   return behind / (sumBy(sides, 'workSeconds') + progress.added / SECOND);
 }
+
+export const isAtFirstReps = (state: PlayerState): boolean =>
+  turnOf(state).item ===
+  state.timeline.find(({ item }) => item.targetType === 'reps')?.item;

@@ -1,6 +1,6 @@
 /** Runs one session: feeds the machine from the clock, and keeps voice, screen and store in step. */
 import type { Device, Signal, Unsubscribe } from '../../types/device';
-import type { Checkpoint, Outcome } from '../../types/player';
+import type { Checkpoint, Outcome, PlayableRoutine } from '../../types/player';
 import type { ItemPlan } from '../../types/records';
 import { createSignal } from '../signal';
 import { timestamp } from '../time/clock';
@@ -31,6 +31,8 @@ export interface PlayerHost extends Listener {
 }
 
 export interface Player {
+  sessionId: string;
+  routine(): PlayableRoutine;
   state: Signal<PlayerState>;
   /** Seconds into the current turn's work, for the figure. */
   seconds: Signal<number>;
@@ -137,6 +139,8 @@ export function createPlayer(
   }
 
   return {
+    sessionId: opened.sessionId,
+    routine: () => checkpoint.routine,
     state,
     seconds,
     send,

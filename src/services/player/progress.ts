@@ -1,6 +1,6 @@
 /** What can be read from her place in a timeline. */
 import type { Progress } from '../../types/player';
-import type { Turn } from './timeline';
+import { secondsOf, type Turn } from './timeline';
 
 export const SECOND = 1000;
 
@@ -36,6 +36,13 @@ export function phaseOf(progress: Progress, timeline: readonly Turn[]): Phase {
     return 'gap';
   }
   return progress.worked < workLength(progress, timeline) ? 'work' : 'waiting';
+}
+
+export function secondsLeft(progress: Progress, timeline: readonly Turn[]): number {
+  const ofThisTurn = progress.gap.left + workLength(progress, timeline) - progress.worked;
+  return (
+    Math.ceil(ofThisTurn / SECOND) + secondsOf(timeline.slice(progress.turnIndex + 1))
+  );
 }
 
 export const activeSeconds = ({ active }: Progress): number =>

@@ -85,6 +85,9 @@ export function timelineOf(
   return turns;
 }
 
+export const itemCount = (timeline: readonly Turn[]): number =>
+  timeline[timeline.length - 1].itemIndex + 1;
+
 export const secondsOf = (turns: readonly Turn[]): number =>
   turns.reduce((total, turn) => total + turn.gapSeconds + turn.workSeconds, 0);
 

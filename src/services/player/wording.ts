@@ -1,0 +1,20 @@
+/** Her place and her time in words, for the Player and the offer to resume. */
+import { i18n } from '../../i18n';
+import { itemCount, type Turn } from './timeline';
+
+export const roughTime = (seconds: number): string =>
+  seconds < 60
+    ? i18n.t('common.seconds', { count: seconds })
+    : i18n.t('common.minutes', { count: Math.round(seconds / 60) });
+
+/** "2 of 9 · 8 min left" */
+export const placeText = (
+  timeline: readonly Turn[],
+  turn: Turn,
+  secondsLeft: number
+): string =>
+  i18n.t('player.place', {
+    number: turn.itemIndex + 1,
+    total: itemCount(timeline),
+    left: roughTime(secondsLeft),
+  });
