@@ -1,13 +1,12 @@
 /** The whole app. An entry point hands it the Device. */
-import { type ReactElement, useState } from 'react';
-import { Provider } from 'react-redux';
+import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmProvider } from './components/app/ConfirmProvider';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
-import { createAppStore } from './store';
+import { StoreProvider } from './components/storage/StoreProvider';
 import { DeviceContext } from './hooks/useDevice';
 import { useScheme } from './hooks/useTheme';
 import { i18n } from './i18n';
@@ -15,7 +14,6 @@ import { AppNavigation } from './navigation/AppNavigation';
 import type { Device } from './types/device';
 
 export function App({ device }: { device: Device }): ReactElement {
-  const [store] = useState(() => createAppStore(device));
   return (
     <DeviceContext value={device}>
       <I18nextProvider i18n={i18n}>
@@ -24,11 +22,11 @@ export function App({ device }: { device: Device }): ReactElement {
             barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'}
           />
           <ConfirmProvider>
-            <Provider store={store}>
+            <StoreProvider>
               <ErrorBoundary onError={(error) => device.crashReports.report(error)}>
                 <AppNavigation />
               </ErrorBoundary>
-            </Provider>
+            </StoreProvider>
           </ConfirmProvider>
         </SafeAreaProvider>
       </I18nextProvider>

@@ -1,3 +1,31 @@
-export function HistoryScreen(): null {
-  return null;
+/** Her streak, her minutes per week and every session. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SessionList } from '../components/history/SessionList';
+import { Button, EmptyState, Screen } from '../components/ui';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useAppSelector } from '../hooks/useStore';
+import { selectHistoryEntries } from '../store/selectors/sessions';
+
+export function HistoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const entries = useAppSelector(selectHistoryEntries);
+  const empty = entries.length === 0;
+  return (
+    <Screen tab title={t('common.tabs.History')} scroll={empty}>
+      {empty ? (
+        <EmptyState icon="calendar-heart" title={t('history.empty')}>
+          <Button
+            variant="text"
+            label={t('history.emptyAction')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
+          />
+        </EmptyState>
+      ) : (
+        <SessionList entries={entries} />
+      )}
+    </Screen>
+  );
 }

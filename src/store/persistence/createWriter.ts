@@ -7,7 +7,6 @@ import max from 'lodash-es/max';
 
 import type { History, Page } from '../../services/history/pages';
 import type { KeyValueStorage } from '../../types/device';
-import type { RootState } from '../types';
 import {
   EMPTY_ROOT,
   findShelf,
@@ -15,6 +14,7 @@ import {
   keyOf,
   type Parts,
   type Root,
+  type StoredState,
 } from './format';
 import type { LoadedData, Whereabouts } from './loadData';
 
@@ -36,7 +36,7 @@ function cut(text: string): string[] {
 }
 
 /** Calls must not overlap. */
-export type Write = (state: RootState) => Promise<void>;
+export type Write = (state: StoredState) => Promise<void>;
 
 export function createWriter(storage: KeyValueStorage, loaded: LoadedData): Write {
   let { rootText, whereabouts } = loaded;

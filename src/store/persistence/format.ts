@@ -3,11 +3,15 @@ import max from 'lodash-es/max';
 import type { MigrationManifest } from 'redux-persist';
 
 import type { KeyValueStorage } from '../../types/device';
+import type { RootState } from '../types';
 
 export const FORMAT_VERSION = 1;
 
 /** By version: each turns the state of the version before into its own. */
 export const migrations: MigrationManifest = {};
+
+/** A slice that has never been saved takes its initial state. */
+export type StoredState = Partial<RootState> & Pick<RootState, 'sessions'>;
 
 /** The numbers of the parts whose texts, joined, are one JSON text. */
 export type Parts = number[];

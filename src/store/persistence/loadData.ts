@@ -1,6 +1,7 @@
 /** Reads all her data, or rejects. It never writes, and never gives back a part of it. */
 import chunk from 'lodash-es/chunk';
-import { createMigrate, type PersistedState } from 'redux-persist';
+import pick from 'lodash-es/pick';
+import { createMigrate } from 'redux-persist';
 
 import { toPage, type Page } from '../../services/history/pages';
 import type { KeyValueStorage } from '../../types/device';
@@ -14,6 +15,7 @@ import {
   type Parts,
   type Root,
   type Shelf,
+  type StoredState,
 } from './format';
 import { sliceChecks } from './shapes';
 
@@ -26,7 +28,7 @@ export class NewerDataError extends Error {}
 export type Whereabouts = Map<Page | string, Parts>;
 
 export interface LoadedData {
-  state: PersistedState;
+  state: StoredState;
   shelf: Shelf;
   /** Null before the first save. */
   rootText: string | null;
@@ -105,11 +107,10 @@ export async function loadData(storage: KeyValueStorage): Promise<LoadedData> {
   });
 
   const stored = { ...slices, _persist: { version, rehydrated: false } };
-  const state = await createMigrate(migrations)(stored, FORMAT_VERSION);
-  for (const [name, slice] of Object.entries({ ...state })) {
-    if (name in sliceChecks) {
-      demand(slice, sliceChecks[name], name);
-    }
+  const migrated = await createMigrate(migrations)(stored, FORMAT_VERSION);
+  const state = pick(migrated, Object.keys(sliceChecks)) as StoredState;
+  for (const [name, slice] of Object.entries(state)) {
+    demand(slice, sliceChecks[name], name);
   }
   if (version < FORMAT_VERSION) {
     whereabouts.clear();

@@ -39,7 +39,10 @@ export async function openStore(device: Device, loaded: LoadedData): Promise<Ope
       key: 'root',
       version: FORMAT_VERSION,
       storage: engine as Storage,
-      getStoredState: async () => loaded.state,
+      getStoredState: async () => ({
+        ...loaded.state,
+        _persist: { version: FORMAT_VERSION, rehydrated: false },
+      }),
       // Gives a slice's new fields their defaults.
       stateReconciler: autoMergeLevel2,
       serialize: false,

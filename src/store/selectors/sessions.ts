@@ -1,6 +1,7 @@
 /** Questions about her history. */
 import { createSelector } from '@reduxjs/toolkit';
 
+import { entriesByDate } from '../../services/history/byDate';
 import {
   sessionsBetween,
   streakOn,
@@ -26,6 +27,8 @@ export const selectSession = createSelector([selectHistory, givenId], findSessio
 
 /** Newest first. */
 export const selectSessions = createSelector([selectHistory], listSessions);
+
+export const selectHistoryEntries = createSelector([selectSessions], entriesByDate);
 
 export const selectSessionsOfDay = createSelector(
   [selectHistory, givenDay],

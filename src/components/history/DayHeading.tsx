@@ -1,0 +1,31 @@
+/** The date above a day's sessions. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { shiftDay } from '../../services/time/days';
+import { spacing } from '../../theme';
+import type { LocalDay } from '../../types/records';
+import { AppText } from '../ui';
+import { dayText } from './sessionLook';
+
+export function DayHeading({
+  day,
+  today,
+}: {
+  day: LocalDay;
+  today: LocalDay;
+}): ReactElement {
+  const { t } = useTranslation();
+  const names = {
+    [today]: t('history.today'),
+    [shiftDay(today, -1)]: t('history.yesterday'),
+  };
+  return (
+    <AppText role="heading" variant="label" color="textSecondary" style={styles.heading}>
+      {names[day] ?? dayText(day, today)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { marginTop: spacing.xl } });

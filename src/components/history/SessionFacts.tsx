@@ -1,0 +1,47 @@
+/** What a session came to, how she felt and what she wrote. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '../../types/records';
+import { AppText, Card, Icon, type IconName, Row, RowText, Section } from '../ui';
+import { FEELING_ICONS, feelingText, lengthText, STATUS_ICONS } from './sessionLook';
+
+export function SessionFacts({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const { status, itemsCompleted, itemsTotal, feeling, note } = session;
+  const facts: [IconName, string][] = [
+    [STATUS_ICONS[status], t(`history.status.${status}`)],
+    ['clock-outline', t('history.detail.active', { length: lengthText(session) })],
+    [
+      'human-handsup',
+      t('history.detail.movements', { done: itemsCompleted, count: itemsTotal }),
+    ],
+  ];
+  return (
+    <>
+      <Card>
+        {facts.map(([icon, text]) => (
+          <Row key={icon} gap="md">
+            <Icon name={icon} color="primary" />
+            <RowText title={text} />
+          </Row>
+        ))}
+      </Card>
+      <Section title={t('history.detail.felt')}>
+        {feeling ? (
+          <Row gap="md">
+            <Icon name={FEELING_ICONS[feeling]} color="primary" />
+            <RowText title={feelingText(feeling)} />
+          </Row>
+        ) : (
+          <AppText color="textSecondary">{t('history.detail.noFeeling')}</AppText>
+        )}
+      </Section>
+      {note ? (
+        <Section title={t('history.detail.note')}>
+          <AppText selectable>{note}</AppText>
+        </Section>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+/** All her sessions by date, under her streak and weekly minutes. */
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useToday } from '../../hooks/useClock';
+import type { HistoryEntry } from '../../services/history/byDate';
+import { contentColumn, spacing } from '../../theme';
+import { DayHeading } from './DayHeading';
+import { SessionRow } from './SessionRow';
+import { StreakCard } from './StreakCard';
+import { WeeklyChart } from './WeeklyChart';
+
+const keyOf = (entry: HistoryEntry): string =>
+  typeof entry === 'string' ? entry : entry.id;
+const kindOf = (entry: HistoryEntry): string => typeof entry;
+
+export function SessionList({ entries }: { entries: HistoryEntry[] }): ReactElement {
+  const today = useToday();
+  const renderEntry = useCallback<ListRenderItem<HistoryEntry>>(
+    ({ item }) => (
+      <View style={contentColumn}>
+        {typeof item === 'string' ? (
+          <DayHeading day={item} today={today} />
+        ) : (
+          <SessionRow session={item} />
+        )}
+      </View>
+    ),
+    [today]
+  );
+  return (
+    <FlashList
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      // It would hold the old first row in place and hide the session she just finished.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <View style={[contentColumn, styles.summary]}>
+          <StreakCard />
+          <WeeklyChart today={today} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: spacing.xl },
+  summary: { gap: spacing.md, paddingTop: spacing.xs },
+});

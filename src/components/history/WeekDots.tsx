@@ -1,0 +1,64 @@
+/** Monday to Sunday, with a tick on each day that has a completed session. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAppSelector } from '../../hooks/useStore';
+import { themedStyles } from '../../hooks/useTheme';
+import { formatDay } from '../../services/time/format';
+import { selectWeekMarks } from '../../store/selectors/sessions';
+import { radii, spacing } from '../../theme';
+import type { LocalDay } from '../../types/records';
+import { AppText, Icon, Row } from '../ui';
+
+export function WeekDots({ today }: { today: LocalDay }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const marks = useAppSelector((state) => selectWeekMarks(state, today));
+  const days = marks
+    .filter(({ completed }) => completed)
+    .map(({ day }) => formatDay(day, 'weekday'))
+    .join(', ');
+  return (
+    <Row
+      spread
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={
+        days ? t('history.streak.week', { days }) : t('history.streak.emptyWeek')
+      }
+    >
+      {marks.map(({ day, completed }) => (
+        <View key={day} style={styles.day}>
+          <AppText
+            variant={day === today ? 'label' : 'caption'}
+            color={day === today ? 'text' : 'textSecondary'}
+          >
+            {formatDay(day, 'initial')}
+          </AppText>
+          <View
+            style={[styles.dot, day === today && styles.today, completed && styles.done]}
+          >
+            {completed && <Icon name="check-bold" size={18} color="onFill" />}
+          </View>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  day: { alignItems: 'center', gap: spacing.xs },
+  dot: {
+    width: 30,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: radii.pill,
+    borderColor: colors.divider,
+  },
+  today: { borderColor: colors.text },
+  done: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,38 @@
+/** Her minutes in each of the last few weeks. Each bar has its figure as text. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAppSelector } from '../../hooks/useStore';
+import { selectWeeklyMinutes } from '../../store/selectors/sessions';
+import type { LocalDay } from '../../types/records';
+import { AppText, Card, Row } from '../ui';
+import { WeekBar } from './WeekBar';
+
+/** So that a first five minutes does not fill the chart. */
+const LEAST_SCALE_MINUTES = 30;
+
+export function WeeklyChart({ today }: { today: LocalDay }): ReactElement {
+  const { t } = useTranslation();
+  const weeks = useAppSelector((state) => selectWeeklyMinutes(state, today));
+  const scale = Math.max(LEAST_SCALE_MINUTES, ...weeks.map(({ minutes }) => minutes));
+  return (
+    <Card>
+      <AppText role="heading" variant="bodyStrong">
+        {t('history.chart.title')}
+      </AppText>
+      <Row style={styles.bars}>
+        {weeks.map((week, index) => (
+          <WeekBar
+            key={week.monday}
+            week={week}
+            scale={scale}
+            current={index === weeks.length - 1}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ bars: { alignItems: 'flex-start', gap: 0 } });

@@ -1,0 +1,38 @@
+/** The words and icons that a session has both in the list and on its own screen. */
+import { i18n } from '../../i18n';
+import { formatDay, formatTime } from '../../services/time/format';
+import type { Clock } from '../../types/device';
+import type { Feeling, LocalDay, Session } from '../../types/records';
+import type { IconName } from '../ui';
+
+export const STATUS_ICONS: Record<Session['status'], IconName> = {
+  completed: 'check-circle-outline',
+  ended_early: 'circle-half-full',
+};
+
+export const FEELING_ICONS: Record<Feeling, IconName> = {
+  1: 'emoticon-frown-outline',
+  2: 'emoticon-confused-outline',
+  3: 'emoticon-neutral-outline',
+  4: 'emoticon-happy-outline',
+  5: 'emoticon-excited-outline',
+};
+
+const yearOf = (day: LocalDay): string => day.slice(0, 4);
+
+export const dayText = (day: LocalDay, today: LocalDay): string =>
+  formatDay(day, yearOf(day) === yearOf(today) ? 'long' : 'dated');
+
+export const startText = ({ startedAt }: Session, clock: Clock): string =>
+  formatTime(clock.localTime(Date.parse(startedAt)).time);
+
+export const lengthText = ({ activeSeconds }: Session): string =>
+  activeSeconds < 60
+    ? i18n.t('common.seconds', { count: activeSeconds })
+    : i18n.t('common.minutes', { count: Math.round(activeSeconds / 60) });
+
+export const feelingWord = (feeling: Feeling): string =>
+  i18n.t('common.feeling', { returnObjects: true })[feeling];
+
+export const feelingText = (feeling: Feeling): string =>
+  i18n.t('history.feeling', { word: feelingWord(feeling), feeling });

@@ -1,0 +1,46 @@
+/** The Settings row that empties this phone, after saying what goes and what stays. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../hooks/useConfirm';
+import { useDevice } from '../../hooks/useDevice';
+import { useKeeper } from '../../hooks/useKeeper';
+import { useAppStore } from '../../hooks/useStore';
+import { ListRow } from '../ui';
+
+export function DeleteAllDataRow(): ReactElement {
+  const { t } = useTranslation();
+  const { apiUrl } = useDevice();
+  const store = useAppStore();
+  const keeper = useKeeper();
+  const confirm = useConfirm();
+
+  async function askToDelete(): Promise<void> {
+    const state = store.getState();
+    const aboutAccount = [
+      state.account.id !== null && t('storage.deleteAll.signedIn'),
+      apiUrl !== null && t('storage.deleteAll.accountStays'),
+    ];
+    const confirmed = await confirm({
+      title: t('storage.deleteAll.title'),
+      message: [t('storage.deleteAll.message'), ...aboutAccount.filter(Boolean)].join(
+        ' '
+      ),
+      confirmLabel: t('storage.deleteAll.confirm'),
+      destructive: true,
+    });
+    if (confirmed) {
+      await keeper.clear('wipe');
+    }
+  }
+
+  return (
+    <ListRow
+      icon="trash-can-outline"
+      color="danger"
+      title={t('storage.deleteAll.action')}
+      trailing={null}
+      onPress={askToDelete}
+    />
+  );
+}
