@@ -3,6 +3,10 @@ module.exports = {
   plugins: [
     // zod ships `export * as`, which the React Native preset leaves untouched.
     '@babel/plugin-transform-export-namespace-from',
+    [
+      'transform-inline-environment-variables',
+      { include: ['LISSOM_API_URL', 'LISSOM_SENTRY_DSN'] },
+    ],
     // Must stay last.
     'react-native-worklets/plugin',
   ],

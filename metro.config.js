@@ -1,11 +1,22 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** Her token travels to one of these addresses, so a build refuses plain http. */
+function httpsSetting(name) {
+  const value = process.env[name];
+  if (value && !(/^https:\/\/\S+$/.test(value) && URL.canParse(value))) {
+    throw new Error(`${name} must be an address that starts with https://`);
+  }
+  return value;
+}
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const config = {
+  // Babel writes these into the code, so a change of either must empty Metro's cache.
+  cacheVersion: ['LISSOM_API_URL', 'LISSOM_SENTRY_DSN'].map(httpsSetting).join(' '),
+};
+
+// Stamps a bundle with its source map's id, and leaves out Sentry's browser-only parts.
+module.exports = withSentryConfig(mergeConfig(getDefaultConfig(__dirname), config), {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+});

@@ -1,0 +1,80 @@
+/** A question with two answers, with react-native-dialog. */
+import type { ReactElement } from 'react';
+import { type ModalProps, Platform, StyleSheet } from 'react-native';
+import Dialog from 'react-native-dialog';
+
+import { MAX_TEXT_SCALE, radii, touch, typography } from '../theme';
+import type { ConfirmDialogProps } from '../types/device';
+import { usePalette } from './usePalette';
+
+/** The library passes these on to its Modal, which would otherwise turn an iPhone upright. */
+const MODAL: Pick<ModalProps, 'supportedOrientations'> = {
+  supportedOrientations: ['portrait', 'landscape'],
+};
+
+/** The dialog does not scroll, and on iOS its buttons do not grow. */
+const TEXT = { maxFontSizeMultiplier: MAX_TEXT_SCALE };
+
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement {
+  const colors = usePalette();
+  return (
+    <Dialog.Container
+      {...MODAL}
+      useNativeDriver
+      verticalButtons
+      visible={visible}
+      onBackdropPress={onCancel}
+      onRequestClose={onCancel}
+      contentStyle={styles.content}
+      footerStyle={styles.footer}
+    >
+      <Dialog.Title {...TEXT} role="heading">
+        {title}
+      </Dialog.Title>
+      <Dialog.Description {...TEXT} style={styles.message}>
+        {message}
+      </Dialog.Description>
+      <Dialog.Button
+        {...TEXT}
+        role="button"
+        label={confirmLabel}
+        color={destructive ? colors.danger : colors.primary}
+        onPress={onConfirm}
+        style={styles.button}
+      />
+      <Dialog.Button
+        {...TEXT}
+        bold
+        role="button"
+        label={cancelLabel}
+        color={colors.primary}
+        onPress={onCancel}
+        style={styles.button}
+      />
+    </Dialog.Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { borderRadius: radii.lg },
+  message: { fontSize: typography.caption.fontSize },
+  footer: { alignItems: 'stretch' },
+  button: Platform.select({
+    android: {
+      minHeight: touch.min,
+      textAlignVertical: 'center',
+      textTransform: 'none',
+      fontSize: typography.body.fontSize,
+    },
+    default: {},
+  }),
+});

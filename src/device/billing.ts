@@ -1,0 +1,54 @@
+/** Subscriptions, with our own native module. */
+import { timestamp } from '../services/time/clock';
+import type { BillingService, Entitlement, PlanId } from '../types/billing';
+import { clock } from './clock';
+import NativeBilling, { type StoreSubscription } from './specs/NativeBilling';
+
+const PLANS: PlanId[] = ['weekly', 'yearly'];
+
+/** The same in both stores. */
+const productIdOf = (planId: PlanId): string => `app.lissom.premium.${planId}`;
+
+const entryFor = <Entry extends { productId: string }>(
+  planId: PlanId,
+  entries: Entry[]
+): Entry | undefined =>
+  entries.find(({ productId }) => productId === productIdOf(planId));
+
+function entitlementOf(subscriptions: StoreSubscription[]): Entitlement {
+  // Play lets her hold both plans at once. The longer one counts.
+  const plan = PLANS.filter((planId) => entryFor(planId, subscriptions)).pop() ?? null;
+  const expiresAt = plan && entryFor(plan, subscriptions)?.expiresAt;
+  return {
+    premium: plan !== null,
+    plan,
+    expiresAt: expiresAt ? new Date(expiresAt).toISOString() : null,
+    checkedAt: timestamp(clock),
+  };
+}
+
+export const billing: BillingService = {
+  async getProducts() {
+    const products = await NativeBilling.getProducts(PLANS.map(productIdOf));
+    const onSale = PLANS.flatMap((planId) => {
+      const product = entryFor(planId, products);
+      return product ? [{ planId, price: product.price }] : [];
+    });
+    if (onSale.length === 0) {
+      throw new Error('The store offers neither plan');
+    }
+    return onSale;
+  },
+  async purchase(planId) {
+    const productId = productIdOf(planId);
+    const outcome = await NativeBilling.purchase(productId);
+    if (outcome !== 'purchased') {
+      return { outcome };
+    }
+    // She has paid, even if the store's list is behind or cannot be read just now.
+    const listed = await NativeBilling.getSubscriptions().catch(() => []);
+    return { outcome, entitlement: entitlementOf([...listed, { productId }]) };
+  },
+  restore: async () => entitlementOf(await NativeBilling.restore()),
+  getEntitlement: async () => entitlementOf(await NativeBilling.getSubscriptions()),
+};
