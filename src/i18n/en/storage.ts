@@ -18,7 +18,7 @@ export const storage = {
     },
     notCleared: {
       title: 'We could not finish clearing your data',
-      message: 'Try again, or Lissom will finish the next time you open it.',
+      message: 'Try again, and if that does not help, restart your phone.',
     },
   },
   afresh: {

@@ -109,6 +109,7 @@ export async function loadData(storage: KeyValueStorage): Promise<LoadedData> {
   const stored = { ...slices, _persist: { version, rehydrated: false } };
   const migrated = await createMigrate(migrations)(stored, FORMAT_VERSION);
   const state = pick(migrated, Object.keys(sliceChecks)) as StoredState;
+  demand(state.sessions, Array.isArray, 'a migration lost the history');
   for (const [name, slice] of Object.entries(state)) {
     demand(slice, sliceChecks[name], name);
   }

@@ -2,12 +2,16 @@
 import { AREAS, FOCUSES, LENGTHS, SIDES, TARGET_LIMITS } from '../../../contract/values';
 import type { Page } from '../../services/history/pages';
 import type { Entitlement } from '../../types/billing';
+import type { Checkpoint, PlayableRoutine } from '../../types/player';
+import type { PostureCheckin } from '../../types/posture';
 import type { CustomRoutine, ItemPlan, Profile, Session } from '../../types/records';
 import { rootReducer } from '../rootReducer';
+import type { KeptSuggestion } from '../slices/suggestionSlice';
 import type { RootState } from '../types';
 import {
   isFlag,
   isNumber,
+  isObject,
   isText,
   like,
   listOf,
@@ -38,6 +42,12 @@ const areItems = listOf(
     side: oneOf(SIDES),
   })
 );
+
+const isRoutine = withFields<PlayableRoutine>({
+  id: isText,
+  title: isText,
+  items: areItems,
+});
 
 const areSessions = listOf(
   withFields<Session>({
@@ -78,6 +88,27 @@ const recordChecks: Partial<Record<keyof RootState, Check>> = {
       createdAt: isText,
     })
   ),
+  checkins: listOf(
+    withFields<PostureCheckin>({
+      id: isText,
+      takenAt: isText,
+      localTime: isObject,
+      frontPhotoPath: isText,
+      sidePhotoPath: isText,
+      photoSizes: isObject,
+      landmarks: isObject,
+    })
+  ),
+  checkpoint: orNull(
+    withFields<Checkpoint>({
+      sessionId: isText,
+      routine: isRoutine,
+      startedAt: isDate,
+      localDay: isDate,
+      progress: isObject,
+    })
+  ),
+  suggestion: orNull(withFields<KeptSuggestion>({ routine: isRoutine })),
   entitlement: orNull(withFields<Entitlement>({ premium: isFlag, checkedAt: isText })),
 };
 
