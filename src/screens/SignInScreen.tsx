@@ -1,3 +1,38 @@
-export function SignInScreen(): null {
-  return null;
+/** Signing in: her email address, then the code that was sent to it. */
+import { useState, type ReactElement } from 'react';
+
+import { CodeStep } from '../components/account/CodeStep';
+import { EmailStep } from '../components/account/EmailStep';
+import { useAdoptionOffer } from '../hooks/useAdoptionOffer';
+import { useAppSelector } from '../hooks/useStore';
+import type { ScreenProps } from '../types/routes';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const offerAdoption = useAdoptionOffer();
+  const lastEmail = useAppSelector((state) => state.account.lapsed?.email ?? '');
+  const [{ email, codeSent }, setProgress] = useState({
+    email: lastEmail,
+    codeSent: false,
+  });
+
+  function leave(): void {
+    // She may have gone back while the reply was on its way.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+      void offerAdoption();
+    }
+  }
+
+  return codeSent ? (
+    <CodeStep
+      email={email}
+      onSignedIn={leave}
+      onChangeEmail={() => setProgress({ email, codeSent: false })}
+    />
+  ) : (
+    <EmailStep
+      email={email}
+      onCodeSent={(address) => setProgress({ email: address, codeSent: true })}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 /** Joins the slices. */
-import { combineSlices } from '@reduxjs/toolkit';
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { accountSlice } from './slices/accountSlice';
 import { adjustmentsSlice } from './slices/adjustmentsSlice';
@@ -13,8 +13,9 @@ import { reminderSlice } from './slices/reminderSlice';
 import { routinesSlice } from './slices/routinesSlice';
 import { sessionsSlice } from './slices/sessionsSlice';
 import { suggestionSlice } from './slices/suggestionSlice';
+import { syncReducer } from './sync/reducer';
 
-export const rootReducer = combineSlices(
+const slicesReducer = combineSlices(
   accountSlice,
   adjustmentsSlice,
   checkinsSlice,
@@ -28,3 +29,10 @@ export const rootReducer = combineSlices(
   sessionsSlice,
   suggestionSlice
 );
+
+type State = ReturnType<typeof slicesReducer>;
+
+export const rootReducer = (
+  state: Partial<State> | undefined,
+  action: UnknownAction
+): State => syncReducer(slicesReducer(state, action), action);

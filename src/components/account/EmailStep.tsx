@@ -1,0 +1,42 @@
+/** Asks for her address and has a code sent to it. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { emailSchema } from '../../../contract/auth';
+import { useAppDispatch } from '../../hooks/useStore';
+import { requestCode } from '../../store/sync/account';
+import { Notice } from '../ui';
+import { SignInStep } from './SignInStep';
+
+interface Props {
+  email: string;
+  onCodeSent(email: string): void;
+}
+
+export function EmailStep({ email, onCodeSent }: Props): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <SignInStep
+      title={t('account.signIn')}
+      subtitle={t('account.email.subtitle')}
+      field={{
+        label: t('account.email.label'),
+        hint: t('account.email.hint'),
+        inputMode: 'email',
+        autoComplete: 'email',
+        enterKeyHint: 'send',
+      }}
+      initialText={email}
+      schema={emailSchema}
+      invalidMessage={t('account.email.invalid')}
+      action={t('account.email.action')}
+      onSubmit={async (address) => {
+        await dispatch(requestCode(address));
+        onCodeSent(address);
+      }}
+    >
+      <Notice icon="lock-outline" message={t('account.email.photos')} />
+    </SignInStep>
+  );
+}

@@ -1,0 +1,77 @@
+/** Calls to the server. It brings axios and zod along, so load it with `import()`. */
+import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
+import type { ZodMiniType } from 'zod/mini';
+
+import { ERROR_STATUSES, PUSH_PATHS, type Kind } from '../../../contract/api';
+import { credentialsSchema, type Credentials } from '../../../contract/auth';
+import type { Change } from '../../../contract/ranking';
+import {
+  pageSchema,
+  receiptSchema,
+  type Page,
+  type Receipt,
+} from '../../../contract/sync';
+import { ApiFailure, type FailureCode } from './failure';
+
+const TIMEOUT_MS = 10_000;
+const NO_CONTENT = 204;
+
+/** Every call rejects with an ApiFailure. */
+export interface Api {
+  requestCode(email: string): Promise<void>;
+  verify(email: string, code: string): Promise<Credentials>;
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  push(kind: Kind, changes: Change[]): Promise<Receipt>;
+  pull(since: number): Promise<Page>;
+}
+
+function failureOf({ response }: AxiosError<{ error?: string } | null>): ApiFailure {
+  const named = response?.status === 401 ? 'unauthorised' : response?.data?.error;
+  const code = named && named in ERROR_STATUSES ? (named as FailureCode) : 'unreachable';
+  return new ApiFailure(code, 1000 * (Number(response?.headers['retry-after']) || 0));
+}
+
+export function createApi(baseURL: string, token?: string, signal?: AbortSignal): Api {
+  const http = axios.create({
+    baseURL,
+    signal,
+    timeout: TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
+  http.interceptors.response.use(null, (error) => Promise.reject(failureOf(error)));
+
+  // Both check the reply, because a hotel's Wi-Fi page answers 200 to anything.
+  async function tell(request: AxiosRequestConfig): Promise<void> {
+    if ((await http.request(request)).status !== NO_CONTENT) {
+      throw new ApiFailure('unreachable');
+    }
+  }
+
+  async function ask<Reply>(
+    schema: ZodMiniType<Reply>,
+    request: AxiosRequestConfig
+  ): Promise<Reply> {
+    const reply = schema.safeParse((await http.request(request)).data);
+    if (!reply.success) {
+      throw new ApiFailure('unreachable');
+    }
+    return reply.data;
+  }
+
+  return {
+    requestCode: (email) =>
+      tell({ method: 'POST', url: '/auth/request-code', data: { email } }),
+    verify: (email, code) =>
+      ask(credentialsSchema, {
+        method: 'POST',
+        url: '/auth/verify',
+        data: { email, code },
+      }),
+    signOut: () => tell({ method: 'POST', url: '/auth/sign-out' }),
+    deleteAccount: () => tell({ method: 'DELETE', url: '/account' }),
+    push: (kind, changes) =>
+      ask(receiptSchema, { method: 'PUT', url: PUSH_PATHS[kind], data: { changes } }),
+    pull: (since) => ask(pageSchema, { url: '/sync/changes', params: { since } }),
+  };
+}

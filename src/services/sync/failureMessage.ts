@@ -1,0 +1,21 @@
+/** Says what went wrong with a call to the API, and what she can do about it. */
+import { i18n } from '../../i18n';
+import { ApiFailure } from './failure';
+
+export function failureMessage(error: unknown): string {
+  const failure = error instanceof ApiFailure ? error : null;
+  switch (failure?.code) {
+    case 'too_many_requests':
+      return i18n.t('account.failure.too_many_requests', {
+        count: Math.max(1, Math.ceil(failure.retryAfterMs / 60_000)),
+      });
+    case 'wrong_code':
+    case 'expired_code':
+    case 'undeliverable':
+    case 'unauthorised':
+    case 'unreachable':
+      return i18n.t(`account.failure.${failure.code}`);
+    default:
+      return i18n.t('account.failure.other');
+  }
+}

@@ -1,0 +1,67 @@
+/** The part of her data that sync works on, and one way to go through all of it. */
+import mapValues from 'lodash-es/mapValues';
+
+import type { CustomRoutine, Deletion, Profile, Syncable } from '../../types/records';
+import { listSessions, upsertSessions, type History } from '../history/pages';
+
+/** Kept after it was sent: a server restored from a backup must be told again. */
+export interface KeptDeletion extends Deletion {
+  sent: boolean;
+}
+
+export interface Library {
+  profile: Profile | null;
+  routines: Record<string, CustomRoutine>;
+  sessions: History;
+  deletions: KeptDeletion[];
+  /** By account: the revision up to which this phone has everything. */
+  cursors: Partial<Record<string, number>>;
+}
+
+export interface Owned extends Syncable {
+  ownerId: string | null;
+}
+
+/** A profile calls its owner `userId`. */
+export const asOwned = (profile: Profile): Profile & Owned => ({
+  ...profile,
+  ownerId: profile.userId,
+});
+
+export const allRecords = ({
+  profile,
+  routines,
+  sessions,
+}: Pick<Library, 'profile' | 'routines' | 'sessions'>): Owned[] => [
+  ...(profile ? [asOwned(profile)] : []),
+  ...Object.values(routines),
+  ...listSessions(sessions),
+];
+
+/** Gives the matching records an owner, and marks them as not yet sent to it. */
+export function reassign(
+  library: Library,
+  matches: (ownerId: string | null) => boolean,
+  ownerId: string | null
+): Library {
+  if (!allRecords(library).some((record) => matches(record.ownerId))) {
+    return library;
+  }
+  const { profile, routines, sessions } = library;
+  return {
+    ...library,
+    profile:
+      profile && matches(profile.userId)
+        ? { ...profile, userId: ownerId, syncedAt: null }
+        : profile,
+    routines: mapValues(routines, (routine) =>
+      matches(routine.ownerId) ? { ...routine, ownerId, syncedAt: null } : routine
+    ),
+    sessions: upsertSessions(
+      sessions,
+      listSessions(sessions)
+        .filter((session) => matches(session.ownerId))
+        .map((session) => ({ ...session, ownerId, syncedAt: null }))
+    ),
+  };
+}
