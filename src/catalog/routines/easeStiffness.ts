@@ -51,10 +51,10 @@ export const easeStiffness: RoutineSheet[] = [
     name: 'afterTheScreen',
     minutes: 15,
     cover: 'cross-body-arm',
-    sequence: `shoulder-rolls:40 arm-circles:40 neck-turn chin-tuck wall-chest-stretch
-      long-back-stretch side-reach cross-body-arm overhead-elbow-stretch
-      seated-cat-cow seated-back-arch seated-twist ear-to-shoulder
-      diagonal-neck-stretch rib-breathing:60`,
+    sequence: `shoulder-rolls:40 neck-half-circles:40 neck-turn chin-tuck
+      wall-chest-stretch long-back-stretch side-reach cross-body-arm
+      seated-cat-cow seated-back-arch seated-twist ear-to-shoulder:30
+      front-neck-stretch:25 self-hug rib-breathing:60`,
   },
   {
     id: '9adc4f70-cbf6-4336-84fc-0d58346a1600',
@@ -80,8 +80,8 @@ export const easeStiffness: RoutineSheet[] = [
     cover: 'standing-hip-flexor',
     sequence: `slow-march heel-toe-rock hip-circles standing-back-arch
       standing-hip-flexor outer-hip-stretch wall-calf-stretch
-      wall-sole-stretch standing-quad ankle-circles toe-lifts seated-hamstring
-      seated-figure-four top-of-foot-stretch seated-fold`,
+      wall-sole-stretch standing-quad ankle-circles:25 toe-lifts
+      seated-hamstring seated-figure-four seated-sole-stretch seated-fold`,
   },
   {
     id: '1809fa79-b6e5-4d3d-bf38-34942fb4e300',
@@ -96,8 +96,8 @@ export const easeStiffness: RoutineSheet[] = [
     name: 'justTheFeet',
     minutes: 5,
     cover: 'seated-sole-stretch',
-    sequence: `ankle-circles toe-lifts point-and-flex:6 top-of-foot-stretch
-      seated-sole-stretch`,
+    sequence: `heel-toe-rock ankle-circles:25 toe-lifts top-of-foot-stretch:25
+      seated-sole-stretch:30`,
   },
   {
     id: 'd60a0dfd-3ef8-40c4-964d-be3fa33c8a00',
@@ -124,7 +124,7 @@ export const easeStiffness: RoutineSheet[] = [
     name: 'kindToYourBack',
     minutes: 10,
     cover: 'knee-to-chest',
-    sequence: `cat-cow childs-pose childs-pose-side pelvic-tilt knee-to-chest
+    sequence: `cat-cow childs-pose knee-sways:50 pelvic-tilt knee-to-chest
       lying-figure-four lying-twist both-knees-hug resting-breath`,
   },
   {

@@ -50,17 +50,17 @@ export const moveFreely: RoutineSheet[] = [
     name: 'topShelf',
     minutes: 15,
     cover: 'overhead-elbow-stretch',
-    sequence: `shoulder-rolls shrug-and-release neck-turn arm-circles standing-twist
-      goalpost-arms wall-angel wall-chest-stretch overhead-elbow-stretch
-      side-reach seated-cat-cow seated-back-arch seated-twist
-      diagonal-neck-stretch overhead-reach sweeping-breath`,
+    sequence: `shoulder-rolls neck-half-circles:40 neck-turn:5 arm-circles
+      standing-twist goalpost-arms wall-angel wall-chest-stretch
+      overhead-elbow-stretch side-reach seated-cat-cow seated-back-arch
+      seated-twist front-neck-stretch:25 overhead-reach sweeping-breath`,
   },
   {
     id: '45bdc540-c5ea-4c3e-9e61-3db853194200',
     name: 'beforeAWalk',
     minutes: 5,
     cover: 'slow-march',
-    sequence: `slow-march heel-toe-rock hip-circles leg-swings heel-raises:8
+    sequence: `slow-march heel-toe-rock hip-circles leg-swings bent-knee-calf:20
       standing-quad:20`,
   },
   {

@@ -42,7 +42,7 @@ export const posture: RoutineSheet[] = [
     minutes: 10,
     cover: 'wall-chest-stretch',
     sequence: `shoulder-rolls chin-tuck wall-angel wall-push-up blade-squeeze
-      wall-chest-stretch side-reach ear-to-shoulder front-neck-stretch
+      wall-chest-stretch side-reach ear-to-shoulder:25 front-neck-stretch
       sweeping-breath`,
   },
   {

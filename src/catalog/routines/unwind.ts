@@ -50,10 +50,10 @@ export const unwind: RoutineSheet[] = [
     id: 'fe54766b-820c-482d-b734-f1aa6113b400',
     name: 'quietMind',
     minutes: 15,
-    cover: 'diagonal-neck-stretch',
-    sequence: `sweeping-breath shoulder-rolls shrug-and-release neck-turn
+    cover: 'forward-reach',
+    sequence: `sweeping-breath shoulder-rolls neck-half-circles:40 neck-turn:5
       seated-cat-cow side-reach:30 cross-body-arm chest-opener seated-twist
-      ear-to-shoulder:30 diagonal-neck-stretch forward-reach self-hug
+      ear-to-shoulder:30 front-neck-stretch forward-reach self-hug
       rib-breathing belly-breathing:70`,
   },
   {
@@ -61,17 +61,17 @@ export const unwind: RoutineSheet[] = [
     name: 'takeTheWeightOff',
     minutes: 5,
     cover: 'ankle-circles',
-    sequence: `seated-pelvic-rock ankle-circles seated-knee-hug top-of-foot-stretch
-      seated-fold belly-breathing:50`,
+    sequence: `seated-pelvic-rock ankle-circles seated-hamstring:20 top-of-foot-stretch
+      seated-inner-thigh belly-breathing:50`,
   },
   {
     id: '16cb24f1-7bcd-49cb-abcf-e90da774eb00',
     name: 'tiredLegs',
     minutes: 10,
     cover: 'seated-hamstring',
-    sequence: `seated-pelvic-rock ankle-circles point-and-flex:8 seated-hamstring
-      seated-figure-four seated-sole-stretch top-of-foot-stretch
-      seated-inner-thigh seated-fold belly-breathing`,
+    sequence: `seated-pelvic-rock ankle-circles:25 point-and-flex seated-twist
+      seated-hamstring seated-sole-stretch top-of-foot-stretch
+      seated-inner-thigh seated-fold belly-breathing:50`,
   },
   {
     id: '4b5b217a-9c03-4c2e-b674-16b817de8800',
@@ -143,9 +143,9 @@ export const unwind: RoutineSheet[] = [
     minutes: 15,
     premium: true,
     cover: 'puppy-stretch',
-    sequence: `shoulder-rolls neck-half-circles ear-to-shoulder:30 cat-cow
+    sequence: `shoulder-rolls neck-half-circles neck-turn ear-to-shoulder:30 cat-cow
       thread-the-needle puppy-stretch childs-pose-side cross-legged-side-bend
-      floor-twist open-book full-body-reach lying-twist lying-head-roll
-      resting-breath:110`,
+      open-book full-body-reach lying-twist lying-head-roll:45
+      resting-breath:80`,
   },
 ];

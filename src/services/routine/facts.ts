@@ -15,9 +15,12 @@ const PROPS: Prop[] = ['chair', 'wall'];
 export const propsOf = (items: readonly ItemPlan[]): Prop[] =>
   PROPS.filter((prop) => items.some((item) => movementOf(item).prop === prop));
 
+export const wholeMinutes = (seconds: number): number =>
+  Math.max(1, Math.round(seconds / 60));
+
 /** The length that she is shown. */
 export const minutesOf = (items: readonly ItemPlan[], restSeconds?: number): number =>
-  Math.max(1, Math.round(routineSeconds(items, restSeconds) / 60));
+  wholeMinutes(routineSeconds(items, restSeconds));
 
 /** A held stretch makes the best picture, and a floor routine should look like one. */
 const pictureValue = (movement: Movement): number =>

@@ -1,4 +1,5 @@
 /** What she has ruled out. The suggestion, Browse, swaps and the picker all ask here. */
+import { movements } from '../../catalog';
 import type { Movement } from '../../types/movement';
 
 /** A Profile is one. */
@@ -13,5 +14,7 @@ export const passesFloorFilter = (
   noFloor: boolean
 ): boolean => !(noFloor && candidate.needsFloor);
 
-export const isAllowed = (movement: Movement, { noFloor, leftOut }: Limits): boolean =>
-  passesFloorFilter(movement, noFloor) && !leftOut.includes(movement.id);
+export const allowedMovements = ({ noFloor, leftOut }: Limits): Movement[] =>
+  movements.filter(
+    (movement) => passesFloorFilter(movement, noFloor) && !leftOut.includes(movement.id)
+  );

@@ -3,11 +3,11 @@
  * daily variation: a shared area, a like kind, a position that fits its neighbours, and
  * not already in the routine. With no match the kind is relaxed, then the position.
  */
-import { movementById, movementOf, movements } from '../../catalog';
-import type { Movement } from '../../types/movement';
+import { movementById, movementOf } from '../../catalog';
+import type { Area, Movement } from '../../types/movement';
 import type { ItemPlan } from '../../types/records';
 import { positionsOf } from '../player/timeline';
-import { isAllowed, type Limits } from './limits';
+import { allowedMovements, type Limits } from './limits';
 import { isAmongFloorItems, positionsFitting, regrouped } from './positions';
 import { swappedItem } from './targets';
 
@@ -49,31 +49,46 @@ function likenessOf(movement: Movement, original: Movement): number {
 export const relaxationOf = ({ likeKind, fitsPosition }: Substitute): number =>
   (likeKind ? 0 : 1) + (fitsPosition ? 0 : 2);
 
-/** Everything that could take an item's place, best first. */
-export function substitutesFor(
+const isCalm = ({ kind }: Movement): boolean =>
+  kind === 'stretch' || kind === 'breathing';
+
+/** Those movements of a pool that could take an item's place. */
+export function substitutesAmong(
+  pool: readonly Movement[],
   items: readonly ItemPlan[],
-  index: number,
-  limits: Limits
+  index: number
 ): Substitute[] {
   const present = items.map(movementOf);
   const original = present[index];
   const fitting = positionsFitting(positionsOf(items), index);
   const amongFloorItems = isAmongFloorItems(items, index);
-  return movements
+  const isCalmEnding = index === items.length - 1 && isCalm(original);
+  const isShared = (area: Area): boolean => original.areas.includes(area);
+  return pool
     .filter(
       (movement) =>
-        movement.areas.some((area) => original.areas.includes(area)) &&
-        isAllowed(movement, limits) &&
+        movement.areas.some(isShared) &&
         !present.includes(movement) &&
-        !(amongFloorItems && movement.position === 'either')
+        !(amongFloorItems && movement.position === 'either') &&
+        (!isCalmEnding || isCalm(movement))
     )
     .map((movement) => ({
       movement,
       likeKind: movement.kind === original.kind,
       fitsPosition: fitting.includes(movement.position),
       likeness: likenessOf(movement, original),
-    }))
-    .sort((a, b) => relaxationOf(a) - relaxationOf(b) || b.likeness - a.likeness);
+    }));
+}
+
+/** Everything within her limits that could take an item's place, best first. */
+export function substitutesFor(
+  items: readonly ItemPlan[],
+  index: number,
+  limits: Limits
+): Substitute[] {
+  return substitutesAmong(allowedMovements(limits), items, index).sort(
+    (a, b) => relaxationOf(a) - relaxationOf(b) || b.likeness - a.likeness
+  );
 }
 
 /** What she is offered for an item, best first. Another position is the last resort. */

@@ -2,10 +2,10 @@
 import maxBy from 'lodash-es/maxBy';
 
 import { AREAS, MAX_ROUTINE_ITEMS } from '../../../contract/values';
-import { defaultPlan, itemsPerArea, movements } from '../../catalog';
+import { defaultPlan, itemsPerArea } from '../../catalog';
 import type { Area, Movement, MovementKind } from '../../types/movement';
 import type { Focus, ItemPlan } from '../../types/records';
-import { isAllowed } from '../routine/limits';
+import { allowedMovements } from '../routine/limits';
 import { areasMissed, distanceFrom, worksAny } from './coverage';
 import { frameFor, inTeachingOrder } from './frame';
 import { secondsToFill, SLACK_SECONDS } from './length';
@@ -44,7 +44,7 @@ function appealAfter(
 
 /** Empty only when she has left out every movement that she could do. */
 export function compose(wishes: Wishes, turn: number): ItemPlan[] {
-  const allowed = movements.filter((movement) => isAllowed(movement, wishes));
+  const allowed = allowedMovements(wishes);
   if (allowed.length === 0) {
     return [];
   }

@@ -1,6 +1,4 @@
 /** How well a routine serves the areas that she chose. */
-import sumBy from 'lodash-es/sumBy';
-
 import { AREAS } from '../../../contract/values';
 import { areasOf } from '../../catalog';
 import type { Area, Movement } from '../../types/movement';
@@ -10,12 +8,23 @@ import { timelineOf } from '../player/timeline';
 export const worksAny = (movement: Movement, areas: readonly Area[]): boolean =>
   movement.areas.some((area) => areas.includes(area));
 
+/** The seconds that she spends moving: in all, and on these areas. */
+export function movingTime(
+  items: readonly ItemPlan[],
+  areas: readonly Area[]
+): { total: number; onAreas: number } {
+  const time = { total: 0, onAreas: 0 };
+  for (const { movement, workSeconds } of timelineOf(items)) {
+    time.total += workSeconds;
+    time.onAreas += worksAny(movement, areas) ? workSeconds : 0;
+  }
+  return time;
+}
+
 /** The part of its moving time that goes to these areas, from 0 to 1. */
 export function shareOn(items: readonly ItemPlan[], areas: readonly Area[]): number {
-  const turns = timelineOf(items);
-  const hers = turns.filter(({ movement }) => worksAny(movement, areas));
-  const movingSeconds = (some: typeof turns) => sumBy(some, (turn) => turn.workSeconds);
-  return movingSeconds(hers) / movingSeconds(turns);
+  const { total, onAreas } = movingTime(items, areas);
+  return onAreas / total;
 }
 
 /** Those of these areas that fewer than so many items work. */

@@ -1,14 +1,27 @@
 /** Takes the movements that she has left out from a suggestion. */
 import minBy from 'lodash-es/minBy';
 
+import { AREAS } from '../../../contract/values';
+import type { Area } from '../../types/movement';
 import type { ItemPlan, Profile } from '../../types/records';
-import type { Limits } from '../routine/limits';
+import { allowedMovements, type Limits } from '../routine/limits';
 import { relaxationOf, replaceItems, substitutesFor } from '../routine/substitution';
 import { areasMissed, worksAny } from './coverage';
 
+type Choices = Limits & Pick<Profile, 'areas'>;
+
+/** Those of her areas for which no movement is left. */
+export function areasEmptied(wishes: Choices): Area[] {
+  const allowed = allowedMovements(wishes);
+  return AREAS.filter(
+    (area) =>
+      wishes.areas.includes(area) && !allowed.some(({ areas }) => areas.includes(area))
+  );
+}
+
 export function withoutLeftOut<Item extends ItemPlan>(
   original: readonly Item[],
-  wishes: Limits & Pick<Profile, 'areas'>
+  wishes: Choices
 ): Item[] {
   return replaceItems(
     original,

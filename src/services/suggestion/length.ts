@@ -6,6 +6,7 @@ import { movementOf } from '../../catalog';
 import type { Movement } from '../../types/movement';
 import type { ItemPlan } from '../../types/records';
 import { routineSeconds } from '../player/timeline';
+import { worksAny } from './coverage';
 import type { Wishes } from './types';
 
 const WINDOW_SECONDS = 5 * 60;
@@ -44,13 +45,15 @@ export function fitLength(original: readonly ItemPlan[], wishes: Wishes): ItemPl
     const { min, max } = doseOf(movementOf(item));
     return nextTarget(item) >= min && nextTarget(item) <= max;
   };
+  // Time is given to her areas first and taken from them last, and otherwise spread evenly.
+  const reluctanceOf = (item: ItemPlan): number => {
+    const movement = movementOf(item);
+    const favour = worksAny(movement, wishes.areas) ? 1 : 0;
+    return direction * (nextTarget(item) / movement.defaultTarget - favour);
+  };
 
   while (direction * secondsToFill(items, wishes) > SLACK_SECONDS) {
-    // The item that would stay nearest its usual target gives way first.
-    const item = minBy(
-      items.filter(hasRoom),
-      (each) => (direction * nextTarget(each)) / movementOf(each).defaultTarget
-    );
+    const item = minBy(items.filter(hasRoom), reluctanceOf);
     if (!item) {
       break;
     }

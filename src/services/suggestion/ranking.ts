@@ -1,4 +1,6 @@
 /** Which built-in routines suit her best. */
+import memoize from 'lodash-es/memoize';
+
 import { builtinRoutines, type CatalogRoutine } from '../../catalog';
 import { passesFloorFilter } from '../routine/limits';
 import { shareOn } from './coverage';
@@ -7,6 +9,12 @@ import type { Wishes } from './types';
 
 const POINTS_PER_AREA = 2;
 const POINTS_FOR_FOCUS = 3;
+
+const inWindow = memoize(
+  (wishes: Wishes) =>
+    builtinRoutines.filter(({ items }) => isNearHerLength(items, wishes)),
+  ({ preferredMinutes, restSeconds }) => `${preferredMinutes} ${restSeconds}`
+);
 
 function scoreOf(routine: CatalogRoutine, { areas, focus }: Wishes): number {
   const shared = routine.areas.filter((area) => areas.includes(area)).length;
@@ -24,11 +32,9 @@ function allBest(
 
 /** The routines that take turns as her suggestion. Empty when none qualifies. */
 export function bestRoutines(wishes: Wishes, premium: boolean): CatalogRoutine[] {
-  const candidates = builtinRoutines.filter(
+  const candidates = inWindow(wishes).filter(
     (routine) =>
-      (premium || !routine.premium) &&
-      passesFloorFilter(routine, wishes.noFloor) &&
-      isNearHerLength(routine.items, wishes)
+      (premium || !routine.premium) && passesFloorFilter(routine, wishes.noFloor)
   );
   const topScorers = allBest(candidates, (routine) => scoreOf(routine, wishes));
   const herLength = allBest(
