@@ -1,3 +1,35 @@
-export function LeftOutScreen(): null {
-  return null;
+/** The movements that she has left out of her suggestions, latest first. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isKnownMovement, movementById } from '../catalog';
+import { EmptiedAreasNotice } from '../components/today/EmptiedAreasNotice';
+import { LeftOutRow } from '../components/today/LeftOutRow';
+import { BackButton, EmptyState, Screen } from '../components/ui';
+import { useAppSelector } from '../hooks/useStore';
+import { selectLimits } from '../store/selectors/routines';
+
+export function LeftOutScreen(): ReactElement {
+  const { t } = useTranslation();
+  // A profile synced from a newer version can name movements that this one lacks.
+  const ids = useAppSelector(selectLimits).leftOut.filter(isKnownMovement).reverse();
+  return (
+    <Screen
+      bar={<BackButton />}
+      title={t('today.leftOut.title')}
+      subtitle={ids.length > 0 ? t('today.leftOut.subtitle') : undefined}
+    >
+      <EmptiedAreasNotice />
+      {ids.map((id) => (
+        <LeftOutRow key={id} movement={movementById(id)} />
+      ))}
+      {ids.length === 0 && (
+        <EmptyState
+          icon="playlist-check"
+          title={t('today.leftOut.none')}
+          message={t('today.leftOut.how')}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,3 +1,43 @@
-export function TodayScreen(): null {
-  return null;
+/** Today: one routine, one sentence on why, and one tap to start it. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StreakCard } from '../components/history/StreakCard';
+import { ResumeCard } from '../components/player/ResumeCard';
+import { DoneCard } from '../components/today/DoneCard';
+import { EmptiedAreasNotice } from '../components/today/EmptiedAreasNotice';
+import { SuggestionCard } from '../components/today/SuggestionCard';
+import { Button, Screen } from '../components/ui';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useClockValue, useToday } from '../hooks/useClock';
+import { useFreshSuggestion } from '../hooks/useFreshSuggestion';
+import { useAppSelector } from '../hooks/useStore';
+import { formatDay } from '../services/time/format';
+import { partOfDay } from '../services/time/partOfDay';
+import { selectSessionsOfDay } from '../store/selectors/sessions';
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const part = useClockValue((clock) => partOfDay(clock.localTime().time));
+  const sessions = useAppSelector((state) => selectSessionsOfDay(state, today));
+  const done = sessions.some(({ status }) => status === 'completed');
+  useFreshSuggestion();
+
+  return (
+    <Screen tab title={t(`today.greeting.${part}`)} subtitle={formatDay(today, 'long')}>
+      <ResumeCard />
+      {done && <DoneCard sessions={sessions} />}
+      <SuggestionCard done={done} />
+      <EmptiedAreasNotice>
+        <Button
+          variant="text"
+          label={t('today.leftOut.review')}
+          onPress={() => navigation.navigate('LeftOut')}
+        />
+      </EmptiedAreasNotice>
+      <StreakCard />
+    </Screen>
+  );
 }

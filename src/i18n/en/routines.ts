@@ -42,7 +42,7 @@ export const routines = {
   },
   justTheFeet: {
     title: 'Just the feet',
-    blurb: 'Shoes off, sit down, and give them five minutes of their own.',
+    blurb: 'They carry you everywhere. Give them five minutes of their own.',
   },
   afterHeels: {
     title: 'After heels',

@@ -5,6 +5,27 @@ export const today = {
     afternoon: 'Good afternoon',
     evening: 'Good evening',
   },
+  preview: 'Preview',
+  tryAnother: 'Try another',
+  changeFocus: 'Change focus',
+  nowSuggested: 'Today’s routine is now {{title}}',
+  done: {
+    title: 'Done for today',
+    detail_one: 'You took a minute for yourself.',
+    detail_other: 'You took {{count}} minutes for yourself.',
+  },
+  more: 'If you feel like more',
+  leftOut: {
+    title: 'Left-out movements',
+    subtitle: 'These are never part of your daily routine.',
+    bringBack: 'Bring back',
+    broughtBack: '{{name}} can be suggested again',
+    none: 'Nothing left out',
+    how: 'If a movement doesn’t suit you, tap Swap beside it in any routine and leave it out. You can bring it back here.',
+    emptied:
+      'With the movements you have left out, there is nothing to suggest for your {{areas}}.',
+    review: 'See left-out movements',
+  },
   areas: { all: 'whole body', list: '{{others}} and {{last}}' },
   reason: {
     ease_stiffness: 'To ease stiffness in your {{areas}}.',

@@ -1,0 +1,28 @@
+/** Says that today's stretching is done, and how much it came to. */
+import sumBy from 'lodash-es/sumBy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { themedStyles } from '../../hooks/useTheme';
+import { wholeMinutes } from '../../services/routine/facts';
+import type { Session } from '../../types/records';
+import { Card, Icon, RowText } from '../ui';
+
+export function DoneCard({ sessions }: { sessions: Session[] }): ReactElement {
+  const { t } = useTranslation();
+  const count = wholeMinutes(sumBy(sessions, 'activeSeconds'));
+  return (
+    <Card style={useStyles().card}>
+      <Icon name="check-circle" size={40} color="primary" />
+      <RowText title={t('today.done.title')} detail={t('today.done.detail', { count })} />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.primarySoft,
+  },
+}));

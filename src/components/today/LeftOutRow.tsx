@@ -1,0 +1,28 @@
+/** A movement that she has left out, and the way to bring it back. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice } from '../../hooks/useDevice';
+import { useAppDispatch } from '../../hooks/useStore';
+import { bringBack } from '../../store/thunks/suggestion';
+import type { Movement } from '../../types/movement';
+import { PictureRow } from '../ui';
+
+export function LeftOutRow({ movement }: { movement: Movement }): ReactElement {
+  const { t } = useTranslation();
+  const { screenReader } = useDevice();
+  const dispatch = useAppDispatch();
+  const { id, name } = movement;
+  return (
+    <PictureRow
+      picture={null}
+      title={name}
+      detail={t('today.leftOut.bringBack')}
+      icon="undo-variant"
+      onPress={() => {
+        dispatch(bringBack(id));
+        screenReader.announce(t('today.leftOut.broughtBack', { name }));
+      }}
+    />
+  );
+}
