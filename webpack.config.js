@@ -56,6 +56,7 @@ module.exports = (_env, { mode }) => {
     plugins: [
       new HtmlWebpackPlugin({
         template: 'dev/preview/index.html',
+        favicon: 'assets/icon.svg',
       }),
       new DefinePlugin({
         __DEV__: development,

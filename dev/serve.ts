@@ -1,6 +1,8 @@
-/** `npm run dev`: serves the browser preview on loopback. */
+/** `npm run dev`: serves the browser preview and its API on loopback. */
 import webpack from 'webpack';
 import WebpackDevServer from 'webpack-dev-server';
+
+import { createDevApi } from './api';
 
 const HOST = '127.0.0.1';
 const port = Number(process.env.PORT ?? 3000);
@@ -10,6 +12,7 @@ async function serve(): Promise<void> {
     {},
     { mode: 'development' }
   );
+  const api = await createDevApi();
   const server = new WebpackDevServer(
     {
       host: HOST,
@@ -17,6 +20,10 @@ async function serve(): Promise<void> {
       hot: false,
       static: false,
       compress: false,
+      setupMiddlewares: (middlewares) => [
+        ...middlewares,
+        { path: '/api', middleware: api },
+      ],
       client: { logging: 'warn', overlay: { runtimeErrors: false, warnings: false } },
     },
     webpack(config)

@@ -2,8 +2,12 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
+import { ApiSwitches } from '../api/ApiSwitches';
+import { addSampleHistory } from '../sampleHistory';
 import { BACK_EVENT } from '../standIns/backButton';
 import { STORE_BEHAVIOURS } from '../standIns/billing';
+import { createBrowserClock } from '../standIns/clock';
+import { storage } from '../standIns/storage';
 import { ActivityLog } from './ActivityLog';
 import { Switch } from './Switch';
 
@@ -66,6 +70,13 @@ function Workbench(): ReactElement {
           >
             Press back in the Player
           </button>
+          <button
+            onClick={() =>
+              addSampleHistory({ storage, clock: createBrowserClock() }, 40).then(restart)
+            }
+          >
+            Add sample history
+          </button>
           <button onClick={restart}>Kill and reopen the app</button>
         </fieldset>
         <fieldset>
@@ -83,6 +94,7 @@ function Workbench(): ReactElement {
             options={['none', 'weekly', 'yearly']}
           />
         </fieldset>
+        <ApiSwitches />
         <ActivityLog />
       </aside>
     </main>

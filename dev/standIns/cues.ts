@@ -1,7 +1,14 @@
 /** Voice, chimes, haptics and keep-awake, on the browser's own APIs. */
-import type { Chimes, Haptics, Speech } from '../../src/types/device';
+import type { ChangeKind, Chimes, Haptics, Speech } from '../../src/types/device';
 import { note } from './activity';
 import { switches, watch } from './switches';
+
+const SOUNDS: Record<ChangeKind, string> = {
+  start: require('../../assets/sounds/start.wav'),
+  switch: require('../../assets/sounds/switch.wav'),
+  rest: require('../../assets/sounds/rest.wav'),
+  finish: require('../../assets/sounds/finish.wav'),
+};
 
 export const speech: Speech = {
   available: watch(() => switches().speechEngine),
@@ -14,7 +21,20 @@ export const speech: Speech = {
   stop: () => speechSynthesis.cancel(),
 };
 
-export const chimes: Chimes = { play: (kind) => note('chime', kind) };
+let audio: AudioContext | undefined;
+
+export const chimes: Chimes = {
+  async play(kind) {
+    note('chime', kind);
+    audio ??= new AudioContext();
+    const file = await fetch(SOUNDS[kind]);
+    const source = new AudioBufferSourceNode(audio, {
+      buffer: await audio.decodeAudioData(await file.arrayBuffer()),
+    });
+    source.connect(audio.destination);
+    source.start();
+  },
+};
 
 export const haptics: Haptics = {
   play(kind) {

@@ -1,18 +1,16 @@
 /** The Device for a browser. */
-import { createClock } from '../../src/services/time/clock';
 import type { Device, Permissions } from '../../src/types/device';
 import { note } from './activity';
+import { backButton } from './backButton';
 import { createFakeStore } from './billing';
 import { BrowserDialog } from './BrowserDialog';
 import { BrowserTimePicker } from './BrowserTimePicker';
+import { createBrowserClock } from './clock';
 import { chimes, haptics, keepAwake, speech } from './cues';
 import { createNotifications } from './notifications';
 import { photos } from './photos';
 import { storage, tokenStore } from './storage';
 import { flip, switches, watch } from './switches';
-import { backButton } from './backButton';
-
-const DAY = 24 * 60 * 60_000;
 
 /** Asking grants it, unless its switch says otherwise. */
 const permissions: Permissions = {
@@ -29,13 +27,7 @@ const permissions: Permissions = {
 };
 
 export function createBrowserDevice(): Device {
-  // Read once: the preview restarts the app when a clock switch changes.
-  const { daysAhead, clockSpeed } = switches();
-  const clock = createClock({
-    now: () => Date.now() + daysAhead * DAY,
-    monotonic: () => performance.now() * clockSpeed,
-    utcOffsetAt: (at) => -new Date(at).getTimezoneOffset(),
-  });
+  const clock = createBrowserClock();
   const online = watch(
     () => navigator.onLine && !switches().offline,
     'online',
