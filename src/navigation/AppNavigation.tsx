@@ -8,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useBackgroundWork } from '../hooks/useBackgroundWork';
 import { useDevice } from '../hooks/useDevice';
 import { useScheme } from '../hooks/useTheme';
 import { type Colors, palettes } from '../theme';
@@ -27,6 +28,7 @@ const THEMES = {
 export function AppNavigation(): ReactElement {
   const { crashReports } = useDevice();
   const navigation = useNavigationContainerRef<StackRoutes>();
+  useBackgroundWork();
 
   const noteScreen = (): void => {
     const route = navigation.getCurrentRoute();

@@ -1,11 +1,12 @@
-/** The five tabs. */
+/** The five tabs. A tap on a reminder opens the first, from wherever she is. */
 import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
-import type { TabRoutes } from '../types/routes';
+import { useDevice } from '../hooks/useDevice';
+import type { ScreenProps, TabRoutes } from '../types/routes';
 import { screens } from './screens';
 import { TabBar } from './TabBar';
 
@@ -13,7 +14,16 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
-export function Tabs(): ReactElement {
+export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
+  const { notifications } = useDevice();
+  useEffect(
+    () =>
+      notifications.onTap(() =>
+        navigation.navigate('Tabs', { screen: 'Today' }, { pop: true })
+      ),
+    [notifications, navigation]
+  );
+
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Today" component={screens.Today} />

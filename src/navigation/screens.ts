@@ -1,53 +1,61 @@
 /** Every screen, loaded when first needed so that launch pays only for the first. */
-import { lazyScreen } from './lazyScreen';
+import { lazyComponent } from '../components/app/lazyComponent';
 
 export const screens = {
-  Onboarding: lazyScreen(
+  Onboarding: lazyComponent(
     async () => (await import('../screens/OnboardingScreen')).OnboardingScreen
   ),
-  Today: lazyScreen(async () => (await import('../screens/TodayScreen')).TodayScreen),
-  Browse: lazyScreen(async () => (await import('../screens/BrowseScreen')).BrowseScreen),
-  History: lazyScreen(
+  Today: lazyComponent(async () => (await import('../screens/TodayScreen')).TodayScreen),
+  Browse: lazyComponent(
+    async () => (await import('../screens/BrowseScreen')).BrowseScreen
+  ),
+  History: lazyComponent(
     async () => (await import('../screens/HistoryScreen')).HistoryScreen
   ),
-  Posture: lazyScreen(
+  Posture: lazyComponent(
     async () => (await import('../screens/PostureScreen')).PostureScreen
   ),
-  Settings: lazyScreen(
+  Settings: lazyComponent(
     async () => (await import('../screens/SettingsScreen')).SettingsScreen
   ),
-  RoutineDetail: lazyScreen(
+  RoutineDetail: lazyComponent(
     async () => (await import('../screens/RoutineDetailScreen')).RoutineDetailScreen
   ),
-  MovementDetail: lazyScreen(
+  MovementDetail: lazyComponent(
     async () => (await import('../screens/MovementDetailScreen')).MovementDetailScreen
   ),
-  Player: lazyScreen(async () => (await import('../screens/PlayerScreen')).PlayerScreen),
-  Finish: lazyScreen(async () => (await import('../screens/FinishScreen')).FinishScreen),
-  SessionDetail: lazyScreen(
+  Player: lazyComponent(
+    async () => (await import('../screens/PlayerScreen')).PlayerScreen
+  ),
+  Finish: lazyComponent(
+    async () => (await import('../screens/FinishScreen')).FinishScreen
+  ),
+  SessionDetail: lazyComponent(
     async () => (await import('../screens/SessionDetailScreen')).SessionDetailScreen
   ),
-  Builder: lazyScreen(
+  Builder: lazyComponent(
     async () => (await import('../screens/BuilderScreen')).BuilderScreen
   ),
-  Paywall: lazyScreen(
+  Paywall: lazyComponent(
     async () => (await import('../screens/PaywallScreen')).PaywallScreen
   ),
-  NewCheckin: lazyScreen(
+  NewCheckin: lazyComponent(
     async () => (await import('../screens/NewCheckinScreen')).NewCheckinScreen
   ),
-  CheckinDetail: lazyScreen(
+  CheckinDetail: lazyComponent(
     async () => (await import('../screens/CheckinDetailScreen')).CheckinDetailScreen
   ),
-  CompareCheckins: lazyScreen(
+  CompareCheckins: lazyComponent(
     async () => (await import('../screens/CompareCheckinsScreen')).CompareCheckinsScreen
   ),
-  Reminders: lazyScreen(
+  Reminders: lazyComponent(
     async () => (await import('../screens/RemindersScreen')).RemindersScreen
   ),
-  LeftOut: lazyScreen(
+  LeftOut: lazyComponent(
     async () => (await import('../screens/LeftOutScreen')).LeftOutScreen
   ),
-  SignIn: lazyScreen(async () => (await import('../screens/SignInScreen')).SignInScreen),
-  About: lazyScreen(async () => (await import('../screens/AboutScreen')).AboutScreen),
+  SignIn: lazyComponent(
+    async () => (await import('../screens/SignInScreen')).SignInScreen
+  ),
+  About: lazyComponent(async () => (await import('../screens/AboutScreen')).AboutScreen),
 };

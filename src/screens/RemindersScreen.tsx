@@ -1,3 +1,75 @@
-export function RemindersScreen(): null {
-  return null;
+/** Reminders: on or off, at what time and on which days. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReminderTimes } from '../components/reminders/ReminderTimes';
+import {
+  AppText,
+  BackButton,
+  Button,
+  Card,
+  Notice,
+  Screen,
+  SwitchRow,
+} from '../components/ui';
+import { useClockValue } from '../hooks/useClock';
+import { useDevice } from '../hooks/useDevice';
+import { useReminder } from '../hooks/useReminder';
+import { describeNextReminder } from '../services/reminders/words';
+
+export function RemindersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { links, notifications } = useDevice();
+  const { reminder, obstacle, change } = useReminder();
+  const next = useClockValue((clock) => describeNextReminder(reminder, clock));
+
+  return (
+    <Screen
+      title={t('reminders.title')}
+      subtitle={t('reminders.subtitle')}
+      bar={<BackButton />}
+    >
+      <Card>
+        <SwitchRow
+          icon="bell-outline"
+          title={t('reminders.toggle')}
+          value={reminder.enabled}
+          onChange={(enabled) => change({ enabled })}
+        />
+      </Card>
+      {obstacle === 'denied' && (
+        <Notice error message={t('reminders.denied')}>
+          <Button
+            variant="text"
+            label={t('common.openSettings')}
+            onPress={() => links.openAppSettings()}
+          />
+        </Notice>
+      )}
+      {obstacle === 'failed' && (
+        <Notice error message={t('reminders.failed')}>
+          <Button
+            variant="text"
+            label={t('common.tryAgain')}
+            onPress={() => change({})}
+          />
+        </Notice>
+      )}
+      {obstacle === 'late' && (
+        <Notice message={t('reminders.late')}>
+          <Button
+            variant="text"
+            label={t('reminders.allowAlarms')}
+            onPress={() => notifications.openAlarmSettings()}
+          />
+        </Notice>
+      )}
+      {reminder.enabled && <ReminderTimes reminder={reminder} onChange={change} />}
+      {next !== '' && (obstacle === null || obstacle === 'late') && (
+        <AppText color="textSecondary" center>
+          {next}
+        </AppText>
+      )}
+    </Screen>
+  );
 }

@@ -1,3 +1,53 @@
-export function SettingsScreen(): null {
-  return null;
+/** Settings: each subject brings its own rows. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountSettings } from '../components/account/AccountSettings';
+import { SubscriptionSettings } from '../components/paywall/SubscriptionSettings';
+import { PlayerSettings } from '../components/player/PlayerSettings';
+import { RoutineSettings } from '../components/settings/RoutineSettings';
+import { DeleteAllDataRow } from '../components/storage/DeleteAllDataRow';
+import { AppText, ListRow, Screen, Section } from '../components/ui';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useDevice } from '../hooks/useDevice';
+
+const TEXTS = [
+  { topic: 'wellness', icon: 'heart-outline' },
+  { topic: 'privacy', icon: 'shield-lock-outline' },
+  { topic: 'terms', icon: 'file-document-outline' },
+] as const;
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { apiUrl } = useDevice();
+  return (
+    <Screen tab title={t('common.tabs.Settings')}>
+      <RoutineSettings />
+      <Section title={t('settings.player')}>
+        <PlayerSettings />
+      </Section>
+      <AccountSettings />
+      <SubscriptionSettings />
+      <Section title={t('settings.about')}>
+        <AppText variant="caption" color="textSecondary">
+          {t('settings.wellness')}
+        </AppText>
+        {TEXTS.map(({ topic, icon }) => (
+          <ListRow
+            key={topic}
+            icon={icon}
+            title={t(`about.${topic}.title`)}
+            onPress={() => navigation.navigate('About', { topic })}
+          />
+        ))}
+      </Section>
+      <Section title={t('settings.data')}>
+        <AppText variant="caption" color="textSecondary">
+          {t(apiUrl ? 'settings.whatIsBackedUp' : 'settings.nothingIsBackedUp')}
+        </AppText>
+        <DeleteAllDataRow />
+      </Section>
+    </Screen>
+  );
 }

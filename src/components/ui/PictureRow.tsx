@@ -12,7 +12,7 @@ interface Props extends Pick<
   TouchableProps,
   'role' | 'aria-label' | 'disabled' | 'style'
 > {
-  picture: ReactNode;
+  picture?: ReactNode;
   title: string;
   detail?: string;
   icon?: IconName;
@@ -25,26 +25,33 @@ export function PictureRow({
   picture,
   title,
   detail,
-  icon = 'chevron-right',
+  icon,
   checked,
   onPress,
   style,
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
+  const size = useIsCramped() ? 48 : 80;
+  const mark = checked ? 'check-circle' : 'circle-outline';
   return (
     <Touchable
       aria-label={detail ? `${title}, ${detail}` : title}
       aria-checked={checked}
       onPress={() => onPress()}
-      style={[styles.row, checked && styles.checked, style]}
+      style={[styles.row, !picture && styles.plain, checked && styles.checked, style]}
       {...rest}
     >
-      <Stage aria-hidden size={useIsCramped() ? 48 : 80}>
-        {picture}
-      </Stage>
+      {picture ? (
+        <Stage aria-hidden size={size}>
+          {picture}
+        </Stage>
+      ) : null}
       <RowText title={title} detail={detail} />
-      <Icon name={icon} color={checked ? 'primary' : 'textSecondary'} />
+      <Icon
+        name={icon ?? (checked === undefined ? 'chevron-right' : mark)}
+        color={checked ? 'primary' : 'textSecondary'}
+      />
     </Touchable>
   );
 }
@@ -61,5 +68,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: cardShadow,
   },
+  plain: { paddingLeft: spacing.lg },
   checked: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
 }));

@@ -2,11 +2,11 @@
 export const onboarding = {
   step: 'Step {{step}} of {{total}}',
   skip: 'Skip',
+  missing: 'Pick one to go on.',
   finish: 'See my routine',
   focus: {
     title: 'What would feel good?',
     subtitle: 'Pick one. You can change it any day.',
-    missing: 'Pick one to go on.',
   },
   focuses: {
     ease_stiffness: {
@@ -23,8 +23,6 @@ export const onboarding = {
   areas: {
     title: 'Where do you feel stiff?',
     subtitle: 'Tap the figure or the names.',
-    missing: 'Pick at least one area to go on.',
-    all: 'All over',
   },
   length: {
     title: 'How long do you have?',
@@ -32,6 +30,7 @@ export const onboarding = {
     label: 'Length',
     noFloor: 'No floor',
     noFloorDetail: 'Only standing, or on a chair',
-    preview: 'Today you’ll get',
+    preview_one: 'Today you’ll get “{{title}}”, with one movement.',
+    preview_other: 'Today you’ll get “{{title}}”, with {{count}} movements.',
   },
 };

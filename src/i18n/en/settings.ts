@@ -1,2 +1,17 @@
 /** Settings. */
-export const settings = {};
+export const settings = {
+  routine: 'Your routine',
+  changeFocus: 'Change focus',
+  leftOut: 'Left-out movements',
+  leftOutCount_zero: 'None',
+  leftOutCount_one: '{{count}} movement',
+  leftOutCount_other: '{{count}} movements',
+  player: 'Player',
+  about: 'About',
+  wellness:
+    'Lissom is for general wellness only. Stop if you feel sharp pain, chest pain, dizziness or breathlessness.',
+  data: 'Your data',
+  whatIsBackedUp:
+    'Posture check-ins, reminders, Player choices and changes to built-in routines live on this phone only. Signing in is the backup for your history, your own routines and your focus.',
+  nothingIsBackedUp: 'Everything you save lives on this phone only.',
+};

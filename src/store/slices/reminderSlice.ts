@@ -1,8 +1,14 @@
-/** Her reminder. */
-import { createSlice } from '@reduxjs/toolkit';
+/** Her reminder. Null until she first sets one. */
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Reminder } from '../../types/reminder';
 
 export const reminderSlice = createSlice({
   name: 'reminder',
-  initialState: {},
-  reducers: {},
+  initialState: null as Reminder | null,
+  reducers: {
+    reminderSet: (_previous, { payload }: PayloadAction<Reminder>) => payload,
+  },
 });
+
+export const { reminderSet } = reminderSlice.actions;

@@ -1,16 +1,16 @@
 /**
- * Loads a screen's code when it is first opened, or earlier on request. React.lazy would
+ * Loads a component's code when it is first shown, or earlier on request. React.lazy would
  * hold its fallback for 300 ms, even for code that is already there.
  */
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 
-export type LazyScreen<Props> = ((props: Props) => ReactNode) & {
+export type LazyComponent<Props> = ((props: Props) => ReactNode) & {
   preload: () => Promise<void>;
 };
 
-export function lazyScreen<Props extends object>(
+export function lazyComponent<Props extends object>(
   load: () => Promise<ComponentType<Props>>
-): LazyScreen<Props> {
+): LazyComponent<Props> {
   let Loaded: ComponentType<Props> | undefined;
 
   function Lazy(props: Props): ReactNode {

@@ -1,0 +1,52 @@
+/** Her plan: free, premium, or premium that the store has not confirmed for too long. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDevice } from '../../hooks/useDevice';
+import { usePremium } from '../../hooks/usePremium';
+import { useAppSelector } from '../../hooks/useStore';
+import { formatDay } from '../../services/time/format';
+import { Icon, ListRow, Row, RowText } from '../ui';
+
+export function SubscriptionStatus(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { clock } = useDevice();
+  const entitlement = useAppSelector((state) => state.entitlement);
+  const trusted = usePremium();
+
+  if (!entitlement?.premium) {
+    return (
+      <ListRow
+        icon="star-outline"
+        title={t('paywall.subscription.free')}
+        detail={t('paywall.subscription.freeDetail')}
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    );
+  }
+
+  const { plan, expiresAt } = entitlement;
+  const day = expiresAt && formatDay(clock.localTime(Date.parse(expiresAt)).day, 'dated');
+  return (
+    <Row gap="md">
+      <Icon name="star" color="primary" />
+      {trusted ? (
+        <RowText
+          title={
+            plan
+              ? t('paywall.subscription.active', { plan: t(`paywall.plan.${plan}`) })
+              : t('common.premium')
+          }
+          detail={day ? t('paywall.subscription.paidUntil', { day }) : undefined}
+        />
+      ) : (
+        <RowText
+          title={t('paywall.subscription.unconfirmed')}
+          detail={t('paywall.subscription.unconfirmedDetail')}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,48 @@
+/** The time and weekdays of a reminder. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice } from '../../hooks/useDevice';
+import { toggle } from '../../services/lists/toggle';
+import { WEEKDAYS } from '../../services/reminders/plan';
+import { weekdayName } from '../../services/reminders/words';
+import type { ReminderChoices } from '../../types/reminder';
+import { AppText, Card, Chip, Notice, Row } from '../ui';
+
+interface Props {
+  reminder: ReminderChoices;
+  onChange: (changes: Partial<ReminderChoices>) => void;
+}
+
+export function ReminderTimes({
+  reminder: { time, weekdays },
+  onChange,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { TimePicker } = useDevice();
+  return (
+    <Card>
+      <Row spread wrap>
+        <AppText variant="bodyStrong">{t('reminders.time')}</AppText>
+        <TimePicker
+          label={t('reminders.time')}
+          value={time}
+          onChange={(picked) => onChange({ time: picked })}
+        />
+      </Row>
+      <AppText variant="bodyStrong">{t('reminders.days')}</AppText>
+      <Row role="group" aria-label={t('reminders.days')} wrap>
+        {WEEKDAYS.map((weekday) => (
+          <Chip
+            key={weekday}
+            label={weekdayName(weekday, 'shortWeekday')}
+            aria-label={weekdayName(weekday, 'weekday')}
+            checked={weekdays.includes(weekday)}
+            onPress={() => onChange({ weekdays: toggle(WEEKDAYS, weekdays, weekday) })}
+          />
+        ))}
+      </Row>
+      {weekdays.length === 0 && <Notice error message={t('reminders.noDays')} />}
+    </Card>
+  );
+}

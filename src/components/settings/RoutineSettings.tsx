@@ -1,0 +1,40 @@
+/** The section of Settings that shapes her day: focus, left-out movements and reminders. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useStore';
+import { describeReminder } from '../../services/reminders/words';
+import { selectReminder } from '../../store/selectors/reminder';
+import { ListRow, Section } from '../ui';
+
+export function RoutineSettings(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const profile = useAppSelector((state) => state.profile);
+  const reminder = useAppSelector(selectReminder);
+  return (
+    profile && (
+      <Section title={t('settings.routine')}>
+        <ListRow
+          icon="target"
+          title={t('settings.changeFocus')}
+          detail={t(`onboarding.focuses.${profile.focus}.title`)}
+          onPress={() => navigation.navigate('ChangeFocus')}
+        />
+        <ListRow
+          icon="eye-off-outline"
+          title={t('settings.leftOut')}
+          detail={t('settings.leftOutCount', { count: profile.leftOut.length })}
+          onPress={() => navigation.navigate('LeftOut')}
+        />
+        <ListRow
+          icon="bell-outline"
+          title={t('reminders.title')}
+          detail={describeReminder(reminder)}
+          onPress={() => navigation.navigate('Reminders')}
+        />
+      </Section>
+    )
+  );
+}

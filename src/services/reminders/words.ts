@@ -1,0 +1,36 @@
+/** Her reminder in words. */
+import { i18n } from '../../i18n';
+import type { Clock } from '../../types/device';
+import type { ReminderChoices } from '../../types/reminder';
+import { shiftDay } from '../time/days';
+import { formatDay, formatTime } from '../time/format';
+import { planReminders, WEEKDAYS } from './plan';
+
+const A_SUNDAY = '2027-01-03';
+
+export const weekdayName = (weekday: number, style: 'weekday' | 'shortWeekday'): string =>
+  formatDay(shiftDay(A_SUNDAY, weekday), style);
+
+export function describeReminder({ enabled, time, weekdays }: ReminderChoices): string {
+  if (!enabled || weekdays.length === 0) {
+    return i18n.t('reminders.off');
+  }
+  const days =
+    weekdays.length === WEEKDAYS.length
+      ? i18n.t('reminders.everyDay')
+      : weekdays.map((weekday) => weekdayName(weekday, 'shortWeekday')).join(', ');
+  return i18n.t('reminders.summary', { days, time: formatTime(time) });
+}
+
+/** Empty when none is coming. */
+export function describeNextReminder(reminder: ReminderChoices, clock: Clock): string {
+  const [next] = planReminders(reminder, clock, 1);
+  if (!next) {
+    return '';
+  }
+  const { day, time } = clock.localTime(next.at);
+  return i18n.t('reminders.next', {
+    day: formatDay(day, 'long'),
+    time: formatTime(time),
+  });
+}
