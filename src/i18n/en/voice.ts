@@ -18,9 +18,12 @@ export const voice = {
   carryOn: { hold: 'Ease back in.', cycle: 'Carry on.' },
   count: '{{count}}.',
   lastRep: 'Last one.',
-  keepGoing: 'Keep going at this pace.',
+  keepGoing: {
+    moving: 'Keep going at this pace.',
+    breathing: 'Now breathe at your own pace.',
+  },
   halfway: 'Halfway.',
-  nearlyThere: 'Five more seconds.',
+  nearlyThere: { moving: 'Five more seconds.', breathing: 'One more slow breath.' },
   tapDone: 'Tap Done when you’re ready.',
   finished: 'That’s your routine finished. Well done.',
 };

@@ -23,6 +23,8 @@ export interface Listener {
   cautionHeard(movementId: string): void;
 }
 
+type Voice = 'speech' | 'screenReader';
+
 interface Announcer {
   /** To be called on every tick while the Player runs. */
   follow(state: PlayerState): void;
@@ -44,41 +46,35 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
   const { clock, speech, chimes, haptics, screenReader } = device;
   let place: string | null = null;
   let coming: Cue[] | null = null;
-  let saying: { until: number; through: string; cautionOf?: string } | null = null;
+  let saying: { until: number; through: Voice; cautionOf?: string } | null = null;
 
-  function channel(): 'speech' | 'screenReader' | 'chimes' | 'silent' {
-    const { sound } = listener.preferences();
-    if (sound !== 'voice') {
-      return sound;
+  function voice(): Voice | null {
+    if (listener.preferences().sound !== 'voice') {
+      return null;
     }
     // Her screen reader says the cues itself, so that there is only ever one voice.
     if (screenReader.on.get()) {
       return 'screenReader';
     }
-    return speech.available.get() ? 'speech' : 'chimes';
+    return speech.available.get() ? 'speech' : null;
   }
 
   function mark(kind: ChangeKind): void {
     haptics.play(kind);
-    if (channel() === 'chimes') {
+    if (!voice() && listener.preferences().sound !== 'silent') {
       chimes.play(kind);
     }
   }
 
   function say(text: string, cautionOf?: string): void {
-    const through = channel();
+    const through = voice();
     if (through === 'speech') {
       speech.speak(text);
     } else if (through === 'screenReader') {
       screenReader.announce(text);
-    } else {
-      return;
     }
-    saying = {
-      until: clock.monotonic() + speakingSeconds(text) * SECOND,
-      through,
-      cautionOf,
-    };
+    const until = clock.monotonic() + speakingSeconds(text) * SECOND;
+    saying = through && { until, through, cautionOf };
   }
 
   function cutOff(): void {
@@ -88,7 +84,7 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
 
   /** A caution counts as heard only once it has been said to its end. */
   function settleVoice(): void {
-    if (saying && saying.through !== channel()) {
+    if (saying && saying.through !== voice()) {
       cutOff();
     } else if (saying && saying.until <= clock.monotonic()) {
       if (saying.cautionOf) {
@@ -111,7 +107,7 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
         mark(changeKindOf(state));
       }
       settleVoice();
-      if (saying) {
+      if (saying || !voice()) {
         return;
       }
       // Planned only once the voice is free, so that the words fit the time really left.

@@ -1,38 +1,21 @@
 /** What is said during a turn: the steps in time, the count, and a tip where it is quiet. */
 import range from 'lodash-es/range';
 import sortBy from 'lodash-es/sortBy';
+import sum from 'lodash-es/sum';
 
 import { wordsFor } from '../../../catalog/movements';
 import { i18n } from '../../../i18n';
 import { cycleSeconds } from '../../figure/beats';
 import type { Turn } from '../timeline';
-import { type Cue, endOf } from './cue';
+import { type Cue, endOf, speakingSeconds } from './cue';
 
-/** The least silence on each side of a remark that she could do without. */
-const BREATHING_ROOM = 1;
-const NEARLY_THERE = { before: 5, fromLength: 25 };
-const HALFWAY_FROM_LENGTH = 60;
+/** The silence on each side of a remark that she could do without: at least, and at best. */
+const QUIET = { least: 1, best: 3 };
+/** Shorter turns need no telling how far along they are. */
+const NEARLY_THERE_FROM = 25;
+const HALFWAY_FROM = 60;
 
-function stepCues({ movement }: Turn, steps: string[], round: number): Cue[] {
-  return movement.beats.map((_, index) => ({
-    at:
-      round * cycleSeconds(movement) +
-      cycleSeconds({ beats: movement.beats.slice(0, index) }),
-    text: steps[index + 1],
-  }));
-}
-
-/** The first rep is talked through. The others are counted as they begin. */
-function repCues(turn: Turn, steps: string[]): Cue[] {
-  const { item, movement } = turn;
-  const counts = range(2, item.target + 1, 1).map((count) => ({
-    at: (count - 1) * cycleSeconds(movement),
-    text:
-      count === item.target ? i18n.t('voice.lastRep') : i18n.t('voice.count', { count }),
-  }));
-  return [...stepCues(turn, steps, 0), ...counts];
-}
-
+/** How many times over the steps are spoken before she is left to it. */
 function guidedRounds({ movement, gap }: Turn): number {
   if (movement.rhythm === 'hold' || gap === 'switch') {
     return 1;
@@ -40,35 +23,65 @@ function guidedRounds({ movement, gap }: Turn): number {
   return movement.kind === 'breathing' ? 3 : 2;
 }
 
-const isClear = (remark: Cue, cues: Cue[], seconds: number): boolean =>
-  endOf(remark) + BREATHING_ROOM <= seconds &&
-  cues.every(
-    (cue) =>
-      endOf(cue) + BREATHING_ROOM <= remark.at || endOf(remark) + BREATHING_ROOM <= cue.at
-  );
+const stepCues = ({ movement }: Turn, steps: string[], round: number): Cue[] =>
+  movement.beats.map((_, index) => ({
+    at: round * cycleSeconds(movement) + sum(movement.beats.slice(0, index)),
+    text: steps[index + 1],
+  }));
+
+/** Each rep is counted as it begins, except where that would crowd a step out. */
+function repCues(turn: Turn, steps: string[]): Cue[] {
+  const { item, movement } = turn;
+  return range(item.target).flatMap((round) => {
+    const [first, ...others] = stepCues(turn, steps, round);
+    const isLast = round === item.target - 1;
+    const count = isLast
+      ? i18n.t('voice.lastRep')
+      : i18n.t('voice.count', { count: round + 1 });
+    if (round > 0 && (isLast || round >= guidedRounds(turn))) {
+      return [{ at: first.at, text: count }];
+    }
+    const counted = `${count} ${first.text}`;
+    const fits = round > 0 && speakingSeconds(counted) <= movement.beats[0];
+    return [fits ? { at: first.at, text: counted } : first, ...others];
+  });
+}
 
 /** Adds the first of the candidates that crowds nothing. */
 function withOneOf(candidates: Cue[], cues: Cue[], seconds: number): Cue[] {
-  const remark = candidates.find((candidate) => isClear(candidate, cues, seconds));
+  const remark = candidates.find((candidate) => {
+    const quietUntil = endOf(candidate) + QUIET.least;
+    return (
+      quietUntil <= seconds &&
+      cues.every(
+        (cue) => endOf(cue) + QUIET.least <= candidate.at || quietUntil <= cue.at
+      )
+    );
+  });
   return remark ? sortBy([...cues, remark], 'at') : cues;
 }
 
 function timedCues(turn: Turn, steps: string[], seconds: number): Cue[] {
+  const { movement } = turn;
+  const manner = movement.kind === 'breathing' ? 'breathing' : 'moving';
+  const cycle = cycleSeconds(movement);
   const rounds = guidedRounds(turn);
-  const guidance = range(rounds).flatMap((round) => stepCues(turn, steps, round));
-  const unguidedFrom = rounds * cycleSeconds(turn.movement);
-  if (
-    turn.movement.rhythm === 'cycle' &&
-    unguidedFrom + cycleSeconds(turn.movement) <= seconds
-  ) {
-    guidance.push({ at: unguidedFrom, text: i18n.t('voice.keepGoing') });
+  let cues = range(rounds)
+    .flatMap((round) => stepCues(turn, steps, round))
+    .filter((cue) => endOf(cue) <= seconds);
+  if (movement.rhythm === 'cycle' && (rounds + 1) * cycle <= seconds) {
+    cues.push({ at: rounds * cycle, text: i18n.t(`voice.keepGoing.${manner}`) });
   }
-  let cues = guidance.filter((cue) => endOf(cue) <= seconds);
-  if (seconds >= NEARLY_THERE.fromLength && turn.movement.kind !== 'breathing') {
-    const at = seconds - NEARLY_THERE.before;
-    cues = withOneOf([{ at, text: i18n.t('voice.nearlyThere') }], cues, seconds);
+  if (seconds >= NEARLY_THERE_FROM) {
+    const at =
+      manner === 'breathing' ? (Math.floor(seconds / cycle) - 1) * cycle : seconds - 5;
+    cues = withOneOf(
+      [{ at, text: i18n.t(`voice.nearlyThere.${manner}`) }],
+      cues,
+      seconds
+    );
   }
-  if (seconds >= HALFWAY_FROM_LENGTH) {
+  if (seconds >= HALFWAY_FROM && manner === 'moving') {
     cues = withOneOf([{ at: seconds / 2, text: i18n.t('voice.halfway') }], cues, seconds);
   }
   return cues;
@@ -81,11 +94,13 @@ export function workCues(turn: Turn, seconds: number, caution?: string): Cue[] {
     turn.item.targetType === 'reps'
       ? repCues(turn, steps)
       : timedCues(turn, steps, seconds);
-  // One tip a turn. Breath matters most in strength work; the second side gets the other.
-  const tip = turn.movement.isStrength === (turn.gap === 'switch') ? feel : breath;
-  const remark = caution ? { text: caution, hasCaution: true } : { text: tip };
-  const candidates = [3 * BREATHING_ROOM, BREATHING_ROOM].flatMap((pause) =>
-    cues.map((cue) => ({ ...remark, at: endOf(cue) + pause }))
+  // One tip a side. In strength work the breath matters most.
+  const tips = turn.movement.isStrength ? [breath, feel] : [feel, breath];
+  const remark = caution
+    ? { text: caution, hasCaution: true }
+    : { text: tips[turn.gap === 'switch' ? 1 : 0] };
+  const candidates = [QUIET.best, QUIET.least].flatMap((quiet) =>
+    cues.map((cue) => ({ ...remark, at: endOf(cue) + quiet }))
   );
   return withOneOf(candidates, cues, seconds);
 }
