@@ -11,7 +11,8 @@ const POLL_MS = 60;
 
 const available = createSignal(true);
 let engine: Engine | null = null;
-let waiting: string[] = [];
+/** Only the newest text waits: an older one is about a moment that has passed. */
+let waiting: string | null = null;
 let feeding = false;
 
 /** Importing the library starts the phone's speech service, so launch does not. */
@@ -34,9 +35,11 @@ async function feed(): Promise<void> {
   feeding = true;
   try {
     engine ??= startEngine();
-    while (waiting.length > 0) {
-      const text = (await engine.isSpeaking()) ? undefined : waiting.shift();
-      if (text) {
+    while (waiting) {
+      const isSilent = !(await engine.isSpeaking());
+      const text: string | null = waiting;
+      if (isSilent && text) {
+        waiting = null;
         await engine.speak(text);
       }
       await new Promise((resolve) => setTimeout(resolve, POLL_MS));
@@ -48,20 +51,20 @@ async function feed(): Promise<void> {
 }
 
 function giveUp(): void {
-  waiting = [];
+  waiting = null;
   available.set(false);
 }
 
 export const speech: Speech = {
   available,
   speak(text) {
-    waiting.push(text);
+    waiting = text;
     if (!feeding) {
       void feed();
     }
   },
   stop() {
-    waiting = [];
+    waiting = null;
     engine?.stop().catch(giveUp);
   },
 };
