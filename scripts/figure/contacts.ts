@@ -1,0 +1,98 @@
+/** Checks how she meets the floor, the wall and the chair. */
+import type { Animation } from '../../src/services/figure/animation';
+import { type Ball, bulkOf } from '../../src/services/figure/body/bulk';
+import { CHAIR, chairBone, towardWall } from '../../src/services/figure/body/furniture';
+import { unrotate } from '../../src/services/figure/body/rotation';
+import { LIMB_NAMES, type Skeleton } from '../../src/services/figure/body/skeleton';
+import {
+  distance,
+  dot,
+  subtract,
+  type Vector,
+} from '../../src/services/figure/body/vector';
+import { blendHold, type Span } from '../../src/services/figure/motion/blend';
+import { targetOf } from '../../src/services/figure/motion/holds';
+import type { Props } from '../../src/types/figure';
+import type { Finding } from './joints';
+
+const MOST_SLIP = 0.95;
+/** Flesh and mats give a little. */
+const GIVE = 1.5;
+
+const written = ({ x, y, z }: Vector): string =>
+  `[${[x, y, z].map(Math.round).join(', ')}]`;
+
+function depthInSeat(one: Ball, props: Props): number {
+  const chair = chairBone(props);
+  const { x, y, z } = unrotate(chair.turn, subtract(one, chair.at));
+  const gaps = [
+    Math.abs(x) - CHAIR.half,
+    Math.abs(y - CHAIR.seat + 2) - 2,
+    Math.abs(z) - CHAIR.half,
+  ];
+  return one.radius - Math.hypot(...gaps.map((gap) => Math.max(0, gap)));
+}
+
+function depthsOf(one: Ball, props: Props): Record<string, number> {
+  const { wall, chair } = props;
+  return {
+    floor: one.radius - one.y,
+    wall: wall ? dot(one, towardWall(wall)) + one.radius - wall.distance : -Infinity,
+    seat: chair ? depthInSeat(one, props) : -Infinity,
+  };
+}
+
+export function sinkingFindings(body: Skeleton, { props }: Animation): Finding[] {
+  const bulk = Object.entries(bulkOf(body));
+  const height = Math.min(
+    ...bulk.flatMap(([, balls]) => balls.map(({ y, radius }) => y - radius))
+  );
+  const sunk = bulk.flatMap(([part, balls]) =>
+    balls.flatMap((one) =>
+      Object.entries(depthsOf(one, props))
+        .filter(([, depth]) => depth > GIVE)
+        .map(([solid, depth]) => ({
+          topic: `${part} in ${solid}`,
+          excess: depth - GIVE,
+          message: `${part} is ${depth.toFixed(1)} cm into the ${solid} at ${written(one)}`,
+        }))
+    )
+  );
+  return [
+    ...sunk,
+    {
+      topic: 'floating',
+      excess: height - GIVE,
+      message: `she floats ${height.toFixed(1)} cm above the floor`,
+    },
+  ];
+}
+
+export function slipFindings(body: Skeleton, { from, to, share }: Span): Finding[] {
+  return LIMB_NAMES.flatMap((name) => {
+    const hold =
+      share === 1 ? to.holds[name] : blendHold(from.holds[name], to.holds[name], share);
+    if (!hold) {
+      return [];
+    }
+    const { upper, lower, end } = body[name];
+    const target = hold.knee ?? targetOf(hold, body).at;
+    const slip = distance(hold.knee ? lower.at : end.at, target);
+    const advice = hold.knee
+      ? "keep hips.y 'auto' and the hips level"
+      : 'bring them closer';
+    return {
+      topic: `${name} slip`,
+      excess: slip - MOST_SLIP,
+      message: `${name} misses ${written(target)} by ${slip.toFixed(1)} cm, reaching from ${written(upper.at)}: ${advice}`,
+    };
+  });
+}
+
+/** Whether her knees, hips or back are down: feet and fingertips do not count. */
+export function isOnFloor(body: Skeleton): boolean {
+  const bulk = bulkOf(body);
+  return [...bulk.trunk, ...bulk['leftLeg.upper'], ...bulk['rightLeg.upper']].some(
+    ({ y, radius }) => y - radius < 5
+  );
+}

@@ -1,0 +1,9 @@
+/** This group's scenes, by movement id. */
+import type { Scene } from '../../../types/figure';
+import { ankleCircles } from './ankle-circles';
+import { sitToStand } from './sit-to-stand';
+
+export const scenes: Record<string, Scene> = {
+  'ankle-circles': ankleCircles,
+  'sit-to-stand': sitToStand,
+};

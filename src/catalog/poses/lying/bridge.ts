@@ -1,0 +1,31 @@
+/** Her shoulders stay down while her hips lift into one slope. */
+import type { Scene } from '../../../types/figure';
+
+export const bridge: Scene = {
+  cast: 'topknot',
+  base: 'backLying',
+  camera: { turn: 82, tilt: 12 },
+  steps: [
+    {
+      neckAt: [0, 7.5, -50],
+      pelvis: { bend: -116 },
+      chest: { bend: -2 },
+      head: { bend: 38 },
+    },
+    [
+      {
+        pelvis: { bend: -118 },
+        waist: { bend: 10 },
+        chest: { bend: 12 },
+        head: { bend: 12 },
+      },
+      'start',
+    ],
+  ],
+  keyStep: 2,
+  glow: ['leftButtock'],
+  arrows: [
+    { follow: 'leftHipFront', toward: 'up' },
+    { follow: 'leftHipFront', toward: 'down', steps: [3] },
+  ],
+};

@@ -1,0 +1,9 @@
+/** This group's scenes, by movement id. */
+import type { Scene } from '../../../types/figure';
+import { bridge } from './bridge';
+import { clamshell } from './clamshell';
+
+export const scenes: Record<string, Scene> = {
+  bridge,
+  clamshell,
+};

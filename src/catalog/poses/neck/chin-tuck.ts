@@ -1,0 +1,23 @@
+/** From the side: her head glides back from fingertips that stay put. */
+import type { Scene } from '../../../types/figure';
+
+export const chinTuck: Scene = {
+  cast: 'silver',
+  base: 'either',
+  camera: { turn: 82, tilt: 2, crop: 'neck' },
+  start: {
+    head: { glide: 2 },
+    leftArm: {
+      on: 'chest',
+      offset: [2, 6, 7.5],
+      palm: 'back',
+      fingers: 'up',
+      elbow: 'down',
+      grip: 0.2,
+    },
+  },
+  steps: [{ head: { glide: -2.5, bend: 5 } }, 'start'],
+  keyStep: 2,
+  glow: ['nape'],
+  arrows: [{ follow: 'backOfHead', toward: 'back' }],
+};

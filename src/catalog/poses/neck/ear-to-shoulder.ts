@@ -1,0 +1,18 @@
+/** From the front: her head tips to the right as her left arm reaches down. */
+import type { Scene } from '../../../types/figure';
+import { HANGING } from '../bases';
+
+export const earToShoulder: Scene = {
+  cast: 'topknot',
+  base: 'either',
+  camera: { turn: 0, tilt: 3, crop: 'upper' },
+  start: { arms: HANGING },
+  steps: [
+    { head: { lean: -32 } },
+    { leftArm: { raise: 22, toward: 90, bend: 2 }, leftShoulder: { lift: -1.5 } },
+    {},
+  ],
+  keyStep: 3,
+  glow: ['leftNeck'],
+  arrows: [{ follow: 'crown', steps: [2, 3] }],
+};

@@ -1,0 +1,22 @@
+/** Her lower hand rides out and in on her belly. */
+import type { Scene } from '../../../types/figure';
+
+export const bellyBreathing: Scene = {
+  cast: 'curls',
+  base: 'either',
+  camera: { turn: 48, tilt: 4, crop: 'upper' },
+  start: {
+    rightArm: { on: 'chest', offset: [0, 0, 2] },
+    leftArm: { on: 'belly', elbow: 'out' },
+  },
+  steps: [
+    { breath: { belly: 1 }, head: { bend: -3 }, leftArm: { offset: [0, 0, 4] } },
+    'start',
+  ],
+  keyStep: 2,
+  glow: ['belly'],
+  arrows: [
+    { follow: 'leftHand', toward: 'forward' },
+    { follow: 'leftHand', toward: 'back', steps: [3] },
+  ],
+};

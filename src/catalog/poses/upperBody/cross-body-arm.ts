@@ -1,0 +1,27 @@
+/** Her left arm sweeps across her chest, and her right hand draws it in. */
+import type { Scene } from '../../../types/figure';
+
+export const crossBodyArm: Scene = {
+  cast: 'ponytail',
+  base: 'either',
+  camera: { turn: 14, tilt: 5, crop: 'upper' },
+  start: { leftArm: { raise: 88, toward: -5, bend: 3 } },
+  steps: [
+    { leftArm: { raise: 84, toward: -52 }, leftShoulder: { forward: 3 } },
+    {
+      leftArm: { toward: -66, twist: -80, bend: 14, palm: 'back' },
+      leftShoulder: { forward: 6 },
+      rightArm: {
+        on: 'leftElbow',
+        elbow: 'down',
+        palm: 'back',
+        fingers: 'up left',
+        grip: 0.3,
+      },
+    },
+    {},
+  ],
+  keyStep: 3,
+  glow: ['leftShoulder'],
+  arrows: [{ follow: 'leftHand', steps: [2, 3] }],
+};

@@ -1,0 +1,21 @@
+/** Both shoulders circle forwards, up, back and down. */
+import type { Scene } from '../../../types/figure';
+import { HANGING } from '../bases';
+
+export const shoulderRolls: Scene = {
+  cast: 'curls',
+  base: 'either',
+  camera: { turn: 42, tilt: 4, crop: 'upper' },
+  start: { arms: HANGING },
+  steps: [
+    [
+      { shoulders: { forward: 4.5, lift: 2.5 } },
+      { shoulders: { forward: 1, lift: 6.5 } },
+    ],
+    { shoulders: { forward: -4.5, lift: 4 } },
+    [{ shoulders: { forward: -3.5, lift: 0 } }, { shoulders: { forward: 0, lift: -1 } }],
+  ],
+  keyStep: 2,
+  glow: ['leftShoulder', 'rightShoulder'],
+  arrows: [{ follow: 'leftShoulder', steps: [2, 3, 4] }],
+};

@@ -1,0 +1,26 @@
+/** Her left arm floats up, and she curves over to the right. */
+import type { Scene } from '../../../types/figure';
+import { HANGING } from '../bases';
+
+export const sideReach: Scene = {
+  cast: 'topknot',
+  base: 'either',
+  camera: { turn: 0, tilt: 4, crop: 'upper' },
+  start: {
+    leftArm: HANGING,
+    rightArm: { on: 'rightHip', elbow: 'out', fingers: 'forward down' },
+  },
+  steps: [
+    { leftArm: { raise: 168, toward: 85, twist: 85, bend: 12 } },
+    {
+      waist: { lean: -12 },
+      chest: { lean: -16 },
+      head: { lean: -6 },
+      leftArm: { raise: 176, bend: 26 },
+    },
+    {},
+  ],
+  keyStep: 3,
+  glow: ['leftRibs'],
+  arrows: [{ follow: 'leftHand' }],
+};

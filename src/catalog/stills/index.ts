@@ -1,0 +1,23 @@
+/** Every movement's still, by id. `npm run stills` writes the groups. */
+import type { StillImage } from '../../types/figure';
+import { chair } from './chair';
+import { floorSeated } from './floorSeated';
+import { kneeling } from './kneeling';
+import { lying } from './lying';
+import { neck } from './neck';
+import { standing } from './standing';
+import { supported } from './supported';
+import { upperBody } from './upperBody';
+import { wall } from './wall';
+
+export const stills: Record<string, StillImage | undefined> = {
+  ...neck,
+  ...upperBody,
+  ...standing,
+  ...wall,
+  ...supported,
+  ...chair,
+  ...kneeling,
+  ...floorSeated,
+  ...lying,
+};

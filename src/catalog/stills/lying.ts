@@ -1,0 +1,7 @@
+/** Written by `npm run stills`. */
+import type { StillImage } from '../../types/figure';
+
+export const lying: Record<string, StillImage> = {
+  clamshell: { source: require('../../../assets/stills/clamshell.webp') },
+  bridge: { source: require('../../../assets/stills/bridge.webp') },
+};

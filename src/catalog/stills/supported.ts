@@ -1,0 +1,6 @@
+/** Written by `npm run stills`. */
+import type { StillImage } from '../../types/figure';
+
+export const supported: Record<string, StillImage> = {
+  'heel-raises': { source: require('../../../assets/stills/heel-raises.webp') },
+};

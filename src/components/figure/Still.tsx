@@ -1,0 +1,36 @@
+/** A movement's key pose, for lists and for reduced motion. Its row or card names it. */
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { stills } from '../../catalog/stills';
+import type { BodySide } from '../../types/movement';
+
+interface Props {
+  movementId: string;
+  side?: BodySide;
+  /** It fills its parent unless this sizes it. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Still({ movementId, side, style = styles.fill }: Props): ReactElement {
+  const still = stills[movementId];
+  return (
+    <View aria-hidden style={style}>
+      <Image
+        source={still?.source}
+        recyclingKey={movementId}
+        accessibilityLabel=""
+        contentFit="contain"
+        // A close-up keeps to the edge that cuts it, or she would end in mid air.
+        contentPosition={still?.cutEdge ?? 'center'}
+        style={[styles.fill, side === 'right' && styles.mirrored]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { width: '100%', height: '100%' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,0 +1,147 @@
+/** Prepares a scene once, and then gives its picture at any moment. */
+import { BASES } from '../../catalog/poses/bases';
+import type { Crop, EitherBase, Props, Scene, Shape } from '../../types/figure';
+import type { BodySide } from '../../types/movement';
+import { stepAt, type StepMoment, type Timing } from './beats';
+import type { Skeleton } from './body/skeleton';
+import type { Vector } from './body/vector';
+import { type Camera, cameraFor } from './drawing/camera';
+import { CAST } from './drawing/cast';
+import { disc } from './drawing/outlines';
+import { UNITS } from './drawing/path';
+import { drawWoman } from './drawing/woman';
+import { skeletonIn } from './motion/blend';
+import { spanAt, type Track, trackFor } from './motion/track';
+import { arrowPath, arrowShape } from './stage/arrows';
+import { allBalls, type Box, flattened } from './stage/bounds';
+import { type Framing, framingFor } from './stage/crop';
+import { type Scenery, sceneryFor } from './stage/props';
+
+export interface Animation extends Framing {
+  scene: Scene;
+  props: Props;
+  track: Track;
+  camera: Camera;
+  scenery: Scenery;
+  /** The arrows to show during each written step. */
+  arrows: Shape[][];
+}
+
+const ARROW_SIZE: Record<Crop, number> = {
+  whole: 1,
+  legs: 0.75,
+  upper: 0.65,
+  neck: 0.5,
+  feet: 0.5,
+};
+
+export function skeletonAt(track: Track, moment: StepMoment): Skeleton {
+  return skeletonIn(spanAt(track, moment));
+}
+
+/** Her body at even times through a step, or through the last lap of a circle. */
+function bodiesThrough(track: Track, step: number, perKey: number): Skeleton[] {
+  const { keys, laps } = track[step];
+  const lap = keys.slice(0, keys.length / (laps || 1));
+  const count = Math.max(1, lap.length * perKey);
+  const oneLap = [
+    { keys: lap.slice(-1), laps: 0 },
+    { keys: lap, laps: 1 },
+  ];
+  return Array.from({ length: count + 1 }, (_, index) =>
+    skeletonAt(laps ? oneLap : track, {
+      step: laps ? 1 : step,
+      progress: index / count,
+      round: 0,
+    })
+  );
+}
+
+function arrowPaths(
+  scene: Scene,
+  track: Track,
+  camera: Camera,
+  size: number
+): Vector[][][] {
+  const paths = track.map((): Vector[][] => []);
+  for (const arrow of scene.arrows) {
+    const steps = (arrow.steps ?? [scene.keyStep]).map((number) => number - 1);
+    const bodies = steps.flatMap((step) => bodiesThrough(track, step, 6));
+    const obstacles = flattened(
+      camera,
+      bodies.filter((_, index) => index % 6 === 0).flatMap(allBalls)
+    );
+    const shift =
+      arrow.shift &&
+      ([arrow.shift[0] * (isMirrored(scene, 'left') ? -1 : 1), arrow.shift[1]] as const);
+    const path = arrowPath({ ...arrow, shift }, camera, bodies, obstacles, size);
+    steps.forEach((step) => paths[step].push(path));
+  }
+  return paths;
+}
+
+export function animationFor(scene: Scene, either: EitherBase = 'standing'): Animation {
+  const base = BASES[scene.base === 'either' ? either : scene.base];
+  const props = {
+    chair: scene.chair ?? base.chair,
+    wall: scene.wall ?? base.wall,
+    mat: scene.mat ?? base.mat,
+  };
+  const { crop = 'whole' } = scene.camera;
+  const camera = cameraFor(scene.camera);
+  const track = trackFor(scene, base, props);
+  const bodies = track.flatMap((_, step) =>
+    bodiesThrough(track, step, step ? 5 : 0).slice(1)
+  );
+  const scenery = sceneryFor(props, camera, bodies);
+  const paths = arrowPaths(scene, track, camera, ARROW_SIZE[crop]);
+  const arrowExtent = paths.flat(2).map((point) => disc(point, 1));
+  return {
+    scene,
+    props,
+    track,
+    camera,
+    scenery,
+    arrows: paths.map((ofStep) =>
+      ofStep.length ? [arrowShape(ofStep, ARROW_SIZE[crop])] : []
+    ),
+    ...framingFor(crop, camera, bodies, arrowExtent, scenery.extent),
+  };
+}
+
+export function frameAt(
+  { scene, track, camera }: Animation,
+  moment: StepMoment
+): Shape[] {
+  return drawWoman(
+    { body: skeletonAt(track, moment), camera, woman: CAST[scene.cast] },
+    scene.glow
+  );
+}
+
+const FRAMES_A_SECOND = 30;
+
+/** The time to draw. It stands still while she does, so that nothing is redrawn. */
+export function drawnSeconds(
+  { track }: Animation,
+  timing: Timing,
+  seconds: number
+): number {
+  const { step, progress } = stepAt(timing, seconds);
+  if (progress < 1 && track[step].keys.length) {
+    return Math.round(seconds * FRAMES_A_SECOND) / FRAMES_A_SECOND;
+  }
+  const stepEnds = timing.beats.slice(0, step).reduce((sum, beat) => sum + beat, 0);
+  return track[step].keys.length ? stepEnds : stepEnds - timing.beats[step - 1] / 2;
+}
+
+/** Poses are written for the left. From behind she is no mirror image, so that flips too. */
+export function isMirrored({ camera }: Scene, side: BodySide): boolean {
+  return Math.abs(camera.turn) > 120 !== (side === 'right');
+}
+
+export function viewBoxOf({ left, top, right, bottom }: Box): string {
+  return [left, top, right - left, bottom - top]
+    .map((length) => Math.round(length * UNITS))
+    .join(' ');
+}

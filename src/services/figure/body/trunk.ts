@@ -1,0 +1,77 @@
+/** Builds her spine, and finds where the limbs join it. */
+import { about, compose, type Rotation, turnBetween } from './rotation';
+import { type Bone, type LimbName, LIMBS, pointOn, type Spine } from './skeleton';
+import { add, vector, type Vector } from './vector';
+
+type Joint = 'pelvis' | 'waist' | 'chest' | 'head';
+
+/** All of a pose but its limbs, as numbers that blend. x, y and z place the hips. */
+export type Trunk = Record<
+  | keyof Vector
+  | `${Joint}${'Bend' | 'Lean' | 'Turn'}`
+  | `${'left' | 'right'}${'Lift' | 'Forward'}`
+  | 'glide'
+  | 'belly'
+  | 'ribs'
+  | 'glow',
+  number
+>;
+
+const LENGTHS = { pelvis: 10, waist: 15, chest: 25, neck: 9 };
+/** The neck slants by this many degrees for each centimetre that the head glides. */
+const GLIDE_SLANT = 6.5;
+
+function bent(from: Rotation, bend: number, lean: number, turn: number): Rotation {
+  const tipped = compose(compose(from, about(bend, 0, 0)), about(0, 0, -lean));
+  return compose(tipped, about(0, turn, 0));
+}
+
+export function spineOf(trunk: Trunk): Spine {
+  const pelvis = {
+    at: vector(trunk.x, trunk.y, trunk.z),
+    turn: bent(about(0, 0, 0), trunk.pelvisBend, trunk.pelvisLean, trunk.pelvisTurn),
+  };
+  const waist = {
+    at: pointOn(pelvis, 0, LENGTHS.pelvis, 0),
+    turn: bent(pelvis.turn, trunk.waistBend, trunk.waistLean, trunk.waistTurn),
+  };
+  const chest = {
+    at: pointOn(waist, 0, LENGTHS.waist, 0),
+    turn: bent(waist.turn, trunk.chestBend, trunk.chestLean, trunk.chestTurn),
+  };
+  // The head turns first, so that a nod goes the way that she is looking.
+  const looking = compose(chest.turn, about(0, trunk.headTurn, 0));
+  const headTurn = bent(looking, trunk.headBend, trunk.headLean, 0);
+  const neck = {
+    at: pointOn(chest, 0, LENGTHS.chest, -1),
+    turn: compose(
+      turnBetween(chest.turn, headTurn, 0.55),
+      about(6 + trunk.glide * GLIDE_SLANT, 0, 0)
+    ),
+  };
+  const head = { at: pointOn(neck, 0, LENGTHS.neck, 0), turn: headTurn };
+  return { pelvis, waist, chest, neck, head };
+}
+
+export function shifted({ pelvis, waist, chest, neck, head }: Spine, by: Vector): Spine {
+  return {
+    pelvis: { at: add(pelvis.at, by), turn: pelvis.turn },
+    waist: { at: add(waist.at, by), turn: waist.turn },
+    chest: { at: add(chest.at, by), turn: chest.turn },
+    neck: { at: add(neck.at, by), turn: neck.turn },
+    head: { at: add(head.at, by), turn: head.turn },
+  };
+}
+
+/** The shoulder or hip joint, with the axes of the bone that carries it. */
+export function rootOf(name: LimbName, { pelvis, chest }: Spine, trunk: Trunk): Bone {
+  const { isArm, side } = LIMBS[name];
+  if (!isArm) {
+    return { at: pointOn(pelvis, 8.5 * side, 0, 0), turn: pelvis.turn };
+  }
+  const lift = (side > 0 ? trunk.leftLift : trunk.rightLift) + trunk.ribs * 0.8;
+  const forward = side > 0 ? trunk.leftForward : trunk.rightForward;
+  // The collarbone keeps its length, so a shoulder that moves also comes inwards.
+  const out = Math.sqrt(Math.max(100, 14.8 ** 2 - lift ** 2 - forward ** 2));
+  return { at: pointOn(chest, out * side, 19.5 + lift, forward - 1), turn: chest.turn };
+}

@@ -1,0 +1,58 @@
+/** Projects the room flat. The picture is in centimetres too, with y downwards. */
+import type { Scene } from '../../../types/figure';
+import { unrotate } from '../body/rotation';
+import type { Bone } from '../body/skeleton';
+import { dot, RADIANS, vector, type Vector } from '../body/vector';
+
+export interface Camera {
+  right: Vector;
+  down: Vector;
+  near: Vector;
+}
+
+const USUAL_TILT = 8;
+
+/** Facing the viewer she is a mirror image: her left is on the left of the picture. */
+export function cameraFor({ turn, tilt = USUAL_TILT }: Scene['camera']): Camera {
+  const x = Math.sin(turn * RADIANS);
+  const z = Math.cos(turn * RADIANS);
+  const rise = Math.sin(tilt * RADIANS);
+  const level = Math.cos(tilt * RADIANS);
+  return {
+    right: vector(-z, 0, x),
+    down: vector(x * rise, -level, z * rise),
+    near: vector(x * level, rise, z * level),
+  };
+}
+
+/** The result's z grows towards the viewer. */
+export function project({ right, down, near }: Camera, point: Vector): Vector {
+  return { x: dot(right, point), y: dot(down, point), z: dot(near, point) };
+}
+
+/** The camera as one bone sees it, so that points on the bone project in one go. */
+export interface BoneView extends Camera {
+  origin: Vector;
+}
+
+export function viewOf(camera: Camera, { at, turn }: Bone): BoneView {
+  return {
+    origin: project(camera, at),
+    right: unrotate(turn, camera.right),
+    down: unrotate(turn, camera.down),
+    near: unrotate(turn, camera.near),
+  };
+}
+
+export function seen(
+  { origin, right, down, near }: BoneView,
+  x: number,
+  y: number,
+  z: number
+): Vector {
+  return {
+    x: origin.x + right.x * x + right.y * y + right.z * z,
+    y: origin.y + down.x * x + down.y * y + down.z * z,
+    z: origin.z + near.x * x + near.y * y + near.z * z,
+  };
+}

@@ -1,0 +1,104 @@
+/** Lights where to feel it. The glow is a shape's own fill, so it never spills off her. */
+import type { Gradient, Landmark, Shape } from '../../../types/figure';
+import { landmarkAt, landmarkFacing, SITES } from '../body/landmarks';
+import { add } from '../body/vector';
+import { project } from './camera';
+import { GLOW, mix } from './colour';
+import { UNITS } from './path';
+import type { Patch, Sitter } from './sitter';
+
+interface Light extends Omit<Gradient, 'stops'> {
+  regions: string[];
+}
+
+/** How far under her skin a glow is centred. */
+const DEPTH = 2;
+
+/** A glow carries on into the neighbours of the part that it is on. */
+function regionsOf(landmark: Landmark): string[] {
+  const { limb, bone } = SITES[landmark];
+  if (limb) {
+    const joinedTo = limb.endsWith('Arm') ? ['top'] : ['hips'];
+    return [`${limb}.upper`, `${limb}.lower`, ...(bone === 'upper' ? joinedTo : [])];
+  }
+  if (bone === 'pelvis') {
+    return ['top', 'hips', 'leftLeg.upper', 'rightLeg.upper'];
+  }
+  if (bone === 'waist' || (SITES[landmark].at[1] < 10 && bone === 'chest')) {
+    return ['top', 'hips'];
+  }
+  return bone === 'chest'
+    ? ['top', 'neck', 'leftArm.upper', 'rightArm.upper']
+    : ['top', 'neck'];
+}
+
+/** Lights that fall almost together, as a pair does from the side, become one. */
+function lightsFor({ body, camera }: Sitter, landmarks: Landmark[]): Light[] {
+  const lights: Light[] = [];
+  for (const landmark of landmarks) {
+    const centre = project(
+      camera,
+      add(landmarkAt(body, landmark), landmarkFacing(body, landmark), -DEPTH)
+    );
+    const x = Math.round(centre.x * UNITS);
+    const y = Math.round(centre.y * UNITS);
+    const radius = SITES[landmark].glowRadius * UNITS;
+    const twin = lights.find(
+      (light) => Math.hypot(light.x - x, light.y - y) < radius * 0.55
+    );
+    if (twin) {
+      twin.x = (twin.x + x) / 2;
+      twin.y = (twin.y + y) / 2;
+      twin.regions.push(...regionsOf(landmark));
+    } else {
+      lights.push({ x, y, radius, regions: regionsOf(landmark) });
+    }
+  }
+  return lights;
+}
+
+const FALLOFF = [
+  { offset: 0.15, colour: GLOW.heart, strength: 0.95 },
+  { offset: 0.48, colour: GLOW.rim, strength: 0.68 },
+  { offset: 0.78, colour: GLOW.rim, strength: 0.18 },
+  { offset: 1, colour: GLOW.rim, strength: 0 },
+];
+
+/** Fades into `ground`, or with none to nothing. */
+function gradientOf({ x, y, radius }: Light, glow: number, ground?: string): Gradient {
+  const stops = FALLOFF.map(({ offset, colour, strength }) =>
+    ground
+      ? {
+          offset,
+          colour: strength ? mix(ground, colour, strength * glow) : ground,
+          opacity: 1,
+        }
+      : { offset, colour, opacity: Math.round(strength * glow * 100) / 100 }
+  );
+  return { x, y, radius, stops };
+}
+
+/** A shape's first light becomes its fill. Each further one takes a copy laid over it. */
+export function withGlow(
+  patches: Patch[],
+  sitter: Sitter,
+  landmarks: Landmark[]
+): Shape[] {
+  const lights = lightsFor(sitter, landmarks);
+  const { glow } = sitter.body;
+  const shapes: Shape[] = [];
+  for (const patch of patches) {
+    const { d, fill, region } = patch;
+    shapes.push(patch);
+    for (const light of region ? lights : []) {
+      if (light.regions.includes(region as string)) {
+        if (patch.gradient) {
+          shapes.push({ d, fill, gradient: gradientOf(light, glow) });
+        } else {
+          patch.gradient = gradientOf(light, glow, fill);
+        }
+      }
+    }
+  }
+  return shapes;
+}

@@ -1,0 +1,153 @@
+/** Draws her hair: what lies behind her face, and what lies over it. */
+import { add, dot, scale, vector, type Vector } from '../body/vector';
+import { type Bone, pointOn } from '../body/skeleton';
+import { type BoneView, type Camera, project, seen, viewOf } from './camera';
+import type { Hairstyle } from './hairstyles';
+import { circle, disc, strand } from './outlines';
+import { closed, open, type Point } from './path';
+
+const FULL_TURN = 2 * Math.PI;
+const RIM_STEP = Math.PI / 6;
+
+/** A stretch of hairline that can be seen, and where it meets the rim of the ball. */
+interface Run {
+  points: Point[];
+  enters: number;
+  leaves: number;
+}
+
+function onBall(view: BoneView, { x, y, z }: Vector, radius: number): Vector {
+  return seen(view, x * radius, y * radius, z * radius);
+}
+
+function onRim({ origin }: BoneView, angle: number, radius: number): Point {
+  return {
+    x: origin.x + Math.cos(angle) * radius,
+    y: origin.y + Math.sin(angle) * radius,
+  };
+}
+
+function rimAngle(view: BoneView, shown: Vector, hidden: Vector): number {
+  const crossing = add(
+    scale(hidden, dot(shown, view.near)),
+    shown,
+    -dot(hidden, view.near)
+  );
+  return Math.atan2(dot(crossing, view.down), dot(crossing, view.right));
+}
+
+function visibleRuns(view: BoneView, { hairline, radius }: Hairstyle): Run[] {
+  const count = hairline.length;
+  const shows = hairline.map((point) => dot(point, view.near) > 0);
+  const runs: Run[] = [];
+  for (let before = 0; before < count; before++) {
+    let index = (before + 1) % count;
+    if (shows[index] && !shows[before]) {
+      const enters = rimAngle(view, hairline[index], hairline[before]);
+      const points: Point[] = [];
+      for (; shows[index]; index = (index + 1) % count) {
+        points.push(onBall(view, hairline[index], radius));
+      }
+      const leaves = rimAngle(
+        view,
+        hairline[(index + count - 1) % count],
+        hairline[index]
+      );
+      runs.push({ points, enters, leaves });
+    }
+  }
+  return runs;
+}
+
+const clockwise = (from: number, to: number): number =>
+  (to - from + FULL_TURN) % FULL_TURN;
+
+/** Follows the hairline while it can be seen, and the rim of the ball while it cannot. */
+function scalp(view: BoneView, style: Hairstyle): string {
+  const { radius, hairline } = style;
+  const runs = visibleRuns(view, style);
+  if (!runs.length) {
+    const opening = hairline.map((point) => onBall(view, point, radius));
+    return closed(circle(view.origin, radius)) + (view.near.y < 0 ? closed(opening) : '');
+  }
+  const waiting = new Set(runs);
+  let path = '';
+  for (let run of runs) {
+    const points: Point[] = [];
+    while (waiting.delete(run)) {
+      const { enters, leaves } = run;
+      const first = onRim(view, enters, radius);
+      const last = onRim(view, leaves, radius);
+      points.push(first, first, ...run.points, last, last);
+      run = runs.reduce((a, b) =>
+        clockwise(leaves, a.enters) < clockwise(leaves, b.enters) ? a : b
+      );
+      const arc = clockwise(leaves, run.enters);
+      const steps = Math.ceil(arc / RIM_STEP);
+      for (let step = 0.5; step < steps; step++) {
+        points.push(
+          onRim(view, leaves + (arc * step) / steps, radius / Math.cos(arc / steps / 2))
+        );
+      }
+    }
+    path += points.length ? closed(points) : '';
+  }
+  return path;
+}
+
+/** Each line runs clockwise, or it would cut a hole in the hair that it lies on. */
+function combing(view: BoneView, style: Hairstyle): string {
+  let path = '';
+  for (const line of style.combing) {
+    const points = line
+      .filter((point) => dot(point, view.near) > 0)
+      .map((point) => onBall(view, point, style.radius - 0.3));
+    if (points.length > 2) {
+      const [a, b, c] = points;
+      const isClockwise = (b.x - a.x) * (c.y - a.y) > (b.y - a.y) * (c.x - a.x);
+      path += open(isClockwise ? points : points.reverse());
+    }
+  }
+  return path;
+}
+
+/** How far out from the tie, how far it has fallen, and how thick it is. */
+const PONYTAIL = [
+  { out: 0.9, fall: 0, radius: 1.6 },
+  { out: 1.35, fall: 0, radius: 2 },
+  { out: 1.7, fall: 6, radius: 3.6 },
+  { out: 1.55, fall: 14, radius: 2.6 },
+  { out: 1.7, fall: 23, radius: 0.2 },
+];
+
+/** It hangs straight down, whichever way her head is, until it meets the floor. */
+function ponytail(camera: Camera, skull: Bone, tie: Vector): string {
+  const discs = PONYTAIL.map(({ out, fall, radius }) => {
+    const onFloor = Math.max(
+      0,
+      fall + radius - pointOn(skull, 0, tie.y * out, tie.z * out).y
+    );
+    const { x, y, z } = pointOn(skull, 0, tie.y * out + onFloor * 0.5, tie.z * out);
+    return disc(project(camera, vector(x, Math.max(radius, y - fall), z)), radius);
+  });
+  return open(strand(discs));
+}
+
+export function hairPaths(
+  camera: Camera,
+  skull: Bone,
+  style: Hairstyle
+): { behind: string; over: string } {
+  const view = viewOf(camera, skull);
+  let behind = closed(circle(view.origin, style.radius));
+  let over = scalp(view, style) + combing(view, style);
+  for (const tuft of style.tufts) {
+    behind += closed(circle(onBall(view, tuft, 1), tuft.radius));
+  }
+  if (style.tie && view.near.z < -0.3) {
+    over += ponytail(camera, skull, style.tie);
+  } else if (style.tie) {
+    behind += ponytail(camera, skull, style.tie);
+  }
+  return { behind, over };
+}

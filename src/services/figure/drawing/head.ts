@@ -1,0 +1,113 @@
+/** Draws her head. The features lie on its surface, so they turn with it. */
+import type { Place } from '../../../types/figure';
+import { pointOn } from '../body/skeleton';
+import { clamp } from '../body/vector';
+import { type BoneView, seen, viewOf } from './camera';
+import { tone } from './colour';
+import { hairPaths } from './hair';
+import { disc, heading, hull } from './outlines';
+import { closed, open, type Point } from './path';
+import { edged, LINE_WIDTH, type Patch, type Sitter } from './sitter';
+
+/** A feature on her left, from the centre of her skull, and the way that it faces. */
+interface Feature {
+  points: Place[];
+  facing: Place;
+}
+
+// prettier-ignore
+const FEATURES = {
+  eye: {
+    points: [[1.6, -1.5, 7.7], [2.9, -2.7, 7.6], [4.7, -1.4, 6.3], [4.7, -1.4, 6.3], [3, -3.3, 7.5], [1.6, -1.5, 7.7]],
+    facing: [0.5, 0, 0.86],
+  },
+  brow: {
+    points: [[1.5, 0.7, 8], [3.4, 1.5, 7.4], [5, 0.4, 6.2], [5, 0.4, 6.2], [3.4, 1.3, 7.4], [1.5, 0.7, 8]],
+    facing: [0.5, 0, 0.86],
+  },
+  cheek: {
+    points: [[2.7, -3.5, 7.2], [5.5, -3.3, 4.9], [5.1, -5.6, 4.9], [2.7, -5.7, 7]],
+    facing: [0.72, -0.1, 0.66],
+  },
+  ear: {
+    points: [[7.3, -1.8, 1], [8.2, -0.2, 0], [8.7, -2, -1.5], [7.9, -4.9, -0.4], [6.8, -4.9, 1]],
+    facing: [0.96, 0, 0.27],
+  },
+  lips: {
+    points: [[0, -7.05, 8.2], [0.6, -6.7, 8.1], [1.2, -7, 7.7], [2, -6.7, 6.7], [2, -6.7, 6.7], [1.1, -8.05, 7.6], [0, -8.05, 7.9]],
+    facing: [0.42, 0, 0.9],
+  },
+} satisfies Record<string, Feature>;
+
+/** The left and right of a feature, each only while it faces the viewer. */
+function pair(view: BoneView, { points, facing }: Feature, trace = open): string {
+  const { near } = view;
+  let path = '';
+  for (let side = -1; side <= 1; side += 2) {
+    if (near.x * facing[0] * side + near.y * facing[1] + near.z * facing[2] > 0.08) {
+      path += trace(
+        points.map((point) => seen(view, point[0] * side, point[1], point[2]))
+      );
+    }
+  }
+  return path;
+}
+
+/** A small curve from the front, which opens into a profile as she turns. */
+function nose(view: BoneView): string {
+  if (view.near.z < -0.3) {
+    return '';
+  }
+  const side = view.near.x < 0 ? -1 : 1;
+  const turned = clamp(Math.abs(view.near.x) * 2.2, 0, 1);
+  const width = side * (1 - turned);
+  return open([
+    seen(view, -0.9 * width, -4.8 + 3.6 * turned, 8.05),
+    seen(view, -0.6 * width, -5.2 + 2.2 * turned, 8.5),
+    seen(view, 0, -5.5 + 0.8 * turned, 10.2),
+    seen(view, 0.6 * side, -5.3, 8.6),
+    seen(view, 0.9 * side, -4.8 - 0.7 * turned, 7.8),
+  ]);
+}
+
+function face(view: BoneView): Point[] {
+  const chin = seen(view, 0, -8.7, 5.3);
+  const discs = [
+    disc(seen(view, 0, 0, 0.6), 7.6),
+    disc(seen(view, 0, -3.2, 1.7), 6.5),
+    disc(seen(view, 2.6, -6, 2.4), 3.4),
+    disc(seen(view, -2.6, -6, 2.4), 3.4),
+    disc(chin, 2.6),
+  ];
+  return hull(discs, heading(view.origin, chin), 18);
+}
+
+export interface HeadPatches {
+  /** Goes behind her neck. */
+  hairBehind: Patch;
+  face: Patch;
+  overFace: Patch[];
+}
+
+export function drawHead({ body, camera, woman }: Sitter): HeadPatches {
+  const { skin, hair, lips, lashes } = woman;
+  const skull = { at: pointOn(body.head, 0, 8, 0.5), turn: body.head.turn };
+  const view = viewOf(camera, skull);
+  const { behind, over } = hairPaths(camera, skull, woman.hairstyle);
+  return {
+    hairBehind: { d: behind, fill: tone(hair, 0.4) },
+    face: edged(closed(face(view)), skin, 0),
+    overFace: [
+      { d: pair(view, FEATURES.cheek, closed), fill: lips, opacity: 0.2 },
+      { d: pair(view, FEATURES.lips), fill: lips },
+      {
+        d: pair(view, FEATURES.eye) + pair(view, FEATURES.brow),
+        fill: lashes,
+        stroke: lashes,
+        strokeWidth: LINE_WIDTH * 0.75,
+      },
+      edged(over, hair, 0),
+      edged(nose(view) + pair(view, FEATURES.ear), skin, 0),
+    ],
+  };
+}

@@ -1,0 +1,44 @@
+/** Draws the whole woman, from the back of the picture to the front. */
+import type { Landmark, Shape } from '../../../types/figure';
+import type { PartName } from '../body/bulk';
+import type { LimbName } from '../body/skeleton';
+import { drawForearm, drawUpperArm } from './arm';
+import { viewOf } from './camera';
+import { withGlow } from './glow';
+import { drawHead } from './head';
+import { layerOrder } from './layers';
+import { drawShin, drawThigh } from './leg';
+import type { Patch, Sitter } from './sitter';
+import { drawTorso } from './torso';
+
+function drawLimbPart(sitter: Sitter, part: PartName, order: PartName[]): Patch[] {
+  const name = part.slice(0, part.indexOf('.')) as LimbName;
+  const isUpper = part.endsWith('upper');
+  const isBehind = order.indexOf(part) < order.indexOf(`${name}.upper`);
+  if (name === 'leftArm' || name === 'rightArm') {
+    return isUpper ? drawUpperArm(sitter, name) : drawForearm(sitter, name, isBehind);
+  }
+  return isUpper ? drawThigh(sitter, name) : drawShin(sitter, name, isBehind);
+}
+
+export function drawWoman(sitter: Sitter, glow: Landmark[]): Shape[] {
+  const { body, camera } = sitter;
+  const { clothes, neck } = drawTorso(sitter);
+  const { hairBehind, face, overFace } = drawHead(sitter);
+  const facesAway = viewOf(camera, body.head).near.z < -0.45;
+  const trunk = clothes.concat(hairBehind, facesAway ? face : [], neck);
+  const head = facesAway ? overFace : [face].concat(overFace);
+
+  const order = layerOrder(body, camera);
+  const patches = order.flatMap((part) => {
+    if (part === 'trunk' || part === 'head') {
+      return part === 'trunk' ? trunk : head;
+    }
+    return drawLimbPart(sitter, part, order);
+  });
+  return withGlow(
+    patches.filter(({ d }) => d),
+    sitter,
+    glow
+  );
+}

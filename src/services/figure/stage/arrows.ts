@@ -1,0 +1,146 @@
+/** Draws an arrow from the path that a landmark takes, and finds it a clear place. */
+import type { Arrow, Shape } from '../../../types/figure';
+import { landmarkAt } from '../body/landmarks';
+import type { Skeleton } from '../body/skeleton';
+import {
+  add,
+  between,
+  distance,
+  fromDirection,
+  scale,
+  subtract,
+  vector,
+  type Vector,
+} from '../body/vector';
+import { type Camera, project } from '../drawing/camera';
+import { ARROW } from '../drawing/colour';
+import { beside, type Disc, heading } from '../drawing/outlines';
+import { open, straight, UNITS } from '../drawing/path';
+
+const POINTS = 12;
+/** In a picture of her whole body. A close-up scales them down. */
+const SIZES = { shortest: 22, longest: 48, loop: 62, clearance: 6, head: 5, width: 1.75 };
+
+function lengthOf(path: Vector[]): number {
+  return path
+    .slice(1)
+    .reduce((sum, point, index) => sum + distance(path[index], point), 0);
+}
+
+function pointAlong(path: Vector[], length: number): Vector {
+  let left = length;
+  for (let index = 1; index < path.length; index++) {
+    const stretch = distance(path[index - 1], path[index]);
+    if (left < stretch) {
+      return between(path[index - 1], path[index], left / stretch);
+    }
+    left -= stretch;
+  }
+  return path[path.length - 1];
+}
+
+const centreOf = (path: Vector[]): Vector =>
+  scale(
+    path.reduce((sum, point) => add(sum, point)),
+    1 / path.length
+  );
+
+/** Keeps the end of a long path, enlarges a short one, and leaves a gap in a loop. */
+function readable(path: Vector[], size: number): Vector[] {
+  const length = lengthOf(path);
+  const isLoop = distance(path[0], path[path.length - 1]) < length / 4;
+  const kept = isLoop ? length * 0.84 : Math.min(length, SIZES.longest * size);
+  const points = Array.from({ length: POINTS }, (_, index) =>
+    pointAlong(path, length - kept + (kept * index) / (POINTS - 1))
+  );
+  const centre = centreOf(points);
+  const zoom = Math.max(1, ((isLoop ? SIZES.loop : SIZES.shortest) * size) / kept);
+  return points.map((point) => between(centre, point, zoom));
+}
+
+/** The shortest shift that clears everything, leaning away from `middle`. */
+function clearShift(
+  path: Vector[],
+  obstacles: Disc[],
+  middle: Vector,
+  floor: number,
+  clearance: number
+): Vector {
+  const away = heading(middle, centreOf(path));
+  for (let length = 0; length < 70; length += 2) {
+    for (const turn of [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6]) {
+      const angle = (turn * Math.PI) / 6;
+      const shift = beside(
+        { x: 0, y: 0 },
+        away,
+        Math.cos(angle) * length,
+        Math.sin(angle) * length
+      );
+      const isClear = path.every(
+        ({ x, y }) =>
+          y + shift.y < floor &&
+          obstacles.every(
+            (one) =>
+              Math.hypot(x + shift.x - one.x, y + shift.y - one.y) >
+              one.radius + clearance
+          )
+      );
+      if (isClear) {
+        return vector(shift.x, shift.y, 0);
+      }
+    }
+  }
+  return vector(0, 0, 0);
+}
+
+/** `bodies` go through the arrow's step, and `obstacles` are what it must not cover. */
+export function arrowPath(
+  arrow: Arrow,
+  camera: Camera,
+  bodies: Skeleton[],
+  obstacles: Disc[],
+  size: number
+): Vector[] {
+  const flat = (point: Vector): Vector => ({ ...project(camera, point), z: 0 });
+  const last = bodies[bodies.length - 1];
+  const end = landmarkAt(last, arrow.follow);
+  const side = arrow.follow.startsWith('right') ? -1 : 1;
+  const trail = (
+    arrow.toward
+      ? [end, add(end, fromDirection(arrow.toward, side), 2)]
+      : bodies.map((body) => landmarkAt(body, arrow.follow))
+  ).map(flat);
+  if (lengthOf(trail) < 0.5) {
+    throw new Error(
+      `The camera sees no movement of ${arrow.follow}: give its arrow "toward" or other "steps"`
+    );
+  }
+  const path = readable(trail, size);
+  const floor = Math.max(...obstacles.map(({ y }) => y));
+  const shift = arrow.shift
+    ? add(subtract(flat(end), centreOf(path)), vector(arrow.shift[0], -arrow.shift[1], 0))
+    : clearShift(path, obstacles, flat(last.waist.at), floor, SIZES.clearance * size);
+  return path.map((point) => add(point, shift));
+}
+
+export function arrowShape(paths: Vector[][], size: number): Shape {
+  const head = SIZES.head * size;
+  const d = paths.map((path) => {
+    const tip = path[POINTS - 1];
+    const along = heading(pointAlong(path, lengthOf(path) - head), tip);
+    return (
+      open(path) +
+      straight([
+        beside(tip, along, -head * 0.8, head * 0.65),
+        tip,
+        beside(tip, along, -head * 0.8, -head * 0.65),
+      ])
+    );
+  });
+  return {
+    d: d.join(''),
+    fill: 'none',
+    stroke: ARROW,
+    strokeWidth: Math.round(SIZES.width * size * UNITS),
+  };
+}

@@ -1,0 +1,88 @@
+/** Frames a movement, so that all that matters stays in view and fills the stage. */
+import type { Crop, CutEdge } from '../../../types/figure';
+import { ball, type Ball, bulkOf } from '../body/bulk';
+import type { Skeleton } from '../body/skeleton';
+import { dot, subtract, unit } from '../body/vector';
+import type { Camera } from '../drawing/camera';
+import type { Disc } from '../drawing/outlines';
+import { allBalls, type Box, boxAround, flattened, hairBall } from './bounds';
+
+export interface Framing {
+  box: Box;
+  cutEdge?: CutEdge;
+}
+
+/** Space round her, as a share of the picture's longer side. */
+const MARGIN = 0.05;
+
+/** What each crop must show. */
+export function subjectOf(body: Skeleton, crop: Crop): Ball[] {
+  const bulk = bulkOf(body);
+  const head = [...bulk.head, hairBall(body), ...bulk.trunk.slice(-1)];
+  const shins = [...bulk['leftLeg.lower'], ...bulk['rightLeg.lower']];
+  const up = unit(subtract(body.chest.at, body.waist.at));
+  switch (crop) {
+    case 'neck':
+      return [...head, ball(body.chest.at, 0)];
+    case 'upper':
+      return [
+        ball(body.waist.at, 2),
+        ...allBalls(body).filter((one) => dot(subtract(one, body.waist.at), up) > 6),
+      ];
+    case 'legs':
+      return [
+        ...shins,
+        ...bulk['leftLeg.upper'],
+        ...bulk['rightLeg.upper'],
+        bulk.trunk[0],
+      ];
+    case 'feet':
+      return shins;
+    case 'whole':
+      return allBalls(body);
+  }
+}
+
+function edgeCut(subject: Box, whole: Box): CutEdge {
+  const edges: CutEdge[] = ['bottom', 'top', 'left', 'right'];
+  const lost = edges.map((edge) => Math.abs(whole[edge] - subject[edge]));
+  return edges[lost.indexOf(Math.max(...lost))];
+}
+
+function padded({ left, top, right, bottom }: Box): Box {
+  const margin = 1.5 + MARGIN * Math.max(right - left, bottom - top);
+  return {
+    left: left - margin,
+    top: top - margin,
+    right: right + margin,
+    bottom: bottom + margin,
+  };
+}
+
+export function framingFor(
+  crop: Crop,
+  camera: Camera,
+  bodies: Skeleton[],
+  arrows: Disc[],
+  props: Disc[]
+): Framing {
+  const her = flattened(camera, bodies.flatMap(allBalls));
+  const everything = [...her, ...arrows, ...props];
+  if (crop === 'whole') {
+    return { box: padded(boxAround(everything)) };
+  }
+  // A close-up cuts her at one edge only, and takes in everything short of that edge.
+  const subject = boxAround([
+    ...flattened(
+      camera,
+      bodies.flatMap((body) => subjectOf(body, crop))
+    ),
+    ...arrows,
+  ]);
+  const cutEdge = edgeCut(subject, boxAround([...her, ...arrows]));
+  const outwards = cutEdge === 'bottom' || cutEdge === 'right' ? 1 : -1;
+  const axis = cutEdge === 'left' || cutEdge === 'right' ? 'x' : 'y';
+  const cut = subject[cutEdge] + 3 * outwards;
+  const shown = everything.filter((one) => (one[axis] - cut) * outwards < one.radius);
+  return { box: { ...padded(boxAround(shown)), [cutEdge]: cut }, cutEdge };
+}

@@ -1,0 +1,159 @@
+/** Draws what stands still: the floor, the mat, the wall and the chair. */
+import type { Place, Props, Shape } from '../../../types/figure';
+import type { Ball } from '../body/bulk';
+import { CHAIR, chairBone, pointOnWall, towardWall, type Wall } from '../body/furniture';
+import type { Skeleton } from '../body/skeleton';
+import { add, between, dot, subtract, vector, type Vector } from '../body/vector';
+import { unrotate } from '../body/rotation';
+import { type Camera, project, seen, viewOf } from '../drawing/camera';
+import { MAT, ROOM, WOOD } from '../drawing/colour';
+import { circle, disc, type Disc } from '../drawing/outlines';
+import { closed, type Point, straight, UNITS } from '../drawing/path';
+import { allBalls, boxAround, flattened } from './bounds';
+
+export interface Scenery {
+  behind: Shape[];
+  inFront: Shape[];
+  /** What the picture must make room for. */
+  extent: Disc[];
+}
+
+/** A stroke in its own colour gives a flat piece its thickness and soft corners. */
+function slab(d: string, colour: string, thickness: number): Shape {
+  return { d, fill: colour, stroke: colour, strokeWidth: thickness * UNITS };
+}
+
+const polygon = (points: Point[]): string => `${straight(points)}z`;
+
+function shadow(camera: Camera, standing: Disc[]): Scenery {
+  const { left, right, top, bottom } = boxAround(standing);
+  const halfWidth = (right - left) * 0.56 + 9;
+  const halfHeight = Math.max((bottom - top) * 0.62 + 2, halfWidth * camera.near.y * 0.7);
+  const points = circle({ x: 0, y: 0 }, 1).map(({ x, y }) => ({
+    x: (left + right) / 2 + x * halfWidth,
+    y: (top + bottom) / 2 + y * halfHeight,
+  }));
+  return {
+    behind: [{ d: closed(points), fill: ROOM, opacity: 0.24 }],
+    inFront: [],
+    extent: points.map((point) => disc(point, -3)),
+  };
+}
+
+function mat(camera: Camera, balls: Ball[], wall?: Wall): Scenery {
+  const plan = boxAround(
+    balls
+      .filter(({ y }) => y < 30)
+      .map(({ x, z, radius }) => ({ x, y: z, radius: radius + 4 }))
+  );
+  const left = Math.min(plan.left, -28);
+  const right = Math.max(plan.right, 28);
+  const front = wall?.side === 'front' ? wall.distance - 2 : plan.bottom;
+  const corners = [
+    vector(left, 0, plan.top),
+    vector(right, 0, plan.top),
+    vector(right, 0, front),
+    vector(left, 0, front),
+  ].map((corner) => project(camera, corner));
+  const underside = corners.map(({ x, y }) => ({ x, y: y + 1.2 }));
+  return {
+    behind: [slab(polygon(underside), MAT.edge, 3), slab(polygon(corners), MAT.top, 3)],
+    inFront: [],
+    extent: corners.map((corner) => disc(corner, -3)),
+  };
+}
+
+function wallPanel(camera: Camera, wall: Wall, balls: Ball[]): Scenery {
+  const toward = towardWall(wall);
+  const face = boxAround(
+    balls.map(({ x, y, z, radius }) => ({ x: toward.x ? z : x, y, radius }))
+  );
+  const height = Math.max(face.bottom + 4, 110);
+  const ends = [face.left - 18, face.right + 18].map((along) =>
+    pointOnWall(wall, along, 0)
+  );
+  const [far, near] = ends.sort((a, b) => dot(subtract(a, b), camera.near));
+  function upright(from: Vector, to: Vector, top: number): Vector[] {
+    return [from, to, { ...to, y: top }, { ...from, y: top }].map((corner) =>
+      project(camera, corner)
+    );
+  }
+  const panel = upright(far, near, height);
+  const end = upright(near, add(near, toward, 5), height);
+  return {
+    behind: [
+      { d: polygon(panel), fill: ROOM, opacity: 0.3 },
+      { d: polygon(end) + polygon(upright(far, near, 8)), fill: ROOM, opacity: 0.5 },
+    ],
+    inFront: [],
+    extent: [...panel, ...end].map((corner) => disc(corner, -3)),
+  };
+}
+
+function chair(camera: Camera, props: Props, hips: Vector): Scenery & { feet: Disc[] } {
+  const bone = chairBone(props);
+  const view = viewOf(camera, bone);
+  const { seat, top, backZ } = CHAIR;
+  const half = CHAIR.half - 2;
+  const at = (...places: Place[]): Vector[] =>
+    places.map((place) => seen(view, ...place));
+  const sides = [half, -half];
+  const legs = sides.flatMap((x) =>
+    sides.map((z) => at([x * 1.05, 1, z * 1.12], [x * 0.94, seat - 3, z * 0.94]))
+  );
+  const posts = sides.map((x) =>
+    at([x * 0.94, seat - 2, -half], [x * 0.94, top - 4, backZ])
+  );
+  const board = at(
+    [half, seat - 2, half],
+    [-half, seat - 2, half],
+    [-half, seat - 2, -half],
+    [half, seat - 2, -half]
+  );
+  const rail = at(
+    [half, top - 2, backZ],
+    [-half, top - 2, backZ],
+    [-half, top - 12, backZ + 1.3],
+    [half, top - 12, backZ + 1.3]
+  );
+
+  const base = [
+    slab(legs.map(straight).join(''), WOOD.dark, 3),
+    slab(polygon(board), WOOD.light, 4),
+  ];
+  const back = [
+    slab(posts.map(straight).join(''), WOOD.dark, 2.75),
+    slab(polygon(rail), WOOD.light, 4),
+  ];
+  // The chair's back hides her only when it stands squarely between her and the viewer.
+  const isBehindChair = unrotate(bone.turn, subtract(hips, bone.at)).z < backZ;
+  const isHidden = view.near.z * (isBehindChair ? 1 : -1) > 0.55;
+  const inFront = isHidden ? [...back, ...(isBehindChair ? base : [])] : [];
+  const legMiddles = legs.map(([foot, joint]) => between(foot, joint, 0.5));
+  return {
+    behind: [...back, ...base].filter((shape) => !inFront.includes(shape)),
+    inFront,
+    extent: [...legs.flat(), ...legMiddles, ...rail].map((point) => disc(point, 2)),
+    feet: legs.map(([foot]) => disc(foot, 0)),
+  };
+}
+
+export function sceneryFor(props: Props, camera: Camera, bodies: Skeleton[]): Scenery {
+  const balls = bodies.flatMap(allBalls);
+  const seat = props.chair && chair(camera, props, bodies[0].pelvis.at);
+  const footprints = balls
+    .filter(({ y }) => y < 8)
+    .map((one) => ({ ...one, y: 0, radius: 0 }));
+  const pieces = [
+    ...(props.wall ? [wallPanel(camera, props.wall, balls)] : []),
+    props.mat
+      ? mat(camera, balls, props.wall)
+      : shadow(camera, [...flattened(camera, footprints), ...(seat?.feet ?? [])]),
+    ...(seat ? [seat] : []),
+  ];
+  return {
+    behind: pieces.flatMap(({ behind }) => behind),
+    inFront: pieces.flatMap(({ inFront }) => inFront),
+    extent: pieces.flatMap(({ extent }) => extent),
+  };
+}

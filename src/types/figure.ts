@@ -1,0 +1,188 @@
+/**
+ * How a movement's poses are written, and the shapes that are drawn from them. Lengths
+ * are centimetres and angles degrees. docs/movements.md explains every field.
+ */
+
+/** In the room: x is to her left, y is up from the floor, z is forward. */
+export type Place = readonly [x: number, y: number, z: number];
+export type FloorSpot = readonly [x: number, z: number];
+
+export type Way = 'up' | 'down' | 'forward' | 'back' | 'left' | 'right' | 'in' | 'out';
+/** A direction in the room. Two ways give the diagonal between them. */
+export type Direction = Way | `${Way} ${Way}` | Place;
+
+// prettier-ignore
+export type CentralLandmark =
+  | 'crown' | 'forehead' | 'chin' | 'backOfHead' | 'throat' | 'nape'
+  | 'chest' | 'belly' | 'upperBack' | 'midBack' | 'lowerBack' | 'tailbone';
+
+// prettier-ignore
+export type PairedLandmark =
+  | 'Temple' | 'Neck' | 'Chest' | 'Blade' | 'Ribs' | 'Waist' | 'LowerBack'
+  | 'Hip' | 'HipFront' | 'Buttock' | 'Shoulder' | 'UpperArm' | 'Elbow' | 'Forearm' | 'Hand'
+  | 'Thigh' | 'InnerThigh' | 'OuterThigh' | 'Hamstring' | 'Knee' | 'Shin' | 'Calf'
+  | 'Ankle' | 'Heel' | 'Instep' | 'Sole' | 'Toes';
+
+export type Landmark = CentralLandmark | `${'left' | 'right'}${PairedLandmark}`;
+
+/** Positive is forward for `bend`, and to her left for `lean` and `turn`. */
+export interface Bend {
+  bend?: number;
+  lean?: number;
+  turn?: number;
+}
+
+interface LimbPose {
+  /** A free limb: 0 hangs along her body, 90 is square to it, 180 is overhead. */
+  raise?: number;
+  /** Where it is raised to: 0 her front, 90 her side, 180 behind, below 0 across. */
+  toward?: number;
+  bend?: number;
+  /** Rolls the whole limb outwards. */
+  twist?: number;
+  /** A placed limb: the palm or the ankle is here. */
+  at?: Place;
+  floor?: FloorSpot;
+  offset?: Place;
+  /** Glides to a new spot on the floor, where it would otherwise step. */
+  slide?: boolean;
+}
+
+export interface ArmPose extends LimbPose {
+  on?: Landmark | 'chairBack' | 'seat';
+  wall?: readonly [along: number, y: number];
+  elbow?: Direction;
+  palm?: Direction;
+  fingers?: Direction;
+  /** 0 is a flat hand and 1 a fist. */
+  grip?: number;
+}
+
+export interface LegPose extends LimbPose {
+  on?: Landmark;
+  /** The knee is on this spot, with the shin behind it. */
+  kneel?: FloorSpot;
+  tucked?: boolean;
+  knee?: Direction;
+  /** These three are for a foot on the `floor`. */
+  turnOut?: number;
+  heelUp?: number;
+  toesUp?: number;
+  /** Any other foot follows the shin: pointed (flexed below 0) and swayed outwards. */
+  point?: number;
+  sway?: number;
+  /** Given together, these two set the foot in the room instead. */
+  toes?: Direction;
+  sole?: Direction;
+  /** Bends the toes back towards the shin. */
+  toeBend?: number;
+}
+
+export interface ShoulderPose {
+  lift?: number;
+  forward?: number;
+}
+
+/** What differs from the pose before. Plural fields are written for the left. */
+export interface Pose {
+  /** `auto` is as high as her planted feet or knees allow. */
+  hips?: { x?: number; y?: number | 'auto'; z?: number };
+  /** Pins the base of her neck, so that the hips follow the spine. Null lets go. */
+  neckAt?: Place | null;
+  pelvis?: Bend;
+  waist?: Bend;
+  chest?: Bend;
+  head?: Bend & { glide?: number };
+  /** From 0, empty, to 1, full. */
+  breath?: { belly?: number; ribs?: number };
+  shoulders?: ShoulderPose;
+  leftShoulder?: ShoulderPose;
+  rightShoulder?: ShoulderPose;
+  arms?: ArmPose;
+  leftArm?: ArmPose;
+  rightArm?: ArmPose;
+  legs?: LegPose;
+  leftLeg?: LegPose;
+  rightLeg?: LegPose;
+}
+
+/** `start` goes back to the starting position. */
+export type Waypoint = Pose | 'start';
+
+/** One pose, a path through several, or laps through the four quarters of a circle. */
+export type Step = Waypoint | Waypoint[] | { circle: Pose[]; laps?: number };
+
+export interface Props {
+  chair?: { at: FloorSpot; turn?: number };
+  wall?: { side: 'front' | 'back' | 'left' | 'right'; distance: number };
+  mat?: boolean;
+}
+
+export interface Base extends Props {
+  pose: Pose;
+}
+
+// prettier-ignore
+export type BaseName =
+  | 'standing' | 'chair' | 'chairEdge' | 'behindChair' | 'besideChair'
+  | 'facingWall' | 'backToWall' | 'besideWall'
+  | 'allFours' | 'tallKneeling' | 'lowKneeling' | 'longSitting' | 'crossLegged'
+  | 'sideLying' | 'frontLying' | 'backLying' | 'backLyingLong';
+
+/** What a movement whose position is `either` is drawn on. */
+export type EitherBase = Extract<BaseName, 'standing' | 'chair'>;
+export type CastName = 'topknot' | 'curls' | 'silver' | 'ponytail';
+export type Crop = 'whole' | 'upper' | 'neck' | 'legs' | 'feet';
+
+export interface Arrow {
+  /** The arrow copies this landmark's path, and stands clear of her body. */
+  follow: Landmark;
+  /** A straight arrow instead, for an effort that hardly moves. */
+  toward?: Direction;
+  /** The numbers of the written steps that it spans. The key step by default. */
+  steps?: number[];
+  /** Places it by hand, from the landmark, as the picture is seen. */
+  shift?: readonly [right: number, up: number];
+}
+
+export interface Scene extends Props {
+  cast: CastName;
+  base: BaseName | 'either';
+  /** `turn` 0 sees her front, 90 her left and 180 her back. `tilt` looks down. */
+  camera: { turn: number; tilt?: number; crop?: Crop };
+  /** Written step 1, as a change to the base. */
+  start?: Pose;
+  /** Written steps 2 and on: one for each beat. */
+  steps: Step[];
+  /** The number of the written step that the still shows. */
+  keyStep: number;
+  /** How far through that step, from 0 to 1. Its end by default. */
+  keyShare?: number;
+  glow: Landmark[];
+  arrows: Arrow[];
+}
+
+export interface Gradient {
+  x: number;
+  y: number;
+  radius: number;
+  stops: { offset: number; colour: string; opacity: number }[];
+}
+
+/** One SVG path. A gradient takes the place of the fill. */
+export interface Shape {
+  d: string;
+  fill: string;
+  gradient?: Gradient;
+  stroke?: string;
+  strokeWidth?: number;
+  opacity?: number;
+}
+
+/** The edge of the picture that a close-up runs off. */
+export type CutEdge = 'top' | 'bottom' | 'left' | 'right';
+
+export interface StillImage {
+  source: number;
+  cutEdge?: CutEdge;
+}
