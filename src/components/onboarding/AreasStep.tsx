@@ -1,0 +1,40 @@
+/** Step 2: her stiff areas, on the figure or by name. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AREAS } from '../../../contract/values';
+import { toggle } from '../../services/lists/toggle';
+import { spacing } from '../../theme';
+import type { Area } from '../../types/movement';
+import { Chip, Stage } from '../ui';
+import type { StepProps } from './stepProps';
+
+export function AreasStep({ draft: { areas }, onChange }: StepProps): ReactElement {
+  const { t } = useTranslation();
+  const toggleArea = (area: Area): void =>
+    onChange({ areas: toggle(AREAS, areas, area) });
+  return (
+    <View style={styles.step}>
+      <Stage style={styles.figure}></Stage>
+      <View role="group" aria-label={t('onboarding.areas.title')} style={styles.names}>
+        {AREAS.map((area) => (
+          <Chip
+            key={area}
+            label={t(`common.area.${area}`)}
+            checked={areas.includes(area)}
+            onPress={() => toggleArea(area)}
+            style={styles.name}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexGrow: 1, flexDirection: 'row', gap: spacing.md, maxHeight: 620 },
+  figure: { flex: 1.1 },
+  names: { flex: 1, gap: spacing.sm },
+  name: { flexGrow: 1 },
+});

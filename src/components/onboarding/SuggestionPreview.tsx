@@ -1,0 +1,45 @@
+/** Names the routine that these answers would give her today. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useToday } from '../../hooks/useClock';
+import { usePremium } from '../../hooks/usePremium';
+import { useAppSelector } from '../../hooks/useStore';
+import { coverOf } from '../../services/routine/facts';
+import { suggest } from '../../services/suggestion/suggest';
+import type { Answers } from '../../types/records';
+import { Still } from '../figure/Still';
+import { AppText, Card, Stage } from '../ui';
+
+export function SuggestionPreview({
+  answers,
+}: {
+  answers: Answers;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { routine } = suggest({
+    answers: { ...answers, leftOut: useAppSelector((state) => state.profile?.leftOut) },
+    day: useToday(),
+    premium: usePremium(),
+    restSeconds: useAppSelector((state) => state.preferences.restSeconds),
+  });
+  const count = routine.items.length;
+  const line =
+    count > 0
+      ? t('onboarding.length.preview', { title: routine.title, count })
+      : undefined;
+  useAnnouncement(line);
+
+  return line ? (
+    <Card>
+      <Stage aria-hidden style={styles.picture}>
+        <Still movementId={coverOf(routine)} />
+      </Stage>
+      <AppText role="status">{line}</AppText>
+    </Card>
+  ) : null;
+}
+
+const styles = StyleSheet.create({ picture: { height: 200 } });
