@@ -45,7 +45,8 @@ module.exports = {
   rules: {
     'import/no-restricted-paths': ['error', { zones }],
     'import/no-cycle': ['error', { ignoreExternal: true }],
-    'no-void': ['error', { allowAsStatement: true }],
+    // `void` marks a promise that is left to run on purpose.
+    'no-void': 'off',
     // React Native loads assets, and modules that are wanted later, with require().
     '@typescript-eslint/no-require-imports': 'off',
     '@typescript-eslint/no-unused-vars': [

@@ -43,9 +43,11 @@ export function SettingsScreen(): ReactElement {
         ))}
       </Section>
       <Section title={t('settings.data')}>
-        <AppText variant="caption" color="textSecondary">
-          {t(apiUrl ? 'settings.whatIsBackedUp' : 'settings.nothingIsBackedUp')}
-        </AppText>
+        {apiUrl === null && (
+          <AppText variant="caption" color="textSecondary">
+            {t('settings.nothingIsBackedUp')}
+          </AppText>
+        )}
         <DeleteAllDataRow />
       </Section>
     </Screen>

@@ -11,7 +11,5 @@ export const settings = {
   wellness:
     'Lissom is for general wellness only. Stop if you feel sharp pain, chest pain, dizziness or breathlessness.',
   data: 'Your data',
-  whatIsBackedUp:
-    'Posture check-ins, reminders, Player choices and changes to built-in routines live on this phone only. Signing in is the backup for your history, your own routines and your focus.',
   nothingIsBackedUp: 'Everything you save lives on this phone only.',
 };
