@@ -1,3 +1,55 @@
-export function BrowseScreen(): null {
-  return null;
+/** Browse: her own routines and the built-in ones, by area, floor or name. */
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilteredList } from '../components/browse/FilteredList';
+import { RoutineRow } from '../components/browse/RoutineRow';
+import { Button, Screen } from '../components/ui';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useFilters } from '../hooks/useFilters';
+import { useIsLocked } from '../hooks/usePremium';
+import { useAppSelector } from '../hooks/useStore';
+import { applyFilters } from '../services/search/filters';
+import { selectAllRoutines } from '../store/selectors/routines';
+import type { Routine } from '../types/records';
+
+export function BrowseScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isLocked = useIsLocked();
+  const routines = useAppSelector(selectAllRoutines);
+  const [filters, setFilters] = useFilters();
+  const found = useMemo(() => applyFilters(routines, filters), [routines, filters]);
+  const renderRoutine = useCallback(
+    (routine: Routine) => <RoutineRow routine={routine} locked={isLocked(routine)} />,
+    [isLocked]
+  );
+
+  return (
+    <Screen
+      tab
+      scroll={false}
+      title={t('common.tabs.Browse')}
+      action={
+        <Button
+          variant="text"
+          icon="plus"
+          label={t('browse.newRoutine')}
+          onPress={() =>
+            navigation.navigate(isLocked('newRoutine') ? 'Paywall' : 'Builder')
+          }
+        />
+      }
+    >
+      <FilteredList
+        searchLabel={t('browse.search')}
+        filters={filters}
+        onChange={setFilters}
+        entries={found}
+        renderEntry={renderRoutine}
+        countText={t('browse.count', { count: found.length })}
+        emptyText={t('browse.empty')}
+      />
+    </Screen>
+  );
 }

@@ -1,2 +1,38 @@
 /** The routine builder and its picker. */
-export const builder = {};
+export const builder = {
+  newTitle: 'New routine',
+  editTitle: 'Edit routine',
+  name: 'Name',
+  namePlaceholder: 'Sunday morning',
+  nameMissing: 'Give your routine a name.',
+  nameTooLong: 'A name holds {{max}} characters. This one has {{length}}.',
+  add: 'Add movements',
+  itemsMissing: 'Add at least one movement.',
+  full: 'A routine holds {{max}} movements. Remove one to add another.',
+  count_one: '{{count}} movement',
+  count_other: '{{count}} movements',
+  moveUp: 'Move {{name}} up',
+  moveDown: 'Move {{name}} down',
+  moved: 'Now number {{number}}',
+  drag: 'Drag {{name}}',
+  remove: 'Remove {{name}}',
+  picker: {
+    search: 'Search movements',
+    empty: 'No movements match',
+    done_zero: 'Done',
+    done_one: 'Done, {{count}} added',
+    done_other: 'Done, {{count}} added',
+  },
+  leave: {
+    title: 'Leave without saving?',
+    message: 'Your changes to this routine will be lost.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Keep editing',
+  },
+  delete: {
+    action: 'Delete routine',
+    named: 'Delete {{title}}',
+    title: 'Delete “{{title}}”?',
+    message: 'The sessions you did with it stay in History.',
+  },
+};

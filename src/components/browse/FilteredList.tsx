@@ -1,0 +1,78 @@
+/** A list under its filters and a count. The filters scroll away, to leave small screens room. */
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { NO_FILTERS } from '../../services/search/filters';
+import { contentColumn, spacing } from '../../theme';
+import { AppText, Button, EmptyState } from '../ui';
+import { FilterBar, type FilterBarProps } from './FilterBar';
+
+interface Props<Entry> extends FilterBarProps {
+  entries: Entry[];
+  renderEntry: (entry: Entry) => ReactElement;
+  countText: string;
+  emptyText: string;
+}
+
+const idOf = ({ id }: { id: string }): string => id;
+
+export function FilteredList<Entry extends { id: string }>({
+  entries,
+  renderEntry,
+  countText,
+  emptyText,
+  ...bar
+}: Props<Entry>): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(countText);
+  const renderItem = useCallback(
+    ({ item }: { item: Entry }) => (
+      <View style={[contentColumn, styles.entry]}>{renderEntry(item)}</View>
+    ),
+    [renderEntry]
+  );
+
+  return (
+    <FlashList
+      data={entries}
+      renderItem={renderItem}
+      keyExtractor={idOf}
+      keyboardShouldPersistTaps="handled"
+      // New results start from the top; they do not follow the row that was first.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          <FilterBar {...bar} />
+          {entries.length > 0 && (
+            <AppText
+              variant="label"
+              color="textSecondary"
+              style={[contentColumn, styles.count]}
+            >
+              {countText}
+            </AppText>
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <View style={contentColumn}>
+          <EmptyState icon="magnify" title={emptyText}>
+            <Button
+              variant="secondary"
+              label={t('browse.clear')}
+              onPress={() => bar.onChange(NO_FILTERS)}
+            />
+          </EmptyState>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  entry: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,72 @@
+/** Offers other movements for one item, and leaving its movement out of suggestions. */
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { movementOf } from '../../catalog';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { movementLine } from '../../services/routine/labels';
+import { swapsFor } from '../../services/routine/substitution';
+import { selectLimits } from '../../store/selectors/routines';
+import { leaveOut } from '../../store/thunks/suggestion';
+import type { Movement } from '../../types/movement';
+import type { ItemPlan } from '../../types/records';
+import { Still } from '../figure/Still';
+import { AppText, Card, ListRow, PictureRow, Sheet } from '../ui';
+
+const MOST_OFFERED = 4;
+
+interface Props {
+  items: readonly ItemPlan[];
+  index: number;
+  onSwap: (movement: Movement) => void;
+  onClose: () => void;
+}
+
+export function SwapSheet({ items, index, onSwap, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const limits = useAppSelector(selectLimits);
+  const current = movementOf(items[index]);
+  const [offered] = useState(() => swapsFor(items, index, limits).slice(0, MOST_OFFERED));
+
+  const swap = (movement: Movement | undefined): void => {
+    onClose();
+    if (movement) {
+      onSwap(movement);
+    }
+  };
+  // She does not want it here either, so the best match takes its place.
+  const neverSuggest = (): void => {
+    swap(offered[0]);
+    dispatch(leaveOut(current.id));
+  };
+
+  return (
+    <Sheet title={t('routine.swap.title', { name: current.name })} onClose={onClose}>
+      {offered.length === 0 && (
+        <AppText color="textSecondary">{t('routine.swap.none')}</AppText>
+      )}
+      {offered.map((movement) => (
+        <PictureRow
+          key={movement.id}
+          picture={<Still movementId={movement.id} />}
+          title={movement.name}
+          detail={movementLine(movement)}
+          icon="swap-horizontal"
+          onPress={() => swap(movement)}
+        />
+      ))}
+      {!limits.leftOut.includes(current.id) && (
+        <Card>
+          <ListRow
+            icon="eye-off-outline"
+            title={t('routine.swap.leaveOut')}
+            detail={t('routine.swap.leaveOutDetail')}
+            trailing={null}
+            onPress={neverSuggest}
+          />
+        </Card>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+/** The catalog's filters, for routines in Browse and movements in the picker. */
+import { movementOf } from '../../catalog';
+import { i18n } from '../../i18n';
+import type { Area, Movement } from '../../types/movement';
+import type { Routine } from '../../types/records';
+import { passesFloorFilter } from '../routine/limits';
+import { indexOf, matcherFor } from './match';
+
+export interface Filters {
+  text: string;
+  /** It must work at least one of these. None means any. */
+  areas: Area[];
+  noFloor: boolean;
+}
+
+export const NO_FILTERS: Filters = { text: '', areas: [], noFloor: false };
+
+type Findable = Routine | Movement;
+
+interface Indexes {
+  name: string[];
+  all: string[];
+}
+
+const known = new WeakMap<Findable, Indexes>();
+
+function indexesOf(entry: Findable): Indexes {
+  let indexes = known.get(entry);
+  if (!indexes) {
+    const name = indexOf(['items' in entry ? entry.title : entry.name]);
+    const areas = indexOf(entry.areas.map((area) => i18n.t(`common.area.${area}`)));
+    const inside =
+      'items' in entry
+        ? entry.items.flatMap((item) => indexesOf(movementOf(item)).name)
+        : [];
+    indexes = { name, all: [...name, ...areas, ...inside] };
+    known.set(entry, indexes);
+  }
+  return indexes;
+}
+
+/** What passes the filters: matches by name first, then those closest to the chosen areas. */
+export function applyFilters<Entry extends Findable>(
+  entries: readonly Entry[],
+  { text, areas, noFloor }: Filters
+): Entry[] {
+  const matcher = matcherFor(text);
+  const matches = (entry: Entry, part: keyof Indexes): boolean =>
+    text === '' || matcher(indexesOf(entry)[part]);
+  const overlap = (entry: Entry): number => {
+    const shared = entry.areas.filter((area) => areas.includes(area)).length;
+    return shared / (entry.areas.length + areas.length - shared);
+  };
+  return entries
+    .filter(
+      (entry) =>
+        passesFloorFilter(entry, noFloor) &&
+        (areas.length === 0 || overlap(entry) > 0) &&
+        matches(entry, 'all')
+    )
+    .map((entry, place) => ({
+      entry,
+      place,
+      rank: (matches(entry, 'name') ? 2 : 0) + overlap(entry),
+    }))
+    .sort((a, b) => b.rank - a.rank || a.place - b.place)
+    .map(({ entry }) => entry);
+}
