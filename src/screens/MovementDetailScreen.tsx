@@ -1,3 +1,64 @@
-export function MovementDetailScreen(): null {
-  return null;
+/** One movement: its demonstration, steps and advice, and its no-floor counterpart. */
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { movementById, wordsFor } from '../catalog';
+import { Still } from '../components/figure/Still';
+import { MovementDemonstration } from '../components/movement/MovementDemonstration';
+import { MovementTags } from '../components/movement/MovementTags';
+import { MovementTips } from '../components/movement/MovementTips';
+import {
+  AppText,
+  BackButton,
+  Choice,
+  Notice,
+  PictureRow,
+  Screen,
+} from '../components/ui';
+import type { BodySide } from '../types/movement';
+import type { ScreenProps } from '../types/routes';
+
+const SIDES: BodySide[] = ['left', 'right'];
+
+export function MovementDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'MovementDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const [side, setSide] = useState<BodySide>('left');
+  const movement = movementById(route.params.movementId);
+  const words = wordsFor(movement.id, side);
+  const { withoutFloor } = movement;
+
+  return (
+    <Screen bar={<BackButton />}>
+      <MovementDemonstration movement={movement} side={side} steps={words.steps}>
+        <AppText role="heading" variant="title" maxScale={1.25}>
+          {words.name}
+        </AppText>
+        <MovementTags movement={movement} />
+        {movement.sided && (
+          <Choice
+            label={t('movement.sideChoice')}
+            options={SIDES.map((value) => ({
+              value,
+              label: t(`movement.side.${value}`),
+            }))}
+            value={side}
+            onChange={setSide}
+          />
+        )}
+      </MovementDemonstration>
+      {movement.prop === 'chair' && <Notice message={t('movement.steadyChair')} />}
+      <MovementTips words={words} />
+      {withoutFloor !== undefined && (
+        <PictureRow
+          picture={<Still movementId={withoutFloor} />}
+          title={movementById(withoutFloor).name}
+          detail={t('movement.withoutFloor')}
+          onPress={() => navigation.push('MovementDetail', { movementId: withoutFloor })}
+        />
+      )}
+    </Screen>
+  );
 }

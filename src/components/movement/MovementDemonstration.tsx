@@ -1,0 +1,59 @@
+/** The moving figure and its steps, lit in time. Its children stand between the two. */
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useDemonstration } from '../../hooks/useDemonstration';
+import { useDevice, useSignal } from '../../hooks/useDevice';
+import { radii, spacing } from '../../theme';
+import type { BodySide, Movement } from '../../types/movement';
+import { Figure } from '../figure/Figure';
+import { IconButton, Stage, StepList } from '../ui';
+
+/** Leaves room for the steps on the same screenful. */
+const STAGE_SHARE = 0.34;
+
+interface Props {
+  movement: Movement;
+  side: BodySide;
+  steps: string[];
+  children: ReactNode;
+}
+
+export function MovementDemonstration({
+  movement,
+  side,
+  steps,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const moves = !useSignal(useDevice().reducedMotion);
+  const [paused, setPaused] = useState(false);
+  const { seconds, step } = useDemonstration(movement, moves && !paused);
+
+  return (
+    <>
+      <Stage style={[styles.stage, { height: Math.round(height * STAGE_SHARE) }]}>
+        <Figure movement={movement} side={side} seconds={seconds} />
+        {moves && (
+          <View style={styles.control}>
+            <IconButton
+              filled
+              icon={paused ? 'play' : 'pause'}
+              label={t(paused ? 'movement.play' : 'movement.pause')}
+              onPress={() => setPaused(!paused)}
+            />
+          </View>
+        )}
+      </Stage>
+      {children}
+      <StepList steps={steps} current={moves ? step : undefined} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { borderRadius: radii.lg },
+  control: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});
