@@ -1,3 +1,56 @@
-export function FinishScreen(): null {
-  return null;
+/** After a session, which is already in History: its summary, her feeling and her note. */
+import { type ReactElement, useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import { FeelingScale } from '../components/player/FeelingScale';
+import { FinishSummary } from '../components/player/FinishSummary';
+import { NoteField, type NoteForm } from '../components/player/NoteField';
+import { AppText, Button, Screen } from '../components/ui';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { rateSession } from '../store/playing';
+import { selectSession } from '../store/selectors/sessions';
+import type { ScreenProps } from '../types/routes';
+
+export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): ReactElement {
+  const { sessionId } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const session = useAppSelector((state) => selectSession(state, sessionId));
+  const scroll = useRef<ScrollView>(null);
+  const { control, handleSubmit, formState } = useForm<NoteForm>({
+    defaultValues: { note: '' },
+    mode: 'onChange',
+  });
+  const release = useLeaveGuard(formState.isDirty, {
+    title: t('player.finish.leave.title'),
+    message: t('player.finish.leave.message'),
+    confirmLabel: t('player.finish.leave.confirm'),
+    destructive: true,
+  });
+
+  const save = handleSubmit(({ note }) => {
+    dispatch(rateSession(sessionId, { note: note.trim() || null }));
+    release();
+    navigation.popTo('Tabs', { screen: 'History' });
+  });
+
+  return (
+    <Screen
+      scrollRef={scroll}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      {session && <FinishSummary session={session} />}
+      <AppText role="heading" variant="heading" maxScale={1.25}>
+        {t('player.finish.feeling')}
+      </AppText>
+      <FeelingScale
+        value={session?.feeling ?? null}
+        onChange={(feeling) => dispatch(rateSession(sessionId, { feeling }))}
+      />
+      <NoteField control={control} onKeyboard={() => scroll.current?.scrollToEnd()} />
+    </Screen>
+  );
 }

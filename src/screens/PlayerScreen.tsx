@@ -1,3 +1,26 @@
-export function PlayerScreen(): null {
-  return null;
+/** Guides her through the session that the store's checkpoint holds. */
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { PlayerView } from '../components/player/PlayerView';
+import { PlayerContext } from '../components/player/usePlayer';
+import { useAppDispatch } from '../hooks/useStore';
+import { openPlayer } from '../store/openPlayer';
+import type { ScreenProps } from '../types/routes';
+
+export function PlayerScreen({
+  navigation,
+  route,
+}: ScreenProps<'Player'>): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const [player] = useState(() => dispatch(openPlayer()));
+
+  useEffect(() => (player ? player.attach() : navigation.goBack()), [navigation, player]);
+
+  return (
+    player && (
+      <PlayerContext value={player}>
+        <PlayerView instead={route.params?.instead} />
+      </PlayerContext>
+    )
+  );
 }

@@ -1,14 +1,15 @@
-/** Opens and closes the session being played. */
+/** Opens, closes and rates the session being played. */
 import { v4 as uuid } from 'uuid';
 
 import { isAbandoned, openCheckpoint, sessionOf } from '../services/player/session';
 import { timestamp } from '../services/time/clock';
-import type { Unsubscribe } from '../types/device';
 import type { Outcome, PlayableRoutine } from '../types/player';
+import type { Session } from '../types/records';
 import { editMarks } from './edits';
 import { saveNow } from './persistence/saveNow';
+import { selectSession } from './selectors/sessions';
 import { checkpointCleared, checkpointOpened } from './slices/checkpointSlice';
-import { sessionStored } from './slices/sessionsSlice';
+import { sessionRated, sessionStored } from './slices/sessionsSlice';
 import type { AppThunk } from './types';
 
 /** Moves the session to History, unless it ended too early to keep. */
@@ -43,6 +44,7 @@ export const startSession =
     dispatch(checkpointOpened(openCheckpoint(uuid(), routine, restSeconds, clock)));
   };
 
+/** After a break of three hours, a session is closed as "End" would. */
 export const closeIfAbandoned =
   (): AppThunk =>
   (dispatch, getState, { clock }) => {
@@ -52,14 +54,12 @@ export const closeIfAbandoned =
     }
   };
 
-/** Closes a session that she left three hours ago: now, and whenever she returns. */
-export const watchBreaks =
-  (): AppThunk<Unsubscribe> =>
-  (dispatch, _getState, { appActive }) => {
-    dispatch(closeIfAbandoned());
-    return appActive.subscribe(() => {
-      if (appActive.get()) {
-        dispatch(closeIfAbandoned());
-      }
-    });
+export const rateSession =
+  (id: string, changes: Partial<Pick<Session, 'feeling' | 'note'>>): AppThunk =>
+  (dispatch, getState, { clock }) => {
+    const session = selectSession(getState(), id);
+    if (session) {
+      const { feeling, note } = session;
+      dispatch(sessionRated({ id, feeling, note, ...changes, at: timestamp(clock) }));
+    }
   };

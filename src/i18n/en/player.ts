@@ -31,8 +31,6 @@ export const player = {
       last: 'Next: right side, to finish',
     },
   },
-  wellness:
-    'For general wellness only. Stop if you feel sharp pain, chest pain, dizziness or breathlessness.',
   help: {
     caution: 'Take care:',
     easier: 'Easier:',
@@ -72,6 +70,11 @@ export const player = {
     movements_other: 'movements',
     streak: 'day streak',
     feeling: 'How do you feel?',
+    leave: {
+      title: 'Leave without your note?',
+      message: 'Your session is saved, but the note you typed is not.',
+      confirm: 'Discard note',
+    },
     note: 'Note (optional)',
     notePlaceholder: 'Anything to remember for next time',
     noteLength: '{{length}} of {{max}}',

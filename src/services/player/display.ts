@@ -1,6 +1,7 @@
 /** What the Player shows of its state. Nothing here changes more than once a second. */
 import sumBy from 'lodash-es/sumBy';
 
+import type { Movement } from '../../types/movement';
 import { cycleSeconds, stepAt } from '../figure/beats';
 import { type PlayerState, turnOf } from './machine';
 import { type Phase, phaseOf, SECOND, secondsLeft, workLength } from './progress';
@@ -73,3 +74,6 @@ export function itemShare(state: PlayerState): number {
 export const isAtFirstReps = (state: PlayerState): boolean =>
   turnOf(state).item ===
   state.timeline.find(({ item }) => item.targetType === 'reps')?.item;
+
+export const nextMovement = (state: PlayerState): Movement | undefined =>
+  state.timeline.find(({ itemIndex }) => itemIndex > turnOf(state).itemIndex)?.movement;

@@ -1,0 +1,62 @@
+/** Back, Pause or Resume, and Skip. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useIsCramped } from '../../hooks/useTheme';
+import { currentPhase } from '../../services/player/display';
+import { touch } from '../../theme';
+import { AppText, Button, Icon, Row, Touchable } from '../ui';
+import { usePlayer, usePlayerValue } from './usePlayer';
+
+const LOOKS = {
+  back: { icon: 'skip-previous', label: 'common.back' },
+  skip: { icon: 'skip-next', label: 'player.skip' },
+  pause: { icon: 'pause', label: 'player.pause' },
+  resume: { icon: 'play', label: 'player.resume' },
+} as const;
+
+export function Controls(): ReactElement {
+  const { t } = useTranslation();
+  const { send } = usePlayer();
+  const main = usePlayerValue((state) => (state.paused ? 'resume' : 'pause'));
+  const waiting = usePlayerValue(currentPhase) === 'waiting';
+  const cramped = useIsCramped();
+
+  const [back, skip] = (['back', 'skip'] as const).map((command) => (
+    <Touchable
+      aria-label={t(LOOKS[command].label)}
+      onPress={() => send(command)}
+      style={styles.side}
+    >
+      <Icon name={LOOKS[command].icon} size={32} color="primary" />
+      <AppText variant="small" color="primary" maxScale={1.3}>
+        {t(LOOKS[command].label)}
+      </AppText>
+    </Touchable>
+  ));
+
+  return (
+    <Row>
+      {back}
+      <Button
+        variant={waiting && main === 'pause' ? 'secondary' : 'primary'}
+        icon={cramped ? undefined : LOOKS[main].icon}
+        label={t(LOOKS[main].label)}
+        onPress={() => send(main)}
+        style={styles.main}
+      />
+      {skip}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: {
+    flex: 1,
+    minHeight: touch.main,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  main: { flex: 2.6 },
+});

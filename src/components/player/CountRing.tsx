@@ -1,0 +1,52 @@
+/** The countdown or the rep counter, in its ring. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CircularProgress } from 'react-native-circular-progress';
+
+import { useColors } from '../../hooks/useTheme';
+import {
+  countNow,
+  countTotal,
+  currentPhase,
+  isCountingReps,
+} from '../../services/player/display';
+import { AppText } from '../ui';
+import { usePlayerValue } from './usePlayer';
+
+export function CountRing({ small }: { small: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const count = usePlayerValue(countNow);
+  const total = usePlayerValue(countTotal);
+  const unit = usePlayerValue(isCountingReps) ? 'reps' : 'seconds';
+  const resting = usePlayerValue(currentPhase) === 'gap';
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={t(`player.ring.${unit}Label`, { count, total })}
+    >
+      <CircularProgress
+        size={small ? 88 : 112}
+        width={small ? 7 : 9}
+        fill={(100 * count) / total}
+        rotation={0}
+        lineCap="round"
+        tintColor={resting ? colors.accent : colors.primary}
+        backgroundColor={colors.muted}
+      >
+        {() => (
+          <>
+            <AppText variant={small || count > 99 ? 'display' : 'count'} maxScale={1}>
+              {count}
+            </AppText>
+            <AppText variant="small" color="textSecondary" maxScale={1}>
+              {t(`player.ring.${unit}`, { total })}
+            </AppText>
+          </>
+        )}
+      </CircularProgress>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+/** What there is to read: the steps, the caution in a rest, and more help when paused. */
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { currentPhase, isAtFirstReps } from '../../services/player/display';
+import { spacing } from '../../theme';
+import { HandsFreeSwitch } from './HandsFreeSwitch';
+import { Steps } from './Steps';
+import { Tip } from './Tip';
+import { usePlayerValue, useTurnWords } from './usePlayer';
+import { usePreference } from './usePreference';
+import { WellnessNotice } from './WellnessNotice';
+
+interface Props {
+  tight: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function Guidance({ tight, style }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { caution, easier, slip } = useTurnWords();
+  const paused = usePlayerValue((state) => state.paused);
+  const phase = usePlayerValue(currentPhase);
+  const turnIndex = usePlayerValue((state) => state.progress.turnIndex);
+  const atFirstReps = usePlayerValue(isAtFirstReps);
+  // As it was on opening, so that the switch does not vanish under her finger.
+  const [wasHandsFree] = useState(usePreference('handsFree')[0]);
+  return (
+    <ScrollView
+      key={turnIndex}
+      tabIndex={0}
+      style={style}
+      contentContainerStyle={styles.content}
+    >
+      <WellnessNotice />
+      <Steps currentOnly={tight && !paused} />
+      {caution && (paused || phase === 'gap') && (
+        <Tip label={t('player.help.caution')} text={caution.written} color="accent" />
+      )}
+      {paused && (
+        <>
+          <Tip label={t('player.help.easier')} text={easier} />
+          <Tip label={t('player.help.slip')} text={slip} />
+        </>
+      )}
+      {!wasHandsFree && (atFirstReps || phase === 'waiting') && <HandsFreeSwitch />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.sm } });

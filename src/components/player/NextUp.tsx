@@ -1,0 +1,41 @@
+/** What comes after this turn. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useIsCramped } from '../../hooks/useTheme';
+import { nextMovement } from '../../services/player/display';
+import { Still } from '../figure/Still';
+import { AppText, Stage } from '../ui';
+import { usePlayerValue } from './usePlayer';
+
+export function NextUp(): ReactElement {
+  const { t } = useTranslation();
+  const cramped = useIsCramped();
+  const movement = usePlayerValue(nextMovement);
+  const first = usePlayerValue(({ timeline, progress }) =>
+    timeline[progress.turnIndex + 1]?.gap === 'switch' ? 'side' : 'item'
+  );
+  return (
+    <>
+      {movement && !cramped && (
+        <Stage aria-hidden size={48}>
+          <Still movementId={movement.id} />
+        </Stage>
+      )}
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxScale={1.1}
+        numberOfLines={2}
+        style={styles.text}
+      >
+        {t(`player.next.${first}.${movement ? 'more' : 'last'}`, {
+          name: movement?.name,
+        })}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1 } });

@@ -1,0 +1,16 @@
+/** The steps with the current one lit, or that one alone where there is no room for more. */
+import type { ReactElement } from 'react';
+
+import { litStep } from '../../services/player/display';
+import { AppText, StepList } from '../ui';
+import { usePlayerValue, useTurnWords } from './usePlayer';
+
+export function Steps({ currentOnly }: { currentOnly: boolean }): ReactElement {
+  const { steps } = useTurnWords();
+  const current = usePlayerValue(litStep);
+  return currentOnly ? (
+    <AppText maxScale={1.3}>{steps[current]}</AppText>
+  ) : (
+    <StepList steps={steps} current={current} />
+  );
+}

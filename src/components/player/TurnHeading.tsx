@@ -1,0 +1,64 @@
+/** The movement's name, one line for the moment, and the count. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { themedStyles } from '../../hooks/useTheme';
+import { currentPhase } from '../../services/player/display';
+import { turnOf } from '../../services/player/machine';
+import { radii } from '../../theme';
+import { AppText, Row } from '../ui';
+import { CountRing } from './CountRing';
+import { usePlayerValue, useTurnWords } from './usePlayer';
+
+const RIM = 6;
+
+interface Props {
+  tight: boolean;
+  /** The ring then sits in the stage's corner, which leaves the figure more height. */
+  underStage: boolean;
+}
+
+export function TurnHeading({ tight, underStage }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { item, side } = usePlayerValue(turnOf);
+  const phase = usePlayerValue(currentPhase);
+  const { name, feel } = useTurnWords();
+  const target = t(`player.target.${item.targetType}`, { count: item.target });
+  const lines = {
+    gap: side && item.side === 'both' ? t('player.eachSide', { target }) : target,
+    work: tight ? null : feel,
+    waiting: t('player.tapDone'),
+  };
+  return (
+    <Row>
+      <View style={styles.words}>
+        <AppText role="heading" variant={tight ? 'heading' : 'title'} maxScale={1.2}>
+          {name}
+        </AppText>
+        {lines[phase] && (
+          <AppText variant="caption" color="textSecondary" maxScale={1.2}>
+            {lines[phase]}
+          </AppText>
+        )}
+      </View>
+      <View style={underStage && styles.raised}>
+        <CountRing small={tight} />
+      </View>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  words: { flex: 1 },
+  raised: {
+    alignSelf: 'flex-start',
+    marginTop: -48,
+    marginRight: -RIM,
+    marginBottom: -RIM,
+    padding: RIM,
+    borderRadius: radii.pill,
+    backgroundColor: colors.ground,
+  },
+}));

@@ -1,0 +1,54 @@
+/** Every way out of the Player: ending, going back, being taken away, and finishing. */
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDevice } from '../../hooks/useDevice';
+import { useAppSelector, useAppStore } from '../../hooks/useStore';
+import { selectSession } from '../../store/selectors/sessions';
+import { usePlayer } from './usePlayer';
+
+/** What Android's back button and the iOS edge swipe dispatch. */
+const BACK_ACTIONS = ['GO_BACK', 'POP'];
+
+export function useWaysOut(): void {
+  const { sessionId, send } = usePlayer();
+  const { backButton } = useDevice();
+  const navigation = useAppNavigation();
+  const store = useAppStore();
+  const focused = useIsFocused();
+  const open = useAppSelector((state) => state.checkpoint?.sessionId === sessionId);
+
+  usePreventRemove(open, ({ data: { action } }) => {
+    if (BACK_ACTIONS.includes(action.type)) {
+      send('askToEnd');
+    } else {
+      send('pause');
+      navigation.dispatch(action);
+    }
+  });
+
+  useEffect(() => {
+    if (!focused) {
+      send('pause');
+      return undefined;
+    }
+    return backButton.subscribe(() => {
+      send('askToEnd');
+      return true;
+    });
+  }, [backButton, focused, send]);
+
+  useEffect(() => {
+    if (open || !focused) {
+      return;
+    }
+    if (store.getState().checkpoint) {
+      navigation.replace('Player');
+    } else if (selectSession(store.getState(), sessionId)) {
+      navigation.replace('Finish', { sessionId });
+    } else {
+      navigation.goBack();
+    }
+  }, [focused, navigation, open, sessionId, store]);
+}
