@@ -30,3 +30,9 @@ export function changeIn(measure: Measure, earlier: number, later: number): Chan
   }
   return { kind: Math.abs(after) > Math.abs(before) ? 'moreTilt' : 'lessTilt', degrees };
 }
+
+/** Ticks or unticks a check-in. A third tick takes the place of the oldest one. */
+export const toggleInPair = (chosen: string[], id: string): string[] =>
+  chosen.includes(id)
+    ? chosen.filter((other) => other !== id)
+    : [...chosen, id].slice(-2);

@@ -1,0 +1,24 @@
+/** One of her photos, filling its parent. expo-image would keep a copy unless told not to. */
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+interface Props {
+  uri: string;
+  /** Crops the photo to the space, where by default all of it shows. */
+  cropped?: boolean;
+  onError?: () => void;
+}
+
+export function PrivateImage({ uri, cropped, onError }: Props): ReactElement {
+  return (
+    <Image
+      source={{ uri }}
+      cachePolicy="none"
+      contentFit={cropped ? 'cover' : 'contain'}
+      accessibilityLabel=""
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

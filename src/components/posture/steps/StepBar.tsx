@@ -1,0 +1,27 @@
+/** The top bar of a new check-in: a step back, how far she is, and the way out. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { STEPS } from '../../../services/posture/draft';
+import { AppText, BackButton, IconButton } from '../../ui';
+
+interface Props {
+  /** An index into STEPS. The guide before the first photo is not counted. */
+  step: number;
+  onBack: () => void;
+}
+
+export function StepBar({ step, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <BackButton onPress={onBack} />
+      <AppText variant="caption" color="textSecondary" maxScale={1.2}>
+        {t('posture.step', { step, total: STEPS.length - 1 })}
+      </AppText>
+      <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
+    </>
+  );
+}

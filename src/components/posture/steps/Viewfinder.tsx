@@ -1,0 +1,56 @@
+/** The live picture, under the outline to stand in and a count that reads from afar. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useDevice, useSignal } from '../../../hooks/useDevice';
+import { OUTLINE_FRAME } from '../../../services/posture/dots';
+import { radii, spacing } from '../../../theme';
+import type { CameraViewProps } from '../../../types/device';
+import type { PostureView } from '../../../types/posture';
+import { AppText } from '../../ui';
+import { BodyOutline } from '../BodyOutline';
+import { ink } from '../ink';
+import { PhotoStage } from '../PhotoStage';
+
+interface Props extends CameraViewProps {
+  view: PostureView;
+  secondsLeft: number | null;
+}
+
+export function Viewfinder({ view, secondsLeft, ...camera }: Props): ReactElement {
+  const { appActive, photos } = useDevice();
+  const active = useSignal(appActive);
+  useAnnouncement(secondsLeft?.toString());
+  return (
+    <PhotoStage picture={OUTLINE_FRAME}>
+      {({ left, top, width, height }) => (
+        <View style={[styles.picture, { left, top, width, height }]}>
+          {active && <photos.CameraView {...camera} />}
+          <BodyOutline view={view} overCamera />
+          {secondsLeft !== null && (
+            <View role="timer" style={styles.timer}>
+              <AppText variant="count" maxScale={1} style={styles.count}>
+                {secondsLeft}
+              </AppText>
+            </View>
+          )}
+        </View>
+      )}
+    </PhotoStage>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { position: 'absolute', backgroundColor: ink.dark },
+  timer: {
+    width: 80,
+    height: 80,
+    margin: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: ink.dark,
+  },
+  count: { color: ink.mark },
+});
