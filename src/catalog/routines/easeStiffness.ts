@@ -100,6 +100,15 @@ export const easeStiffness: RoutineSheet[] = [
       seated-sole-stretch:30`,
   },
   {
+    id: 'c4c4894b-9bd1-4bac-96f0-9505c2444f00',
+    name: 'backAndHips',
+    minutes: 10,
+    cover: 'outer-hip-stretch',
+    sequence: `hip-circles standing-twist standing-back-arch wall-pelvic-tilt
+      standing-hip-flexor outer-hip-stretch long-back-stretch seated-cat-cow
+      seated-knee-hug seated-twist seated-fold`,
+  },
+  {
     id: 'd60a0dfd-3ef8-40c4-964d-be3fa33c8a00',
     name: 'afterHeels',
     minutes: 10,
@@ -139,7 +148,7 @@ export const easeStiffness: RoutineSheet[] = [
   },
   {
     id: '6be2e234-b3ea-418a-b91c-5fd4435c4f00',
-    name: 'shouldersOnTheMat',
+    name: 'deepShoulders',
     minutes: 10,
     premium: true,
     cover: 'thread-the-needle',

@@ -83,6 +83,14 @@ export const moveFreely: RoutineSheet[] = [
       seated-fold`,
   },
   {
+    id: '675f2bca-5a30-4c3e-bd05-6f22e7084b00',
+    name: 'swayAndTurn',
+    minutes: 5,
+    cover: 'standing-back-arch',
+    sequence: `standing-twist:40 hip-circles:40 standing-back-arch wall-pelvic-tilt:8
+      side-reach long-back-stretch`,
+  },
+  {
     id: '29082a72-4b1f-426b-b3a5-fdb8508cc700',
     name: 'allOnAChair',
     minutes: 10,
@@ -101,7 +109,7 @@ export const moveFreely: RoutineSheet[] = [
   },
   {
     id: 'c2fd29ca-2187-4719-9daf-4cc2052bb100',
-    name: 'matFlow',
+    name: 'easyFlow',
     minutes: 10,
     cover: 'cat-cow',
     sequence: `cat-cow inner-thigh-rock thread-the-needle low-lunge knee-sways
@@ -124,7 +132,7 @@ export const moveFreely: RoutineSheet[] = [
     minutes: 5,
     premium: true,
     cover: 'sphinx',
-    sequence: `cat-cow childs-pose-side:20 sphinx open-book both-knees-hug`,
+    sequence: `cat-cow childs-pose-side:30 sphinx open-book full-body-reach:30`,
   },
   {
     id: 'e8966fb3-9100-4c84-8d33-bfbbf63d1300',

@@ -125,7 +125,7 @@ export const posture: RoutineSheet[] = [
   },
   {
     id: '2ccd4930-0009-4cc9-8cbb-ee5bfcca6000',
-    name: 'matStrength',
+    name: 'quietStrength',
     minutes: 15,
     premium: true,
     cover: 'bridge',

@@ -69,9 +69,9 @@ export const unwind: RoutineSheet[] = [
     name: 'tiredLegs',
     minutes: 10,
     cover: 'seated-hamstring',
-    sequence: `seated-pelvic-rock ankle-circles:25 point-and-flex seated-twist
-      seated-hamstring seated-sole-stretch top-of-foot-stretch
-      seated-inner-thigh seated-fold belly-breathing:50`,
+    sequence: `seated-pelvic-rock ankle-circles:25 point-and-flex:8 seated-hamstring
+      seated-figure-four seated-sole-stretch top-of-foot-stretch
+      seated-inner-thigh seated-fold belly-breathing`,
   },
   {
     id: '4b5b217a-9c03-4c2e-b674-16b817de8800',
@@ -102,7 +102,7 @@ export const unwind: RoutineSheet[] = [
   },
   {
     id: 'd9aaa9fd-139b-4db0-b17f-09ef70032200',
-    name: 'lieDown',
+    name: 'noEffort',
     minutes: 5,
     premium: true,
     cover: 'resting-breath',
@@ -139,7 +139,7 @@ export const unwind: RoutineSheet[] = [
   },
   {
     id: 'da03c1dd-a7b4-4996-b9da-cdc530e05600',
-    name: 'meltIntoTheMat',
+    name: 'meltAway',
     minutes: 15,
     premium: true,
     cover: 'puppy-stretch',

@@ -32,6 +32,13 @@ export const isAmongFloorItems = (items: readonly ItemPlan[], index: number): bo
     (neighbour) => neighbour && movementOf(neighbour).needsFloor
   );
 
+/** Whether she never has to come back to a position that she has left. */
+export const isGrouped = (items: readonly ItemPlan[]): boolean =>
+  positionsOf(items).every(
+    (position, index, all) =>
+      position === all[index - 1] || all.indexOf(position) === index
+  );
+
 /** Gathers the items of each position. The opening and the ending stay where they are. */
 export function regrouped<Item extends ItemPlan>(items: readonly Item[]): Item[] {
   const positions = positionsOf(items);

@@ -37,13 +37,8 @@ export function areasMissed(
   return areas.filter((area) => !worked.includes(area));
 }
 
-/** 0 when a movement works one of these areas, 1 when it works a neighbour, and so on. */
-export function distanceFrom(areas: readonly Area[], movement: Movement): number {
-  let nearest: number = AREAS.length;
-  for (const worked of movement.areas) {
-    for (const area of areas) {
-      nearest = Math.min(nearest, Math.abs(AREAS.indexOf(worked) - AREAS.indexOf(area)));
-    }
-  }
-  return nearest;
-}
+/** These areas, and those next to them on the body. */
+export const withNeighbours = (areas: readonly Area[]): Area[] =>
+  AREAS.filter((area, at) =>
+    [AREAS[at - 1], area, AREAS[at + 1]].some((near) => areas.includes(near))
+  );

@@ -51,9 +51,17 @@ export function possibleExchanges(
   for (let index = 1; index < items.length - 1; index++) {
     const { areas } = movementOf(items[index]);
     const going = movingTime([items[index]], wishes.areas);
+    // The only item that is mainly for an area of hers gives way to none that skips it.
+    const isMainstay =
+      wishes.areas.includes(areas[0]) &&
+      items.filter((item) => movementOf(item).areas[0] === areas[0]).length === 1;
     for (const substitute of substitutesAmong(pool, items, index)) {
       const { movement, likeKind, likeness, fitsPosition } = substitute;
-      if (fitsPosition && (likeKind || isStretching(movement))) {
+      if (
+        fitsPosition &&
+        (likeKind || isStretching(movement)) &&
+        (!isMainstay || movement.areas.includes(areas[0]))
+      ) {
         exchanges.push({
           index,
           incoming: movement,

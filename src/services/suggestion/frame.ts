@@ -2,19 +2,17 @@
 import sortBy from 'lodash-es/sortBy';
 
 import { AREAS } from '../../../contract/values';
-import type { Movement, MovementKind } from '../../types/movement';
-import { DOWNWARDS } from '../routine/positions';
+import type { Area, Movement, MovementKind, Position } from '../../types/movement';
+import { DOWNWARDS, UPRIGHT } from '../routine/positions';
 import { isStretching } from '../routine/substitution';
-import { distanceFrom, worksAny } from './coverage';
+import { withNeighbours, worksAny } from './coverage';
 import { inTurn, luckOf } from './luck';
 import type { Wishes } from './types';
-
-type Route = Movement['position'][];
 
 export interface Frame {
   opening: Movement;
   /** The positions that it may pass through, in order. */
-  route: Route;
+  route: Position[];
   ending: Movement;
 }
 
@@ -31,54 +29,56 @@ const preferring = (
     return preferred.length >= enough ? preferred : left;
   }, choices);
 
+const working =
+  (areas: readonly Area[]) =>
+  (movement: Movement): boolean =>
+    worksAny(movement, areas);
+
 /** Openings take turns, so no composed routine is the same as the one before. */
-const openingFor = (allowed: Movement[], { areas }: Wishes, turn: number): Movement =>
+const openingFor = (
+  allowed: Movement[],
+  { areas, focus }: Wishes,
+  turn: number
+): Movement =>
   inTurn(
     preferring(allowed, 2, [
       isStretching,
       (movement) => !movement.needsFloor,
-      (movement) => distanceFrom(areas, movement) <= 1,
-      (movement) => worksAny(movement, areas),
+      working(withNeighbours(areas)),
+      working(areas),
+      // Once she has sat down to unwind, she should not have to stand again.
+      (movement) => movement.position !== 'chair' || focus !== 'unwind',
       (movement) => movement.kind === 'mobility',
       (movement) => movement.defaultTargetType === 'seconds',
     ]),
     turn
   );
 
-function routeFor(
-  allowed: Movement[],
-  opening: Movement,
-  wishes: Wishes,
-  turn: number
-): Route {
-  const upright: Route =
-    opening.position === 'chair'
-      ? ['either', 'chair', 'standing']
-      : ['either', 'standing', 'chair'];
-  const isOnlyOnFloor = wishes.areas.some((area) =>
-    allowed.every((movement) => movement.needsFloor || !movement.areas.includes(area))
-  );
-  // Five minutes is too short to be worth getting the mat out.
-  const isMatDay = wishes.preferredMinutes > 5 && luckOf(opening, turn) < 0.5;
-  return isOnlyOnFloor || isMatDay ? [...upright, ...DOWNWARDS] : upright;
-}
-
 export function frameFor(allowed: Movement[], wishes: Wishes, turn: number): Frame {
   const opening = openingFor(allowed, wishes, turn);
-  const route = routeFor(allowed, opening, wishes, turn);
+  const upright: Position[] =
+    opening.position === 'chair' ? ['chair', 'standing'] : UPRIGHT;
+  const mustUseMat = wishes.areas.some((area) => {
+    const choices = allowed.filter(working([area]));
+    return choices.length > 0 && choices.every(({ needsFloor }) => needsFloor);
+  });
+  // Five minutes is too short to be worth getting the mat out.
+  const isMatDay =
+    mustUseMat || (wishes.preferredMinutes > 5 && luckOf(opening, turn) < 0.5);
   const endings = preferring(allowed, 1, [
-    (movement) => route.includes(movement.position),
+    ({ needsFloor }) => isMatDay || !needsFloor,
     (movement) => movement !== opening,
     ({ kind }) => kind === 'breathing' || kind === 'stretch',
     ({ kind }) => kind === 'breathing' || wishes.focus !== 'unwind',
     ({ position }) => position === 'back_lying',
-    ({ position }) => position === 'either' || position === route[2],
-    (movement) => distanceFrom(wishes.areas, movement) <= 2,
-    (movement) => worksAny(movement, wishes.areas),
+    ({ position }) => position === 'either' || position === upright[1],
+    working(withNeighbours(withNeighbours(wishes.areas))),
+    working(wishes.areas),
+    ({ sided }) => !sided,
   ]);
   const [ending] = sortBy(endings, (movement) => luckOf(movement, turn));
-  // She does not get up from the floor just to finish.
-  return { opening, ending, route: ending.needsFloor ? route : route.slice(0, 3) };
+  const goesDown = ending.needsFloor || mustUseMat;
+  return { opening, ending, route: goesDown ? [...upright, ...DOWNWARDS] : upright };
 }
 
 /** Position by position. In each: easy movement, strength, holds, then any second round. */
@@ -90,9 +90,13 @@ export function inTeachingOrder(
     movement,
     isRepeat: middle.indexOf(movement) < index || movement === opening,
   }));
+  // What can be done either way joins the first position that is used.
+  const first = [opening, ...middle].some(({ position }) => position === route[0])
+    ? route[0]
+    : route[1];
   const ordered = sortBy(entries, [
-    // What can be done either way joins the first position.
-    ({ movement }) => Math.max(1, route.indexOf(movement.position)),
+    ({ movement: { position } }) =>
+      route.indexOf(position === 'either' ? first : position),
     ({ isRepeat }) => isRepeat,
     ({ movement }) => KIND_ORDER.indexOf(movement.kind),
     ({ movement }) => movement.prop ?? '',

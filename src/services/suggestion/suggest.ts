@@ -3,6 +3,7 @@ import { areasOf, itemsPerArea, needsFloor, numberedItems } from '../../catalog'
 import { i18n } from '../../i18n';
 import type { Answers, ItemPlan, LocalDay } from '../../types/records';
 import { REST_SECONDS } from '../player/timeline';
+import { isGrouped } from '../routine/positions';
 import { compose } from './compose';
 import { areasMissed } from './coverage';
 import { withoutLeftOut } from './leftOut';
@@ -45,6 +46,7 @@ function copyOfBest(wishes: Wishes, premium: boolean, turn: number): Draft | nul
   // What she has left out can leave too little of it to keep these promises.
   const qualifies =
     (varied !== null || rotation.length > 1) &&
+    isGrouped(items) &&
     isNearHerLength(items, wishes) &&
     areasMissed(items, wishes.areas).length === 0;
   return qualifies ? { title: source.title, items, sourceId: source.id } : null;

@@ -2,14 +2,12 @@
 import pick from 'lodash-es/pick';
 
 import { movementById } from '../../catalog';
-import { withItems } from '../../services/routine/facts';
 import { noFloorVersion, type Replacement } from '../../services/routine/substitution';
 import {
   changedItem,
   swappedItem,
   type ItemChange,
 } from '../../services/routine/targets';
-import { timestamp } from '../../services/time/clock';
 import type { Routine, RoutineItem } from '../../types/records';
 import { selectLimits, selectRoutine } from '../selectors/routines';
 import {
@@ -17,23 +15,15 @@ import {
   movementAdjusted,
   routineAdjusted,
 } from '../slices/adjustmentsSlice';
-import { routineSaved } from '../slices/routinesSlice';
 import type { AppThunk } from '../types';
+import { saveRoutine } from './routines';
 
 const saveItems =
-  (routine: Routine, changed: RoutineItem[]): AppThunk =>
-  (dispatch, getState, { clock }) => {
-    const { id, title, areas, needsFloor, items } = withItems(routine, changed);
-    dispatch(
-      routine.kind === 'custom'
-        ? routineSaved({
-            content: { id, title, areas, needsFloor, items },
-            accountId: getState().account.id,
-            at: timestamp(clock),
-          })
-        : routineAdjusted({ routineId: id, items })
-    );
-  };
+  (routine: Routine, items: RoutineItem[]): AppThunk =>
+  (dispatch) =>
+    routine.kind === 'custom'
+      ? dispatch(saveRoutine({ ...routine, items }))
+      : dispatch(routineAdjusted({ routineId: routine.id, items }));
 
 const saveItem = (routine: Routine, changed: RoutineItem): AppThunk =>
   saveItems(

@@ -92,15 +92,18 @@ export const leaveOut =
     }
   };
 
+/** Today's suggestion goes back to what it would have been, unless she has swaps in it. */
 export const bringBack =
   (movementId: string): AppThunk =>
   (dispatch, getState, { clock }) => {
-    const { profile, suggestion } = getState();
+    const { profile, suggestion, adjustments } = getState();
     if (profile?.leftOut.includes(movementId)) {
       const leftOut = profile.leftOut.filter((id) => id !== movementId);
       dispatch(leftOutChanged({ leftOut, at: timestamp(clock) }));
-      if (suggestion) {
-        dispatch(makeSuggestion(suggestion, suggestion.attempt));
-      }
+      dispatch(
+        suggestion && !adjustments.routines[suggestion.routine.id]
+          ? makeSuggestion(suggestion, suggestion.attempt)
+          : mendSuggestion()
+      );
     }
   };

@@ -1,0 +1,52 @@
+import { plansOf } from '../../../../dev/testing/suggestion/plans';
+import { builtinRoutines, movementById } from '../../../catalog';
+import { coverOf, minutesOf, propsOf, withItems } from '../facts';
+import { changedItem, swappedItem } from '../targets';
+
+const [builtin] = builtinRoutines;
+
+test('a routine says which of chair and wall it needs', () => {
+  expect(propsOf(plansOf('self-hug cat-cow'))).toEqual([]);
+  expect(propsOf(plansOf('wall-angel heel-raises seated-fold'))).toEqual([
+    'chair',
+    'wall',
+  ]);
+});
+
+test('its minutes follow her rests, and are never zero', () => {
+  expect(minutesOf(builtin.items, 30)).toBe(minutesOf(builtin.items) + 2);
+  expect(minutesOf([{ ...plansOf('self-hug')[0], target: 10 }])).toBe(1);
+});
+
+test('its cover is always one of its movements, on the floor if any is', () => {
+  expect(coverOf(builtin)).toBe(builtin.cover);
+  expect(coverOf({ ...builtin, items: plansOf('self-hug cat-cow sphinx') })).toBe(
+    'sphinx'
+  );
+});
+
+test('one item lists an area in her own routine, but not in a long built-in one', () => {
+  const long = builtinRoutines.find(({ title }) => title === 'Stand taller');
+  const items = [...long.items, ...plansOf('kneeling-toe-stretch')];
+  expect(withItems(long, items)).toMatchObject({ areas: long.areas, needsFloor: true });
+  expect(withItems({ ...long, kind: 'custom' }, items).areas).toContain('feet');
+});
+
+test.each([
+  ['self-hug', 5, 10],
+  ['self-hug', 33, 35],
+  ['self-hug', 125, 120],
+  ['bridge', 0, 1],
+  ['bridge', 31, 30],
+])('a target for %s of %i becomes %i', (id, target, expected) => {
+  expect(changedItem(plansOf(id)[0], { target }).target).toBe(expected);
+});
+
+test('a swap brings its own target, and keeps her side if it has sides', () => {
+  const item = changedItem(plansOf('side-reach')[0], { side: 'left', target: 60 });
+  expect(swappedItem(item, movementById('neck-turn'))).toEqual({
+    ...plansOf('neck-turn')[0],
+    side: 'left',
+  });
+  expect(swappedItem(item, movementById('self-hug')).side).toBe('both');
+});
