@@ -6,6 +6,7 @@ import { useDevice } from '../../hooks/useDevice';
 import { useAppDispatch } from '../../hooks/useStore';
 import { bringBack } from '../../store/thunks/suggestion';
 import type { Movement } from '../../types/movement';
+import { Still } from '../figure/Still';
 import { PictureRow } from '../ui';
 
 export function LeftOutRow({ movement }: { movement: Movement }): ReactElement {
@@ -15,7 +16,7 @@ export function LeftOutRow({ movement }: { movement: Movement }): ReactElement {
   const { id, name } = movement;
   return (
     <PictureRow
-      picture={null}
+      picture={<Still movementId={id} />}
       title={name}
       detail={t('today.leftOut.bringBack')}
       icon="undo-variant"

@@ -7,6 +7,7 @@ import { useTextScale } from '../../hooks/useTheme';
 import { reasonText } from '../../services/suggestion/reason';
 import { selectSuggestedRoutine } from '../../store/selectors/routines';
 import { selectReason } from '../../store/selectors/suggestion';
+import { RoutineTags } from '../routine/RoutineTags';
 import { AppText, Card } from '../ui';
 import { SuggestionActions } from './SuggestionActions';
 import { SuggestionHeading } from './SuggestionHeading';
@@ -31,6 +32,7 @@ export function SuggestionCard({ done }: { done: boolean }): ReactElement | null
         done={done}
         pictureHeight={hasRoom && !done ? height * PICTURE_SHARE : undefined}
       />
+      <RoutineTags routine={routine} />
       <AppText color="textSecondary">{reasonText(reason)}</AppText>
       <SuggestionActions routine={routine} />
     </Card>

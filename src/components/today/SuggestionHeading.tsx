@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { coverOf } from '../../services/routine/facts';
 import type { Routine } from '../../types/records';
+import { Still } from '../figure/Still';
 import { AppText, Row, Stage } from '../ui';
 
 interface Props {
@@ -15,6 +17,7 @@ interface Props {
 
 export function SuggestionHeading({ routine, done, pictureHeight }: Props): ReactElement {
   const { t } = useTranslation();
+  const picture = <Still movementId={coverOf(routine)} />;
   const title = (
     <AppText role="heading" variant="heading" maxScale={1.3}>
       {routine.title}
@@ -22,12 +25,12 @@ export function SuggestionHeading({ routine, done, pictureHeight }: Props): Reac
   );
   return pictureHeight ? (
     <>
-      <Stage aria-hidden style={{ height: pictureHeight }} />
+      <Stage style={{ height: pictureHeight }}>{picture}</Stage>
       {title}
     </>
   ) : (
     <Row gap="md">
-      <Stage aria-hidden size={72} />
+      <Stage size={72}>{picture}</Stage>
       <View style={styles.words}>
         {done && (
           <AppText variant="caption" color="textSecondary">

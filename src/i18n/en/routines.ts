@@ -44,6 +44,10 @@ export const routines = {
     title: 'Just the feet',
     blurb: 'They carry you everywhere. Give them five minutes of their own.',
   },
+  backAndHips: {
+    title: 'Back and hips',
+    blurb: 'Tilt, circle and lengthen the middle of you, with no need to lie down.',
+  },
   afterHeels: {
     title: 'After heels',
     blurb: 'Let your calves lengthen and your toes spread out again.',
@@ -60,8 +64,8 @@ export const routines = {
     title: 'Roomy hips',
     blurb: 'Front, back, inside and out: a long visit to your hips on the mat.',
   },
-  shouldersOnTheMat: {
-    title: 'Shoulders on the mat',
+  deepShoulders: {
+    title: 'Deep shoulder stretch',
     blurb: 'Let gravity do the work on a tight upper back.',
   },
   postureReset: {
@@ -120,8 +124,8 @@ export const routines = {
     title: 'At the wall',
     blurb: 'Let a wall show you where upright is.',
   },
-  matStrength: {
-    title: 'Quiet strength on the mat',
+  quietStrength: {
+    title: 'Quiet strength',
     blurb: 'Slow, close-to-the-ground work for your back, hips and shoulders.',
   },
   morning: {
@@ -160,6 +164,10 @@ export const routines = {
     title: 'A longer stride',
     blurb: 'Make room in your hips, then carry it down to your toes.',
   },
+  swayAndTurn: {
+    title: 'Sway and turn',
+    blurb: 'For a back that has kept still for too long.',
+  },
   allOnAChair: {
     title: 'All on a chair',
     blurb: 'The whole body, without once standing up.',
@@ -168,8 +176,8 @@ export const routines = {
     title: 'Nimble feet',
     blurb: 'Circle, point, rock and balance, from toes to ankles.',
   },
-  matFlow: {
-    title: 'Easy mat flow',
+  easyFlow: {
+    title: 'Easy flow',
     blurb: 'From all fours to lying down, one movement leading to the next.',
   },
   longFlow: {
@@ -228,8 +236,8 @@ export const routines = {
     title: 'Three ways to breathe',
     blurb: 'Arms, ribs, then belly, for a moment when it is all a bit much.',
   },
-  lieDown: {
-    title: 'Just lie down',
+  noEffort: {
+    title: 'Next to no effort',
     blurb: 'All on your back, for days with nothing left in them.',
   },
   feetUp: {
@@ -244,8 +252,8 @@ export const routines = {
     title: 'For tender days',
     blurb: 'Soft rocking and curling up, for when you feel like a hot-water bottle.',
   },
-  meltIntoTheMat: {
-    title: 'Melt into the mat',
+  meltAway: {
+    title: 'Melt away',
     blurb: 'A long, low stretch for your neck, shoulders and back.',
   },
 };

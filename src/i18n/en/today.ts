@@ -21,7 +21,7 @@ export const today = {
     bringBack: 'Bring back',
     broughtBack: '{{name}} can be suggested again',
     none: 'Nothing left out',
-    how: 'If a movement doesn’t suit you, tap Swap beside it in any routine and leave it out. You can bring it back here.',
+    how: 'If a movement doesn’t suit you, tap the swap arrows beside it in any routine and choose “Never suggest this”.',
     emptied:
       'With the movements you have left out, there is nothing to suggest for your {{areas}}.',
     review: 'See left-out movements',
