@@ -7,14 +7,7 @@ import { Still } from '../components/figure/Still';
 import { MovementDemonstration } from '../components/movement/MovementDemonstration';
 import { MovementTags } from '../components/movement/MovementTags';
 import { MovementTips } from '../components/movement/MovementTips';
-import {
-  AppText,
-  BackButton,
-  Choice,
-  Notice,
-  PictureRow,
-  Screen,
-} from '../components/ui';
+import { BackButton, Choice, PictureRow, Screen } from '../components/ui';
 import type { BodySide } from '../types/movement';
 import type { ScreenProps } from '../types/routes';
 
@@ -33,9 +26,6 @@ export function MovementDetailScreen({
   return (
     <Screen bar={<BackButton />}>
       <MovementDemonstration movement={movement} side={side} steps={words.steps}>
-        <AppText role="heading" variant="title" maxScale={1.25}>
-          {words.name}
-        </AppText>
         <MovementTags movement={movement} />
         {movement.sided && (
           <Choice
@@ -49,8 +39,8 @@ export function MovementDetailScreen({
           />
         )}
       </MovementDemonstration>
-      {movement.prop === 'chair' && <Notice message={t('movement.steadyChair')} />}
-      <MovementTips words={words} />
+
+      <MovementTips words={words} prop={movement.prop} />
       {withoutFloor !== undefined && (
         <PictureRow
           picture={<Still movementId={withoutFloor} />}

@@ -1,14 +1,14 @@
-/** The moving figure and its steps, lit in time. Its children stand between the two. */
+/** The moving figure, its name, and its steps lit in time. Children go under the name. */
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useDemonstration } from '../../hooks/useDemonstration';
 import { useDevice, useSignal } from '../../hooks/useDevice';
-import { radii, spacing } from '../../theme';
+import { radii } from '../../theme';
 import type { BodySide, Movement } from '../../types/movement';
 import { Figure } from '../figure/Figure';
-import { IconButton, Stage, StepList } from '../ui';
+import { AppText, IconButton, Row, Stage, StepList } from '../ui';
 
 /** Leaves room for the steps on the same screenful. */
 const STAGE_SHARE = 0.34;
@@ -36,17 +36,21 @@ export function MovementDemonstration({
     <>
       <Stage style={[styles.stage, { height: Math.round(height * STAGE_SHARE) }]}>
         <Figure movement={movement} side={side} seconds={seconds} />
-        {moves && (
-          <View style={styles.control}>
-            <IconButton
-              filled
-              icon={paused ? 'play' : 'pause'}
-              label={t(paused ? 'movement.play' : 'movement.pause')}
-              onPress={() => setPaused(!paused)}
-            />
-          </View>
-        )}
       </Stage>
+      {/* The control is off the stage, where a reaching hand can be in any corner. */}
+      <Row>
+        <AppText role="heading" variant="title" maxScale={1.25} style={styles.name}>
+          {movement.name}
+        </AppText>
+        {moves && (
+          <IconButton
+            filled
+            icon={paused ? 'play' : 'pause'}
+            label={t(paused ? 'movement.play' : 'movement.pause')}
+            onPress={() => setPaused(!paused)}
+          />
+        )}
+      </Row>
       {children}
       <StepList steps={steps} current={moves ? step : undefined} />
     </>
@@ -55,5 +59,5 @@ export function MovementDemonstration({
 
 const styles = StyleSheet.create({
   stage: { borderRadius: radii.lg },
-  control: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  name: { flex: 1 },
 });

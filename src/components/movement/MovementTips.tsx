@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import type { MovementWords } from '../../types/movement';
+import type { MovementWords, Prop } from '../../types/movement';
 import { Card } from '../ui';
 import { Tip } from './Tip';
 
@@ -15,7 +15,12 @@ const TIPS = [
   { field: 'easier', icon: 'feather' },
 ] as const;
 
-export function MovementTips({ words }: { words: MovementWords }): ReactElement {
+interface Props {
+  words: MovementWords;
+  prop?: Prop;
+}
+
+export function MovementTips({ words, prop }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -30,6 +35,13 @@ export function MovementTips({ words }: { words: MovementWords }): ReactElement 
         </Card>
       )}
       <Card style={styles.tips}>
+        {prop === 'chair' && (
+          <Tip
+            icon="seat-outline"
+            title={t('movement.tips.chair')}
+            text={t('movement.steadyChair')}
+          />
+        )}
         {TIPS.map(({ field, icon }) => (
           <Tip
             key={field}

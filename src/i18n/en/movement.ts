@@ -14,6 +14,7 @@ export const movement = {
     breath: 'Breathing',
     slip: 'A common slip',
     easier: 'An easier way',
+    chair: 'Your chair',
     caution: 'Take care',
   },
   steadyChair: 'Use a steady chair without wheels.',

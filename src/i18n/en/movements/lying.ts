@@ -25,7 +25,7 @@ export const lying: Record<string, MovementWords> = {
     name: 'Clamshell',
     steps: [
       'Lie on your {{other}} side, knees bent, head on your arm.',
-      'Feet together, lift your {{side}} knee open.',
+      'Lift your {{side}} knee, feet staying together.',
       'Close it slowly, like a shell.',
     ],
     feel: 'Feel the work behind your {{side}} hip.',

@@ -54,7 +54,7 @@ export const supported: Record<string, MovementWords> = {
     easier: 'Tap your toes out to the side instead of lifting.',
     caution: {
       written:
-        'This stands you on one leg and takes the other wide. Leave it out if you have pelvic pain.',
+        'Here you stand on one leg and take the other wide. Leave it out if you have pelvic pain.',
       spoken: 'Skip this if you have pelvic pain.',
     },
     description:
@@ -94,7 +94,7 @@ export const supported: Record<string, MovementWords> = {
     easier: 'Peel up one heel at a time, leaving your toes on the floor.',
     caution: {
       written:
-        'Each step stands you on one leg. If you have pelvic pain, lift only your heels.',
+        'Each step puts you on one leg. If you have pelvic pain, lift only your heels.',
       spoken: 'With pelvic pain, lift only your heels.',
     },
     description:

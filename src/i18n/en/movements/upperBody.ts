@@ -58,7 +58,7 @@ export const upperBody: Record<string, MovementWords> = {
     breath: 'As you breathe out, let your fingers slide lower.',
     slip: 'Your arm pushes your head forwards. Look straight ahead, even if the elbow comes down a little.',
     easier:
-      'Put your {{side}} hand on its own shoulder, and lift the elbow from the front.',
+      'Put your {{side}} hand on your {{side}} shoulder, and lift the elbow from the front.',
     description:
       'A woman points her bent {{side}} elbow upwards with that hand behind her neck. Her {{other}} hand reaches over her head to hold the elbow.',
   },
@@ -165,7 +165,7 @@ export const upperBody: Record<string, MovementWords> = {
     feel: 'Feel it along your {{side}} ribs.',
     breath: 'Breathe into your {{side}} ribs, opening them like a fan.',
     slip: 'Your top shoulder rolls forwards. Lean less, and keep your chest facing the front.',
-    easier: 'Rest your {{side}} hand on its shoulder, and lead with the elbow.',
+    easier: 'Rest your {{side}} hand on your {{side}} shoulder, and lead with the elbow.',
     description:
       'With her {{other}} hand on her hip, a woman arcs her {{side}} arm over her head and leans to the {{other}}.',
   },
