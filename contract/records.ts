@@ -1,6 +1,4 @@
 /** Records as they travel. Other fields are dropped, so nothing else can be stored. */
-import * as z from 'zod/mini';
-
 import { visibleLength } from './text';
 import {
   AREAS,
@@ -12,15 +10,16 @@ import {
   SIDES,
   TARGET_LIMITS,
 } from './values';
+import * as z from './zod.shaken';
 
-/** The longest emoji takes 15. Without a bound, one letter could carry endless accents. */
-const MAX_CODE_UNITS_A_CHARACTER = 16;
+/** Outer spaces do not count as characters, so they need a bound of their own. */
+const MAX_CODE_UNITS = 5000;
 /** Leaves room for the catalog to grow. */
 const MAX_LEFT_OUT = 500;
 
 const typedText = (min: number, max: number): z.ZodMiniString<string> =>
   z.string().check(
-    z.maxLength(max * MAX_CODE_UNITS_A_CHARACTER, { abort: true }),
+    z.maxLength(MAX_CODE_UNITS, { abort: true }),
     z.refine((text) => {
       const length = visibleLength(text);
       return length >= min && length <= max;

@@ -1,0 +1,28 @@
+/** All that we use of zod. The rest stays out of a phone bundle: see metro.transformer.js. */
+export {
+  _default,
+  array,
+  boolean,
+  email,
+  enum,
+  guid,
+  int,
+  iso,
+  literal,
+  maxLength,
+  minLength,
+  nonnegative,
+  nullable,
+  object,
+  overwrite,
+  pipe,
+  refine,
+  regex,
+  string,
+  toLowerCase,
+  transform,
+  trim,
+  union,
+  unknown,
+} from 'zod/mini';
+export type { infer, ZodMiniString } from 'zod/mini';
