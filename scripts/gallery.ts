@@ -1,6 +1,6 @@
 /**
- * `npm run gallery -- [ids or groups] [--dark] [--film] [--blind]`: writes contact sheets to
- * dist/gallery, and lists what is wrong with the poses.
+ * `npm run gallery -- [ids or groups] [--dark] [--film] [--where] [--blind]`: writes
+ * contact sheets to dist/gallery, and lists what is wrong with the poses.
  */
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
@@ -9,8 +9,10 @@ import chunk from 'lodash-es/chunk';
 import shuffle from 'lodash-es/shuffle';
 import sharp from 'sharp';
 
-import { animationFor } from '../src/services/figure/animation';
+import { animationFor, skeletonAt } from '../src/services/figure/animation';
 import type { StepMoment } from '../src/services/figure/beats';
+import { LIMB_NAMES } from '../src/services/figure/body/skeleton';
+import { written } from './figure/contacts';
 import { type Drawing, drawingsFor, keyMoment, momentsOf } from './figure/drawings';
 import { faultsOf } from './figure/faults';
 import { pictureSvg } from './figure/svg';
@@ -20,7 +22,7 @@ const { values: options, positionals: names } = parseArgs({
   options: {
     dark: { type: 'boolean' },
     film: { type: 'boolean' },
-    blind: { type: 'boolean' },
+    blind: { type: 'boolean' }, where: { type: 'boolean' },
   },
 });
 
@@ -97,6 +99,19 @@ async function writeBlindLists(pictured: Drawing[]): Promise<void> {
   await writeFile(`${FOLDER}/key.txt`, key.join(''));
 }
 
+/** Where her joints are at the end of each step, to place hands and feet by. */
+function printJoints({ movement, scene }: Drawing): void {
+  const { track } = animationFor(scene);
+  track.forEach((_, step) => {
+    const body = skeletonAt(track, { step, progress: 1, round: 0 });
+    console.log(`${movement.id} step ${step + 1}: hips ${written(body.pelvis.at)} neck ${written(body.neck.at)}`);
+    for (const name of LIMB_NAMES) {
+      const { upper, lower, end } = body[name];
+      console.log(`  ${name}`, ...[upper, lower, end].map(({ at }) => written(at)));
+    }
+  });
+}
+
 async function main(): Promise<void> {
   const chosen = await drawingsFor(names);
   const drawings = options.blind ? shuffle(chosen) : chosen;
@@ -107,7 +122,9 @@ async function main(): Promise<void> {
   } else {
     drawings.flatMap(faultsOf).forEach((fault) => console.log(fault));
   }
-  const rows = drawings.map((drawing, index) => ({
+  if (options.where) {
+ drawings.forEach(printJoints); }
+const rows = drawings.map((drawing, index) => ({
     label: options.blind ? `${index + 1}` : drawing.movement.id,
     pictures: picturesOf(drawing),
   }));

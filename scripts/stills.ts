@@ -6,7 +6,7 @@ import { dirname } from 'node:path';
 import { format, resolveConfig } from 'prettier';
 import sharp from 'sharp';
 
-import { animationFor } from '../src/services/figure/animation';
+
 import { BUDGET } from './figure/budget';
 import { type Drawing, drawingsFor } from './figure/drawings';
 import {
@@ -14,8 +14,7 @@ import {
   fingerprintsPath,
   poseBytes,
   savedFingerprints,
-  stillPath,
-  stillSvg,
+  stillOf, stillPath,
 } from './figure/still';
 
 /** The best quality that fits. */
@@ -40,7 +39,7 @@ async function writeFormatted(filepath: string, text: string): Promise<void> {
 
 function listSource(group: string, drawings: Drawing[]): string {
   const entries = drawings.map((drawing) => {
-    const { cutEdge } = animationFor(drawing.scene);
+    const { cutEdge } = stillOf(drawing.scene);
     const cut = cutEdge ? `, cutEdge: '${cutEdge}'` : '';
     return `'${drawing.movement.id}': { source: require('../../../${stillPath(drawing)}')${cut} },`;
   });
@@ -57,7 +56,7 @@ async function renewGroup(group: string): Promise<void> {
   await mkdir(dirname(fingerprintsPath(group)), { recursive: true });
   for (const drawing of drawings) {
     const { movement, scene } = drawing;
-    const svg = stillSvg(scene);
+    const { svg } = stillOf(scene);
     fingerprints[movement.id] = fingerprintOf(svg);
     if (
       fingerprints[movement.id] !== saved[movement.id] ||

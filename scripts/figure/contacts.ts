@@ -19,7 +19,7 @@ const MOST_SLIP = 0.95;
 /** Flesh and mats give a little. */
 const GIVE = 1.5;
 
-const written = ({ x, y, z }: Vector): string =>
+export const written = ({ x, y, z }: Vector): string =>
   `[${[x, y, z].map(Math.round).join(', ')}]`;
 
 function depthInSeat(one: Ball, props: Props): number {

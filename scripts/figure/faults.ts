@@ -7,8 +7,10 @@ import {
 } from '../../src/services/figure/animation';
 import type { StepMoment } from '../../src/services/figure/beats';
 import { ball } from '../../src/services/figure/body/bulk';
+import { towardWall } from '../../src/services/figure/body/furniture';
 import { landmarkAt } from '../../src/services/figure/body/landmarks';
 import type { Skeleton } from '../../src/services/figure/body/skeleton';
+import { dot } from '../../src/services/figure/body/vector';
 import { spanAt } from '../../src/services/figure/motion/track';
 import { boxAround, flattened } from '../../src/services/figure/stage/bounds';
 import { subjectOf } from '../../src/services/figure/stage/crop';
@@ -23,10 +25,9 @@ const FRAMES_A_STEP = 12;
 const ROUNDING = 0.01;
 
 function cropFindings(body: Skeleton, { scene, camera, box }: Animation): Finding[] {
-  const landmarks = [...scene.glow, ...scene.arrows.map(({ follow }) => follow)];
   const subjects = [
     { name: 'her body', balls: subjectOf(body, scene.camera.crop ?? 'whole') },
-    ...landmarks.map((name) => ({ name, balls: [ball(landmarkAt(body, name), 0)] })),
+    ...scene.glow.map((name) => ({ name, balls: [ball(landmarkAt(body, name), 0)] })),
   ];
   return subjects.map(({ name, balls }) => {
     const { left, top, right, bottom } = boxAround(flattened(camera, balls));
@@ -67,7 +68,7 @@ function costFindings(shapes: Shape[]): Finding[] {
 /** Where the scene disagrees with the movement's facts. */
 function mismatches(
   { movement, scene }: Drawing,
-  { props, track, arrows }: Animation
+  { props, track, arrows, camera }: Animation
 ): string[] {
   const { needsFloor, position, prop } = movement;
   const isDown = momentsOf(movement, 2).some((moment) =>
@@ -82,7 +83,8 @@ function mismatches(
       'base is "either" exactly when the position is',
     ],
     [position === 'either' || drawnProp === prop, `the prop must be ${prop ?? 'absent'}`],
-    [scene.glow.length > 0, 'it needs a glow'],
+    [!props.wall || dot(towardWall(props.wall), camera.near) < ROUNDING, 'the camera is behind the wall'],
+[scene.glow.length > 0, 'it needs a glow'],
     [
       arrows[scene.keyStep - 1]?.length > 0,
       'keyStep must be a written step that has an arrow',

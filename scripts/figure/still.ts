@@ -2,8 +2,9 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, statSync } from 'node:fs';
 
-import { animationFor } from '../../src/services/figure/animation';
-import type { Scene } from '../../src/types/figure';
+import { animationFor, skeletonAt } from '../../src/services/figure/animation';
+import { stillFraming } from '../../src/services/figure/stage/crop';
+import type { CutEdge, Scene } from '../../src/types/figure';
 import { type Drawing, keyMoment } from './drawings';
 import { pictureSvg } from './svg';
 
@@ -15,16 +16,17 @@ export const stillPath = ({ movement }: Drawing): string =>
 export const fingerprintsPath = (group: string): string =>
   `assets/stills/fingerprints/${group}.json`;
 
-export function stillSvg(scene: Scene): string {
+/** The key pose, framed by itself. */
+export function stillOf(scene: Scene): { svg: string; cutEdge?: CutEdge } {
   const animation = animationFor(scene);
-  const { left, top, right, bottom } = animation.box;
-  const zoom = Math.min(LARGEST.width / (right - left), LARGEST.height / (bottom - top));
-  return pictureSvg(
-    animation,
-    keyMoment(scene),
-    Math.round((right - left) * zoom),
-    Math.round((bottom - top) * zoom)
-  );
+  const { track, camera, arrowExtents, scenery } = animation;
+  const moment = keyMoment(scene);
+  const { box, cutEdge } = stillFraming(scene.camera.crop ?? 'whole', camera, skeletonAt(track, moment), arrowExtents[moment.step], scenery.extent);
+  const width = box.right - box.left;
+  const height = box.bottom - box.top;
+  const zoom = Math.min(LARGEST.width / width, LARGEST.height / height);
+  const svg = pictureSvg({ ...animation, box }, moment, Math.round(width * zoom), Math.round(height * zoom));
+  return { svg, cutEdge };
 }
 
 export function fingerprintOf(svg: string): string {

@@ -20,7 +20,7 @@ const kneeling: Pose = { hips: { y: 'auto' }, arms: HANGING, legs: { kneel: [9, 
 const onBack: Pose = {
   neckAt: [0, 8.5, -50],
   pelvis: { bend: -90 },
-  arms: { floor: [26, 11] },
+  arms: { floor: [25, 12], elbow: 'out down' },
 };
 
 export const BASES: Record<BaseName, Base> = {
@@ -65,7 +65,7 @@ export const BASES: Record<BaseName, Base> = {
     pose: {
       hips: { y: 10 },
       arms: { on: 'leftThigh' },
-      legs: { at: [10, 5.5, 79.8], point: 15 },
+      legs: { at: [10, 6, 79.8], point: 15 },
     },
     mat: true,
   },
@@ -74,7 +74,7 @@ export const BASES: Record<BaseName, Base> = {
       hips: { y: 10 },
       arms: { on: 'leftKnee', palm: 'down', offset: [-2, 3, 0] },
       leftLeg: { at: [-7, 5, 34], knee: [1, 0.4, 0.4], point: 35 },
-      rightLeg: { at: [7, 5, 23], knee: [-1, 0.4, 0.6], point: 35 },
+      rightLeg: { at: [7, 5.5, 23], knee: [-1, 0.4, 0.6], point: 35, sway: -12 },
     },
     mat: true,
   },
@@ -82,9 +82,9 @@ export const BASES: Record<BaseName, Base> = {
     pose: {
       hips: { y: 17 },
       pelvis: { bend: -90, turn: -90 },
-      waist: { lean: 3 },
-      leftArm: { floor: [-30, -36], fingers: 'back right', elbow: 'up forward' },
-      rightArm: { at: [-6, 4, -103], palm: 'up', elbow: 'right' },
+      waist: { lean: 3 }, head: { lean: -10 },
+      leftArm: { floor: [-36, -40], fingers: 'back right', elbow: 'up forward' },
+      rightArm: { at: [-22, 3, -66], palm: 'down', elbow: [0.3, -0.1, -1] },
       leftLeg: { at: [-2, 13, 56], knee: [-1, -0.15, 0], point: 15 },
       rightLeg: { at: [-2, 5, 56], knee: [-1, -0.03, 0], point: 15 },
     },
@@ -102,7 +102,7 @@ export const BASES: Record<BaseName, Base> = {
   },
   backLying: { pose: { ...onBack, legs: { floor: [10, 42] } }, mat: true },
   backLyingLong: {
-    pose: { ...onBack, legs: { at: [10, 5.5, 79.8], point: 25 } },
+    pose: { ...onBack, legs: { at: [10, 6.5, 79.8], point: 25 } },
     mat: true,
   },
 };

@@ -7,17 +7,17 @@ import type { Skeleton } from './body/skeleton';
 import type { Vector } from './body/vector';
 import { type Camera, cameraFor } from './drawing/camera';
 import { CAST } from './drawing/cast';
-import { disc } from './drawing/outlines';
+import { disc, type Disc } from './drawing/outlines';
 import { UNITS } from './drawing/path';
 import { drawWoman } from './drawing/woman';
 import { skeletonIn } from './motion/blend';
 import { spanAt, type Track, trackFor } from './motion/track';
 import { arrowPath, arrowShape } from './stage/arrows';
 import { allBalls, type Box, flattened } from './stage/bounds';
-import { type Framing, framingFor } from './stage/crop';
+import { stageBox } from './stage/crop';
 import { type Scenery, sceneryFor } from './stage/props';
 
-export interface Animation extends Framing {
+export interface Animation {
   scene: Scene;
   props: Props;
   track: Track;
@@ -25,14 +25,15 @@ export interface Animation extends Framing {
   scenery: Scenery;
   /** The arrows to show during each written step. */
   arrows: Shape[][];
+ arrowExtents: Disc[][];
+ /** What the stage must show. */
+ box: Box;
 }
 
 const ARROW_SIZE: Record<Crop, number> = {
   whole: 1,
   legs: 0.75,
-  upper: 0.65,
-  neck: 0.5,
-  feet: 0.5,
+  upper: 0.6, neck: 0.45, feet: 0.55,
 };
 
 export function skeletonAt(track: Track, moment: StepMoment): Skeleton {
@@ -95,8 +96,8 @@ export function animationFor(scene: Scene, either: EitherBase = 'standing'): Ani
   );
   const scenery = sceneryFor(props, camera, bodies);
   const paths = arrowPaths(scene, track, camera, ARROW_SIZE[crop]);
-  const arrowExtent = paths.flat(2).map((point) => disc(point, 1));
-  return {
+  const arrowExtents = paths.map((ofStep) => ofStep.flat().map((point) => disc(point, 1)));
+return {
     scene,
     props,
     track,
@@ -105,7 +106,8 @@ export function animationFor(scene: Scene, either: EitherBase = 'standing'): Ani
     arrows: paths.map((ofStep) =>
       ofStep.length ? [arrowShape(ofStep, ARROW_SIZE[crop])] : []
     ),
-    ...framingFor(crop, camera, bodies, arrowExtent, scenery.extent),
+    arrowExtents,
+ box: stageBox(crop, camera, bodies, arrowExtents.flat(), scenery.extent),
   };
 }
 

@@ -4,8 +4,8 @@ import type { Scene } from '../../../types/figure';
 export const ankleCircles: Scene = {
   cast: 'topknot',
   base: 'chair',
-  camera: { turn: 48, crop: 'feet' },
-  start: { leftLeg: { at: [13, 26, 70], point: 45 } },
+  camera: { turn: 68, crop: 'feet' },
+  start: { leftLeg: { at: [14, 24, 68], point: 45 } },
   steps: [
     {
       circle: [

@@ -4,14 +4,14 @@ import type { Scene } from '../../../types/figure';
 export const butterfly: Scene = {
   cast: 'curls',
   base: 'longSitting',
-  camera: { turn: 16, tilt: 14 },
+  camera: { turn: 12, tilt: 16 },
   start: {
     pelvis: { bend: 4 },
     waist: { bend: 8 },
     chest: { bend: 6 },
     head: { bend: -12 },
     legs: { at: [6, 7, 31], knee: [0.5, 1, 0], toes: 'forward', sole: 'down' },
-    arms: { on: 'leftAnkle', grip: 0.45, elbow: 'out' },
+    arms: { on: 'leftAnkle', offset: [1, 3, 0], palm: 'down', grip: 0.5, elbow: 'out' },
   },
   steps: [
     {

@@ -9,9 +9,9 @@ export const chinTuck: Scene = {
     head: { glide: 2 },
     leftArm: {
       on: 'chest',
-      offset: [2, 6, 7.5],
-      palm: 'back',
-      fingers: 'up',
+      offset: [2, 4, 4.2],
+      palm: [-0.4, 0, -1],
+      fingers: [-0.15, 1, -0.3],
       elbow: 'down',
       grip: 0.2,
     },

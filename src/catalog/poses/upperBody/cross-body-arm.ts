@@ -4,18 +4,18 @@ import type { Scene } from '../../../types/figure';
 export const crossBodyArm: Scene = {
   cast: 'ponytail',
   base: 'either',
-  camera: { turn: 14, tilt: 5, crop: 'upper' },
+  camera: { turn: 4, tilt: 5, crop: 'upper' },
   start: { leftArm: { raise: 88, toward: -5, bend: 3 } },
   steps: [
-    { leftArm: { raise: 84, toward: -52 }, leftShoulder: { forward: 3 } },
+    { leftArm: { raise: 80, toward: -52 }, leftShoulder: { forward: 3 } },
     {
       leftArm: { toward: -66, twist: -80, bend: 14, palm: 'back' },
       leftShoulder: { forward: 6 },
       rightArm: {
         on: 'leftElbow',
-        elbow: 'down',
+        elbow: [-0.45, -1, 0], offset: [-2, 0, 1],
         palm: 'back',
-        fingers: 'up left',
+        fingers: [0.4, 1, 0],
         grip: 0.3,
       },
     },

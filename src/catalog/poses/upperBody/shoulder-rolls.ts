@@ -5,12 +5,12 @@ import { HANGING } from '../bases';
 export const shoulderRolls: Scene = {
   cast: 'curls',
   base: 'either',
-  camera: { turn: 42, tilt: 4, crop: 'upper' },
+  camera: { turn: 30, tilt: 4, crop: 'upper' },
   start: { arms: HANGING },
   steps: [
     [
       { shoulders: { forward: 4.5, lift: 2.5 } },
-      { shoulders: { forward: 1, lift: 6.5 } },
+      { shoulders: { forward: 1, lift: 5.5 } },
     ],
     { shoulders: { forward: -4.5, lift: 4 } },
     [{ shoulders: { forward: -3.5, lift: 0 } }, { shoulders: { forward: 0, lift: -1 } }],

@@ -59,12 +59,27 @@ function corner(a: number, b: number, opposite: number): number {
   return Math.acos(clamp(cosine, -1, 1)) / RADIANS;
 }
 
-/** Two-bone inverse kinematics. The elbow or knee points as near to `pole` as it can. */
+/** Swivels a pole upwards, if it must, so that its height is at least `least`. */
+function raisedPole(pole: Vector, axis: Vector, least: number): Vector {
+  if (pole.y >= least) {
+    return pole;
+  }
+  const highest = squareTo(vector(0, 1, 0), axis);
+  const share = clamp(least / highest.y, -1, 0.5);
+  return add(scale(highest, share), squareTo(pole, highest), Math.sqrt(1 - share * share));
+}
+
+/**
+ * Two-bone inverse kinematics. The elbow or knee points as near to `pole` as the floor
+ * allows.
+ */
 export function reach(kind: LimbKind, from: Vector, to: Vector, pole: Vector): Limb {
-  const span = clamp(distance(from, to), 5, kind.upper + kind.lower);
+  const span = clamp(distance(from, to), 5, kind.upper + kind.lower - 0.01);
   const up = unit(subtract(from, to));
-  const front = scale(squareTo(pole, up), kind.hinge);
   const lift = corner(kind.upper, span, kind.lower);
+  const jointLevel = from.y - up.y * kind.upper * Math.cos(lift * RADIANS);
+  const lowest = (kind.jointRadius - jointLevel) / (kind.upper * Math.sin(lift * RADIANS));
+  const front = scale(raisedPole(squareTo(pole, up), up, lowest), kind.hinge);
   const turn = compose(fromAxes(cross(up, front), up), about(-lift * kind.hinge, 0, 0));
   return hinged(kind, { at: from, turn }, 180 - corner(kind.upper, kind.lower, span));
 }

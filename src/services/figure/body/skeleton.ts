@@ -37,12 +37,16 @@ export interface LimbKind {
   side: Sign;
   upper: number;
   lower: number;
+  /** Of the elbow or knee. */
+  jointRadius: number;
   /** Knees point forward and elbows back. */
   hinge: Sign;
 }
 
-const ARM = { isArm: true, upper: 28, lower: 24, hinge: -1 } as const;
-const LEG = { isArm: false, upper: 41, lower: 39, hinge: 1 } as const;
+export const KNEE_RADIUS = 5;
+
+const ARM = { isArm: true, upper: 28, lower: 24, jointRadius: 3, hinge: -1 } as const;
+const LEG = { isArm: false, upper: 41, lower: 39, jointRadius: KNEE_RADIUS, hinge: 1 } as const;
 
 export const LIMBS: Record<LimbName, LimbKind> = {
   leftLeg: { ...LEG, side: 1 },
@@ -52,7 +56,7 @@ export const LIMBS: Record<LimbName, LimbKind> = {
 };
 
 export const ANKLE_HEIGHT = 7;
-export const KNEE_RADIUS = 5;
+
 /** The centres that a foot rocks on, from the ankle. */
 export const HEEL = vector(0, -3.9, -2.4);
 export const BALL = vector(0, -5, 12.5);

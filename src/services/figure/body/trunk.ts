@@ -17,6 +17,8 @@ export type Trunk = Record<
   number
 >;
 
+/** The left shoulder joint at rest, on the chest bone. */
+export const SHOULDER = vector(14.2, 18.5, -1);
 const LENGTHS = { pelvis: 10, waist: 15, chest: 25, neck: 9 };
 /** The neck slants by this many degrees for each centimetre that the head glides. */
 const GLIDE_SLANT = 6.5;
@@ -71,7 +73,7 @@ export function rootOf(name: LimbName, { pelvis, chest }: Spine, trunk: Trunk): 
   }
   const lift = (side > 0 ? trunk.leftLift : trunk.rightLift) + trunk.ribs * 0.8;
   const forward = side > 0 ? trunk.leftForward : trunk.rightForward;
-  // The collarbone keeps its length, so a shoulder that moves also comes inwards.
-  const out = Math.sqrt(Math.max(100, 14.8 ** 2 - lift ** 2 - forward ** 2));
-  return { at: pointOn(chest, out * side, 19.5 + lift, forward - 1), turn: chest.turn };
+  // A shoulder swings on its collarbone, so as it moves it also comes inwards.
+  const out = SHOULDER.x - (lift ** 2 + forward ** 2) / 40;
+  return { at: pointOn(chest, out * side, SHOULDER.y + lift, SHOULDER.z + forward), turn: chest.turn };
 }

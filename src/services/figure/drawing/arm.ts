@@ -1,7 +1,7 @@
 /** Draws an arm: its sleeve, its skin and its hand. */
 import { type Limb, LIMBS } from '../body/skeleton';
 import { clamp, RADIANS, type Sign } from '../body/vector';
-import { type Camera, seen, viewOf } from './camera';
+import { type Camera, project, seen, viewOf } from './camera';
 import { tone } from './colour';
 import { disc, heading, hull, strand } from './outlines';
 import { closed, open } from './path';
@@ -10,13 +10,13 @@ import { edged, merged, type Patch, type Sitter } from './sitter';
 
 type ArmName = 'leftArm' | 'rightArm';
 
-export const SHOULDER_RADIUS = 4.5;
+export const SHOULDER_RADIUS = 4.3;
 
 // prettier-ignore
 const PROFILES = {
-  sleeve: [[0, SHOULDER_RADIUS - 0.12, 0], [5, 4.6, 0], [11.5, 4.35, 0]],
-  upper: [[6, 3.9, 0], [14, 4.1, 0], [23, 3.3, 0], [28, 3.1, 0]],
-  lower: [[0, 3, 0], [6, 3.55, 0], [16, 2.3, 0], [24, 1.85, 0]],
+  sleeve: [[0, SHOULDER_RADIUS - 0.06, 0], [5, 4.35, 0], [11, 4.1, 0]],
+  upper: [[7, 3.6, 0], [14, 3.85, 0], [24, 3.05, 0], [28, 2.9, 0]],
+  lower: [[0, 2.85, 0], [6, 3.35, 0], [16, 2.2, 0], [23.4, 1.8, 0]],
 } satisfies Record<string, Profile>;
 
 /** Across the hand from the first finger, with each one's knuckle and length. */
@@ -32,7 +32,7 @@ function hand(camera: Camera, { end, curl }: Limb, side: Sign): string {
   const view = viewOf(camera, end);
   const bend = curl * RADIANS;
   const palm = [
-    disc(view.origin, 1.85),
+    disc(view.origin, 1.95),
     disc(seen(view, 0, -7.8, 1.9), 1.35),
     disc(seen(view, 0, -7.4, -1.85), 1.3),
   ];
@@ -100,7 +100,7 @@ export function drawForearm(sitter: Sitter, name: ArmName, isBehind: boolean): P
     view,
     PROFILES.lower,
     girthOf(woman),
-    isBehind ? 'round-round' : 'open-round'
+    isBehind ? 'round-round' : 'open-round', project(camera, body[name].upper.at)
   );
   const d = open(forearm) + hand(camera, body[name], LIMBS[name].side);
   return merged(d, woman.skin, shadeOfArm(sitter, name), `${name}.lower`);

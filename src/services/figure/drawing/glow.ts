@@ -78,25 +78,23 @@ function gradientOf({ x, y, radius }: Light, glow: number, ground?: string): Gra
   return { x, y, radius, stops };
 }
 
-/** A shape's first light becomes its fill. Each further one takes a copy laid over it. */
-export function withGlow(
-  patches: Patch[],
-  sitter: Sitter,
-  landmarks: Landmark[]
-): Shape[] {
+/** Each copy costs a path, so a moving picture can afford only these few. */
+const MOST_COPIES = 2;
+
+/** A shape's first light becomes its fill. A further one takes a copy laid over it. */
+export function withGlow(patches: Patch[], sitter: Sitter, landmarks: Landmark[], mostCopies = MOST_COPIES): Shape[] {
   const lights = lightsFor(sitter, landmarks);
   const { glow } = sitter.body;
   const shapes: Shape[] = [];
+  let copies = 0;
   for (const patch of patches) {
-    const { d, fill, region } = patch;
+    const { d, fill, region = '' } = patch;
     shapes.push(patch);
-    for (const light of region ? lights : []) {
-      if (light.regions.includes(region as string)) {
-        if (patch.gradient) {
-          shapes.push({ d, fill, gradient: gradientOf(light, glow) });
-        } else {
-          patch.gradient = gradientOf(light, glow, fill);
-        }
+    for (const light of lights.filter(({ regions }) => regions.includes(region))) {
+      if (!patch.gradient) {
+        patch.gradient = gradientOf(light, glow, fill);
+      } else if (copies++ < mostCopies) {
+        shapes.push({ d, fill, gradient: gradientOf(light, glow) });
       }
     }
   }

@@ -111,23 +111,20 @@ function combing(view: BoneView, style: Hairstyle): string {
   return path;
 }
 
-/** How far out from the tie, how far it has fallen, and how thick it is. */
+/** How far out from the tie, to one side and down each part lies, and how thick it is. */
 const PONYTAIL = [
-  { out: 0.9, fall: 0, radius: 1.6 },
-  { out: 1.35, fall: 0, radius: 2 },
-  { out: 1.7, fall: 6, radius: 3.6 },
-  { out: 1.55, fall: 14, radius: 2.6 },
-  { out: 1.7, fall: 23, radius: 0.2 },
+  { out: 0.9, sway: 0, fall: 0, radius: 1.8 },
+  { out: 1.45, sway: 1.5, fall: 0, radius: 2.2 },
+  { out: 1.9, sway: 8, fall: 7, radius: 3.9 },
+  { out: 1.75, sway: 8, fall: 17, radius: 2.9 },
+  { out: 1.9, sway: 10.5, fall: 27, radius: 0.2 },
 ];
 
 /** It hangs straight down, whichever way her head is, until it meets the floor. */
 function ponytail(camera: Camera, skull: Bone, tie: Vector): string {
-  const discs = PONYTAIL.map(({ out, fall, radius }) => {
-    const onFloor = Math.max(
-      0,
-      fall + radius - pointOn(skull, 0, tie.y * out, tie.z * out).y
-    );
-    const { x, y, z } = pointOn(skull, 0, tie.y * out + onFloor * 0.5, tie.z * out);
+  const discs = PONYTAIL.map(({ out, sway, fall, radius }) => {
+    const onFloor = Math.max(0, fall + radius - pointOn(skull, 0, tie.y * out, tie.z * out).y);
+    const { x, y, z } = pointOn(skull, sway, tie.y * out + onFloor * 0.3, tie.z * out);
     return disc(project(camera, vector(x, Math.max(radius, y - fall), z)), radius);
   });
   return open(strand(discs));
@@ -139,10 +136,16 @@ export function hairPaths(
   style: Hairstyle
 ): { behind: string; over: string } {
   const view = viewOf(camera, skull);
-  let behind = closed(circle(view.origin, style.radius));
+  // In profile the far side of her hair must not show beyond her nose.
+  const inset = Math.hypot(view.right.z, view.down.z) ** 6;
+  let behind = closed(circle(seen(view, 0, 0, -inset), style.radius - inset));
   let over = scalp(view, style) + combing(view, style);
   for (const tuft of style.tufts) {
-    behind += closed(circle(onBall(view, tuft, 1), tuft.radius));
+    const centre = onBall(view, tuft, 1);
+    const outline = closed(circle(centre, tuft.radius, tuft.radius > 4 ? 8 : 5));
+    const isBunInView = style.tufts.length === 1 && centre.z - view.origin.z > 3;
+    over += isBunInView ? outline : '';
+    behind += isBunInView ? '' : outline;
   }
   if (style.tie && view.near.z < -0.3) {
     over += ponytail(camera, skull, style.tie);

@@ -17,7 +17,8 @@ function favourOf(name: string): number {
 
 /** Above 0 if the first part is in front. */
 function frontness(first: Ball[], second: Ball[]): number {
-  let sum = 0;
+  // Parts that only brush each other go by their depth.
+let sum = (first[1].z - second[1].z) / CERTAIN;
   for (let i = 0; i < first.length; i++) {
     const { x, y, z, radius } = first[i];
     for (let j = 0; j < second.length; j++) {
@@ -40,11 +41,13 @@ export function layerOrder(body: Skeleton, { right, down, near }: Camera): PartN
   const names = Object.keys(bulk) as PartName[];
   const parts = names.map((name) => {
     const favour = favourOf(name);
+// Her trunk is wider than it is deep, which its balls leave out.
+const wider = name === 'trunk' ? 3 : 0;
     return bulk[name].map((one) => ({
       x: dot(one, right),
       y: dot(one, down),
       z: dot(one, near) + favour,
-      radius: one.radius,
+      radius: one.radius + wider,
     }));
   });
 

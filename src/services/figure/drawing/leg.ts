@@ -1,19 +1,20 @@
 /** Draws a leg: her leggings, and her bare ankle and foot. */
 import { BALL, HEEL, type Limb, LIMBS, toesOf } from '../body/skeleton';
 import type { Sign } from '../body/vector';
-import { type Camera, seen, viewOf } from './camera';
-import { capsule, disc, heading, hull, strand } from './outlines';
+import { type Camera, project, seen, viewOf } from './camera';
+import { disc, heading, hull, strand } from './outlines';
 import { closed, open } from './path';
 import { girthOf, type Profile, segment, shadeOf } from './segments';
 import { edged, merged, type Patch, type Sitter } from './sitter';
 
 type LegName = 'leftLeg' | 'rightLeg';
 
+export const THIGH_ROOT = { radius: 8.9, forward: -1.2 };
+
 // prettier-ignore
 const PROFILES = {
-  thigh: [[0, 8.3, 0], [9, 8.6, 0], [24, 6.8, 0.3], [36, 5.1, 0], [41, 4.9, 0]],
-  shin: [[0, 4.9, 0], [4, 4.8, 0], [12, 5.5, -0.8], [23, 3.9, -0.3], [30, 3.2, 0]],
-  ankle: [[26, 3.2, 0], [35, 2.5, 0], [39, 2.7, 0]],
+  thigh: [[0, THIGH_ROOT.radius, THIGH_ROOT.forward], [7, 8.8, -0.8], [22, 7.1, 0.2], [38, 4.9, 0], [41, 4.8, 0]],
+  shin: [[0, 4.8, 0], [4, 4.7, 0], [12, 5.4, -0.7], [23, 3.8, -0.3], [30, 3.15, 0]],
 } satisfies Record<string, Profile>;
 
 /** From the big toe outwards. */
@@ -29,6 +30,8 @@ function foot(camera: Camera, leg: Limb, side: Sign): string {
   const view = viewOf(camera, leg.end);
   const toes = viewOf(camera, toesOf(leg));
   const heel = seen(view, 0, HEEL.y, HEEL.z);
+  const shin = viewOf(camera, leg.lower);
+  const ankle = [disc(seen(shin, 0, -28, 0), 3.1), disc(seen(shin, 0, -36.5, 0), 2.4), disc(seen(view, 0, -3.6, -1.8), 3.2)];
   const body = [
     disc(heel, 2.9),
     disc(seen(view, 0, -0.8, 1.4), 2.7),
@@ -36,8 +39,7 @@ function foot(camera: Camera, leg: Limb, side: Sign): string {
     disc(seen(view, 2.7 * side, BALL.y - 0.4, BALL.z - 0.8), 1.6),
   ];
   let path =
-    closed(hull(body, heading(heel, seen(view, 0, HEEL.y, BALL.z)), 12)) +
-    closed(capsule(view.origin, 2.6, heel, 3));
+    closed(hull(body, heading(heel, seen(view, 0, HEEL.y, BALL.z)), 12)) + open(strand(ankle));
   for (const { out, length, radius } of TOES) {
     const root = disc(seen(toes, out * side * 0.9, radius - 1.4, -0.5), radius + 0.4);
     path += open(
@@ -68,18 +70,13 @@ export function drawShin(sitter: Sitter, name: LegName, isBehind: boolean): Patc
   const { body, camera, woman } = sitter;
   const view = viewOf(camera, body[name].lower);
   const shade = shadeOfLeg(sitter, name);
-  const girth = girthOf(woman);
+  
   const region = `${name}.lower`;
-  const bare =
-    open(segment(view, PROFILES.ankle, girth, 'open-round')) +
-    foot(camera, body[name], LIMBS[name].side);
-  const skin = merged(bare, woman.skin, shade, region);
-  const cloth = edged(
-    open(segment(view, PROFILES.shin, girth, isBehind ? 'round-hem' : 'open-hem')),
-    woman.leggings,
-    shade,
-    region
-  );
+  const bare = foot(camera, body[name], LIMBS[name].side);
+const skin = merged(bare, woman.skin, shade, region);
+  const ends = isBehind ? 'round-hem' : 'open-hem';
+  const outline = segment(view, PROFILES.shin, girthOf(woman), ends, project(camera, body[name].upper.at));
+  const cloth = edged(open(outline), woman.leggings, shade, region);
   const pointsAtViewer = view.near.y < -0.75;
   return pointsAtViewer ? [cloth, ...skin] : [...skin, cloth];
 }

@@ -17,6 +17,10 @@ export function heading(from: Point, to: Point): Point {
     : { x: 0, y: 1 };
 }
 
+export function partWay(from: Point, to: Point, share: number): Point {
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+}
+
 /** A point `ahead` along a heading, and `aside` to its left. */
 export function beside(from: Point, along: Point, ahead: number, aside: number): Point {
   return {
@@ -48,8 +52,8 @@ export function capsule(
   );
 }
 
-export const circle = (centre: Point, radius: number): Point[] =>
-  capsule(centre, radius, centre, radius);
+export const circle = (centre: Point, radius: number, sides = 8): Point[] =>
+  hull([disc(centre, radius)], { x: 1, y: 0 }, sides);
 
 /** A finger, a toe or a lock of hair: open at the first disc and round at the last. */
 export function strand(discs: Disc[]): Point[] {

@@ -10,6 +10,8 @@ export interface Ring {
   front: Vector;
   /** The way that the stack runs. */
   up: Point;
+  /** How far its front hangs down, as a neckline does. */
+  sag: number;
 }
 
 /** `back` and `front` are z on the bone. The front edge lies `dip` lower than the centre. */
@@ -31,16 +33,17 @@ export function ring(
       y: down.z * depth - down.y * dip,
       z: near.z * depth - near.y * dip,
     },
-    up: { x: right.y, y: down.y },
+    up: { x: right.y, y: down.y }, sag: 0,
   };
 }
 
-function onRing({ centre, side, front }: Ring, angle: number, size: number): Point {
+function onRing({ centre, side, front, up, sag }: Ring, angle: number, size: number): Point {
   const ofSide = Math.cos(angle) * size;
   const ofFront = Math.sin(angle) * size;
+  const drop = ofFront > 0 ? sag * ofFront * ofFront : 0;
   return {
-    x: centre.x + side.x * ofSide + front.x * ofFront,
-    y: centre.y + side.y * ofSide + front.y * ofFront,
+    x: centre.x + side.x * ofSide + front.x * ofFront - up.x * drop,
+    y: centre.y + side.y * ofSide + front.y * ofFront - up.y * drop,
   };
 }
 

@@ -3,7 +3,7 @@ import type { Limb } from '../body/skeleton';
 import { clamp, dot, subtract, unit } from '../body/vector';
 import { type BoneView, type Camera, seen } from './camera';
 import type { Woman } from './cast';
-import { beside, cap, heading } from './outlines';
+import { beside, cap, heading, partWay } from './outlines';
 import type { Point } from './path';
 
 /** How far down the bone, the radius there, and how far forward the muscle sits. */
@@ -23,12 +23,26 @@ export function shadeOf(camera: Camera, limb: Limb, twin: Limb): number {
   );
 }
 
+/** Inside a bend, starts the line near the fold instead of deep within the bone above. */
+function shortenCrease(left: Point[], right: Point[], above: Point, along: Point, radius: number): void {
+  const sine = above.x * along.y - above.y * along.x;
+  const cosine = above.x * along.x + above.y * along.y;
+  const inner = sine > 0 ? right : left;
+  const [start, next, goal] = inner;
+  const length = Math.hypot(goal.x - start.x, goal.y - start.y) + 0.01;
+  const share = Math.min(0.6, (0.8 * radius * Math.abs(sine)) / (1.01 + cosine) / length);
+  inner[0] = partWay(start, goal, share);
+  if (share * length > Math.hypot(next.x - start.x, next.y - start.y)) {
+    inner[1] = inner[0];
+  }
+}
+
+/** `parent` is the joint above, for a forearm or a shin. */
 export function segment(
   view: BoneView,
   profile: Profile,
   girth: number,
-  ends: Ends
-): Point[] {
+  ends: Ends, parent?: Point): Point[] {
   const along = heading(view.origin, seen(view, 0, -1, 0));
   const left: Point[] = [];
   const right: Point[] = [];
@@ -40,6 +54,9 @@ export function segment(
     radius = station[1] * girth;
     left.push(beside(centre, along, 0, radius));
     right.unshift(beside(centre, along, 0, -radius));
+  }
+  if (parent && !ends.startsWith('round')) {
+    shortenCrease(left, right, heading(parent, view.origin), along, profile[0][1] * girth);
   }
   const root = ends.startsWith('round')
     ? cap(view.origin, { x: -along.x, y: -along.y }, profile[0][1] * girth)

@@ -1,12 +1,14 @@
 /** Draws her hips, her top and her neck. */
 import { turnBetween } from '../body/rotation';
 import type { Bone, Limb } from '../body/skeleton';
+import { SHOULDER } from '../body/trunk';
 import { clamp, type Sign } from '../body/vector';
 import { SHOULDER_RADIUS } from './arm';
 import { type BoneView, type Camera, project, seen, viewOf } from './camera';
 import { tone } from './colour';
-import { capsule, circle } from './outlines';
-import { closed, open } from './path';
+import { THIGH_ROOT } from './leg';
+import { capsule, disc, heading, hull, partWay } from './outlines';
+import { closed, open, straight } from './path';
 import { edge, nearHalf, ring, type Ring, whole } from './rings';
 import { girthOf } from './segments';
 import { type Patch, type Sitter } from './sitter';
@@ -16,22 +18,24 @@ function jointView(camera: Camera, below: Bone, above: Bone): BoneView {
   return viewOf(camera, { at: above.at, turn: turnBetween(below.turn, above.turn, 0.5) });
 }
 
+/** One skin from her waistband round the tops of both thighs and her seat. */
 function hips({ body, camera, woman }: Sitter, waistband: Ring): string {
   const view = viewOf(camera, body.pelvis);
-  const more = woman.build * 1.6;
-  const rings = [
-    ring(view, -9.5, 6, -6, 2),
-    ring(view, -7, 16 + more, -11.5 - more, 6),
-    ring(view, 1.5, 17 + more, -12.6 - more, 8.2 + more),
-    waistband,
+  const girth = girthOf(woman);
+  const [left] = edge([waistband], 1);
+  const [right] = edge([waistband], -1);
+  const discs = [
+    disc(left, 0),
+    disc(right, 0),
+    disc(seen(view, 6.5, -1, -3.6), 8.7 * girth),
+    disc(seen(view, -6.5, -1, -3.6), 8.7 * girth),
+    ...[body.leftLeg, body.rightLeg].map(({ upper }) =>
+      disc(seen(viewOf(camera, upper), 0, 0, THIGH_ROOT.forward), THIGH_ROOT.radius * girth + 0.1)),
   ];
-  const band = edge([waistband], 1).concat(edge([waistband], -1));
-  return (
-    closed(edge(rings, 1).concat(band, edge(rings, -1))) +
-    closed(whole(waistband)) +
-    closed(circle(seen(view, 7, -1.2, -2.2), 8.7 + more * 0.7)) +
-    closed(circle(seen(view, -7, -1.2, -2.2), 8.7 + more * 0.7))
-  );
+  const down = heading(waistband.centre, view.origin);
+  // The hull rounds the waistband's corners off, so a panel squares them again.
+  const below = [right, left].map(({ x, y }) => ({ x: x + down.x * 6, y: y + down.y * 6 }));
+  return closed(hull(discs, down, 16)) + straight([left, right, ...below]) + closed(whole(waistband));
 }
 
 function shoulder(
@@ -43,74 +47,56 @@ function shoulder(
   const joint = project(camera, arm.upper.at);
   return closed(
     capsule(
-      seen(chest, 4.5 * side, 19.4, -1),
-      6.6,
+      seen(chest, 5 * side, 19.6, -1.4), 5.2,
       joint,
       SHOULDER_RADIUS * girthOf(woman)
     )
   );
 }
 
-/** Soft creases under her bust and along her shoulder blades show which way she faces. */
-function creases({ body, camera, woman }: Sitter, chest: BoneView): string {
-  const { near } = chest;
-  const front = 9.4 + woman.build * 2 + body.ribs;
+/** Her shoulder blades go with her shoulders, and show that this is her back. */
+function blades({ body, camera }: Sitter, chest: BoneView): string {
+  const { near, origin } = chest;
   let path = '';
   for (let side = -1; side <= 1; side += 2) {
-    if (near.z + near.x * side * 0.7 > 0.35) {
-      const inner = seen(chest, 2.6 * side, 7.4, front);
-      const outer = seen(chest, 11 * side, 8.2, front - 4);
-      path += open([
-        inner,
-        seen(chest, 7.4 * side, 4.6, front - 1),
-        outer,
-        outer,
-        seen(chest, 7.4 * side, 2.8, front - 1.4),
-        inner,
-      ]);
-    } else if (near.x * side * 0.5 - near.z > 0.5) {
-      // A blade goes most of the way with its shoulder.
+    if (near.x * side * 0.5 - near.z > 0.6) {
       const joint = project(camera, (side > 0 ? body.leftArm : body.rightArm).upper.at);
-      const rest = seen(chest, 14.8 * side, 19.5, -1);
-      const { x, y, z } = chest.origin;
-      const blade = {
-        ...chest,
-        origin: { x: x + joint.x - rest.x, y: y + (joint.y - rest.y) / 2, z },
-      };
+      const rest = seen(chest, SHOULDER.x * side, SHOULDER.y, SHOULDER.z);
+      const moved = { x: origin.x + joint.x - rest.x, y: origin.y + (joint.y - rest.y) / 2, z: 0 };
+      const blade = { ...chest, origin: moved };
       const top = seen(blade, 5.4 * side, 18.5, -7);
-      const tip = seen(blade, 8.6 * side, 8.5, -7);
-      path += open([
-        top,
-        seen(blade, 3.4 * side, 10, -8),
-        tip,
-        tip,
-        seen(blade, 5.4 * side, 11, -8),
-        top,
-      ]);
+      const tip = seen(blade, 8.2 * side, 9, -7);
+      path += open([top, seen(blade, 3.8 * side, 11, -8), tip, tip, seen(blade, 4.9 * side, 11.6, -8), top]);
     }
   }
   return path;
 }
 
+/** A sweep of shade down one side of her waist gives her body its roundness. */
+function waistShade([waistband, waist, ribs, bust]: Ring[]): string {
+  const outer = edge([waistband, waist, ribs, bust], -1);
+  const start = partWay(outer[0], outer[1], 0.5);
+  return open([
+    start, outer[1], outer[2], outer[3], outer[3],
+    partWay(outer[2], waist.centre, 0.3),
+    partWay(outer[1], ribs.centre, 0.5),
+    start,
+  ]);
+}
+
 function neck({ body, camera, woman }: Sitter, neckline: Ring): Patch[] {
   const view = viewOf(camera, body.neck);
   const head = viewOf(camera, body.head);
-  const radius = 3.9 + woman.build * 0.5;
-  const middle = ring(view, 6, radius, -radius, radius, 0.8);
+  const radius = 3.7 + woman.build * 0.5;
+  const middle = ring(view, 6.5, radius, -radius, radius, 0.8);
   const top = ring(head, 3, radius + 0.3, -radius - 0.8, radius);
   const rings = [
     neckline,
-    ring(view, 1.6, radius + 0.2, -radius - 0.2, radius + 0.4, 1.6),
+    ring(view, 1.8, radius + 0.4, -radius - 0.2, radius + 0.2, 1.6),
     middle,
     top,
   ];
-  const underChin = ring(
-    view,
-    5,
-    radius,
-    -radius,
-    radius,
-    2.6 * clamp(view.near.z + 1, 0, 1)
+  const underChin = ring(view, 6, radius, -radius, radius, 2.8 * clamp(view.near.z + 1, 0, 1)
   );
   const shaded = [underChin, middle, top];
   return [
@@ -141,12 +127,11 @@ export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
   );
   const bust = ring(
     chest,
-    10,
-    13.4 + more * 0.7 + ribs * 1.2,
+    9, 13.2 + more * 0.7 + ribs * 1.2,
     -9.2 - more / 3,
     12.6 + more + ribs * 1.6
   );
-  const neckline = ring(chest, 22.9, 7, -5.8, 6.2 + more / 4, 3.6);
+  const neckline = { ...ring(chest, 24.3, 7.6, -5.8, 6.6 + more / 3, 2.6), sag: 2.8 };
   const rings = [
     waistband,
     ring(
@@ -164,26 +149,25 @@ export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
       8 + more + belly + ribs * 1.8
     ),
     bust,
-    ring(chest, 17.5, 13.4, -8.8, 8.8 + more / 2 + ribs, 1.6),
+    ring(chest, 17.5, 12.6, -9, 9.4 + more / 2 + ribs, 2.4),
     neckline,
   ];
-  const top =
-    closed(
+  const underNeck = seen(viewOf(camera, body.neck), 0, 2.5, 0);
+const top = closed(
       edge(rings, 1).concat(
-        edge([neckline], 1),
-        edge([neckline], -1),
+        edge([neckline], 1), underNeck, underNeck, edge([neckline], -1),
         edge(rings, -1),
         nearHalf(waistband)
       )
     ) +
-    closed(whole(ring(chest, 10, 12.8 + more * 0.7, -8.6, 11 + more))) +
+    closed(whole(ring(chest, 10, 12.4 + more * 0.7, -8.6, 10.6 + more)))  +
     shoulder(sitter, chest, body.leftArm, 1) +
     shoulder(sitter, chest, body.rightArm, -1);
   return {
     clothes: [
       { d: hips(sitter, waistband), fill: tone(woman.leggings), region: 'hips' },
       { d: top, fill: tone(woman.top), region: 'top' },
-      { d: creases(sitter, chest), fill: woman.top.line, opacity: 0.5 },
+      { d: waistShade(rings) + blades(sitter, chest), fill: woman.top.line, opacity: 0.28 },
     ],
     neck: neck(sitter, neckline),
   };

@@ -19,7 +19,7 @@ import { open, straight, UNITS } from '../drawing/path';
 
 const POINTS = 12;
 /** In a picture of her whole body. A close-up scales them down. */
-const SIZES = { shortest: 22, longest: 48, loop: 62, clearance: 6, head: 5, width: 1.75 };
+const SIZES = { shortest: 22, longest: 48, loop: 62, clearance: 7, head: 4.8, width: 1.55 };
 
 function lengthOf(path: Vector[]): number {
   return path
@@ -45,6 +45,11 @@ const centreOf = (path: Vector[]): Vector =>
     1 / path.length
   );
 
+function smoothed(path: Vector[]): Vector[] {
+  return path.map((point, index) =>
+    index && path[index + 1] ? between(point, between(path[index - 1], path[index + 1], 0.5), 0.5) : point);
+}
+
 /** Keeps the end of a long path, enlarges a short one, and leaves a gap in a loop. */
 function readable(path: Vector[], size: number): Vector[] {
   const length = lengthOf(path);
@@ -53,9 +58,10 @@ function readable(path: Vector[], size: number): Vector[] {
   const points = Array.from({ length: POINTS }, (_, index) =>
     pointAlong(path, length - kept + (kept * index) / (POINTS - 1))
   );
-  const centre = centreOf(points);
+  const smooth = smoothed(smoothed(points));
+  const centre = centreOf(smooth);
   const zoom = Math.max(1, ((isLoop ? SIZES.loop : SIZES.shortest) * size) / kept);
-  return points.map((point) => between(centre, point, zoom));
+  return smooth.map((point) => between(centre, point, zoom));
 }
 
 /** The shortest shift that clears everything, leaning away from `middle`. */

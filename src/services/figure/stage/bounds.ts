@@ -22,10 +22,14 @@ export function boxAround(discs: Disc[]): Box {
 
 /** Room for the fullest of the hairstyles. */
 export const hairBall = ({ head }: Skeleton): Ball =>
-  ball(pointOn(head, 0, 16.5, -5.5), 8.5);
+  ball(pointOn(head, 0, 16.5, -6), 8);
 
 export function allBalls(body: Skeleton): Ball[] {
-  return [...Object.values(bulkOf(body)).flat(), hairBall(body)];
+  const joints = [
+    ...[body.leftArm, body.rightArm].map(({ upper }) => ball(upper.at, 5)),
+    ...[body.leftLeg, body.rightLeg].map(({ upper }) => ball(upper.at, 9.5)),
+  ];
+  return [...Object.values(bulkOf(body)).flat(), ...joints, hairBall(body)];
 }
 
 export function flattened(camera: Camera, balls: Ball[]): Disc[] {

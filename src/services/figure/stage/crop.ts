@@ -7,7 +7,7 @@ import type { Camera } from '../drawing/camera';
 import type { Disc } from '../drawing/outlines';
 import { allBalls, type Box, boxAround, flattened, hairBall } from './bounds';
 
-export interface Framing {
+interface Framing {
   box: Box;
   cutEdge?: CutEdge;
 }
@@ -26,7 +26,7 @@ export function subjectOf(body: Skeleton, crop: Crop): Ball[] {
       return [...head, ball(body.chest.at, 0)];
     case 'upper':
       return [
-        ball(body.waist.at, 2),
+        ball(body.waist.at, 3),
         ...allBalls(body).filter((one) => dot(subtract(one, body.waist.at), up) > 6),
       ];
     case 'legs':
@@ -37,7 +37,7 @@ export function subjectOf(body: Skeleton, crop: Crop): Ball[] {
         bulk.trunk[0],
       ];
     case 'feet':
-      return shins;
+      return shins.map((one) => ball(one, one.radius + 4));
     case 'whole':
       return allBalls(body);
   }
@@ -59,30 +59,33 @@ function padded({ left, top, right, bottom }: Box): Box {
   };
 }
 
-export function framingFor(
-  crop: Crop,
-  camera: Camera,
-  bodies: Skeleton[],
-  arrows: Disc[],
-  props: Disc[]
-): Framing {
-  const her = flattened(camera, bodies.flatMap(allBalls));
+function subjectBox(crop: Crop, camera: Camera, bodies: Skeleton[], others: Disc[]): Box {
+  const balls = bodies.flatMap((body) => subjectOf(body, crop));
+  return boxAround([...flattened(camera, balls), ...others]);
+}
+
+/** On a stage, whatever a close-up leaves out simply runs off the edges. */
+export function stageBox(crop: Crop, camera: Camera, bodies: Skeleton[], arrows: Disc[], props: Disc[]): Box {
+  return padded(subjectBox(crop, camera, bodies, crop === 'whole' ? [...arrows, ...props] : arrows));
+}
+
+/**
+ * A still may be narrower than its card, so a close-up cuts her at one edge only, and
+ * takes in everything short of that edge.
+ */
+export function stillFraming(crop: Crop, camera: Camera, body: Skeleton, arrows: Disc[], props: Disc[]): Framing {
+  const her = flattened(camera, allBalls(body));
   const everything = [...her, ...arrows, ...props];
   if (crop === 'whole') {
     return { box: padded(boxAround(everything)) };
   }
-  // A close-up cuts her at one edge only, and takes in everything short of that edge.
-  const subject = boxAround([
-    ...flattened(
-      camera,
-      bodies.flatMap((body) => subjectOf(body, crop))
-    ),
-    ...arrows,
-  ]);
+  const subject = subjectBox(crop, camera, [body], arrows);
   const cutEdge = edgeCut(subject, boxAround([...her, ...arrows]));
   const outwards = cutEdge === 'bottom' || cutEdge === 'right' ? 1 : -1;
   const axis = cutEdge === 'left' || cutEdge === 'right' ? 'x' : 'y';
-  const cut = subject[cutEdge] + 3 * outwards;
+  // Feet hang from the top of a square thumbnail, so they need enough leg to fill it.
+  const { left, right, bottom } = boxAround(everything);
+  const cut = cutEdge === 'top' ? Math.min(subject.top - 3, bottom - 0.8 * (right - left)) : subject[cutEdge] + 4 * outwards;
   const shown = everything.filter((one) => (one[axis] - cut) * outwards < one.radius);
   return { box: { ...padded(boxAround(shown)), [cutEdge]: cut }, cutEdge };
 }

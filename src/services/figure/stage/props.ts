@@ -3,7 +3,7 @@ import type { Place, Props, Shape } from '../../../types/figure';
 import type { Ball } from '../body/bulk';
 import { CHAIR, chairBone, pointOnWall, towardWall, type Wall } from '../body/furniture';
 import type { Skeleton } from '../body/skeleton';
-import { add, between, dot, subtract, vector, type Vector } from '../body/vector';
+import { add, dot, subtract, vector, type Vector } from '../body/vector';
 import { unrotate } from '../body/rotation';
 import { type Camera, project, seen, viewOf } from '../drawing/camera';
 import { MAT, ROOM, WOOD } from '../drawing/colour';
@@ -27,7 +27,7 @@ const polygon = (points: Point[]): string => `${straight(points)}z`;
 
 function shadow(camera: Camera, standing: Disc[]): Scenery {
   const { left, right, top, bottom } = boxAround(standing);
-  const halfWidth = (right - left) * 0.56 + 9;
+  const halfWidth = (right - left) * 0.53 + 7;
   const halfHeight = Math.max((bottom - top) * 0.62 + 2, halfWidth * camera.near.y * 0.7);
   const points = circle({ x: 0, y: 0 }, 1).map(({ x, y }) => ({
     x: (left + right) / 2 + x * halfWidth,
@@ -43,8 +43,8 @@ function shadow(camera: Camera, standing: Disc[]): Scenery {
 function mat(camera: Camera, balls: Ball[], wall?: Wall): Scenery {
   const plan = boxAround(
     balls
-      .filter(({ y }) => y < 30)
-      .map(({ x, z, radius }) => ({ x, y: z, radius: radius + 4 }))
+      .filter(({ y }) => y < 36)
+      .map(({ x, z, radius }) => ({ x, y: z, radius: radius + 6 }))
   );
   const left = Math.min(plan.left, -28);
   const right = Math.max(plan.right, 28);
@@ -128,12 +128,11 @@ function chair(camera: Camera, props: Props, hips: Vector): Scenery & { feet: Di
   // The chair's back hides her only when it stands squarely between her and the viewer.
   const isBehindChair = unrotate(bone.turn, subtract(hips, bone.at)).z < backZ;
   const isHidden = view.near.z * (isBehindChair ? 1 : -1) > 0.55;
-  const inFront = isHidden ? [...back, ...(isBehindChair ? base : [])] : [];
-  const legMiddles = legs.map(([foot, joint]) => between(foot, joint, 0.5));
+  const inFront = isHidden ? [...back, ...(isBehindChair ? base : base.slice(0, 1))] : [];
   return {
     behind: [...back, ...base].filter((shape) => !inFront.includes(shape)),
     inFront,
-    extent: [...legs.flat(), ...legMiddles, ...rail].map((point) => disc(point, 2)),
+    extent: [...legs.flat(), ...rail].map((point) => disc(point, 2)),
     feet: legs.map(([foot]) => disc(foot, 0)),
   };
 }
