@@ -22,7 +22,8 @@ const { values: options, positionals: names } = parseArgs({
   options: {
     dark: { type: 'boolean' },
     film: { type: 'boolean' },
-    blind: { type: 'boolean' }, where: { type: 'boolean' },
+    blind: { type: 'boolean' },
+    where: { type: 'boolean' },
   },
 });
 
@@ -87,13 +88,13 @@ const lettersFor = (index: number): string =>
 
 /** The steps without their names, in another order, and the answers apart from them. */
 async function writeBlindLists(pictured: Drawing[]): Promise<void> {
-  const written = shuffle(pictured);
-  const steps = written.map(
+  const listed = shuffle(pictured);
+  const steps = listed.map(
     ({ movement }, index) => `${lettersFor(index)}: ${movement.steps.join(' ')}\n`
   );
   const key = pictured.map(
     (drawing, index) =>
-      `${index + 1} ${lettersFor(written.indexOf(drawing))} ${drawing.movement.id}\n`
+      `${index + 1} ${lettersFor(listed.indexOf(drawing))} ${drawing.movement.id}\n`
   );
   await writeFile(`${FOLDER}/steps.txt`, steps.join(''));
   await writeFile(`${FOLDER}/key.txt`, key.join(''));
@@ -104,7 +105,9 @@ function printJoints({ movement, scene }: Drawing): void {
   const { track } = animationFor(scene);
   track.forEach((_, step) => {
     const body = skeletonAt(track, { step, progress: 1, round: 0 });
-    console.log(`${movement.id} step ${step + 1}: hips ${written(body.pelvis.at)} neck ${written(body.neck.at)}`);
+    console.log(
+      `${movement.id} step ${step + 1}: hips ${written(body.pelvis.at)} neck ${written(body.neck.at)}`
+    );
     for (const name of LIMB_NAMES) {
       const { upper, lower, end } = body[name];
       console.log(`  ${name}`, ...[upper, lower, end].map(({ at }) => written(at)));
@@ -123,8 +126,9 @@ async function main(): Promise<void> {
     drawings.flatMap(faultsOf).forEach((fault) => console.log(fault));
   }
   if (options.where) {
- drawings.forEach(printJoints); }
-const rows = drawings.map((drawing, index) => ({
+    drawings.forEach(printJoints);
+  }
+  const rows = drawings.map((drawing, index) => ({
     label: options.blind ? `${index + 1}` : drawing.movement.id,
     pictures: picturesOf(drawing),
   }));

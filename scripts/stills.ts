@@ -6,7 +6,6 @@ import { dirname } from 'node:path';
 import { format, resolveConfig } from 'prettier';
 import sharp from 'sharp';
 
-
 import { BUDGET } from './figure/budget';
 import { type Drawing, drawingsFor } from './figure/drawings';
 import {
@@ -14,7 +13,8 @@ import {
   fingerprintsPath,
   poseBytes,
   savedFingerprints,
-  stillOf, stillPath,
+  stillOf,
+  stillPath,
 } from './figure/still';
 
 /** The best quality that fits. */

@@ -83,8 +83,11 @@ function mismatches(
       'base is "either" exactly when the position is',
     ],
     [position === 'either' || drawnProp === prop, `the prop must be ${prop ?? 'absent'}`],
-    [!props.wall || dot(towardWall(props.wall), camera.near) < ROUNDING, 'the camera is behind the wall'],
-[scene.glow.length > 0, 'it needs a glow'],
+    [
+      !props.wall || dot(towardWall(props.wall), camera.near) < ROUNDING,
+      'the camera is behind the wall',
+    ],
+    [scene.glow.length > 0, 'it needs a glow'],
     [
       arrows[scene.keyStep - 1]?.length > 0,
       'keyStep must be a written step that has an arrow',

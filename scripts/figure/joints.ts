@@ -8,7 +8,14 @@ import {
   LIMBS,
   type Skeleton,
 } from '../../src/services/figure/body/skeleton';
-import { angleBetween, cross, dot, RADIANS, squareTo, vector } from '../../src/services/figure/body/vector';
+import {
+  angleBetween,
+  cross,
+  dot,
+  RADIANS,
+  squareTo,
+  vector,
+} from '../../src/services/figure/body/vector';
 
 /** One thing that is wrong in one frame. Of each topic, only the worst is reported. */
 export interface Finding {
@@ -70,7 +77,7 @@ function limbFindings(body: Skeleton, name: LimbName): Finding[] {
   const root: Bone = kind.isArm ? body.chest : body.pelvis;
   const { forward, twist, bend, ...end } = anglesOf(kind, root, limb);
   const upper = relative(root.turn, limb.upper.turn);
-const along = rotate(upper, 0, -1, 0);
+  const along = rotate(upper, 0, -1, 0);
   const behind = degreesOf(-along.z, Math.hypot(along.x, along.y));
   if (kind.isArm) {
     return [
@@ -104,15 +111,24 @@ const along = rotate(upper, 0, -1, 0);
   // A bent hip's twist is measured as it is when sitting: from the line through both hips.
   const level = squareTo(vector(1, 0, 0), along);
   const hinge = rotate(upper, 1, 0, 0);
-  const seatedTwist = degreesOf(dot(cross(hinge, level), along) * kind.side, dot(hinge, level));
+  const seatedTwist = degreesOf(
+    dot(cross(hinge, level), along) * kind.side,
+    dot(hinge, level)
+  );
   const toes = rotate(end, 0, 0, 1);
   const across = rotate(end, 1, 0, 0);
   return [
     within(`${name} knee bend`, bend, [0, 160], 'move the foot further from the hip'),
     within(`${name} hip bend`, forward, [-40, 150], 'change the bend of the pelvis'),
-    within(`${name} hip opening`, opening, [-50, 80], 'bring the knee nearer to her front'),
     within(
-      `${name} hip twist`, forward > 45 ? seatedTwist : twist,
+      `${name} hip opening`,
+      opening,
+      [-50, 80],
+      'bring the knee nearer to her front'
+    ),
+    within(
+      `${name} hip twist`,
+      forward > 45 ? seatedTwist : twist,
       [-60, 100],
       'the knee bends the wrong way, so set "knee"'
     ),

@@ -21,11 +21,22 @@ export function stillOf(scene: Scene): { svg: string; cutEdge?: CutEdge } {
   const animation = animationFor(scene);
   const { track, camera, arrowExtents, scenery } = animation;
   const moment = keyMoment(scene);
-  const { box, cutEdge } = stillFraming(scene.camera.crop ?? 'whole', camera, skeletonAt(track, moment), arrowExtents[moment.step], scenery.extent);
+  const { box, cutEdge } = stillFraming(
+    scene.camera.crop ?? 'whole',
+    camera,
+    skeletonAt(track, moment),
+    arrowExtents[moment.step],
+    scenery.extent
+  );
   const width = box.right - box.left;
   const height = box.bottom - box.top;
   const zoom = Math.min(LARGEST.width / width, LARGEST.height / height);
-  const svg = pictureSvg({ ...animation, box }, moment, Math.round(width * zoom), Math.round(height * zoom));
+  const svg = pictureSvg(
+    { ...animation, box },
+    moment,
+    Math.round(width * zoom),
+    Math.round(height * zoom)
+  );
   return { svg, cutEdge };
 }
 

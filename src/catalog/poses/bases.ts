@@ -82,7 +82,8 @@ export const BASES: Record<BaseName, Base> = {
     pose: {
       hips: { y: 17 },
       pelvis: { bend: -90, turn: -90 },
-      waist: { lean: 3 }, head: { lean: -10 },
+      waist: { lean: 3 },
+      head: { lean: -10 },
       leftArm: { floor: [-36, -40], fingers: 'back right', elbow: 'up forward' },
       rightArm: { at: [-22, 3, -66], palm: 'down', elbow: [0.3, -0.1, -1] },
       leftLeg: { at: [-2, 13, 56], knee: [-1, -0.15, 0], point: 15 },

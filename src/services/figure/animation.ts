@@ -25,15 +25,17 @@ export interface Animation {
   scenery: Scenery;
   /** The arrows to show during each written step. */
   arrows: Shape[][];
- arrowExtents: Disc[][];
- /** What the stage must show. */
- box: Box;
+  arrowExtents: Disc[][];
+  /** What the stage must show. */
+  box: Box;
 }
 
 const ARROW_SIZE: Record<Crop, number> = {
   whole: 1,
   legs: 0.75,
-  upper: 0.6, neck: 0.45, feet: 0.55,
+  upper: 0.6,
+  neck: 0.45,
+  feet: 0.55,
 };
 
 export function skeletonAt(track: Track, moment: StepMoment): Skeleton {
@@ -92,12 +94,14 @@ export function animationFor(scene: Scene, either: EitherBase = 'standing'): Ani
   const camera = cameraFor(scene.camera);
   const track = trackFor(scene, base, props);
   const bodies = track.flatMap((_, step) =>
-    bodiesThrough(track, step, step ? 5 : 0).slice(1)
+    bodiesThrough(track, step, step ? 4 : 0).slice(1)
   );
   const scenery = sceneryFor(props, camera, bodies);
   const paths = arrowPaths(scene, track, camera, ARROW_SIZE[crop]);
-  const arrowExtents = paths.map((ofStep) => ofStep.flat().map((point) => disc(point, 1)));
-return {
+  const arrowExtents = paths.map((ofStep) =>
+    ofStep.flat().map((point) => disc(point, 1))
+  );
+  return {
     scene,
     props,
     track,
@@ -107,7 +111,7 @@ return {
       ofStep.length ? [arrowShape(ofStep, ARROW_SIZE[crop])] : []
     ),
     arrowExtents,
- box: stageBox(crop, camera, bodies, arrowExtents.flat(), scenery.extent),
+    box: stageBox(crop, camera, bodies, arrowExtents.flat(), scenery.extent),
   };
 }
 

@@ -6,7 +6,12 @@ export const bellyBreathing: Scene = {
   base: 'either',
   camera: { turn: 48, tilt: 4, crop: 'upper' },
   start: {
-    rightArm: { on: 'chest', offset: [-2, -1, 2.5], fingers: [1, 0.5, 0], elbow: 'down out' },
+    rightArm: {
+      on: 'chest',
+      offset: [-2, -1, 2.5],
+      fingers: [1, 0.5, 0],
+      elbow: 'down out',
+    },
     leftArm: { on: 'belly', elbow: 'out' },
   },
   steps: [

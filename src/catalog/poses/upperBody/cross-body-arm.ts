@@ -13,7 +13,8 @@ export const crossBodyArm: Scene = {
       leftShoulder: { forward: 6 },
       rightArm: {
         on: 'leftElbow',
-        elbow: [-0.45, -1, 0], offset: [-2, 0, 1],
+        elbow: [-0.45, -1, 0],
+        offset: [-2, 0, 1],
         palm: 'back',
         fingers: [0.4, 1, 0],
         grip: 0.3,

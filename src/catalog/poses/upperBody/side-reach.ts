@@ -8,7 +8,13 @@ export const sideReach: Scene = {
   camera: { turn: 0, tilt: 4, crop: 'upper' },
   start: {
     leftArm: HANGING,
-    rightArm: { on: 'rightHip', elbow: 'out', fingers: [0.6, -0.5, 0.7], palm: [0.7, -0.4, -0.6], offset: [0, 3, 3] },
+    rightArm: {
+      on: 'rightHip',
+      elbow: 'out',
+      fingers: [0.6, -0.5, 0.7],
+      palm: [0.7, -0.4, -0.6],
+      offset: [0, 3, 3],
+    },
   },
   steps: [
     { leftArm: { raise: 168, toward: 85, twist: 85, bend: 12 } },

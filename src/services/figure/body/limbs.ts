@@ -66,7 +66,11 @@ function raisedPole(pole: Vector, axis: Vector, least: number): Vector {
   }
   const highest = squareTo(vector(0, 1, 0), axis);
   const share = clamp(least / highest.y, -1, 0.5);
-  return add(scale(highest, share), squareTo(pole, highest), Math.sqrt(1 - share * share));
+  return add(
+    scale(highest, share),
+    squareTo(pole, highest),
+    Math.sqrt(1 - share * share)
+  );
 }
 
 /**
@@ -78,7 +82,8 @@ export function reach(kind: LimbKind, from: Vector, to: Vector, pole: Vector): L
   const up = unit(subtract(from, to));
   const lift = corner(kind.upper, span, kind.lower);
   const jointLevel = from.y - up.y * kind.upper * Math.cos(lift * RADIANS);
-  const lowest = (kind.jointRadius - jointLevel) / (kind.upper * Math.sin(lift * RADIANS));
+  const lowest =
+    (kind.jointRadius - jointLevel) / (kind.upper * Math.sin(lift * RADIANS));
   const front = scale(raisedPole(squareTo(pole, up), up, lowest), kind.hinge);
   const turn = compose(fromAxes(cross(up, front), up), about(-lift * kind.hinge, 0, 0));
   return hinged(kind, { at: from, turn }, 180 - corner(kind.upper, kind.lower, span));

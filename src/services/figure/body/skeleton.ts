@@ -46,7 +46,13 @@ export interface LimbKind {
 export const KNEE_RADIUS = 5;
 
 const ARM = { isArm: true, upper: 28, lower: 24, jointRadius: 3, hinge: -1 } as const;
-const LEG = { isArm: false, upper: 41, lower: 39, jointRadius: KNEE_RADIUS, hinge: 1 } as const;
+const LEG = {
+  isArm: false,
+  upper: 41,
+  lower: 39,
+  jointRadius: KNEE_RADIUS,
+  hinge: 1,
+} as const;
 
 export const LIMBS: Record<LimbName, LimbKind> = {
   leftLeg: { ...LEG, side: 1 },

@@ -75,5 +75,8 @@ export function rootOf(name: LimbName, { pelvis, chest }: Spine, trunk: Trunk): 
   const forward = side > 0 ? trunk.leftForward : trunk.rightForward;
   // A shoulder swings on its collarbone, so as it moves it also comes inwards.
   const out = SHOULDER.x - (lift ** 2 + forward ** 2) / 40;
-  return { at: pointOn(chest, out * side, SHOULDER.y + lift, SHOULDER.z + forward), turn: chest.turn };
+  return {
+    at: pointOn(chest, out * side, SHOULDER.y + lift, SHOULDER.z + forward),
+    turn: chest.turn,
+  };
 }

@@ -100,7 +100,8 @@ export function drawForearm(sitter: Sitter, name: ArmName, isBehind: boolean): P
     view,
     PROFILES.lower,
     girthOf(woman),
-    isBehind ? 'round-round' : 'open-round', project(camera, body[name].upper.at)
+    isBehind ? 'round-round' : 'open-round',
+    project(camera, body[name].upper.at)
   );
   const d = open(forearm) + hand(camera, body[name], LIMBS[name].side);
   return merged(d, woman.skin, shadeOfArm(sitter, name), `${name}.lower`);

@@ -82,7 +82,12 @@ function gradientOf({ x, y, radius }: Light, glow: number, ground?: string): Gra
 const MOST_COPIES = 2;
 
 /** A shape's first light becomes its fill. A further one takes a copy laid over it. */
-export function withGlow(patches: Patch[], sitter: Sitter, landmarks: Landmark[], mostCopies = MOST_COPIES): Shape[] {
+export function withGlow(
+  patches: Patch[],
+  sitter: Sitter,
+  landmarks: Landmark[],
+  mostCopies = MOST_COPIES
+): Shape[] {
   const lights = lightsFor(sitter, landmarks);
   const { glow } = sitter.body;
   const shapes: Shape[] = [];

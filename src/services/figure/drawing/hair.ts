@@ -123,7 +123,10 @@ const PONYTAIL = [
 /** It hangs straight down, whichever way her head is, until it meets the floor. */
 function ponytail(camera: Camera, skull: Bone, tie: Vector): string {
   const discs = PONYTAIL.map(({ out, sway, fall, radius }) => {
-    const onFloor = Math.max(0, fall + radius - pointOn(skull, 0, tie.y * out, tie.z * out).y);
+    const onFloor = Math.max(
+      0,
+      fall + radius - pointOn(skull, 0, tie.y * out, tie.z * out).y
+    );
     const { x, y, z } = pointOn(skull, sway, tie.y * out + onFloor * 0.3, tie.z * out);
     return disc(project(camera, vector(x, Math.max(radius, y - fall), z)), radius);
   });

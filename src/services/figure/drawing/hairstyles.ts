@@ -35,7 +35,10 @@ const tuft = (bearing: Bearing, out: number, radius: number): Ball =>
   ball(scale(direction(bearing), out), radius);
 
 const ROUND_THE_EAR = line(
-  [66, -2], [78, -20], [88, -14], [104, -24],
+  [66, -2],
+  [78, -20],
+  [88, -14],
+  [104, -24],
   [122, -46],
   [156, -54]
 );
@@ -48,7 +51,8 @@ function hairline(...overTheBrow: Bearing[]): Vector[] {
 function puff(): Ball[] {
   const centre = scale(direction([180, 66]), 11);
   const curls = line(
-    [0, 90], [50, 35],
+    [0, 90],
+    [50, 35],
     [120, 25],
     [180, 35],
     [240, 25],
@@ -69,10 +73,13 @@ export const HAIRSTYLES: Record<CastName, Hairstyle> = {
   topknot: {
     radius: 9.5,
     hairline: hairline(
-      [-50, 10], [-22, 16], [4, 27],
+      [-50, 10],
+      [-22, 16],
+      [4, 27],
       [16, 38],
       [16, 38],
-      [30, 22], [52, 11]
+      [30, 22],
+      [52, 11]
     ),
     combing: [
       line([10, 48], [-14, 32], [-42, 22], [-70, 14]),
@@ -95,7 +102,15 @@ export const HAIRSTYLES: Record<CastName, Hairstyle> = {
   },
   silver: {
     radius: 9.7,
-    hairline: hairline([-52, 10], [-36, 22], [-24, 38], [-24, 38], [-6, 27], [24, 20], [50, 12]),
+    hairline: hairline(
+      [-52, 10],
+      [-36, 22],
+      [-24, 38],
+      [-24, 38],
+      [-6, 27],
+      [24, 20],
+      [50, 12]
+    ),
     combing: [
       line([-16, 46], [10, 36], [46, 26], [84, 14], [128, 18]),
       line([-18, 60], [30, 58], [84, 44], [130, 38]),
@@ -107,7 +122,14 @@ export const HAIRSTYLES: Record<CastName, Hairstyle> = {
   ponytail: {
     radius: 9.4,
     hairline: hairline(
-      [-52, 9], [-30, 18], [-9, 26], [0, 36], [0, 36], [9, 26], [30, 18], [52, 9]
+      [-52, 9],
+      [-30, 18],
+      [-9, 26],
+      [0, 36],
+      [0, 36],
+      [9, 26],
+      [30, 18],
+      [52, 9]
     ),
     combing: paired(
       line([12, 44], [38, 26], [76, 18], [124, 26]),

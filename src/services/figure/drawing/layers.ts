@@ -6,6 +6,8 @@ import type { Camera } from './camera';
 
 /** Outweighs any overlap. */
 const CERTAIN = 1000;
+/** Parts whose second balls are this far apart cannot overlap. */
+const OUT_OF_REACH = 56;
 
 /** Centimetres in its favour: a hand resting on her shows, and hips cover the thighs. */
 function favourOf(name: string): number {
@@ -18,7 +20,10 @@ function favourOf(name: string): number {
 /** Above 0 if the first part is in front. */
 function frontness(first: Ball[], second: Ball[]): number {
   // Parts that only brush each other go by their depth.
-let sum = (first[1].z - second[1].z) / CERTAIN;
+  let sum = (first[1].z - second[1].z) / CERTAIN;
+  if (Math.hypot(first[1].x - second[1].x, first[1].y - second[1].y) > OUT_OF_REACH) {
+    return sum;
+  }
   for (let i = 0; i < first.length; i++) {
     const { x, y, z, radius } = first[i];
     for (let j = 0; j < second.length; j++) {
@@ -41,8 +46,8 @@ export function layerOrder(body: Skeleton, { right, down, near }: Camera): PartN
   const names = Object.keys(bulk) as PartName[];
   const parts = names.map((name) => {
     const favour = favourOf(name);
-// Her trunk is wider than it is deep, which its balls leave out.
-const wider = name === 'trunk' ? 3 : 0;
+    // Her trunk is wider than it is deep, which its balls leave out.
+    const wider = name === 'trunk' ? 3 : 0;
     return bulk[name].map((one) => ({
       x: dot(one, right),
       y: dot(one, down),

@@ -31,7 +31,11 @@ function foot(camera: Camera, leg: Limb, side: Sign): string {
   const toes = viewOf(camera, toesOf(leg));
   const heel = seen(view, 0, HEEL.y, HEEL.z);
   const shin = viewOf(camera, leg.lower);
-  const ankle = [disc(seen(shin, 0, -28, 0), 3.1), disc(seen(shin, 0, -36.5, 0), 2.4), disc(seen(view, 0, -3.6, -1.8), 3.2)];
+  const ankle = [
+    disc(seen(shin, 0, -28, 0), 3.1),
+    disc(seen(shin, 0, -36.5, 0), 2.4),
+    disc(seen(view, 0, -3.6, -1.8), 3.2),
+  ];
   const body = [
     disc(heel, 2.9),
     disc(seen(view, 0, -0.8, 1.4), 2.7),
@@ -39,7 +43,8 @@ function foot(camera: Camera, leg: Limb, side: Sign): string {
     disc(seen(view, 2.7 * side, BALL.y - 0.4, BALL.z - 0.8), 1.6),
   ];
   let path =
-    closed(hull(body, heading(heel, seen(view, 0, HEEL.y, BALL.z)), 12)) + open(strand(ankle));
+    closed(hull(body, heading(heel, seen(view, 0, HEEL.y, BALL.z)), 12)) +
+    open(strand(ankle));
   for (const { out, length, radius } of TOES) {
     const root = disc(seen(toes, out * side * 0.9, radius - 1.4, -0.5), radius + 0.4);
     path += open(
@@ -70,12 +75,18 @@ export function drawShin(sitter: Sitter, name: LegName, isBehind: boolean): Patc
   const { body, camera, woman } = sitter;
   const view = viewOf(camera, body[name].lower);
   const shade = shadeOfLeg(sitter, name);
-  
+
   const region = `${name}.lower`;
   const bare = foot(camera, body[name], LIMBS[name].side);
-const skin = merged(bare, woman.skin, shade, region);
+  const skin = merged(bare, woman.skin, shade, region);
   const ends = isBehind ? 'round-hem' : 'open-hem';
-  const outline = segment(view, PROFILES.shin, girthOf(woman), ends, project(camera, body[name].upper.at));
+  const outline = segment(
+    view,
+    PROFILES.shin,
+    girthOf(woman),
+    ends,
+    project(camera, body[name].upper.at)
+  );
   const cloth = edged(open(outline), woman.leggings, shade, region);
   const pointsAtViewer = view.near.y < -0.75;
   return pointsAtViewer ? [cloth, ...skin] : [...skin, cloth];

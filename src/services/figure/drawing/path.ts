@@ -17,26 +17,43 @@ export const UNITS = 32;
  */
 const HALF_UNITS = UNITS / 2;
 
+/** Turning numbers into text is the costliest part of a frame, so each is done once. */
+const LONGEST_KEPT = 1200;
+const TEXTS = Array.from({ length: 2 * LONGEST_KEPT }, (_, index) =>
+  index < LONGEST_KEPT ? `${index - LONGEST_KEPT}` : ` ${index - LONGEST_KEPT}`
+);
+
 function spline(points: Point[], isClosed: boolean): string {
+  const { round } = Math;
   const count = points.length;
-  const xs: number[] = [];
-  const ys: number[] = [];
-  for (let index = 0; index < count + (isClosed ? 2 : 0); index++) {
-    const point = points[index % count];
-    xs[index] = Math.round(point.x * HALF_UNITS);
-    ys[index] = Math.round(point.y * HALF_UNITS);
+  const last = isClosed ? count + 1 : count - 1;
+  let beforeX = round(points[0].x * HALF_UNITS);
+  let beforeY = round(points[0].y * HALF_UNITS);
+  let controlX = round(points[1].x * HALF_UNITS);
+  let controlY = round(points[1].y * HALF_UNITS);
+  if (!isClosed) {
+    // An open path starts on its first point, as if a control lay beyond it.
+    beforeX += beforeX - controlX;
+    beforeY += beforeY - controlY;
   }
-  let x = xs[0] + xs[isClosed ? 1 : 0];
-  let y = ys[0] + ys[isClosed ? 1 : 0];
-  let path = `M${x} ${y}q${2 * xs[1] - x} ${2 * ys[1] - y}`;
-  const last = xs.length - 1;
+  let path = `M${beforeX + controlX} ${beforeY + controlY}q${controlX - beforeX} ${controlY - beforeY}`;
   for (let index = 2; index <= last; index++) {
-    const partner = index === last && !isClosed ? last : index - 1;
-    const byX = xs[index] + xs[partner] - x;
-    const byY = ys[index] + ys[partner] - y;
-    path += (index === 3 ? 't' : byX < 0 ? '' : ' ') + byX + (byY < 0 ? '' : ' ') + byY;
-    x += byX;
-    y += byY;
+    const point = points[index % count];
+    let nextX = round(point.x * HALF_UNITS);
+    let nextY = round(point.y * HALF_UNITS);
+    if (index === last && !isClosed) {
+      nextX += nextX - controlX;
+      nextY += nextY - controlY;
+    }
+    if (index === 3) {
+      path += 't';
+    }
+    path += TEXTS[nextX - beforeX + LONGEST_KEPT] ?? ` ${nextX - beforeX}`;
+    path += TEXTS[nextY - beforeY + LONGEST_KEPT] ?? ` ${nextY - beforeY}`;
+    beforeX = controlX;
+    beforeY = controlY;
+    controlX = nextX;
+    controlY = nextY;
   }
   return path;
 }

@@ -33,11 +33,16 @@ export function ring(
       y: down.z * depth - down.y * dip,
       z: near.z * depth - near.y * dip,
     },
-    up: { x: right.y, y: down.y }, sag: 0,
+    up: { x: right.y, y: down.y },
+    sag: 0,
   };
 }
 
-function onRing({ centre, side, front, up, sag }: Ring, angle: number, size: number): Point {
+function onRing(
+  { centre, side, front, up, sag }: Ring,
+  angle: number,
+  size: number
+): Point {
   const ofSide = Math.cos(angle) * size;
   const ofFront = Math.sin(angle) * size;
   const drop = ofFront > 0 ? sag * ofFront * ofFront : 0;

@@ -24,7 +24,13 @@ export function shadeOf(camera: Camera, limb: Limb, twin: Limb): number {
 }
 
 /** Inside a bend, starts the line near the fold instead of deep within the bone above. */
-function shortenCrease(left: Point[], right: Point[], above: Point, along: Point, radius: number): void {
+function shortenCrease(
+  left: Point[],
+  right: Point[],
+  above: Point,
+  along: Point,
+  radius: number
+): void {
   const sine = above.x * along.y - above.y * along.x;
   const cosine = above.x * along.x + above.y * along.y;
   const inner = sine > 0 ? right : left;
@@ -42,7 +48,9 @@ export function segment(
   view: BoneView,
   profile: Profile,
   girth: number,
-  ends: Ends, parent?: Point): Point[] {
+  ends: Ends,
+  parent?: Point
+): Point[] {
   const along = heading(view.origin, seen(view, 0, -1, 0));
   const left: Point[] = [];
   const right: Point[] = [];
@@ -56,7 +64,13 @@ export function segment(
     right.unshift(beside(centre, along, 0, -radius));
   }
   if (parent && !ends.startsWith('round')) {
-    shortenCrease(left, right, heading(parent, view.origin), along, profile[0][1] * girth);
+    shortenCrease(
+      left,
+      right,
+      heading(parent, view.origin),
+      along,
+      profile[0][1] * girth
+    );
   }
   const root = ends.startsWith('round')
     ? cap(view.origin, { x: -along.x, y: -along.y }, profile[0][1] * girth)

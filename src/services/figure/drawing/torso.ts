@@ -30,12 +30,23 @@ function hips({ body, camera, woman }: Sitter, waistband: Ring): string {
     disc(seen(view, 6.5, -1, -3.6), 8.7 * girth),
     disc(seen(view, -6.5, -1, -3.6), 8.7 * girth),
     ...[body.leftLeg, body.rightLeg].map(({ upper }) =>
-      disc(seen(viewOf(camera, upper), 0, 0, THIGH_ROOT.forward), THIGH_ROOT.radius * girth + 0.1)),
+      disc(
+        seen(viewOf(camera, upper), 0, 0, THIGH_ROOT.forward),
+        THIGH_ROOT.radius * girth + 0.1
+      )
+    ),
   ];
   const down = heading(waistband.centre, view.origin);
   // The hull rounds the waistband's corners off, so a panel squares them again.
-  const below = [right, left].map(({ x, y }) => ({ x: x + down.x * 6, y: y + down.y * 6 }));
-  return closed(hull(discs, down, 16)) + straight([left, right, ...below]) + closed(whole(waistband));
+  const below = [right, left].map(({ x, y }) => ({
+    x: x + down.x * 6,
+    y: y + down.y * 6,
+  }));
+  return (
+    closed(hull(discs, down, 16)) +
+    straight([left, right, ...below]) +
+    closed(whole(waistband))
+  );
 }
 
 function shoulder(
@@ -47,7 +58,8 @@ function shoulder(
   const joint = project(camera, arm.upper.at);
   return closed(
     capsule(
-      seen(chest, 5 * side, 19.6, -1.4), 5.2,
+      seen(chest, 5 * side, 19.6, -1.4),
+      5.2,
       joint,
       SHOULDER_RADIUS * girthOf(woman)
     )
@@ -62,11 +74,22 @@ function blades({ body, camera }: Sitter, chest: BoneView): string {
     if (near.x * side * 0.5 - near.z > 0.6) {
       const joint = project(camera, (side > 0 ? body.leftArm : body.rightArm).upper.at);
       const rest = seen(chest, SHOULDER.x * side, SHOULDER.y, SHOULDER.z);
-      const moved = { x: origin.x + joint.x - rest.x, y: origin.y + (joint.y - rest.y) / 2, z: 0 };
+      const moved = {
+        x: origin.x + joint.x - rest.x,
+        y: origin.y + (joint.y - rest.y) / 2,
+        z: 0,
+      };
       const blade = { ...chest, origin: moved };
       const top = seen(blade, 5.4 * side, 18.5, -7);
       const tip = seen(blade, 8.2 * side, 9, -7);
-      path += open([top, seen(blade, 3.8 * side, 11, -8), tip, tip, seen(blade, 4.9 * side, 11.6, -8), top]);
+      path += open([
+        top,
+        seen(blade, 3.8 * side, 11, -8),
+        tip,
+        tip,
+        seen(blade, 4.9 * side, 11.6, -8),
+        top,
+      ]);
     }
   }
   return path;
@@ -77,7 +100,11 @@ function waistShade([waistband, waist, ribs, bust]: Ring[]): string {
   const outer = edge([waistband, waist, ribs, bust], -1);
   const start = partWay(outer[0], outer[1], 0.5);
   return open([
-    start, outer[1], outer[2], outer[3], outer[3],
+    start,
+    outer[1],
+    outer[2],
+    outer[3],
+    outer[3],
     partWay(outer[2], waist.centre, 0.3),
     partWay(outer[1], ribs.centre, 0.5),
     start,
@@ -96,7 +123,13 @@ function neck({ body, camera, woman }: Sitter, neckline: Ring): Patch[] {
     middle,
     top,
   ];
-  const underChin = ring(view, 6, radius, -radius, radius, 2.8 * clamp(view.near.z + 1, 0, 1)
+  const underChin = ring(
+    view,
+    6,
+    radius,
+    -radius,
+    radius,
+    2.8 * clamp(view.near.z + 1, 0, 1)
   );
   const shaded = [underChin, middle, top];
   return [
@@ -127,7 +160,8 @@ export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
   );
   const bust = ring(
     chest,
-    9, 13.2 + more * 0.7 + ribs * 1.2,
+    9,
+    13.2 + more * 0.7 + ribs * 1.2,
     -9.2 - more / 3,
     12.6 + more + ribs * 1.6
   );
@@ -153,21 +187,29 @@ export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
     neckline,
   ];
   const underNeck = seen(viewOf(camera, body.neck), 0, 2.5, 0);
-const top = closed(
+  const top =
+    closed(
       edge(rings, 1).concat(
-        edge([neckline], 1), underNeck, underNeck, edge([neckline], -1),
+        edge([neckline], 1),
+        underNeck,
+        underNeck,
+        edge([neckline], -1),
         edge(rings, -1),
         nearHalf(waistband)
       )
     ) +
-    closed(whole(ring(chest, 10, 12.4 + more * 0.7, -8.6, 10.6 + more)))  +
+    closed(whole(ring(chest, 10, 12.4 + more * 0.7, -8.6, 10.6 + more))) +
     shoulder(sitter, chest, body.leftArm, 1) +
     shoulder(sitter, chest, body.rightArm, -1);
   return {
     clothes: [
       { d: hips(sitter, waistband), fill: tone(woman.leggings), region: 'hips' },
       { d: top, fill: tone(woman.top), region: 'top' },
-      { d: waistShade(rings) + blades(sitter, chest), fill: woman.top.line, opacity: 0.28 },
+      {
+        d: waistShade(rings) + blades(sitter, chest),
+        fill: woman.top.line,
+        opacity: 0.28,
+      },
     ],
     neck: neck(sitter, neckline),
   };

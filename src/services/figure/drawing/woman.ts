@@ -21,7 +21,11 @@ function drawLimbPart(sitter: Sitter, part: PartName, order: PartName[]): Patch[
   return isUpper ? drawThigh(sitter, name) : drawShin(sitter, name, isBehind);
 }
 
-export function drawWoman(sitter: Sitter, glow: Landmark[], mostCopies?: number): Shape[] {
+export function drawWoman(
+  sitter: Sitter,
+  glow: Landmark[],
+  mostCopies?: number
+): Shape[] {
   const { body, camera } = sitter;
   const { clothes, neck } = drawTorso(sitter);
   const { hairBehind, face, overFace } = drawHead(sitter);
@@ -38,5 +42,8 @@ export function drawWoman(sitter: Sitter, glow: Landmark[], mostCopies?: number)
   });
   return withGlow(
     patches.filter(({ d }) => d),
-    sitter, glow, mostCopies);
+    sitter,
+    glow,
+    mostCopies
+  );
 }

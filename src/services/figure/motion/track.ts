@@ -28,7 +28,11 @@ function waypointsOf(step: Step): { waypoints: Waypoint[]; laps: number } {
   return { waypoints: Object.keys(step).length ? [step] : [], laps: 0 };
 }
 
-export function trackFor(scene: Scene, base: Base, props: Props): Track {
+export function trackFor(
+  scene: Pick<Scene, 'start' | 'steps' | 'keyStep'>,
+  base: Base,
+  props: Props
+): Track {
   const start = changed(changed(EMPTY_POSE, base.pose), scene.start ?? {});
   let pose = start;
   const passages = scene.steps.map((step, index) => {

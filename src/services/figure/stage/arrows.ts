@@ -15,11 +15,18 @@ import {
 import { type Camera, project } from '../drawing/camera';
 import { ARROW } from '../drawing/colour';
 import { beside, type Disc, heading } from '../drawing/outlines';
-import { open, straight, UNITS } from '../drawing/path';
+import { open, type Point, straight, UNITS } from '../drawing/path';
 
 const POINTS = 12;
 /** In a picture of her whole body. A close-up scales them down. */
-const SIZES = { shortest: 22, longest: 48, loop: 62, clearance: 7, head: 4.8, width: 1.55 };
+const SIZES = {
+  shortest: 22,
+  longest: 48,
+  loop: 62,
+  clearance: 7,
+  head: 4.8,
+  width: 1.55,
+};
 
 function lengthOf(path: Vector[]): number {
   return path
@@ -47,7 +54,10 @@ const centreOf = (path: Vector[]): Vector =>
 
 function smoothed(path: Vector[]): Vector[] {
   return path.map((point, index) =>
-    index && path[index + 1] ? between(point, between(path[index - 1], path[index + 1], 0.5), 0.5) : point);
+    index && path[index + 1]
+      ? between(point, between(path[index - 1], path[index + 1], 0.5), 0.5)
+      : point
+  );
 }
 
 /** Keeps the end of a long path, enlarges a short one, and leaves a gap in a loop. */
@@ -73,6 +83,17 @@ function clearShift(
   clearance: number
 ): Vector {
   const away = heading(middle, centreOf(path));
+  const probes = path.filter((_, index) => index % 2 || !index);
+  const lowest = Math.max(...path.map(({ y }) => y));
+  function blocks({ x, y, radius }: Disc, shift: Point): boolean {
+    return probes.some(
+      (probe) =>
+        (probe.x + shift.x - x) ** 2 + (probe.y + shift.y - y) ** 2 <
+        (radius + clearance) ** 2
+    );
+  }
+  // Whatever blocked a direction before most likely blocks it still.
+  const blockers = new Map<number, Disc | undefined>();
   for (let length = 0; length < 70; length += 2) {
     for (const turn of [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6]) {
       const angle = (turn * Math.PI) / 6;
@@ -82,17 +103,15 @@ function clearShift(
         Math.cos(angle) * length,
         Math.sin(angle) * length
       );
-      const isClear = path.every(
-        ({ x, y }) =>
-          y + shift.y < floor &&
-          obstacles.every(
-            (one) =>
-              Math.hypot(x + shift.x - one.x, y + shift.y - one.y) >
-              one.radius + clearance
-          )
-      );
-      if (isClear) {
-        return vector(shift.x, shift.y, 0);
+      const before = blockers.get(turn);
+      if (lowest + shift.y < floor && !(before && blocks(before, shift))) {
+        blockers.set(
+          turn,
+          obstacles.find((one) => blocks(one, shift))
+        );
+        if (!blockers.get(turn)) {
+          return vector(shift.x, shift.y, 0);
+        }
       }
     }
   }

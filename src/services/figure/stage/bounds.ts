@@ -21,8 +21,7 @@ export function boxAround(discs: Disc[]): Box {
 }
 
 /** Room for the fullest of the hairstyles. */
-export const hairBall = ({ head }: Skeleton): Ball =>
-  ball(pointOn(head, 0, 16.5, -6), 8);
+export const hairBall = ({ head }: Skeleton): Ball => ball(pointOn(head, 0, 16.5, -6), 8);
 
 export function allBalls(body: Skeleton): Ball[] {
   const joints = [

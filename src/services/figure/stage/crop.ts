@@ -65,15 +65,29 @@ function subjectBox(crop: Crop, camera: Camera, bodies: Skeleton[], others: Disc
 }
 
 /** On a stage, whatever a close-up leaves out simply runs off the edges. */
-export function stageBox(crop: Crop, camera: Camera, bodies: Skeleton[], arrows: Disc[], props: Disc[]): Box {
-  return padded(subjectBox(crop, camera, bodies, crop === 'whole' ? [...arrows, ...props] : arrows));
+export function stageBox(
+  crop: Crop,
+  camera: Camera,
+  bodies: Skeleton[],
+  arrows: Disc[],
+  props: Disc[]
+): Box {
+  return padded(
+    subjectBox(crop, camera, bodies, crop === 'whole' ? [...arrows, ...props] : arrows)
+  );
 }
 
 /**
  * A still may be narrower than its card, so a close-up cuts her at one edge only, and
  * takes in everything short of that edge.
  */
-export function stillFraming(crop: Crop, camera: Camera, body: Skeleton, arrows: Disc[], props: Disc[]): Framing {
+export function stillFraming(
+  crop: Crop,
+  camera: Camera,
+  body: Skeleton,
+  arrows: Disc[],
+  props: Disc[]
+): Framing {
   const her = flattened(camera, allBalls(body));
   const everything = [...her, ...arrows, ...props];
   if (crop === 'whole') {
@@ -85,7 +99,10 @@ export function stillFraming(crop: Crop, camera: Camera, body: Skeleton, arrows:
   const axis = cutEdge === 'left' || cutEdge === 'right' ? 'x' : 'y';
   // Feet hang from the top of a square thumbnail, so they need enough leg to fill it.
   const { left, right, bottom } = boxAround(everything);
-  const cut = cutEdge === 'top' ? Math.min(subject.top - 3, bottom - 0.8 * (right - left)) : subject[cutEdge] + 4 * outwards;
+  const cut =
+    cutEdge === 'top'
+      ? Math.min(subject.top - 3, bottom - 0.8 * (right - left))
+      : subject[cutEdge] + 4 * outwards;
   const shown = everything.filter((one) => (one[axis] - cut) * outwards < one.radius);
   return { box: { ...padded(boxAround(shown)), [cutEdge]: cut }, cutEdge };
 }

@@ -1,0 +1,83 @@
+import { animationFor, drawnSeconds, isMirrored, skeletonAt } from '../animation';
+import { distance } from '../body/vector';
+import { project } from '../drawing/camera';
+import { layerOrder } from '../drawing/layers';
+
+const sceneWith = (fields) => ({
+  cast: 'topknot',
+  base: 'standing',
+  camera: { turn: 0 },
+  steps: [{}],
+  keyStep: 2,
+  glow: [],
+  arrows: [],
+  ...fields,
+});
+const bodyAt = ({ track }, step, progress, round = 0) =>
+  skeletonAt(track, { step, progress, round });
+
+test.each([0, 180])('seen from %d°, the side being played is on that side', (turn) => {
+  const animation = animationFor(sceneWith({ camera: { turn } }));
+  const { x } = project(animation.camera, bodyAt(animation, 0, 1).leftArm.end.at);
+  const shownAt = (side) => (isMirrored(animation.scene, side) ? -x : x);
+  expect(shownAt('left')).toBeLessThan(0);
+  expect(shownAt('right')).toBeGreaterThan(0);
+});
+
+test('a free arm swings out on an arc', () => {
+  const animation = animationFor(
+    sceneWith({ steps: [{ leftArm: { raise: 170, toward: 90 } }] })
+  );
+  expect(bodyAt(animation, 1, 0.5).leftArm.end.at.x).toBeGreaterThan(60);
+});
+
+test('four quarter poses make a round circle', () => {
+  const circle = [
+    [8, 0],
+    [0, -8],
+    [-8, 0],
+    [0, 8],
+  ].map(([x, z]) => ({ hips: { x, z } }));
+  const animation = animationFor(
+    sceneWith({ start: circle[3], steps: [{ circle, laps: 2 }] })
+  );
+  for (let progress = 0; progress <= 1; progress += 0.03) {
+    const { x, z } = bodyAt(animation, 1, progress).pelvis.at;
+    expect(Math.hypot(x, z)).toBeCloseTo(8, 1);
+  }
+});
+
+test('a new round carries on from where the last one ended', () => {
+  const animation = animationFor(
+    sceneWith({ steps: [{ waist: { lean: 20 } }, { waist: { lean: -20 } }] })
+  );
+  expect(
+    distance(bodyAt(animation, 2, 1).head.at, bodyAt(animation, 1, 0, 1).head.at)
+  ).toBeCloseTo(0);
+});
+
+test.each([
+  ['belly', 0, true],
+  ['lowerBack', 0, false],
+  ['lowerBack', 180, true],
+])('a hand on her %s, seen from %d°, is in front of her: %s', (on, turn, isInFront) => {
+  const animation = animationFor(
+    sceneWith({ camera: { turn }, start: { leftArm: { on } } })
+  );
+  const order = layerOrder(bodyAt(animation, 0, 1), animation.camera);
+  expect(order.indexOf('leftArm.lower') > order.indexOf('trunk')).toBe(isInFront);
+});
+
+test('the drawn time moves at most 30 times a second, and not during a still step', () => {
+  const animation = animationFor(sceneWith({ steps: [{ head: { lean: 20 } }, {}] }));
+  const timing = { rhythm: 'hold', beats: [2, 2] };
+  const framesFrom = (start) =>
+    new Set(
+      Array.from({ length: 100 }, (_, tick) =>
+        drawnSeconds(animation, timing, start + tick / 104)
+      )
+    ).size;
+  expect(framesFrom(0.5)).toBe(30);
+  expect(framesFrom(2.5)).toBe(1);
+  expect(framesFrom(9)).toBe(1);
+});
