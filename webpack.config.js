@@ -35,6 +35,7 @@ module.exports = (_env, { mode }) => {
           loader: 'babel-loader',
           options: {
             configFile: false,
+            sourceType: 'unambiguous',
             envName: mode,
             presets: [
               [

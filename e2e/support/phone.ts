@@ -1,6 +1,6 @@
 /** Drives the app in a page as she would, and the phone around it through the stand-ins. */
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { ACTIVITY_EVENT } from '../../dev/standIns/activity';
 import { BACK_EVENT } from '../../dev/standIns/backButton';
@@ -51,6 +51,7 @@ export class Phone {
 
   /** Kills the app and opens it again. */
   async reopen() {
+    await this.idle();
     await this.page.reload();
   }
 
@@ -69,6 +70,36 @@ export class Phone {
 
   async openTab(name: string) {
     await this.tap(name, 'tab');
+  }
+
+  /** The names of all the rows of a long list, which draws only those in view. */
+  async scrollThrough(rows: Locator) {
+    const names = new Set<string>();
+    let before;
+    do {
+      before = names.size;
+      const drawn = await rows.evaluateAll((elements) => {
+        const top = (element) => element.getBoundingClientRect().top;
+        elements
+          .sort((a, b) => top(a) - top(b))
+          .at(-1)
+          .scrollIntoView();
+        return elements.map(({ ariaLabel }) => ariaLabel);
+      });
+      drawn.forEach((name) => names.add(name));
+      await this.idle();
+    } while (names.size > before);
+    return [...names];
+  }
+
+  /** Waits until the page has drawn and saved what it was working on. */
+  async idle() {
+    // Of the page's timers, only the scheduler's are not under the test's clock.
+    await this.page.evaluate(async () => {
+      for (let turn = 0; turn < 4; turn++) {
+        await scheduler.postTask(() => {}, { priority: 'background', delay: 50 });
+      }
+    });
   }
 
   async answer(name: string) {

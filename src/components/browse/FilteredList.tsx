@@ -1,5 +1,4 @@
 /** A list under its filters and a count. The filters scroll away, to leave small screens room. */
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { NO_FILTERS } from '../../services/search/filters';
 import { contentColumn, spacing } from '../../theme';
 import { AppText, Button, EmptyState } from '../ui';
+import { LongList } from '../ui/LongList';
 import { FilterBar, type FilterBarProps } from './FilterBar';
 
 interface Props<Entry> extends FilterBarProps {
@@ -36,13 +36,10 @@ export function FilteredList<Entry extends { id: string }>({
   );
 
   return (
-    <FlashList
+    <LongList
       data={entries}
       renderItem={renderItem}
       keyExtractor={idOf}
-      keyboardShouldPersistTaps="handled"
-      // New results start from the top; they do not follow the row that was first.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
           <FilterBar {...bar} />

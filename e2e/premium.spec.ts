@@ -1,0 +1,94 @@
+import { builtinRoutines } from '../src/catalog';
+import { expect, test } from './support';
+import { buildRoutine, openRoutine } from './support/routines';
+
+const { title } = builtinRoutines.find(({ premium }) => premium);
+const lockedRow = new RegExp(`^${title},.*locked$`);
+
+async function openPaywall(phone, switches = {}) {
+  await phone.openToday(switches);
+  await openRoutine(phone, title);
+  await expect(phone.control('Lissom Premium', 'heading')).toBeVisible();
+}
+
+async function expectUnlocked(phone) {
+  await phone.tap(new RegExp(`^${title},`));
+  await expect(phone.control('Start')).toBeVisible();
+}
+
+test('Acceptance 12: Restore', async ({ phone }) => {
+  await openPaywall(phone);
+  await phone.tap('Restore purchases');
+  await expect(phone.text('no Lissom subscription to restore')).toBeVisible();
+
+  await phone.flip({ subscription: 'yearly' });
+  await phone.tap('Restore purchases');
+  await expectUnlocked(phone);
+});
+
+test('a purchase returns her to where she was, unlocked', async ({ phone }) => {
+  await openPaywall(phone);
+  await phone.tap('$2.99 a week, Weekly', 'radio');
+  await expect(phone.text('billed $2.99 a week. It renews automatically')).toBeVisible();
+  await phone.expectAccessible();
+  await phone.tap('Subscribe');
+  await expectUnlocked(phone);
+
+  await phone.tap('Back');
+  await phone.openTab('Settings');
+  await expect(phone.text('Paid until 14 January 2027')).toBeVisible();
+  await phone.expectAccessible();
+});
+
+test('a purchase that does not go through says why and changes nothing', async ({
+  phone,
+}) => {
+  await openPaywall(phone);
+  await expect(phone.control(/a year/, 'radio')).toBeChecked();
+  for (const [store, words] of Object.entries({
+    cancelled: 'was cancelled',
+    refused: 'refused the purchase',
+    pending: 'waiting for approval',
+    fail: 'couldn’t reach the store',
+  })) {
+    await phone.flip({ store });
+    await phone.tap('Subscribe');
+    await expect(phone.text(words)).toBeVisible();
+  }
+  await phone.tap('Close');
+  await expect(phone.control(lockedRow)).toBeVisible();
+});
+
+test('a slow store says so, and its late answer still counts', async ({ phone }) => {
+  await openPaywall(phone, { store: 'fail' });
+  await expect(phone.text('couldn’t reach the store')).toBeVisible();
+  await phone.flip({ store: 'succeed' });
+  await phone.tap('Try again');
+  await expect(phone.control(/a year/, 'radio')).toBeChecked();
+
+  await phone.flip({ store: 'stall' });
+  await phone.tap('Subscribe');
+  await phone.page.clock.fastForward(10_000);
+  await expect(phone.text('slow to answer')).toBeVisible();
+  await phone.flip({ store: 'succeed' });
+  await expectUnlocked(phone);
+});
+
+test('offline, premium lasts 7 days; then her newer routine locks and can still be deleted', async ({
+  phone,
+}) => {
+  await phone.openToday({ subscription: 'weekly' });
+  await buildRoutine(phone, 'Older', ['Chin tuck']);
+  await buildRoutine(phone, 'Newer', ['Bridge']);
+  await phone.flip({ offline: true });
+
+  await phone.page.clock.fastForward(7 * 86_400_000 - 3_600_000);
+  await expect(phone.control(/^Newer,.*Floor$/)).toBeVisible();
+  await phone.page.clock.fastForward(3_600_000);
+  await expect(phone.control(/^Newer,.*locked$/)).toBeVisible();
+  await expect(phone.control(/^Older,.*locked$/)).toBeHidden();
+
+  await phone.tap('Delete Newer');
+  await phone.answer('Delete');
+  await expect(phone.control(/^Newer,/)).toBeHidden();
+});

@@ -1,0 +1,31 @@
+/** A list that draws only the rows in view. Not in the kit's index, so that launch does not load it. */
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+/**
+ * FlashList throws when a row's layout is reported after the list has shrunk past that row
+ * (Shopify/flash-list#2291), so a late report goes to the row's present handler, or to none.
+ */
+function Cell({ onLayout, ...rest }: ViewProps): ReactElement {
+  const present = useRef(onLayout);
+  useLayoutEffect(() => {
+    present.current = onLayout;
+    return () => {
+      present.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...rest} onLayout={(event) => present.current?.(event)} />;
+}
+
+export function LongList<Entry>(props: FlashListProps<Entry>): ReactElement {
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      keyboardShouldPersistTaps="handled"
+      // It would hold the old first row in place, and hide new ones above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}
