@@ -1,4 +1,5 @@
 import { posture } from '../../../i18n/en/posture';
+import { toggleInPair } from '../compare';
 import { describeChange } from '../words';
 
 test.each([
@@ -25,4 +26,9 @@ test('no text judges her posture', () => {
   expect(JSON.stringify(posture)).not.toMatch(
     /\b(good|bad|(ab)?normal|better|worse|ideal|poor|correct|improv\w+)\b/i
   );
+});
+
+test('no more than two check-ins are chosen at once', () => {
+  expect(['a', 'b', 'c'].reduce(toggleInPair, [])).toEqual(['b', 'c']);
+  expect(['a', 'b', 'a'].reduce(toggleInPair, [])).toEqual(['b']);
 });
