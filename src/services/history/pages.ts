@@ -15,7 +15,7 @@ const MAX_PAGE_BYTES = 36_000;
 
 /** About the most that a session takes in storage. UTF-8 needs up to 3 bytes a code unit. */
 const bytesOf = ({ routineTitle, note }: Session): number =>
-  460 + 3 * (routineTitle.length + (note?.length ?? 0));
+  280 + 3 * (routineTitle.length + (note?.length ?? 0));
 
 const descending = (a: string, b: string): number => (a === b ? 0 : a > b ? -1 : 1);
 

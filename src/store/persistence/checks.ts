@@ -9,6 +9,10 @@ export const isText: Check = (value) => typeof value === 'string';
 export const isNumber: Check = (value) => typeof value === 'number';
 export const isFlag: Check = (value) => typeof value === 'boolean';
 
+const STARTS_WITH_DAY = /^\d{4}-\d\d-\d\d/;
+export const isDate: Check = (value) =>
+  typeof value === 'string' && STARTS_WITH_DAY.test(value);
+
 export const orNull =
   (check: Check): Check =>
   (value) =>

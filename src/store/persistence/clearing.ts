@@ -3,6 +3,7 @@
  * last, so that one which was interrupted is finished at the next launch.
  */
 import type { Device } from '../../types/device';
+import { discardToken } from '../sync/account';
 import { EMPTY_ROOT, findShelf, keyOf } from './format';
 
 const NOTE_KEY = 'clearing';
@@ -25,14 +26,13 @@ export type Clearing = keyof typeof WAYS;
 
 /** No store may be open. */
 export async function clearData(device: Device, way: Clearing): Promise<void> {
-  const { storage, notifications, tokenStore, crashReports } = device;
+  const { storage, notifications, crashReports } = device;
   const report = (error: unknown): void => crashReports.report(error);
   // A disk too full for the note must not stop her from deleting.
   await storage.setItem(NOTE_KEY, way).catch(way === 'wipe' ? report : undefined);
-  // Every launch also drops reminders and a token that the data no longer calls for.
-  await notifications.replaceAll([]).catch(report);
-  await tokenStore.clear().catch(report);
+  await discardToken(device);
   await WAYS[way](device);
+  await notifications.replaceAll([]);
   await storage.removeItem(NOTE_KEY);
 }
 

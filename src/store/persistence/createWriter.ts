@@ -5,7 +5,7 @@
  */
 import max from 'lodash-es/max';
 
-import type { History, Page } from '../../services/history/pages';
+import type { Page } from '../../services/history/pages';
 import type { KeyValueStorage } from '../../types/device';
 import {
   EMPTY_ROOT,
@@ -17,6 +17,7 @@ import {
   type StoredState,
 } from './format';
 import type { LoadedData, Whereabouts } from './loadData';
+import { pageToText } from './sessionRows';
 
 /** A slice this short sits in the root, so most saves are a single write. */
 const MAX_INLINE_LENGTH = 4_000;
@@ -91,35 +92,30 @@ export function createWriter(storage: KeyValueStorage, loaded: LoadedData): Writ
     }
   }
 
+  async function store(content: Page | string): Promise<Parts> {
+    const parts = await writeParts(
+      typeof content === 'string' ? content : pageToText(content)
+    );
+    // Noted at once, so that trying a failed save again does not fill the disk further.
+    whereabouts.set(content, parts);
+    return parts;
+  }
+
   return async (state) => {
     await noticeUnknownRoot();
     const inUse: Whereabouts = new Map();
-
-    async function store(content: Page | string): Promise<Parts> {
-      const parts =
-        whereabouts.get(content) ??
-        (await writeParts(
-          typeof content === 'string' ? content : JSON.stringify(content)
-        ));
-      // Known at once, so that trying a failed save again does not fill the disk further.
-      whereabouts.set(content, parts);
-      inUse.set(content, parts);
-      return parts;
-    }
-
-    async function storePages(history: History): Promise<Parts[]> {
-      const pages: Parts[] = [];
-      for (const page of history) {
-        pages.push(await store(page));
-      }
-      return pages;
+    for (const page of state.sessions) {
+      inUse.set(page, whereabouts.get(page) ?? (await store(page)));
     }
 
     const root: Root = { version: FORMAT_VERSION, slices: {} };
-    const slices = { ...state, sessions: await storePages(state.sessions) };
+    const slices = { ...state, sessions: [...inUse.values()] };
     for (const [name, slice] of Object.entries(slices)) {
       const text = JSON.stringify(slice);
-      root.slices[name] = text.length <= MAX_INLINE_LENGTH ? text : await store(text);
+      if (text.length > MAX_INLINE_LENGTH) {
+        inUse.set(text, whereabouts.get(text) ?? (await store(text)));
+      }
+      root.slices[name] = inUse.get(text) ?? text;
     }
     await writeRoot(JSON.stringify(root));
     whereabouts = inUse;

@@ -3,7 +3,7 @@ import chunk from 'lodash-es/chunk';
 import pick from 'lodash-es/pick';
 import { createMigrate } from 'redux-persist';
 
-import { toPage, type Page } from '../../services/history/pages';
+import type { Page } from '../../services/history/pages';
 import type { KeyValueStorage } from '../../types/device';
 import { isNumber, isText, listOf, recordOf, withFields, type Check } from './checks';
 import {
@@ -17,6 +17,7 @@ import {
   type Shelf,
   type StoredState,
 } from './format';
+import { pageFromText } from './sessionRows';
 import { sliceChecks } from './shapes';
 
 /** SQLite on older Android takes at most 999 values in one query. */
@@ -101,7 +102,7 @@ export async function loadData(storage: KeyValueStorage): Promise<LoadedData> {
   const pageParts = slices.sessions as Parts[];
   const pageTexts = await readTexts(storage, shelf.number, pageParts);
   slices.sessions = pageTexts.map((text, index) => {
-    const page = toPage(JSON.parse(text));
+    const page = pageFromText(text);
     whereabouts.set(page, pageParts[index]);
     return page;
   });

@@ -54,24 +54,26 @@ export async function openStore(device: Device, loaded: LoadedData): Promise<Ope
   const persistor = persistStore(store);
   await new Promise<void>((rehydrated) => persistor.subscribe(rehydrated));
 
-  let flushing = false;
   function save(): Promise<boolean> {
-    // redux-persist flushes by dispatching, which calls the store's listeners again.
-    flushing = true;
     void persistor.flush();
-    flushing = false;
     return saver.flush();
   }
 
-  // redux-persist writes from a timer, and Android stops timers in the background.
-  function saveWhileAway(): void {
-    if (!flushing && !device.appActive.get()) {
-      void save();
+  // Left alone, redux-persist writes from a timer, and Android stops timers in the
+  // background. Flushing dispatches, so `due` also keeps this from calling itself.
+  let due = false;
+  async function flushAfterThisTick(): Promise<void> {
+    if (!due) {
+      due = true;
+      await Promise.resolve();
+      void persistor.flush();
+      due = false;
     }
   }
   const subscriptions = [
-    device.appActive.subscribe(saveWhileAway),
-    store.subscribe(saveWhileAway),
+    store.subscribe(flushAfterThisTick),
+    // Leaving may be the last chance for a write that has failed.
+    device.appActive.subscribe(save),
   ];
 
   return {

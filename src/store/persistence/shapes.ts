@@ -1,14 +1,14 @@
 /** What each slice must look like to count as readable. */
 import { AREAS, FOCUSES, LENGTHS, SIDES, TARGET_LIMITS } from '../../../contract/values';
-import type { Page } from '../../services/history/pages';
 import type { Entitlement } from '../../types/billing';
 import type { Checkpoint, PlayableRoutine } from '../../types/player';
 import type { PostureCheckin } from '../../types/posture';
-import type { CustomRoutine, ItemPlan, Profile, Session } from '../../types/records';
+import type { CustomRoutine, ItemPlan, Profile } from '../../types/records';
 import { rootReducer } from '../rootReducer';
 import type { KeptSuggestion } from '../slices/suggestionSlice';
 import type { RootState } from '../types';
 import {
+  isDate,
   isFlag,
   isNumber,
   isObject,
@@ -21,9 +21,7 @@ import {
   withFields,
   type Check,
 } from './checks';
-
-const STARTS_WITH_DAY = /^\d{4}-\d\d-\d\d/;
-const isDate: Check = (value) => typeof value === 'string' && STARTS_WITH_DAY.test(value);
+import { isPage } from './sessionRows';
 
 const syncable = {
   id: isText,
@@ -49,26 +47,8 @@ const isRoutine = withFields<PlayableRoutine>({
   items: areItems,
 });
 
-const areSessions = listOf(
-  withFields<Session>({
-    ...syncable,
-    ownerId: orNull(isText),
-    routineId: isText,
-    routineTitle: isText,
-    startedAt: isDate,
-    endedAt: isText,
-    localDay: isDate,
-    activeSeconds: isNumber,
-    itemsCompleted: isNumber,
-    itemsTotal: isNumber,
-    status: oneOf(['completed', 'ended_early']),
-    feeling: oneOf([null, 1, 2, 3, 4, 5]),
-    note: orNull(isText),
-  })
-);
-
 const recordChecks: Partial<Record<keyof RootState, Check>> = {
-  sessions: listOf((page) => areSessions(page) && (page as Page).length > 0),
+  sessions: listOf(isPage),
   profile: orNull(
     withFields<Profile>({
       ...syncable,

@@ -13,7 +13,7 @@ beforeEach(() => jest.useFakeTimers());
 async function usedDevice(values) {
   const device = deviceWith(values);
   if (!values) {
-    await addSampleHistory(device, 120);
+    await addSampleHistory(device, 200);
     device.moments.length = 0;
   }
   device.photos.kept.add('front.jpg');

@@ -126,9 +126,40 @@ test.each([
   await expectRefused(deviceWith(withSlice(name, slice)));
 });
 
-test('one session of the wrong shape is not quietly dropped', async () => {
-  saved.set('data1:2', saved.get('data1:2').replace('"localDay"', '"day"'));
-  await expectRefused(deviceWith(saved));
+test('a session with any one field of the wrong type is not quietly dropped', async () => {
+  const [row, ...others] = JSON.parse(saved.get('data1:2'));
+  for (const field of row.keys()) {
+    saved.set('data1:2', JSON.stringify([row.with(field, true), ...others]));
+    await expectRefused(deviceWith(saved));
+  }
+});
+
+test('a session stored in format 1 is read field for field', async () => {
+  const [start, end, edit, sync] = ['00', '10', '11', '12'].map(
+    (minute) => `2027-01-07T08:${minute}:00.000Z`
+  );
+  const state = await stateIn([
+    [ROOT, '{"version":1,"slices":{"sessions":"[[1]]"}}'],
+    [
+      'data1:1',
+      `[["s","her","r","Mine","${start}","${end}","2027-01-07",590,7,8,"completed",4,"Good",2,"${edit}","${sync}"]]`,
+    ],
+  ]);
+  expect(selectSessions(state)).toEqual([
+    sessionOn('2027-01-07', {
+      id: 's',
+      ownerId: 'her',
+      routineId: 'r',
+      routineTitle: 'Mine',
+      activeSeconds: 590,
+      itemsCompleted: 7,
+      feeling: 4,
+      note: 'Good',
+      editCount: 2,
+      updatedAt: edit,
+      syncedAt: sync,
+    }),
+  ]);
 });
 
 test('data from a newer version is left alone, whatever its layout', async () => {

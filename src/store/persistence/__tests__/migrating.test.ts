@@ -2,6 +2,7 @@ import { deviceWith, launch, stateIn } from '../../../../dev/testing/launch';
 import { sessionOn } from '../../../../dev/testing/sessions';
 import { selectSessions } from '../../selectors/sessions';
 import { migrations } from '../format';
+import { pageToText } from '../sessionRows';
 
 jest.mock('../format', () => ({
   ...jest.requireActual('../format'),
@@ -12,7 +13,7 @@ jest.mock('../format', () => ({
 const session = sessionOn('2027-01-07', { activeSeconds: 100 });
 const VERSION_1 = new Map([
   ['data1:root', '{"version":1,"slices":{"sessions":"[[1]]"}}'],
-  ['data1:1', JSON.stringify([session])],
+  ['data1:1', pageToText([session])],
 ]);
 
 test('a migration takes effect exactly once, wherever the app is killed', async () => {

@@ -141,11 +141,15 @@ test('a change is saved unasked, and a failed write is shown until a retry works
   expect(await sessionsIn(device)).toEqual([session]);
 });
 
-test('leaving the app saves with no timer, and so do changes made while away', async () => {
+test('with no timers, leaving the app retries a write and later changes are saved', async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate'] });
   const device = deviceWith();
   const { store } = (await launch(device)).opened();
+  jest.spyOn(device.storage, 'setItem').mockRejectedValueOnce(new Error('Full'));
   store.dispatch(sessionStored(session));
+  await new Promise(setImmediate);
+  expect(await sessionsIn(device)).toEqual([]);
+
   device.appActive.set(false);
   await new Promise(setImmediate);
   expect(await sessionsIn(device)).toEqual([session]);

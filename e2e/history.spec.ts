@@ -1,0 +1,67 @@
+import { reopenWithHistory } from '../scripts/pageStorage';
+import { expect, test } from './support';
+
+const rowsOf = (phone) => phone.control(/, (Completed|Ended early)/);
+
+async function openHistory(phone, sessions, options?) {
+  await phone.openToday(options);
+  await reopenWithHistory(phone.page, sessions);
+  await phone.openTab('History');
+}
+
+test('with no sessions, History says so and leads to Today', async ({ phone }) => {
+  await phone.openToday();
+  await phone.openTab('History');
+  await expect(phone.text('Your finished sessions will appear here.')).toBeVisible();
+  await phone.expectAccessible();
+  await phone.tap('See today’s routine');
+  await expect(phone.control('Today', 'tab')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('she reads a session, and deleting it changes her streak and minutes', async ({
+  phone,
+}) => {
+  await openHistory(phone, 4);
+  const thisWeek = phone.control(/^This week: \d+ minutes/, 'img');
+  const minutesOf = async (element) =>
+    Number((await element.getAttribute('aria-label')).match(/(\d+) min/)[1]);
+  const newest = rowsOf(phone).first();
+  await expect(phone.text('4 days in a row').last()).toBeVisible();
+  await expect(phone.control('Yesterday', 'heading')).toBeVisible();
+  await expect(newest).toHaveAccessibleName(/7:10 am, \d+ min, Completed, Good, 4 of 5/);
+  const minutesLeft = (await minutesOf(thisWeek)) - (await minutesOf(newest));
+  await phone.expectAccessible();
+
+  await newest.click();
+  await expect(phone.text('Shoulders feel much looser.')).toBeVisible();
+  await phone.expectAccessible();
+  await phone.tap('Delete session');
+  await phone.answer('Cancel');
+  await phone.tap('Delete session');
+  await phone.answer('Delete');
+  await expect(rowsOf(phone)).toHaveCount(3);
+  await expect(phone.text('Start a streak today').last()).toBeVisible();
+  expect(await minutesOf(thisWeek)).toBe(minutesLeft);
+
+  await phone.reopen();
+  await phone.openTab('History');
+  await expect(rowsOf(phone)).toHaveCount(3);
+});
+
+test('the streak breaks at midnight while History is open', async ({ phone }) => {
+  await openHistory(phone, 2, { time: '2027-01-07T23:30:00Z' });
+  await expect(phone.text('2 days in a row').last()).toBeVisible();
+  await phone.page.clock.fastForward('31:00');
+  await expect(phone.text('Start a streak today').last()).toBeVisible();
+  await expect(phone.control('Wednesday 6 January', 'heading')).toBeVisible();
+});
+
+test('a long history draws only the rows in view', async ({ phone }) => {
+  await openHistory(phone, 2000);
+  await rowsOf(phone).first().hover();
+  await phone.page.mouse.wheel(0, 20_000);
+  await expect(
+    phone.control(/^\d+ (?!December)\w+ 2026$/, 'heading').first()
+  ).toBeVisible();
+  expect(await rowsOf(phone).count()).toBeLessThan(40);
+});

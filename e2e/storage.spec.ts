@@ -1,0 +1,69 @@
+import { reopenWithHistory, storageOf } from '../scripts/pageStorage';
+import { expect, test } from './support';
+
+const UNREADABLE = 'We could not load your data';
+
+/** The key of the page of history that holds the newest sample session. */
+async function keyOfHistory(storage) {
+  const values = await storage.getMany(await storage.getAllKeys());
+  return Object.keys(values).find((key) => values[key]?.includes('much looser'));
+}
+
+async function expectNewStart(phone) {
+  await phone.tap('Skip');
+  await phone.openTab('History');
+  await expect(phone.text('Your finished sessions will appear here.')).toBeVisible();
+}
+
+test.describe('with some history', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.openToday();
+    await reopenWithHistory(phone.page, 3);
+    await expect(phone.text('3 days in a row')).toBeVisible();
+  });
+
+  test('after a failed load, trying again finds everything', async ({ phone }) => {
+    await phone.flip({ storage: 'reads fail' });
+    await phone.reopen();
+    await expect(phone.text(UNREADABLE)).toBeVisible();
+    await phone.expectAccessible();
+    await phone.flip({ storage: 'works' });
+    await phone.tap('Try again');
+    await expect(phone.text('3 days in a row')).toBeVisible();
+  });
+
+  test('starting afresh is asked for, and keeps the damaged data', async ({ phone }) => {
+    const storage = storageOf(phone.page);
+    const key = await keyOfHistory(storage);
+    await storage.setItem(key, '[{"id":');
+    await phone.reopen();
+    await phone.tap('Start afresh');
+    await phone.answer('Cancel');
+    await expect(phone.text(UNREADABLE)).toBeVisible();
+
+    await phone.tap('Start afresh');
+    await phone.answer('Start afresh');
+    await expectNewStart(phone);
+    expect(await storage.getItem(key)).toBe('[{"id":');
+  });
+
+  test('"Delete all data" empties storage and returns to onboarding', async ({
+    phone,
+  }) => {
+    await phone.openTab('Settings');
+    await phone.tap('Delete all data');
+    await phone.answer('Delete everything');
+    await expectNewStart(phone);
+    expect(await keyOfHistory(storageOf(phone.page))).toBeUndefined();
+  });
+});
+
+test('a failed write is shown until a retry saves it', async ({ phone }) => {
+  await phone.openToday({ storage: 'writes fail' });
+  await expect(phone.text('Not saved yet')).toBeVisible();
+  await phone.flip({ storage: 'works' });
+  await phone.page.clock.fastForward(15_000);
+  await expect(phone.text('Not saved yet')).toBeHidden();
+  await phone.reopen();
+  await expect(phone.control('Today', 'tab')).toBeVisible();
+});

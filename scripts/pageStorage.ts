@@ -1,0 +1,64 @@
+/** Reaches the preview's storage from outside its page, for browser tests and benchmarks. */
+import { expect, type Page } from '@playwright/test';
+
+import { addSampleHistory } from '../dev/sampleHistory';
+import { createClock } from '../src/services/time/clock';
+import { keyOf } from '../src/store/persistence/format';
+import type { Clock, KeyValueStorage } from '../src/types/device';
+
+type Method = 'get' | 'put' | 'delete' | 'getAllKeys';
+
+/** Runs in the page, on the database of dev/standIns/storage.ts. */
+const callInPage = ([method, args]: [Method, string[]]): Promise<unknown> =>
+  new Promise((resolve, reject) => {
+    const opening = indexedDB.open('lissom');
+    opening.onerror = reject;
+    opening.onsuccess = () => {
+      const transaction = opening.result.transaction('values', 'readwrite');
+      const values = transaction.objectStore('values');
+      const request: IDBRequest = Reflect.apply(values[method], values, args);
+      transaction.oncomplete = () => resolve(request.result ?? null);
+      transaction.onerror = reject;
+      opening.result.close();
+    };
+  });
+
+export function storageOf(page: Page): KeyValueStorage {
+  const call = <Result>(method: Method, ...args: string[]): Promise<Result> =>
+    page.evaluate(callInPage, [method, args] as [Method, string[]]) as Promise<Result>;
+  return {
+    getItem: (key) => call('get', key),
+    getMany: async (keys) =>
+      Object.fromEntries(
+        await Promise.all(keys.map(async (key) => [key, await call('get', key)]))
+      ),
+    getAllKeys: () => call('getAllKeys'),
+    setItem: (key, value) => call('put', value, key),
+    removeItem: (key) => call('delete', key),
+  };
+}
+
+export const utcClockAt = (now: number): Clock =>
+  createClock({ now: () => now, monotonic: () => 0, utcOffsetAt: () => 0 });
+
+/** Closes an app that has been through onboarding, gives it a past, and opens it again. */
+export async function reopenWithHistory(page: Page, count: number): Promise<void> {
+  const storage = storageOf(page);
+  const app = page.url();
+  const clock = utcClockAt(await page.evaluate(() => Date.now()));
+  await expect
+    .poll(() => storage.getItem(keyOf(1, 'root')), { timeout: 30_000 })
+    .toContain('preferredMinutes');
+  await page.route(
+    '**/closed',
+    (route) =>
+      route.fulfill({
+        contentType: 'text/html',
+        body: '<link rel="icon" href="data:,">',
+      }),
+    { times: 1 }
+  );
+  await page.goto(new URL('/closed', app).href);
+  await addSampleHistory({ storage, clock }, count);
+  await page.goto(app);
+}
