@@ -2,16 +2,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { roughTime } from '../../services/player/wording';
 import type { Session } from '../../types/records';
 import { AppText, Card, Icon, type IconName, Row, RowText, Section } from '../ui';
-import { FEELING_ICONS, feelingText, lengthText, STATUS_ICONS } from './sessionLook';
+import { FEELING_ICONS, feelingText, STATUS_ICONS } from './sessionLook';
 
 export function SessionFacts({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const { status, itemsCompleted, itemsTotal, feeling, note } = session;
   const facts: [IconName, string][] = [
     [STATUS_ICONS[status], t(`history.status.${status}`)],
-    ['clock-outline', t('history.detail.active', { length: lengthText(session) })],
+    [
+      'clock-outline',
+      t('history.detail.active', { length: roughTime(session.activeSeconds) }),
+    ],
     [
       'human-handsup',
       t('history.detail.movements', { done: itemsCompleted, count: itemsTotal }),

@@ -1,8 +1,10 @@
 /** All her sessions by date, under her streak and weekly minutes. */
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import type { HistoryEntry } from '../../services/history/byDate';
 import { contentColumn, spacing } from '../../theme';
@@ -17,6 +19,18 @@ const kindOf = (entry: HistoryEntry): string => typeof entry;
 
 export function SessionList({ entries }: { entries: HistoryEntry[] }): ReactElement {
   const today = useToday();
+  const navigation = useAppNavigation();
+  const list = useRef<FlashListRef<HistoryEntry>>(null);
+  useScrollToTop(list);
+
+  // Coming from Finish she should see her new session, wherever she had left the list.
+  const newestId = entries.find((entry) => typeof entry !== 'string')?.id;
+  useEffect(() => {
+    if (!navigation.isFocused()) {
+      list.current?.scrollToTop({ animated: false });
+    }
+  }, [navigation, newestId]);
+
   const renderEntry = useCallback<ListRenderItem<HistoryEntry>>(
     ({ item }) => (
       <View style={contentColumn}>
@@ -31,6 +45,7 @@ export function SessionList({ entries }: { entries: HistoryEntry[] }): ReactElem
   );
   return (
     <FlashList
+      ref={list}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={keyOf}

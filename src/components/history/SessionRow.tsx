@@ -5,23 +5,18 @@ import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDevice } from '../../hooks/useDevice';
+import { roughTime } from '../../services/player/wording';
 import { spacing } from '../../theme';
 import type { Session } from '../../types/records';
 import { Card, Icon, Row, RowText, Tag, Touchable } from '../ui';
-import {
-  FEELING_ICONS,
-  feelingText,
-  lengthText,
-  startText,
-  STATUS_ICONS,
-} from './sessionLook';
+import { FEELING_ICONS, feelingText, startText, STATUS_ICONS } from './sessionLook';
 
 export function SessionRow({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const { clock } = useDevice();
   const navigation = useAppNavigation();
   const { id, routineTitle, feeling } = session;
-  const when = [startText(session, clock), lengthText(session)];
+  const when = [startText(session, clock), roughTime(session.activeSeconds)];
   const tags = [
     { icon: STATUS_ICONS[session.status], label: t(`history.status.${session.status}`) },
     ...(feeling ? [{ icon: FEELING_ICONS[feeling], label: feelingText(feeling) }] : []),

@@ -14,7 +14,7 @@ const WIDTH = 28;
 const HEIGHT = 88;
 const RADIUS = 8;
 /** Six columns share the narrowest phone. */
-const MAX_LABEL_SCALE = 1.25;
+const MAX_LABEL_SCALE = 1.1;
 
 interface Props {
   week: WeekTotal;

@@ -55,10 +55,10 @@ const useStyles = themedStyles((colors) => ({
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 2,
+    borderWidth: 1,
     borderRadius: radii.pill,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
   },
-  today: { borderColor: colors.text },
+  today: { borderWidth: 2.5, borderColor: colors.text },
   done: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -26,11 +26,6 @@ export const dayText = (day: LocalDay, today: LocalDay): string =>
 export const startText = ({ startedAt }: Session, clock: Clock): string =>
   formatTime(clock.localTime(Date.parse(startedAt)).time);
 
-export const lengthText = ({ activeSeconds }: Session): string =>
-  activeSeconds < 60
-    ? i18n.t('common.seconds', { count: activeSeconds })
-    : i18n.t('common.minutes', { count: Math.round(activeSeconds / 60) });
-
 export const feelingWord = (feeling: Feeling): string =>
   i18n.t('common.feeling', { returnObjects: true })[feeling];
 

@@ -6,6 +6,8 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useDevice } from '../../hooks/useDevice';
 import { useKeeper } from '../../hooks/useKeeper';
 import { useAppStore } from '../../hooks/useStore';
+import { signOut } from '../../store/sync/account';
+import { selectAccountId, selectHasUnsent } from '../../store/sync/selectors';
 import { ListRow } from '../ui';
 
 export function DeleteAllDataRow(): ReactElement {
@@ -18,7 +20,8 @@ export function DeleteAllDataRow(): ReactElement {
   async function askToDelete(): Promise<void> {
     const state = store.getState();
     const aboutAccount = [
-      state.account.id !== null && t('storage.deleteAll.signedIn'),
+      selectHasUnsent(state) && t('storage.deleteAll.unsent'),
+      selectAccountId(state) !== null && t('storage.deleteAll.signedIn'),
       apiUrl !== null && t('storage.deleteAll.accountStays'),
     ];
     const confirmed = await confirm({
@@ -30,6 +33,8 @@ export function DeleteAllDataRow(): ReactElement {
       destructive: true,
     });
     if (confirmed) {
+      // Tells the server to forget her token, without waiting for its answer.
+      void store.dispatch(signOut());
       await keeper.clear('wipe');
     }
   }

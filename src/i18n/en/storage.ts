@@ -27,7 +27,7 @@ export const storage = {
     message:
       'Lissom will open empty, as on your first day. Your old data and photos are set aside on this phone, but the app will no longer show them. If you have an account, signing in brings back what it holds.',
   },
-  notSaved: 'Not saved yet. We keep trying: check that this phone has free space.',
+  notSaved: 'Not saved yet, but we keep trying. Check your phone’s free space.',
   deleteAll: {
     action: 'Delete all data',
     title: 'Delete all data?',
