@@ -1,5 +1,6 @@
 import { reopenWithHistory } from '../scripts/pageStorage';
 import { expect, test } from './support';
+import { keyOfNewestSample } from './support/sampleHistory';
 
 const rowsOf = (phone) => phone.control(/, (Completed|Ended early)/);
 
@@ -43,6 +44,7 @@ test('she reads a session, and deleting it changes her streak and minutes', asyn
   await expect(phone.text('Start a streak today').last()).toBeVisible();
   expect(await minutesOf(thisWeek)).toBe(minutesLeft);
 
+  await expect.poll(() => keyOfNewestSample(phone.page)).toBeUndefined();
   await phone.reopen();
   await phone.openTab('History');
   await expect(rowsOf(phone)).toHaveCount(3);
@@ -56,7 +58,9 @@ test('the streak breaks at midnight while History is open', async ({ phone }) =>
   await expect(phone.control('Wednesday 6 January', 'heading')).toBeVisible();
 });
 
-test('a long history draws only the rows in view', async ({ phone }) => {
+test('a long history draws only the rows in view, and returns to a new session', async ({
+  phone,
+}) => {
   await openHistory(phone, 2000);
   await rowsOf(phone).first().hover();
   await phone.page.mouse.wheel(0, 20_000);
@@ -64,4 +68,13 @@ test('a long history draws only the rows in view', async ({ phone }) => {
     phone.control(/^\d+ (?!December)\w+ 2026$/, 'heading').first()
   ).toBeVisible();
   expect(await rowsOf(phone).count()).toBeLessThan(40);
+
+  await phone.openTab('Today');
+  await phone.tap('Start');
+  await expect.poll(() => phone.did('awake')).toContain('on');
+  await phone.page.clock.fastForward(70_000);
+  await phone.tap('End');
+  await phone.answer('End session');
+  await phone.tap('Save');
+  await expect(phone.control(/, 9:0\d am, \d min, Ended early$/)).toBeInViewport();
 });

@@ -1,13 +1,8 @@
 import { reopenWithHistory, storageOf } from '../scripts/pageStorage';
 import { expect, test } from './support';
+import { keyOfNewestSample } from './support/sampleHistory';
 
 const UNREADABLE = 'We could not load your data';
-
-/** The key of the page of history that holds the newest sample session. */
-async function keyOfHistory(storage) {
-  const values = await storage.getMany(await storage.getAllKeys());
-  return Object.keys(values).find((key) => values[key]?.includes('much looser'));
-}
 
 async function expectNewStart(phone) {
   await phone.tap('Skip');
@@ -34,7 +29,7 @@ test.describe('with some history', () => {
 
   test('starting afresh is asked for, and keeps the damaged data', async ({ phone }) => {
     const storage = storageOf(phone.page);
-    const key = await keyOfHistory(storage);
+    const key = await keyOfNewestSample(phone.page);
     await storage.setItem(key, '[{"id":');
     await phone.reopen();
     await phone.tap('Start afresh');
@@ -54,7 +49,7 @@ test.describe('with some history', () => {
     await phone.tap('Delete all data');
     await phone.answer('Delete everything');
     await expectNewStart(phone);
-    expect(await keyOfHistory(storageOf(phone.page))).toBeUndefined();
+    expect(await keyOfNewestSample(phone.page)).toBeUndefined();
   });
 });
 
