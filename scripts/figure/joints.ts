@@ -80,6 +80,9 @@ function limbFindings(body: Skeleton, name: LimbName): Finding[] {
   const along = rotate(upper, 0, -1, 0);
   const behind = degreesOf(-along.z, Math.hypot(along.x, along.y));
   if (kind.isArm) {
+    // Overhead, twist has no clear zero. There the forearm must not fold outwards.
+    const folds = rotate(upper, 0, 0, 1);
+    const overheadTwist = degreesOf(-folds.z, -folds.x * kind.side);
     return [
       within(
         `${name} elbow bend`,
@@ -95,7 +98,7 @@ function limbFindings(body: Skeleton, name: LimbName): Finding[] {
       ),
       within(
         `${name} shoulder twist`,
-        twist,
+        along.y > 0.8 ? overheadTwist : twist,
         [-125, 150],
         'the elbow bends the wrong way, so set "elbow"'
       ),

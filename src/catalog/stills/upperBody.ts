@@ -10,6 +10,10 @@ export const upperBody: Record<string, StillImage> = {
     source: require('../../../assets/stills/cross-body-arm.webp'),
     cutEdge: 'bottom',
   },
+  'overhead-elbow-stretch': {
+    source: require('../../../assets/stills/overhead-elbow-stretch.webp'),
+    cutEdge: 'bottom',
+  },
   'blade-squeeze': {
     source: require('../../../assets/stills/blade-squeeze.webp'),
     cutEdge: 'bottom',

@@ -3,7 +3,6 @@ import type { Place } from '../../../types/figure';
 import { pointOn } from '../body/skeleton';
 import { clamp } from '../body/vector';
 import { type BoneView, seen, viewOf } from './camera';
-import { tone } from './colour';
 import { hairPaths } from './hair';
 import { disc, heading, hull } from './outlines';
 import { closed, open, type Point } from './path';
@@ -95,7 +94,7 @@ export function drawHead({ body, camera, woman }: Sitter): HeadPatches {
   const view = viewOf(camera, skull);
   const { behind, over } = hairPaths(camera, skull, woman.hairstyle);
   return {
-    hairBehind: { d: behind, fill: tone(hair, 0.4) },
+    hairBehind: edged(behind, hair, 0.3),
     face: edged(closed(face(view)), skin, 0),
     overFace: [
       { d: pair(view, FEATURES.cheek, closed), fill: lips, opacity: 0.2 },

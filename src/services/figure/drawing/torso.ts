@@ -7,7 +7,7 @@ import { SHOULDER_RADIUS } from './arm';
 import { type BoneView, type Camera, project, seen, viewOf } from './camera';
 import { tone } from './colour';
 import { THIGH_ROOT } from './leg';
-import { capsule, disc, heading, hull, partWay } from './outlines';
+import { beside, capsule, disc, heading, hull, partWay } from './outlines';
 import { closed, open, straight } from './path';
 import { edge, nearHalf, ring, type Ring, whole } from './rings';
 import { girthOf } from './segments';
@@ -44,7 +44,7 @@ function hips({ body, camera, woman }: Sitter, waistband: Ring): string {
   }));
   return (
     closed(hull(discs, down, 16)) +
-    straight([left, right, ...below]) +
+    straight([left, beside(waistband.centre, waistband.up, 3, 0), right, ...below]) +
     closed(whole(waistband))
   );
 }

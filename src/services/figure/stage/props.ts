@@ -3,7 +3,7 @@ import type { Place, Props, Shape } from '../../../types/figure';
 import type { Ball } from '../body/bulk';
 import { CHAIR, chairBone, pointOnWall, towardWall, type Wall } from '../body/furniture';
 import type { Skeleton } from '../body/skeleton';
-import { add, dot, subtract, vector, type Vector } from '../body/vector';
+import { add, clamp, dot, subtract, vector, type Vector } from '../body/vector';
 import { unrotate } from '../body/rotation';
 import { type Camera, project, seen, viewOf } from '../drawing/camera';
 import { MAT, ROOM, WOOD } from '../drawing/colour';
@@ -46,8 +46,9 @@ function mat(camera: Camera, balls: Ball[], wall?: Wall): Scenery {
       .filter(({ y }) => y < 36)
       .map(({ x, z, radius }) => ({ x, y: z, radius: radius + 6 }))
   );
-  const left = Math.min(plan.left, -28);
-  const right = Math.max(plan.right, 28);
+  // Arms and legs that spread wide simply reach over its sides.
+  const left = clamp(plan.left, -48, -28);
+  const right = clamp(plan.right, 28, 48);
   const front = wall?.side === 'front' ? wall.distance - 2 : plan.bottom;
   const corners = [
     vector(left, 0, plan.top),

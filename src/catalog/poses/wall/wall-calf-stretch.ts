@@ -1,0 +1,22 @@
+/** Her left foot steps far back, and its heel stays down as she leans in. */
+import type { Scene } from '../../../types/figure';
+
+export const wallCalfStretch: Scene = {
+  cast: 'ponytail',
+  base: 'facingWall',
+  camera: { turn: 98 },
+  start: { arms: { wall: [19, 126] }, legs: { floor: [9, 8] }, hips: { z: 10 } },
+  steps: [
+    {
+      leftLeg: { floor: [9, -42], turnOut: 0 },
+      hips: { z: -8 },
+      pelvis: { bend: 18 },
+      head: { bend: -8 },
+    },
+    { hips: { z: 1 }, pelvis: { bend: 24 }, head: { bend: -12 } },
+    {},
+  ],
+  keyStep: 3,
+  glow: ['leftCalf'],
+  arrows: [{ follow: 'tailbone', toward: 'forward' }],
+};
