@@ -7,6 +7,7 @@ import { AREAS } from '../../../contract/values';
 import { toggle } from '../../services/lists/toggle';
 import { spacing } from '../../theme';
 import type { Area } from '../../types/movement';
+import { BodyMap } from '../figure/BodyMap';
 import { Chip, Stage } from '../ui';
 import type { StepProps } from './stepProps';
 
@@ -16,7 +17,13 @@ export function AreasStep({ draft: { areas }, onChange }: StepProps): ReactEleme
     onChange({ areas: toggle(AREAS, areas, area) });
   return (
     <View style={styles.step}>
-      <Stage style={styles.figure}></Stage>
+      <Stage style={styles.figure}>
+        <BodyMap
+          areas={areas}
+          onToggle={toggleArea}
+          turnLabel={t('onboarding.areas.turn')}
+        />
+      </Stage>
       <View role="group" aria-label={t('onboarding.areas.title')} style={styles.names}>
         {AREAS.map((area) => (
           <Chip

@@ -23,6 +23,7 @@ export const onboarding = {
   areas: {
     title: 'Where do you feel stiff?',
     subtitle: 'Tap the figure or the names.',
+    turn: 'Turn the figure round',
   },
   length: {
     title: 'How long do you have?',
