@@ -11,12 +11,10 @@ function httpsSetting(name) {
 }
 
 const config = {
+  transformer: { babelTransformerPath: require.resolve('./metro.transformer') },
   // Babel writes these into the code, so a change of either must empty Metro's cache.
   cacheVersion: ['LISSOM_API_URL', 'LISSOM_SENTRY_DSN'].map(httpsSetting).join(' '),
 };
 
-// Stamps a bundle with its source map's id, and leaves out Sentry's browser-only parts.
-module.exports = withSentryConfig(mergeConfig(getDefaultConfig(__dirname), config), {
-  includeWebReplay: false,
-  includeWebFeedback: false,
-});
+// Sentry stamps each bundle with the id of its source map.
+module.exports = withSentryConfig(mergeConfig(getDefaultConfig(__dirname), config));
