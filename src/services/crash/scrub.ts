@@ -29,7 +29,8 @@ export const scrub = (event: ErrorEvent, screens: string[]): ErrorEvent => ({
   event_id: event.event_id,
   timestamp: event.timestamp,
   level: event.level,
-  platform: event.platform,
+  // Sentry applies source maps only to events that say so.
+  platform: 'javascript',
   environment: event.environment,
   debug_meta: event.debug_meta,
   exception: { values: event.exception?.values?.map(withoutText) },

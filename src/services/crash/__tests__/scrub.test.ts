@@ -45,6 +45,7 @@ test('a report is the same whatever text the event held', () => {
     fc.property(fc.string({ unit: 'grapheme' }), (text) => {
       expect(scrub(eventHolding(text), ['Finish'])).toEqual({
         level: 'error',
+        platform: 'javascript',
         breadcrumbs: [{ category: 'navigation', message: 'Finish' }],
         exception: {
           values: [
