@@ -24,14 +24,18 @@ export function ConfirmDialog({
   destructive,
   onConfirm,
   onCancel,
-}: ConfirmDialogProps): ReactElement {
+}: ConfirmDialogProps): ReactElement | null {
   const colors = usePalette();
+  // The library's fade-out would also close a question that is asked while it runs.
+  if (!visible) {
+    return null;
+  }
   return (
     <Dialog.Container
       {...MODAL}
       useNativeDriver
       verticalButtons
-      visible={visible}
+      visible
       onBackdropPress={onCancel}
       onRequestClose={onCancel}
       contentStyle={styles.content}

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -32,6 +32,16 @@ test('the dialog gives either answer, takes system back as no, and stays in land
   fireEvent(modal, 'requestClose');
   expect(answers).toEqual(['yes', 'no', 'no']);
   expect(modal.props.supportedOrientations).toContain('landscape');
+});
+
+test('a question asked straight after another stays open', () => {
+  const dialog = (title, visible) => <ConfirmDialog title={title} visible={visible} />;
+  render(dialog('End now?', true));
+  screen.rerender(dialog('End now?', false));
+  expect(screen.queryByText('End now?')).toBeNull();
+  screen.rerender(dialog('Delete it?', true));
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.getByText('Delete it?')).toBeOnTheScreen();
 });
 
 test('iOS picks a time in place', () => {
