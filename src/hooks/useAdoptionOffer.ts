@@ -1,7 +1,7 @@
 /** Asks whether records of another account may go to this one, if the phone holds any. */
 import { useTranslation } from 'react-i18next';
 
-import { othersAdopted } from '../store/sync/reducer';
+import { othersAdopted } from '../store/slices/accountSlice';
 import { selectHoldsOthers } from '../store/sync/selectors';
 import { useConfirm } from './useConfirm';
 import { useAppStore } from './useStore';

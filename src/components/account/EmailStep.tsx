@@ -36,7 +36,7 @@ export function EmailStep({ email, onCodeSent }: Props): ReactElement {
         onCodeSent(address);
       }}
     >
-      <Notice icon="lock-outline" message={t('account.email.photos')} />
+      <Notice icon="lock-outline" message={t('account.email.backup')} />
     </SignInStep>
   );
 }

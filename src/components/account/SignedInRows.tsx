@@ -7,7 +7,7 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { signOut } from '../../store/sync/account';
 import { selectHasUnsent, selectHoldsOthers } from '../../store/sync/selectors';
-import { ListRow, Row, RowText } from '../ui';
+import { Icon, ListRow, Row, RowText } from '../ui';
 import { SyncRow } from './SyncRow';
 
 interface Props {
@@ -49,7 +49,8 @@ export function SignedInRows({ email, deleting, onDelete }: Props): ReactElement
 
   return (
     <>
-      <Row>
+      <Row gap="md">
+        <Icon name="account-circle-outline" color="primary" />
         <RowText title={t('account.signedIn')} detail={email} />
       </Row>
       <SyncRow />

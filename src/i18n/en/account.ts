@@ -6,15 +6,15 @@ export const account = {
   lapsed:
     'You were signed out. Everything is still on this phone. Sign in again to carry on backing it up.',
   phoneOnly:
-    'Posture check-ins, reminders and your changes to ready-made routines live on this phone only. Signing in is the backup for the rest.',
+    'Check-ins, settings and changes to ready-made routines live on this phone only. Signing in backs up the rest.',
   email: {
-    subtitle:
-      'Keep your history, routines and focus safe, and have them on any phone. There is no password: we email you a code.',
+    subtitle: 'No password: we email you a code.',
     label: 'Email address',
     hint: 'New here? This makes your account too.',
     invalid: 'Enter an email address, like name@example.com.',
     action: 'Email me a code',
-    photos: 'Posture photos never leave this phone.',
+    backup:
+      'Your account backs up your history, routines and focus. Posture photos never leave this phone.',
   },
   code: {
     title: 'Check your email',

@@ -16,7 +16,8 @@ export interface AccountState extends Pick<Library, 'cursors'> {
   signIns: number;
   /** Who was signed in when the server stopped taking the token. */
   lapsed: Identity | null;
-  /** `asked` lasts from a sign-in or "Sync now" until the end of the next round. */
+  /** How often she has asked for a round, as by signing in or with "Sync now". */
+  asks: number;
   status: 'asked' | 'synced' | 'failed';
   lastSyncedAt: DateTime | null;
   /** How many changes the server rejected in the last round. */
@@ -37,9 +38,15 @@ const nobody = {
 const initialState: AccountState = {
   ...nobody,
   signIns: 0,
+  asks: 0,
   cursors: {},
   parkedRoutines: {},
 };
+
+function askForRound(account: AccountState): void {
+  account.asks += 1;
+  account.status = 'asked';
+}
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -50,6 +57,7 @@ export const accountSlice = createSlice({
       ...nobody,
       ...payload,
       signIns: account.signIns + 1,
+      asks: account.asks + 1,
     }),
     signedOut: (account) => ({ ...account, ...nobody }),
     signInLapsed: ({ id, email, ...account }) => ({
@@ -61,14 +69,14 @@ export const accountSlice = createSlice({
       ...account,
       ...nobody,
     }),
-    syncAsked(account) {
-      account.status = 'asked';
-    },
+    syncAsked: askForRound,
+    othersAdopted: (account, _accountId: PayloadAction<string>) => askForRound(account),
+    /** `asks` is the count at the round's start: an ask made since then still stands. */
     syncFinished(
       account,
-      { payload }: PayloadAction<{ at: DateTime; rejected: number }>
+      { payload }: PayloadAction<{ at: DateTime; rejected: number; asks: number }>
     ) {
-      account.status = 'synced';
+      account.status = payload.asks === account.asks ? 'synced' : 'asked';
       account.lastSyncedAt = payload.at;
       account.rejected = payload.rejected;
     },
@@ -84,6 +92,7 @@ export const {
   signInLapsed,
   accountDeleted,
   syncAsked,
+  othersAdopted,
   syncFinished,
   syncFailed,
 } = accountSlice.actions;

@@ -9,12 +9,16 @@ import type { Library } from '../../services/sync/library';
 import { mergePage, type Arrival } from '../../services/sync/merge';
 import { adoptOthers, release, startOver } from '../../services/sync/ownership';
 import type { CustomRoutine } from '../../types/records';
-import { accountDeleted, signedIn, type AccountState } from '../slices/accountSlice';
+import {
+  accountDeleted,
+  othersAdopted,
+  signedIn,
+  type AccountState,
+} from '../slices/accountSlice';
 
 export const pageArrived = createAction<Arrival>('sync/pageArrived');
-/** These two carry the id of the account that is signed in. */
+/** Carries the id of the account that is signed in. */
 export const cursorRefused = createAction<string>('sync/cursorRefused');
-export const othersAdopted = createAction<string>('sync/othersAdopted');
 export const catalogChecked = createAction('sync/catalogChecked');
 
 interface SyncedSlices extends Omit<Library, 'cursors'> {

@@ -24,6 +24,7 @@ export const syncOnce =
           dispatch(action);
         }
 
+        const { asks } = getState().account;
         const rejected = await exchange(api, {
           cursor: () => getState().account.cursors[accountId] ?? 0,
           take: (page) => apply(pageArrived({ accountId, page, at: timestamp(clock) })),
@@ -37,6 +38,6 @@ export const syncOnce =
             return intoBatches(changes);
           },
         });
-        apply(syncFinished({ at: timestamp(clock), rejected }));
+        apply(syncFinished({ at: timestamp(clock), rejected, asks }));
       }, signal)
     );

@@ -11,8 +11,10 @@ import { syncOnce } from './syncOnce';
 
 const SYNCED_SLICES = ['profile', 'routines', 'sessions', 'deletions'] as const;
 
-const isAsked = ({ account }: RootState): boolean =>
-  account.id !== null && account.status === 'asked';
+/** Sync's own changes always touch the account too. */
+const isHerEdit = (before: RootState, after: RootState): boolean =>
+  after.account === before.account &&
+  SYNCED_SLICES.some((slice) => after[slice] !== before[slice]);
 
 export function watchSync(store: AppStore, device: Device): Unsubscribe {
   const calledOff = new AbortController();
@@ -52,10 +54,9 @@ export function watchSync(store: AppStore, device: Device): Unsubscribe {
   function noticeChange(): void {
     const before = state;
     state = store.getState();
-    const edited = SYNCED_SLICES.some((slice) => state[slice] !== before[slice]);
-    if (isAsked(state) && !isAsked(before)) {
+    if (state.account.asks !== before.account.asks) {
       scheduler.now();
-    } else if (edited && selectAccountId(state) !== null && selectHasUnsent(state)) {
+    } else if (isHerEdit(before, state)) {
       scheduler.soon();
     }
   }

@@ -1,8 +1,8 @@
 import { newAddress, serveApi } from '../../../../dev/testing/server/api';
 import { SyncPhone } from '../../../../dev/testing/sync/phone';
 import { keepToken, readToken } from '../../../services/sync/token';
+import { othersAdopted } from '../../slices/accountSlice';
 import { deleteAccount, signOut } from '../account';
-import { othersAdopted } from '../reducer';
 import { selectHasUnsent, selectHoldsOthers } from '../selectors';
 
 const api = serveApi('memory');

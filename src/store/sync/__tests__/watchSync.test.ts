@@ -117,11 +117,13 @@ test('"Sync now" starts a round, but never beside one under way', async () => {
   );
   store.dispatch(syncAsked());
   await wait(1000);
-  device.online.set(false);
-  device.online.set(true);
+  store.dispatch(syncAsked());
   await wait(1000);
   expect(api.pull).toHaveBeenCalledTimes(2);
-  await wait(10_000);
+  await wait(5000);
+  expect(store.getState().account.status).toBe('asked');
+  await wait(5000);
+  expect(store.getState().account.status).toBe('synced');
   expect(api.pull).toHaveBeenCalledTimes(3);
 });
 
