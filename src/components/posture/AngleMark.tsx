@@ -6,7 +6,7 @@ import type { Point, PostureView } from '../../types/posture';
 import { ink } from './ink';
 
 /** Lines run on past their dots by this share of their length, so a small angle shows. */
-const OVERRUN = 0.6;
+const OVERRUN = 0.4;
 
 interface Props {
   view: PostureView;

@@ -16,6 +16,7 @@ export function PrivateImage({ uri, cropped, onError }: Props): ReactElement {
       source={{ uri }}
       cachePolicy="none"
       contentFit={cropped ? 'cover' : 'contain'}
+      contentPosition={cropped ? 'top' : 'center'}
       accessibilityLabel=""
       onError={onError}
       style={StyleSheet.absoluteFill}

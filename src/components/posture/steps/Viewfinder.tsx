@@ -25,9 +25,11 @@ export function Viewfinder({ view, secondsLeft, ...camera }: Props): ReactElemen
   return (
     <PhotoStage picture={OUTLINE_FRAME}>
       {({ left, top, width, height }) => (
-        <View style={[styles.picture, { left, top, width, height }]}>
-          {active && <photos.CameraView {...camera} />}
-          <BodyOutline view={view} overCamera />
+        <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+          <View style={[styles.picture, { left, top, width, height }]}>
+            {active && <photos.CameraView {...camera} />}
+            <BodyOutline view={view} overCamera />
+          </View>
           {secondsLeft !== null && (
             <View role="timer" style={styles.timer}>
               <AppText variant="count" maxScale={1} style={styles.count}>
@@ -42,7 +44,8 @@ export function Viewfinder({ view, secondsLeft, ...camera }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  picture: { position: 'absolute', backgroundColor: ink.dark },
+  backdrop: { backgroundColor: ink.dark },
+  picture: { position: 'absolute' },
   timer: {
     width: 80,
     height: 80,
