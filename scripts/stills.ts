@@ -17,14 +17,16 @@ import {
   stillPath,
 } from './figure/still';
 
-/** The best quality that fits. */
+/** The best that fits. Quality gives way first, and then size. */
 async function encode(svg: string, room: number): Promise<Buffer> {
-  for (let quality = 88; quality >= 40; quality -= 6) {
-    const webp = await sharp(Buffer.from(svg))
-      .webp({ quality, alphaQuality: 60, effort: 5, smartSubsample: true })
-      .toBuffer();
-    if (webp.length <= room) {
-      return webp;
+  for (const density of [72, 64, 56, 48]) {
+    for (const quality of [88, 80, 72, 62]) {
+      const webp = await sharp(Buffer.from(svg), { density })
+        .webp({ quality, alphaQuality: 60, effort: 5, smartSubsample: true })
+        .toBuffer();
+      if (webp.length <= room) {
+        return webp;
+      }
     }
   }
   throw new Error(`The still does not fit in ${room} bytes`);

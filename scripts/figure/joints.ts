@@ -75,12 +75,15 @@ function limbFindings(body: Skeleton, name: LimbName): Finding[] {
   const kind = LIMBS[name];
   const limb = body[name];
   const root: Bone = kind.isArm ? body.chest : body.pelvis;
-  const { forward, twist, bend, ...end } = anglesOf(kind, root, limb);
+  const { forward, out, twist, bend, ...end } = anglesOf(kind, root, limb);
   const upper = relative(root.turn, limb.upper.turn);
   const along = rotate(upper, 0, -1, 0);
   const behind = degreesOf(-along.z, Math.hypot(along.x, along.y));
   if (kind.isArm) {
+    // An arm rolls further inwards when across her, and further outwards at her side.
+    const twistRange: Range = [-125 + Math.min(0, out) / 2, 110 + Math.max(0, out) / 2];
     // Overhead, twist has no clear zero. There the forearm must not fold outwards.
+    const isOverhead = along.y > 0.8;
     const folds = rotate(upper, 0, 0, 1);
     const overheadTwist = degreesOf(-folds.z, -folds.x * kind.side);
     return [
@@ -98,8 +101,8 @@ function limbFindings(body: Skeleton, name: LimbName): Finding[] {
       ),
       within(
         `${name} shoulder twist`,
-        along.y > 0.8 ? overheadTwist : twist,
-        [-125, 150],
+        isOverhead ? overheadTwist : twist,
+        isOverhead ? [-125, 150] : twistRange,
         'the elbow bends the wrong way, so set "elbow"'
       ),
       within(

@@ -25,6 +25,7 @@ const STANDING: Pick<Scene, 'start' | 'steps' | 'keyStep'> = {
 
 const ON_BOTH_SIDES: Partial<Record<Area, Landmark[]>> = {
   shoulders: ['leftShoulder', 'rightShoulder'],
+  hips: ['leftHip', 'rightHip'],
   feet: ['leftInstep', 'rightInstep'],
 };
 
@@ -32,7 +33,6 @@ const GLOWS: Record<Facing, Partial<Record<Area, Landmark[]>>> = {
   front: {
     ...ON_BOTH_SIDES,
     neck: ['throat'],
-    hips: ['leftHipFront', 'rightHipFront'],
     legs: ['leftThigh', 'rightThigh', 'leftShin', 'rightShin'],
   },
   back: {
@@ -40,7 +40,6 @@ const GLOWS: Record<Facing, Partial<Record<Area, Landmark[]>>> = {
     neck: ['nape'],
     upper_back: ['upperBack'],
     lower_back: ['lowerBack'],
-    hips: ['leftHip', 'rightHip'],
     legs: ['leftHamstring', 'rightHamstring', 'leftCalf', 'rightCalf'],
   },
 };

@@ -4,8 +4,8 @@ import type { Scene } from '../../../types/figure';
 export const ankleCircles: Scene = {
   cast: 'topknot',
   base: 'chair',
-  camera: { turn: 56, tilt: 14, crop: 'feet' },
-  start: { leftLeg: { at: [9, 28, 73], point: 45 } },
+  camera: { turn: -48, tilt: 8, crop: 'feet' },
+  start: { leftLeg: { at: [14, 24, 68], point: 45 } },
   steps: [
     {
       circle: [

@@ -26,5 +26,5 @@ export const seatedFigureFour: Scene = {
   ],
   keyStep: 3,
   glow: ['leftHip'],
-  arrows: [{ follow: 'upperBack' }],
+  arrows: [{ follow: 'leftKnee', toward: 'down', shift: [-17, 0] }],
 };

@@ -23,5 +23,5 @@ export const lyingTwist: Scene = {
   ],
   keyStep: 3,
   glow: ['leftWaist'],
-  arrows: [{ follow: 'leftKnee', steps: [2, 3], shift: [-58, 18] }],
+  arrows: [{ follow: 'leftKnee', toward: 'right', steps: [2, 3], shift: [-32, -25] }],
 };

@@ -36,21 +36,15 @@ function foot(camera: Camera, leg: Limb, side: Sign): string {
     disc(seen(shin, 0, -36.5, 0), 2.4),
     disc(seen(view, 0, -3.6, -1.8), 3.2),
   ];
-  const instep = [
-    disc(seen(view, 0, 1.5, -0.4), 2.4),
-    disc(seen(view, -0.4 * side, -3.6, 3.4), 2.9),
-    disc(seen(view, -1.6 * side, BALL.y, BALL.z), 2),
-  ];
   const body = [
     disc(heel, 3.1),
-    disc(seen(view, 0, -4, 4), 2.6),
+    disc(seen(view, 0, -1, 0.4), 2.5),
     disc(seen(view, -2 * side, BALL.y, BALL.z), 2),
     disc(seen(view, 2.7 * side, BALL.y - 0.4, BALL.z - 0.8), 1.6),
   ];
   let path =
-    closed(hull(body, heading(heel, seen(view, 0, HEEL.y, BALL.z)), 8)) +
-    open(strand(ankle)) +
-    open(strand(instep));
+    closed(hull(body, heading(heel, seen(view, 0, HEEL.y, BALL.z)), 16)) +
+    open(strand(ankle));
   for (const { out, length, radius } of TOES) {
     const root = disc(seen(toes, out * side * 0.9, radius - 1.4, -0.5), radius + 0.4);
     path += open(

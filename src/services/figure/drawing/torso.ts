@@ -38,13 +38,16 @@ function hips({ body, camera, woman }: Sitter, waistband: Ring): string {
   ];
   const down = heading(waistband.centre, view.origin);
   // The hull rounds the waistband's corners off, so a panel squares them again.
+  const above = [left, right].map((corner) =>
+    beside(partWay(corner, waistband.centre, 0.2), waistband.up, 3, 0)
+  );
   const below = [right, left].map(({ x, y }) => ({
     x: x + down.x * 6,
     y: y + down.y * 6,
   }));
   return (
     closed(hull(discs, down, 16)) +
-    straight([left, beside(waistband.centre, waistband.up, 3, 0), right, ...below]) +
+    straight([left, ...above, right, ...below]) +
     closed(whole(waistband))
   );
 }

@@ -3,7 +3,7 @@ import type { Crop, CutEdge } from '../../../types/figure';
 import { ball, type Ball, bulkOf } from '../body/bulk';
 import type { Skeleton } from '../body/skeleton';
 import { dot, subtract, unit } from '../body/vector';
-import type { Camera } from '../drawing/camera';
+import { type Camera, project } from '../drawing/camera';
 import type { Disc } from '../drawing/outlines';
 import { allBalls, type Box, boxAround, flattened, hairBall } from './bounds';
 
@@ -97,11 +97,10 @@ export function stillFraming(
   const cutEdge = edgeCut(subject, boxAround([...her, ...arrows]));
   const outwards = cutEdge === 'bottom' || cutEdge === 'right' ? 1 : -1;
   const axis = cutEdge === 'left' || cutEdge === 'right' ? 'x' : 'y';
-  // Feet hang from the top of a square thumbnail, so they need enough leg to fill it.
-  const { left, right, bottom } = boxAround(everything);
+  // Feet hang from the top of a thumbnail, so they need her whole legs to fill it.
   const cut =
     cutEdge === 'top'
-      ? Math.min(subject.top - 3, bottom - 0.8 * (right - left))
+      ? Math.min(subject.top, project(camera, body.waist.at).y) - 3
       : subject[cutEdge] + 4 * outwards;
   const shown = everything.filter((one) => (one[axis] - cut) * outwards < one.radius);
   return { box: { ...padded(boxAround(shown)), [cutEdge]: cut }, cutEdge };
