@@ -24,6 +24,10 @@ test('Acceptance 9: Posture', async ({ phone, page, context }) => {
   await openPosture(phone);
   await phone.expectAccessible();
   await beginCheckin(phone);
+  // The preview fetches its chimes, which a phone has built in.
+  await page.route('**/*.wav', async (route) =>
+    route.fulfill({ response: await route.fetch() })
+  );
   await context.setOffline(true);
 
   await phone.tap('Use the back camera');

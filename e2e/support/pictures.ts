@@ -70,7 +70,9 @@ export function sidePicture(shape, { head, facing }) {
 /** The middle of each dot's spot as the page shows it, in CSS pixels. */
 export async function findSpots(page, dots) {
   const shot = await page.screenshot({
-    style: '[role=radiogroup] > :not(:first-child) { opacity: 0 !important }',
+    // The dots would cover the spots, and the loupe would show one twice.
+    style:
+      '[role=radiogroup] > :not(:first-child), [aria-hidden=true] { visibility: hidden }',
   });
   const { data, info } = await sharp(shot).raw().toBuffer({ resolveWithObject: true });
   const density = info.width / page.viewportSize().width;

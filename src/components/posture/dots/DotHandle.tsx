@@ -77,18 +77,20 @@ export function DotHandle({
 
   const position = useAnimatedStyle(() => {
     const { x, y } = pointInBox(live.get()[dot], placement);
-    return {
-      transform: [
-        { translateX: x - (onLeft ? REACH : RING / 2) },
-        { translateY: y - touch.min / 2 },
-      ],
-    };
+    return { transform: [{ translateX: x }, { translateY: y }] };
   });
 
   const color = chosen ? ink.highlight : ink.mark;
   return (
     <GestureDetector gesture={drag}>
-      <Animated.View style={[styles.handle, chosen && styles.onTop, position]}>
+      <Animated.View
+        style={[
+          styles.handle,
+          onLeft && styles.leftOfDot,
+          chosen && styles.onTop,
+          position,
+        ]}
+      >
         <Touchable
           role="radio"
           aria-label={name}
@@ -117,7 +119,8 @@ export function DotHandle({
 const EDGE = `0 0 0 1px ${ink.edge}`;
 
 const styles = StyleSheet.create({
-  handle: { position: 'absolute', top: 0, left: 0 },
+  handle: { position: 'absolute', top: -touch.min / 2, left: -RING / 2 },
+  leftOfDot: { left: -REACH },
   onTop: { zIndex: 1 },
   parts: { flexDirection: 'row', alignItems: 'center' },
   reversed: { flexDirection: 'row-reverse' },
