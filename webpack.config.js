@@ -1,6 +1,5 @@
 /** Builds the browser preview: the same app, through react-native-web. */
 const path = require('node:path');
-const HtmlWebpackPlugin = require('html-webpack-plugin');
 const { DefinePlugin } = require('webpack');
 
 /** Libraries that ship JSX, Flow, TypeScript or worklets. */
@@ -12,8 +11,12 @@ module.exports = (_env, { mode }) => {
   return {
     mode,
     context: __dirname,
-    entry: './dev/browser.tsx',
-    output: { path: path.join(__dirname, 'dist/preview'), clean: true },
+    entry: ['./dev/preview/index.html', './assets/icon.svg', './dev/browser.tsx'],
+    output: {
+      path: path.join(__dirname, 'dist/preview'),
+      assetModuleFilename: '[name][ext]',
+      clean: true,
+    },
     devtool: development && 'cheap-module-source-map',
     cache: {
       type: 'filesystem',
@@ -51,14 +54,10 @@ module.exports = (_env, { mode }) => {
             plugins: ['react-native-worklets/plugin'],
           },
         },
-        { test: /\.(webp|png|ttf|wav)$/, type: 'asset/resource' },
+        { test: /\.(html|svg|webp|png|ttf|wav)$/, type: 'asset/resource' },
       ],
     },
     plugins: [
-      new HtmlWebpackPlugin({
-        template: 'dev/preview/index.html',
-        favicon: 'assets/icon.svg',
-      }),
       new DefinePlugin({
         __DEV__: development,
         'process.env': JSON.stringify({ EXPO_OS: 'web', NODE_ENV: mode }),

@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Lissom</title>
+    <link rel="icon" href="icon.svg" />
+    <script defer src="main.js"></script>
     <style>
       html,
       body,

@@ -93,7 +93,7 @@ export interface Session extends Syncable {
   note: string | null;
 }
 
-/** A deleted record that its account has not been told about yet. */
+/** The mark of a deleted record. It is kept, so that a restored server cannot bring it back. */
 export interface Deletion {
   kind: 'session' | 'routine';
   id: string;
