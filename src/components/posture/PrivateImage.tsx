@@ -17,6 +17,8 @@ export function PrivateImage({ uri, cropped, onError }: Props): ReactElement {
       cachePolicy="none"
       contentFit={cropped ? 'cover' : 'contain'}
       contentPosition={cropped ? 'top' : 'center'}
+      // A browser would take a quick drag of a dot as a drag of the photo beneath it.
+      draggable={false}
       accessibilityLabel=""
       onError={onError}
       style={StyleSheet.absoluteFill}
