@@ -132,7 +132,7 @@ export type BaseName =
 /** What a movement whose position is `either` is drawn on. */
 export type EitherBase = Extract<BaseName, 'standing' | 'chair'>;
 export type CastName = 'topknot' | 'curls' | 'silver' | 'ponytail';
-export type Crop = 'whole' | 'upper' | 'neck' | 'legs' | 'feet';
+export type Crop = 'whole' | 'lap' | 'upper' | 'neck' | 'legs' | 'feet';
 
 export interface Arrow {
   /** The arrow copies this landmark's path, and stands clear of her body. */

@@ -32,6 +32,7 @@ export interface Animation {
 
 const ARROW_SIZE: Record<Crop, number> = {
   whole: 1,
+  lap: 0.75,
   legs: 0.75,
   upper: 0.6,
   neck: 0.45,

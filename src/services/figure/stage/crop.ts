@@ -14,6 +14,7 @@ interface Framing {
 
 /** Space round her, as a share of the picture's longer side. */
 const MARGIN = 0.05;
+const HIPS_AND_SEAT = 16;
 
 /** What each crop must show. */
 export function subjectOf(body: Skeleton, crop: Crop): Ball[] {
@@ -28,6 +29,11 @@ export function subjectOf(body: Skeleton, crop: Crop): Ball[] {
       return [
         ball(body.waist.at, 3),
         ...allBalls(body).filter((one) => dot(subtract(one, body.waist.at), up) > 6),
+      ];
+    case 'lap':
+      return [
+        ball(body.pelvis.at, HIPS_AND_SEAT),
+        ...allBalls(body).filter(({ y, radius }) => y + radius > body.pelvis.at.y - 5),
       ];
     case 'legs':
       return [
@@ -72,9 +78,11 @@ export function stageBox(
   arrows: Disc[],
   props: Disc[]
 ): Box {
-  return padded(
-    subjectBox(crop, camera, bodies, crop === 'whole' ? [...arrows, ...props] : arrows)
+  const hips = project(camera, bodies[0].pelvis.at);
+  const shown = props.filter(
+    ({ y }) => crop === 'whole' || (crop === 'lap' && y < hips.y)
   );
+  return padded(subjectBox(crop, camera, bodies, [...arrows, ...shown]));
 }
 
 /**

@@ -1,9 +1,9 @@
 /** Draws what stands still: the floor, the mat, the wall and the chair. */
 import type { Place, Props, Shape } from '../../../types/figure';
-import type { Ball } from '../body/bulk';
+import { ball, type Ball } from '../body/bulk';
 import { CHAIR, chairBone, pointOnWall, towardWall, type Wall } from '../body/furniture';
 import type { Skeleton } from '../body/skeleton';
-import { add, clamp, dot, subtract, vector, type Vector } from '../body/vector';
+import { add, between, clamp, dot, subtract, vector, type Vector } from '../body/vector';
 import { unrotate } from '../body/rotation';
 import { type Camera, project, seen, viewOf } from '../drawing/camera';
 import { MAT, ROOM, WOOD } from '../drawing/colour';
@@ -40,15 +40,17 @@ function shadow(camera: Camera, standing: Disc[]): Scenery {
   };
 }
 
-function mat(camera: Camera, balls: Ball[], wall?: Wall): Scenery {
+function mat(camera: Camera, balls: Ball[], hips: Vector, wall?: Wall): Scenery {
   const plan = boxAround(
-    balls
+    [...balls, ball(hips, 20)]
       .filter(({ y }) => y < 36)
       .map(({ x, z, radius }) => ({ x, y: z, radius: radius + 6 }))
   );
-  // Arms and legs that spread wide simply reach over its sides.
-  const left = clamp(plan.left, -48, -28);
-  const right = clamp(plan.right, 28, 48);
+  // Sitting wide, she has it across her. Lying along it, her limbs reach over its sides.
+  const isAcross = plan.bottom - plan.top < Math.min(plan.right - plan.left, 120);
+  const widest = isAcross ? Infinity : 48;
+  const left = clamp(plan.left, -widest, -28);
+  const right = clamp(plan.right, 28, widest);
   const front = wall?.side === 'front' ? wall.distance - 2 : plan.bottom;
   const corners = [
     vector(left, 0, plan.top),
@@ -91,7 +93,12 @@ function wallPanel(camera: Camera, wall: Wall, balls: Ball[]): Scenery {
   };
 }
 
-function chair(camera: Camera, props: Props, hips: Vector): Scenery & { feet: Disc[] } {
+function chair(
+  camera: Camera,
+  props: Props,
+  balls: Ball[],
+  hips: Vector
+): Scenery & { feet: Disc[] } {
   const bone = chairBone(props);
   const view = viewOf(camera, bone);
   const { seat, top, backZ } = CHAIR;
@@ -130,6 +137,17 @@ function chair(camera: Camera, props: Props, hips: Vector): Scenery & { feet: Di
   const isBehindChair = unrotate(bone.turn, subtract(hips, bone.at)).z < backZ;
   const isHidden = view.near.z * (isBehindChair ? 1 : -1) > 0.55;
   const inFront = isHidden ? [...back, ...(isBehindChair ? base : base.slice(0, 1))] : [];
+  const tuckedFoot = balls.find((one) => {
+    const { x, y, z } = unrotate(bone.turn, subtract(one, bone.at));
+    return y < seat / 2 && Math.max(Math.abs(x), Math.abs(z)) < half;
+  });
+  if (tuckedFoot && !isHidden) {
+    // They stop short of the seat, where a hand may lie over them.
+    const nearLegs = legs
+      .filter(([foot]) => foot.z > project(camera, tuckedFoot).z)
+      .map(([foot, head]) => straight([foot, between(foot, head, 0.8)]));
+    inFront.push(slab(nearLegs.join(''), WOOD.dark, 3));
+  }
   return {
     behind: [...back, ...base].filter((shape) => !inFront.includes(shape)),
     inFront,
@@ -140,14 +158,15 @@ function chair(camera: Camera, props: Props, hips: Vector): Scenery & { feet: Di
 
 export function sceneryFor(props: Props, camera: Camera, bodies: Skeleton[]): Scenery {
   const balls = bodies.flatMap(allBalls);
-  const seat = props.chair && chair(camera, props, bodies[0].pelvis.at);
+  const hips = bodies[0].pelvis.at;
+  const seat = props.chair && chair(camera, props, balls, hips);
   const footprints = balls
     .filter(({ y }) => y < 8)
     .map((one) => ({ ...one, y: 0, radius: 0 }));
   const pieces = [
     ...(props.wall ? [wallPanel(camera, props.wall, balls)] : []),
     props.mat
-      ? mat(camera, balls, props.wall)
+      ? mat(camera, balls, hips, props.wall)
       : shadow(camera, [...flattened(camera, footprints), ...(seat?.feet ?? [])]),
     ...(seat ? [seat] : []),
   ];

@@ -1,0 +1,34 @@
+import { animationFor, skeletonAt } from '../animation';
+import { project } from '../drawing/camera';
+import { boxAround } from '../stage/bounds';
+
+function staged(base, camera, start = {}) {
+  const scene = { cast: 'silver', steps: [{}], keyStep: 2, glow: [], arrows: [] };
+  const animation = animationFor({ ...scene, base, camera, start });
+  const body = skeletonAt(animation.track, { step: 0, progress: 1, round: 0 });
+  return { ...animation, body, seen: ({ at }) => project(animation.camera, at) };
+}
+
+test('the lap crop shows her from head to knees, and leaves out her feet', () => {
+  const { box, body, seen } = staged('chair', { turn: 80, crop: 'lap' });
+  expect(seen(body.head).y).toBeGreaterThan(box.top);
+  expect(seen(body.leftLeg.lower).y).toBeLessThan(box.bottom);
+  expect(seen(body.leftLeg.end).y).toBeGreaterThan(box.bottom);
+});
+
+test('the mat lies under both heels when she sits with her legs wide', () => {
+  const { scenery, body, seen } = staged(
+    'longSitting',
+    { turn: 0 },
+    { legs: { at: [62, 6, 59] } }
+  );
+  const mat = boxAround(scenery.extent);
+  expect(seen(body.leftLeg.end).x).toBeGreaterThan(mat.left);
+  expect(seen(body.rightLeg.end).x).toBeLessThan(mat.right);
+});
+
+test('the near legs of the chair are in front of her only when a foot is under it', () => {
+  const tucked = { leftLeg: { at: [10, 15, 10] } };
+  expect(staged('chair', { turn: 84 }).scenery.inFront).toHaveLength(0);
+  expect(staged('chair', { turn: 84 }, tucked).scenery.inFront).toHaveLength(1);
+});
