@@ -4,27 +4,31 @@ import type { Scene } from '../../../types/figure';
 export const ankleCircles: Scene = {
   cast: 'topknot',
   base: 'chair',
-  camera: { turn: -48, tilt: 8, crop: 'feet' },
-  start: { leftLeg: { at: [14, 24, 68], point: 45 } },
+  camera: { turn: -30, tilt: 6, crop: 'feet' },
+  start: { leftLeg: { at: [14, 23, 63], point: 42 } },
   steps: [
     {
       circle: [
-        { leftLeg: { point: 15, sway: -26 } },
-        { leftLeg: { point: -15, sway: 0 } },
-        { leftLeg: { point: 15, sway: 26 } },
-        { leftLeg: { point: 45, sway: 0 } },
+        { leftLeg: { point: 15, sway: -30 } },
+        { leftLeg: { point: -12, sway: 0 } },
+        { leftLeg: { point: 15, sway: 30 } },
+        { leftLeg: { point: 42, sway: 0 } },
       ],
     },
     {
       circle: [
-        { leftLeg: { point: 15, sway: 26 } },
-        { leftLeg: { point: -15, sway: 0 } },
-        { leftLeg: { point: 15, sway: -26 } },
-        { leftLeg: { point: 45, sway: 0 } },
+        { leftLeg: { point: 15, sway: 30 } },
+        { leftLeg: { point: -12, sway: 0 } },
+        { leftLeg: { point: 15, sway: -30 } },
+        { leftLeg: { point: 42, sway: 0 } },
       ],
     },
   ],
   keyStep: 2,
+  keyShare: 0.7,
   glow: ['leftAnkle'],
-  arrows: [{ follow: 'leftToes' }, { follow: 'leftToes', steps: [3] }],
+  arrows: [
+    { follow: 'leftToes', shift: [-17, 11] },
+    { follow: 'leftToes', steps: [3], shift: [-17, 11] },
+  ],
 };

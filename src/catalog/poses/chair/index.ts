@@ -1,11 +1,37 @@
 /** This group's scenes, by movement id. */
 import type { Scene } from '../../../types/figure';
 import { ankleCircles } from './ankle-circles';
+import { pointAndFlex } from './point-and-flex';
+import { seatedBackArch } from './seated-back-arch';
+import { seatedCatCow } from './seated-cat-cow';
 import { seatedFigureFour } from './seated-figure-four';
+import { seatedFold } from './seated-fold';
+import { seatedHamstring } from './seated-hamstring';
+import { seatedInnerThigh } from './seated-inner-thigh';
+import { seatedKneeHug } from './seated-knee-hug';
+import { seatedLegStraighten } from './seated-leg-straighten';
+import { seatedPelvicRock } from './seated-pelvic-rock';
+import { seatedSoleStretch } from './seated-sole-stretch';
+import { seatedTwist } from './seated-twist';
 import { sitToStand } from './sit-to-stand';
+import { toeLifts } from './toe-lifts';
+import { topOfFootStretch } from './top-of-foot-stretch';
 
 export const scenes: Record<string, Scene> = {
   'ankle-circles': ankleCircles,
+  'point-and-flex': pointAndFlex,
+  'seated-back-arch': seatedBackArch,
+  'seated-cat-cow': seatedCatCow,
   'seated-figure-four': seatedFigureFour,
+  'seated-fold': seatedFold,
+  'seated-hamstring': seatedHamstring,
+  'seated-inner-thigh': seatedInnerThigh,
+  'seated-knee-hug': seatedKneeHug,
+  'seated-leg-straighten': seatedLegStraighten,
+  'seated-pelvic-rock': seatedPelvicRock,
+  'seated-sole-stretch': seatedSoleStretch,
+  'seated-twist': seatedTwist,
   'sit-to-stand': sitToStand,
+  'toe-lifts': toeLifts,
+  'top-of-foot-stretch': topOfFootStretch,
 };

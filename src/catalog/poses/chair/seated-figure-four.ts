@@ -4,27 +4,42 @@ import type { Scene } from '../../../types/figure';
 export const seatedFigureFour: Scene = {
   cast: 'ponytail',
   base: 'chairEdge',
-  camera: { turn: -8, tilt: 10 },
+  camera: { turn: -5, tilt: 14 },
+  start: { rightLeg: { floor: [-8, 42] } },
   steps: [
     [
       {
-        leftLeg: { raise: 112, toward: 20, bend: 95, twist: 30 },
+        leftLeg: { raise: 122, toward: 20, bend: 85, twist: 58 },
         leftArm: { on: 'leftKnee' },
+        rightArm: { offset: [-3, 1, -4] },
       },
       {
-        leftLeg: { on: 'rightKnee', knee: [1, 0.2, 0.3] },
-        leftArm: { palm: 'down', offset: [0, 4, 0] },
+        leftLeg: {
+          on: 'rightKnee',
+          offset: [-3, 0.5, -1],
+          knee: [1, 0.2, 0.3],
+          toes: [-0.5, 0.4, 0.75],
+          sole: [-0.85, -0.1, -0.5],
+        },
+        leftArm: {
+          on: 'leftShin',
+          palm: 'down',
+          offset: [10, 5, -6],
+          grip: 0.3,
+          elbow: 'back',
+        },
+        rightArm: { on: 'leftAnkle', palm: 'down', offset: [7, 3.5, -3], grip: 0.4 },
       },
     ],
     {
-      pelvis: { bend: 20 },
-      head: { bend: -8 },
-      leftArm: { on: 'leftShin', palm: 'down', offset: [0, 5, -4], grip: 0.4 },
-      rightArm: { on: 'leftAnkle', palm: 'down', offset: [2, 3, -3], grip: 0.4 },
+      pelvis: { bend: 25 },
+      chest: { bend: -4 },
+      head: { bend: -12 },
+      leftLeg: { knee: [1, 0, 0.3] },
     },
     {},
   ],
   keyStep: 3,
-  glow: ['leftHip'],
-  arrows: [{ follow: 'leftKnee', toward: 'down', shift: [-17, 0] }],
+  glow: ['leftButtock'],
+  arrows: [{ follow: 'leftKnee', toward: 'down', steps: [3, 4], shift: [-17, -5] }],
 };

@@ -32,7 +32,11 @@ export const sitToStand: Scene = {
     ],
   ],
   keyStep: 3,
-  keyShare: 0.55,
+  keyShare: 0.6,
   glow: ['leftThigh', 'rightThigh'],
-  arrows: [{ follow: 'upperBack' }],
+  arrows: [
+    { follow: 'crown', steps: [2] },
+    { follow: 'tailbone', toward: [0, 1, 0.45], shift: [-22, 16] },
+    { follow: 'tailbone', toward: [0, -1, -0.45], steps: [4], shift: [-14, 60] },
+  ],
 };

@@ -74,7 +74,7 @@ export const chair: Record<string, MovementWords> = {
     slip: 'You pull on your head, or let it fall back. Let it lie in your hands, in line with your back.',
     easier: 'Cross your arms on your chest, and lift it just a little.',
     description:
-      'Seen from the side, a seated woman with her hands behind her head leans her upper back over the top of the chair.',
+      'A seated woman with her hands behind her head and her elbows wide leans her upper back over the top of the chair.',
   },
   'seated-fold': {
     name: 'Seated forward fold',
@@ -261,7 +261,7 @@ export const chair: Record<string, MovementWords> = {
     name: 'Seated sole stretch',
     steps: [
       'Sit with your {{side}} ankle on your {{other}} thigh.',
-      'Wrap your {{side}} hand around those toes.',
+      'Wrap your {{other}} hand around those toes.',
       'Bend them gently back towards your shin.',
       'Keep them there while your arch lengthens.',
     ],
@@ -275,6 +275,6 @@ export const chair: Record<string, MovementWords> = {
       spoken: 'With pelvic pain, keep your foot down.',
     },
     description:
-      'A woman sits upright with her {{side}} ankle on her other thigh, and draws the toes back with her hand.',
+      'A woman sits upright with her {{side}} ankle on her other thigh, and bends the toes back with her {{other}} hand.',
   },
 };

@@ -1,0 +1,20 @@
+/** Close on her left foot, held out, as it points away and pulls back. */
+import type { Scene } from '../../../types/figure';
+
+export const pointAndFlex: Scene = {
+  cast: 'curls',
+  base: 'chair',
+  chair: { at: [0, 8] },
+  camera: { turn: 72, tilt: 8, crop: 'feet' },
+  start: {
+    leftLeg: { at: [10, 28, 75.5], point: -22, toeBend: 15 },
+    rightLeg: { floor: [-11, 36] },
+  },
+  steps: [{ leftLeg: { point: 56, toeBend: -14 } }, 'start'],
+  keyStep: 2,
+  glow: ['leftShin'],
+  arrows: [
+    { follow: 'leftToes', shift: [4, 14] },
+    { follow: 'leftToes', steps: [3], shift: [17, -5] },
+  ],
+};
