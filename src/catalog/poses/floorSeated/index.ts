@@ -1,7 +1,17 @@
 /** This group's scenes, by movement id. */
 import type { Scene } from '../../../types/figure';
 import { butterfly } from './butterfly';
+import { crossLeggedSideBend } from './cross-legged-side-bend';
+import { floorTwist } from './floor-twist';
+import { kneeSways } from './knee-sways';
+import { oneLegReach } from './one-leg-reach';
+import { wideLegReach } from './wide-leg-reach';
 
 export const scenes: Record<string, Scene> = {
   butterfly,
+  'cross-legged-side-bend': crossLeggedSideBend,
+  'floor-twist': floorTwist,
+  'knee-sways': kneeSways,
+  'one-leg-reach': oneLegReach,
+  'wide-leg-reach': wideLegReach,
 };

@@ -1,0 +1,34 @@
+/** She leans on her hands, and both knees tip to one side and then the other. */
+import type { Scene } from '../../../types/figure';
+
+export const kneeSways: Scene = {
+  cast: 'topknot',
+  base: 'longSitting',
+  camera: { turn: 6, tilt: 14 },
+  start: {
+    pelvis: { bend: -28 },
+    chest: { bend: 4 },
+    head: { bend: 12 },
+    arms: { floor: [30, -32], fingers: 'out back', elbow: 'back' },
+    legs: { at: [23, 7, 52], knee: [0.15, 1, 0], point: 42 },
+  },
+  steps: [
+    {
+      pelvis: { turn: 12 },
+      chest: { turn: -10 },
+      leftLeg: { knee: [1, 0.5, 0], point: 24, sway: -14 },
+      rightLeg: { knee: [1, 0.8, 0.3], point: 22 },
+    },
+    'start',
+    {
+      pelvis: { turn: -12 },
+      chest: { turn: 10 },
+      rightLeg: { knee: [-1, 0.5, 0], point: 24, sway: -14 },
+      leftLeg: { knee: [-1, 0.8, 0.3], point: 22 },
+    },
+    'start',
+  ],
+  keyStep: 2,
+  glow: ['leftHip', 'rightHip'],
+  arrows: [{ follow: 'leftKnee' }, { follow: 'rightKnee', steps: [4] }],
+};
