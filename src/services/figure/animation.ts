@@ -39,6 +39,8 @@ const ARROW_SIZE: Record<Crop, number> = {
   feet: 0.55,
 };
 
+const TOE_CROPS: Crop[] = ['legs', 'feet'];
+
 export function skeletonAt(track: Track, moment: StepMoment): Skeleton {
   return skeletonIn(spanAt(track, moment));
 }
@@ -121,7 +123,12 @@ export function frameAt(
   moment: StepMoment
 ): Shape[] {
   return drawWoman(
-    { body: skeletonAt(track, moment), camera, woman: CAST[scene.cast] },
+    {
+      body: skeletonAt(track, moment),
+      camera,
+      woman: CAST[scene.cast],
+      showsToes: TOE_CROPS.includes(scene.camera.crop ?? 'whole'),
+    },
     scene.glow
   );
 }

@@ -1,5 +1,5 @@
 /** Lights where to feel it. The glow is a shape's own fill, so it never spills off her. */
-import type { Gradient, Landmark, Shape } from '../../../types/figure';
+import type { Gradient, Landmark } from '../../../types/figure';
 import { landmarkAt, landmarkFacing, SITES } from '../body/landmarks';
 import { add } from '../body/vector';
 import { project } from './camera';
@@ -21,10 +21,10 @@ function regionsOf(landmark: Landmark): string[] {
     const joinedTo = limb.endsWith('Arm') ? ['top'] : ['hips'];
     return [`${limb}.upper`, `${limb}.lower`, ...(bone === 'upper' ? joinedTo : [])];
   }
-  if (bone === 'pelvis') {
+  if (bone === 'pelvis' || bone === 'waist') {
     return ['top', 'hips', 'leftLeg.upper', 'rightLeg.upper'];
   }
-  if (bone === 'waist' || (SITES[landmark].at[1] < 10 && bone === 'chest')) {
+  if (bone === 'chest' && SITES[landmark].at[1] < 10) {
     return ['top', 'hips'];
   }
   return bone === 'chest'
@@ -87,10 +87,10 @@ export function withGlow(
   sitter: Sitter,
   landmarks: Landmark[],
   mostCopies = MOST_COPIES
-): Shape[] {
+): Patch[] {
   const lights = lightsFor(sitter, landmarks);
   const { glow } = sitter.body;
-  const shapes: Shape[] = [];
+  const shapes: Patch[] = [];
   let copies = 0;
   for (const patch of patches) {
     const { d, fill, region = '' } = patch;

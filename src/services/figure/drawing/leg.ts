@@ -1,11 +1,12 @@
 /** Draws a leg: her leggings, and her bare ankle and foot. */
-import { BALL, HEEL, type Limb, LIMBS, toesOf } from '../body/skeleton';
-import type { Sign } from '../body/vector';
-import { type Camera, project, seen, viewOf } from './camera';
-import { disc, heading, hull, strand } from './outlines';
-import { closed, open } from './path';
+import { LIMBS } from '../body/skeleton';
+import { clamp, type Sign } from '../body/vector';
+import { type BoneView, project, seen, viewOf } from './camera';
+import { footLines, footPath } from './foot';
+import { beside, heading, partWay } from './outlines';
+import { open, type Point } from './path';
 import { girthOf, type Profile, segment, shadeOf } from './segments';
-import { edged, merged, type Patch, type Sitter } from './sitter';
+import { edged, fineLines, merged, type Patch, type Sitter } from './sitter';
 
 type LegName = 'leftLeg' | 'rightLeg';
 
@@ -17,54 +18,53 @@ const PROFILES = {
   shin: [[0, 4.8, 0], [4, 4.7, 0], [12, 5.4, -0.7], [23, 3.8, -0.3], [30, 3.15, 0]],
 } satisfies Record<string, Profile>;
 
-/** From the big toe outwards. */
-const TOES = [
-  { out: -2.6, length: 5, radius: 1.25 },
-  { out: -0.45, length: 5.1, radius: 0.85 },
-  { out: 1.2, length: 4.5, radius: 0.8 },
-  { out: 2.6, length: 3.6, radius: 0.75 },
-  { out: 3.7, length: 2.4, radius: 0.7 },
-];
-
-function foot(camera: Camera, leg: Limb, side: Sign): string {
-  const view = viewOf(camera, leg.end);
-  const toes = viewOf(camera, toesOf(leg));
-  const heel = seen(view, 0, HEEL.y, HEEL.z);
-  const shin = viewOf(camera, leg.lower);
-  const ankle = [
-    disc(seen(shin, 0, -28, 0), 3.1),
-    disc(seen(shin, 0, -36.5, 0), 2.4),
-    disc(seen(view, 0, -3.6, -1.8), 3.2),
-  ];
-  const body = [
-    disc(heel, 3.1),
-    disc(seen(view, 0, -1, 0.4), 2.5),
-    disc(seen(view, -2 * side, BALL.y, BALL.z), 2),
-    disc(seen(view, 2.7 * side, BALL.y - 0.4, BALL.z - 0.8), 1.6),
-  ];
-  let path =
-    closed(hull(body, heading(heel, seen(view, 0, HEEL.y, BALL.z)), 16)) +
-    open(strand(ankle));
-  for (const { out, length, radius } of TOES) {
-    const root = disc(seen(toes, out * side * 0.9, radius - 1.4, -0.5), radius + 0.4);
-    path += open(
-      strand([root, disc(seen(toes, out * side, radius - 1.9, length), radius * 1.1)])
-    );
-  }
-  return path;
-}
-
 function shadeOfLeg({ body, camera }: Sitter, name: LegName): number {
   return shadeOf(camera, body[name], name === 'leftLeg' ? body.rightLeg : body.leftLeg);
 }
 
+/** In radians: how far a raised thigh's edge curls round her hip. */
+const MOST_CURL = 1;
+
+/**
+ * Where one edge of a thigh begins. It curls round the hip if it faces her waist, so as
+ * to leave no corner on her top, and begins lower if it faces her seat.
+ */
+function edgeStart(
+  [root, next]: Point[],
+  thigh: BoneView,
+  { right, down }: BoneView,
+  radius: number,
+  side: Sign
+): Point[] {
+  const along = heading(thigh.origin, seen(thigh, 0, -1, 0));
+  const toWaist = (along.y * right.y - along.x * down.y) * side;
+  const toSeat = (along.x * down.z - along.y * right.z) * side;
+  const start = partWay(root, next, clamp(toSeat - Math.abs(toWaist), 0, 0.9));
+  const raised = along.x * right.y + along.y * down.y;
+  const curl = clamp(toWaist * 4 + raised * 2.4 - 2.8, 0, 1) * MOST_CURL;
+  return curl
+    ? [
+        beside(
+          start,
+          along,
+          -radius * Math.sin(curl),
+          radius * (Math.cos(curl) - 1) * side
+        ),
+        beside(start, along, -radius * Math.tan(curl / 2), 0),
+      ]
+    : [start];
+}
+
 export function drawThigh(sitter: Sitter, name: LegName): Patch[] {
   const { body, camera, woman } = sitter;
-  const outline = segment(
-    viewOf(camera, body[name].upper),
-    PROFILES.thigh,
-    girthOf(woman),
-    'open-round'
+  const view = viewOf(camera, body[name].upper);
+  const pelvis = viewOf(camera, body.pelvis);
+  const girth = girthOf(woman);
+  const radius = THIGH_ROOT.radius * girth;
+  const flesh = segment(view, PROFILES.thigh, girth, 'open-round');
+  const outline = edgeStart(flesh, view, pelvis, radius, 1).concat(
+    flesh.slice(1, -1),
+    edgeStart(flesh.slice(-2).reverse(), view, pelvis, radius, -1).reverse()
   );
   return [
     edged(open(outline), woman.leggings, shadeOfLeg(sitter, name), `${name}.upper`),
@@ -77,8 +77,16 @@ export function drawShin(sitter: Sitter, name: LegName, isBehind: boolean): Patc
   const shade = shadeOfLeg(sitter, name);
 
   const region = `${name}.lower`;
-  const bare = foot(camera, body[name], LIMBS[name].side);
-  const skin = merged(bare, woman.skin, shade, region);
+  const { side } = LIMBS[name];
+  const skin = merged(
+    footPath(sitter, body[name], view, side),
+    woman.skin,
+    shade,
+    region
+  );
+  if (sitter.showsToes) {
+    skin.push(fineLines(footLines(camera, body[name], view, side), woman.skin));
+  }
   const ends = isBehind ? 'round-hem' : 'open-hem';
   const outline = segment(
     view,

@@ -1,6 +1,7 @@
 /** Her trunk and neck are stacks of oval rings. This finds their outline. */
 import type { Vector } from '../body/vector';
 import { type BoneView, seen } from './camera';
+import { beside, heading } from './outlines';
 import type { Point } from './path';
 
 /** As projected: its centre, and its half axes to her left and her front. */
@@ -80,6 +81,17 @@ export function nearHalf(one: Ring): Point[] {
   const from = edgeAngle(one) + Math.PI;
   const way = one.front.z * Math.cos(from) > one.side.z * Math.sin(from) ? 1 : -1;
   return [onRing(one, from, 1)].concat(half(one, from, way), onRing(one, from, -1));
+}
+
+/** The near half, cut straight across where it would arch above its corners. */
+export function scoop(one: Ring): Point[] {
+  const points = nearHalf(one);
+  const [right] = points;
+  const across = heading(right, points[points.length - 1]);
+  return points.map((point) => {
+    const drop = (point.x - right.x) * across.y - (point.y - right.y) * across.x;
+    return drop < 0 ? beside(point, across, 0, -drop) : point;
+  });
 }
 
 /** The whole ring, which is the outline when the stack is seen from its end. */

@@ -10,11 +10,15 @@ export interface Sitter {
   body: Skeleton;
   camera: Camera;
   woman: Woman;
+  /** Her feet are near enough for fine lines. */
+  showsToes?: boolean;
 }
 
 /** A shape of her body. A glow may light it if it has a region. */
 export interface Patch extends Shape {
   region?: string;
+  /** It is left out of a frame that has no path to spare. */
+  isDetail?: boolean;
 }
 
 export const LINE_WIDTH = 0.25 * UNITS;
@@ -46,4 +50,14 @@ export function merged(
     { d, fill: 'none', stroke: material.line, strokeWidth: 1.75 * LINE_WIDTH },
     { d, fill: tone(material, shade), region },
   ];
+}
+
+export function fineLines(d: string, { line }: Material): Patch {
+  return {
+    d,
+    fill: 'none',
+    stroke: line,
+    strokeWidth: LINE_WIDTH * 0.75,
+    isDetail: true,
+  };
 }

@@ -9,7 +9,7 @@ import { tone } from './colour';
 import { THIGH_ROOT } from './leg';
 import { beside, capsule, disc, heading, hull, partWay } from './outlines';
 import { closed, open, straight } from './path';
-import { edge, nearHalf, ring, type Ring, whole } from './rings';
+import { edge, nearHalf, ring, type Ring, scoop, whole } from './rings';
 import { girthOf } from './segments';
 import { type Patch, type Sitter } from './sitter';
 
@@ -39,7 +39,7 @@ function hips({ body, camera, woman }: Sitter, waistband: Ring): string {
   const down = heading(waistband.centre, view.origin);
   // The hull rounds the waistband's corners off, so a panel squares them again.
   const above = [left, right].map((corner) =>
-    beside(partWay(corner, waistband.centre, 0.2), waistband.up, 3, 0)
+    beside(partWay(corner, waistband.centre, 0.14), waistband.up, 4.5, 0)
   );
   const below = [right, left].map(({ x, y }) => ({
     x: x + down.x * 6,
@@ -137,7 +137,7 @@ function neck({ body, camera, woman }: Sitter, neckline: Ring): Patch[] {
   const shaded = [underChin, middle, top];
   return [
     {
-      d: closed(edge(rings, 1).concat(edge(rings, -1), nearHalf(neckline))),
+      d: closed(edge(rings, 1).concat(edge(rings, -1), scoop(neckline))),
       fill: tone(woman.skin),
       region: 'neck',
     },

@@ -11,6 +11,8 @@ import { drawShin, drawThigh } from './leg';
 import type { Patch, Sitter } from './sitter';
 import { drawTorso } from './torso';
 
+const MOST_PATHS = 30;
+
 function drawLimbPart(sitter: Sitter, part: PartName, order: PartName[]): Patch[] {
   const name = part.slice(0, part.indexOf('.')) as LimbName;
   const isUpper = part.endsWith('upper');
@@ -40,10 +42,11 @@ export function drawWoman(
     }
     return drawLimbPart(sitter, part, order);
   });
-  return withGlow(
+  const shapes = withGlow(
     patches.filter(({ d }) => d),
     sitter,
     glow,
     mostCopies
   );
+  return shapes.length > MOST_PATHS ? shapes.filter(({ isDetail }) => !isDetail) : shapes;
 }
