@@ -1,9 +1,27 @@
 /** This group's scenes, by movement id. */
 import type { Scene } from '../../../types/figure';
+import { bentKneeCalf } from './bent-knee-calf';
+import { longBackStretch } from './long-back-stretch';
+import { outerHipStretch } from './outer-hip-stretch';
+import { standingHamstring } from './standing-hamstring';
+import { standingHipFlexor } from './standing-hip-flexor';
+import { wallAngel } from './wall-angel';
 import { wallCalfStretch } from './wall-calf-stretch';
+import { wallChestStretch } from './wall-chest-stretch';
+import { wallPelvicTilt } from './wall-pelvic-tilt';
 import { wallPushUp } from './wall-push-up';
+import { wallSoleStretch } from './wall-sole-stretch';
 
 export const scenes: Record<string, Scene> = {
+  'bent-knee-calf': bentKneeCalf,
+  'long-back-stretch': longBackStretch,
+  'outer-hip-stretch': outerHipStretch,
+  'standing-hamstring': standingHamstring,
+  'standing-hip-flexor': standingHipFlexor,
+  'wall-angel': wallAngel,
   'wall-calf-stretch': wallCalfStretch,
+  'wall-chest-stretch': wallChestStretch,
+  'wall-pelvic-tilt': wallPelvicTilt,
   'wall-push-up': wallPushUp,
+  'wall-sole-stretch': wallSoleStretch,
 };

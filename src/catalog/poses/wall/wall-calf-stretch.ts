@@ -4,8 +4,13 @@ import type { Scene } from '../../../types/figure';
 export const wallCalfStretch: Scene = {
   cast: 'ponytail',
   base: 'facingWall',
+  wall: { side: 'front', distance: 58 },
   camera: { turn: 98 },
-  start: { arms: { wall: [19, 126] }, legs: { floor: [9, 8] }, hips: { z: 10 } },
+  start: {
+    arms: { wall: [19, 126], elbow: [0.3, -1, 0] },
+    legs: { floor: [9, 16] },
+    hips: { z: 18 },
+  },
   steps: [
     {
       leftLeg: { floor: [9, -42], turnOut: 0 },

@@ -4,10 +4,14 @@ import type { Scene } from '../../../types/figure';
 export const wallPushUp: Scene = {
   cast: 'silver',
   base: 'facingWall',
-  wall: { side: 'front', distance: 64 },
-  camera: { turn: 100 },
-  start: { hips: { z: 8 }, pelvis: { bend: 6 }, arms: { wall: [21, 132] } },
-  steps: [{ hips: { z: 21 }, pelvis: { bend: 15 } }, 'start'],
+  wall: { side: 'front', distance: 68 },
+  camera: { turn: 98 },
+  start: {
+    hips: { z: 10 },
+    pelvis: { bend: 7 },
+    arms: { wall: [23, 130], elbow: [0.5, -1, -0.2] },
+  },
+  steps: [{ hips: { z: 26 }, pelvis: { bend: 19 }, head: { bend: -4 } }, 'start'],
   keyStep: 2,
   glow: ['leftChest', 'leftUpperArm'],
   arrows: [{ follow: 'upperBack' }, { follow: 'upperBack', steps: [3] }],

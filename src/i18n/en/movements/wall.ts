@@ -28,7 +28,7 @@ export const wall: Record<string, MovementWords> = {
       'Slide your arms up into a V.',
       'Draw your elbows back down.',
     ],
-    feel: 'Feel it around and between your shoulder blades.',
+    feel: 'Feel it in your shoulders and shoulder blades.',
     breath: 'Breathe in to slide up, and out to come down.',
     slip: 'Your back peels away as your arms rise. Keep your ribs on the wall, and stop lower.',
     easier: 'Let your hands hover in front of the wall instead of touching it.',
@@ -38,7 +38,7 @@ export const wall: Record<string, MovementWords> = {
   'wall-chest-stretch': {
     name: 'Wall chest stretch',
     steps: [
-      'Stand side-on, with your {{side}} shoulder near the wall.',
+      'Stand side-on, with the wall in reach on your {{side}}.',
       'Place your {{side}} palm on the wall behind you.',
       'Turn your chest slowly away to the {{other}}.',
       'Stay here, keeping that elbow slightly soft.',
@@ -48,7 +48,7 @@ export const wall: Record<string, MovementWords> = {
     slip: 'Your {{side}} shoulder rolls forwards. Draw it back and down before you turn.',
     easier: 'Slide your hand down to waist height, and turn less.',
     description:
-      'A woman stands beside a wall with her {{side}} arm reaching back along it, and turns her chest away.',
+      'A woman stands beside a wall with her {{side}} palm on it, a little behind her at shoulder height, and turns her chest away.',
   },
   'long-back-stretch': {
     name: 'Long back stretch',

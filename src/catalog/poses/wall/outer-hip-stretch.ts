@@ -1,0 +1,37 @@
+/** Her left foot crosses behind, and that hip sinks towards the wall. */
+import type { Scene } from '../../../types/figure';
+
+export const outerHipStretch: Scene = {
+  cast: 'silver',
+  base: 'standing',
+  wall: { side: 'left', distance: 58 },
+  camera: { turn: -8, tilt: 4 },
+  start: {
+    leftArm: { wall: [4, 128] },
+    rightArm: {
+      on: 'rightHip',
+      elbow: 'out back',
+      fingers: [0.6, -0.5, 0.7],
+      palm: [0.7, -0.4, -0.6],
+      offset: [0, 3, 3],
+    },
+    legs: { floor: [7, 0] },
+  },
+  steps: [
+    [
+      { hips: { x: -4, z: 0 }, leftLeg: { floor: [2, -22], heelUp: 20 } },
+      { hips: { x: -6, z: -5 }, leftLeg: { floor: [-24, -17], turnOut: 0 } },
+    ],
+    {
+      hips: { x: 9, z: -8 },
+      pelvis: { lean: 7 },
+      waist: { lean: -15 },
+      chest: { lean: -10 },
+      head: { lean: 2 },
+    },
+    {},
+  ],
+  keyStep: 3,
+  glow: ['leftHip', 'leftOuterThigh'],
+  arrows: [{ follow: 'leftHip', toward: 'left' }],
+};

@@ -1,0 +1,36 @@
+/** In a short, tall lunge with her left heel lifted, she tucks her hips under. */
+import type { Scene } from '../../../types/figure';
+
+export const standingHipFlexor: Scene = {
+  cast: 'ponytail',
+  base: 'besideWall',
+  wall: { side: 'right', distance: 42 },
+  camera: { turn: 88, tilt: 6 },
+  start: {
+    leftArm: {
+      on: 'leftWaist',
+      elbow: 'out back',
+      fingers: 'forward down',
+      offset: [0, 0, -2],
+    },
+    rightArm: { wall: [26, 122] },
+  },
+  steps: [
+    {
+      leftLeg: { floor: [9, -68], heelUp: 40, turnOut: 0 },
+      hips: { z: -20 },
+      pelvis: { bend: 10 },
+      waist: { bend: -7 },
+    },
+    {
+      leftLeg: { heelUp: 52 },
+      hips: { y: 77, z: -14 },
+      pelvis: { bend: -10 },
+      waist: { bend: 10 },
+    },
+    {},
+  ],
+  keyStep: 3,
+  glow: ['leftHipFront'],
+  arrows: [{ follow: 'tailbone', shift: [-21, -2] }],
+};

@@ -1,0 +1,30 @@
+/** Leaning on the wall, she rolls her hips under until the hollow of her back closes. */
+import type { Scene } from '../../../types/figure';
+
+export const wallPelvicTilt: Scene = {
+  cast: 'topknot',
+  base: 'backToWall',
+  camera: { turn: 88, tilt: 2 },
+  start: {
+    hips: { y: 81, z: 0.5 },
+    legs: { floor: [10, 22] },
+    pelvis: { bend: 21 },
+    waist: { bend: -28 },
+    chest: { bend: -6 },
+    head: { bend: 16, glide: 1 },
+    arms: { on: 'leftHip', elbow: 'out', fingers: 'forward down', offset: [0, 2, 2] },
+  },
+  steps: [
+    {
+      hips: { z: 2.6 },
+      pelvis: { bend: -24 },
+      waist: { bend: 18 },
+      chest: { bend: 9 },
+      head: { bend: 0 },
+    },
+    'start',
+  ],
+  keyStep: 2,
+  glow: ['lowerBack'],
+  arrows: [{ follow: 'leftHipFront' }, { follow: 'leftHipFront', steps: [3] }],
+};
