@@ -2,11 +2,11 @@
 import type { Scene } from '../../../types/figure';
 
 export const heelRaises: Scene = {
-  cast: 'curls',
+  cast: 'topknot',
   base: 'behindChair',
-  camera: { turn: 74 },
-  chair: { at: [0, 54] },
-  steps: [{ legs: { heelUp: 34 }, hips: { z: 9 } }, 'start'],
+  camera: { turn: 82, tilt: 5 },
+  chair: { at: [0, 58] },
+  steps: [{ legs: { heelUp: 44 }, hips: { z: 11 } }, 'start'],
   keyStep: 2,
   glow: ['leftCalf', 'rightCalf'],
   arrows: [

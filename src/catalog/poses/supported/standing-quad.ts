@@ -11,15 +11,15 @@ export const standingQuad: Scene = {
   steps: [
     { hips: { x: -4 }, leftLeg: { raise: 4, bend: 122, point: 30 } },
     {
-      leftLeg: { raise: 14, toward: 180, bend: 140, point: 50 },
+      leftLeg: { raise: 8, toward: 180, bend: 146, point: 50 },
       pelvis: { bend: 4 },
       chest: { bend: -5 },
       leftShoulder: { forward: -2 },
-      leftArm: { on: 'leftAnkle', offset: [3, 0, 2], palm: 'in', grip: 0.5 },
+      leftArm: { on: 'leftAnkle', offset: [3, 3, 1], palm: 'in forward', grip: 0.75 },
     },
     {},
   ],
   keyStep: 3,
   glow: ['leftThigh'],
-  arrows: [{ follow: 'leftToes', steps: [2, 3] }],
+  arrows: [{ follow: 'leftAnkle', steps: [2, 3] }],
 };

@@ -1,0 +1,17 @@
+/** She rocks up on to the balls of her feet, then back on to her heels. */
+import type { Scene } from '../../../types/figure';
+
+export const heelToeRock: Scene = {
+  cast: 'curls',
+  base: 'behindChair',
+  chair: { at: [0, 54] },
+  camera: { turn: 80, crop: 'legs' },
+  steps: [
+    { legs: { heelUp: 30 }, hips: { z: 9 } },
+    { legs: { heelUp: 0, toesUp: 28 }, hips: { z: -4 }, pelvis: { bend: 6 } },
+    'start',
+  ],
+  keyStep: 3,
+  glow: ['leftShin', 'leftSole'],
+  arrows: [{ follow: 'leftHeel', toward: 'up', steps: [2] }, { follow: 'leftToes' }],
+};

@@ -1,0 +1,30 @@
+/** Tall beside the chair, she lets her left leg swing forwards and back. */
+import type { Scene } from '../../../types/figure';
+
+export const legSwings: Scene = {
+  cast: 'silver',
+  base: 'besideChair',
+  chair: { at: [-44, -2], turn: 180 },
+  camera: { turn: 80, tilt: 6 },
+  start: {
+    hips: { x: -4 },
+    leftArm: {
+      on: 'leftWaist',
+      elbow: 'out back',
+      fingers: 'forward down',
+      offset: [0, 0, -2],
+    },
+  },
+  steps: [
+    { leftLeg: { raise: 42, toward: 0, bend: 6, point: 12 } },
+    {
+      leftLeg: { raise: 24, toward: 180, bend: 10, point: 8 },
+      pelvis: { bend: 5 },
+      waist: { bend: -3 },
+    },
+    'start',
+  ],
+  keyStep: 2,
+  glow: ['leftOuterThigh'],
+  arrows: [{ follow: 'leftToes' }, { follow: 'leftHeel', toward: 'back up', steps: [3] }],
+};
