@@ -2,14 +2,14 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedBackArch: Scene = {
-  cast: 'topknot',
+  cast: 'ponytail',
   base: 'chair',
   chair: { at: [0, 7] },
-  camera: { turn: 52, tilt: 6, crop: 'lap' },
+  camera: { turn: 41, tilt: 6, crop: 'lap' },
   start: {
     arms: {
       on: 'backOfHead',
-      offset: [4, 0, 1],
+      offset: [3, 0, 0],
       elbow: [1, 0.1, 0.42],
       fingers: [-1, 0.1, -0.5],
       palm: [-0.5, 0, 1],
@@ -22,7 +22,7 @@ export const seatedBackArch: Scene = {
       head: { bend: -3 },
       breath: { ribs: 0.6 },
       arms: {
-        offset: [4, 0.5, 1],
+        offset: [2.5, 1, -1],
         elbow: [1, 0.36, 0.32],
         fingers: [-1, -0.2, -0.45],
         palm: [-0.5, 0.55, 0.8],

@@ -2,7 +2,7 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedCatCow: Scene = {
-  cast: 'ponytail',
+  cast: 'topknot',
   base: 'chairEdge',
   camera: { turn: 80, tilt: 5, crop: 'lap' },
   start: {
@@ -19,10 +19,10 @@ export const seatedCatCow: Scene = {
       breath: { ribs: 0.5 },
     },
     {
-      pelvis: { bend: -32 },
-      waist: { bend: 27 },
+      pelvis: { bend: -28 },
+      waist: { bend: 23 },
       chest: { bend: 36 },
-      head: { bend: 22 },
+      head: { bend: 18 },
       shoulders: { forward: 2 },
       breath: { ribs: 0 },
     },

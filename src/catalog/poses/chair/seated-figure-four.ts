@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const seatedFigureFour: Scene = {
   cast: 'ponytail',
   base: 'chairEdge',
-  camera: { turn: -5, tilt: 14 },
+  camera: { turn: -9, tilt: 12 },
   start: { rightLeg: { floor: [-8, 42] } },
   steps: [
     [
@@ -16,7 +16,7 @@ export const seatedFigureFour: Scene = {
       {
         leftLeg: {
           on: 'rightKnee',
-          offset: [-3, 0.5, -1],
+          offset: [-1.5, 0.5, -2],
           knee: [1, 0.2, 0.3],
           toes: [-0.5, 0.4, 0.75],
           sole: [-0.85, -0.1, -0.5],
@@ -24,7 +24,7 @@ export const seatedFigureFour: Scene = {
         leftArm: {
           on: 'leftShin',
           palm: 'down',
-          offset: [10, 5, -6],
+          offset: [6, 5, -5],
           grip: 0.3,
           elbow: 'back',
         },
@@ -40,6 +40,6 @@ export const seatedFigureFour: Scene = {
     {},
   ],
   keyStep: 3,
-  glow: ['leftButtock'],
+  glow: ['leftHip'],
   arrows: [{ follow: 'leftKnee', toward: 'down', steps: [3, 4], shift: [-17, -5] }],
 };

@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const floorTwist: Scene = {
   cast: 'silver',
   base: 'longSitting',
-  camera: { turn: 36, tilt: 22 },
+  camera: { turn: 55, tilt: 22 },
   start: {
     pelvis: { bend: -10 },
     chest: { bend: 4 },
@@ -18,7 +18,7 @@ export const floorTwist: Scene = {
     [
       { leftLeg: { at: [11, 18, 52], knee: 'up', point: 25 } },
       { leftLeg: { at: [-11, 24, 42], knee: 'up', point: 25 } },
-      { leftLeg: { floor: [-21, 31], knee: [0.3, 1, 0.5], turnOut: -34 } },
+      { leftLeg: { floor: [-21, 33], knee: [0.1, 1, 0], turnOut: -24 } },
     ],
     [
       {
@@ -31,12 +31,12 @@ export const floorTwist: Scene = {
         pelvis: { bend: -7 },
         waist: { turn: 18, bend: 3 },
         chest: { turn: 28, bend: 0 },
-        head: { turn: 52, bend: -4 },
+        head: { turn: 60, bend: -4 },
         rightArm: {
           on: 'leftKnee',
-          offset: [6, -6, 4],
+          offset: [6, -7, 3],
           palm: [-1, 0, -0.3],
-          elbow: [-0.5, -0.9, 1],
+          elbow: [-0.5, -0.45, 1],
           grip: 0.2,
         },
         leftArm: { floor: [17, -23], fingers: 'out back', elbow: 'back' },
@@ -46,5 +46,5 @@ export const floorTwist: Scene = {
   ],
   keyStep: 3,
   glow: ['leftHip'],
-  arrows: [{ follow: 'forehead', shift: [-19, -6] }],
+  arrows: [{ follow: 'forehead', shift: [-19, -5] }],
 };

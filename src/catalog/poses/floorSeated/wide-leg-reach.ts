@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const wideLegReach: Scene = {
   cast: 'ponytail',
   base: 'longSitting',
-  camera: { turn: 12, tilt: 18 },
+  camera: { turn: 20, tilt: 22 },
   start: {
     legs: { at: [62, 6, 59.2], knee: 'up', point: 0 },
     arms: { on: 'leftThigh', offset: [6, -1, 7] },
@@ -19,14 +19,14 @@ export const wideLegReach: Scene = {
     [
       { pelvis: { bend: 27 }, leftArm: { floor: [11, 53], elbow: [0.4, 0, -1] } },
       {
-        pelvis: { bend: 42 },
+        pelvis: { bend: 39 },
         head: { bend: -22 },
-        rightArm: { floor: [-12, 72], elbow: [0.4, 0, -1] },
+        rightArm: { floor: [-12, 68], elbow: [0.4, 0, -1] },
       },
       {
-        pelvis: { bend: 44 },
+        pelvis: { bend: 41 },
         head: { bend: -26 },
-        leftArm: { floor: [12, 72], elbow: [0.4, 0, -1] },
+        leftArm: { floor: [12, 68], elbow: [0.4, 0, -1] },
       },
     ],
     {},
