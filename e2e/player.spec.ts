@@ -211,6 +211,37 @@ test('the wellness notice shows once, and her choices are remembered', async ({
   await expect.poll(() => phone.did('chime')).toContain('rest');
 });
 
+test('paused, she can read the easier way and swap the movement', async ({ phone }) => {
+  await openAndStart(phone);
+  await phone.tap('Pause');
+  await phone.page.clock.resume();
+  await expect(phone.text('Easier:')).toBeVisible();
+  await expect(phone.text('Watch for:')).toBeVisible();
+  const name = phone.page.getByRole('heading');
+  const before = await name.innerText();
+  await phone.tap('Swap or leave out');
+  await phone.tap(/^Never suggest/);
+  await expect(name).not.toHaveText(before);
+  await expect(phone.text(/^1 of \d+ ·/)).toBeVisible();
+  await expect(phone.control('Resume')).toBeVisible();
+});
+
+test('a note that is too long is refused and kept, and one of 280 is saved', async ({
+  phone,
+}) => {
+  await reachFinish(phone);
+  const note = phone.control('Note (optional)', 'textbox');
+  await note.fill('🧘‍♀️'.repeat(281));
+  await phone.tap('Save');
+  await expect(phone.page.getByRole('alert')).toContainText('1 character too many');
+  await expect(note).toHaveValue('🧘‍♀️'.repeat(281));
+
+  await note.fill(` ${'🧘‍♀️'.repeat(280)}\n`);
+  await phone.tap('Save');
+  await phone.tap(/, Completed$/);
+  await expect(phone.text('🧘‍♀️'.repeat(280))).toBeVisible();
+});
+
 test('two quick taps on Start start one session', async ({ phone }) => {
   await phone.openToday();
   await phone.control('Start').evaluate((button) => [button.click(), button.click()]);

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { PlayerView } from '../components/player/PlayerView';
 import { PlayerContext } from '../components/player/usePlayer';
 import { useAppDispatch } from '../hooks/useStore';
-import { openPlayer } from '../store/openPlayer';
+import { openPlayer } from '../store/thunks/openPlayer';
 import type { ScreenProps } from '../types/routes';
 
 export function PlayerScreen({

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useIsCramped } from '../../hooks/useTheme';
+import { useTextScale } from '../../hooks/useTheme';
 import { currentPhase } from '../../services/player/display';
 import { touch } from '../../theme';
 import { AppText, Button, Icon, Row, Touchable } from '../ui';
@@ -21,7 +21,7 @@ export function Controls(): ReactElement {
   const { send } = usePlayer();
   const main = usePlayerValue((state) => (state.paused ? 'resume' : 'pause'));
   const waiting = usePlayerValue(currentPhase) === 'waiting';
-  const cramped = useIsCramped();
+  const largeText = useTextScale() > 1.1;
 
   const [back, skip] = (['back', 'skip'] as const).map((command) => (
     <Touchable
@@ -41,7 +41,7 @@ export function Controls(): ReactElement {
       {back}
       <Button
         variant={waiting && main === 'pause' ? 'secondary' : 'primary'}
-        icon={cramped ? undefined : LOOKS[main].icon}
+        icon={largeText ? undefined : LOOKS[main].icon}
         label={t(LOOKS[main].label)}
         onPress={() => send(main)}
         style={styles.main}
@@ -53,10 +53,11 @@ export function Controls(): ReactElement {
 
 const styles = StyleSheet.create({
   side: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: touch.min,
     minHeight: touch.main,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  main: { flex: 2.6 },
+  main: { flexGrow: 1.5, flexBasis: 150 },
 });

@@ -1,7 +1,7 @@
 /** The countdown or the rep counter, in its ring. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 
 import { useColors } from '../../hooks/useTheme';
@@ -14,7 +14,12 @@ import {
 import { AppText } from '../ui';
 import { usePlayerValue } from './usePlayer';
 
-export function CountRing({ small }: { small: boolean }): ReactElement {
+/** The shorter side of the smallest phones, which have no room for the full ring. */
+const SMALL_PHONE = 340;
+
+export function CountRing(): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const small = Math.min(width, height) <= SMALL_PHONE;
   const { t } = useTranslation();
   const colors = useColors();
   const count = usePlayerValue(countNow);

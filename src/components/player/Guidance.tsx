@@ -1,7 +1,7 @@
 /** What there is to read: the steps, the caution in a rest, and more help when paused. */
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { currentPhase, isAtFirstReps } from '../../services/player/display';
 import { spacing } from '../../theme';
@@ -12,12 +12,7 @@ import { usePlayerValue, useTurnWords } from './usePlayer';
 import { usePreference } from './usePreference';
 import { WellnessNotice } from './WellnessNotice';
 
-interface Props {
-  tight: boolean;
-  style: StyleProp<ViewStyle>;
-}
-
-export function Guidance({ tight, style }: Props): ReactElement {
+export function Guidance({ tight }: { tight: boolean }): ReactElement {
   const { t } = useTranslation();
   const { caution, easier, slip } = useTurnWords();
   const paused = usePlayerValue((state) => state.paused);
@@ -28,12 +23,12 @@ export function Guidance({ tight, style }: Props): ReactElement {
   const [wasHandsFree] = useState(usePreference('handsFree')[0]);
   return (
     <ScrollView
-      key={turnIndex}
+      // Back to the top whenever there is something new to read.
+      key={`${turnIndex} ${paused}`}
       tabIndex={0}
-      style={style}
       contentContainerStyle={styles.content}
     >
-      <WellnessNotice />
+      <WellnessNotice tight={tight} />
       <Steps currentOnly={tight && !paused} />
       {caution && (paused || phase === 'gap') && (
         <Tip label={t('player.help.caution')} text={caution.written} color="accent" />

@@ -7,6 +7,7 @@ import { EXTRA_SECONDS } from '../../services/player/machine';
 import { Row } from '../ui';
 import { NextUp } from './NextUp';
 import { Pill } from './Pill';
+import { SwapButton } from './SwapButton';
 import { usePlayer, usePlayerValue } from './usePlayer';
 
 export function PaceStrip({ tight }: { tight: boolean }): ReactElement {
@@ -29,11 +30,7 @@ export function PaceStrip({ tight }: { tight: boolean }): ReactElement {
   );
 
   if (paused) {
-    return (
-      <Row>
-        <NextUp />
-      </Row>
-    );
+    return <SwapButton />;
   }
   if (phase === 'gap') {
     return (

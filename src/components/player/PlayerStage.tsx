@@ -1,7 +1,7 @@
 /** The moving figure, with the side and what is going on. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useScene } from '../../hooks/useScene';
 import { currentPhase, isSwitching, nextMovement } from '../../services/player/display';
@@ -22,7 +22,7 @@ function badgeOf(state: PlayerState): 'paused' | 'switch' | 'getReady' | null {
   return isSwitching(state) ? 'switch' : 'getReady';
 }
 
-export function PlayerStage({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+export function PlayerStage(): ReactElement {
   const { t } = useTranslation();
   const { seconds } = usePlayer();
   const { movement, side, position } = usePlayerValue(turnOf);
@@ -32,7 +32,7 @@ export function PlayerStage({ style }: { style: StyleProp<ViewStyle> }): ReactEl
   useScene((next ?? movement).id);
 
   return (
-    <Stage style={[styles.stage, style]}>
+    <Stage style={styles.stage}>
       <Figure
         movement={movement}
         side={side ?? 'left'}
@@ -48,7 +48,7 @@ export function PlayerStage({ style }: { style: StyleProp<ViewStyle> }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  stage: { borderRadius: radii.lg },
+  stage: { flex: 1, borderRadius: radii.lg },
   badges: {
     position: 'absolute',
     alignItems: 'flex-start',

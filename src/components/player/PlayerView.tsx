@@ -1,10 +1,10 @@
 /** Lays the Player out. Only the reading matter gives way when room is short. */
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { themedStyles, useTextScale } from '../../hooks/useTheme';
-import { contentColumn, spacing } from '../../theme';
+import { MAX_CONTENT_WIDTH, spacing } from '../../theme';
 import type { PlayableRoutine } from '../../types/player';
 import { Controls } from './Controls';
 import { Guidance } from './Guidance';
@@ -19,27 +19,50 @@ import { useWaysOut } from './useWaysOut';
 /** Below this height, at her text size, the whole list of steps would crowd the figure out. */
 const ROOMY_HEIGHT = 720;
 
+/** How the figure's part and the words' part share the screen. */
+const SHARES = {
+  /** The words take what they need, and the figure the rest. */
+  roomy: StyleSheet.create({
+    figure: { flexGrow: 1, flexBasis: '30%' },
+    words: { flexShrink: 1 },
+  }),
+  /** Fixed, or the figure would change size with the length of each step. */
+  tight: StyleSheet.create({
+    figure: { flexGrow: 3, flexBasis: 190 },
+    words: { flexGrow: 2, flexShrink: 1, flexBasis: 300 },
+  }),
+  landscape: StyleSheet.create({
+    figure: { flex: 5, paddingRight: 0, paddingBottom: spacing.sm },
+    words: { flex: 6 },
+  }),
+};
+
 export function PlayerView({ instead }: { instead?: PlayableRoutine }): ReactElement {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const tight = height / useTextScale() < ROOMY_HEIGHT;
   const landscape = width > height;
+  const upright = tight ? SHARES.tight : SHARES.roomy;
+  const share = landscape ? SHARES.landscape : upright;
   useWaysOut();
   useEndQuestions(instead);
   return (
     <SafeAreaView style={styles.screen}>
-      {landscape && <PlayerStage style={styles.sideStage} />}
-      <View style={styles.column}>
-        <View>
-          <PlayerHeader />
-          <ProgressBar />
+      <View style={landscape ? styles.sideBySide : styles.stacked}>
+        <View style={[styles.part, share.figure]}>
+          <View>
+            <PlayerHeader />
+            <ProgressBar />
+          </View>
+          <PlayerStage />
         </View>
-        {!landscape && <PlayerStage style={styles.stage} />}
-        <TurnHeading tight={tight} underStage={!landscape} />
-        <Guidance tight={tight} style={!landscape && styles.guidance} />
-        <View style={styles.footer}>
-          <PaceStrip tight={tight} />
-          <Controls />
+        <View style={[styles.part, styles.words, share.words]}>
+          <TurnHeading tight={tight} underStage={!landscape} />
+          <Guidance tight={tight} />
+          <View style={[styles.part, styles.footer]}>
+            <PaceStrip tight={tight} />
+            <Controls />
+          </View>
         </View>
       </View>
     </SafeAreaView>
@@ -47,28 +70,15 @@ export function PlayerView({ instead }: { instead?: PlayableRoutine }): ReactEle
 }
 
 const useStyles = themedStyles((colors) => ({
-  screen: {
-    flex: 1,
-    flexDirection: 'row',
-    justifyContent: 'center',
-    backgroundColor: colors.ground,
-  },
-  column: {
-    flex: 4,
-    maxWidth: contentColumn.maxWidth,
-    gap: spacing.sm,
-    paddingHorizontal: contentColumn.paddingHorizontal,
-    paddingBottom: spacing.sm,
-  },
-  stage: { flexGrow: 1, flexShrink: 0, flexBasis: '24%' },
-  sideStage: { flex: 3, marginVertical: spacing.md, marginLeft: spacing.md },
+  screen: { flex: 1, backgroundColor: colors.ground },
+  sideBySide: { flex: 1, flexDirection: 'row' },
+  stacked: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  part: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  words: { paddingVertical: spacing.sm },
   footer: {
-    gap: spacing.sm,
-    marginHorizontal: -contentColumn.paddingHorizontal,
-    paddingHorizontal: contentColumn.paddingHorizontal,
+    marginHorizontal: -spacing.xl,
     paddingTop: spacing.sm,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
-  guidance: { flexGrow: 0 },
 }));

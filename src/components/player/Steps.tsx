@@ -5,12 +5,13 @@ import { litStep } from '../../services/player/display';
 import { AppText, StepList } from '../ui';
 import { usePlayerValue, useTurnWords } from './usePlayer';
 
-export function Steps({ currentOnly }: { currentOnly: boolean }): ReactElement {
+export function Steps({ currentOnly }: { currentOnly: boolean }): ReactElement | null {
   const { steps } = useTurnWords();
   const current = usePlayerValue(litStep);
-  return currentOnly ? (
+  if (!currentOnly) {
+    return <StepList steps={steps} current={current} />;
+  }
+  return current === undefined ? null : (
     <AppText maxScale={1.3}>{steps[current]}</AppText>
-  ) : (
-    <StepList steps={steps} current={current} />
   );
 }

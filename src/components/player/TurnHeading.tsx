@@ -44,7 +44,7 @@ export function TurnHeading({ tight, underStage }: Props): ReactElement {
         )}
       </View>
       <View style={underStage && styles.raised}>
-        <CountRing small={tight} />
+        <CountRing />
       </View>
     </Row>
   );

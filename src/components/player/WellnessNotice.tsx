@@ -3,11 +3,11 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isOpening } from '../../services/player/display';
-import { Notice } from '../ui';
+import { AppText, Notice } from '../ui';
 import { usePlayerValue } from './usePlayer';
 import { usePreference } from './usePreference';
 
-export function WellnessNotice(): ReactElement | null {
+export function WellnessNotice({ tight }: { tight: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const [seen, setSeen] = usePreference('wellnessNoticeSeen');
   const opening = usePlayerValue(isOpening);
@@ -18,7 +18,14 @@ export function WellnessNotice(): ReactElement | null {
     }
   }, [opening, seen, setSeen]);
 
-  return opening && !seen ? (
+  if (seen || !opening) {
+    return null;
+  }
+  return tight ? (
+    <AppText variant="label" color="accent" maxScale={1.2}>
+      {t('settings.wellness')}
+    </AppText>
+  ) : (
     <Notice icon="heart-outline" message={t('settings.wellness')} />
-  ) : null;
+  );
 }

@@ -3,8 +3,8 @@ import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDevice } from '../../hooks/useDevice';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import { selectSession } from '../../store/selectors/sessions';
 import { usePlayer } from './usePlayer';
 
@@ -13,7 +13,6 @@ const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
 export function useWaysOut(): void {
   const { sessionId, send } = usePlayer();
-  const { backButton } = useDevice();
   const navigation = useAppNavigation();
   const store = useAppStore();
   const focused = useIsFocused();
@@ -28,16 +27,13 @@ export function useWaysOut(): void {
     }
   });
 
+  useSystemBack(true, () => send('askToEnd'));
+
   useEffect(() => {
     if (!focused) {
       send('pause');
-      return undefined;
     }
-    return backButton.subscribe(() => {
-      send('askToEnd');
-      return true;
-    });
-  }, [backButton, focused, send]);
+  }, [focused, send]);
 
   useEffect(() => {
     if (open || !focused) {

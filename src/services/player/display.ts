@@ -49,10 +49,10 @@ export function countNow(state: PlayerState): number {
   );
 }
 
-/** After the last rep she is back in the starting position. */
-export const litStep = (state: PlayerState): number =>
+/** None once the last rep is over. */
+export const litStep = (state: PlayerState): number | undefined =>
   currentPhase(state) === 'waiting'
-    ? 0
+    ? undefined
     : stepAt(turnOf(state).movement, state.progress.worked / SECOND).step;
 
 /** In whole minutes until the last one. */

@@ -2,7 +2,7 @@
 import { createTestClock, createTestDevice } from '../../../../dev/testing/device';
 import { defaultPlan, movementById } from '../../../catalog';
 import { createAppStore } from '../../../store';
-import { openPlayer } from '../../../store/openPlayer';
+import { openPlayer } from '../../../store/thunks/openPlayer';
 import { startSession } from '../../../store/playing';
 import { selectSessions } from '../../../store/selectors/sessions';
 import { preferencesChanged } from '../../../store/slices/preferencesSlice';

@@ -1,9 +1,9 @@
 /** Joins a Player to the store. Apart from playing.ts, which is loaded at launch. */
-import { createPlayer, type Player } from '../services/player/player';
-import { closeSession } from './playing';
-import { checkpointSaved } from './slices/checkpointSlice';
-import { cautionMet } from './slices/preferencesSlice';
-import type { AppThunk } from './types';
+import { createPlayer, type Player } from '../../services/player/player';
+import { closeSession } from '../playing';
+import { checkpointSaved } from '../slices/checkpointSlice';
+import { cautionMet } from '../slices/preferencesSlice';
+import type { AppThunk } from '../types';
 
 /** Null when no session is open. It changes nothing until it is attached. */
 export const openPlayer = (): AppThunk<Player | null> => (dispatch, getState, device) => {
