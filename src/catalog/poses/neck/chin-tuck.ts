@@ -6,18 +6,21 @@ export const chinTuck: Scene = {
   base: 'either',
   camera: { turn: 82, tilt: 2, crop: 'neck' },
   start: {
-    head: { glide: 2 },
+    head: { glide: 2.5 },
     leftArm: {
       on: 'chest',
-      offset: [2, 4, 4.2],
+      offset: [2, 6, 4.6],
       palm: [-0.4, 0, -1],
       fingers: [-0.15, 1, -0.3],
       elbow: 'down',
       grip: 0.2,
     },
   },
-  steps: [{ head: { glide: -2.5, bend: 5 } }, 'start'],
+  steps: [{ head: { glide: -3, bend: 5 } }, 'start'],
   keyStep: 2,
   glow: ['nape'],
-  arrows: [{ follow: 'backOfHead', toward: 'back' }],
+  arrows: [
+    { follow: 'backOfHead', toward: 'back' },
+    { follow: 'backOfHead', toward: 'forward', steps: [3] },
+  ],
 };

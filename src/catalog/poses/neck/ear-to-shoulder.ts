@@ -8,11 +8,14 @@ export const earToShoulder: Scene = {
   camera: { turn: 0, tilt: 3, crop: 'upper' },
   start: { arms: HANGING },
   steps: [
-    { head: { lean: -32 } },
+    { head: { lean: -36 } },
     { leftArm: { raise: 22, toward: 90, bend: 2 }, leftShoulder: { lift: -1.5 } },
     {},
   ],
   keyStep: 3,
   glow: ['leftNeck'],
-  arrows: [{ follow: 'crown', steps: [2, 3] }],
+  arrows: [
+    { follow: 'crown', steps: [2, 3], shift: [13, 11] },
+    { follow: 'leftElbow', toward: [0.4, -1, 0], shift: [-9, 2] },
+  ],
 };

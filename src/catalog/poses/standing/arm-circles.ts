@@ -1,40 +1,29 @@
 /** Her outstretched arms draw small circles, forwards and then backwards. */
-import type { Scene } from '../../../types/figure';
+import type { Pose, Scene } from '../../../types/figure';
+
+const UP: Pose = { arms: { raise: 101, toward: 84 } };
+const FRONT: Pose = { arms: { raise: 88, toward: 71 } };
+const DOWN: Pose = { arms: { raise: 75, toward: 84 } };
+const BACK: Pose = { arms: { raise: 88, toward: 97 } };
 
 export const armCircles: Scene = {
   cast: 'ponytail',
   base: 'standing',
-  camera: { turn: 32 },
+  camera: { turn: 32, tilt: 4 },
   start: {
-    arms: { raise: 76, toward: 90, bend: 3, palm: 'down', grip: 0 },
+    arms: { ...BACK.arms, bend: 3, palm: 'down', grip: 0 },
     legs: { floor: [12, 0] },
   },
   steps: [
-    {
-      laps: 3,
-      circle: [
-        { arms: { raise: 90, toward: 103 } },
-        { arms: { raise: 104, toward: 90 } },
-        { arms: { raise: 90, toward: 77 } },
-        { arms: { raise: 76, toward: 90 } },
-      ],
-    },
-    {
-      laps: 3,
-      circle: [
-        { arms: { raise: 90, toward: 77 } },
-        { arms: { raise: 104, toward: 90 } },
-        { arms: { raise: 90, toward: 103 } },
-        { arms: { raise: 76, toward: 90 } },
-      ],
-    },
+    { laps: 3, circle: [UP, FRONT, DOWN, BACK] },
+    { laps: 3, circle: [DOWN, FRONT, UP, BACK] },
   ],
   keyStep: 2,
   glow: ['leftShoulder', 'rightShoulder'],
   arrows: [
-    { follow: 'leftHand' },
-    { follow: 'rightHand' },
-    { follow: 'leftHand', steps: [3] },
-    { follow: 'rightHand', steps: [3] },
+    { follow: 'leftHand', shift: [4, 30] },
+    { follow: 'rightHand', shift: [0, 30] },
+    { follow: 'leftHand', steps: [3], shift: [4, 30] },
+    { follow: 'rightHand', steps: [3], shift: [0, 30] },
   ],
 };

@@ -4,18 +4,18 @@ import type { Scene } from '../../../types/figure';
 export const bellyBreathing: Scene = {
   cast: 'curls',
   base: 'either',
-  camera: { turn: 48, tilt: 4, crop: 'upper' },
+  camera: { turn: 40, tilt: 4, crop: 'upper' },
   start: {
     rightArm: {
       on: 'chest',
-      offset: [-2, -1, 2.5],
+      offset: [-1, -4, 3],
       fingers: [1, 0.5, 0],
-      elbow: 'down out',
+      elbow: [-0.4, -1, 0],
     },
-    leftArm: { on: 'belly', elbow: 'out' },
+    leftArm: { on: 'belly', offset: [2, 0, 0], elbow: 'out' },
   },
   steps: [
-    { breath: { belly: 1 }, head: { bend: -3 }, leftArm: { offset: [0, 0, 4] } },
+    { breath: { belly: 1 }, head: { bend: -3 }, leftArm: { offset: [2, 0, 4] } },
     'start',
   ],
   keyStep: 2,

@@ -2,16 +2,16 @@
 import type { Scene } from '../../../types/figure';
 
 export const bladeSqueeze: Scene = {
-  cast: 'topknot',
+  cast: 'silver',
   base: 'either',
-  camera: { turn: 162, tilt: 6, crop: 'upper' },
+  camera: { turn: 156, tilt: 6, crop: 'upper' },
   start: {
-    arms: { raise: 12, toward: 50, bend: 82, twist: 10, palm: 'up' },
+    arms: { raise: 12, toward: 50, bend: 82, twist: 14, palm: 'up' },
     shoulders: { forward: 1 },
   },
   steps: [
     {
-      arms: { raise: 28, toward: 155, bend: 108, twist: 38 },
+      arms: { raise: 28, toward: 155, bend: 108, twist: 24 },
       shoulders: { forward: -5.5 },
       chest: { bend: -4 },
       head: { bend: 4 },
@@ -21,7 +21,7 @@ export const bladeSqueeze: Scene = {
   keyStep: 2,
   glow: ['upperBack'],
   arrows: [
-    { follow: 'leftShoulder', toward: 'in' },
-    { follow: 'rightShoulder', toward: 'in' },
+    { follow: 'leftBlade', toward: 'in', shift: [-24, 3] },
+    { follow: 'rightBlade', toward: 'in', shift: [21, 3] },
   ],
 };

@@ -4,8 +4,8 @@ import type { Scene } from '../../../types/figure';
 export const crossBodyArm: Scene = {
   cast: 'ponytail',
   base: 'either',
-  camera: { turn: 4, tilt: 5, crop: 'upper' },
-  start: { leftArm: { raise: 88, toward: -5, bend: 3 } },
+  camera: { turn: 20, tilt: 5, crop: 'upper' },
+  start: { leftArm: { raise: 86, toward: -8, bend: 3 } },
   steps: [
     { leftArm: { raise: 80, toward: -52 }, leftShoulder: { forward: 3 } },
     {
@@ -24,5 +24,5 @@ export const crossBodyArm: Scene = {
   ],
   keyStep: 3,
   glow: ['leftShoulder'],
-  arrows: [{ follow: 'leftHand', steps: [2, 3] }],
+  arrows: [{ follow: 'leftHand', toward: 'right', steps: [2, 3], shift: [0, 13] }],
 };

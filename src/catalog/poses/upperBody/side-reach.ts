@@ -10,23 +10,23 @@ export const sideReach: Scene = {
     leftArm: HANGING,
     rightArm: {
       on: 'rightHip',
-      elbow: 'out',
+      elbow: [-1, 0, -0.5],
       fingers: [0.6, -0.5, 0.7],
       palm: [0.7, -0.4, -0.6],
       offset: [0, 3, 3],
     },
   },
   steps: [
-    { leftArm: { raise: 168, toward: 85, twist: 85, bend: 12 } },
+    { leftArm: { raise: 168, toward: 85, twist: 85, bend: 12, palm: 'in' } },
     {
       waist: { lean: -12 },
       chest: { lean: -16 },
       head: { lean: -6 },
-      leftArm: { raise: 176, bend: 26 },
+      leftArm: { raise: 176, bend: 30, palm: 'down' },
     },
     {},
   ],
   keyStep: 3,
   glow: ['leftRibs'],
-  arrows: [{ follow: 'leftHand' }],
+  arrows: [{ follow: 'leftHand', shift: [-4, 15] }],
 };

@@ -1,0 +1,53 @@
+/** Her hips stir a level circle each way, under a head that stays over her feet. */
+import type { Pose, Scene } from '../../../types/figure';
+
+const LEFT: Pose = {
+  hips: { x: 11, z: 2 },
+  pelvis: { lean: -12, bend: 0 },
+  waist: { lean: -3, bend: 0 },
+  chest: { lean: 8, bend: 0 },
+  head: { lean: 5, bend: 0 },
+};
+const BACK: Pose = {
+  hips: { x: 0, z: -8 },
+  pelvis: { lean: 0, bend: 16 },
+  waist: { lean: 0, bend: 0 },
+  chest: { lean: 0, bend: -7 },
+  head: { lean: 0, bend: -6 },
+};
+const RIGHT: Pose = {
+  hips: { x: -11, z: 2 },
+  pelvis: { lean: 12, bend: 0 },
+  waist: { lean: 3, bend: 0 },
+  chest: { lean: -8, bend: 0 },
+  head: { lean: -5, bend: 0 },
+};
+const FRONT: Pose = {
+  hips: { x: 0, z: 9 },
+  pelvis: { lean: 0, bend: -9 },
+  waist: { lean: 0, bend: -2 },
+  chest: { lean: 0, bend: 6 },
+  head: { lean: 0, bend: 4 },
+};
+
+export const hipCircles: Scene = {
+  cast: 'curls',
+  base: 'standing',
+  camera: { turn: 12, tilt: 16 },
+  start: {
+    ...FRONT,
+    arms: {
+      on: 'leftHip',
+      elbow: 'out',
+      fingers: [-0.6, -0.5, 0.7],
+      palm: [-0.7, -0.4, -0.6],
+      offset: [0, 3, 3],
+    },
+    legs: { floor: [16, 0], turnOut: 10 },
+  },
+  steps: [{ circle: [LEFT, BACK, RIGHT, FRONT] }, { circle: [RIGHT, BACK, LEFT, FRONT] }],
+  keyStep: 2,
+  keyShare: 0.3,
+  glow: ['leftHip', 'rightHip'],
+  arrows: [{ follow: 'tailbone' }, { follow: 'tailbone', steps: [3] }],
+};

@@ -1,0 +1,34 @@
+/** From the side: her palms support her lower back as her chest lifts and leans back. */
+import type { Scene } from '../../../types/figure';
+
+export const standingBackArch: Scene = {
+  cast: 'silver',
+  base: 'standing',
+  camera: { turn: 98, tilt: 5 },
+  start: {
+    arms: {
+      on: 'leftLowerBack',
+      offset: [0, -2, -1],
+      fingers: [-0.3, -1, 0],
+      elbow: [0.35, 0, -1],
+      grip: 0.05,
+    },
+    shoulders: { forward: -2 },
+    legs: { floor: [12, 0] },
+  },
+  steps: [
+    {
+      hips: { z: 9 },
+      pelvis: { bend: -5 },
+      waist: { bend: -11 },
+      chest: { bend: -13 },
+      head: { bend: 10 },
+      shoulders: { forward: -3 },
+      breath: { ribs: 0.7 },
+    },
+    'start',
+  ],
+  keyStep: 2,
+  glow: ['midBack'],
+  arrows: [{ follow: 'crown' }],
+};

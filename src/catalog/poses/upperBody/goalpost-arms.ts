@@ -1,0 +1,35 @@
+/** Her upright forearms close in front of her, and open like double doors. */
+import type { Pose, Scene } from '../../../types/figure';
+
+const OPEN: Pose = {
+  arms: { raise: 86, toward: 90, bend: 92, twist: 90, palm: 'forward', grip: 0.05 },
+  shoulders: { forward: -2 },
+};
+/** Keeps her elbows level on the way round. */
+const HALFWAY: Pose = {
+  arms: { raise: 88, toward: 38, twist: 38, palm: 'forward in' },
+  shoulders: { forward: 0.5 },
+};
+const CLOSED: Pose = {
+  arms: { raise: 82, toward: -19, twist: -21, palm: 'in' },
+  shoulders: { forward: 3 },
+};
+
+export const goalpostArms: Scene = {
+  cast: 'silver',
+  base: 'either',
+  camera: { turn: 26, tilt: 4, crop: 'upper' },
+  start: OPEN,
+  steps: [
+    [HALFWAY, CLOSED],
+    [HALFWAY, OPEN],
+  ],
+  keyStep: 3,
+  glow: ['chest'],
+  arrows: [
+    { follow: 'leftRibs', toward: 'in', steps: [2], shift: [-22, 4] },
+    { follow: 'rightRibs', toward: 'in', steps: [2], shift: [20, 4] },
+    { follow: 'leftRibs', toward: 'out', shift: [-22, 4] },
+    { follow: 'rightRibs', toward: 'out', shift: [20, 4] },
+  ],
+};

@@ -1,0 +1,48 @@
+/** Her laced hands rise in front of her and turn their palms to the ceiling. */
+import type { Scene } from '../../../types/figure';
+
+export const overheadReach: Scene = {
+  cast: 'ponytail',
+  base: 'either',
+  camera: { turn: 18, tilt: 3, crop: 'upper' },
+  start: {
+    arms: {
+      on: 'chest',
+      offset: [4.5, -29, 10],
+      palm: [0, 0.6, -1],
+      fingers: 'in',
+      elbow: 'out down',
+      grip: 0.15,
+    },
+  },
+  steps: [
+    [
+      { arms: { offset: [4.5, -2, 39], palm: 'back down', fingers: [-1, 0, 0.4] } },
+      {
+        arms: {
+          offset: [4.5, 38, 29],
+          palm: 'forward down',
+          fingers: [-1, 0.2, 0.2],
+          elbow: 'out',
+        },
+      },
+      {
+        arms: {
+          offset: [4.5, 60, -7],
+          palm: [0, 1, 0.6],
+          fingers: [-1, 0.3, 0],
+          grip: 0,
+        },
+        breath: { ribs: 0.6 },
+        head: { bend: -5 },
+      },
+    ],
+    {},
+  ],
+  keyStep: 2,
+  glow: ['leftRibs', 'rightRibs'],
+  arrows: [
+    { follow: 'leftElbow', toward: 'up', shift: [-13, 12] },
+    { follow: 'rightElbow', toward: 'up', shift: [12, 12] },
+  ],
+};

@@ -1,0 +1,39 @@
+/** Her open arms wrap round to the opposite shoulders, and her chin dips. */
+import type { Scene } from '../../../types/figure';
+
+export const selfHug: Scene = {
+  cast: 'silver',
+  base: 'either',
+  camera: { turn: 4, tilt: 3, crop: 'upper' },
+  start: { arms: { raise: 62, toward: 62, bend: 42, twist: 20, palm: 'forward in' } },
+  steps: [
+    [
+      {
+        leftArm: { raise: 62, toward: 15, bend: 70, twist: -45 },
+        rightArm: { raise: 48, toward: 5, bend: 88, twist: -50 },
+      },
+      {
+        leftArm: {
+          on: 'rightChest',
+          offset: [-4, -2, 3],
+          elbow: [0.3, -1, 0.8],
+          palm: [0.3, -0.1, -1],
+          grip: 0.35,
+        },
+        rightArm: {
+          on: 'leftChest',
+          offset: [4, -3, 1],
+          elbow: [-0.3, -1, 0.5],
+          palm: [-0.3, -0.1, -1],
+          grip: 0.35,
+        },
+        shoulders: { forward: 3 },
+      },
+    ],
+    { head: { bend: 20, lean: 9 }, chest: { bend: 4 } },
+    {},
+  ],
+  keyStep: 3,
+  glow: ['leftShoulder', 'rightShoulder'],
+  arrows: [{ follow: 'forehead', toward: 'down', shift: [17, 0] }],
+};

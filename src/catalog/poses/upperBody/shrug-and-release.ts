@@ -1,0 +1,19 @@
+/** From the front: both shoulders rise towards her ears, and drop. */
+import type { Scene } from '../../../types/figure';
+import { HANGING } from '../bases';
+
+export const shrugAndRelease: Scene = {
+  cast: 'silver',
+  base: 'either',
+  camera: { turn: 0, tilt: 3, crop: 'upper' },
+  start: { arms: HANGING, shoulders: { lift: -1 } },
+  steps: [{ shoulders: { lift: 6 }, breath: { ribs: 0.5 } }, ['start', {}]],
+  keyStep: 2,
+  glow: ['leftNeck', 'rightNeck'],
+  arrows: [
+    { follow: 'leftShoulder', toward: 'up' },
+    { follow: 'rightShoulder', toward: 'up' },
+    { follow: 'leftShoulder', toward: 'down', steps: [3] },
+    { follow: 'rightShoulder', toward: 'down', steps: [3] },
+  ],
+};
