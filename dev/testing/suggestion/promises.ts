@@ -21,6 +21,7 @@ export const PROMISES = {
 
 export type PromiseName = keyof typeof PROMISES;
 
+/** The scoring rule, written a second time. */
 export function topScorers(her: Wishes, premium: boolean): string[] {
   function score(routine: BuiltinRoutine): number {
     const seconds = routineSeconds(routine.items, her.restSeconds);

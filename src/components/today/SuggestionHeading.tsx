@@ -11,21 +11,21 @@ import { AppText, Row, Stage } from '../ui';
 interface Props {
   routine: Routine;
   done: boolean;
-  /** Without it, the picture is a thumbnail beside the title. */
-  pictureHeight?: number;
+  /** The picture fills the height that is left. Otherwise it is a thumbnail. */
+  large: boolean;
 }
 
-export function SuggestionHeading({ routine, done, pictureHeight }: Props): ReactElement {
+export function SuggestionHeading({ routine, done, large }: Props): ReactElement {
   const { t } = useTranslation();
-  const picture = <Still movementId={coverOf(routine)} />;
+  const picture = <Still movementId={coverOf(routine)} style={StyleSheet.absoluteFill} />;
   const title = (
     <AppText role="heading" variant="heading" maxScale={1.3}>
       {routine.title}
     </AppText>
   );
-  return pictureHeight ? (
+  return large ? (
     <>
-      <Stage style={{ height: pictureHeight }}>{picture}</Stage>
+      <Stage style={styles.stage}>{picture}</Stage>
       {title}
     </>
   ) : (
@@ -43,4 +43,7 @@ export function SuggestionHeading({ routine, done, pictureHeight }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, minHeight: 120 },
+  words: { flex: 1 },
+});

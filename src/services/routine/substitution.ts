@@ -11,7 +11,7 @@ import { allowedMovements, type Limits } from './limits';
 import { isAmongFloorItems, positionsFitting, regrouped } from './positions';
 import { swappedItem } from './targets';
 
-export interface Substitute {
+interface Substitute {
   movement: Movement;
   likeKind: boolean;
   fitsPosition: boolean;
@@ -25,7 +25,7 @@ export interface Replacement {
   to: string | null;
 }
 
-export interface Revision<Item> {
+interface Revision<Item> {
   items: Item[];
   replacements: Replacement[];
 }

@@ -18,7 +18,7 @@ export const SUGGESTED_ROUTINE_ID = '5f1d7c52-93be-4a60-8c47-2be6a0d91e00';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-export interface SuggestionRequest {
+interface SuggestionRequest {
   /** Her Profile, or her answers so far. */
   answers: Answers & { leftOut?: readonly string[] };
   day: LocalDay;

@@ -75,7 +75,8 @@ const mendSuggestion = (): AppThunk => (dispatch, getState) => {
     suggestionMade({ ...suggestion, routine, profileVersion: versionOf(profile) })
   );
   const swapped = adjustments.routines[id];
-  if (swapped) {
+  // A swap that only made way for leaving it out is now part of the suggestion itself.
+  if (swapped?.some((item, at) => item.movementId !== routine.items[at].movementId)) {
     dispatch(routineAdjusted({ routineId: id, items: withoutLeftOut(swapped, profile) }));
   }
 };
