@@ -17,6 +17,8 @@ import { vary } from './variation';
 export const SUGGESTED_ROUTINE_ID = '5f1d7c52-93be-4a60-8c47-2be6a0d91e00';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+/** Large, so that today's tries are not yesterday's, and prime, so that every rota moves on. */
+const TURNS_PER_ATTEMPT = 1_009;
 
 interface SuggestionRequest {
   /** Her Profile, or her answers so far. */
@@ -71,7 +73,9 @@ export function suggest({
   const wishes = { focus, areas, preferredMinutes, noFloor, leftOut, restSeconds };
   const dayStart = new Date(day);
   // Counted from year 1, so that even a clock reset to 1970 has a turn before its own.
-  const turn = (dayStart.getTime() - Date.parse('0001-01-01')) / DAY_MS + attempt;
+  const turn =
+    (dayStart.getTime() - Date.parse('0001-01-01')) / DAY_MS +
+    attempt * TURNS_PER_ATTEMPT;
   const { title, items, sourceId } =
     (attempt === 0 && copyOfBest(wishes, premium, turn)) || composed(wishes, turn);
   return {

@@ -101,6 +101,15 @@ describe('a composed routine', () => {
     });
   });
 
+  test('is not one that she was offered yesterday', () => {
+    const offers = [DAY, shiftDay(DAY, 1)].flatMap((day) =>
+      [1, 2, 3].map((attempt) =>
+        idsOf(suggestFor(DESK, { day, attempt }).routine.items).join()
+      )
+    );
+    expect(new Set(offers).size).toBe(6);
+  });
+
   test('adds neighbouring areas when hers run out, and then a second round', () => {
     const feet = {
       focus: 'move_freely',
