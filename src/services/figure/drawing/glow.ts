@@ -1,4 +1,6 @@
 /** Lights where to feel it. The glow is a shape's own fill, so it never spills off her. */
+import minBy from 'lodash-es/minBy';
+
 import type { Gradient, Landmark } from '../../../types/figure';
 import { landmarkAt, landmarkFacing, SITES } from '../body/landmarks';
 import { add } from '../body/vector';
@@ -20,6 +22,9 @@ function regionsOf(landmark: Landmark): string[] {
   if (limb) {
     const joinedTo = limb.endsWith('Arm') ? ['top'] : ['hips'];
     return [`${limb}.upper`, `${limb}.lower`, ...(bone === 'upper' ? joinedTo : [])];
+  }
+  if (landmark.endsWith('HipFront')) {
+    return ['top', 'hips', landmark.replace('HipFront', 'Leg.upper')];
   }
   if (bone === 'pelvis' || bone === 'waist') {
     return ['top', 'hips', 'leftLeg.upper', 'rightLeg.upper'];
@@ -55,6 +60,14 @@ function lightsFor({ body, camera }: Sitter, landmarks: Landmark[]): Light[] {
     }
   }
   return lights;
+}
+
+function lightsOn({ region = '', centre }: Patch, lights: Light[]): Light[] {
+  const reaching = lights.filter(({ regions }) => regions.includes(region));
+  const nearest =
+    centre &&
+    minBy(reaching, ({ x, y }) => Math.hypot(x / UNITS - centre.x, y / UNITS - centre.y));
+  return nearest ? [nearest] : reaching;
 }
 
 const FALLOFF = [
@@ -93,9 +106,9 @@ export function withGlow(
   const shapes: Patch[] = [];
   let copies = 0;
   for (const patch of patches) {
-    const { d, fill, region = '' } = patch;
+    const { d, fill } = patch;
     shapes.push(patch);
-    for (const light of lights.filter(({ regions }) => regions.includes(region))) {
+    for (const light of lightsOn(patch, lights)) {
       if (!patch.gradient) {
         patch.gradient = gradientOf(light, glow, fill);
       } else if (copies++ < mostCopies) {

@@ -9,7 +9,7 @@ export interface Point {
 }
 
 /** Path units in a centimetre. */
-export const UNITS = 28;
+export const UNITS = 24;
 
 /**
  * Controls are rounded to even units, so the midpoints between them are whole. Each then

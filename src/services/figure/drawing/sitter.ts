@@ -4,7 +4,7 @@ import type { Skeleton } from '../body/skeleton';
 import type { Camera } from './camera';
 import type { Woman } from './cast';
 import { type Material, tone } from './colour';
-import { UNITS } from './path';
+import { type Point, UNITS } from './path';
 
 export interface Sitter {
   body: Skeleton;
@@ -17,6 +17,8 @@ export interface Sitter {
 /** A shape of her body. A glow may light it if it has a region. */
 export interface Patch extends Shape {
   region?: string;
+  /** A small shape gives its middle, and takes only the light nearest to that. */
+  centre?: Point;
   /** It is left out of a frame that has no path to spare. */
   isDetail?: boolean;
 }

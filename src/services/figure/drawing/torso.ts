@@ -1,16 +1,15 @@
 /** Draws her hips, her top and her neck. */
 import { turnBetween } from '../body/rotation';
-import type { Bone, Limb } from '../body/skeleton';
-import { SHOULDER } from '../body/trunk';
-import { clamp, type Sign } from '../body/vector';
-import { SHOULDER_RADIUS } from './arm';
-import { type BoneView, type Camera, project, seen, viewOf } from './camera';
+import type { Bone } from '../body/skeleton';
+import { clamp } from '../body/vector';
+import { type BoneView, type Camera, seen, viewOf } from './camera';
 import { tone } from './colour';
 import { THIGH_ROOT } from './leg';
-import { beside, capsule, disc, heading, hull, partWay } from './outlines';
+import { beside, disc, heading, hull, partWay } from './outlines';
 import { closed, open, straight } from './path';
 import { edge, nearHalf, ring, type Ring, scoop, whole } from './rings';
 import { girthOf } from './segments';
+import { blades, shoulder } from './shoulders';
 import { type Patch, type Sitter } from './sitter';
 
 /** A ring at a joint lies half way between the two bones, which keeps a bend smooth. */
@@ -50,52 +49,6 @@ function hips({ body, camera, woman }: Sitter, waistband: Ring): string {
     straight([left, ...above, right, ...below]) +
     closed(whole(waistband))
   );
-}
-
-function shoulder(
-  { camera, woman }: Sitter,
-  chest: BoneView,
-  arm: Limb,
-  side: Sign
-): string {
-  const joint = project(camera, arm.upper.at);
-  return closed(
-    capsule(
-      seen(chest, 5 * side, 19.6, -1.4),
-      5.2,
-      joint,
-      SHOULDER_RADIUS * girthOf(woman)
-    )
-  );
-}
-
-/** Her shoulder blades go with her shoulders, and show that this is her back. */
-function blades({ body, camera }: Sitter, chest: BoneView): string {
-  const { near, origin } = chest;
-  let path = '';
-  for (let side = -1; side <= 1; side += 2) {
-    if (near.x * side * 0.5 - near.z > 0.6) {
-      const joint = project(camera, (side > 0 ? body.leftArm : body.rightArm).upper.at);
-      const rest = seen(chest, SHOULDER.x * side, SHOULDER.y, SHOULDER.z);
-      const moved = {
-        x: origin.x + joint.x - rest.x,
-        y: origin.y + (joint.y - rest.y) / 2,
-        z: 0,
-      };
-      const blade = { ...chest, origin: moved };
-      const top = seen(blade, 5.4 * side, 18.5, -7);
-      const tip = seen(blade, 8.2 * side, 9, -7);
-      path += open([
-        top,
-        seen(blade, 3.8 * side, 11, -8),
-        tip,
-        tip,
-        seen(blade, 4.9 * side, 11.6, -8),
-        top,
-      ]);
-    }
-  }
-  return path;
 }
 
 /** A sweep of shade down one side of her waist gives her body its roundness. */
@@ -212,6 +165,8 @@ export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
         d: waistShade(rings) + blades(sitter, chest),
         fill: woman.top.line,
         opacity: 0.28,
+        region: 'top',
+        centre: edge([rings[2]], -1)[0],
       },
     ],
     neck: neck(sitter, neckline),
