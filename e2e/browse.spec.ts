@@ -68,7 +68,7 @@ test('a floor routine becomes no-floor in one tap, and Browse follows', async ({
   const { name } = floorRoutine.items
     .map(movementOf)
     .find(({ needsFloor }) => needsFloor);
-  await expect(phone.text(`${name} is now`)).toBeVisible();
+  await expect(phone.text(`Instead of ${name}`)).toBeVisible();
   expect(await itemNames(phone)).not.toContain(name);
 
   await phone.tap('Back');

@@ -31,7 +31,7 @@ test('a purchase returns her to where she was, unlocked', async ({ phone }) => {
   await phone.tap('$2.99 a week, Weekly', 'radio');
   await expect(phone.text('billed $2.99 a week. It renews automatically')).toBeVisible();
   await phone.expectAccessible();
-  await phone.tap('Subscribe');
+  await phone.tap(/^Subscribe for/);
   await expectUnlocked(phone);
 
   await phone.tap('Back');
@@ -52,7 +52,7 @@ test('a purchase that does not go through says why and changes nothing', async (
     fail: 'couldn’t reach the store',
   })) {
     await phone.flip({ store });
-    await phone.tap('Subscribe');
+    await phone.tap(/^Subscribe for/);
     await expect(phone.text(words)).toBeVisible();
   }
   await phone.tap('Close');
@@ -67,7 +67,7 @@ test('a slow store says so, and its late answer still counts', async ({ phone })
   await expect(phone.control(/a year/, 'radio')).toBeChecked();
 
   await phone.flip({ store: 'stall' });
-  await phone.tap('Subscribe');
+  await phone.tap(/^Subscribe for/);
   await phone.page.clock.fastForward(10_000);
   await expect(phone.text('slow to answer')).toBeVisible();
   await phone.flip({ store: 'succeed' });

@@ -21,7 +21,7 @@ const onTheFloor = builtinRoutines.find(
 /** Text that is cut off, or that runs off the screen outside a sideways scroller. */
 const spilledText = (page) =>
   page.evaluate(() =>
-    [...document.querySelectorAll('[dir="auto"]')]
+    [...document.querySelectorAll('[dir="auto"]:not(input)')]
       .filter(
         (text) =>
           text.checkVisibility() &&
@@ -72,8 +72,8 @@ const TOURS = {
     await phone.openTab('Browse');
     await see('browse', 'New routine');
     await openRoutine(phone, onTheFloor.title);
-    await see('paywall', 'Subscribe');
-    await phone.tap('Subscribe');
+    await see('paywall', /^Subscribe for/);
+    await phone.tap(/^Subscribe for/);
     await openRoutine(phone, onTheFloor.title);
     await see('routine', 'Make it no-floor');
     await phone

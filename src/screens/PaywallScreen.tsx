@@ -45,6 +45,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
     }
   }, [premium, focused, navigation]);
 
+  const price = chosen && t(`paywall.price.${chosen.planId}`, { price: chosen.price });
   const waiting = status === 'waiting';
   return (
     <Screen
@@ -70,7 +71,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
           <StoreNotice status={status} />
           {chosen || waiting ? (
             <Button
-              label={t('paywall.subscribe')}
+              label={price ? t('paywall.subscribeFor', { price }) : t('common.loading')}
               busy={waiting}
               onPress={() => chosen && run(() => dispatch(purchasePlan(chosen.planId)))}
             />
@@ -94,9 +95,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
             ))}
           </View>
           <AppText variant="caption" color="textSecondary">
-            {t('paywall.renewal', {
-              price: t(`paywall.price.${chosen.planId}`, { price: chosen.price }),
-            })}
+            {t('paywall.renewal', { price })}
           </AppText>
         </>
       ) : (

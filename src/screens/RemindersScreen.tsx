@@ -66,7 +66,7 @@ export function RemindersScreen(): ReactElement {
       )}
       {reminder.enabled && <ReminderTimes reminder={reminder} onChange={change} />}
       {next !== '' && (obstacle === null || obstacle === 'late') && (
-        <AppText color="textSecondary" center>
+        <AppText variant="caption" color="textSecondary" center>
           {next}
         </AppText>
       )}

@@ -1,28 +1,17 @@
 /** Routine Detail: its movements in order, hers to adjust, then Start. */
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { findBuiltin, movementOf } from '../catalog';
-import { ItemCard } from '../components/routine/ItemCard';
-import { NoFloorOffer } from '../components/routine/NoFloorOffer';
+import { findBuiltin } from '../catalog';
+import { RoutineItems } from '../components/routine/RoutineItems';
 import { RoutineTags } from '../components/routine/RoutineTags';
-import { SwapSheet } from '../components/routine/SwapSheet';
-import {
-  AppText,
-  BackButton,
-  Button,
-  EmptyState,
-  IconButton,
-  Screen,
-} from '../components/ui';
+import { AppText, BackButton, Button, EmptyState, Screen } from '../components/ui';
 import { useIsLocked } from '../hooks/usePremium';
 import { useStartRoutine } from '../hooks/useStartRoutine';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { propsOf } from '../services/routine/facts';
 import { selectIsAdjusted, selectRoutine } from '../store/selectors/routines';
-import { changeItem, resetRoutine, swapItem } from '../store/thunks/adjustments';
-import { spacing } from '../theme';
+import { resetRoutine } from '../store/thunks/adjustments';
 import type { ScreenProps } from '../types/routes';
 
 export function RoutineDetailScreen({
@@ -36,7 +25,6 @@ export function RoutineDetailScreen({
   const isLocked = useIsLocked();
   const routine = useAppSelector((state) => selectRoutine(state, routineId));
   const adjusted = useAppSelector((state) => selectIsAdjusted(state, routineId));
-  const [swapping, setSwapping] = useState<number | null>(null);
 
   if (!routine?.items.length) {
     return (
@@ -88,33 +76,7 @@ export function RoutineDetailScreen({
           {t('movement.steadyChair')}
         </AppText>
       )}
-      <NoFloorOffer routine={routine} />
-      <View role="list" style={styles.items}>
-        {routine.items.map((item, index) => (
-          <ItemCard
-            key={item.id}
-            item={item}
-            onChange={(change) => dispatch(changeItem(routineId, index, change))}
-            action={
-              <IconButton
-                icon="swap-horizontal"
-                label={t('routine.swap.title', { name: movementOf(item).name })}
-                onPress={() => setSwapping(index)}
-              />
-            }
-          />
-        ))}
-      </View>
-      {swapping !== null && swapping < routine.items.length && (
-        <SwapSheet
-          items={routine.items}
-          index={swapping}
-          onSwap={({ id }) => dispatch(swapItem(routineId, swapping, id))}
-          onClose={() => setSwapping(null)}
-        />
-      )}
+      <RoutineItems routine={routine} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ items: { gap: spacing.md } });

@@ -25,6 +25,7 @@ export function PickerRow({ movement, checked, onPress }: Props): ReactElement {
       <PictureRow
         role="checkbox"
         picture={<Still movementId={movementId} />}
+        pictureSize={64}
         title={name}
         detail={movementLine(movement)}
         checked={checked}

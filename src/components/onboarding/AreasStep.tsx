@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AREAS } from '../../../contract/values';
+import { useIsCramped } from '../../hooks/useTheme';
 import { toggle } from '../../services/lists/toggle';
 import { spacing } from '../../theme';
 import type { Area } from '../../types/movement';
@@ -15,6 +16,7 @@ export function AreasStep({ draft: { areas }, onChange }: StepProps): ReactEleme
   const { t } = useTranslation();
   const toggleArea = (area: Area): void =>
     onChange({ areas: toggle(AREAS, areas, area) });
+  const styles = useIsCramped() ? stacked : sideBySide;
   return (
     <View style={styles.step}>
       <Stage style={styles.figure}>
@@ -31,7 +33,7 @@ export function AreasStep({ draft: { areas }, onChange }: StepProps): ReactEleme
             label={t(`common.area.${area}`)}
             checked={areas.includes(area)}
             onPress={() => toggleArea(area)}
-            style={styles.name}
+            style={sideBySide.name}
           />
         ))}
       </View>
@@ -39,9 +41,15 @@ export function AreasStep({ draft: { areas }, onChange }: StepProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const sideBySide = StyleSheet.create({
   step: { flexGrow: 1, flexDirection: 'row', gap: spacing.md, maxHeight: 620 },
   figure: { flex: 1.1 },
   names: { flex: 1, gap: spacing.sm },
   name: { flexGrow: 1 },
+});
+
+const stacked = StyleSheet.create({
+  step: { gap: spacing.md },
+  figure: { height: 280 },
+  names: { gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 /** Step 1: her focus, on illustrated cards. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FOCUSES } from '../../../contract/values';
 import { spacing } from '../../theme';
@@ -19,6 +19,7 @@ const PICTURES: Record<Focus, string> = {
 
 export function FocusStep({ draft, onChange }: StepProps): ReactElement {
   const { t } = useTranslation();
+  const tall = useWindowDimensions().height >= 800;
   return (
     <View role="radiogroup" aria-label={t('onboarding.focus.title')} style={styles.cards}>
       {FOCUSES.map((focus) => (
@@ -26,6 +27,7 @@ export function FocusStep({ draft, onChange }: StepProps): ReactElement {
           key={focus}
           role="radio"
           picture={<Still movementId={PICTURES[focus]} />}
+          pictureSize={tall ? 104 : undefined}
           title={t(`onboarding.focuses.${focus}.title`)}
           detail={t(`onboarding.focuses.${focus}.detail`)}
           checked={focus === draft.focus}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Still } from '../figure/Still';
-import { AppText, Icon, Row, Stage } from '../ui';
+import { AppText, Card, Icon, Row, Stage } from '../ui';
 
 const BENEFITS = ['routines', 'builder', 'posture'] as const;
 const PICTURES = ['low-lunge', 'hip-abduction', 'butterfly'];
@@ -13,7 +13,7 @@ const PICTURES = ['low-lunge', 'hip-abduction', 'butterfly'];
 export function Benefits(): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
+    <Card>
       <Stage aria-hidden style={styles.stage}>
         {PICTURES.map((movementId) => (
           <View key={movementId} style={styles.fill}>
@@ -27,7 +27,7 @@ export function Benefits(): ReactElement {
           <AppText style={styles.fill}>{t(`paywall.benefits.${benefit}`)}</AppText>
         </Row>
       ))}
-    </>
+    </Card>
   );
 }
 

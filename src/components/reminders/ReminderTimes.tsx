@@ -1,6 +1,7 @@
 /** The time and weekdays of a reminder. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useDevice } from '../../hooks/useDevice';
 import { toggle } from '../../services/lists/toggle';
@@ -39,6 +40,7 @@ export function ReminderTimes({
             aria-label={weekdayName(weekday, 'weekday')}
             checked={weekdays.includes(weekday)}
             onPress={() => onChange({ weekdays: toggle(WEEKDAYS, weekdays, weekday) })}
+            style={styles.day}
           />
         ))}
       </Row>
@@ -46,3 +48,7 @@ export function ReminderTimes({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { minWidth: '23%', justifyContent: 'center', paddingHorizontal: 6 },
+});

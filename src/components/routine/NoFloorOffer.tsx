@@ -1,5 +1,5 @@
-/** "Make it no-floor" for a floor routine, and then what that changed. */
-import { type ReactElement, useState } from 'react';
+/** "Make it no-floor" for a floor routine, and then how much that changed. */
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { movementById } from '../../catalog';
@@ -11,29 +11,37 @@ import { saveRoutine } from '../../store/thunks/routines';
 import type { Routine } from '../../types/records';
 import { Button, Notice } from '../ui';
 
-export function NoFloorOffer({ routine }: { routine: Routine }): ReactElement | null {
+export interface NoFloorChange {
+  before: Routine;
+  replacements: Replacement[];
+}
+
+interface Props {
+  routine: Routine;
+  made: NoFloorChange | null;
+  onMade: (change: NoFloorChange) => void;
+}
+
+export function NoFloorOffer({ routine, made, onMade }: Props): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [made, setMade] = useState<{
-    before: Routine;
-    replacements: Replacement[];
-  } | null>(null);
 
-  const lineOf = ({ from, to }: Replacement): string =>
-    t(to ? 'routine.noFloor.replaced' : 'routine.noFloor.dropped', {
-      from: movementById(from).name,
-      to: to ? movementById(to).name : '',
-    });
-  const changes =
-    made && !routine.needsFloor
-      ? [t('routine.noFloor.done'), ...made.replacements.map(lineOf)].join('\n• ')
-      : undefined;
-  useAnnouncement(changes);
+  const describe = (replacements: Replacement[]): string =>
+    [
+      t('routine.noFloor.done', { count: replacements.filter(({ to }) => to).length }),
+      ...replacements
+        .filter(({ to }) => !to)
+        .map(({ from }) =>
+          t('routine.noFloor.dropped', { name: movementById(from).name })
+        ),
+    ].join(' ');
+  const outcome = made && !routine.needsFloor ? describe(made.replacements) : undefined;
+  useAnnouncement(outcome);
 
-  if (made && changes) {
+  if (made && outcome) {
     // Other routines have Reset. Her own has no original to go back to.
     return (
-      <Notice icon="check" message={changes}>
+      <Notice icon="check" message={outcome}>
         {routine.kind === 'custom' && (
           <Button
             variant="text"
@@ -44,17 +52,19 @@ export function NoFloorOffer({ routine }: { routine: Routine }): ReactElement | 
       </Notice>
     );
   }
-  if (made?.replacements.length === 0) {
-    return <Notice error message={t('routine.noFloor.impossible')} />;
+  if (!routine.needsFloor) {
+    return null;
   }
-  return routine.needsFloor ? (
+  return made?.before === routine && made.replacements.length === 0 ? (
+    <Notice error message={t('routine.noFloor.impossible')} />
+  ) : (
     <Button
       variant="secondary"
       icon="human-handsup"
       label={t('routine.noFloor.make')}
       onPress={() =>
-        setMade({ before: routine, replacements: dispatch(makeNoFloor(routine.id)) })
+        onMade({ before: routine, replacements: dispatch(makeNoFloor(routine.id)) })
       }
     />
-  ) : null;
+  );
 }

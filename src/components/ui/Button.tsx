@@ -54,6 +54,7 @@ export function Button({
         variant={large ? 'action' : 'bodyStrong'}
         color={ink}
         center
+        maxScale={large ? 1.35 : undefined}
         style={styles.label}
       >
         {label}

@@ -13,6 +13,7 @@ interface Props extends Pick<
   'role' | 'aria-label' | 'disabled' | 'style'
 > {
   picture?: ReactNode;
+  pictureSize?: number;
   title: string;
   detail?: string;
   icon?: IconName;
@@ -23,6 +24,7 @@ interface Props extends Pick<
 
 export function PictureRow({
   picture,
+  pictureSize = 80,
   title,
   detail,
   icon,
@@ -32,7 +34,7 @@ export function PictureRow({
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
-  const size = useIsCramped() ? 48 : 80;
+  const size = useIsCramped() ? 48 : pictureSize;
   const mark = checked ? 'check-circle' : 'circle-outline';
   return (
     <Touchable

@@ -32,7 +32,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, { fontFamily, fontSize }]}
+        style={[styles.input, { fontFamily, fontSize }, value !== '' && styles.clearable]}
       />
       <View style={styles.glass}>
         <Icon name="magnify" color="textSecondary" />
@@ -55,13 +55,14 @@ const useStyles = themedStyles((colors) => ({
   box: { justifyContent: 'center' },
   input: {
     minHeight: 52,
-    paddingHorizontal: touch.min,
+    paddingLeft: touch.min,
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.surface,
     color: colors.text,
     boxShadow: cardShadow,
   },
+  clearable: { paddingRight: touch.min },
   glass: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

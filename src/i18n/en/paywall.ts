@@ -3,13 +3,13 @@ export const paywall = {
   title: 'Lissom Premium',
   benefits: {
     routines: 'Every premium routine',
-    builder: 'As many of your own routines as you like',
+    builder: 'Unlimited routines of your own',
     posture: 'Posture check-ins side by side',
   },
   plans: 'Plan',
   plan: { weekly: 'Weekly', yearly: 'Yearly' },
   price: { weekly: '{{price}} a week', yearly: '{{price}} a year' },
-  subscribe: 'Subscribe',
+  subscribeFor: 'Subscribe for {{price}}',
   renewal:
     'Your store account is billed {{price}}. It renews automatically until you cancel, which you can do in the store up to a day before it renews.',
   restore: 'Restore purchases',

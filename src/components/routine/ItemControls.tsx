@@ -1,0 +1,57 @@
+/** An item's side, which a tap moves on to the next, and its target. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SIDES, TARGET_LIMITS } from '../../../contract/values';
+import { movementOf } from '../../catalog';
+import type { ItemChange } from '../../services/routine/targets';
+import type { ItemPlan } from '../../types/records';
+import { AppText, Row, Stepper, Touchable } from '../ui';
+
+interface Props {
+  item: ItemPlan;
+  onChange: (change: ItemChange) => void;
+}
+
+export function ItemControls({ item, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { name, sided, kind } = movementOf(item);
+  const side = t(`routine.side.${item.side}`);
+  const nextSide = SIDES[(SIDES.indexOf(item.side) + 1) % SIDES.length];
+  return (
+    <Row wrap gap="xs">
+      {sided ? (
+        <Touchable
+          aria-label={t('routine.sideOf', { name, side })}
+          onPress={() => onChange({ side: nextSide })}
+          style={styles.side}
+        >
+          <AppText variant="label" color="primary">
+            {side}
+          </AppText>
+        </Touchable>
+      ) : (
+        <AppText variant="caption" color="textSecondary">
+          {t(`routine.kind.${kind}`)}
+        </AppText>
+      )}
+      <View style={styles.target}>
+        <Stepper
+          label={name}
+          value={item.target}
+          limits={TARGET_LIMITS[item.targetType]}
+          format={(count) =>
+            t(item.targetType === 'reps' ? 'routine.reps' : 'common.seconds', { count })
+          }
+          onChange={(target) => onChange({ target })}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { justifyContent: 'center' },
+  target: { marginLeft: 'auto' },
+});
