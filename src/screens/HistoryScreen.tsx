@@ -1,4 +1,5 @@
 /** Her streak, her minutes per week and every session. */
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,12 @@ import { selectHistoryEntries } from '../store/selectors/sessions';
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const entries = useAppSelector(selectHistoryEntries);
+  const focused = useIsFocused();
+  // A hidden list cannot measure its rows, so changes wait until she is back.
+  const entries = useAppSelector(
+    selectHistoryEntries,
+    (shown, latest) => !focused || shown === latest
+  );
   const empty = entries.length === 0;
   return (
     <Screen tab title={t('common.tabs.History')} scroll={empty}>
