@@ -179,8 +179,8 @@ export interface Shape {
   opacity?: number;
 }
 
-/** The edge of the picture that a close-up runs off. */
-export type CutEdge = 'top' | 'bottom' | 'left' | 'right';
+/** The edge or corner of the picture that a close-up runs off. */
+export type CutEdge = 'top' | 'bottom' | 'left' | 'right' | 'top left' | 'top right';
 
 export interface StillImage {
   source: number;

@@ -99,7 +99,7 @@ export function animationFor(scene: Scene, either: EitherBase = 'standing'): Ani
   const bodies = track.flatMap((_, step) =>
     bodiesThrough(track, step, step ? 4 : 0).slice(1)
   );
-  const scenery = sceneryFor(props, camera, bodies);
+  const scenery = sceneryFor(props, camera, bodies, CAST[scene.cast].skin);
   const paths = arrowPaths(scene, track, camera, ARROW_SIZE[crop]);
   const arrowExtents = paths.map((ofStep) =>
     ofStep.flat().map((point) => disc(point, 1))

@@ -1,6 +1,7 @@
 import { animationFor, skeletonAt } from '../animation';
 import { project } from '../drawing/camera';
 import { boxAround } from '../stage/bounds';
+import { stillFraming } from '../stage/crop';
 
 function staged(base, camera, start = {}) {
   const scene = { cast: 'silver', steps: [{}], keyStep: 2, glow: [], arrows: [] };
@@ -14,6 +15,16 @@ test('the lap crop shows her from head to knees, and leaves out her feet', () =>
   expect(seen(body.head).y).toBeGreaterThan(box.top);
   expect(seen(body.leftLeg.lower).y).toBeLessThan(box.bottom);
   expect(seen(body.leftLeg.end).y).toBeGreaterThan(box.bottom);
+});
+
+test.each([
+  [70, 'top left'],
+  [-70, 'top right'],
+])('from %d°, a still of seated feet is nearly square, and keeps %s', (turn, corner) => {
+  const { camera, body, scenery } = staged('chair', { turn, crop: 'feet' });
+  const { box, cutEdge } = stillFraming('feet', camera, body, [], scenery.extent);
+  expect(cutEdge).toBe(corner);
+  expect((box.right - box.left) / (box.bottom - box.top)).toBeLessThan(1.2);
 });
 
 test('the mat lies under both heels when she sits with her legs wide', () => {
@@ -31,4 +42,9 @@ test('the near legs of the chair are in front of her only when a foot is under i
   const tucked = { leftLeg: { at: [10, 15, 10] } };
   expect(staged('chair', { turn: 84 }).scenery.inFront).toHaveLength(0);
   expect(staged('chair', { turn: 84 }, tucked).scenery.inFront).toHaveLength(1);
+});
+
+test('only a hand that holds the rail has fingers over a chair in front of her', () => {
+  const inFront = (start) => staged('behindChair', { turn: 0 }, start).scenery.inFront;
+  expect(inFront({})).toHaveLength(inFront({ leftArm: { raise: 10 } }).length + 1);
 });

@@ -1,10 +1,12 @@
 /** Frames a movement, so that all that matters stays in view and fills the stage. */
 import type { Crop, CutEdge } from '../../../types/figure';
 import { ball, type Ball, bulkOf } from '../body/bulk';
+import { CHAIR } from '../body/furniture';
 import type { Skeleton } from '../body/skeleton';
 import { dot, subtract, unit } from '../body/vector';
 import { type Camera, project } from '../drawing/camera';
 import type { Disc } from '../drawing/outlines';
+import type { Point } from '../drawing/path';
 import { allBalls, type Box, boxAround, flattened, hairBall } from './bounds';
 
 interface Framing {
@@ -49,8 +51,8 @@ export function subjectOf(body: Skeleton, crop: Crop): Ball[] {
   }
 }
 
-function edgeCut(subject: Box, whole: Box): CutEdge {
-  const edges: CutEdge[] = ['bottom', 'top', 'left', 'right'];
+function edgeCut(subject: Box, whole: Box): keyof Box {
+  const edges = ['bottom', 'top', 'left', 'right'] as const;
   const lost = edges.map((edge) => Math.abs(whole[edge] - subject[edge]));
   return edges[lost.indexOf(Math.max(...lost))];
 }
@@ -85,6 +87,21 @@ export function stageBox(
   return padded(subjectBox(crop, camera, bodies, [...arrows, ...shown]));
 }
 
+/** Seated legs and a chair are too wide for a thumbnail, so her shins fill its corner. */
+function cornerFraming(subject: Box, scene: Box, hips: Point): Framing {
+  const { left, top, right } = padded(subject);
+  const isLeft = hips.x < (left + right) / 2;
+  const sides = isLeft
+    ? { left, right: scene.right + 5 }
+    : { left: scene.left - 5, right };
+  const bottom = scene.bottom + 5;
+  const leastHeight = (sides.right - sides.left) * 0.85;
+  return {
+    box: { ...sides, top: Math.min(top, bottom - leastHeight), bottom },
+    cutEdge: isLeft ? 'top left' : 'top right',
+  };
+}
+
 /**
  * A still may be narrower than its card, so a close-up cuts her at one edge only, and
  * takes in everything short of that edge.
@@ -102,6 +119,9 @@ export function stillFraming(
     return { box: padded(boxAround(everything)) };
   }
   const subject = subjectBox(crop, camera, [body], arrows);
+  if (crop === 'feet' && body.pelvis.at.y < CHAIR.seat + HIPS_AND_SEAT) {
+    return cornerFraming(subject, boxAround(everything), project(camera, body.pelvis.at));
+  }
   const cutEdge = edgeCut(subject, boxAround([...her, ...arrows]));
   const outwards = cutEdge === 'bottom' || cutEdge === 'right' ? 1 : -1;
   const axis = cutEdge === 'left' || cutEdge === 'right' ? 'x' : 'y';

@@ -6,10 +6,11 @@ import type { Skeleton } from '../body/skeleton';
 import { add, between, clamp, dot, subtract, vector, type Vector } from '../body/vector';
 import { unrotate } from '../body/rotation';
 import { type Camera, project, seen, viewOf } from '../drawing/camera';
-import { MAT, ROOM, WOOD } from '../drawing/colour';
+import { MAT, type Material, ROOM, WOOD } from '../drawing/colour';
 import { circle, disc, type Disc } from '../drawing/outlines';
 import { closed, type Point, straight, UNITS } from '../drawing/path';
 import { allBalls, boxAround, flattened } from './bounds';
+import { fingersOnRail } from './fingers';
 
 export interface Scenery {
   behind: Shape[];
@@ -71,7 +72,7 @@ function wallPanel(camera: Camera, wall: Wall, balls: Ball[]): Scenery {
   const face = boxAround(
     balls.map(({ x, y, z, radius }) => ({ x: toward.x ? z : x, y, radius }))
   );
-  const height = Math.max(face.bottom + 4, 110);
+  const height = Math.max(face.bottom + 12, 110);
   const ends = [face.left - 18, face.right + 18].map((along) =>
     pointOnWall(wall, along, 0)
   );
@@ -98,7 +99,7 @@ function chair(
   props: Props,
   balls: Ball[],
   hips: Vector
-): Scenery & { feet: Disc[] } {
+): Scenery & { feet: Disc[]; hidesHer: boolean } {
   const bone = chairBone(props);
   const view = viewOf(camera, bone);
   const { seat, top, backZ } = CHAIR;
@@ -152,11 +153,17 @@ function chair(
     behind: [...back, ...base].filter((shape) => !inFront.includes(shape)),
     inFront,
     extent: [...legs.flat(), ...rail].map((point) => disc(point, 2)),
+    hidesHer: isHidden,
     feet: legs.map(([foot]) => disc(foot, 0)),
   };
 }
 
-export function sceneryFor(props: Props, camera: Camera, bodies: Skeleton[]): Scenery {
+export function sceneryFor(
+  props: Props,
+  camera: Camera,
+  bodies: Skeleton[],
+  skin?: Material
+): Scenery {
   const balls = bodies.flatMap(allBalls);
   const hips = bodies[0].pelvis.at;
   const seat = props.chair && chair(camera, props, balls, hips);
@@ -172,7 +179,10 @@ export function sceneryFor(props: Props, camera: Camera, bodies: Skeleton[]): Sc
   ];
   return {
     behind: pieces.flatMap(({ behind }) => behind),
-    inFront: pieces.flatMap(({ inFront }) => inFront),
+    inFront: [
+      ...pieces.flatMap(({ inFront }) => inFront),
+      ...(skin && seat?.hidesHer ? fingersOnRail(props, camera, bodies, skin) : []),
+    ],
     extent: pieces.flatMap(({ extent }) => extent),
   };
 }
