@@ -4,11 +4,11 @@ import type { Scene } from '../../../types/figure';
 export const pointAndFlex: Scene = {
   cast: 'curls',
   base: 'chair',
-  chair: { at: [0, 8] },
+  chair: { at: [0, 5] },
   camera: { turn: 72, tilt: 8, crop: 'feet' },
   start: {
     leftLeg: { at: [10, 28, 75.5], point: -22, toeBend: 15 },
-    rightLeg: { floor: [-11, 36] },
+    rightLeg: { floor: [-11, 40] },
   },
   steps: [{ leftLeg: { point: 56, toeBend: -14 } }, 'start'],
   keyStep: 2,

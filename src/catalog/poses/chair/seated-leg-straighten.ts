@@ -6,7 +6,7 @@ export const seatedLegStraighten: Scene = {
   base: 'chair',
   chair: { at: [0, 8] },
   camera: { turn: 70 },
-  start: { arms: { on: 'seat', offset: [1, -1, 5], palm: 'in', elbow: 'back' } },
+  start: { arms: { on: 'seat', offset: [1, 1, 9], palm: 'in', elbow: 'back' } },
   steps: [{ leftLeg: { raise: 88, toward: 2, bend: 1, point: -8 } }, 'start'],
   keyStep: 2,
   glow: ['leftThigh'],

@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const seatedSoleStretch: Scene = {
   cast: 'topknot',
   base: 'chair',
-  camera: { turn: 0, tilt: 8, crop: 'lap' },
+  camera: { turn: 6, tilt: 8, crop: 'lap' },
   start: {
     pelvis: { bend: 4 },
     rightLeg: { floor: [-6, 42] },
@@ -45,5 +45,5 @@ export const seatedSoleStretch: Scene = {
   ],
   keyStep: 3,
   glow: ['leftSole'],
-  arrows: [{ follow: 'leftToes', shift: [20, -2] }],
+  arrows: [{ follow: 'leftToes', shift: [18, -3] }],
 };

@@ -5,7 +5,7 @@ export const seatedTwist: Scene = {
   cast: 'curls',
   base: 'chair',
   chair: { at: [0, -6] },
-  camera: { turn: 34, tilt: 10 },
+  camera: { turn: 34, tilt: 10, crop: 'lap' },
   steps: [
     {
       pelvis: { bend: 3 },
@@ -14,7 +14,7 @@ export const seatedTwist: Scene = {
       rightShoulder: { forward: 1 },
       rightArm: {
         on: 'leftKnee',
-        offset: [4, -0.5, -2],
+        offset: [3, -0.5, 0],
         grip: 0.25,
         elbow: [-0.6, -0.7, 0.2],
       },
@@ -32,5 +32,5 @@ export const seatedTwist: Scene = {
   ],
   keyStep: 3,
   glow: ['leftWaist'],
-  arrows: [{ follow: 'forehead', shift: [-19, -6] }],
+  arrows: [{ follow: 'forehead', shift: [-16, -6] }],
 };

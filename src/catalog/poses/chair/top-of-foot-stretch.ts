@@ -5,10 +5,10 @@ export const topOfFootStretch: Scene = {
   cast: 'silver',
   base: 'chairEdge',
   chair: { at: [0, -14.5] },
-  camera: { turn: 56, tilt: 6, crop: 'legs' },
+  camera: { turn: 56, tilt: 6, crop: 'feet' },
   start: {
     rightLeg: { floor: [-11, 50] },
-    arms: { on: 'seat', offset: [1, -1, -7], palm: 'in', elbow: 'back' },
+    arms: { on: 'seat', offset: [1, 1, -7], palm: 'in', elbow: 'back' },
   },
   steps: [
     [
@@ -24,8 +24,5 @@ export const topOfFootStretch: Scene = {
   ],
   keyStep: 4,
   glow: ['leftInstep'],
-  arrows: [
-    { follow: 'leftHeel', toward: 'back', steps: [2], shift: [-20, 0] },
-    { follow: 'leftAnkle', toward: 'forward', shift: [16.5, -5] },
-  ],
+  arrows: [{ follow: 'leftAnkle', toward: 'forward', shift: [16.5, -5] }],
 };

@@ -30,9 +30,9 @@ export const butterfly: Scene = {
       arms: { palm: 'down', elbow: [0.7, 0, -1] },
     },
     {
-      pelvis: { bend: 17 },
-      waist: { bend: 0 },
-      chest: { bend: -3 },
+      pelvis: { bend: 14 },
+      waist: { bend: 5 },
+      chest: { bend: -2 },
       legs: { knee: [1, 0.3, 0.2] },
     },
     {},

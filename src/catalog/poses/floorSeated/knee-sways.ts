@@ -2,9 +2,9 @@
 import type { Scene } from '../../../types/figure';
 
 export const kneeSways: Scene = {
-  cast: 'topknot',
+  cast: 'ponytail',
   base: 'longSitting',
-  camera: { turn: 6, tilt: 14 },
+  camera: { turn: 3, tilt: 16 },
   start: {
     pelvis: { bend: -28 },
     chest: { bend: 4 },
