@@ -1,6 +1,6 @@
 /** Projects the room flat. The picture is in centimetres too, with y downwards. */
 import type { Scene } from '../../../types/figure';
-import { unrotate } from '../body/rotation';
+import { inverse, rotate } from '../body/rotation';
 import type { Bone } from '../body/skeleton';
 import { dot, RADIANS, vector, type Vector } from '../body/vector';
 
@@ -36,11 +36,13 @@ export interface BoneView extends Camera {
 }
 
 export function viewOf(camera: Camera, { at, turn }: Bone): BoneView {
+  const { right, down, near } = camera;
+  const back = inverse(turn);
   return {
     origin: project(camera, at),
-    right: unrotate(turn, camera.right),
-    down: unrotate(turn, camera.down),
-    near: unrotate(turn, camera.near),
+    right: rotate(back, right.x, right.y, right.z),
+    down: rotate(back, down.x, down.y, down.z),
+    near: rotate(back, near.x, near.y, near.z),
   };
 }
 

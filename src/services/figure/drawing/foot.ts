@@ -2,7 +2,7 @@
 import { BALL, HEEL, type Limb, toesOf } from '../body/skeleton';
 import type { Sign } from '../body/vector';
 import { type BoneView, type Camera, seen, viewOf } from './camera';
-import { beside, disc, heading, hull, strand } from './outlines';
+import { asideOf, beside, disc, heading, partWay, strand } from './outlines';
 import { closed, open, type Point } from './path';
 import type { Sitter } from './sitter';
 
@@ -31,11 +31,11 @@ function profile(shin: BoneView, foot: BoneView): Point[] {
   const points = [
     seen(shin, 0, -32, 2.5),
     seen(shin, 0, -37.8 + flexed * 2, 2.2),
-    seen(foot, 0, -1.6, 5.6),
-    seen(foot, 0, -3.6, 14),
-    seen(foot, 0, -7.6, 12),
-    seen(foot, 0, -5.5, 4.5),
-    seen(foot, 0, -7.2, -0.5),
+    seen(foot, 0, -1.3, 5.6),
+    seen(foot, 0, -3.9, 15),
+    seen(foot, 0, -7.3, 12.5),
+    seen(foot, 0, -5.8, 4.5),
+    seen(foot, 0, -7.1, 0),
     seen(foot, 0, -7, -5.2),
     seen(foot, 0, -2.8, -5.6),
     seen(shin, 0, -38 - flexed * 4, -2.4),
@@ -53,6 +53,24 @@ function ankle(shin: BoneView, foot: BoneView): Point[] {
     narrowest,
     disc(seen(foot, 0, HEEL.y, -1.7), 2.9),
   ]);
+}
+
+/** Her foot from above: a wedge that widens from the ankle to the ball. */
+function breadth(foot: BoneView, side: Sign): Point[] {
+  const root = disc(seen(foot, 0, -2.6, -0.5), 2.55);
+  const inner = disc(seen(foot, -2 * side, BALL.y, BALL.z), 1.95);
+  const outer = disc(seen(foot, 2.7 * side, BALL.y - 0.3, BALL.z - 0.6), 1.6);
+  const along = heading(root, partWay(inner, outer, 0.5));
+  const [left, right] =
+    asideOf(outer, along, inner) > 0 ? [inner, outer] : [outer, inner];
+  return [
+    beside(root, along, 0, root.radius),
+    beside(left, along, -left.radius, left.radius),
+    beside(left, along, left.radius, left.radius),
+    beside(right, along, right.radius, -right.radius),
+    beside(right, along, -right.radius, -right.radius),
+    beside(root, along, 0, -root.radius),
+  ];
 }
 
 function toe(toes: BoneView, { out, length, radius }: Toe, side: Sign): string {
@@ -78,16 +96,10 @@ export function footPath(
 ): string {
   const foot = viewOf(camera, leg.end);
   const toes = viewOf(camera, toesOf(leg));
-  const instep = disc(seen(foot, 0, -2.8, -0.5), 2.6);
-  const breadth = [
-    instep,
-    disc(seen(foot, -2 * side, BALL.y, BALL.z), 1.95),
-    disc(seen(foot, 2.7 * side, BALL.y - 0.4, BALL.z - 0.6), 1.55),
-  ];
   return (
     open(profile(shin, foot)) +
     closed(ankle(shin, foot)) +
-    closed(hull(breadth, heading(instep, toes.origin), 10)) +
+    open(breadth(foot, side)) +
     (showsToes
       ? TOES.map((one) => toe(toes, one, side)).join('')
       : toe(toes, TOES[0], side) + smallToes(toes, side))
@@ -113,7 +125,7 @@ function toeLines(toes: BoneView, side: Sign): string {
   for (let index = 1; index < tips.length; index++) {
     const tip = tips[index - 1];
     const next = tips[index];
-    const aside = (next.x - tip.x) * along.y - (next.y - tip.y) * along.x;
+    const aside = asideOf(tip, along, next);
     const edge = Math.sign(aside) * tip.radius;
     if (Math.abs(aside) + next.radius > tip.radius) {
       path += open([

@@ -1,6 +1,7 @@
 /** Decides which parts lie over which, from their depth just where they overlap. */
 import { type Ball, bulkOf, type PartName } from '../body/bulk';
-import { LIMB_NAMES, type Skeleton } from '../body/skeleton';
+import { rotate } from '../body/rotation';
+import { LIMB_NAMES, type LimbName, LIMBS, type Skeleton } from '../body/skeleton';
 import { clamp, distance, dot, subtract } from '../body/vector';
 import type { Camera } from './camera';
 
@@ -8,6 +9,7 @@ import type { Camera } from './camera';
 const CERTAIN = 1000;
 /** Parts whose second balls are this far apart cannot overlap. */
 const OUT_OF_REACH = 56;
+const SPREAD = 16;
 
 /** Centimetres in its favour: a hand resting on her shows, and hips cover the thighs. */
 function favourOf(name: string): number {
@@ -40,8 +42,17 @@ function frontness(first: Ball[], second: Ball[]): number {
   return sum;
 }
 
+/** Whether a knee is seen well out to its own side, so that her hem lies over the thigh. */
+function isSpread(body: Skeleton, { near }: Camera, name: LimbName): boolean {
+  const { upper, lower } = body[name];
+  const thigh = subtract(lower.at, upper.at);
+  const out = rotate(body.pelvis.turn, LIMBS[name].side, 0, 0);
+  return dot(thigh, out) - dot(thigh, near) * dot(out, near) > SPREAD;
+}
+
 /** From the back to the front. */
-export function layerOrder(body: Skeleton, { right, down, near }: Camera): PartName[] {
+export function layerOrder(body: Skeleton, camera: Camera): PartName[] {
+  const { right, down, near } = camera;
   const bulk = bulkOf(body);
   const names = Object.keys(bulk) as PartName[];
   const parts = names.map((name) => {
@@ -79,6 +90,9 @@ export function layerOrder(body: Skeleton, { right, down, near }: Camera): PartN
       names.indexOf(`${name}.upper`),
       isFoldedAway ? -CERTAIN : CERTAIN
     );
+    if (!LIMBS[name].isArm && isSpread(body, camera, name)) {
+      rank(names.indexOf('trunk'), names.indexOf(`${name}.upper`), CERTAIN);
+    }
   }
 
   // Taking the part that covers least of what is left also breaks any cycle cheaply.

@@ -29,6 +29,11 @@ export function beside(from: Point, along: Point, ahead: number, aside: number):
   };
 }
 
+/** How far a point lies to the left of a line. */
+export function asideOf(from: Point, along: Point, { x, y }: Point): number {
+  return (x - from.x) * along.y - (y - from.y) * along.x;
+}
+
 /** Half a circle round the end of something that runs `along`. */
 export function cap(centre: Point, along: Point, left: number, right = left): Point[] {
   const radius = (left + right) / 2;

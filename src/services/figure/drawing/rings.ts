@@ -1,7 +1,7 @@
 /** Her trunk and neck are stacks of oval rings. This finds their outline. */
 import type { Vector } from '../body/vector';
 import { type BoneView, seen } from './camera';
-import { beside, heading } from './outlines';
+import { asideOf, beside, heading } from './outlines';
 import type { Point } from './path';
 
 /** As projected: its centre, and its half axes to her left and her front. */
@@ -89,7 +89,7 @@ export function scoop(one: Ring): Point[] {
   const [right] = points;
   const across = heading(right, points[points.length - 1]);
   return points.map((point) => {
-    const drop = (point.x - right.x) * across.y - (point.y - right.y) * across.x;
+    const drop = asideOf(right, across, point);
     return drop < 0 ? beside(point, across, 0, -drop) : point;
   });
 }
