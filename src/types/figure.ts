@@ -139,6 +139,9 @@ export interface Arrow {
   follow: Landmark;
   /** A straight arrow instead, for an effort that hardly moves. */
   toward?: Direction;
+  /** Bends it into an arc of this many degrees, clockwise as the picture is seen. */
+  bow?: number;
+  length?: number;
   /** The numbers of the written steps that it spans. The key step by default. */
   steps?: number[];
   /** Places it by hand, from the landmark, as the picture is seen. */
@@ -148,6 +151,9 @@ export interface Arrow {
 export interface Scene extends Props {
   cast: CastName;
   base: BaseName | 'either';
+  /** When `either` is drawn on a chair, she sits on its edge. */
+  perches?: boolean;
+  eyesOpen?: boolean;
   /** `turn` 0 sees her front, 90 her left and 180 her back. `tilt` looks down. */
   camera: { turn: number; tilt?: number; crop?: Crop };
   /** Written step 1, as a change to the base. */

@@ -70,6 +70,7 @@ function arrowPaths(
   size: number
 ): Vector[][][] {
   const paths = track.map((): Vector[][] => []);
+  const flip = isMirrored(scene, 'left') ? -1 : 1;
   for (const arrow of scene.arrows) {
     const steps = (arrow.steps ?? [scene.keyStep]).map((number) => number - 1);
     const bodies = steps.flatMap((step) => bodiesThrough(track, step, 6));
@@ -77,17 +78,17 @@ function arrowPaths(
       camera,
       bodies.filter((_, index) => index % 6 === 0).flatMap(allBalls)
     );
-    const shift =
-      arrow.shift &&
-      ([arrow.shift[0] * (isMirrored(scene, 'left') ? -1 : 1), arrow.shift[1]] as const);
-    const path = arrowPath({ ...arrow, shift }, camera, bodies, obstacles, size);
+    const shift = arrow.shift && ([arrow.shift[0] * flip, arrow.shift[1]] as const);
+    const bow = arrow.bow && arrow.bow * flip;
+    const path = arrowPath({ ...arrow, shift, bow }, camera, bodies, obstacles, size);
     steps.forEach((step) => paths[step].push(path));
   }
   return paths;
 }
 
 export function animationFor(scene: Scene, either: EitherBase = 'standing'): Animation {
-  const base = BASES[scene.base === 'either' ? either : scene.base];
+  const chosen = either === 'chair' && scene.perches ? 'chairEdge' : either;
+  const base = BASES[scene.base === 'either' ? chosen : scene.base];
   const props = {
     chair: scene.chair ?? base.chair,
     wall: scene.wall ?? base.wall,
@@ -127,6 +128,7 @@ export function frameAt(
       body: skeletonAt(track, moment),
       camera,
       woman: CAST[scene.cast],
+      eyesOpen: scene.eyesOpen,
       showsToes: TOE_CROPS.includes(scene.camera.crop ?? 'whole'),
     },
     scene.glow

@@ -4,12 +4,13 @@ import type { Scene } from '../../../types/figure';
 export const chinTuck: Scene = {
   cast: 'silver',
   base: 'either',
+  eyesOpen: true,
   camera: { turn: 82, tilt: 2, crop: 'neck' },
   start: {
     head: { glide: 2.5 },
     leftArm: {
       on: 'chest',
-      offset: [2, 6, 4.6],
+      offset: [2, 4.8, 3.8],
       palm: [-0.4, 0, -1],
       fingers: [-0.15, 1, -0.3],
       elbow: 'down',

@@ -2,20 +2,34 @@
 import type { Scene } from '../../../types/figure';
 
 export const neckHalfCircles: Scene = {
-  cast: 'topknot',
+  cast: 'silver',
   base: 'either',
-  camera: { turn: 0, tilt: 0, crop: 'neck' },
-  start: { head: { bend: 38 } },
+  camera: { turn: 0, tilt: -3, crop: 'neck' },
+  start: { head: { bend: 36, glide: 1.5 } },
   steps: [
-    { head: { bend: 16, lean: 26, turn: 30 } },
-    'start',
-    { head: { bend: 16, lean: -26, turn: -30 } },
+    { head: { bend: 20, lean: 26, turn: 34 } },
+    { head: { bend: 36, lean: 0, turn: 0 } },
+    { head: { bend: 20, lean: -26, turn: -34 } },
     'start',
   ],
   keyStep: 4,
   glow: ['leftNeck', 'rightNeck'],
   arrows: [
-    { follow: 'chin', steps: [2], shift: [-4, -16] },
-    { follow: 'chin', steps: [3, 4], shift: [4, -16] },
+    {
+      follow: 'chest',
+      toward: 'left',
+      bow: 170,
+      length: 60,
+      steps: [2, 5],
+      shift: [0, 8.5],
+    },
+    {
+      follow: 'chest',
+      toward: 'right',
+      bow: -170,
+      length: 60,
+      steps: [3, 4],
+      shift: [0, 8.5],
+    },
   ],
 };

@@ -4,9 +4,20 @@ import type { Scene } from '../../../types/figure';
 export const neckTurn: Scene = {
   cast: 'ponytail',
   base: 'either',
+  eyesOpen: true,
   camera: { turn: 0, tilt: 6, crop: 'neck' },
-  steps: [{ head: { turn: 70 } }, 'start'],
+  steps: [{ head: { turn: 74 } }, 'start'],
   keyStep: 2,
   glow: ['rightNeck'],
-  arrows: [{ follow: 'forehead' }, { follow: 'forehead', steps: [3] }],
+  arrows: [
+    { follow: 'crown', toward: 'left', bow: 80, length: 24, shift: [0, 7.5] },
+    {
+      follow: 'crown',
+      toward: 'right',
+      bow: -80,
+      length: 24,
+      shift: [2, 7.5],
+      steps: [3],
+    },
+  ],
 };

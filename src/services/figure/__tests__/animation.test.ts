@@ -68,6 +68,29 @@ test.each([
   expect(order.indexOf('leftArm.lower') > order.indexOf('trunk')).toBe(isInFront);
 });
 
+test.each([0, 180])(
+  'seen from %d°, an arrow bows clockwise at its given length',
+  (turn) => {
+    const arrows = [{ follow: 'crown', toward: 'up', bow: 90, length: 33 }];
+    const animation = animationFor(sceneWith({ camera: { turn }, arrows }));
+    const points = animation.arrowExtents[1].map(({ x, y }) => ({
+      x: isMirrored(animation.scene, 'left') ? -x : x,
+      y,
+      z: 0,
+    }));
+    expect(points[6].x).toBeLessThan(points[0].x - 4);
+    expect(points[11].x).toBeCloseTo(points[0].x);
+    expect(11 * distance(points[0], points[1])).toBeCloseTo(33);
+  }
+);
+
+test('perching moves the chair back, and brings none when she stands', () => {
+  const chairOf = (perches, base) =>
+    animationFor(sceneWith({ base: 'either', perches }), base).props.chair;
+  expect(chairOf(true, 'chair').at[1]).toBeLessThan(chairOf(false, 'chair').at[1]);
+  expect(chairOf(true, 'standing')).toBeUndefined();
+});
+
 test('the drawn time moves at most 30 times a second, and not during a still step', () => {
   const animation = animationFor(sceneWith({ steps: [{ head: { lean: 20 } }, {}] }));
   const timing = { rhythm: 'hold', beats: [2, 2] };

@@ -20,6 +20,11 @@ const FEATURES = {
     points: [[1.6, -1.7, 7.7], [3, -2.5, 7.2], [4.9, -1.5, 5.6], [4.9, -1.5, 5.6], [3.2, -3, 7.1], [1.6, -1.7, 7.7]],
     facing: [0.5, 0, 0.86],
   },
+  // The upper lid, with the iris hanging from it.
+  openEye: {
+    points: [[1.7, -2.2, 7.7], [3, -0.8, 7.2], [4.9, -1.9, 5.6], [4.9, -1.9, 5.6], [3.8, -1.5, 6.6], [4, -3, 6.5], [2.4, -3, 7.4], [2.5, -1.5, 7.4], [1.7, -2.2, 7.7]],
+    facing: [0.5, 0, 0.86],
+  },
   brow: {
     points: [[1.6, 0.5, 7.9], [3.5, 1.2, 7.1], [5.1, 0.2, 5.6]],
     facing: [0.5, 0, 0.86],
@@ -41,11 +46,20 @@ const FEATURES = {
 /** The left and right of a feature, each only while it faces the viewer. */
 function pair(view: BoneView, { points, facing }: Feature, trace = open): string {
   const { near } = view;
+  // In true perspective, her brows would scowl from above and droop from below.
+  const levelling = near.y * Math.max(0, near.z);
   let path = '';
   for (let side = -1; side <= 1; side += 2) {
     if (near.x * facing[0] * side + near.y * facing[1] + near.z * facing[2] > 0.08) {
       path += trace(
-        points.map((point) => seen(view, point[0] * side, point[1], point[2]))
+        points.map((point) =>
+          seen(
+            view,
+            point[0] * side,
+            point[1] + levelling * (point[2] - points[0][2]),
+            point[2]
+          )
+        )
       );
     }
   }
@@ -88,7 +102,7 @@ export interface HeadPatches {
   overFace: Patch[];
 }
 
-export function drawHead({ body, camera, woman }: Sitter): HeadPatches {
+export function drawHead({ body, camera, woman, eyesOpen }: Sitter): HeadPatches {
   const { skin, hair, lips, lashes } = woman;
   const skull = { at: pointOn(body.head, 0, 8, 0.5), turn: body.head.turn };
   const view = viewOf(camera, skull);
@@ -100,7 +114,9 @@ export function drawHead({ body, camera, woman }: Sitter): HeadPatches {
       { d: pair(view, FEATURES.cheek, closed), fill: lips, opacity: 0.2 },
       { d: pair(view, FEATURES.lips), fill: lips },
       {
-        d: pair(view, FEATURES.eye) + pair(view, FEATURES.brow),
+        d:
+          pair(view, eyesOpen ? FEATURES.openEye : FEATURES.eye) +
+          pair(view, FEATURES.brow),
         fill: lashes,
         stroke: lashes,
         strokeWidth: LINE_WIDTH * 0.75,

@@ -10,6 +10,7 @@ export interface Sitter {
   body: Skeleton;
   camera: Camera;
   woman: Woman;
+  eyesOpen?: boolean;
   /** Her feet are near enough for fine lines. */
   showsToes?: boolean;
 }

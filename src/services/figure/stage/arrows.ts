@@ -7,6 +7,7 @@ import {
   between,
   distance,
   fromDirection,
+  RADIANS,
   scale,
   subtract,
   vector,
@@ -72,6 +73,18 @@ function readable(path: Vector[], size: number): Vector[] {
   const centre = centreOf(smooth);
   const zoom = Math.max(1, ((isLoop ? SIZES.loop : SIZES.shortest) * size) / kept);
   return smooth.map((point) => between(centre, point, zoom));
+}
+
+/** An arc, or with no `bow` a line, that goes the same way as `path`. */
+function arcAlong(path: Vector[], bow = 0, length = lengthOf(path)): Vector[] {
+  const { x, y } = heading(path[0], path[POINTS - 1]);
+  const arc = [path[0]];
+  for (let index = 1; index < POINTS; index++) {
+    const angle = Math.atan2(y, x) + bow * RADIANS * (index / POINTS - 0.5);
+    const way = vector(Math.cos(angle), Math.sin(angle), 0);
+    arc.push(add(arc[index - 1], way, length / (POINTS - 1)));
+  }
+  return arc;
 }
 
 /** The shortest shift that clears everything, leaning away from `middle`. */
@@ -140,7 +153,9 @@ export function arrowPath(
       `The camera sees no movement of ${arrow.follow}: give its arrow "toward" or other "steps"`
     );
   }
-  const path = readable(trail, size);
+  const traced = readable(trail, size);
+  const path =
+    arrow.bow || arrow.length ? arcAlong(traced, arrow.bow, arrow.length) : traced;
   const floor = Math.max(...obstacles.map(({ y }) => y));
   const shift = arrow.shift
     ? add(subtract(flat(end), centreOf(path)), vector(arrow.shift[0], -arrow.shift[1], 0))
