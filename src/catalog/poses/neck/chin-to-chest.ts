@@ -2,7 +2,7 @@
 import type { Scene } from '../../../types/figure';
 
 export const chinToChest: Scene = {
-  cast: 'curls',
+  cast: 'topknot',
   base: 'either',
   camera: { turn: 80, tilt: 2, crop: 'neck' },
   start: { chest: { bend: -3 }, head: { bend: 2 } },

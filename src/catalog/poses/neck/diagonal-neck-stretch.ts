@@ -27,5 +27,14 @@ export const diagonalNeckStretch: Scene = {
   ],
   keyStep: 3,
   glow: ['leftNeck'],
-  arrows: [{ follow: 'crown', steps: [2, 3], shift: [15, 10] }],
+  arrows: [
+    {
+      follow: 'crown',
+      toward: [-1, -0.7, 0],
+      bow: 45,
+      length: 16,
+      steps: [2, 3],
+      shift: [16, 7],
+    },
+  ],
 };

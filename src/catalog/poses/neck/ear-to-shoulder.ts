@@ -15,7 +15,14 @@ export const earToShoulder: Scene = {
   keyStep: 3,
   glow: ['leftNeck'],
   arrows: [
-    { follow: 'crown', steps: [2, 3], shift: [13, 11] },
+    {
+      follow: 'crown',
+      toward: [-0.7, -1, 0],
+      bow: 60,
+      length: 19,
+      steps: [2, 3],
+      shift: [14, 3],
+    },
     { follow: 'leftElbow', toward: [0.4, -1, 0], shift: [-9, 2] },
   ],
 };

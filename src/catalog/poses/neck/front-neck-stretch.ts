@@ -2,9 +2,9 @@
 import type { Scene } from '../../../types/figure';
 
 export const frontNeckStretch: Scene = {
-  cast: 'topknot',
+  cast: 'curls',
   base: 'either',
-  camera: { turn: 26, tilt: 4, crop: 'neck' },
+  camera: { turn: 28, tilt: 4, crop: 'neck' },
   start: {
     rightArm: {
       on: 'leftChest',
@@ -15,12 +15,12 @@ export const frontNeckStretch: Scene = {
     leftArm: {
       on: 'leftChest',
       offset: [0, -5, 5.5],
-      fingers: [-0.6, 1, -0.3],
+      fingers: [-0.8, 0.9, -0.2],
       elbow: [0.35, -1, 0],
     },
   },
-  steps: [{ head: { turn: -44, bend: -27, lean: 0 } }, {}],
+  steps: [{ head: { turn: -48, bend: -26, lean: 5 } }, {}],
   keyStep: 2,
   glow: ['leftNeck', 'throat'],
-  arrows: [{ follow: 'chin', toward: [-0.7, 1, 0], shift: [11, 6] }],
+  arrows: [{ follow: 'chin', toward: [-0.7, 1, 0], bow: -45, shift: [10, 5] }],
 };

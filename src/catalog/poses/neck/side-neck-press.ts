@@ -11,7 +11,7 @@ export const sideNeckPress: Scene = {
       offset: [1.5, -1, 0],
       fingers: [-0.1, 1, -0.3],
       palm: [-1, -0.1, -0.3],
-      elbow: [1, -0.6, 0.7],
+      elbow: [1, -0.6, 0.5],
       grip: 0.3,
     },
   },

@@ -33,12 +33,12 @@ const FRONT: Pose = {
 export const hipCircles: Scene = {
   cast: 'curls',
   base: 'standing',
-  camera: { turn: 12, tilt: 16 },
+  camera: { turn: 6, tilt: 16 },
   start: {
     ...FRONT,
     arms: {
       on: 'leftHip',
-      elbow: 'out',
+      elbow: [1, 0, -0.5],
       fingers: [-0.6, -0.5, 0.7],
       palm: [-0.7, -0.4, -0.6],
       offset: [0, 3, 3],
@@ -48,6 +48,6 @@ export const hipCircles: Scene = {
   steps: [{ circle: [LEFT, BACK, RIGHT, FRONT] }, { circle: [RIGHT, BACK, LEFT, FRONT] }],
   keyStep: 2,
   keyShare: 0.3,
-  glow: ['leftHip', 'rightHip'],
+  glow: ['leftHipFront', 'rightHipFront'],
   arrows: [{ follow: 'tailbone' }, { follow: 'tailbone', steps: [3] }],
 };

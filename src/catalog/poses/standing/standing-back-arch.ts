@@ -2,9 +2,10 @@
 import type { Scene } from '../../../types/figure';
 
 export const standingBackArch: Scene = {
-  cast: 'silver',
+  cast: 'ponytail',
   base: 'standing',
-  camera: { turn: 98, tilt: 5 },
+  eyesOpen: true,
+  camera: { turn: 80, tilt: 5 },
   start: {
     arms: {
       on: 'leftLowerBack',
@@ -20,8 +21,8 @@ export const standingBackArch: Scene = {
     {
       hips: { z: 9 },
       pelvis: { bend: -5 },
-      waist: { bend: -11 },
-      chest: { bend: -13 },
+      waist: { bend: -10 },
+      chest: { bend: -11 },
       head: { bend: 10 },
       shoulders: { forward: -3 },
       breath: { ribs: 0.7 },
@@ -30,5 +31,7 @@ export const standingBackArch: Scene = {
   ],
   keyStep: 2,
   glow: ['midBack'],
-  arrows: [{ follow: 'crown' }],
+  arrows: [
+    { follow: 'chest', toward: [0, 1, -0.5], bow: -50, length: 28, shift: [17, 14] },
+  ],
 };

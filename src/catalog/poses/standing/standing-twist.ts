@@ -2,13 +2,14 @@
 import type { ArmPose, Scene } from '../../../types/figure';
 
 const LOOSE: ArmPose = { raise: 22, toward: 85, bend: 14 };
-const IN_FRONT: ArmPose = { raise: 32, toward: -12, bend: 68, twist: -78 };
-const BEHIND: ArmPose = { raise: 36, toward: 135, bend: 72, twist: -85 };
+const IN_FRONT: ArmPose = { raise: 32, toward: 10, bend: 76, twist: -84 };
+const BEHIND: ArmPose = { raise: 44, toward: 105, bend: 62, twist: -105 };
 
 export const standingTwist: Scene = {
-  cast: 'topknot',
+  cast: 'silver',
   base: 'standing',
-  camera: { turn: 8, tilt: 10 },
+  eyesOpen: true,
+  camera: { turn: 0, tilt: 8 },
   start: { arms: LOOSE, legs: { floor: [19, 0], turnOut: 12 }, hips: { y: 84.5 } },
   steps: [
     {
@@ -40,5 +41,15 @@ export const standingTwist: Scene = {
   ],
   keyStep: 2,
   glow: ['leftWaist', 'rightWaist'],
-  arrows: [{ follow: 'rightHand' }, { follow: 'leftHand', steps: [3] }],
+  arrows: [
+    { follow: 'belly', toward: [1, 0.35, 0], bow: 80, length: 32, shift: [-38, -14] },
+    {
+      follow: 'belly',
+      toward: [-1, 0.35, 0],
+      bow: -80,
+      length: 32,
+      steps: [3],
+      shift: [38, -14],
+    },
+  ],
 };

@@ -2,20 +2,20 @@
 import type { Scene } from '../../../types/figure';
 
 export const bellyBreathing: Scene = {
-  cast: 'curls',
+  cast: 'silver',
   base: 'either',
-  camera: { turn: 40, tilt: 4, crop: 'upper' },
+  camera: { turn: 50, tilt: 4, crop: 'upper' },
   start: {
     rightArm: {
       on: 'chest',
       offset: [-1, -4, 3],
       fingers: [1, 0.5, 0],
-      elbow: [-0.4, -1, 0],
+      elbow: [-0.7, -1, -0.3],
     },
-    leftArm: { on: 'belly', offset: [2, 0, 0], elbow: 'out' },
+    leftArm: { on: 'belly', offset: [2, 2, 0], elbow: 'out' },
   },
   steps: [
-    { breath: { belly: 1 }, head: { bend: -3 }, leftArm: { offset: [2, 0, 4] } },
+    { breath: { belly: 1 }, head: { bend: -3 }, leftArm: { offset: [2, 2, 4] } },
     'start',
   ],
   keyStep: 2,

@@ -2,16 +2,17 @@
 import type { Scene } from '../../../types/figure';
 
 export const bladeSqueeze: Scene = {
-  cast: 'silver',
+  cast: 'topknot',
   base: 'either',
-  camera: { turn: 156, tilt: 6, crop: 'upper' },
+  perches: true,
+  camera: { turn: 166, tilt: 12, crop: 'upper' },
   start: {
-    arms: { raise: 12, toward: 50, bend: 82, twist: 14, palm: 'up' },
+    arms: { raise: 12, toward: 50, bend: 82, twist: 20, palm: 'up' },
     shoulders: { forward: 1 },
   },
   steps: [
     {
-      arms: { raise: 28, toward: 155, bend: 108, twist: 24 },
+      arms: { raise: 28, toward: 155, bend: 108, twist: 36 },
       shoulders: { forward: -5.5 },
       chest: { bend: -4 },
       head: { bend: 4 },
@@ -22,6 +23,6 @@ export const bladeSqueeze: Scene = {
   glow: ['upperBack'],
   arrows: [
     { follow: 'leftBlade', toward: 'in', shift: [-24, 3] },
-    { follow: 'rightBlade', toward: 'in', shift: [21, 3] },
+    { follow: 'rightBlade', toward: 'in', shift: [23, 3] },
   ],
 };

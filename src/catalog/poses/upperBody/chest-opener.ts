@@ -2,9 +2,10 @@
 import type { Scene } from '../../../types/figure';
 
 export const chestOpener: Scene = {
-  cast: 'curls',
+  cast: 'ponytail',
   base: 'either',
-  camera: { turn: 76, tilt: 4, crop: 'upper' },
+  perches: true,
+  camera: { turn: 70, tilt: 4, crop: 'lap' },
   start: {
     arms: {
       on: 'tailbone',
@@ -15,9 +16,9 @@ export const chestOpener: Scene = {
     },
   },
   steps: [
-    { arms: { offset: [1, -3, -26] }, shoulders: { forward: -4 }, chest: { bend: -4 } },
+    { arms: { offset: [1, -4, -24] }, shoulders: { forward: -4 }, chest: { bend: -4 } },
     {
-      arms: { offset: [1, 6.5, -37.5] },
+      arms: { offset: [1, 4.5, -36] },
       chest: { bend: -8 },
       head: { bend: 1 },
       breath: { ribs: 0.4 },
@@ -27,7 +28,7 @@ export const chestOpener: Scene = {
   keyStep: 3,
   glow: ['leftChest', 'rightChest'],
   arrows: [
-    { follow: 'leftShoulder', toward: 'back', steps: [2], shift: [-20, 6] },
-    { follow: 'leftHand', shift: [-10, 12] },
+    { follow: 'leftShoulder', toward: 'back', steps: [2], shift: [-24, -2] },
+    { follow: 'leftHand', toward: [0, 1, -0.6], bow: 35, shift: [-17, 6] },
   ],
 };

@@ -16,7 +16,7 @@ const CLOSED: Pose = {
 };
 
 export const goalpostArms: Scene = {
-  cast: 'silver',
+  cast: 'topknot',
   base: 'either',
   camera: { turn: 26, tilt: 4, crop: 'upper' },
   start: OPEN,
@@ -27,9 +27,9 @@ export const goalpostArms: Scene = {
   keyStep: 3,
   glow: ['chest'],
   arrows: [
-    { follow: 'leftRibs', toward: 'in', steps: [2], shift: [-22, 4] },
+    { follow: 'leftRibs', toward: 'in', steps: [2], shift: [-26, 4] },
     { follow: 'rightRibs', toward: 'in', steps: [2], shift: [20, 4] },
-    { follow: 'leftRibs', toward: 'out', shift: [-22, 4] },
+    { follow: 'leftRibs', toward: 'out', shift: [-26, 4] },
     { follow: 'rightRibs', toward: 'out', shift: [20, 4] },
   ],
 };

@@ -2,17 +2,17 @@
 import type { Scene } from '../../../types/figure';
 
 export const overheadElbowStretch: Scene = {
-  cast: 'topknot',
+  cast: 'silver',
   base: 'either',
-  camera: { turn: 165, tilt: 4, crop: 'upper' },
+  camera: { turn: 160, tilt: 4, crop: 'upper' },
   start: { leftArm: { raise: 172, toward: 10, bend: 4 } },
   steps: [
     {
-      leftArm: { raise: 176, toward: 0, bend: 142, twist: -32, palm: 'forward' },
+      leftArm: { raise: 176, toward: 0, bend: 142, twist: -26, palm: 'forward' },
       head: { bend: 10 },
     },
     [
-      { rightArm: { raise: 120, toward: 50, bend: 50, twist: 30 } },
+      { rightArm: { raise: 110, toward: 50, bend: 70, twist: 30 } },
       {
         rightArm: {
           on: 'leftElbow',

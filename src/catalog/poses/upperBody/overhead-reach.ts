@@ -2,9 +2,9 @@
 import type { Scene } from '../../../types/figure';
 
 export const overheadReach: Scene = {
-  cast: 'ponytail',
+  cast: 'curls',
   base: 'either',
-  camera: { turn: 18, tilt: 3, crop: 'upper' },
+  camera: { turn: 10, tilt: 3, crop: 'upper' },
   start: {
     arms: {
       on: 'chest',
@@ -28,9 +28,9 @@ export const overheadReach: Scene = {
       },
       {
         arms: {
-          offset: [4.5, 60, -7],
+          offset: [4, 61, -7],
           palm: [0, 1, 0.6],
-          fingers: [-1, 0.3, 0],
+          fingers: [-1, 0.5, 0],
           grip: 0,
         },
         breath: { ribs: 0.6 },
@@ -42,7 +42,7 @@ export const overheadReach: Scene = {
   keyStep: 2,
   glow: ['leftRibs', 'rightRibs'],
   arrows: [
-    { follow: 'leftElbow', toward: 'up', shift: [-13, 12] },
-    { follow: 'rightElbow', toward: 'up', shift: [12, 12] },
+    { follow: 'leftElbow', toward: 'up', shift: [-14, 14] },
+    { follow: 'rightElbow', toward: 'up', shift: [14, 14] },
   ],
 };

@@ -2,10 +2,12 @@
 import type { Scene } from '../../../types/figure';
 
 export const selfHug: Scene = {
-  cast: 'silver',
+  cast: 'curls',
   base: 'either',
-  camera: { turn: 4, tilt: 3, crop: 'upper' },
-  start: { arms: { raise: 62, toward: 62, bend: 42, twist: 20, palm: 'forward in' } },
+  camera: { turn: 12, tilt: 3, crop: 'upper' },
+  start: {
+    arms: { raise: 62, toward: 62, bend: 42, twist: 20, palm: 'forward in', grip: 0.05 },
+  },
   steps: [
     [
       {
@@ -15,14 +17,14 @@ export const selfHug: Scene = {
       {
         leftArm: {
           on: 'rightChest',
-          offset: [-4, -2, 3],
+          offset: [-4.5, -5, 2],
           elbow: [0.3, -1, 0.8],
           palm: [0.3, -0.1, -1],
           grip: 0.35,
         },
         rightArm: {
           on: 'leftChest',
-          offset: [4, -3, 1],
+          offset: [4.5, -6, 0],
           elbow: [-0.3, -1, 0.5],
           palm: [-0.3, -0.1, -1],
           grip: 0.35,
@@ -35,5 +37,9 @@ export const selfHug: Scene = {
   ],
   keyStep: 3,
   glow: ['leftShoulder', 'rightShoulder'],
-  arrows: [{ follow: 'forehead', toward: 'down', shift: [17, 0] }],
+  arrows: [
+    { follow: 'leftWaist', toward: 'in', bow: -50, steps: [2], shift: [-24, 0] },
+    { follow: 'rightWaist', toward: 'in', bow: 50, steps: [2], shift: [24, 0] },
+    { follow: 'forehead', toward: 'down', bow: 45, shift: [16, 0] },
+  ],
 };

@@ -5,7 +5,7 @@ import { HANGING } from '../bases';
 export const shoulderRolls: Scene = {
   cast: 'curls',
   base: 'either',
-  camera: { turn: 42, tilt: 4, crop: 'upper' },
+  camera: { turn: 34, tilt: 4, crop: 'upper' },
   start: { arms: HANGING },
   steps: [
     [
@@ -15,7 +15,8 @@ export const shoulderRolls: Scene = {
     { shoulders: { forward: -4.5, lift: 4 } },
     [{ shoulders: { forward: -3.5, lift: 0 } }, { shoulders: { forward: 0, lift: -1 } }],
   ],
-  keyStep: 3,
+  keyStep: 4,
+  keyShare: 0.3,
   glow: ['leftShoulder', 'rightShoulder'],
   arrows: [{ follow: 'leftShoulder', steps: [2, 3, 4] }],
 };

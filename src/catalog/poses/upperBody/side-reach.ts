@@ -5,7 +5,7 @@ import { HANGING } from '../bases';
 export const sideReach: Scene = {
   cast: 'topknot',
   base: 'either',
-  camera: { turn: 0, tilt: 4, crop: 'upper' },
+  camera: { turn: 8, tilt: 4, crop: 'upper' },
   start: {
     leftArm: HANGING,
     rightArm: {
@@ -17,16 +17,18 @@ export const sideReach: Scene = {
     },
   },
   steps: [
-    { leftArm: { raise: 168, toward: 85, twist: 85, bend: 12, palm: 'in' } },
+    { leftArm: { raise: 168, toward: 85, twist: 85, bend: 12, palm: 'forward in' } },
     {
       waist: { lean: -12 },
       chest: { lean: -16 },
       head: { lean: -6 },
-      leftArm: { raise: 176, bend: 30, palm: 'down' },
+      leftArm: { raise: 176, bend: 30, palm: 'forward down' },
     },
     {},
   ],
   keyStep: 3,
   glow: ['leftRibs'],
-  arrows: [{ follow: 'leftHand', shift: [-4, 15] }],
+  arrows: [
+    { follow: 'leftElbow', toward: [-1, 1.1, 0], bow: 50, length: 30, shift: [-5, 14] },
+  ],
 };

@@ -4,11 +4,11 @@ import type { Scene } from '../../../types/figure';
 export const sweepingBreath: Scene = {
   cast: 'silver',
   base: 'either',
-  camera: { turn: 0, tilt: 3, crop: 'upper' },
+  camera: { turn: 8, tilt: 3, crop: 'upper' },
   start: { arms: { raise: 16, toward: 85, bend: 8, twist: 70, palm: 'forward' } },
   steps: [
     {
-      arms: { raise: 164, bend: 22, twist: 85, palm: 'in' },
+      arms: { raise: 164, bend: 22, twist: 85, palm: [-1, 0, 0.6] },
       breath: { ribs: 1 },
       chest: { bend: -4 },
       head: { bend: -10 },
@@ -16,12 +16,26 @@ export const sweepingBreath: Scene = {
     'start',
   ],
   keyStep: 2,
-  keyShare: 0.68,
+  keyShare: 0.66,
   glow: ['chest'],
   arrows: [
-    { follow: 'leftHand' },
-    { follow: 'rightHand' },
-    { follow: 'leftHand', steps: [3] },
-    { follow: 'rightHand', steps: [3] },
+    { follow: 'chest', toward: [-0.35, 1, 0], bow: 45, length: 38, shift: [-76, 32] },
+    { follow: 'chest', toward: [0.35, 1, 0], bow: -45, length: 38, shift: [76, 32] },
+    {
+      follow: 'chest',
+      toward: [0.35, -1, 0],
+      bow: -45,
+      length: 38,
+      steps: [3],
+      shift: [-76, 32],
+    },
+    {
+      follow: 'chest',
+      toward: [-0.35, -1, 0],
+      bow: 45,
+      length: 38,
+      steps: [3],
+      shift: [76, 32],
+    },
   ],
 };
