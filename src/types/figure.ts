@@ -151,8 +151,8 @@ export interface Arrow {
 export interface Scene extends Props {
   cast: CastName;
   base: BaseName | 'either';
-  /** When `either` is drawn on a chair, she sits on its edge. */
-  perches?: boolean;
+  /** Moves the chair of an `either` scene, which has none while she stands. */
+  seat?: Props['chair'];
   eyesOpen?: boolean;
   /** `turn` 0 sees her front, 90 her left and 180 her back. `tilt` looks down. */
   camera: { turn: number; tilt?: number; crop?: Crop };

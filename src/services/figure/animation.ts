@@ -87,10 +87,9 @@ function arrowPaths(
 }
 
 export function animationFor(scene: Scene, either: EitherBase = 'standing'): Animation {
-  const chosen = either === 'chair' && scene.perches ? 'chairEdge' : either;
-  const base = BASES[scene.base === 'either' ? chosen : scene.base];
+  const base = BASES[scene.base === 'either' ? either : scene.base];
   const props = {
-    chair: scene.chair ?? base.chair,
+    chair: scene.chair ?? (base.chair && (scene.seat ?? base.chair)),
     wall: scene.wall ?? base.wall,
     mat: scene.mat ?? base.mat,
   };

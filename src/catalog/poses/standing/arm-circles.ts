@@ -7,8 +7,9 @@ const DOWN: Pose = { arms: { raise: 75, toward: 84 } };
 const BACK: Pose = { arms: { raise: 88, toward: 97 } };
 
 export const armCircles: Scene = {
-  cast: 'ponytail',
+  cast: 'curls',
   base: 'standing',
+  eyesOpen: true,
   camera: { turn: 32, tilt: 4 },
   start: {
     arms: { ...BACK.arms, bend: 3, palm: 'down', grip: 0 },

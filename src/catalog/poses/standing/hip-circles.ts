@@ -48,6 +48,6 @@ export const hipCircles: Scene = {
   steps: [{ circle: [LEFT, BACK, RIGHT, FRONT] }, { circle: [RIGHT, BACK, LEFT, FRONT] }],
   keyStep: 2,
   keyShare: 0.3,
-  glow: ['leftHipFront', 'rightHipFront'],
+  glow: ['leftHip', 'rightHip'],
   arrows: [{ follow: 'tailbone' }, { follow: 'tailbone', steps: [3] }],
 };

@@ -2,7 +2,7 @@
 import type { ArmPose, Scene } from '../../../types/figure';
 
 const LOOSE: ArmPose = { raise: 22, toward: 85, bend: 14 };
-const IN_FRONT: ArmPose = { raise: 32, toward: 10, bend: 76, twist: -84 };
+const IN_FRONT: ArmPose = { raise: 32, toward: 10, bend: 80, twist: -84, palm: 'back' };
 const BEHIND: ArmPose = { raise: 44, toward: 105, bend: 62, twist: -105 };
 
 export const standingTwist: Scene = {
@@ -40,16 +40,16 @@ export const standingTwist: Scene = {
     'start',
   ],
   keyStep: 2,
-  glow: ['leftWaist', 'rightWaist'],
+  glow: ['lowerBack'],
   arrows: [
-    { follow: 'belly', toward: [1, 0.35, 0], bow: 80, length: 32, shift: [-38, -14] },
+    { follow: 'belly', toward: [1, 0.35, 0], bow: 80, length: 30, shift: [-38, 24] },
     {
       follow: 'belly',
       toward: [-1, 0.35, 0],
       bow: -80,
-      length: 32,
+      length: 30,
       steps: [3],
-      shift: [38, -14],
+      shift: [38, 24],
     },
   ],
 };

@@ -2,9 +2,9 @@
 import type { Scene } from '../../../types/figure';
 
 export const bellyBreathing: Scene = {
-  cast: 'silver',
+  cast: 'curls',
   base: 'either',
-  camera: { turn: 50, tilt: 4, crop: 'upper' },
+  camera: { turn: 36, tilt: 4, crop: 'upper' },
   start: {
     rightArm: {
       on: 'chest',
@@ -21,7 +21,7 @@ export const bellyBreathing: Scene = {
   keyStep: 2,
   glow: ['belly'],
   arrows: [
-    { follow: 'leftHand', toward: 'forward' },
-    { follow: 'leftHand', toward: 'back', steps: [3] },
+    { follow: 'belly', toward: 'forward', shift: [24, -3] },
+    { follow: 'belly', toward: 'back', steps: [3], shift: [24, -3] },
   ],
 };

@@ -4,16 +4,16 @@ import type { Scene } from '../../../types/figure';
 export const bladeSqueeze: Scene = {
   cast: 'topknot',
   base: 'either',
-  perches: true,
-  camera: { turn: 166, tilt: 12, crop: 'upper' },
+  seat: { at: [0, -11] },
+  camera: { turn: 152, tilt: 7, crop: 'upper' },
   start: {
-    arms: { raise: 12, toward: 50, bend: 82, twist: 20, palm: 'up' },
-    shoulders: { forward: 1 },
+    arms: { raise: 16, toward: 55, bend: 80, twist: 4, palm: 'up' },
+    shoulders: { forward: 1.5 },
   },
   steps: [
     {
-      arms: { raise: 28, toward: 155, bend: 108, twist: 36 },
-      shoulders: { forward: -5.5 },
+      arms: { raise: 33, toward: 142, bend: 114, twist: 22 },
+      shoulders: { forward: -4.5, lift: -0.5 },
       chest: { bend: -4 },
       head: { bend: 4 },
     },
@@ -22,7 +22,7 @@ export const bladeSqueeze: Scene = {
   keyStep: 2,
   glow: ['upperBack'],
   arrows: [
-    { follow: 'leftBlade', toward: 'in', shift: [-24, 3] },
-    { follow: 'rightBlade', toward: 'in', shift: [23, 3] },
+    { follow: 'leftBlade', toward: 'in', shift: [-25, 4] },
+    { follow: 'rightBlade', toward: 'in', shift: [23, 4] },
   ],
 };

@@ -4,7 +4,8 @@ import type { Scene } from '../../../types/figure';
 export const chestOpener: Scene = {
   cast: 'ponytail',
   base: 'either',
-  perches: true,
+  // Sitting sideways leaves room for her arms.
+  seat: { at: [0, 4], turn: 90 },
   camera: { turn: 70, tilt: 4, crop: 'lap' },
   start: {
     arms: {
@@ -28,7 +29,7 @@ export const chestOpener: Scene = {
   keyStep: 3,
   glow: ['leftChest', 'rightChest'],
   arrows: [
-    { follow: 'leftShoulder', toward: 'back', steps: [2], shift: [-24, -2] },
+    { follow: 'leftShoulder', toward: 'back', steps: [2], shift: [-26, 2] },
     { follow: 'leftHand', toward: [0, 1, -0.6], bow: 35, shift: [-17, 6] },
   ],
 };

@@ -4,22 +4,31 @@ import type { Scene } from '../../../types/figure';
 export const crossBodyArm: Scene = {
   cast: 'ponytail',
   base: 'either',
-  camera: { turn: 12, tilt: 5, crop: 'upper' },
-  start: { leftArm: { raise: 84, toward: -14, bend: 3 } },
+  camera: { turn: 6, tilt: 5, crop: 'upper' },
+  start: { leftArm: { raise: 86, toward: 62, bend: 5, twist: 55, palm: 'forward in' } },
   steps: [
-    { leftArm: { raise: 84, toward: -52 }, leftShoulder: { forward: 3 } },
-    {
-      leftArm: { toward: -66, twist: -80, bend: 14, palm: 'back' },
-      leftShoulder: { forward: 6 },
-      rightArm: {
-        on: 'leftElbow',
-        elbow: [-0.8, -1, 0],
-        offset: [0, 0, 1],
-        palm: 'back',
-        fingers: [0.4, 1, 0],
-        grip: 0.3,
+    [
+      { leftArm: { raise: 82, toward: 5, twist: -25, palm: 'in' } },
+      {
+        leftArm: { raise: 81, toward: -52, twist: -75, palm: 'back in' },
+        leftShoulder: { forward: 3 },
       },
-    },
+    ],
+    [
+      { rightArm: { raise: 22, toward: 30, bend: 75, twist: -25 } },
+      {
+        leftArm: { toward: -66, twist: -85, bend: 10, palm: 'back' },
+        leftShoulder: { forward: 6, lift: -1 },
+        rightArm: {
+          on: 'leftElbow',
+          elbow: [-0.8, -1, 0],
+          offset: [0, 0, 1],
+          palm: 'back',
+          fingers: [0.4, 1, 0],
+          grip: 0.3,
+        },
+      },
+    ],
     {},
   ],
   keyStep: 3,

@@ -2,7 +2,7 @@
 import type { Scene } from '../../../types/figure';
 
 export const forwardReach: Scene = {
-  cast: 'topknot',
+  cast: 'silver',
   base: 'either',
   camera: { turn: 80, tilt: 8, crop: 'upper' },
   start: {

@@ -16,7 +16,7 @@ const CLOSED: Pose = {
 };
 
 export const goalpostArms: Scene = {
-  cast: 'topknot',
+  cast: 'curls',
   base: 'either',
   camera: { turn: 26, tilt: 4, crop: 'upper' },
   start: OPEN,

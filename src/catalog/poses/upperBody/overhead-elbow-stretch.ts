@@ -2,9 +2,9 @@
 import type { Scene } from '../../../types/figure';
 
 export const overheadElbowStretch: Scene = {
-  cast: 'silver',
+  cast: 'topknot',
   base: 'either',
-  camera: { turn: 160, tilt: 4, crop: 'upper' },
+  camera: { turn: 166, tilt: 4, crop: 'upper' },
   start: { leftArm: { raise: 172, toward: 10, bend: 4 } },
   steps: [
     {

@@ -2,7 +2,7 @@
 import type { Scene } from '../../../types/figure';
 
 export const overheadReach: Scene = {
-  cast: 'curls',
+  cast: 'ponytail',
   base: 'either',
   camera: { turn: 10, tilt: 3, crop: 'upper' },
   start: {
@@ -28,7 +28,7 @@ export const overheadReach: Scene = {
       },
       {
         arms: {
-          offset: [4, 61, -7],
+          offset: [4.5, 60.3, -9],
           palm: [0, 1, 0.6],
           fingers: [-1, 0.5, 0],
           grip: 0,
@@ -40,7 +40,7 @@ export const overheadReach: Scene = {
     {},
   ],
   keyStep: 2,
-  glow: ['leftRibs', 'rightRibs'],
+  glow: ['leftWaist', 'rightWaist'],
   arrows: [
     { follow: 'leftElbow', toward: 'up', shift: [-14, 14] },
     { follow: 'rightElbow', toward: 'up', shift: [14, 14] },

@@ -2,13 +2,13 @@
 import type { Scene } from '../../../types/figure';
 
 export const ribBreathing: Scene = {
-  cast: 'ponytail',
+  cast: 'topknot',
   base: 'either',
   camera: { turn: 8, tilt: 3, crop: 'upper' },
   start: {
     arms: {
       on: 'leftRibs',
-      offset: [-1, -5, 3],
+      offset: [-1, -3, 3],
       palm: [-0.8, 0, -0.6],
       fingers: [-0.6, -0.15, 0.8],
       elbow: [1, -0.4, -0.7],
@@ -20,7 +20,7 @@ export const ribBreathing: Scene = {
   steps: [
     {
       breath: { ribs: 1 },
-      arms: { offset: [2.5, -4, 3], elbow: [1, -0.3, -0.45] },
+      arms: { offset: [2.5, -2, 3], elbow: [1, -0.3, -0.45] },
       chest: { bend: -3 },
       head: { bend: -3 },
     },

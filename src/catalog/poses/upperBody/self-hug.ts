@@ -2,9 +2,9 @@
 import type { Scene } from '../../../types/figure';
 
 export const selfHug: Scene = {
-  cast: 'curls',
+  cast: 'silver',
   base: 'either',
-  camera: { turn: 12, tilt: 3, crop: 'upper' },
+  camera: { turn: 3, tilt: 3, crop: 'upper' },
   start: {
     arms: { raise: 62, toward: 62, bend: 42, twist: 20, palm: 'forward in', grip: 0.05 },
   },
@@ -17,14 +17,14 @@ export const selfHug: Scene = {
       {
         leftArm: {
           on: 'rightChest',
-          offset: [-4.5, -5, 2],
+          offset: [-4.5, -5, 4],
           elbow: [0.3, -1, 0.8],
           palm: [0.3, -0.1, -1],
           grip: 0.35,
         },
         rightArm: {
           on: 'leftChest',
-          offset: [4.5, -6, 0],
+          offset: [4.5, -5.5, 2.5],
           elbow: [-0.3, -1, 0.5],
           palm: [-0.3, -0.1, -1],
           grip: 0.35,

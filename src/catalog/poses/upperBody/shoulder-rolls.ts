@@ -15,8 +15,7 @@ export const shoulderRolls: Scene = {
     { shoulders: { forward: -4.5, lift: 4 } },
     [{ shoulders: { forward: -3.5, lift: 0 } }, { shoulders: { forward: 0, lift: -1 } }],
   ],
-  keyStep: 4,
-  keyShare: 0.3,
+  keyStep: 3,
   glow: ['leftShoulder', 'rightShoulder'],
-  arrows: [{ follow: 'leftShoulder', steps: [2, 3, 4] }],
+  arrows: [{ follow: 'leftShoulder', steps: [2, 3, 4], shift: [-14, 8] }],
 };

@@ -3,11 +3,11 @@ import type { Scene } from '../../../types/figure';
 import { HANGING } from '../bases';
 
 export const shrugAndRelease: Scene = {
-  cast: 'topknot',
+  cast: 'silver',
   base: 'either',
   camera: { turn: 0, tilt: 3, crop: 'upper' },
   start: { arms: HANGING, shoulders: { lift: -1 } },
-  steps: [{ shoulders: { lift: 5.5 }, breath: { ribs: 0.4 } }, ['start', {}]],
+  steps: [{ shoulders: { lift: 6 }, breath: { ribs: 0.4 } }, ['start', {}]],
   keyStep: 2,
   glow: ['leftNeck', 'rightNeck'],
   arrows: [

@@ -29,6 +29,6 @@ export const sideReach: Scene = {
   keyStep: 3,
   glow: ['leftRibs'],
   arrows: [
-    { follow: 'leftElbow', toward: [-1, 1.1, 0], bow: 50, length: 30, shift: [-5, 14] },
+    { follow: 'leftHand', toward: [-1, -1.2, 0], bow: 50, length: 24, shift: [15, -18] },
   ],
 };

@@ -34,7 +34,7 @@ export const upperBody: Record<string, MovementWords> = {
   'cross-body-arm': {
     name: 'Arm across the chest',
     steps: [
-      'Reach your {{side}} arm forwards at shoulder height.',
+      'Reach your {{side}} arm out at shoulder height.',
       'Sweep it across your chest, keeping it long.',
       'Draw it closer with your {{other}} hand, above the elbow.',
       'Stay here, with your {{side}} shoulder low.',
@@ -65,7 +65,7 @@ export const upperBody: Record<string, MovementWords> = {
   'chest-opener': {
     name: 'Clasped-hands chest opener',
     steps: [
-      'Link your fingers behind your lower back. If seated, perch forwards.',
+      'Link your fingers behind your lower back. If seated, sit sideways.',
       'Roll your shoulders back and straighten your arms.',
       'Lift your hands a little away from your back.',
       'Stay here, broad across your collarbones.',
@@ -119,7 +119,7 @@ export const upperBody: Record<string, MovementWords> = {
       'Dip your chin towards your elbows.',
       'Stay in the hug, and let your face soften.',
     ],
-    feel: 'Feel it across your upper back.',
+    feel: 'Feel it across your shoulders and upper back.',
     breath: 'Breathe in until your back swells beneath your fingers.',
     slip: 'Your shoulders hunch into the hug. Let your hands coax them down.',
     easier: 'Hold your upper arms or your ribs instead.',

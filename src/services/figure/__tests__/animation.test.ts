@@ -84,11 +84,11 @@ test.each([0, 180])(
   }
 );
 
-test('perching moves the chair back, and brings none when she stands', () => {
-  const chairOf = (perches, base) =>
-    animationFor(sceneWith({ base: 'either', perches }), base).props.chair;
-  expect(chairOf(true, 'chair').at[1]).toBeLessThan(chairOf(false, 'chair').at[1]);
-  expect(chairOf(true, 'standing')).toBeUndefined();
+test('a moved seat is there only while she sits', () => {
+  const seat = { at: [0, -4], turn: 90 };
+  const scene = sceneWith({ base: 'either', seat });
+  expect(animationFor(scene, 'chair').props.chair).toEqual(seat);
+  expect(animationFor(scene, 'standing').props.chair).toBeUndefined();
 });
 
 test('the drawn time moves at most 30 times a second, and not during a still step', () => {
