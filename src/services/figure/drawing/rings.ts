@@ -83,15 +83,18 @@ export function nearHalf(one: Ring): Point[] {
   return [onRing(one, from, 1)].concat(half(one, from, way), onRing(one, from, -1));
 }
 
-/** The near half, cut straight across where it would arch above its corners. */
+const LEAST_SCOOP = 1.8;
+
+/** The near half as a neckline, which dips between its corners from every side. */
 export function scoop(one: Ring): Point[] {
   const points = nearHalf(one);
   const [right] = points;
   const across = heading(right, points[points.length - 1]);
-  return points.map((point) => {
-    const drop = asideOf(right, across, point);
-    return drop < 0 ? beside(point, across, 0, -drop) : point;
-  });
+  for (let index = 1; index < points.length - 1; index++) {
+    const lacking = LEAST_SCOOP - asideOf(right, across, points[index]);
+    points[index] = beside(points[index], across, 0, Math.max(0, lacking));
+  }
+  return points;
 }
 
 /** The whole ring, which is the outline when the stack is seen from its end. */
