@@ -2,24 +2,32 @@
 import type { Scene } from '../../../types/figure';
 
 export const catCow: Scene = {
-  cast: 'ponytail',
+  cast: 'silver',
   base: 'allFours',
-  camera: { turn: 82 },
+  camera: { turn: 82, tilt: 10 },
   steps: [
     {
-      pelvis: { bend: 108 },
-      waist: { bend: -20 },
-      chest: { bend: -24 },
-      head: { bend: -28 },
+      pelvis: { bend: 109 },
+      waist: { bend: -23 },
+      chest: { bend: -26 },
+      head: { bend: -36 },
       breath: { belly: 0.4 },
     },
-    {
-      pelvis: { bend: 48 },
-      waist: { bend: 24 },
-      chest: { bend: 32 },
-      head: { bend: 32 },
-      breath: { belly: 0 },
-    },
+    [
+      {
+        pelvis: { bend: 82 },
+        waist: { bend: 0 },
+        chest: { bend: 0 },
+        head: { bend: -4 },
+      },
+      {
+        pelvis: { bend: 47 },
+        waist: { bend: 24 },
+        chest: { bend: 32 },
+        head: { bend: 32 },
+        breath: { belly: 0 },
+      },
+    ],
     'start',
   ],
   keyStep: 3,

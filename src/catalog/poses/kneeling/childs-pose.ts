@@ -4,22 +4,25 @@ import type { Scene } from '../../../types/figure';
 export const childsPose: Scene = {
   cast: 'topknot',
   base: 'allFours',
-  camera: { turn: 84, tilt: 10 },
+  camera: { turn: 84, tilt: 12 },
   steps: [
+    [
+      { hips: { z: -20 }, pelvis: { bend: 78 }, waist: { bend: 4 }, chest: { bend: 2 } },
+      {
+        hips: { z: -37.5 },
+        pelvis: { bend: 61 },
+        waist: { bend: 14 },
+        chest: { bend: 10 },
+        arms: { floor: [16, 51], elbow: 'down out' },
+      },
+    ],
     {
-      hips: { z: -34 },
-      pelvis: { bend: 66 },
-      waist: { bend: 14 },
-      chest: { bend: 10 },
-      arms: { floor: [16, 51], elbow: 'down out' },
-    },
-    {
-      hips: { z: -36 },
-      pelvis: { bend: 72 },
-      waist: { bend: 22 },
-      chest: { bend: 17 },
+      hips: { z: -38 },
+      pelvis: { bend: 60 },
+      waist: { bend: 27 },
+      chest: { bend: 23 },
       head: { bend: 2 },
-      arms: { floor: [19, 62], elbow: 'down out', slide: true },
+      arms: { floor: [20, 59], elbow: 'down out', slide: true },
     },
     {},
   ],

@@ -1,0 +1,28 @@
+/** With her left leg out to the side, her hips rock back and forwards. */
+import type { Scene } from '../../../types/figure';
+
+export const innerThighRock: Scene = {
+  cast: 'silver',
+  base: 'allFours',
+  camera: { turn: 28, tilt: 18 },
+  start: {
+    head: { bend: -22 },
+    leftLeg: { floor: [78, -4], turnOut: 48, knee: [0, 1, 1] },
+  },
+  steps: [
+    {
+      hips: { z: -32 },
+      pelvis: { bend: 80 },
+      head: { bend: -26 },
+      arms: { elbow: 'down back' },
+      leftLeg: { knee: [0, 0.6, 1] },
+    },
+    'start',
+  ],
+  keyStep: 2,
+  glow: ['leftInnerThigh'],
+  arrows: [
+    { follow: 'tailbone', toward: 'back', shift: [-10, 16] },
+    { follow: 'tailbone', toward: 'forward', steps: [3] },
+  ],
+};
