@@ -2,7 +2,7 @@
 import type { Scene } from '../../../types/figure';
 
 export const bridge: Scene = {
-  cast: 'topknot',
+  cast: 'curls',
   base: 'backLying',
   camera: { turn: 82, tilt: 12 },
   steps: [
@@ -26,6 +26,6 @@ export const bridge: Scene = {
   glow: ['leftButtock'],
   arrows: [
     { follow: 'leftHipFront', toward: 'up' },
-    { follow: 'leftHipFront', toward: 'down', steps: [3] },
+    { follow: 'leftHipFront', toward: 'down', steps: [3], shift: [-4, 42] },
   ],
 };

@@ -2,10 +2,18 @@
 import type { Scene } from '../../../types/figure';
 
 export const clamshell: Scene = {
-  cast: 'silver',
+  cast: 'curls',
   base: 'sideLying',
-  camera: { turn: -68, tilt: 20 },
-  steps: [{ leftLeg: { knee: [-1, 1.1, 0] } }, 'start'],
+  camera: { turn: -68, tilt: 16 },
+  start: {
+    leftArm: {
+      on: 'leftWaist',
+      offset: [-4, 0, 0],
+      fingers: 'right forward',
+      elbow: 'left up',
+    },
+  },
+  steps: [{ leftLeg: { knee: [-1, 1.7, 0] } }, 'start'],
   keyStep: 2,
   glow: ['leftHip'],
   arrows: [{ follow: 'leftKnee' }, { follow: 'leftKnee', steps: [3] }],

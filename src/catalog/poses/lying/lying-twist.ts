@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const lyingTwist: Scene = {
   cast: 'silver',
   base: 'backLying',
-  camera: { turn: -80, tilt: 42 },
+  camera: { turn: -80, tilt: 48 },
   start: {
     neckAt: [0, 9, -50],
     arms: { raise: 84, toward: 97, palm: 'up' },
@@ -15,13 +15,22 @@ export const lyingTwist: Scene = {
       pelvis: { turn: -62, bend: -97 },
       waist: { turn: 22 },
       chest: { turn: 40 },
-      leftLeg: { at: [-12, 14, 44], knee: [-1, 0.1, 0], point: 20 },
+      leftLeg: { at: [-12, 14, 44], knee: [-1, 0, 0], point: 20 },
       rightLeg: { at: [-14, 6, 42], knee: [-1, 0, 0], point: 20 },
     },
-    { head: { turn: 55, bend: 3, lean: -6 } },
+    { head: { turn: 45, bend: 3, lean: -6 } },
     {},
   ],
   keyStep: 3,
   glow: ['leftWaist'],
-  arrows: [{ follow: 'leftKnee', toward: 'right', steps: [2, 3], shift: [-32, -25] }],
+  arrows: [
+    {
+      follow: 'leftKnee',
+      toward: 'right',
+      bow: 50,
+      length: 28,
+      steps: [2, 3],
+      shift: [20, -16],
+    },
+  ],
 };

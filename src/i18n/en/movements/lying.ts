@@ -249,7 +249,7 @@ export const lying: Record<string, MovementWords> = {
       spoken: 'If pregnant, do this sitting up.',
     },
     description:
-      'Seen from the side, a woman lies on her back in one long line, with her arms stretched beyond her head and her toes pointed.',
+      'Seen from above, a woman lies on her back in one long line, with her arms stretched beyond her head and her toes pointed.',
   },
   'lying-head-roll': {
     name: 'Lying head roll',
@@ -270,7 +270,7 @@ export const lying: Record<string, MovementWords> = {
       spoken: 'Stop if dizzy. If pregnant, sit up instead.',
     },
     description:
-      'A woman lies on her back with her knees bent and rolls her head slowly from one side to the other.',
+      'Seen from above, a woman lies on her back and rolls her head slowly from one side to the other.',
   },
   'legs-up-the-wall': {
     name: 'Legs up the wall',

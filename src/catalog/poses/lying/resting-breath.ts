@@ -1,0 +1,19 @@
+/** She lies long with her palms up, while her belly rises and falls. */
+import type { Scene } from '../../../types/figure';
+
+export const restingBreath: Scene = {
+  cast: 'curls',
+  base: 'backLyingLong',
+  camera: { turn: 70, tilt: 38 },
+  start: {
+    legs: { at: [16, 6, 79.5], point: 25, knee: [0.4, 1, 0] },
+    arms: { at: [38, 4, 8], palm: 'up', elbow: 'down', grip: 0.25 },
+  },
+  steps: [{ breath: { belly: 1, ribs: 0.4 } }, 'start'],
+  keyStep: 2,
+  glow: ['belly'],
+  arrows: [
+    { follow: 'belly', toward: 'up', shift: [-4, 30] },
+    { follow: 'belly', toward: 'down', steps: [3], shift: [-4, 30] },
+  ],
+};

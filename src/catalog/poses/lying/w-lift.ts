@@ -1,0 +1,30 @@
+/** Face down, she floats her bent arms and her head. */
+import type { Scene } from '../../../types/figure';
+
+export const wLift: Scene = {
+  cast: 'topknot',
+  base: 'frontLying',
+  camera: { turn: 112, tilt: 46, crop: 'upper' },
+  start: {
+    chest: { bend: 0 },
+    arms: { at: [47, 0.5, 55], palm: 'down', elbow: [0.3, -0.1, -1], grip: 0 },
+  },
+  steps: [
+    {
+      waist: { bend: -5 },
+      chest: { bend: -10 },
+      head: { bend: 6 },
+      shoulders: { forward: -3 },
+      arms: { at: [45, 22, 50], palm: 'down', elbow: [0.3, -0.3, -1], grip: 0 },
+    },
+    'start',
+  ],
+  keyStep: 2,
+  glow: ['upperBack'],
+  arrows: [
+    { follow: 'rightHand', toward: 'up', shift: [17, 2] },
+    { follow: 'leftHand', toward: 'up', shift: [19, -4] },
+    { follow: 'rightHand', toward: 'down', steps: [3], shift: [13, 14] },
+    { follow: 'leftHand', toward: 'down', steps: [3], shift: [16, 9] },
+  ],
+};
