@@ -2,9 +2,9 @@
 import type { Scene } from '../../../types/figure';
 
 export const chinToChest: Scene = {
-  cast: 'topknot',
+  cast: 'curls',
   base: 'either',
-  camera: { turn: 80, tilt: 2, crop: 'neck' },
+  camera: { turn: 86, tilt: 2, crop: 'neck' },
   start: { chest: { bend: -3 }, head: { bend: 2 } },
   steps: [{ head: { bend: 50, glide: 1 } }, {}],
   keyStep: 2,

@@ -49,5 +49,8 @@ export const hipCircles: Scene = {
   keyStep: 2,
   keyShare: 0.3,
   glow: ['leftHip', 'rightHip'],
-  arrows: [{ follow: 'tailbone' }, { follow: 'tailbone', steps: [3] }],
+  arrows: [
+    { follow: 'tailbone', shift: [-48, -6] },
+    { follow: 'tailbone', steps: [3], shift: [50, -6] },
+  ],
 };

@@ -5,15 +5,15 @@ export const bladeSqueeze: Scene = {
   cast: 'topknot',
   base: 'either',
   seat: { at: [0, -11] },
-  camera: { turn: 152, tilt: 7, crop: 'upper' },
+  camera: { turn: 172, tilt: 7, crop: 'upper' },
   start: {
-    arms: { raise: 16, toward: 55, bend: 80, twist: 4, palm: 'up' },
+    arms: { raise: 17, toward: 60, bend: 80, twist: 20, palm: 'up' },
     shoulders: { forward: 1.5 },
   },
   steps: [
     {
-      arms: { raise: 33, toward: 142, bend: 114, twist: 22 },
-      shoulders: { forward: -4.5, lift: -0.5 },
+      arms: { raise: 28, toward: 152, bend: 112, twist: 38 },
+      shoulders: { forward: -5.5, lift: -0.5 },
       chest: { bend: -4 },
       head: { bend: 4 },
     },
@@ -23,6 +23,6 @@ export const bladeSqueeze: Scene = {
   glow: ['upperBack'],
   arrows: [
     { follow: 'leftBlade', toward: 'in', shift: [-25, 4] },
-    { follow: 'rightBlade', toward: 'in', shift: [23, 4] },
+    { follow: 'rightBlade', toward: 'in', shift: [25, 4] },
   ],
 };

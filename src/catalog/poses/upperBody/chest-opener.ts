@@ -6,7 +6,7 @@ export const chestOpener: Scene = {
   base: 'either',
   // Sitting sideways leaves room for her arms.
   seat: { at: [0, 4], turn: 90 },
-  camera: { turn: 70, tilt: 4, crop: 'lap' },
+  camera: { turn: 75, tilt: 4, crop: 'lap' },
   start: {
     arms: {
       on: 'tailbone',
@@ -17,9 +17,13 @@ export const chestOpener: Scene = {
     },
   },
   steps: [
-    { arms: { offset: [1, -4, -24] }, shoulders: { forward: -4 }, chest: { bend: -4 } },
     {
-      arms: { offset: [1, 4.5, -36] },
+      arms: { offset: [1, -4.6, -24.5] },
+      shoulders: { forward: -4 },
+      chest: { bend: -4 },
+    },
+    {
+      arms: { offset: [1, 4.2, -36.5] },
       chest: { bend: -8 },
       head: { bend: 1 },
       breath: { ribs: 0.4 },

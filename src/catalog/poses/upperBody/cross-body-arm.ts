@@ -8,7 +8,7 @@ export const crossBodyArm: Scene = {
   start: { leftArm: { raise: 86, toward: 62, bend: 5, twist: 55, palm: 'forward in' } },
   steps: [
     [
-      { leftArm: { raise: 82, toward: 5, twist: -25, palm: 'in' } },
+      { leftArm: { raise: 92, toward: 5, twist: -25, palm: 'in' } },
       {
         leftArm: { raise: 81, toward: -52, twist: -75, palm: 'back in' },
         leftShoulder: { forward: 3 },
@@ -21,10 +21,10 @@ export const crossBodyArm: Scene = {
         leftShoulder: { forward: 6, lift: -1 },
         rightArm: {
           on: 'leftElbow',
-          elbow: [-0.8, -1, 0],
+          elbow: [-0.65, -1, 0],
           offset: [0, 0, 1],
           palm: 'back',
-          fingers: [0.4, 1, 0],
+          fingers: [0.7, 1, 0],
           grip: 0.3,
         },
       },

@@ -2,20 +2,20 @@
 import type { Scene } from '../../../types/figure';
 
 export const forwardReach: Scene = {
-  cast: 'silver',
+  cast: 'topknot',
   base: 'either',
-  camera: { turn: 80, tilt: 8, crop: 'upper' },
+  camera: { turn: 84, tilt: 8, crop: 'upper' },
   start: {
     arms: { on: 'chest', offset: [1, -5, 18], palm: 'in', elbow: 'down out', grip: 0.6 },
   },
   steps: [
     { arms: { offset: [1, 0, 47.3] }, shoulders: { forward: 2 } },
     {
-      arms: { offset: [1, 5, 51.5] },
+      arms: { offset: [1, 4, 51.7] },
       shoulders: { forward: 5 },
-      waist: { bend: -11 },
-      chest: { bend: 31 },
-      head: { bend: 24 },
+      waist: { bend: -5 },
+      chest: { bend: 23 },
+      head: { bend: 26 },
     },
     {},
   ],

@@ -8,7 +8,7 @@ export const overheadElbowStretch: Scene = {
   start: { leftArm: { raise: 172, toward: 10, bend: 4 } },
   steps: [
     {
-      leftArm: { raise: 176, toward: 0, bend: 142, twist: -26, palm: 'forward' },
+      leftArm: { raise: 174, toward: -25, bend: 142, twist: -68, palm: 'forward' },
       head: { bend: 10 },
     },
     [
@@ -16,10 +16,10 @@ export const overheadElbowStretch: Scene = {
       {
         rightArm: {
           on: 'leftElbow',
-          offset: [-4, 6, -3],
-          palm: 'down',
+          offset: [-4, 4, -4],
+          palm: [0, -1, 0.7],
           elbow: 'out up',
-          grip: 0.5,
+          grip: 0.35,
         },
       },
     ],

@@ -2,7 +2,7 @@
 import type { Scene } from '../../../types/figure';
 
 export const ribBreathing: Scene = {
-  cast: 'topknot',
+  cast: 'ponytail',
   base: 'either',
   camera: { turn: 8, tilt: 3, crop: 'upper' },
   start: {

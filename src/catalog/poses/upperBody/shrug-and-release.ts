@@ -7,7 +7,8 @@ export const shrugAndRelease: Scene = {
   base: 'either',
   camera: { turn: 0, tilt: 3, crop: 'upper' },
   start: { arms: HANGING, shoulders: { lift: -1 } },
-  steps: [{ shoulders: { lift: 6 }, breath: { ribs: 0.4 } }, ['start', {}]],
+  // The drop takes half its beat, and she rests for the remainder.
+  steps: [{ shoulders: { lift: 5.3 }, breath: { ribs: 0.4 } }, ['start', 'start']],
   keyStep: 2,
   glow: ['leftNeck', 'rightNeck'],
   arrows: [

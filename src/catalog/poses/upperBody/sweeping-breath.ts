@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const sweepingBreath: Scene = {
   cast: 'silver',
   base: 'either',
-  camera: { turn: 8, tilt: 3, crop: 'upper' },
+  camera: { turn: 8, tilt: 3, crop: 'lap' },
   start: { arms: { raise: 16, toward: 85, bend: 8, twist: 70, palm: 'forward' } },
   steps: [
     {
@@ -16,26 +16,26 @@ export const sweepingBreath: Scene = {
     'start',
   ],
   keyStep: 2,
-  keyShare: 0.66,
+  keyShare: 0.7,
   glow: ['chest'],
   arrows: [
-    { follow: 'chest', toward: [-0.35, 1, 0], bow: 45, length: 38, shift: [-76, 32] },
-    { follow: 'chest', toward: [0.35, 1, 0], bow: -45, length: 38, shift: [76, 32] },
+    { follow: 'chest', toward: [-1, 0.65, 0], bow: 35, length: 32, shift: [-54, 70] },
+    { follow: 'chest', toward: [1, 0.65, 0], bow: -35, length: 32, shift: [52, 70] },
     {
       follow: 'chest',
-      toward: [0.35, -1, 0],
-      bow: -45,
-      length: 38,
+      toward: [1, -0.65, 0],
+      bow: -35,
+      length: 32,
       steps: [3],
-      shift: [-76, 32],
+      shift: [-54, 70],
     },
     {
       follow: 'chest',
-      toward: [-0.35, -1, 0],
-      bow: 45,
-      length: 38,
+      toward: [-1, -0.65, 0],
+      bow: 35,
+      length: 32,
       steps: [3],
-      shift: [76, 32],
+      shift: [52, 70],
     },
   ],
 };
