@@ -21,7 +21,7 @@ export const chinTuck: Scene = {
   keyStep: 2,
   glow: ['nape'],
   arrows: [
-    { follow: 'upperBack', toward: 'back', shift: [-8, 24] },
-    { follow: 'upperBack', toward: 'forward', steps: [3], shift: [-8, 24] },
+    { follow: 'upperBack', toward: 'back', shift: [-12, 24] },
+    { follow: 'upperBack', toward: 'forward', steps: [3], shift: [-12, 24] },
   ],
 };

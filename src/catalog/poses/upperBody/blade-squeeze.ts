@@ -7,12 +7,12 @@ export const bladeSqueeze: Scene = {
   seat: { at: [0, -11] },
   camera: { turn: 172, tilt: 7, crop: 'upper' },
   start: {
-    arms: { raise: 17, toward: 60, bend: 80, twist: 20, palm: 'up' },
-    shoulders: { forward: 1.5 },
+    arms: { raise: 24, toward: 48, bend: 72, twist: 14, palm: 'up' },
+    shoulders: { forward: 2.5 },
   },
   steps: [
     {
-      arms: { raise: 28, toward: 152, bend: 112, twist: 38 },
+      arms: { raise: 30, toward: 168, bend: 114, twist: 40 },
       shoulders: { forward: -5.5, lift: -0.5 },
       chest: { bend: -4 },
       head: { bend: 4 },

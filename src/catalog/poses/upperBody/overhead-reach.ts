@@ -17,10 +17,10 @@ export const overheadReach: Scene = {
   },
   steps: [
     [
-      { arms: { offset: [4.5, -2, 39], palm: 'back down', fingers: [-1, 0, 0.4] } },
+      { arms: { offset: [4.5, 17, 38], palm: 'back down', fingers: [-1, 0, 0.4] } },
       {
         arms: {
-          offset: [4.5, 38, 29],
+          offset: [4.5, 50, 18],
           palm: 'forward down',
           fingers: [-1, 0.2, 0.2],
           elbow: 'out',
