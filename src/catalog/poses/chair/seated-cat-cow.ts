@@ -33,6 +33,6 @@ export const seatedCatCow: Scene = {
   arrows: [
     { follow: 'chest', toward: 'forward up', steps: [2], shift: [18, 4] },
     { follow: 'midBack', toward: 'back', shift: [-9, 17] },
-    { follow: 'forehead', toward: 'down', shift: [14, -4] },
+    { follow: 'forehead', toward: 'down', bow: 60, shift: [14, 1] },
   ],
 };

@@ -14,7 +14,7 @@ export const seatedTwist: Scene = {
       rightShoulder: { forward: 1 },
       rightArm: {
         on: 'leftKnee',
-        offset: [3, -0.5, 0],
+        offset: [3, -0.5, -2],
         grip: 0.25,
         elbow: [-0.6, -0.7, 0.2],
       },
@@ -32,5 +32,7 @@ export const seatedTwist: Scene = {
   ],
   keyStep: 3,
   glow: ['leftWaist'],
-  arrows: [{ follow: 'forehead', shift: [-16, -6] }],
+  arrows: [
+    { follow: 'forehead', toward: [1, 0, -0.7], bow: 75, length: 20, shift: [-17, -7] },
+  ],
 };
