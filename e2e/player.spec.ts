@@ -1,4 +1,6 @@
+import { storageOf } from '../scripts/pageStorage';
 import { endOf } from '../src/services/player/cues/cue';
+import { loadData } from '../src/store/persistence/loadData';
 import { expect, test } from './support';
 
 /** Starts today's routine with the clock stopped, so that only `pass` moves it. */
@@ -151,10 +153,13 @@ test('after a kill it is offered again, paused, until a break of three hours', a
   await openAndStart(phone);
   await pass(phone, 70);
   await skipTo(phone, phone.text(/^4 of \d+ ·/));
-  await phone.page.clock.resume();
-  await phone.expectAccessible();
+  await pass(phone, 4);
+  await phone.page.clock.runFor(500);
+  const saved = async () => (await loadData(storageOf(phone.page))).state.checkpoint;
+  await expect(async () => expect((await saved()).progress.active).toBe(74_000)).toPass();
 
   await phone.reopen();
+  await phone.page.clock.resume();
   await phone.tap('Resume');
   await expect(phone.text('Paused')).toBeVisible();
   await expect(phone.text(/^4 of \d+ ·/)).toBeVisible();
@@ -247,6 +252,7 @@ test('two quick taps on Start start one session', async ({ phone }) => {
   await phone.control('Start').evaluate((button) => [button.click(), button.click()]);
   await expect(phone.control('Pause')).toBeVisible();
   await expect(phone.page.getByRole('dialog')).toBeHidden();
+  await phone.expectAccessible();
 });
 
 for (const [width, height, textScale] of [

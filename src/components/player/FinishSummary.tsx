@@ -1,7 +1,7 @@
 /** A warm word, and the session in numbers. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useToday } from '../../hooks/useClock';
 import { useAppSelector } from '../../hooks/useStore';
@@ -17,6 +17,7 @@ const PICTURE = 'side-reach';
 export function FinishSummary({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const today = useToday();
   const streak = useAppSelector((state) => selectStreak(state, today));
   const { activeSeconds, itemsCompleted } = session;
@@ -30,7 +31,7 @@ export function FinishSummary({ session }: { session: Session }): ReactElement {
   return (
     <>
       <View style={styles.top}>
-        <Stage aria-hidden size={144} style={styles.picture}>
+        <Stage aria-hidden size={Math.round(height / 6)} style={styles.picture}>
           <Still movementId={PICTURE} />
         </Stage>
         <AppText role="heading" variant="display" maxScale={1.25} center>

@@ -12,6 +12,9 @@ import { usePlayerValue, useTurnWords } from './usePlayer';
 import { usePreference } from './usePreference';
 import { WellnessNotice } from './WellnessNotice';
 
+/** In a rest, a caution takes the place of later steps and not of the figure. */
+const STEPS_BESIDE_A_CAUTION = 3;
+
 export function Guidance({ tight }: { tight: boolean }): ReactElement {
   const { t } = useTranslation();
   const { caution, easier, slip } = useTurnWords();
@@ -21,6 +24,7 @@ export function Guidance({ tight }: { tight: boolean }): ReactElement {
   const atFirstReps = usePlayerValue(isAtFirstReps);
   // As it was on opening, so that the switch does not vanish under her finger.
   const [wasHandsFree] = useState(usePreference('handsFree')[0]);
+  const warning = paused || phase === 'gap' ? caution?.written : undefined;
   return (
     <ScrollView
       // Back to the top whenever there is something new to read.
@@ -29,16 +33,17 @@ export function Guidance({ tight }: { tight: boolean }): ReactElement {
       contentContainerStyle={styles.content}
     >
       <WellnessNotice tight={tight} />
-      <Steps currentOnly={tight && !paused} />
-      {caution && (paused || phase === 'gap') && (
-        <Tip label={t('player.help.caution')} text={caution.written} color="accent" />
-      )}
       {paused && (
         <>
           <Tip label={t('player.help.easier')} text={easier} />
           <Tip label={t('player.help.slip')} text={slip} />
         </>
       )}
+      <Steps
+        currentOnly={tight && !paused}
+        most={warning && !paused ? STEPS_BESIDE_A_CAUTION : undefined}
+      />
+      {warning && <Tip label={t('player.help.caution')} text={warning} color="accent" />}
       {!wasHandsFree && (atFirstReps || phase === 'waiting') && <HandsFreeSwitch />}
     </ScrollView>
   );

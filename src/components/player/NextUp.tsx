@@ -3,22 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useIsCramped } from '../../hooks/useTheme';
 import { nextMovement } from '../../services/player/display';
 import { Still } from '../figure/Still';
 import { AppText, Stage } from '../ui';
 import { usePlayerValue } from './usePlayer';
 
-export function NextUp(): ReactElement {
+export function NextUp({ narrow }: { narrow: boolean }): ReactElement {
   const { t } = useTranslation();
-  const cramped = useIsCramped();
   const movement = usePlayerValue(nextMovement);
   const first = usePlayerValue(({ timeline, progress }) =>
     timeline[progress.turnIndex + 1]?.gap === 'switch' ? 'side' : 'item'
   );
   return (
     <>
-      {movement && !cramped && (
+      {movement && !narrow && (
         <Stage aria-hidden size={48}>
           <Still movementId={movement.id} />
         </Stage>

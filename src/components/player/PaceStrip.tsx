@@ -10,7 +10,7 @@ import { Pill } from './Pill';
 import { SwapButton } from './SwapButton';
 import { usePlayer, usePlayerValue } from './usePlayer';
 
-export function PaceStrip({ tight }: { tight: boolean }): ReactElement {
+export function PaceStrip({ narrow }: { narrow: boolean }): ReactElement {
   const { t } = useTranslation();
   const { send } = usePlayer();
   const paused = usePlayerValue((state) => state.paused);
@@ -23,7 +23,7 @@ export function PaceStrip({ tight }: { tight: boolean }): ReactElement {
       icon="plus"
       label={t('player.moreTime', { count: EXTRA_SECONDS })}
       shortLabel={
-        grow && !tight ? undefined : t('common.seconds', { count: EXTRA_SECONDS })
+        grow && !narrow ? undefined : t('common.seconds', { count: EXTRA_SECONDS })
       }
       onPress={() => send('extend')}
     />
@@ -49,7 +49,7 @@ export function PaceStrip({ tight }: { tight: boolean }): ReactElement {
   const waiting = phase === 'waiting';
   return (
     <Row>
-      {!waiting && <NextUp />}
+      {!waiting && <NextUp narrow={narrow} />}
       {reps ? (
         <Pill
           grow={waiting}

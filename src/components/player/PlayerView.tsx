@@ -18,6 +18,8 @@ import { useWaysOut } from './useWaysOut';
 
 /** Below this height, at her text size, the whole list of steps would crowd the figure out. */
 const ROOMY_HEIGHT = 720;
+/** Below this width, the name is set smaller and labels are shortened. */
+const ROOMY_WIDTH = 350;
 
 /** How the figure's part and the words' part share the screen. */
 const SHARES = {
@@ -40,7 +42,9 @@ const SHARES = {
 export function PlayerView({ instead }: { instead?: PlayableRoutine }): ReactElement {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const tight = height / useTextScale() < ROOMY_HEIGHT;
+  const textScale = useTextScale();
+  const tight = height / textScale < ROOMY_HEIGHT;
+  const narrow = Math.min(width, height) / textScale < ROOMY_WIDTH;
   const landscape = width > height;
   const upright = tight ? SHARES.tight : SHARES.roomy;
   const share = landscape ? SHARES.landscape : upright;
@@ -57,10 +61,10 @@ export function PlayerView({ instead }: { instead?: PlayableRoutine }): ReactEle
           <PlayerStage />
         </View>
         <View style={[styles.part, styles.words, share.words]}>
-          <TurnHeading tight={tight} underStage={!landscape} />
+          <TurnHeading narrow={narrow} underStage={!landscape} />
           <Guidance tight={tight} />
           <View style={[styles.part, styles.footer]}>
-            <PaceStrip tight={tight} />
+            <PaceStrip narrow={narrow} />
             <Controls />
           </View>
         </View>

@@ -5,11 +5,16 @@ import { litStep } from '../../services/player/display';
 import { AppText, StepList } from '../ui';
 import { usePlayerValue, useTurnWords } from './usePlayer';
 
-export function Steps({ currentOnly }: { currentOnly: boolean }): ReactElement | null {
+interface Props {
+  currentOnly: boolean;
+  most?: number;
+}
+
+export function Steps({ currentOnly, most }: Props): ReactElement | null {
   const { steps } = useTurnWords();
   const current = usePlayerValue(litStep);
   if (!currentOnly) {
-    return <StepList steps={steps} current={current} />;
+    return <StepList steps={steps.slice(0, most)} current={current} />;
   }
   return current === undefined ? null : (
     <AppText maxScale={1.3}>{steps[current]}</AppText>

@@ -14,12 +14,12 @@ import { usePlayerValue, useTurnWords } from './usePlayer';
 const RIM = 6;
 
 interface Props {
-  tight: boolean;
+  narrow: boolean;
   /** The ring then sits in the stage's corner, which leaves the figure more height. */
   underStage: boolean;
 }
 
-export function TurnHeading({ tight, underStage }: Props): ReactElement {
+export function TurnHeading({ narrow, underStage }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { item, side } = usePlayerValue(turnOf);
@@ -28,13 +28,13 @@ export function TurnHeading({ tight, underStage }: Props): ReactElement {
   const target = t(`player.target.${item.targetType}`, { count: item.target });
   const lines = {
     gap: side && item.side === 'both' ? t('player.eachSide', { target }) : target,
-    work: tight ? null : feel,
+    work: narrow ? null : feel,
     waiting: t('player.tapDone'),
   };
   return (
     <Row>
       <View style={styles.words}>
-        <AppText role="heading" variant={tight ? 'heading' : 'title'} maxScale={1.2}>
+        <AppText role="heading" variant={narrow ? 'heading' : 'title'} maxScale={1.2}>
           {name}
         </AppText>
         {lines[phase] && (
