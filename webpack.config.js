@@ -29,7 +29,11 @@ module.exports = (_env, { mode }) => {
       extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js'],
     },
     module: {
+      // In development all is in one bundle, as on a phone, so that it works offline.
+      parser: { javascript: { dynamicImportMode: development ? 'eager' : 'lazy' } },
       rules: [
+        // Importing from an index then loads only the files that are used.
+        { include: path.join(__dirname, 'src'), sideEffects: false },
         // Several libraries mix require() into ES modules and leave out file extensions.
         { test: /\.js$/, type: 'javascript/auto', resolve: { fullySpecified: false } },
         {
@@ -54,7 +58,11 @@ module.exports = (_env, { mode }) => {
             plugins: ['react-native-worklets/plugin'],
           },
         },
-        { test: /\.(html|svg|webp|png|ttf|wav)$/, type: 'asset/resource' },
+        {
+          test: /\.(webp|png|wav)$/,
+          type: development ? 'asset/inline' : 'asset/resource',
+        },
+        { test: /\.(html|svg|ttf)$/, type: 'asset/resource' },
       ],
     },
     plugins: [

@@ -10,7 +10,7 @@ import { StoreProvider } from './components/storage/StoreProvider';
 import { DeviceContext } from './hooks/useDevice';
 import { useScheme } from './hooks/useTheme';
 import { i18n } from './i18n';
-import { AppNavigation } from './navigation/AppNavigation';
+import { Root } from './navigation/Root';
 import type { Device } from './types/device';
 
 export function App({ device }: { device: Device }): ReactElement {
@@ -24,7 +24,7 @@ export function App({ device }: { device: Device }): ReactElement {
           <ConfirmProvider>
             <StoreProvider>
               <ErrorBoundary onError={(error) => device.crashReports.report(error)}>
-                <AppNavigation />
+                <Root />
               </ErrorBoundary>
             </StoreProvider>
           </ConfirmProvider>

@@ -1,5 +1,5 @@
 /** The content that ships with the app. */
-export { isKnownMovement, movementById, movements, wordsFor } from './movements';
+export { movementById, movements, wordsFor } from './movements';
 export { builtinRoutines, findBuiltin, type CatalogRoutine } from './routines';
 export {
   areasOf,

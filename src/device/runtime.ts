@@ -1,5 +1,6 @@
 /** Readies the JavaScript runtime. A phone entry imports this before anything else. */
-// uuid needs crypto.getRandomValues, which Hermes lacks.
+// Hermes lacks Intl.PluralRules, for i18next, and crypto.getRandomValues, for uuid.
+import 'intl-pluralrules';
 import 'react-native-get-random-values';
 import { Platform } from 'react-native';
 

@@ -1,7 +1,6 @@
 /** The work that runs behind the screens for as long as her data is open. */
 import { closeIfAbandoned } from '../store/playing';
 import { topUpReminders } from '../store/thunks/reminders';
-import { useEntitlementChecks } from './useEntitlementChecks';
 import { useOnActive } from './useOnActive';
 import { usePhotoSweep } from './usePhotoSweep';
 import { useAppDispatch } from './useStore';
@@ -9,7 +8,6 @@ import { useSync } from './useSync';
 
 export function useBackgroundWork(): void {
   const dispatch = useAppDispatch();
-  useEntitlementChecks();
   usePhotoSweep();
   useSync();
   useOnActive(() => dispatch(topUpReminders()));

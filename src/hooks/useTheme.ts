@@ -1,8 +1,9 @@
 /** The colours and type sizes that follow her system settings. */
+import { useSyncExternalStore } from 'react';
 import {
+  Appearance,
   StyleSheet,
   type TextStyle,
-  useColorScheme,
   useWindowDimensions,
 } from 'react-native';
 
@@ -15,8 +16,16 @@ import {
 } from '../theme';
 import { useDevice, useSignal } from './useDevice';
 
+function onSchemeChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** react-native-web's `useColorScheme` subscribes anew at each render, and can miss a change. */
 export const useScheme = (): keyof typeof palettes =>
-  useColorScheme() === 'dark' ? 'dark' : 'light';
+  useSyncExternalStore(onSchemeChange, Appearance.getColorScheme) === 'dark'
+    ? 'dark'
+    : 'light';
 
 export const useColors = (): Colors => palettes[useScheme()];
 

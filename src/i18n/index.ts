@@ -1,17 +1,14 @@
 /** Sets up i18next. Components use `useTranslation`; plain code uses `i18n.t`. */
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
-import { movementWords } from './en/movements';
-
-const english = { translation: en, movements: movementWords };
+import type { movementWords } from './en/movements';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: typeof english;
+    // The catalog adds `movements` when it loads: they outweigh all other text together.
+    resources: { translation: typeof en; movements: typeof movementWords };
   }
 }
 
@@ -19,7 +16,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',
-  resources: { en: english },
+  resources: { en: { translation: en } },
   initAsync: false,
   // Text is drawn by React Native, never parsed as HTML.
   interpolation: { escapeValue: false },

@@ -6,16 +6,21 @@ import {
 import { type ReactElement, useEffect } from 'react';
 
 import { useDevice } from '../hooks/useDevice';
+import { usePreload } from '../hooks/usePreload';
+import { TodayScreen } from '../screens/TodayScreen';
 import type { ScreenProps, TabRoutes } from '../types/routes';
 import { screens } from './screens';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const LIKELY_NEXT = [screens.Player, screens.RoutineDetail, screens.Browse];
+
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   const { notifications } = useDevice();
+  usePreload(LIKELY_NEXT);
   useEffect(
     () =>
       notifications.onTap(() =>
@@ -26,7 +31,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Today" component={screens.Today} />
+      <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Browse" component={screens.Browse} />
       <Tab.Screen name="History" component={screens.History} />
       <Tab.Screen name="Posture" component={screens.Posture} />

@@ -1,11 +1,10 @@
-/** Every screen, loaded when first needed so that launch pays only for the first. */
+/** The screens that load when first needed, so that launch pays only for Today. */
 import { lazyComponent } from '../components/app/lazyComponent';
 
 export const screens = {
-  Onboarding: lazyComponent(
-    async () => (await import('../screens/OnboardingScreen')).OnboardingScreen
+  ChangeFocus: lazyComponent(
+    async () => (await import('../screens/ChangeFocusScreen')).ChangeFocusScreen
   ),
-  Today: lazyComponent(async () => (await import('../screens/TodayScreen')).TodayScreen),
   Browse: lazyComponent(
     async () => (await import('../screens/BrowseScreen')).BrowseScreen
   ),

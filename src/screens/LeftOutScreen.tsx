@@ -2,7 +2,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isKnownMovement, movementById } from '../catalog';
+import { movementById } from '../catalog';
+import { isKnownMovement } from '../catalog/movements/facts';
 import { EmptiedAreasNotice } from '../components/today/EmptiedAreasNotice';
 import { LeftOutRow } from '../components/today/LeftOutRow';
 import { BackButton, EmptyState, Screen } from '../components/ui';

@@ -13,7 +13,6 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
-  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ChangeFocus: undefined;
   RoutineDetail: { routineId: string };

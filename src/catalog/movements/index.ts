@@ -1,20 +1,15 @@
 /** The 96 movements: their facts, joined with their words. */
 import { i18n } from '../../i18n';
+import { movementWords } from '../../i18n/en/movements';
 import type {
   BodySide,
   Movement,
   MovementFacts,
   MovementWords,
 } from '../../types/movement';
-import { chair } from './chair';
-import { floorSeated } from './floorSeated';
-import { kneeling } from './kneeling';
-import { lying } from './lying';
-import { neck } from './neck';
-import { standing } from './standing';
-import { supported } from './supported';
-import { upperBody } from './upperBody';
-import { wall } from './wall';
+import { movementFacts } from './facts';
+
+i18n.addResourceBundle('en', 'movements', movementWords);
 
 const OFF_THE_FLOOR: MovementFacts['position'][] = ['either', 'standing', 'chair'];
 
@@ -28,17 +23,7 @@ export function wordsFor(id: string, side: BodySide = 'left'): MovementWords {
   }) as MovementWords;
 }
 
-export const movements: Movement[] = [
-  ...neck,
-  ...upperBody,
-  ...standing,
-  ...wall,
-  ...supported,
-  ...chair,
-  ...kneeling,
-  ...floorSeated,
-  ...lying,
-].map((facts) => ({
+export const movements: Movement[] = movementFacts.map((facts) => ({
   get name() {
     return i18n.t(`${facts.id}.name`, { ns: 'movements' });
   },
@@ -52,8 +37,6 @@ export const movements: Movement[] = [
 }));
 
 const byId = new Map(movements.map((movement) => [movement.id, movement]));
-
-export const isKnownMovement = (id: string): boolean => byId.has(id);
 
 export function movementById(id: string): Movement {
   const movement = byId.get(id);

@@ -1,4 +1,5 @@
 /** Adds movements to the end of a draft. Each tick counts at once, so leaving loses none. */
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,7 +31,7 @@ export function MovementPicker({
   const { t } = useTranslation();
   const [filters, setFilters] = useFilters();
   const found = useMemo(() => applyFilters(movements, filters), [filters]);
-  useSystemBack(true, onClose);
+  useSystemBack(useIsFocused(), onClose);
 
   // Only this visit's picks are ticked, so that a routine can hold a movement twice.
   const [countBefore] = useState(items.length);

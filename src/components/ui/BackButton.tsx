@@ -1,24 +1,9 @@
-/** The way back, for a Screen's bar. */
+/** Leaves the screen, from its bar. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Button } from './Button';
+import { StepBackButton } from './StepBackButton';
 
-/** Leaves the screen, unless `onPress` says otherwise. */
-export function BackButton({ onPress }: { onPress?: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <Button
-      variant="text"
-      icon="chevron-left"
-      label={t('common.back')}
-      onPress={onPress ?? navigation.goBack}
-      style={styles.flush}
-    />
-  );
+export function BackButton(): ReactElement {
+  return <StepBackButton onPress={useAppNavigation().goBack} />;
 }
-
-const styles = StyleSheet.create({ flush: { paddingLeft: 0 } });

@@ -1,10 +1,10 @@
 /** A Material Design icon. The package's own component needs expo-font, so this draws its font. */
-import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { useColors } from '../../hooks/useTheme';
 import type { ColorName } from '../../theme';
+import { glyphs } from '../../theme/glyphs';
 
 export type IconName = keyof typeof glyphs;
 

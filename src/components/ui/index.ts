@@ -19,6 +19,7 @@ export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { Stage } from './Stage';
+export { StepBackButton } from './StepBackButton';
 export { StepList } from './StepList';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';

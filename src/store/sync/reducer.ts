@@ -4,7 +4,7 @@ import omitBy from 'lodash-es/omitBy';
 import pickBy from 'lodash-es/pickBy';
 import { shallowEqual } from 'react-redux';
 
-import { isKnownMovement } from '../../catalog';
+import { isKnownMovement } from '../../catalog/movements/facts';
 import type { Library } from '../../services/sync/library';
 import { mergePage, type Arrival } from '../../services/sync/merge';
 import { adoptOthers, release, startOver } from '../../services/sync/ownership';

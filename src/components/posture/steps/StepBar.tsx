@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { STEPS } from '../../../services/posture/draft';
-import { AppText, BackButton, IconButton } from '../../ui';
+import { AppText, StepBackButton, IconButton } from '../../ui';
 
 interface Props {
   /** An index into STEPS. The guide before the first photo is not counted. */
@@ -17,7 +17,7 @@ export function StepBar({ step, onBack }: Props): ReactElement {
   const navigation = useAppNavigation();
   return (
     <>
-      <BackButton onPress={onBack} />
+      <StepBackButton onPress={onBack} />
       <AppText variant="caption" color="textSecondary" maxScale={1.2}>
         {t('posture.step', { step, total: STEPS.length - 1 })}
       </AppText>

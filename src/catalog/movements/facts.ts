@@ -1,0 +1,26 @@
+/** Every movement's facts. Launch needs these, but not yet their words. */
+import type { MovementFacts } from '../../types/movement';
+import { chair } from './chair';
+import { floorSeated } from './floorSeated';
+import { kneeling } from './kneeling';
+import { lying } from './lying';
+import { neck } from './neck';
+import { standing } from './standing';
+import { supported } from './supported';
+import { upperBody } from './upperBody';
+import { wall } from './wall';
+
+export const movementFacts: MovementFacts[] = [
+  ...neck,
+  ...upperBody,
+  ...standing,
+  ...wall,
+  ...supported,
+  ...chair,
+  ...kneeling,
+  ...floorSeated,
+  ...lying,
+];
+
+export const isKnownMovement = (id: string): boolean =>
+  movementFacts.some((facts) => facts.id === id);

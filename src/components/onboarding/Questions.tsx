@@ -1,0 +1,105 @@
+/** The three questions, filled in from her profile if she has one. They need no navigator. */
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { lazyComponent } from '../app/lazyComponent';
+import { FocusStep } from './FocusStep';
+import { AppText, StepBackButton, Button, Notice, Screen } from '../ui';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePreload } from '../../hooks/usePreload';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useSystemBack } from '../../hooks/useSystemBack';
+import { type DraftAnswers, UNANSWERED } from '../../services/profile/answers';
+import { saveAnswers } from '../../store/thunks/profile';
+import { spacing } from '../../theme';
+
+const AreasStep = lazyComponent(async () => (await import('./AreasStep')).AreasStep);
+const LengthStep = lazyComponent(async () => (await import('./LengthStep')).LengthStep);
+
+const LATER_STEPS = [AreasStep, LengthStep];
+
+const STEPS = [
+  {
+    name: 'focus',
+    Step: FocusStep,
+    isAnswered: (draft: DraftAnswers) => draft.focus !== null,
+  },
+  {
+    name: 'areas',
+    Step: AreasStep,
+    isAnswered: (draft: DraftAnswers) => draft.areas.length > 0,
+  },
+  { name: 'length', Step: LengthStep, isAnswered: () => true },
+] as const;
+
+interface Props {
+  onSaved?: () => void;
+  /** Without it she can skip the rest of the questions instead. */
+  onCancel?: () => void;
+}
+
+export function Questions({ onSaved, onCancel }: Props): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const profile = useAppSelector((state) => state.profile);
+  const [draft, setDraft] = useState<DraftAnswers>(profile ?? UNANSWERED);
+  const [index, setIndex] = useState(0);
+  const [nudgedAt, setNudgedAt] = useState<number | null>(null);
+
+  const { name, Step, isAnswered } = STEPS[index];
+  const last = index === STEPS.length - 1;
+  const title = t(`onboarding.${name}.title`);
+  useAnnouncement(title);
+  usePreload(LATER_STEPS);
+  useSystemBack(index > 0, () => setIndex(index - 1));
+
+  const finish = (): void => {
+    dispatch(saveAnswers(draft));
+    onSaved?.();
+  };
+  const next = (): void => (isAnswered(draft) ? setIndex(index + 1) : setNudgedAt(index));
+
+  return (
+    <Screen
+      key={name}
+      title={title}
+      subtitle={t(`onboarding.${name}.subtitle`)}
+      bar={
+        <>
+          {index > 0 && <StepBackButton onPress={() => setIndex(index - 1)} />}
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxScale={1}
+            style={styles.count}
+          >
+            {t('onboarding.step', { step: index + 1, total: STEPS.length })}
+          </AppText>
+          <Button
+            variant="text"
+            label={t(onCancel ? 'common.cancel' : 'onboarding.skip')}
+            onPress={onCancel ?? finish}
+          />
+        </>
+      }
+      footer={
+        <>
+          {nudgedAt === index && !isAnswered(draft) && (
+            <Notice error message={t('onboarding.missing')} />
+          )}
+          <Button
+            label={t(last ? 'onboarding.finish' : 'common.next')}
+            onPress={last ? finish : next}
+          />
+        </>
+      }
+    >
+      <Step draft={draft} onChange={(changes) => setDraft({ ...draft, ...changes })} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flexShrink: 1, paddingHorizontal: spacing.sm },
+});
