@@ -1,4 +1,5 @@
 /** Draws an arm: its sleeve, its skin and its hand. */
+import { unrotate } from '../body/rotation';
 import { type Limb, LIMBS } from '../body/skeleton';
 import { clamp, RADIANS, type Sign } from '../body/vector';
 import { type Camera, project, seen, viewOf } from './camera';
@@ -74,7 +75,7 @@ export function drawUpperArm(sitter: Sitter, name: ArmName): Patch[] {
   const girth = girthOf(woman);
   const region = `${name}.upper`;
   // The sleeve needs its line only from the side, where it lies over her top.
-  const sideOn = clamp(Math.abs(viewOf(camera, body.chest).near.x) * 1.6, 0, 1);
+  const sideOn = clamp(Math.abs(unrotate(body.chest.turn, camera.near).x) * 1.6, 0, 1);
   const sleeve = edged(
     open(segment(view, PROFILES.sleeve, girth, 'open-hem')),
     woman.top,

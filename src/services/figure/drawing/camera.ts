@@ -2,7 +2,7 @@
 import type { Scene } from '../../../types/figure';
 import { inverse, rotate } from '../body/rotation';
 import type { Bone } from '../body/skeleton';
-import { dot, RADIANS, vector, type Vector } from '../body/vector';
+import { RADIANS, vector, type Vector } from '../body/vector';
 
 export interface Camera {
   right: Vector;
@@ -26,8 +26,12 @@ export function cameraFor({ turn, tilt = USUAL_TILT }: Scene['camera']): Camera 
 }
 
 /** The result's z grows towards the viewer. */
-export function project({ right, down, near }: Camera, point: Vector): Vector {
-  return { x: dot(right, point), y: dot(down, point), z: dot(near, point) };
+export function project({ right, down, near }: Camera, { x, y, z }: Vector): Vector {
+  return {
+    x: right.x * x + right.y * y + right.z * z,
+    y: down.x * x + down.y * y + down.z * z,
+    z: near.x * x + near.y * y + near.z * z,
+  };
 }
 
 /** The camera as one bone sees it, so that points on the bone project in one go. */

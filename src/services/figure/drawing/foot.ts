@@ -24,7 +24,11 @@ const SCALLOPS = [
 const TOE_PADS = -1.9;
 
 /** Her foot from the side: instep, ball, arch, heel and the tendon above it. */
-function profile(shin: BoneView, foot: BoneView): Point[] {
+function profile(shin: BoneView, foot: BoneView): string {
+  // Edge on it adds nothing, and could cross itself and cut a hole.
+  if (foot.near.x * shin.near.x < 0.04) {
+    return '';
+  }
   // The sine of the angle by which the foot is flexed, which moves both creases.
   const flexed =
     foot.right.z * shin.right.y + foot.down.z * shin.down.y + foot.near.z * shin.near.y;
@@ -41,7 +45,7 @@ function profile(shin: BoneView, foot: BoneView): Point[] {
     seen(shin, 0, -38 - flexed * 4, -2.4),
     seen(shin, 0, -30, -2.8),
   ];
-  return foot.near.x > 0 ? points : points.reverse();
+  return open(foot.near.x > 0 ? points : points.reverse());
 }
 
 /** Round at the top too, where it shows when her leg points at the viewer. */
@@ -84,6 +88,10 @@ function toe(toes: BoneView, { out, length, radius }: Toe, side: Sign): string {
 
 /** From afar, one flat scalloped piece does for the four small toes, at half the cost. */
 function smallToes(toes: BoneView, side: Sign): string {
+  // Edge on, only its line would show.
+  if (Math.abs(toes.near.y) < 0.12) {
+    return '';
+  }
   const points = SCALLOPS.map(([out, ahead]) => seen(toes, out * side, -0.9, ahead));
   return open(toes.near.y * side > 0 ? points : points.reverse());
 }
@@ -97,7 +105,7 @@ export function footPath(
   const foot = viewOf(camera, leg.end);
   const toes = viewOf(camera, toesOf(leg));
   return (
-    open(profile(shin, foot)) +
+    profile(shin, foot) +
     closed(ankle(shin, foot)) +
     open(breadth(foot, side)) +
     (showsToes

@@ -15,19 +15,27 @@ interface Light extends Omit<Gradient, 'stops'> {
 
 /** How far under her skin a glow is centred. */
 const DEPTH = 2;
+/** Shading takes only this share of a glow, so that her shoulder blades still show. */
+const ON_SHADE = 0.35;
+
+/** One of a lit pair keeps to its own side, and so does the front of a hip. */
+function thighsLitBy(landmark: Landmark, lit: Landmark[]): string[] {
+  const part = landmark.replace(/^(left|right)/, '');
+  const isPair = lit.some((other) => other !== landmark && other.endsWith(part));
+  return isPair || part === 'HipFront'
+    ? [landmark.replace(part, 'Leg.upper')]
+    : ['leftLeg.upper', 'rightLeg.upper'];
+}
 
 /** A glow carries on into the neighbours of the part that it is on. */
-function regionsOf(landmark: Landmark): string[] {
+function regionsOf(landmark: Landmark, lit: Landmark[]): string[] {
   const { limb, bone } = SITES[landmark];
   if (limb) {
     const joinedTo = limb.endsWith('Arm') ? ['top'] : ['hips'];
     return [`${limb}.upper`, `${limb}.lower`, ...(bone === 'upper' ? joinedTo : [])];
   }
-  if (landmark.endsWith('HipFront')) {
-    return ['top', 'hips', landmark.replace('HipFront', 'Leg.upper')];
-  }
   if (bone === 'pelvis' || bone === 'waist') {
-    return ['top', 'hips', 'leftLeg.upper', 'rightLeg.upper'];
+    return ['top', 'hips', ...thighsLitBy(landmark, lit)];
   }
   if (bone === 'chest' && SITES[landmark].at[1] < 10) {
     return ['top', 'hips'];
@@ -54,9 +62,9 @@ function lightsFor({ body, camera }: Sitter, landmarks: Landmark[]): Light[] {
     if (twin) {
       twin.x = (twin.x + x) / 2;
       twin.y = (twin.y + y) / 2;
-      twin.regions.push(...regionsOf(landmark));
+      twin.regions.push(...regionsOf(landmark, landmarks));
     } else {
-      lights.push({ x, y, radius, regions: regionsOf(landmark) });
+      lights.push({ x, y, radius, regions: regionsOf(landmark, landmarks) });
     }
   }
   return lights;
@@ -110,7 +118,7 @@ export function withGlow(
     shapes.push(patch);
     for (const light of lightsOn(patch, lights)) {
       if (!patch.gradient) {
-        patch.gradient = gradientOf(light, glow, fill);
+        patch.gradient = gradientOf(light, patch.opacity ? glow * ON_SHADE : glow, fill);
       } else if (copies++ < mostCopies) {
         shapes.push({ d, fill, gradient: gradientOf(light, glow) });
       }

@@ -3,7 +3,7 @@ import { type Ball, bulkOf, type PartName } from '../body/bulk';
 import { rotate } from '../body/rotation';
 import { LIMB_NAMES, type LimbName, LIMBS, type Skeleton } from '../body/skeleton';
 import { clamp, distance, dot, subtract } from '../body/vector';
-import type { Camera } from './camera';
+import { type Camera, project } from './camera';
 
 /** Outweighs any overlap. */
 const CERTAIN = 1000;
@@ -52,19 +52,16 @@ function isSpread(body: Skeleton, { near }: Camera, name: LimbName): boolean {
 
 /** From the back to the front. */
 export function layerOrder(body: Skeleton, camera: Camera): PartName[] {
-  const { right, down, near } = camera;
   const bulk = bulkOf(body);
   const names = Object.keys(bulk) as PartName[];
   const parts = names.map((name) => {
     const favour = favourOf(name);
     // Her trunk is wider than it is deep, which its balls leave out.
     const wider = name === 'trunk' ? 3 : 0;
-    return bulk[name].map((one) => ({
-      x: dot(one, right),
-      y: dot(one, down),
-      z: dot(one, near) + favour,
-      radius: one.radius + wider,
-    }));
+    return bulk[name].map((one) => {
+      const { x, y, z } = project(camera, one);
+      return { x, y, z: z + favour, radius: one.radius + wider };
+    });
   });
 
   // covers[a][b] is how strongly part a should lie over part b.
@@ -83,8 +80,8 @@ export function layerOrder(body: Skeleton, camera: Camera): PartName[] {
     const { upper, lower, end } = body[name];
     const isFoldedAway =
       distance(upper.at, end.at) < 1.6 * distance(upper.at, lower.at) &&
-      dot(subtract(end.at, lower.at), near) < -12 &&
-      dot(subtract(end.at, upper.at), near) < 0;
+      dot(subtract(end.at, lower.at), camera.near) < -12 &&
+      dot(subtract(end.at, upper.at), camera.near) < 0;
     rank(
       names.indexOf(`${name}.lower`),
       names.indexOf(`${name}.upper`),

@@ -1,9 +1,9 @@
 /** Draws the whole woman, from the back of the picture to the front. */
 import type { Landmark, Shape } from '../../../types/figure';
 import type { PartName } from '../body/bulk';
+import { unrotate } from '../body/rotation';
 import type { LimbName } from '../body/skeleton';
 import { drawForearm, drawUpperArm } from './arm';
-import { viewOf } from './camera';
 import { withGlow } from './glow';
 import { drawHead } from './head';
 import { layerOrder } from './layers';
@@ -31,7 +31,7 @@ export function drawWoman(
   const { body, camera } = sitter;
   const { clothes, neck } = drawTorso(sitter);
   const { hairBehind, face, overFace } = drawHead(sitter);
-  const facesAway = viewOf(camera, body.head).near.z < -0.45;
+  const facesAway = unrotate(body.head.turn, camera.near).z < -0.45;
   const trunk = clothes.concat(hairBehind, facesAway ? face : [], neck);
   const head = facesAway ? overFace : [face].concat(overFace);
 
