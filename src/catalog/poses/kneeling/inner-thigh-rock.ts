@@ -4,10 +4,10 @@ import type { Scene } from '../../../types/figure';
 export const innerThighRock: Scene = {
   cast: 'silver',
   base: 'allFours',
-  camera: { turn: 28, tilt: 18 },
+  camera: { turn: 36, tilt: 16 },
   start: {
     head: { bend: -22 },
-    leftLeg: { floor: [78, -4], turnOut: 48, knee: [0, 1, 1] },
+    leftLeg: { floor: [78, -4], turnOut: 44, knee: [0, 1, 1] },
   },
   steps: [
     {
@@ -15,7 +15,7 @@ export const innerThighRock: Scene = {
       pelvis: { bend: 80 },
       head: { bend: -26 },
       arms: { elbow: 'down back' },
-      leftLeg: { knee: [0, 0.6, 1] },
+      leftLeg: { knee: [0, 0.68, 1] },
     },
     'start',
   ],

@@ -9,7 +9,7 @@ export const lowLunge: Scene = {
     [
       {
         rightLeg: { raise: 70, toward: 12, bend: 130, point: 20 },
-        arms: { raise: 15, toward: 60, bend: 70 },
+        arms: { raise: 15, toward: 60, bend: 90 },
       },
       {
         hips: { z: 3 },
