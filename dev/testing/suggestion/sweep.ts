@@ -1,6 +1,6 @@
 /** Runs the suggestion for many profiles over many days, and counts the promises kept. */
 import { AREAS, FOCUSES, LENGTHS } from '../../../contract/values';
-import { REST_SECONDS } from '../../../src/services/player/timeline';
+import { REST_SECONDS } from '../../../src/services/player/rests';
 import { suggest } from '../../../src/services/suggestion/suggest';
 import type { Suggestion, Wishes } from '../../../src/services/suggestion/types';
 import { shiftDay } from '../../../src/services/time/days';

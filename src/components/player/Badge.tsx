@@ -13,8 +13,14 @@ export function Badge({
   label: string;
   color: ColorName;
 }): ReactElement {
+  const colors = useColors();
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[color] }]}>
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: colors[color], borderColor: colors.stage },
+      ]}
+    >
       <AppText variant="bodyStrong" color="onFill" maxScale={1.1}>
         {label}
       </AppText>
@@ -24,6 +30,8 @@ export function Badge({
 
 const styles = StyleSheet.create({
   badge: {
+    // Sets it off from a close-up that runs behind it.
+    borderWidth: 2,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,

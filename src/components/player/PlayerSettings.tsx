@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { REST_SECONDS } from '../../services/player/timeline';
+import { REST_SECONDS } from '../../services/player/rests';
 import { AppText, Row, Stepper } from '../ui';
 import { HandsFreeSwitch } from './HandsFreeSwitch';
 import { SoundChoice } from './SoundChoice';

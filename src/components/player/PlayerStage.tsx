@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
   badges: {
     position: 'absolute',
     alignItems: 'flex-start',
-    gap: spacing.xs,
     padding: spacing.sm,
   },
 });

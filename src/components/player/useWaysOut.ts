@@ -27,7 +27,7 @@ export function useWaysOut(): void {
     }
   });
 
-  useSystemBack(true, () => send('askToEnd'));
+  useSystemBack(focused, () => send('askToEnd'));
 
   useEffect(() => {
     if (!focused) {

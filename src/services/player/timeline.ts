@@ -3,8 +3,7 @@ import { movementById } from '../../catalog/movements';
 import type { BodySide, Movement, Position } from '../../types/movement';
 import type { ItemPlan } from '../../types/records';
 import { cycleSeconds } from '../figure/beats';
-
-export const REST_SECONDS = { default: 10, min: 5, max: 30, step: 5 } as const;
+import { REST_SECONDS } from './rests';
 
 const READY_SECONDS = 10;
 const FLOOR_CHANGE_SECONDS = 15;

@@ -2,7 +2,7 @@
 import { areasOf, itemsPerArea, needsFloor, numberedItems } from '../../catalog';
 import { i18n } from '../../i18n';
 import type { Answers, ItemPlan, LocalDay } from '../../types/records';
-import { REST_SECONDS } from '../player/timeline';
+import { REST_SECONDS } from '../player/rests';
 import { isGrouped } from '../routine/positions';
 import { compose } from './compose';
 import { areasMissed } from './coverage';

@@ -1,7 +1,7 @@
 /** Her choices for the Player, and what it has already told her. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { REST_SECONDS } from '../../services/player/timeline';
+import { REST_SECONDS } from '../../services/player/rests';
 import type { Preferences } from '../../types/player';
 
 const initialState: Preferences = {
