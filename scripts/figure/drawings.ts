@@ -19,10 +19,8 @@ export async function drawingsFor(names: string[]): Promise<Drawing[]> {
   const drawings: Drawing[] = [];
   for (const { name: group, members } of GROUPS) {
     for (const { id } of members) {
-      const isWanted = !names.length || names.includes(group) || names.includes(id);
-      const scene = isWanted && (await loadScene(id));
-      if (scene) {
-        drawings.push({ movement: movementById(id), group, scene });
+      if (!names.length || names.includes(group) || names.includes(id)) {
+        drawings.push({ movement: movementById(id), group, scene: await loadScene(id) });
       }
     }
   }

@@ -32,8 +32,12 @@ const loaded: Record<string, Scene | undefined> = {};
 
 export const loadedScene = (movementId: string): Scene | undefined => loaded[movementId];
 
-export async function loadScene(movementId: string): Promise<Scene | undefined> {
+export async function loadScene(movementId: string): Promise<Scene> {
   const group = GROUPS.find(({ members }) => members.some(({ id }) => id === movementId));
-  Object.assign(loaded, (await group?.load())?.scenes);
-  return loaded[movementId];
+  if (!group) {
+    throw new Error(`No movement has the id "${movementId}"`);
+  }
+  const { scenes } = await group.load();
+  Object.assign(loaded, scenes);
+  return scenes[movementId];
 }

@@ -10,7 +10,7 @@ import { supported } from './supported';
 import { upperBody } from './upperBody';
 import { wall } from './wall';
 
-export const stills: Record<string, StillImage | undefined> = {
+export const stills: Record<string, StillImage> = {
   ...neck,
   ...upperBody,
   ...standing,

@@ -14,16 +14,16 @@ interface Props {
 }
 
 export function Still({ movementId, side, style = styles.fill }: Props): ReactElement {
-  const still = stills[movementId];
+  const { source, cutEdge } = stills[movementId];
   return (
     <View aria-hidden style={style}>
       <Image
-        source={still?.source}
+        source={source}
         recyclingKey={movementId}
         accessibilityLabel=""
         contentFit="contain"
         // A close-up keeps to the edge that cuts it, or she would end in mid air.
-        contentPosition={still?.cutEdge ?? 'center'}
+        contentPosition={cutEdge ?? 'center'}
         style={[styles.fill, side === 'right' && styles.mirrored]}
       />
     </View>
