@@ -18,7 +18,7 @@ export type CentralLandmark =
 
 // prettier-ignore
 export type PairedLandmark =
-  | 'Temple' | 'Neck' | 'Chest' | 'Blade' | 'Ribs' | 'Waist' | 'LowerBack'
+  | 'Temple' | 'Neck' | 'Chest' | 'Blade' | 'Ribs' | 'LowRibs' | 'Waist' | 'LowerBack'
   | 'Hip' | 'HipFront' | 'Buttock' | 'Shoulder' | 'UpperArm' | 'Elbow' | 'Forearm' | 'Hand'
   | 'Thigh' | 'InnerThigh' | 'OuterThigh' | 'Hamstring' | 'Knee' | 'Shin' | 'Calf'
   | 'Ankle' | 'Heel' | 'Instep' | 'Sole' | 'Toes';

@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const seatedInnerThigh: Scene = {
   cast: 'curls',
   base: 'chairEdge',
-  camera: { turn: 8, tilt: 10 },
+  camera: { turn: 26, tilt: 10 },
   start: {
     pelvis: { bend: 4 },
     legs: { floor: [16, 41], knee: [0.15, 0.7, 0.7] },

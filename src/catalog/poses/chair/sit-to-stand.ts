@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const sitToStand: Scene = {
   cast: 'silver',
+  eyesOpen: true,
   base: 'chairEdge',
   camera: { turn: 70 },
   start: {

@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const kneeSways: Scene = {
   cast: 'ponytail',
   base: 'longSitting',
-  camera: { turn: 3, tilt: 16 },
+  camera: { turn: 48, tilt: 16 },
   start: {
     pelvis: { bend: -28 },
     chest: { bend: 4 },
@@ -16,19 +16,29 @@ export const kneeSways: Scene = {
     {
       pelvis: { turn: 12 },
       chest: { turn: -10 },
-      leftLeg: { knee: [1, 0.5, 0], point: 24, sway: -14 },
+      leftLeg: { knee: [1, 0.35, 0], point: 24, sway: -14 },
       rightLeg: { knee: [1, 0.8, 0.3], point: 22 },
     },
     'start',
     {
       pelvis: { turn: -12 },
       chest: { turn: 10 },
-      rightLeg: { knee: [-1, 0.5, 0], point: 24, sway: -14 },
+      rightLeg: { knee: [-1, 0.35, 0], point: 24, sway: -14 },
       leftLeg: { knee: [-1, 0.8, 0.3], point: 22 },
     },
     'start',
   ],
-  keyStep: 2,
-  glow: ['leftHip', 'rightHip'],
-  arrows: [{ follow: 'leftKnee' }, { follow: 'rightKnee', steps: [4] }],
+  keyStep: 4,
+  glow: ['leftHip'],
+  arrows: [
+    {
+      follow: 'rightKnee',
+      toward: 'left',
+      bow: -70,
+      length: 28,
+      steps: [2],
+      shift: [22, 22],
+    },
+    { follow: 'rightKnee', toward: [-1, -0.6, 0], bow: 70, length: 28, shift: [2, 16] },
+  ],
 };

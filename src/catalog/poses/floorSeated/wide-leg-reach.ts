@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const wideLegReach: Scene = {
   cast: 'ponytail',
   base: 'longSitting',
-  camera: { turn: 11, tilt: 22 },
+  camera: { turn: 11, tilt: 15 },
   start: {
     legs: { at: [57, 6, 63.4], knee: 'up', point: 0 },
     arms: { on: 'leftThigh', offset: [6, -1, 7] },

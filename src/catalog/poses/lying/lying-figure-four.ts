@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const lyingFigureFour: Scene = {
   cast: 'ponytail',
   base: 'backLying',
-  camera: { turn: 70, tilt: 36 },
+  camera: { turn: 76, tilt: 34 },
   steps: [
     [
       { leftLeg: { raise: 90, toward: 15, bend: 85, twist: 25 } },
@@ -48,6 +48,6 @@ export const lyingFigureFour: Scene = {
     {},
   ],
   keyStep: 3,
-  glow: ['leftButtock'],
+  glow: ['leftHip'],
   arrows: [{ follow: 'rightKnee', shift: [8, 28] }],
 };

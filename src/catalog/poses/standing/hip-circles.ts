@@ -32,6 +32,7 @@ const FRONT: Pose = {
 
 export const hipCircles: Scene = {
   cast: 'curls',
+  eyesOpen: true,
   base: 'standing',
   camera: { turn: 6, tilt: 16 },
   start: {

@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const heelRaises: Scene = {
   cast: 'topknot',
+  eyesOpen: true,
   base: 'behindChair',
   camera: { turn: 82, tilt: 5 },
   chair: { at: [0, 58] },

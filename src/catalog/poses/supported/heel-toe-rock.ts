@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const heelToeRock: Scene = {
   cast: 'curls',
+  eyesOpen: true,
   base: 'behindChair',
   chair: { at: [0, 54] },
   camera: { turn: 80, crop: 'legs' },

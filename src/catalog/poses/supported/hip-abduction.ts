@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const hipAbduction: Scene = {
   cast: 'silver',
+  eyesOpen: true,
   base: 'besideChair',
   camera: { turn: 8 },
   start: {

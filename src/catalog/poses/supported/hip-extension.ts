@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const hipExtension: Scene = {
   cast: 'ponytail',
+  eyesOpen: true,
   base: 'behindChair',
   camera: { turn: 84, tilt: 6 },
   steps: [

@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const legSwings: Scene = {
   cast: 'silver',
+  eyesOpen: true,
   base: 'besideChair',
   chair: { at: [-44, -2], turn: 180 },
   camera: { turn: 80, tilt: 6 },

@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const miniSquat: Scene = {
   cast: 'curls',
+  eyesOpen: true,
   base: 'behindChair',
   camera: { turn: 76 },
   start: { legs: { floor: [14, 0] } },

@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const oneLegBalance: Scene = {
   cast: 'ponytail',
+  eyesOpen: true,
   base: 'besideChair',
   camera: { turn: 26 },
   steps: [

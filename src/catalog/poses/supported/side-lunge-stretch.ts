@@ -3,18 +3,14 @@ import type { Scene } from '../../../types/figure';
 
 export const sideLungeStretch: Scene = {
   cast: 'curls',
+  eyesOpen: true,
   base: 'behindChair',
   chair: { at: [-7, 60] },
   camera: { turn: 9, tilt: 5 },
   start: {
     legs: { floor: [44, 0], turnOut: 22 },
-    arms: {
-      on: 'chairBack',
-      elbow: [0.5, -1, -0.5],
-      fingers: 'forward',
-      grip: 0.3,
-      offset: [0, 1.5, 0],
-    },
+    leftArm: { at: [5, 89, 36], palm: 'down', fingers: 'forward', grip: 0.3 },
+    rightArm: { at: [-19, 89, 36], palm: 'down', fingers: 'forward', grip: 0.3 },
   },
   steps: [
     {

@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const slowMarch: Scene = {
   cast: 'topknot',
+  eyesOpen: true,
   base: 'besideChair',
   chair: { at: [-66, 0], turn: -90 },
   camera: { turn: -40, tilt: 6 },

@@ -4,6 +4,7 @@ import { HANGING } from '../bases';
 
 export const standingQuad: Scene = {
   cast: 'topknot',
+  eyesOpen: true,
   base: 'behindChair',
   chair: { at: [-10, 54] },
   camera: { turn: 80 },

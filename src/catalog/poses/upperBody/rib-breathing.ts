@@ -7,10 +7,10 @@ export const ribBreathing: Scene = {
   camera: { turn: 8, tilt: 3, crop: 'upper' },
   start: {
     arms: {
-      on: 'leftRibs',
-      offset: [-1, -3, 3],
-      palm: [-0.8, 0, -0.6],
-      fingers: [-0.6, -0.15, 0.8],
+      on: 'leftLowRibs',
+      offset: [0, -2, 2],
+      palm: [-0.9, 0, -0.4],
+      fingers: [-0.4, -0.25, 0.9],
       elbow: [1, -0.4, -0.7],
       grip: 0.3,
     },
@@ -20,18 +20,18 @@ export const ribBreathing: Scene = {
   steps: [
     {
       breath: { ribs: 1 },
-      arms: { offset: [2.5, -2, 3], elbow: [1, -0.3, -0.45] },
+      arms: { offset: [3, -1.5, 2], elbow: [1, -0.3, -0.45] },
       chest: { bend: -3 },
       head: { bend: -3 },
     },
     'start',
   ],
   keyStep: 2,
-  glow: ['leftRibs', 'rightRibs'],
+  glow: ['leftLowRibs', 'rightLowRibs'],
   arrows: [
-    { follow: 'leftRibs', toward: 'out', shift: [-17, -14] },
-    { follow: 'rightRibs', toward: 'out', shift: [17, -14] },
-    { follow: 'leftRibs', toward: 'in', steps: [3], shift: [-17, -14] },
-    { follow: 'rightRibs', toward: 'in', steps: [3], shift: [17, -14] },
+    { follow: 'leftLowRibs', toward: 'out', shift: [-17, -11] },
+    { follow: 'rightLowRibs', toward: 'out', shift: [17, -11] },
+    { follow: 'leftLowRibs', toward: 'in', steps: [3], shift: [-17, -11] },
+    { follow: 'rightLowRibs', toward: 'in', steps: [3], shift: [17, -11] },
   ],
 };

@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const outerHipStretch: Scene = {
   cast: 'silver',
+  eyesOpen: true,
   base: 'standing',
   wall: { side: 'left', distance: 58 },
   camera: { turn: -8, tilt: 4 },

@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const standingHamstring: Scene = {
   cast: 'silver',
+  eyesOpen: true,
   base: 'besideWall',
   wall: { side: 'right', distance: 48 },
   camera: { turn: 82, tilt: 6 },

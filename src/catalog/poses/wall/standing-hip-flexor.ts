@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const standingHipFlexor: Scene = {
   cast: 'ponytail',
+  eyesOpen: true,
   base: 'besideWall',
   wall: { side: 'right', distance: 42 },
   camera: { turn: 88, tilt: 6 },

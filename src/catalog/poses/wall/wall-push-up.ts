@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const wallPushUp: Scene = {
   cast: 'silver',
+  eyesOpen: true,
   base: 'facingWall',
   wall: { side: 'front', distance: 68 },
   camera: { turn: 98 },

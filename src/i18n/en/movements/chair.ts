@@ -198,7 +198,7 @@ export const chair: Record<string, MovementWords> = {
       spoken: 'With pelvic pain, open only a little.',
     },
     description:
-      'A woman faces forwards on a chair with her feet and knees wide apart, her hands easing her knees outwards.',
+      'A woman sits on a chair with her feet and knees wide apart, her hands easing her knees outwards.',
   },
   'ankle-circles': {
     name: 'Ankle circles',

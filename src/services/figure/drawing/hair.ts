@@ -1,5 +1,6 @@
 /** Draws her hair: what lies behind her face, and what lies over it. */
-import { add, dot, scale, vector, type Vector } from '../body/vector';
+import { rotate } from '../body/rotation';
+import { add, clamp, dot, scale, vector, type Vector } from '../body/vector';
 import { type Bone, pointOn } from '../body/skeleton';
 import { type BoneView, type Camera, project, seen, viewOf } from './camera';
 import type { Hairstyle } from './hairstyles';
@@ -120,14 +121,14 @@ const PONYTAIL = [
   { out: 1.9, sway: 10.5, fall: 27, radius: 0.2 },
 ];
 
-/** It hangs straight down, whichever way her head is, until it meets the floor. */
+/** It hangs straight down until it meets the floor, or lies along her neck if she bows. */
 function ponytail(camera: Camera, skull: Bone, tie: Vector): string {
-  const discs = PONYTAIL.map(({ out, sway, fall, radius }) => {
-    const onFloor = Math.max(
-      0,
-      fall + radius - pointOn(skull, 0, tie.y * out, tie.z * out).y
-    );
-    const { x, y, z } = pointOn(skull, sway, tie.y * out + onFloor * 0.3, tie.z * out);
+  const bowed = clamp(-3 * rotate(skull.turn, 0, 0, 1).y, 0, 0.7);
+  const discs = PONYTAIL.map(({ out, sway, fall: length, radius }) => {
+    const fall = length * (1 - bowed);
+    const up = tie.y * out - length * bowed;
+    const onFloor = Math.max(0, fall + radius - pointOn(skull, 0, up, tie.z * out).y);
+    const { x, y, z } = pointOn(skull, sway, up + onFloor * 0.3, tie.z * out);
     return disc(project(camera, vector(x, Math.max(radius, y - fall), z)), radius);
   });
   return open(strand(discs));

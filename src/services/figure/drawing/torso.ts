@@ -143,6 +143,11 @@ export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
     neckline,
   ];
   const underNeck = seen(viewOf(camera, body.neck), 0, 2.5, 0);
+  // Seen from its edge, this ring would only leave a seam across her chest.
+  const endOn =
+    Math.abs(chest.near.y) > 0.15
+      ? closed(whole(ring(chest, 10, 12.4 + more * 0.7, -8.6, 10.6 + more)))
+      : '';
   const top =
     closed(
       edge(rings, 1).concat(
@@ -154,7 +159,7 @@ export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
         nearHalf(waistband)
       )
     ) +
-    closed(whole(ring(chest, 10, 12.4 + more * 0.7, -8.6, 10.6 + more))) +
+    endOn +
     shoulder(sitter, chest, body.leftArm, 1) +
     shoulder(sitter, chest, body.rightArm, -1);
   return {
