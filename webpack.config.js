@@ -1,5 +1,6 @@
 /** Builds the browser preview: the same app, through react-native-web. */
 const path = require('node:path');
+const MinimizerPlugin = require('minimizer-webpack-plugin');
 const { DefinePlugin } = require('webpack');
 
 /** Libraries that ship JSX, Flow, TypeScript or worklets. */
@@ -71,6 +72,10 @@ module.exports = (_env, { mode }) => {
         'process.env': JSON.stringify({ EXPO_OS: 'web', NODE_ENV: mode }),
       }),
     ],
+    optimization: {
+      // webpack's own minifier lets one variable shadow another in the figure's code.
+      minimizer: [new MinimizerPlugin({ minify: MinimizerPlugin.terserMinify })],
+    },
     performance: false,
     stats: 'errors-warnings',
     infrastructureLogging: { level: 'warn' },

@@ -10,7 +10,7 @@ const port = Number(process.env.PORT ?? 3000);
 async function serve(): Promise<void> {
   const config: webpack.Configuration = require('../webpack.config')(
     {},
-    { mode: 'development' }
+    { mode: process.env.NODE_ENV ?? 'development' }
   );
   const api = await createDevApi();
   const server = new WebpackDevServer(

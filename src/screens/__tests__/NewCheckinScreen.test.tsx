@@ -66,6 +66,6 @@ test('nothing is swept until her data has loaded', async () => {
   expect(kept.size + temporary.size).toBe(2);
 
   reads.mockRestore();
-  await press('Try again');
+  await pressEach('Try again', 'Skip');
   await waitFor(() => expect(kept.size + temporary.size).toBe(0));
 });

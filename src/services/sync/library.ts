@@ -1,6 +1,4 @@
 /** The part of her data that sync works on, and one way to go through all of it. */
-import mapValues from 'lodash-es/mapValues';
-
 import type { CustomRoutine, Deletion, Profile, Syncable } from '../../types/records';
 import { listSessions, upsertSessions, type History } from '../history/pages';
 
@@ -54,8 +52,11 @@ export function reassign(
       profile && matches(profile.userId)
         ? { ...profile, userId: ownerId, syncedAt: null }
         : profile,
-    routines: mapValues(routines, (routine) =>
-      matches(routine.ownerId) ? { ...routine, ownerId, syncedAt: null } : routine
+    routines: Object.fromEntries(
+      Object.entries(routines).map(([id, routine]) => [
+        id,
+        matches(routine.ownerId) ? { ...routine, ownerId, syncedAt: null } : routine,
+      ])
     ),
     sessions: upsertSessions(
       sessions,

@@ -1,11 +1,9 @@
 /** Takes a page of the server's changes into her library. Only this marks anything as sent. */
-import keyBy from 'lodash-es/keyBy';
-import omit from 'lodash-es/omit';
-
 import { isMarker, outranks, type Edit, type Marker } from '../../../contract/ranking';
 import type { Page } from '../../../contract/sync';
 import type { CustomRoutine, DateTime, Deletion } from '../../types/records';
 import { findSessions, removeSessions, upsertSessions } from '../history/pages';
+import { without } from '../lists/without';
 import type { Library, Owned } from './library';
 import { claimOwnerless, isAnothers } from './ownership';
 
@@ -53,9 +51,9 @@ function judge<Taken extends Edit>(
       ...[...deletedThere].map((id) => ({ kind, id, ownerId: accountId, sent: true })),
     ],
     // An account whose copy gave way has to fetch it again.
-    cursors: omit(
+    cursors: without(
       cursors,
-      taken.flatMap(({ id }) => otherOwnerOf(id) ?? [])
+      taken.map(({ id }) => otherOwnerOf(id))
     ),
   };
 }
@@ -89,12 +87,10 @@ function mergeRoutines(library: Library, arrival: Arrival): Library {
     changes,
     localOf
   );
-  const arrived = taken.map((routine): CustomRoutine => ({
-    ...routine,
-    kind: 'custom',
-    premium: false,
-  }));
-  const routines = { ...omit(library.routines, goneIds), ...keyBy(arrived, 'id') };
+  const routines = without(library.routines, goneIds);
+  for (const routine of taken) {
+    routines[routine.id] = { ...routine, kind: 'custom', premium: false };
+  }
   return { ...library, ...notes, routines };
 }
 
@@ -108,7 +104,7 @@ function mergeProfile(library: Library, { accountId, page, at }: Arrival): Libra
   return {
     ...library,
     profile: { ...page.profile, userId: accountId, syncedAt: at },
-    cursors: isOurs ? cursors : omit(cursors, profile?.userId ?? []),
+    cursors: isOurs ? cursors : without(cursors, [profile?.userId]),
   };
 }
 

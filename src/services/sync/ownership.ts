@@ -1,6 +1,5 @@
 /** Which account each record on the phone belongs to. */
-import omit from 'lodash-es/omit';
-
+import { without } from '../lists/without';
 import { reassign, type Library } from './library';
 
 export const isAnothers = (ownerId: string | null, accountId: string): boolean =>
@@ -22,7 +21,7 @@ export const adoptOthers = (library: Library, accountId: string): Library => ({
 export const release = (library: Library, accountId: string): Library => ({
   ...reassign(library, (ownerId) => ownerId === accountId, null),
   deletions: library.deletions.filter(({ ownerId }) => ownerId !== accountId),
-  cursors: omit(library.cursors, accountId),
+  cursors: without(library.cursors, [accountId]),
 });
 
 /** Assumes that the server has nothing. The pull from 0 then shows what it does have. */

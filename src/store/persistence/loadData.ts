@@ -1,6 +1,5 @@
 /** Reads all her data, or rejects. It never writes, and never gives back a part of it. */
 import chunk from 'lodash-es/chunk';
-import pick from 'lodash-es/pick';
 import { createMigrate } from 'redux-persist';
 
 import type { Page } from '../../services/history/pages';
@@ -109,7 +108,9 @@ export async function loadData(storage: KeyValueStorage): Promise<LoadedData> {
 
   const stored = { ...slices, _persist: { version, rehydrated: false } };
   const migrated = await createMigrate(migrations)(stored, FORMAT_VERSION);
-  const state = pick(migrated, Object.keys(sliceChecks)) as StoredState;
+  const state = Object.fromEntries(
+    Object.entries<unknown>(migrated ?? {}).filter(([name]) => name in sliceChecks)
+  ) as StoredState;
   demand(state.sessions, Array.isArray, 'a migration lost the history');
   for (const [name, slice] of Object.entries(state)) {
     demand(slice, sliceChecks[name], name);

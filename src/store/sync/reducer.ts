@@ -1,10 +1,9 @@
 /** The changes of sync that span slices. Each is one action, so it is saved whole or not at all. */
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import omitBy from 'lodash-es/omitBy';
-import pickBy from 'lodash-es/pickBy';
 import { shallowEqual } from 'react-redux';
 
 import { isKnownMovement } from '../../catalog/movements/facts';
+import { without } from '../../services/lists/without';
 import type { Library } from '../../services/sync/library';
 import { mergePage, type Arrival } from '../../services/sync/merge';
 import { adoptOthers, release, startOver } from '../../services/sync/ownership';
@@ -41,12 +40,18 @@ function withLibrary<State extends SyncedSlices>(
   change: (library: Library) => Library
 ): State {
   const { routines, cursors, ...slices } = change(libraryOf(state));
-  const playable = pickBy(routines, isPlayable);
+  const playable = Object.fromEntries(
+    Object.entries(routines).filter(([, routine]) => isPlayable(routine))
+  );
   return {
     ...state,
     ...slices,
     routines: shallowEqual(playable, state.routines) ? state.routines : playable,
-    account: { ...state.account, cursors, parkedRoutines: omitBy(routines, isPlayable) },
+    account: {
+      ...state.account,
+      cursors,
+      parkedRoutines: without(routines, Object.keys(playable)),
+    },
   };
 }
 
