@@ -1,7 +1,17 @@
 /** Gives the Player's parts the running session. */
-import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  startTransition,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
 import { wordsFor } from '../../catalog/movements';
+import { currentPhase } from '../../services/player/display';
 import { type PlayerState, turnOf } from '../../services/player/machine';
 import type { Player } from '../../services/player/player';
 import type { MovementWords } from '../../types/movement';
@@ -16,10 +26,35 @@ export function usePlayer(): Player {
   return player;
 }
 
-/** The state changes on every tick. A part renders only when what it reads has changed. */
+/**
+ * The state changes on every tick, and a part renders only when what it reads has changed.
+ * A gap redraws the whole screen, so it renders as a transition, in short slices, which
+ * `useSyncExternalStore` cannot do. `read` must depend on the state alone.
+ */
 export function usePlayerValue<Value>(read: (state: PlayerState) => Value): Value {
   const { state } = usePlayer();
-  return useSyncExternalStore(state.subscribe, () => read(state.get()));
+  const [value, setValue] = useState(() => read(state.get()));
+  const latest = useRef(value);
+
+  const update = useEffectEvent(() => {
+    const next = read(state.get());
+    if (next === latest.current) {
+      return;
+    }
+    latest.current = next;
+    if (currentPhase(state.get()) === 'gap') {
+      startTransition(() => setValue(next));
+    } else {
+      // The moving figure would keep interrupting a transition.
+      setValue(next);
+    }
+  });
+
+  useEffect(() => {
+    update();
+    return state.subscribe(() => update());
+  }, [state]);
+  return value;
 }
 
 export function useTurnWords(): MovementWords {

@@ -17,8 +17,8 @@ import {
 import { SECOND } from './progress';
 import { timelineOf } from './timeline';
 
-/** 30 ticks a second: one for each frame of the figure. */
-const TICK = 33;
+/** Two ticks to each of the figure's 30 frames a second, so that a late one loses none. */
+const TICK = 16;
 /** Leaves room for a slow write within the 5 s that a kill may cost her. */
 const SAVE_EVERY = 3 * SECOND;
 

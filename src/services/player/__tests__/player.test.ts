@@ -31,10 +31,10 @@ describe('time', () => {
     const { clock, tickAfter } = createLateClock();
     const { sessions } = play(items, {}, createTestDevice({ clock }));
     for (let tick = 0; sessions().length === 0; tick++) {
-      tickAfter(tick === 1220 ? 4033 : 48);
+      tickAfter(tick === 1900 ? 4016 : 31);
     }
     expect(clock.monotonic() - 600_000).toBeGreaterThanOrEqual(0);
-    expect(clock.monotonic() - 600_000).toBeLessThan(48);
+    expect(clock.monotonic() - 600_000).toBeLessThan(31);
     expect(sessions()).toMatchObject([
       { status: 'completed', activeSeconds: 600, itemsCompleted: 10, itemsTotal: 10 },
     ]);
