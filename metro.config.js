@@ -14,6 +14,11 @@ const config = {
   transformer: { babelTransformerPath: require.resolve('./metro.transformer') },
   // Babel writes these into the code, so a change of either must empty Metro's cache.
   cacheVersion: ['LISSOM_API_URL', 'LISSOM_SENTRY_DSN'].map(httpsSetting).join(' '),
+  server: {
+    // A debug build asks for each import() as a bundle of its own. expo-image brings Expo's
+    // loader for those, which throws unless Expo's own CLI is the server.
+    rewriteRequestUrl: (url) => url.replace(/\blazy=true\b/, 'lazy=false'),
+  },
 };
 
 // Sentry stamps each bundle with the id of its source map.
