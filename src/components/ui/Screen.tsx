@@ -1,7 +1,11 @@
 /** A screen's frame: safe areas, keyboard, top bar, title, scrolling body and pinned action. */
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
+import {
+  type Edge,
+  SafeAreaView,
+  useSafeAreaFrame,
+} from 'react-native-safe-area-context';
 
 import { themedStyles } from '../../hooks/useTheme';
 import { contentColumn, spacing } from '../../theme';
@@ -39,6 +43,8 @@ export function Screen({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  // Above 0 while a warning stands over the screens.
+  const { y: top } = useSafeAreaFrame();
   const heading = title !== undefined && (
     <View style={!bar && styles.topHeading}>
       <Row spread wrap>
@@ -60,9 +66,14 @@ export function Screen({
     </View>
   );
 
+  // Nested the other way round, the home bar's inset would stand empty above the keyboard.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={tab ? ABOVE_THE_TAB_BAR : undefined} style={styles.screen}>
+    <SafeAreaView edges={tab ? ABOVE_THE_TAB_BAR : undefined} style={styles.screen}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={top}
+        style={styles.screen}
+      >
         {bar ? (
           <Row spread style={[contentColumn, styles.bar]}>
             {bar}
@@ -91,8 +102,8 @@ export function Screen({
             <View style={[contentColumn, styles.actions]}>{footer}</View>
           </View>
         ) : null}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
   );
 }
 
