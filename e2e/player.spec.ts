@@ -36,8 +36,11 @@ async function reachFinish(phone) {
 }
 
 async function skipTo(phone, locator) {
+  const shown = () => phone.page.locator('body').innerText();
   while (!(await locator.isVisible())) {
+    const before = await shown();
     await phone.tap('Skip');
+    await expect.poll(shown).not.toBe(before);
   }
 }
 

@@ -1,5 +1,6 @@
 /** What every "Start" button does. */
-import { closeIfAbandoned, startSession } from '../store/playing';
+import { closeIfAbandoned } from '../store/playing';
+import { startSession } from '../store/thunks/startSession';
 import type { PlayableRoutine } from '../types/player';
 import { useAppNavigation } from './useAppNavigation';
 import { useAppStore } from './useStore';

@@ -1,14 +1,12 @@
-/** Opens, closes and rates the session being played. */
-import { v4 as uuid } from 'uuid';
-
-import { isAbandoned, openCheckpoint, sessionOf } from '../services/player/session';
+/** Closes and rates the session being played. Loaded at launch, so it stays light. */
+import { isAbandoned, sessionOf } from '../services/player/session';
 import { timestamp } from '../services/time/clock';
-import type { Outcome, PlayableRoutine } from '../types/player';
+import type { Outcome } from '../types/player';
 import type { Session } from '../types/records';
 import { editMarks } from './edits';
 import { saveNow } from './persistence/saveNow';
 import { selectSession } from './selectors/sessions';
-import { checkpointCleared, checkpointOpened } from './slices/checkpointSlice';
+import { checkpointCleared } from './slices/checkpointSlice';
 import { sessionRated, sessionStored } from './slices/sessionsSlice';
 import type { AppThunk } from './types';
 
@@ -33,15 +31,6 @@ export const closeSession =
     }
     dispatch(checkpointCleared());
     void dispatch(saveNow());
-  };
-
-/** A session that is still open is closed first, as "End" would. */
-export const startSession =
-  (routine: PlayableRoutine): AppThunk =>
-  (dispatch, getState, { clock }) => {
-    dispatch(closeSession('ended_early'));
-    const { restSeconds } = getState().preferences;
-    dispatch(checkpointOpened(openCheckpoint(uuid(), routine, restSeconds, clock)));
   };
 
 /** After a break of three hours, a session is closed as "End" would. */

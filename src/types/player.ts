@@ -44,6 +44,8 @@ export interface Checkpoint {
   /** When the progress last changed, which is when a break began. */
   savedAt: DateTime;
   progress: Progress;
+  /** Counted when saving, so that closing a session needs no timeline. */
+  itemsCompleted: number;
 }
 
 export type Outcome = Session['status'];

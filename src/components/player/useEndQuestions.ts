@@ -6,7 +6,7 @@ import { type Question, useConfirm } from '../../hooks/useConfirm';
 import { useAppDispatch } from '../../hooks/useStore';
 import { activeSeconds, isWorthKeeping } from '../../services/player/progress';
 import { roughTime } from '../../services/player/wording';
-import { startSession } from '../../store/playing';
+import { startSession } from '../../store/thunks/startSession';
 import type { PlayableRoutine } from '../../types/player';
 import { usePlayer, usePlayerValue } from './usePlayer';
 

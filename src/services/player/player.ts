@@ -14,7 +14,7 @@ import {
   turnOf,
   withItemSwapped,
 } from './machine';
-import { SECOND } from './progress';
+import { completedItems, SECOND } from './progress';
 import { timelineOf } from './timeline';
 
 /** Two ticks to each of the figure's 30 frames a second, so that a late one loses none. */
@@ -65,9 +65,14 @@ export function createPlayer(
   let attached = false;
 
   function save(): void {
-    const { progress } = state.get();
+    const { progress, timeline } = state.get();
     if (progress !== checkpoint.progress) {
-      checkpoint = { ...checkpoint, progress, savedAt: timestamp(clock) };
+      checkpoint = {
+        ...checkpoint,
+        progress,
+        itemsCompleted: completedItems(progress, timeline).length,
+        savedAt: timestamp(clock),
+      };
       host.save(checkpoint);
     }
   }

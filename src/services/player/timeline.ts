@@ -3,6 +3,7 @@ import { movementById } from '../../catalog/movements';
 import type { BodySide, Movement, Position } from '../../types/movement';
 import type { ItemPlan } from '../../types/records';
 import { cycleSeconds } from '../figure/beats';
+import { secondsOf } from './progress';
 import { REST_SECONDS } from './rests';
 
 const READY_SECONDS = 10;
@@ -86,9 +87,6 @@ export function timelineOf(
 
 export const itemCount = (timeline: readonly Turn[]): number =>
   timeline[timeline.length - 1].itemIndex + 1;
-
-export const secondsOf = (turns: readonly Turn[]): number =>
-  turns.reduce((total, turn) => total + turn.gapSeconds + turn.workSeconds, 0);
 
 /** A routine's length, wherever one is shown or compared. */
 export const routineSeconds = (

@@ -3,7 +3,7 @@ import { createTestClock, createTestDevice } from '../../../../dev/testing/devic
 import { defaultPlan, movementById } from '../../../catalog';
 import { createAppStore } from '../../../store';
 import { openPlayer } from '../../../store/thunks/openPlayer';
-import { startSession } from '../../../store/playing';
+import { startSession } from '../../../store/thunks/startSession';
 import { selectSessions } from '../../../store/selectors/sessions';
 import { preferencesChanged } from '../../../store/slices/preferencesSlice';
 

@@ -6,7 +6,7 @@ import noop from 'lodash-es/noop';
 import { createTestDevice } from '../../../../dev/testing/device';
 import { createAppStore } from '../../../store';
 import { selectSessions } from '../../../store/selectors/sessions';
-import { startSession } from '../../../store/playing';
+import { startSession } from '../../../store/thunks/startSession';
 import { checkpointOpened } from '../../../store/slices/checkpointSlice';
 import { preferencesChanged } from '../../../store/slices/preferencesSlice';
 import { isRunning } from '../machine';

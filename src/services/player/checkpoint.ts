@@ -1,0 +1,33 @@
+/** A new session's first checkpoint. */
+import type { Clock } from '../../types/device';
+import type { Checkpoint, PlayableRoutine } from '../../types/player';
+import type { ItemPlan } from '../../types/records';
+import { timestamp } from '../time/clock';
+import { startOf } from './progress';
+import { timelineOf } from './timeline';
+
+const planOf = ({ movementId, targetType, target, side }: ItemPlan): ItemPlan => ({
+  movementId,
+  targetType,
+  target,
+  side,
+});
+
+export function openCheckpoint(
+  sessionId: string,
+  { id, title, items }: PlayableRoutine,
+  restSeconds: number,
+  clock: Clock
+): Checkpoint {
+  const startedAt = timestamp(clock);
+  return {
+    sessionId,
+    routine: { id, title, items: items.map(planOf) },
+    restSeconds,
+    startedAt,
+    localDay: clock.localTime().day,
+    savedAt: startedAt,
+    progress: startOf(timelineOf(items, restSeconds)),
+    itemsCompleted: 0,
+  };
+}
