@@ -9,6 +9,18 @@ const UNCOMPILED =
 
 module.exports = (_env, { mode }) => {
   const development = mode === 'development';
+  const babelRule = (files, presets) => ({
+    test: /\.(js|tsx?)$/,
+    ...files,
+    loader: 'babel-loader',
+    options: {
+      configFile: false,
+      sourceType: 'unambiguous',
+      envName: mode,
+      presets,
+      plugins: ['react-native-worklets/plugin'],
+    },
+  });
   return {
     mode,
     context: __dirname,
@@ -37,28 +49,21 @@ module.exports = (_env, { mode }) => {
         { include: path.join(__dirname, 'src'), sideEffects: false },
         // Several libraries mix require() into ES modules and leave out file extensions.
         { test: /\.js$/, type: 'javascript/auto', resolve: { fullySpecified: false } },
-        {
-          test: /\.(js|tsx?)$/,
-          exclude: { and: [/node_modules/], not: [UNCOMPILED] },
-          loader: 'babel-loader',
-          options: {
-            configFile: false,
-            sourceType: 'unambiguous',
-            envName: mode,
-            presets: [
-              [
-                'module:@react-native/babel-preset',
-                // Modules are left to webpack, so that it can split and shake them.
-                {
-                  dev: false,
-                  disableImportExportTransform: true,
-                  unstable_transformProfile: 'hermes-stable',
-                },
-              ],
-            ],
-            plugins: ['react-native-worklets/plugin'],
-          },
-        },
+        babelRule({ exclude: /node_modules/ }, [
+          '@babel/preset-typescript',
+          ['@babel/preset-react', { runtime: 'automatic' }],
+        ]),
+        babelRule({ include: UNCOMPILED }, [
+          [
+            'module:@react-native/babel-preset',
+            // Modules are left to webpack, so that it can split and shake them.
+            {
+              dev: false,
+              disableImportExportTransform: true,
+              unstable_transformProfile: 'hermes-stable',
+            },
+          ],
+        ]),
         {
           test: /\.(webp|png|wav)$/,
           type: development ? 'asset/inline' : 'asset/resource',
