@@ -8,13 +8,20 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useMeantPress } from '../../hooks/useMeantPress';
 import { touch } from '../../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...rest
+}: TouchableProps): ReactElement {
+  const meant = useMeantPress(rest['aria-label'], onPress);
   return (
     <Pressable
       role="button"
@@ -25,6 +32,7 @@ export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactEl
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...meant}
       {...rest}
     />
   );

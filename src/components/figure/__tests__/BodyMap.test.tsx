@@ -1,9 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { createTestDevice } from '../../../../dev/testing/device';
+import { DeviceContext } from '../../../hooks/useDevice';
 import { BodyMap } from '../BodyMap';
 
+const device = createTestDevice();
 const map = (areas, onToggle) => (
-  <BodyMap areas={areas} onToggle={onToggle} turnLabel="Turn round" />
+  <DeviceContext value={device}>
+    <BodyMap areas={areas} onToggle={onToggle} turnLabel="Turn round" />
+  </DeviceContext>
 );
 const place = (id) => screen.queryByTestId(id, { includeHiddenElements: true });
 
