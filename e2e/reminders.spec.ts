@@ -62,3 +62,18 @@ test('without exact alarms she is told that reminders may be late', async ({ pho
   await phone.tap('Allow alarms');
   await expect.poll(() => phone.did('link')).toEqual(['alarm settings']);
 });
+
+test('a tap on a reminder closes a question along with its screen', async ({ phone }) => {
+  await switchOn(phone);
+  await setTime(phone, '10:00');
+  await phone.tap('Back');
+  await phone.openTab('Today');
+  await phone.tap('Start');
+  await phone.tap('End');
+  await expect(phone.page.getByRole('dialog')).toBeVisible();
+
+  await phone.page.clock.fastForward('01:00:00');
+  await phone.tap('Notification: Time for a stretch');
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+  await expect(phone.control('Resume')).toBeVisible();
+});

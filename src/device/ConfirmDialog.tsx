@@ -1,6 +1,12 @@
 /** A question with two answers, with react-native-dialog. */
 import type { ReactElement } from 'react';
-import { type ModalProps, Platform, StyleSheet } from 'react-native';
+import {
+  type ModalProps,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import Dialog from 'react-native-dialog';
 
 import { MAX_TEXT_SCALE, radii, touch, typography } from '../theme';
@@ -12,7 +18,7 @@ const MODAL: Pick<ModalProps, 'supportedOrientations'> = {
   supportedOrientations: ['portrait', 'landscape'],
 };
 
-/** The dialog does not scroll, and on iOS its buttons do not grow. */
+/** On iOS the dialog's buttons do not grow. */
 const TEXT = { maxFontSizeMultiplier: MAX_TEXT_SCALE };
 
 export function ConfirmDialog({
@@ -26,6 +32,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
   const colors = usePalette();
+  const { height } = useWindowDimensions();
   // The library's fade-out would also close a question that is asked while it runs.
   if (!visible) {
     return null;
@@ -38,15 +45,18 @@ export function ConfirmDialog({
       visible
       onBackdropPress={onCancel}
       onRequestClose={onCancel}
-      contentStyle={styles.content}
+      contentStyle={{ ...styles.content, maxHeight: height * 0.9 }}
+      headerStyle={styles.header}
       footerStyle={styles.footer}
     >
       <Dialog.Title {...TEXT} role="heading">
         {title}
       </Dialog.Title>
-      <Dialog.Description {...TEXT} style={styles.message}>
-        {message}
-      </Dialog.Description>
+      <ScrollView style={styles.scroller}>
+        <Dialog.Description {...TEXT} style={styles.message}>
+          {message}
+        </Dialog.Description>
+      </ScrollView>
       <Dialog.Button
         {...TEXT}
         role="button"
@@ -70,6 +80,13 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   content: { borderRadius: radii.lg },
+  header: { marginBottom: 0 },
+  // In line with the library's own header.
+  scroller: {
+    flexGrow: 0,
+    margin: Platform.select({ ios: 18, default: 12 }),
+    marginTop: 0,
+  },
   message: { fontSize: typography.caption.fontSize },
   footer: { alignItems: 'stretch' },
   button: Platform.select({

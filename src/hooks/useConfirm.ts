@@ -1,5 +1,5 @@
 /** Asks a yes-or-no question in the system's dialog. */
-import { createContext, useContext } from 'react';
+import { createContext, useCallback, useContext, useEffect, useId } from 'react';
 
 import type { ConfirmDialogProps } from '../types/device';
 
@@ -7,14 +7,23 @@ export type Question = Pick<
   ConfirmDialogProps,
   'title' | 'message' | 'confirmLabel' | 'destructive'
 > & { cancelLabel?: string };
-export type Confirm = (question: Question) => Promise<boolean>;
+type Confirm = (question: Question) => Promise<boolean>;
 
-export const ConfirmContext = createContext<Confirm | null>(null);
+export interface Dialogs {
+  ask: (question: Question, asker: string) => Promise<boolean>;
+  /** Closes this asker's question, if it is showing, with a no. */
+  withdraw: (asker: string) => void;
+}
+
+export const ConfirmContext = createContext<Dialogs | null>(null);
 
 export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
-  if (!confirm) {
+  const dialogs = useContext(ConfirmContext);
+  if (!dialogs) {
     throw new Error('useConfirm needs a ConfirmProvider above it');
   }
-  return confirm;
+  const asker = useId();
+  // A reminder's tap can close the screen under its question.
+  useEffect(() => () => dialogs.withdraw(asker), [dialogs, asker]);
+  return useCallback((question) => dialogs.ask(question, asker), [dialogs, asker]);
 }

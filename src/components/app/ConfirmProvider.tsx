@@ -1,39 +1,56 @@
 /** Shows the questions that `useConfirm` asks, one at a time. */
-import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Confirm, ConfirmContext, type Question } from '../../hooks/useConfirm';
-import { useDevice } from '../../hooks/useDevice';
+import { ConfirmContext, type Dialogs, type Question } from '../../hooks/useConfirm';
+import { useDevice, useSignal } from '../../hooks/useDevice';
+import { createSignal } from '../../services/signal';
+import type { Signal } from '../../types/device';
+
+interface Asked {
+  question: Question;
+  asker: string;
+  /** The question outlasts its answer, so that a dialog keeps its words as it closes. */
+  visible: boolean;
+  answer: (confirmed: boolean) => void;
+}
+
+function createDialogs(): Dialogs & { last: Signal<Asked | null> } {
+  const last = createSignal<Asked | null>(null);
+  return {
+    last,
+    ask: (question, asker) =>
+      new Promise((resolve) => {
+        const answer = (confirmed: boolean): void => {
+          last.set({ question, asker, answer, visible: false });
+          resolve(confirmed);
+        };
+        last.get()?.answer(false);
+        last.set({ question, asker, answer, visible: true });
+      }),
+    withdraw(asker) {
+      if (last.get()?.asker === asker) {
+        last.get()?.answer(false);
+      }
+    },
+  };
+}
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { ConfirmDialog } = useDevice();
-  // The question outlasts its answer, so that the dialog keeps its words as it fades.
-  const [shown, setShown] = useState<(Question & { visible: boolean }) | null>(null);
-  const waiting = useRef<((confirmed: boolean) => void) | null>(null);
-
-  const confirm = useCallback<Confirm>((question) => {
-    waiting.current?.(false);
-    setShown({ ...question, visible: true });
-    return new Promise((resolve) => {
-      waiting.current = resolve;
-    });
-  }, []);
-
-  const answer = (confirmed: boolean): void => {
-    waiting.current?.(confirmed);
-    setShown(shown && { ...shown, visible: false });
-  };
-
+  const [dialogs] = useState(createDialogs);
+  const asked = useSignal(dialogs.last);
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={dialogs}>
       {children}
-      {shown && (
+      {asked && (
         <ConfirmDialog
-          {...shown}
-          cancelLabel={shown.cancelLabel ?? t('common.cancel')}
-          onConfirm={() => answer(true)}
-          onCancel={() => answer(false)}
+          cancelLabel={t('common.cancel')}
+          {...asked.question}
+          visible={asked.visible}
+          onConfirm={() => asked.answer(true)}
+          onCancel={() => asked.answer(false)}
         />
       )}
     </ConfirmContext>
