@@ -41,6 +41,7 @@ test('Acceptance 9: Posture', async ({ phone, page, context }) => {
   await takePhoto(phone);
   await phone.tap('Right');
   await phone.tap('Confirm');
+  await phone.answer('They are');
   await expect(phone.text(DISCLAIMER)).toBeVisible();
   await phone.tap('Save check-in');
 

@@ -65,6 +65,13 @@ export const posture = {
     title: 'Place the dots',
     group: 'Dots',
     confirm: 'Confirm',
+    untouched: {
+      title: 'Are the dots in place?',
+      message:
+        'You haven’t moved any. The angles are only right when each dot sits on its spot.',
+      confirmLabel: 'They are',
+      cancelLabel: 'Move them',
+    },
     names: {
       leftShoulder: 'Left shoulder',
       rightShoulder: 'Right shoulder',

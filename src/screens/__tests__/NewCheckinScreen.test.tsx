@@ -32,7 +32,16 @@ test('abandoning a check-in leaves no photo behind, a retaken one included', asy
 test('a full phone gets a message, and the same check-in saves once there is room', async () => {
   const { photos } = await begin();
   jest.spyOn(photos.files, 'keep').mockRejectedValueOnce(new NoSpaceError());
-  await pressEach(LIBRARY, 'Confirm', LIBRARY, 'Left', 'Confirm', 'Save check-in');
+  await pressEach(
+    LIBRARY,
+    'Confirm',
+    'They are',
+    LIBRARY,
+    'Left',
+    'Confirm',
+    'They are',
+    'Save check-in'
+  );
   expect(await screen.findByRole('alert')).toHaveTextContent(/out of space/);
 
   await press('Save check-in');

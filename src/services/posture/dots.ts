@@ -44,6 +44,17 @@ export function nudge(from: Point, steps: Point, photo: Size): Point {
   return moveOnPhoto(from, { x: steps.x * step, y: steps.y * step }, photo);
 }
 
+export function areUntouched(
+  view: PostureView,
+  landmarks: Landmarks,
+  photo: Size
+): boolean {
+  const start = startingDots(view, photo);
+  return dotsOf(view).every(
+    (dot) => landmarks[dot].x === start[dot]?.x && landmarks[dot].y === start[dot]?.y
+  );
+}
+
 export interface DotProblem {
   measure: Measure;
   /** `misplaced`: no one who stands upright has them there. */

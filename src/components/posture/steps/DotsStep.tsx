@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { findDotProblem } from '../../../services/posture/dots';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { areUntouched, findDotProblem } from '../../../services/posture/dots';
 import { Button, Notice, Row, Screen } from '../../ui';
 import { DotEditor, type DotEditorProps } from '../dots/DotEditor';
 
@@ -16,12 +17,21 @@ interface Props extends DotEditorProps {
 
 export function DotsStep({ bar, onRetake, onConfirm, ...editor }: Props): ReactElement {
   const { t } = useTranslation();
+  const ask = useConfirm();
   // Dots pass through odd places on their way, so nothing is said until she confirms.
   const [refused, setRefused] = useState(false);
   const problem = findDotProblem(editor.view, editor.landmarks, editor.photo);
   if (refused && !problem) {
     setRefused(false);
   }
+
+  const confirm = async (): Promise<void> => {
+    // Where they start they read 0°, which is no measure of her.
+    const untouched = areUntouched(editor.view, editor.landmarks, editor.photo);
+    if (!untouched || (await ask(t('posture.dots.untouched', { returnObjects: true })))) {
+      onConfirm();
+    }
+  };
 
   const footer = (
     <>
@@ -35,7 +45,7 @@ export function DotsStep({ bar, onRetake, onConfirm, ...editor }: Props): ReactE
         <Button variant="text" label={t('posture.retake')} onPress={onRetake} />
         <Button
           label={t('posture.dots.confirm')}
-          onPress={problem ? () => setRefused(true) : onConfirm}
+          onPress={problem ? () => setRefused(true) : confirm}
           style={styles.confirm}
         />
       </Row>
