@@ -1,8 +1,11 @@
 /** The catalog's filters, for routines in Browse and movements in the picker. */
-import { movementOf } from '../../catalog';
+import compact from 'lodash-es/compact';
+
+import { findBuiltin, movementOf } from '../../catalog';
 import { i18n } from '../../i18n';
 import type { Area, Movement } from '../../types/movement';
 import type { Routine } from '../../types/records';
+import { propsOf } from '../routine/facts';
 import { passesFloorFilter } from '../routine/limits';
 import { indexOf, matcherFor } from './match';
 
@@ -22,18 +25,29 @@ interface Indexes {
   all: string[];
 }
 
+/** Its areas, its props, and a built-in routine's focus. */
+function factsOf(entry: Findable): string[] {
+  const props = 'items' in entry ? propsOf(entry.items) : compact([entry.prop]);
+  const focuses = compact([findBuiltin(entry.id)?.focus]);
+  return [
+    ...entry.areas.map((area) => i18n.t(`common.area.${area}`)),
+    ...props.map((prop) => i18n.t(`movement.prop.${prop}`)),
+    ...focuses.map((focus) => i18n.t(`onboarding.focuses.${focus}.title`)),
+  ];
+}
+
 const known = new WeakMap<Findable, Indexes>();
 
 function indexesOf(entry: Findable): Indexes {
   let indexes = known.get(entry);
   if (!indexes) {
     const name = indexOf(['items' in entry ? entry.title : entry.name]);
-    const areas = indexOf(entry.areas.map((area) => i18n.t(`common.area.${area}`)));
+    const facts = indexOf(factsOf(entry));
     const inside =
       'items' in entry
         ? entry.items.flatMap((item) => indexesOf(movementOf(item)).name)
         : [];
-    indexes = { name, all: [...name, ...areas, ...inside] };
+    indexes = { name, all: [...name, ...facts, ...inside] };
     known.set(entry, indexes);
   }
   return indexes;

@@ -30,6 +30,9 @@ test.each([
       'child\u200b pose',
     ],
   ],
+  ['wall-push-up', ['push ups', 'pushups', 'wall+push-ups']],
+  ['ankle-circles', ['ankles', 'ankle circle']],
+  ['wall-calf-stretch', ['calves', 'calf stretches']],
   ['butterfly', ['butter fly', 'butter-fly', 'butt']],
 ])('%s is found however it is typed', (id, typings) => {
   expect(typings.map((text) => search(movements, text)[0]?.id)).toEqual(
@@ -46,6 +49,16 @@ test('a routine is found by its title first, and also by an area or a movement i
   );
   expect(search(builtinRoutines, 'feet')).toEqual(
     expect.arrayContaining(builtinRoutines.filter(({ areas }) => areas.includes('feet')))
+  );
+});
+
+test('a focus or a prop finds every routine that has it', () => {
+  const having = (wanted) => expect.arrayContaining(builtinRoutines.filter(wanted));
+  expect(search(builtinRoutines, 'unwind')).toEqual(
+    having(({ focus }) => focus === 'unwind')
+  );
+  expect(search(builtinRoutines, 'chair')).toEqual(
+    having(({ items }) => items.some((item) => movementOf(item).prop === 'chair'))
   );
 });
 
