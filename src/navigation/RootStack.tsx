@@ -10,7 +10,14 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        orientation: 'portrait_up',
+        // From iOS 26 any rightward swipe would go back, a slipped drag included.
+        fullScreenGestureEnabled: false,
+      }}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="ChangeFocus" component={screens.ChangeFocus} />
       <Stack.Screen name="RoutineDetail" component={screens.RoutineDetail} />
@@ -18,7 +25,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen
         name="Player"
         component={screens.Player}
-        options={{ orientation: 'all' }}
+        options={{ orientation: 'default' }}
       />
       <Stack.Screen name="Finish" component={screens.Finish} />
       <Stack.Screen name="SessionDetail" component={screens.SessionDetail} />

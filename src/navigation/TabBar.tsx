@@ -2,7 +2,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { AppText, Icon, type IconName, Touchable } from '../components/ui';
 import { themedStyles } from '../hooks/useTheme';
@@ -17,12 +17,18 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'cog-outline',
 };
 
+/** iOS knows no `tablist`, and Android throws on `tabbar`. */
+const TAB_LIST = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={[contentColumn, styles.tabs]}>
+      <View {...TAB_LIST} style={[contentColumn, styles.tabs]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
           const open = index === state.index;
