@@ -88,3 +88,17 @@ test('she reorders by button and by drag, removes, saves and deletes', async ({
   await expect(phone.control('New routine')).toBeVisible();
   await expect(phone.control(/^Mine,/)).toBeHidden();
 });
+
+test('nothing on Routine Detail takes away what she built', async ({ phone }) => {
+  await buildRoutine(phone, 'Mine', THREE);
+  await phone.tap(/^Mine,/);
+  await phone.tap('Swap Chin tuck');
+  await phone.tap(/^Never suggest this/);
+  await phone.tap('Make it no-floor');
+  await phone.tap('Undo');
+  await expect.poll(() => itemNames(phone)).toEqual(THREE);
+
+  await phone.tap('Make it no-floor');
+  await phone.tap('More: Chin tuck');
+  await expect(phone.control('Undo')).toBeHidden();
+});

@@ -43,6 +43,8 @@
       .workbench {
         display: flex;
         flex: 1;
+        flex-wrap: wrap;
+        overflow: auto;
         gap: 40px;
         align-items: center;
         justify-content: center;

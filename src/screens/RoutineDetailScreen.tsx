@@ -34,11 +34,13 @@ export function RoutineDetailScreen({
     );
   }
 
+  // Its blurb may speak of the mat that she has just done away with.
+  const builtin = findBuiltin(routineId);
   const locked = isLocked(routine);
   return (
     <Screen
       title={routine.title}
-      subtitle={findBuiltin(routineId)?.blurb}
+      subtitle={builtin?.needsFloor === routine.needsFloor ? builtin.blurb : undefined}
       bar={
         <>
           <BackButton />
@@ -76,7 +78,11 @@ export function RoutineDetailScreen({
           {t('movement.steadyChair')}
         </AppText>
       )}
-      <RoutineItems routine={routine} />
+      {locked ? (
+        <EmptyState icon="lock-outline" title={t('routine.needsPremium')} />
+      ) : (
+        <RoutineItems routine={routine} />
+      )}
     </Screen>
   );
 }

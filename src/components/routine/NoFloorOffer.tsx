@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { movementById } from '../../catalog';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppStore } from '../../hooks/useStore';
 import type { Replacement } from '../../services/routine/substitution';
+import { selectRoutine } from '../../store/selectors/routines';
 import { makeNoFloor } from '../../store/thunks/adjustments';
 import { saveRoutine } from '../../store/thunks/routines';
 import type { Routine } from '../../types/records';
@@ -13,6 +14,7 @@ import { Button, Notice } from '../ui';
 
 export interface NoFloorChange {
   before: Routine;
+  after?: Routine;
   replacements: Replacement[];
 }
 
@@ -24,7 +26,16 @@ interface Props {
 
 export function NoFloorOffer({ routine, made, onMade }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
+
+  const make = (): void => {
+    const replacements = dispatch(makeNoFloor(routine.id));
+    onMade({
+      before: routine,
+      after: selectRoutine(getState(), routine.id),
+      replacements,
+    });
+  };
 
   const describe = (replacements: Replacement[]): string =>
     [
@@ -39,10 +50,12 @@ export function NoFloorOffer({ routine, made, onMade }: Props): ReactElement | n
   useAnnouncement(outcome);
 
   if (made && outcome) {
-    // Other routines have Reset. Her own has no original to go back to.
+    // Other routines have Reset. Her own can go back only until she edits it again.
+    const canUndo =
+      routine.kind === 'custom' && routine.updatedAt === made.after?.updatedAt;
     return (
       <Notice icon="check" message={outcome}>
-        {routine.kind === 'custom' && (
+        {canUndo && (
           <Button
             variant="text"
             label={t('routine.noFloor.undo')}
@@ -62,9 +75,7 @@ export function NoFloorOffer({ routine, made, onMade }: Props): ReactElement | n
       variant="secondary"
       icon="human-handsup"
       label={t('routine.noFloor.make')}
-      onPress={() =>
-        onMade({ before: routine, replacements: dispatch(makeNoFloor(routine.id)) })
-      }
+      onPress={make}
     />
   );
 }

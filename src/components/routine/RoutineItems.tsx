@@ -50,6 +50,7 @@ export function RoutineItems({ routine }: { routine: Routine }): ReactElement {
         <SwapSheet
           items={routine.items}
           index={swapping}
+          herOwn={routine.kind === 'custom'}
           onSwap={({ id }) => dispatch(swapItem(routine.id, swapping, id))}
           onClose={() => setSwapping(null)}
         />

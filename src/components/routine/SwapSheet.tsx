@@ -18,11 +18,19 @@ const MOST_OFFERED = 4;
 interface Props {
   items: readonly ItemPlan[];
   index: number;
+  /** In a routine that she built, leaving a movement out of suggestions changes nothing. */
+  herOwn?: boolean;
   onSwap: (movement: Movement) => void;
   onClose: () => void;
 }
 
-export function SwapSheet({ items, index, onSwap, onClose }: Props): ReactElement {
+export function SwapSheet({
+  items,
+  index,
+  herOwn,
+  onSwap,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const limits = useAppSelector(selectLimits);
@@ -37,7 +45,7 @@ export function SwapSheet({ items, index, onSwap, onClose }: Props): ReactElemen
   };
   // She does not want it here either, so the best match takes its place.
   const neverSuggest = (): void => {
-    swap(offered[0]);
+    swap(herOwn ? undefined : offered[0]);
     dispatch(leaveOut(current.id));
   };
 

@@ -14,6 +14,7 @@ export const routine = {
   sideOf: 'Side for {{name}}: {{side}}',
   edit: 'Edit',
   reset: 'Reset',
+  needsPremium: 'This routine needs Premium',
   unlock: 'Unlock',
   gone: 'This routine is no longer here',
   noFloor: {

@@ -8,8 +8,11 @@ import type { AppThunk } from '../types';
 
 export const saveAnswers =
   (draft: DraftAnswers): AppThunk =>
-  (dispatch, _getState, { clock }) => {
-    dispatch(
-      answersSaved({ answers: withDefaults(draft), newId: uuid(), at: timestamp(clock) })
-    );
+  (dispatch, getState, { clock }) => {
+    const answers = withDefaults(draft);
+    const { profile } = getState();
+    // Saving the same answers would needlessly replace today's routine.
+    if (!profile || JSON.stringify(answers) !== JSON.stringify(withDefaults(profile))) {
+      dispatch(answersSaved({ answers, newId: uuid(), at: timestamp(clock) }));
+    }
   };
