@@ -3,6 +3,24 @@ import type { ArmPose, Base, BaseName, Pose } from '../../types/figure';
 
 export const HANGING: ArmPose = { raise: 10, toward: 105, bend: 10 };
 
+export function handOnHip(side: 'left' | 'right'): ArmPose {
+  const out = side === 'left' ? 1 : -1;
+  return {
+    on: `${side}Hip`,
+    elbow: 'out back',
+    fingers: [-0.6 * out, -0.5, 0.7],
+    palm: [-0.7 * out, -0.4, -0.6],
+    offset: [0, 3, 3],
+  };
+}
+
+export const LEFT_HAND_ON_WAIST: ArmPose = {
+  on: 'leftWaist',
+  elbow: 'out back',
+  fingers: 'forward down',
+  offset: [0, 0, -2],
+};
+
 const standing: Pose = {
   hips: { y: 'auto', z: 2 },
   arms: HANGING,

@@ -1,5 +1,23 @@
 /** On her right side, her left arm arcs over and her head follows it. */
-import type { Scene } from '../../../types/figure';
+import type { Pose, Scene } from '../../../types/figure';
+
+const LIFTING: Pose = {
+  pelvis: { bend: -90, lean: 2 },
+  waist: { turn: 0 },
+  chest: { turn: 8 },
+  head: { turn: 8, lean: -24, bend: 0 },
+  leftShoulder: { forward: 2 },
+  leftArm: { toward: 25 },
+};
+
+const OVERHEAD: Pose = {
+  pelvis: { bend: -92.5, lean: 10 },
+  waist: { turn: 8 },
+  chest: { turn: 24 },
+  head: { turn: 35, lean: -10, bend: -16 },
+  leftShoulder: { forward: 0 },
+  leftArm: { toward: 70 },
+};
 
 export const openBook: Scene = {
   cast: 'topknot',
@@ -15,21 +33,8 @@ export const openBook: Scene = {
   },
   steps: [
     [
-      {
-        pelvis: { lean: 2 },
-        chest: { turn: 8 },
-        head: { turn: 8 },
-        leftShoulder: { forward: 2 },
-        leftArm: { toward: 25 },
-      },
-      {
-        pelvis: { bend: -92.5, lean: 10 },
-        waist: { turn: 8 },
-        chest: { turn: 24 },
-        head: { turn: 35, lean: -10, bend: -16 },
-        leftShoulder: { forward: 0 },
-        leftArm: { toward: 70 },
-      },
+      LIFTING,
+      OVERHEAD,
       {
         pelvis: { bend: -100.5, lean: 17 },
         waist: { turn: 20 },
@@ -38,24 +43,7 @@ export const openBook: Scene = {
         leftArm: { toward: 102 },
       },
     ],
-    [
-      {
-        pelvis: { bend: -92.5, lean: 10 },
-        waist: { turn: 8 },
-        chest: { turn: 24 },
-        head: { turn: 35, lean: -10, bend: -16 },
-        leftArm: { toward: 70 },
-      },
-      {
-        pelvis: { bend: -90, lean: 2 },
-        waist: { turn: 0 },
-        chest: { turn: 8 },
-        head: { turn: 8, lean: -24, bend: 0 },
-        leftShoulder: { forward: 2 },
-        leftArm: { toward: 25 },
-      },
-      'start',
-    ],
+    [OVERHEAD, LIFTING, 'start'],
   ],
   keyStep: 2,
   glow: ['leftChest'],

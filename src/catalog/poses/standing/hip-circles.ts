@@ -1,5 +1,6 @@
 /** Her hips stir a level circle each way, under a head that stays over her feet. */
 import type { Pose, Scene } from '../../../types/figure';
+import { handOnHip } from '../bases';
 
 const LEFT: Pose = {
   hips: { x: 11, z: 2 },
@@ -37,13 +38,7 @@ export const hipCircles: Scene = {
   camera: { turn: 6, tilt: 16 },
   start: {
     ...FRONT,
-    arms: {
-      on: 'leftHip',
-      elbow: [1, 0, -0.5],
-      fingers: [-0.6, -0.5, 0.7],
-      palm: [-0.7, -0.4, -0.6],
-      offset: [0, 3, 3],
-    },
+    arms: { ...handOnHip('left'), elbow: [1, 0, -0.5] },
     legs: { floor: [16, 0], turnOut: 10 },
   },
   steps: [{ circle: [LEFT, BACK, RIGHT, FRONT] }, { circle: [RIGHT, BACK, LEFT, FRONT] }],

@@ -1,5 +1,6 @@
 /** Upright beside the chair, she lifts her straight left leg out to the side. */
 import type { Scene } from '../../../types/figure';
+import { handOnHip } from '../bases';
 
 export const hipAbduction: Scene = {
   cast: 'silver',
@@ -7,13 +8,7 @@ export const hipAbduction: Scene = {
   base: 'besideChair',
   camera: { turn: 8 },
   start: {
-    leftArm: {
-      on: 'leftHip',
-      elbow: 'out back',
-      fingers: [-0.6, -0.5, 0.7],
-      palm: [-0.7, -0.4, -0.6],
-      offset: [0, 3, 3],
-    },
+    leftArm: handOnHip('left'),
     legs: { floor: [7, 0] },
   },
   steps: [

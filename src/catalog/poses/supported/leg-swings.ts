@@ -1,5 +1,6 @@
 /** Tall beside the chair, she lets her left leg swing forwards and back. */
 import type { Scene } from '../../../types/figure';
+import { LEFT_HAND_ON_WAIST } from '../bases';
 
 export const legSwings: Scene = {
   cast: 'silver',
@@ -9,12 +10,7 @@ export const legSwings: Scene = {
   camera: { turn: 80, tilt: 6 },
   start: {
     hips: { x: -4 },
-    leftArm: {
-      on: 'leftWaist',
-      elbow: 'out back',
-      fingers: 'forward down',
-      offset: [0, 0, -2],
-    },
+    leftArm: LEFT_HAND_ON_WAIST,
   },
   steps: [
     { leftLeg: { raise: 42, toward: 0, bend: 6, point: 12 } },

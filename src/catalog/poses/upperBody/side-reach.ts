@@ -1,6 +1,6 @@
 /** Her left arm floats up, and she curves over to the right. */
 import type { Scene } from '../../../types/figure';
-import { HANGING } from '../bases';
+import { HANGING, handOnHip } from '../bases';
 
 export const sideReach: Scene = {
   cast: 'topknot',
@@ -8,13 +8,7 @@ export const sideReach: Scene = {
   camera: { turn: 8, tilt: 4, crop: 'upper' },
   start: {
     leftArm: HANGING,
-    rightArm: {
-      on: 'rightHip',
-      elbow: [-1, 0, -0.5],
-      fingers: [0.6, -0.5, 0.7],
-      palm: [0.7, -0.4, -0.6],
-      offset: [0, 3, 3],
-    },
+    rightArm: { ...handOnHip('right'), elbow: [-1, 0, -0.5] },
   },
   steps: [
     { leftArm: { raise: 168, toward: 85, twist: 85, bend: 12, palm: 'forward in' } },

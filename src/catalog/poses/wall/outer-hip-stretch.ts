@@ -1,5 +1,6 @@
 /** Her left foot crosses behind, and that hip sinks towards the wall. */
 import type { Scene } from '../../../types/figure';
+import { handOnHip } from '../bases';
 
 export const outerHipStretch: Scene = {
   cast: 'silver',
@@ -9,13 +10,7 @@ export const outerHipStretch: Scene = {
   camera: { turn: -8, tilt: 4 },
   start: {
     leftArm: { wall: [4, 128] },
-    rightArm: {
-      on: 'rightHip',
-      elbow: 'out back',
-      fingers: [0.6, -0.5, 0.7],
-      palm: [0.7, -0.4, -0.6],
-      offset: [0, 3, 3],
-    },
+    rightArm: handOnHip('right'),
     legs: { floor: [7, 0] },
   },
   steps: [

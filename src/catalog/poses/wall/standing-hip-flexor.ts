@@ -1,5 +1,6 @@
 /** In a short, tall lunge with her left heel lifted, she tucks her hips under. */
 import type { Scene } from '../../../types/figure';
+import { LEFT_HAND_ON_WAIST } from '../bases';
 
 export const standingHipFlexor: Scene = {
   cast: 'ponytail',
@@ -8,12 +9,7 @@ export const standingHipFlexor: Scene = {
   wall: { side: 'right', distance: 42 },
   camera: { turn: 88, tilt: 6 },
   start: {
-    leftArm: {
-      on: 'leftWaist',
-      elbow: 'out back',
-      fingers: 'forward down',
-      offset: [0, 0, -2],
-    },
+    leftArm: LEFT_HAND_ON_WAIST,
     rightArm: { wall: [26, 122] },
   },
   steps: [
