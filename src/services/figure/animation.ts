@@ -7,13 +7,16 @@ import type { Skeleton } from './body/skeleton';
 import type { Vector } from './body/vector';
 import { type Camera, cameraFor } from './drawing/camera';
 import { CAST } from './drawing/cast';
-import { disc, type Disc } from './drawing/outlines';
+import { type Box, disc, type Disc } from './drawing/outlines';
 import { UNITS } from './drawing/path';
+import { type Views, viewsOf } from './drawing/views';
 import { drawWoman } from './drawing/woman';
+import { joined } from './lists';
 import { skeletonIn } from './motion/blend';
+import { type Sampler, samplerFor, samplesFor } from './motion/samples';
 import { spanAt, type Track, trackFor } from './motion/track';
 import { arrowPath, arrowShape } from './stage/arrows';
-import { allBalls, type Box, flattened } from './stage/bounds';
+import { allBalls, flattened } from './stage/bounds';
 import { stageBox } from './stage/crop';
 import { type Scenery, sceneryFor } from './stage/props';
 
@@ -28,6 +31,8 @@ export interface Animation {
   arrowExtents: Disc[][];
   /** What the stage must show. */
   box: Box;
+  /** From the frame before, so that what has not moved since is not drawn again. */
+  views?: Views;
 }
 
 const ARROW_SIZE: Record<Crop, number> = {
@@ -45,27 +50,10 @@ export function skeletonAt(track: Track, moment: StepMoment): Skeleton {
   return skeletonIn(spanAt(track, moment));
 }
 
-/** Her body at even times through a step, or through the last lap of a circle. */
-function bodiesThrough(track: Track, step: number, perKey: number): Skeleton[] {
-  const { keys, laps } = track[step];
-  const lap = keys.slice(0, keys.length / (laps || 1));
-  const count = Math.max(1, lap.length * perKey);
-  const oneLap = [
-    { keys: lap.slice(-1), laps: 0 },
-    { keys: lap, laps: 1 },
-  ];
-  return Array.from({ length: count + 1 }, (_, index) =>
-    skeletonAt(laps ? oneLap : track, {
-      step: laps ? 1 : step,
-      progress: index / count,
-      round: 0,
-    })
-  );
-}
-
 function arrowPaths(
   scene: Scene,
   track: Track,
+  bodiesThrough: Sampler,
   camera: Camera,
   size: number
 ): Vector[][][] {
@@ -73,11 +61,10 @@ function arrowPaths(
   const flip = isMirrored(scene, 'left') ? -1 : 1;
   for (const arrow of scene.arrows) {
     const steps = (arrow.steps ?? [scene.keyStep]).map((number) => number - 1);
-    const bodies = steps.flatMap((step) => bodiesThrough(track, step, 6));
-    const obstacles = flattened(
-      camera,
-      bodies.filter((_, index) => index % 6 === 0).flatMap(allBalls)
-    );
+    const perKey = arrow.toward ? 1 : samplesFor(track[steps[0]]).trail;
+    const bodies = joined(steps.map((step) => bodiesThrough(step, perKey)));
+    const atKeys = bodies.filter((_, index) => index % perKey === 0);
+    const obstacles = flattened(camera, joined(atKeys.map(allBalls)));
     const shift = arrow.shift && ([arrow.shift[0] * flip, arrow.shift[1]] as const);
     const bow = arrow.bow && arrow.bow * flip;
     const path = arrowPath({ ...arrow, shift, bow }, camera, bodies, obstacles, size);
@@ -96,13 +83,16 @@ export function animationFor(scene: Scene, either: EitherBase = 'standing'): Ani
   const { crop = 'whole' } = scene.camera;
   const camera = cameraFor(scene.camera);
   const track = trackFor(scene, base, props);
-  const bodies = track.flatMap((_, step) =>
-    bodiesThrough(track, step, step ? 4 : 0).slice(1)
+  const bodiesThrough = samplerFor(track);
+  const bodies = joined(
+    track.map((passage, step) =>
+      bodiesThrough(step, step ? samplesFor(passage).room : 1).slice(1)
+    )
   );
   const scenery = sceneryFor(props, camera, bodies, CAST[scene.cast].skin);
-  const paths = arrowPaths(scene, track, camera, ARROW_SIZE[crop]);
+  const paths = arrowPaths(scene, track, bodiesThrough, camera, ARROW_SIZE[crop]);
   const arrowExtents = paths.map((ofStep) =>
-    ofStep.flat().map((point) => disc(point, 1))
+    joined(ofStep).map((point) => disc(point, 1))
   );
   return {
     scene,
@@ -114,17 +104,18 @@ export function animationFor(scene: Scene, either: EitherBase = 'standing'): Ani
       ofStep.length ? [arrowShape(ofStep, ARROW_SIZE[crop])] : []
     ),
     arrowExtents,
-    box: stageBox(crop, camera, bodies, arrowExtents.flat(), scenery.extent),
+    box: stageBox(crop, camera, bodies, joined(arrowExtents), scenery.extent),
   };
 }
 
-export function frameAt(
-  { scene, track, camera }: Animation,
-  moment: StepMoment
-): Shape[] {
+export function frameAt(animation: Animation, moment: StepMoment): Shape[] {
+  const { scene, track, camera } = animation;
+  const body = skeletonAt(track, moment);
+  animation.views = viewsOf(camera, body, animation.views);
   return drawWoman(
     {
-      body: skeletonAt(track, moment),
+      body,
+      views: animation.views,
       camera,
       woman: CAST[scene.cast],
       eyesOpen: scene.eyesOpen,

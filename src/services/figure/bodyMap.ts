@@ -5,9 +5,10 @@ import type { Area } from '../../types/movement';
 import { skeletonAt } from './animation';
 import { cameraFor } from './drawing/camera';
 import { CAST } from './drawing/cast';
+import type { Box } from './drawing/outlines';
+import { viewsOf } from './drawing/views';
 import { drawWoman } from './drawing/woman';
 import { trackFor } from './motion/track';
-import type { Box } from './stage/bounds';
 import { sceneryFor } from './stage/props';
 
 export type Facing = 'front' | 'back';
@@ -53,7 +54,11 @@ export function bodyMapShapes(facing: Facing, areas: readonly Area[]): Shape[] {
   const glow = areas.flatMap((area) => GLOWS[facing][area] ?? []);
   return [
     ...sceneryFor({}, camera, [body]).behind,
-    ...drawWoman({ body, camera, woman: CAST.topknot }, glow, Infinity),
+    ...drawWoman(
+      { body, camera, views: viewsOf(camera, body), woman: CAST.topknot },
+      glow,
+      Infinity
+    ),
   ];
 }
 

@@ -1,6 +1,5 @@
 import { animationFor, drawnSeconds, isMirrored, skeletonAt } from '../animation';
 import { distance } from '../body/vector';
-import { project } from '../drawing/camera';
 import { layerOrder } from '../drawing/layers';
 
 const sceneWith = (fields) => ({
@@ -18,7 +17,7 @@ const bodyAt = ({ track }, step, progress, round = 0) =>
 
 test.each([0, 180])('seen from %d°, the side being played is on that side', (turn) => {
   const animation = animationFor(sceneWith({ camera: { turn } }));
-  const { x } = project(animation.camera, bodyAt(animation, 0, 1).leftArm.end.at);
+  const { x } = animation.camera.project(bodyAt(animation, 0, 1).leftArm.end.at);
   const shownAt = (side) => (isMirrored(animation.scene, side) ? -x : x);
   expect(shownAt('left')).toBeLessThan(0);
   expect(shownAt('right')).toBeGreaterThan(0);

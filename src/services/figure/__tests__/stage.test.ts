@@ -1,13 +1,12 @@
 import { animationFor, skeletonAt } from '../animation';
-import { project } from '../drawing/camera';
-import { boxAround } from '../stage/bounds';
+import { boxAround } from '../drawing/outlines';
 import { stillFraming } from '../stage/crop';
 
 function staged(base, camera, start = {}) {
   const scene = { cast: 'silver', steps: [{}], keyStep: 2, glow: [], arrows: [] };
   const animation = animationFor({ ...scene, base, camera, start });
   const body = skeletonAt(animation.track, { step: 0, progress: 1, round: 0 });
-  return { ...animation, body, seen: ({ at }) => project(animation.camera, at) };
+  return { ...animation, body, seen: ({ at }) => animation.camera.project(at) };
 }
 
 test('the lap crop shows her from head to knees, and leaves out her feet', () => {

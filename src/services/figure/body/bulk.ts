@@ -4,6 +4,7 @@ import {
   KNEE_RADIUS,
   type Limb,
   type LimbName,
+  pointAlong,
   pointOn,
   type Skeleton,
   toesOf,
@@ -16,64 +17,75 @@ export interface Ball extends Vector {
 
 export type PartName = 'trunk' | 'head' | `${LimbName}.${'upper' | 'lower'}`;
 
+/** Written out, because a name that is put together in each frame is slow to look up. */
+export const LIMB_PARTS: Record<LimbName, Record<'upper' | 'lower', PartName>> = {
+  leftLeg: { upper: 'leftLeg.upper', lower: 'leftLeg.lower' },
+  rightLeg: { upper: 'rightLeg.upper', lower: 'rightLeg.lower' },
+  leftArm: { upper: 'leftArm.upper', lower: 'leftArm.lower' },
+  rightArm: { upper: 'rightArm.upper', lower: 'rightArm.lower' },
+};
+
 export const ball = ({ x, y, z }: Vector, radius: number): Ball => ({ x, y, z, radius });
 
-function upperArm({ upper, lower }: Limb): Ball[] {
+type BallMaker = typeof ball;
+
+function upperArm({ upper, lower }: Limb, ballAt: BallMaker): Ball[] {
   return [
-    ball(between(upper.at, lower.at, 0.25), 4.5),
-    ball(between(upper.at, lower.at, 0.6), 4),
-    ball(lower.at, 3.2),
+    ballAt(between(upper.at, lower.at, 0.25), 4.5),
+    ballAt(between(upper.at, lower.at, 0.6), 4),
+    ballAt(lower.at, 3.2),
   ];
 }
 
-function forearm({ lower, end }: Limb): Ball[] {
+function forearm({ lower, end }: Limb, ballAt: BallMaker): Ball[] {
   return [
-    ball(between(lower.at, end.at, 0.3), 3.3),
-    ball(between(lower.at, end.at, 0.65), 2.7),
-    ball(end.at, 2),
-    ball(pointOn(end, 0, -7, 0), 1.9),
-    ball(pointOn(end, 0, -14, 0), 1.5),
+    ballAt(between(lower.at, end.at, 0.3), 3.3),
+    ballAt(between(lower.at, end.at, 0.65), 2.7),
+    ballAt(end.at, 2),
+    ballAt(pointAlong(end, -7), 1.9),
+    ballAt(pointAlong(end, -14), 1.5),
   ];
 }
 
-function thigh({ upper, lower }: Limb): Ball[] {
+function thigh({ upper, lower }: Limb, ballAt: BallMaker): Ball[] {
   return [
-    ball(between(upper.at, lower.at, 0.3), 7.5),
-    ball(between(upper.at, lower.at, 0.65), 6.3),
-    ball(lower.at, KNEE_RADIUS),
+    ballAt(between(upper.at, lower.at, 0.3), 7.5),
+    ballAt(between(upper.at, lower.at, 0.65), 6.3),
+    ballAt(lower.at, KNEE_RADIUS),
   ];
 }
 
-function shin(leg: Limb): Ball[] {
+function shin(leg: Limb, ballAt: BallMaker): Ball[] {
   const toes = toesOf(leg);
   return [
-    ball(between(leg.lower.at, leg.end.at, 0.33), 5),
-    ball(between(leg.lower.at, leg.end.at, 0.7), 3.8),
-    ball(pointOn(leg.end, HEEL.x, HEEL.y, HEEL.z), 3.1),
-    ball(toes.at, 2),
-    ball(pointOn(toes, 0, -1, 5), 1),
+    ballAt(between(leg.lower.at, leg.end.at, 0.33), 5),
+    ballAt(between(leg.lower.at, leg.end.at, 0.7), 3.8),
+    ballAt(pointOn(leg.end, HEEL.x, HEEL.y, HEEL.z), 3.1),
+    ballAt(toes.at, 2),
+    ballAt(pointOn(toes, 0, -1, 5), 1),
   ];
 }
 
-export function bulkOf(body: Skeleton): Record<PartName, Ball[]> {
+/** In the room, or in the picture if `ballAt` is a camera's `project`. */
+export function bulkOf(body: Skeleton, ballAt = ball): Record<PartName, Ball[]> {
   return {
-    'rightLeg.upper': thigh(body.rightLeg),
-    'rightLeg.lower': shin(body.rightLeg),
-    'leftLeg.upper': thigh(body.leftLeg),
-    'leftLeg.lower': shin(body.leftLeg),
+    'rightLeg.upper': thigh(body.rightLeg, ballAt),
+    'rightLeg.lower': shin(body.rightLeg, ballAt),
+    'leftLeg.upper': thigh(body.leftLeg, ballAt),
+    'leftLeg.lower': shin(body.leftLeg, ballAt),
     trunk: [
-      ball(body.pelvis.at, 10),
-      ball(pointOn(body.waist, 0, 5, 0), 9),
-      ball(pointOn(body.chest, 0, 4, 0), 9.5),
-      ball(pointOn(body.chest, 0, 16, 0), 9),
+      ballAt(body.pelvis.at, 10),
+      ballAt(pointAlong(body.waist, 5), 9),
+      ballAt(pointAlong(body.chest, 4), 9.5),
+      ballAt(pointAlong(body.chest, 16), 9),
     ],
     head: [
-      ball(pointOn(body.head, 0, 8, 0.5), 9.3),
-      ball(pointOn(body.head, 0, 1, 4), 4),
+      ballAt(pointOn(body.head, 0, 8, 0.5), 9.3),
+      ballAt(pointOn(body.head, 0, 1, 4), 4),
     ],
-    'rightArm.upper': upperArm(body.rightArm),
-    'rightArm.lower': forearm(body.rightArm),
-    'leftArm.upper': upperArm(body.leftArm),
-    'leftArm.lower': forearm(body.leftArm),
+    'rightArm.upper': upperArm(body.rightArm, ballAt),
+    'rightArm.lower': forearm(body.rightArm, ballAt),
+    'leftArm.upper': upperArm(body.leftArm, ballAt),
+    'leftArm.lower': forearm(body.leftArm, ballAt),
   };
 }

@@ -4,11 +4,21 @@ import {
   compose,
   fromAxes,
   normalised,
+  pitched,
   relative,
   rotate,
   type Rotation,
+  turned,
 } from './rotation';
-import { type Bone, HEEL, type Limb, type LimbKind, pointOn, toesOf } from './skeleton';
+import {
+  type Bone,
+  HEEL,
+  type Limb,
+  type LimbKind,
+  pointAlong,
+  pointOn,
+  toesOf,
+} from './skeleton';
 import {
   add,
   clamp,
@@ -31,10 +41,10 @@ export type Angles = Record<
 
 function hinged(kind: LimbKind, upper: Bone, bend: number): Limb {
   const lower = {
-    at: pointOn(upper, 0, -kind.upper, 0),
-    turn: compose(upper.turn, about(bend * kind.hinge, 0, 0)),
+    at: pointAlong(upper, -kind.upper),
+    turn: pitched(upper.turn, bend * kind.hinge),
   };
-  const end = { at: pointOn(lower, 0, -kind.lower, 0), turn: lower.turn };
+  const end = { at: pointAlong(lower, -kind.lower), turn: lower.turn };
   return { upper, lower, end, curl: 0 };
 }
 
@@ -48,15 +58,15 @@ export function withLooseEnd(limb: Limb, { x, y, z, w, curl }: Angles): Limb {
 }
 
 export function swing(kind: LimbKind, root: Bone, angles: Angles): Limb {
-  const raised = compose(root.turn, about(-angles.forward, 0, angles.out * kind.side));
-  const turn = compose(raised, about(0, angles.twist * kind.side, 0));
+  const raised = turned(root.turn, -angles.forward, 0, angles.out * kind.side);
+  const turn = turned(raised, 0, angles.twist * kind.side, 0);
   return withLooseEnd(hinged(kind, { at: root.at, turn }, angles.bend), angles);
 }
 
-/** The angle of a triangle between its sides `a` and `b`. */
+/** The angle of a triangle between its sides `a` and `b`, in radians. */
 function corner(a: number, b: number, opposite: number): number {
   const cosine = (a * a + b * b - opposite * opposite) / (2 * a * b);
-  return Math.acos(clamp(cosine, -1, 1)) / RADIANS;
+  return Math.acos(cosine);
 }
 
 /** Swivels a pole upwards, if it must, so that its height is at least `least`. */
@@ -81,12 +91,15 @@ export function reach(kind: LimbKind, from: Vector, to: Vector, pole: Vector): L
   const span = clamp(distance(from, to), 5, kind.upper + kind.lower - 0.01);
   const up = unit(subtract(from, to));
   const lift = corner(kind.upper, span, kind.lower);
-  const jointLevel = from.y - up.y * kind.upper * Math.cos(lift * RADIANS);
-  const lowest =
-    (kind.jointRadius - jointLevel) / (kind.upper * Math.sin(lift * RADIANS));
+  const jointLevel = from.y - up.y * kind.upper * Math.cos(lift);
+  const lowest = (kind.jointRadius - jointLevel) / (kind.upper * Math.sin(lift));
   const front = scale(raisedPole(squareTo(pole, up), up, lowest), kind.hinge);
-  const turn = compose(fromAxes(cross(up, front), up), about(-lift * kind.hinge, 0, 0));
-  return hinged(kind, { at: from, turn }, 180 - corner(kind.upper, kind.lower, span));
+  const turn = pitched(fromAxes(cross(up, front), up), (-lift * kind.hinge) / RADIANS);
+  return hinged(
+    kind,
+    { at: from, turn },
+    180 - corner(kind.upper, kind.lower, span) / RADIANS
+  );
 }
 
 /** Where the elbow or knee points. */
@@ -122,7 +135,7 @@ export function anglesOf(kind: LimbKind, root: Bone, limb: Limb): Angles {
 export function clearOfFloor(kind: LimbKind, limb: Limb): Limb {
   const { upper, end, curl } = limb;
   const lowest = kind.isArm
-    ? Math.min(end.at.y - 2, pointOn(end, 0, -16, 0).y - 1)
+    ? Math.min(end.at.y - 2, pointAlong(end, -16).y - 1)
     : Math.min(
         pointOn(end, HEEL.x, HEEL.y, HEEL.z).y - 3,
         pointOn(toesOf(limb), 0, -1, 5).y - 1

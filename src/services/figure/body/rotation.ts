@@ -5,6 +5,9 @@ export interface Rotation extends Vector {
   w: number;
 }
 
+/** A quaternion holds half of its angle. */
+const HALF_RADIANS = RADIANS / 2;
+
 export function normalised(x: number, y: number, z: number, w: number): Rotation {
   const size = Math.sqrt(x * x + y * y + z * z + w * w);
   return { x: x / size, y: y / size, z: z / size, w: w / size };
@@ -13,22 +16,44 @@ export function normalised(x: number, y: number, z: number, w: number): Rotation
 /** A turn about the axis (x, y, z), whose length is the angle in degrees. */
 export function about(x: number, y: number, z: number): Rotation {
   const degrees = Math.sqrt(x * x + y * y + z * z);
-  const half = (degrees * RADIANS) / 2;
+  const half = degrees * HALF_RADIANS;
   const share = degrees && Math.sin(half) / degrees;
   return { x: x * share, y: y * share, z: z * share, w: Math.cos(half) };
 }
 
-/** `a`, followed by `b` about the axes that `a` leaves. */
-export function compose(a: Rotation, b: Rotation): Rotation {
+/** One turn, followed by another about the axes that the first leaves. */
+export function compose({ x, y, z, w }: Rotation, by: Rotation): Rotation {
+  const { x: byX, y: byY, z: byZ, w: byW } = by;
   return {
-    x: a.w * b.x + a.x * b.w + a.y * b.z - a.z * b.y,
-    y: a.w * b.y - a.x * b.z + a.y * b.w + a.z * b.x,
-    z: a.w * b.z + a.x * b.y - a.y * b.x + a.z * b.w,
-    w: a.w * b.w - a.x * b.x - a.y * b.y - a.z * b.z,
+    x: w * byX + x * byW + y * byZ - z * byY,
+    y: w * byY - x * byZ + y * byW + z * byX,
+    z: w * byZ + x * byY - y * byX + z * byW,
+    w: w * byW - x * byX - y * byY - z * byZ,
   };
 }
 
-export const inverse = ({ x, y, z, w }: Rotation): Rotation => ({
+/** Turns further, `about` its own axes. */
+export function turned(from: Rotation, x: number, y: number, z: number): Rotation {
+  return x || y || z ? compose(from, about(x, y, z)) : from;
+}
+
+/** Turns further about its own x axis, as every hinge does. */
+export function pitched(from: Rotation, degrees: number): Rotation {
+  if (!degrees) {
+    return from;
+  }
+  const { x, y, z, w } = from;
+  const sin = Math.sin(degrees * HALF_RADIANS);
+  const cos = Math.cos(degrees * HALF_RADIANS);
+  return {
+    x: x * cos + w * sin,
+    y: y * cos + z * sin,
+    z: z * cos - y * sin,
+    w: w * cos - x * sin,
+  };
+}
+
+const inverse = ({ x, y, z, w }: Rotation): Rotation => ({
   x: -x,
   y: -y,
   z: -z,
@@ -42,13 +67,14 @@ export function relative(parent: Rotation, child: Rotation): Rotation {
 }
 
 export function rotate(by: Rotation, x: number, y: number, z: number): Vector {
-  const crossX = 2 * (by.y * z - by.z * y);
-  const crossY = 2 * (by.z * x - by.x * z);
-  const crossZ = 2 * (by.x * y - by.y * x);
+  const { x: byX, y: byY, z: byZ, w: byW } = by;
+  const crossX = 2 * (byY * z - byZ * y);
+  const crossY = 2 * (byZ * x - byX * z);
+  const crossZ = 2 * (byX * y - byY * x);
   return {
-    x: x + by.w * crossX + by.y * crossZ - by.z * crossY,
-    y: y + by.w * crossY + by.z * crossX - by.x * crossZ,
-    z: z + by.w * crossZ + by.x * crossY - by.y * crossX,
+    x: x + byW * crossX + byY * crossZ - byZ * crossY,
+    y: y + byW * crossY + byZ * crossX - byX * crossZ,
+    z: z + byW * crossZ + byX * crossY - byY * crossX,
   };
 }
 

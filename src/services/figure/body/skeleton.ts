@@ -1,6 +1,6 @@
 /** Her bones. The whole cast shares these lengths, so any pose fits any of them. */
-import { about, compose, rotate, type Rotation } from './rotation';
-import { add, type Sign, vector, type Vector } from './vector';
+import { pitched, rotate, type Rotation } from './rotation';
+import { type Sign, vector, type Vector } from './vector';
 
 /** At rest every bone has the room's axes. The spine runs up y, and limbs hang down it. */
 export interface Bone {
@@ -23,6 +23,17 @@ export type Spine = Record<SpineBone, Bone>;
 export const LIMB_NAMES = ['leftLeg', 'rightLeg', 'leftArm', 'rightArm'] as const;
 export type LimbName = (typeof LIMB_NAMES)[number];
 
+export function byLimb<Value>(
+  valueOf: (name: LimbName) => Value
+): Record<LimbName, Value> {
+  return {
+    leftLeg: valueOf('leftLeg'),
+    rightLeg: valueOf('rightLeg'),
+    leftArm: valueOf('leftArm'),
+    rightArm: valueOf('rightArm'),
+  };
+}
+
 export interface Skeleton extends Spine, Record<LimbName, Limb> {
   belly: number;
   ribs: number;
@@ -30,7 +41,7 @@ export interface Skeleton extends Spine, Record<LimbName, Limb> {
 }
 
 /** A skeleton whose limbs are still being placed. */
-export type PartSkeleton = Spine & Partial<Record<LimbName, Limb>>;
+export type PartSkeleton = Spine & Partial<Skeleton>;
 
 export interface LimbKind {
   isArm: boolean;
@@ -67,14 +78,26 @@ export const ANKLE_HEIGHT = 7;
 export const HEEL = vector(0, -3.9, -2.4);
 export const BALL = vector(0, -5, 12.5);
 
-export function pointOn(bone: Bone, x: number, y: number, z: number): Vector {
-  return add(bone.at, rotate(bone.turn, x, y, z));
+export function pointOn({ at, turn }: Bone, x: number, y: number, z: number): Vector {
+  const offset = rotate(turn, x, y, z);
+  return { x: at.x + offset.x, y: at.y + offset.y, z: at.z + offset.z };
 }
 
-export function toesOf({ end, curl }: Limb): Bone {
+/** A point on the bone's own line, where most lie, takes a third of the arithmetic. */
+export function pointAlong({ at, turn }: Bone, up: number): Vector {
+  const { x, y, z, w } = turn;
+  const twice = 2 * up;
+  return {
+    x: at.x + twice * (x * y - z * w),
+    y: at.y + up - twice * (x * x + z * z),
+    z: at.z + twice * (y * z + x * w),
+  };
+}
+
+export function toesOf({ end, curl }: Pick<Limb, 'end' | 'curl'>): Bone {
   return {
     at: pointOn(end, BALL.x, BALL.y, BALL.z),
-    turn: compose(end.turn, about(-curl, 0, 0)),
+    turn: pitched(end.turn, -curl),
   };
 }
 

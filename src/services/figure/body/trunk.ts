@@ -1,6 +1,14 @@
 /** Builds her spine, and finds where the limbs join it. */
-import { about, compose, type Rotation, turnBetween } from './rotation';
-import { type Bone, type LimbName, LIMBS, pointOn, type Spine } from './skeleton';
+import { about, pitched, type Rotation, turnBetween, turned } from './rotation';
+import {
+  type Bone,
+  type LimbName,
+  LIMBS,
+  type PartSkeleton,
+  pointAlong,
+  pointOn,
+  type Spine,
+} from './skeleton';
 import { add, vector, type Vector } from './vector';
 
 type Joint = 'pelvis' | 'waist' | 'chest' | 'head';
@@ -24,8 +32,8 @@ const LENGTHS = { pelvis: 10, waist: 15, chest: 25, neck: 9 };
 const GLIDE_SLANT = 6.5;
 
 function bent(from: Rotation, bend: number, lean: number, turn: number): Rotation {
-  const tipped = compose(compose(from, about(bend, 0, 0)), about(0, 0, -lean));
-  return compose(tipped, about(0, turn, 0));
+  const tipped = turned(pitched(from, bend), 0, 0, -lean);
+  return turned(tipped, 0, turn, 0);
 }
 
 export function spineOf(trunk: Trunk): Spine {
@@ -34,24 +42,21 @@ export function spineOf(trunk: Trunk): Spine {
     turn: bent(about(0, 0, 0), trunk.pelvisBend, trunk.pelvisLean, trunk.pelvisTurn),
   };
   const waist = {
-    at: pointOn(pelvis, 0, LENGTHS.pelvis, 0),
+    at: pointAlong(pelvis, LENGTHS.pelvis),
     turn: bent(pelvis.turn, trunk.waistBend, trunk.waistLean, trunk.waistTurn),
   };
   const chest = {
-    at: pointOn(waist, 0, LENGTHS.waist, 0),
+    at: pointAlong(waist, LENGTHS.waist),
     turn: bent(waist.turn, trunk.chestBend, trunk.chestLean, trunk.chestTurn),
   };
   // The head turns first, so that a nod goes the way that she is looking.
-  const looking = compose(chest.turn, about(0, trunk.headTurn, 0));
+  const looking = turned(chest.turn, 0, trunk.headTurn, 0);
   const headTurn = bent(looking, trunk.headBend, trunk.headLean, 0);
   const neck = {
     at: pointOn(chest, 0, LENGTHS.chest, -1),
-    turn: compose(
-      turnBetween(chest.turn, headTurn, 0.55),
-      about(6 + trunk.glide * GLIDE_SLANT, 0, 0)
-    ),
+    turn: pitched(turnBetween(chest.turn, headTurn, 0.55), 6 + trunk.glide * GLIDE_SLANT),
   };
-  const head = { at: pointOn(neck, 0, LENGTHS.neck, 0), turn: headTurn };
+  const head = { at: pointAlong(neck, LENGTHS.neck), turn: headTurn };
   return { pelvis, waist, chest, neck, head };
 }
 
@@ -62,6 +67,27 @@ export function shifted({ pelvis, waist, chest, neck, head }: Spine, by: Vector)
     chest: { at: add(chest.at, by), turn: chest.turn },
     neck: { at: add(neck.at, by), turn: neck.turn },
     head: { at: add(head.at, by), turn: head.turn },
+  };
+}
+
+/** Every field is there from the start, since adding one to an object is slow. */
+export function limbless(
+  { pelvis, waist, chest, neck, head }: Spine,
+  { belly, ribs, glow }: Trunk
+): PartSkeleton {
+  return {
+    pelvis,
+    waist,
+    chest,
+    neck,
+    head,
+    belly,
+    ribs,
+    glow,
+    leftLeg: undefined,
+    rightLeg: undefined,
+    leftArm: undefined,
+    rightArm: undefined,
   };
 }
 

@@ -20,7 +20,9 @@ export function add(a: Vector, b: Vector, times = 1): Vector {
   return { x: a.x + b.x * times, y: a.y + b.y * times, z: a.z + b.z * times };
 }
 
-export const subtract = (a: Vector, b: Vector): Vector => add(a, b, -1);
+export function subtract(a: Vector, b: Vector): Vector {
+  return { x: a.x - b.x, y: a.y - b.y, z: a.z - b.z };
+}
 
 export function scale(a: Vector, times: number): Vector {
   return { x: a.x * times, y: a.y * times, z: a.z * times };
@@ -28,15 +30,18 @@ export function scale(a: Vector, times: number): Vector {
 
 export const dot = (a: Vector, b: Vector): number => a.x * b.x + a.y * b.y + a.z * b.z;
 
-export function cross(a: Vector, b: Vector): Vector {
-  return vector(a.y * b.z - a.z * b.y, a.z * b.x - a.x * b.z, a.x * b.y - a.y * b.x);
+export function cross({ x, y, z }: Vector, b: Vector): Vector {
+  return { x: y * b.z - z * b.y, y: z * b.x - x * b.z, z: x * b.y - y * b.x };
 }
 
 export function distance(a: Vector, b: Vector): number {
   return Math.hypot(a.x - b.x, a.y - b.y, a.z - b.z);
 }
 
-export const unit = (a: Vector): Vector => scale(a, 1 / (Math.sqrt(dot(a, a)) || 1));
+export function unit({ x, y, z }: Vector): Vector {
+  const size = Math.sqrt(x * x + y * y + z * z) || 1;
+  return { x: x / size, y: y / size, z: z / size };
+}
 
 export function between(a: Vector, b: Vector, share: number): Vector {
   return {
@@ -63,20 +68,25 @@ export function squareTo(a: Vector, axis: Vector): Vector {
   return unit(add(nudged, axis, -dot(nudged, axis)));
 }
 
+/** Written for her left, where out is along x. */
+const WAYS: Record<Way, Vector> = {
+  up: vector(0, 1, 0),
+  down: vector(0, -1, 0),
+  forward: vector(0, 0, 1),
+  back: vector(0, 0, -1),
+  left: vector(1, 0, 0),
+  right: vector(-1, 0, 0),
+  out: vector(1, 0, 0),
+  in: vector(-1, 0, 0),
+};
+
 export function fromDirection(direction: Direction, side: Sign): Vector {
   if (typeof direction !== 'string') {
     return unit(fromPlace(direction));
   }
-  const ways: Record<Way, Place> = {
-    up: [0, 1, 0],
-    down: [0, -1, 0],
-    forward: [0, 0, 1],
-    back: [0, 0, -1],
-    left: [1, 0, 0],
-    right: [-1, 0, 0],
-    out: [side, 0, 0],
-    in: [-side, 0, 0],
-  };
-  const parts = direction.split(' ').map((way) => fromPlace(ways[way as Way]));
-  return unit(parts.reduce((sum, part) => add(sum, part)));
+  let sum = vector(0, 0, 0);
+  for (const way of direction.split(' ') as Way[]) {
+    sum = add(sum, WAYS[way], way === 'out' || way === 'in' ? side : 1);
+  }
+  return unit(sum);
 }

@@ -1,15 +1,13 @@
 /** Draws an arm: its sleeve, its skin and its hand. */
-import { unrotate } from '../body/rotation';
-import { type Limb, LIMBS } from '../body/skeleton';
-import { clamp, RADIANS, type Sign } from '../body/vector';
-import { type Camera, project, seen, viewOf } from './camera';
+import { LIMB_PARTS } from '../body/bulk';
+import { type LimbName, LIMBS } from '../body/skeleton';
+import { RADIANS, type Sign } from '../body/vector';
 import { tone } from './colour';
-import { disc, heading, hull, strand } from './outlines';
+import { disc, hull, strand } from './outlines';
 import { closed, open } from './path';
-import { girthOf, type Profile, segment, shadeOf } from './segments';
-import { edged, merged, type Patch, type Sitter } from './sitter';
-
-type ArmName = 'leftArm' | 'rightArm';
+import { courseOf, girthOf, type Profile, segment, shadeOf } from './segments';
+import { edged, type LimbPatches, merged, type Sitter } from './sitter';
+import { type BoneView, keptWhileStill } from './views';
 
 export const SHOULDER_RADIUS = 4.3;
 
@@ -29,81 +27,70 @@ const FINGERS = [
 ];
 const FINGER_SPREAD = 1.16;
 
-function hand(camera: Camera, { end, curl }: Limb, side: Sign): string {
-  const view = viewOf(camera, end);
+const hand = keptWhileStill((view: BoneView, curl: number, side: Sign): string => {
   const bend = curl * RADIANS;
   const palm = [
     disc(view.origin, 1.95),
-    disc(seen(view, 0, -7.8, 1.9), 1.35),
-    disc(seen(view, 0, -7.4, -1.85), 1.3),
+    view.at(0, -7.8, 1.9, 1.35),
+    view.at(0, -7.4, -1.85, 1.3),
   ];
-  let path = closed(hull(palm, heading(view.origin, seen(view, 0, -1, 0)), 8));
+  // How far in and down a finger's middle joint and its tip lie, as shares of its length.
+  const jointIn = (-side * Math.sin(bend)) / 2;
+  const jointDown = Math.cos(bend) / 2;
+  const tipIn = jointIn - (side * Math.sin(2 * bend)) / 2;
+  const tipDown = jointDown + Math.cos(2 * bend) / 2;
+  let path = closed(hull(palm, courseOf(view), 8));
   for (const { across, knuckle, length } of FINGERS) {
-    const half = length / 2;
-    const inward = -side * Math.sin(bend) * half;
-    const down = knuckle + Math.cos(bend) * half;
-    const tip = seen(
-      view,
-      inward - side * Math.sin(2 * bend) * half,
-      -down - Math.cos(2 * bend) * half,
-      across * FINGER_SPREAD
-    );
     path += open(
       strand([
-        disc(seen(view, 0, 1 - knuckle, across), 0.95),
-        disc(seen(view, inward, -down, across * 1.08), 0.82),
-        disc(tip, 0.66),
+        view.at(0, 1 - knuckle, across, 0.95),
+        view.at(jointIn * length, -knuckle - jointDown * length, across * 1.08, 0.82),
+        view.at(
+          tipIn * length,
+          -knuckle - tipDown * length,
+          across * FINGER_SPREAD,
+          0.66
+        ),
       ])
     );
   }
   const thumb = [
-    disc(seen(view, -0.3 * side, -1.8, 0.7), 1.5),
-    disc(seen(view, -side, -5.6, 3.9), 1.15),
-    disc(seen(view, -(1.1 + bend * 1.8) * side, -9, 5.2 - bend * 2), 0.8),
+    view.at(-0.3 * side, -1.8, 0.7, 1.5),
+    view.at(-side, -5.6, 3.9, 1.15),
+    view.at(-(1.1 + bend * 1.8) * side, -9, 5.2 - bend * 2, 0.8),
   ];
   return path + open(strand(thumb));
-}
+});
 
-function shadeOfArm({ body, camera }: Sitter, name: ArmName): number {
-  return shadeOf(camera, body[name], name === 'leftArm' ? body.rightArm : body.leftArm);
-}
+const upperArm = keptWhileStill((view: BoneView, girth: number) => ({
+  skin: open(segment(view, PROFILES.upper, girth, 'open-round')),
+  cloth: open(segment(view, PROFILES.sleeve, girth, 'open-hem')),
+}));
 
-export function drawUpperArm(sitter: Sitter, name: ArmName): Patch[] {
-  const { body, camera, woman } = sitter;
-  const view = viewOf(camera, body[name].upper);
-  const shade = shadeOfArm(sitter, name);
+/** `isBehind` if the forearm lies behind the upper arm. */
+export function drawArm(
+  { body, views, woman }: Sitter,
+  name: LimbName,
+  isBehind: boolean
+): LimbPatches {
+  const { upper, lower, end } = views[name];
+  const { side } = LIMBS[name];
+  const regions = LIMB_PARTS[name];
+  const shade = shadeOf(views[name], side > 0 ? views.rightArm : views.leftArm);
   const girth = girthOf(woman);
-  const region = `${name}.upper`;
-  // The sleeve needs its line only from the side, where it lies over her top.
-  const sideOn = clamp(Math.abs(unrotate(body.chest.turn, camera.near).x) * 1.6, 0, 1);
-  const sleeve = edged(
-    open(segment(view, PROFILES.sleeve, girth, 'open-hem')),
-    woman.top,
-    shade,
-    region
-  );
-  sleeve.stroke = sideOn > 0.1 ? tone(woman.top, sideOn) : undefined;
-  return [
-    edged(
-      open(segment(view, PROFILES.upper, girth, 'open-round')),
-      woman.skin,
-      shade,
-      region
-    ),
-    sleeve,
-  ];
-}
 
-export function drawForearm(sitter: Sitter, name: ArmName, isBehind: boolean): Patch[] {
-  const { body, camera, woman } = sitter;
-  const view = viewOf(camera, body[name].lower);
-  const forearm = segment(
-    view,
-    PROFILES.lower,
-    girthOf(woman),
-    isBehind ? 'round-round' : 'open-round',
-    project(camera, body[name].upper.at)
-  );
-  const d = open(forearm) + hand(camera, body[name], LIMBS[name].side);
-  return merged(d, woman.skin, shadeOfArm(sitter, name), `${name}.lower`);
+  const { skin, cloth } = upperArm(upper, girth);
+  const sleeve = edged(cloth, woman.top, shade, regions.upper);
+  // The sleeve needs its line only from the side, where it lies over her top.
+  const sideOn = Math.min(Math.abs(views.chest.near.x) * 1.6, 1);
+  sleeve.stroke = sideOn > 0.1 ? tone(woman.top, sideOn) : undefined;
+
+  const ends = isBehind ? 'round-round' : 'open-round';
+  const forearm =
+    open(segment(lower, PROFILES.lower, girth, ends, upper.origin)) +
+    hand(end, body[name].curl, side);
+  return {
+    upper: [edged(skin, woman.skin, shade, regions.upper), sleeve],
+    lower: merged(forearm, woman.skin, shade, regions.lower),
+  };
 }

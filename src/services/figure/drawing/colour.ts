@@ -7,14 +7,25 @@ export const MAT = { top: '#B7D3C7', edge: '#94B8AA' };
 /** Laid on thinly, so that it darkens the light stage and lightens the dark one. */
 export const ROOM = '#B3A184';
 
+const HEX = Array.from({ length: 256 }, (_, level) =>
+  level.toString(16).padStart(2, '0')
+);
+
+/** A glow mixes the same few colours in every frame, so each is read once. */
+const CHANNELS: Record<string, number[]> = {};
+
+function channelsOf(colour: string): number[] {
+  CHANNELS[colour] ??= [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16));
+  return CHANNELS[colour];
+}
+
 /** Both colours are #rrggbb. */
 export function mix(from: string, to: string, share: number): string {
+  const start = channelsOf(from);
+  const end = channelsOf(to);
   let mixed = '#';
-  for (let index = 1; index < 7; index += 2) {
-    const start = parseInt(from.slice(index, index + 2), 16);
-    const end = parseInt(to.slice(index, index + 2), 16);
-    const channel = Math.round(start + (end - start) * share);
-    mixed += (channel < 16 ? '0' : '') + channel.toString(16);
+  for (let index = 0; index < 3; index++) {
+    mixed += HEX[Math.round(start[index] + (end[index] - start[index]) * share)];
   }
   return mixed;
 }

@@ -1,10 +1,11 @@
 /** Draws a bare ankle and foot. */
-import { BALL, HEEL, type Limb, toesOf } from '../body/skeleton';
+import { BALL, HEEL, type LimbName, LIMBS, toesOf } from '../body/skeleton';
 import type { Sign } from '../body/vector';
-import { type BoneView, type Camera, seen, viewOf } from './camera';
+import type { Camera } from './camera';
 import { asideOf, beside, disc, heading, partWay, strand } from './outlines';
 import { closed, open, type Point } from './path';
 import type { Sitter } from './sitter';
+import { type BoneView, keptWhileStill, viewOf } from './views';
 
 type Toe = Record<'out' | 'length' | 'radius', number>;
 
@@ -19,7 +20,7 @@ const TOES: Toe[] = [
 // prettier-ignore
 const SCALLOPS = [
   [-1.8, -1], [-1.3, 5.5], [0.5, 5.4], [0.4, 3.9], [1.8, 5.4], [1.9, 3.2], [3.2, 4.8], [3.2, 2], [4.5, 3.5], [4.2, -1],
-];
+].map(([out, ahead]) => ({ out, ahead }));
 /** The underside of the toes, from the joint that they bend at. */
 const TOE_PADS = -1.9;
 
@@ -33,37 +34,37 @@ function profile(shin: BoneView, foot: BoneView): string {
   const flexed =
     foot.right.z * shin.right.y + foot.down.z * shin.down.y + foot.near.z * shin.near.y;
   const points = [
-    seen(shin, 0, -32, 2.5),
-    seen(shin, 0, -37.8 + flexed * 2, 2.2),
-    seen(foot, 0, -1.3, 5.6),
-    seen(foot, 0, -3.9, 15),
-    seen(foot, 0, -7.3, 12.5),
-    seen(foot, 0, -5.8, 4.5),
-    seen(foot, 0, -7.1, 0),
-    seen(foot, 0, -7, -5.2),
-    seen(foot, 0, -2.8, -5.6),
-    seen(shin, 0, -38 - flexed * 4, -2.4),
-    seen(shin, 0, -30, -2.8),
+    shin.at(0, -32, 2.5),
+    shin.at(0, -37.8 + flexed * 2, 2.2),
+    foot.at(0, -1.3, 5.6),
+    foot.at(0, -3.9, 15),
+    foot.at(0, -7.3, 12.5),
+    foot.at(0, -5.8, 4.5),
+    foot.at(0, -7.1, 0),
+    foot.at(0, -7, -5.2),
+    foot.at(0, -2.8, -5.6),
+    shin.at(0, -38 - flexed * 4, -2.4),
+    shin.at(0, -30, -2.8),
   ];
   return open(foot.near.x > 0 ? points : points.reverse());
 }
 
 /** Round at the top too, where it shows when her leg points at the viewer. */
 function ankle(shin: BoneView, foot: BoneView): Point[] {
-  const top = disc(seen(shin, 0, -29.5, 0), 2.9);
-  const narrowest = disc(seen(shin, 0, -37, 0), 2.25);
+  const top = shin.at(0, -29.5, 0, 2.9);
+  const narrowest = shin.at(0, -37, 0, 2.25);
   return strand([
     disc(beside(top, heading(top, narrowest), -top.radius, 0), top.radius + 0.3),
     narrowest,
-    disc(seen(foot, 0, HEEL.y, -1.7), 2.9),
+    foot.at(0, HEEL.y, -1.7, 2.9),
   ]);
 }
 
 /** Her foot from above: a wedge that widens from the ankle to the ball. */
 function breadth(foot: BoneView, side: Sign): Point[] {
-  const root = disc(seen(foot, 0, -2.6, -0.5), 2.55);
-  const inner = disc(seen(foot, -2 * side, BALL.y, BALL.z), 1.95);
-  const outer = disc(seen(foot, 2.7 * side, BALL.y - 0.3, BALL.z - 0.6), 1.6);
+  const root = foot.at(0, -2.6, -0.5, 2.55);
+  const inner = foot.at(-2 * side, BALL.y, BALL.z, 1.95);
+  const outer = foot.at(2.7 * side, BALL.y - 0.3, BALL.z - 0.6, 1.6);
   const along = heading(root, partWay(inner, outer, 0.5));
   const [left, right] =
     asideOf(outer, along, inner) > 0 ? [inner, outer] : [outer, inner];
@@ -80,8 +81,8 @@ function breadth(foot: BoneView, side: Sign): Point[] {
 function toe(toes: BoneView, { out, length, radius }: Toe, side: Sign): string {
   return open(
     strand([
-      disc(seen(toes, out * side * 0.9, TOE_PADS + radius + 0.5, -0.3), radius + 0.35),
-      disc(seen(toes, out * side, TOE_PADS + radius, length), radius * 1.1),
+      toes.at(out * side * 0.9, TOE_PADS + radius + 0.5, -0.3, radius + 0.35),
+      toes.at(out * side, TOE_PADS + radius, length, radius * 1.1),
     ])
   );
 }
@@ -92,26 +93,8 @@ function smallToes(toes: BoneView, side: Sign): string {
   if (Math.abs(toes.near.y) < 0.12) {
     return '';
   }
-  const points = SCALLOPS.map(([out, ahead]) => seen(toes, out * side, -0.9, ahead));
+  const points = SCALLOPS.map(({ out, ahead }) => toes.at(out * side, -0.9, ahead));
   return open(toes.near.y * side > 0 ? points : points.reverse());
-}
-
-export function footPath(
-  { camera, showsToes }: Sitter,
-  leg: Limb,
-  shin: BoneView,
-  side: Sign
-): string {
-  const foot = viewOf(camera, leg.end);
-  const toes = viewOf(camera, toesOf(leg));
-  return (
-    profile(shin, foot) +
-    closed(ankle(shin, foot)) +
-    open(breadth(foot, side)) +
-    (showsToes
-      ? TOES.map((one) => toe(toes, one, side)).join('')
-      : toe(toes, TOES[0], side) + smallToes(toes, side))
-  );
 }
 
 /** Each toe's edge, where it lies over the next one away from the viewer. */
@@ -121,9 +104,9 @@ function toeLines(toes: BoneView, side: Sign): string {
   if (outerness < -0.96 || toes.near.z < -0.6) {
     return '';
   }
-  const along = heading(toes.origin, seen(toes, 0, 0, 1));
+  const along = heading(toes.origin, toes.at(0, 0, 1));
   const tips = TOES.map(({ out, length, radius }) =>
-    disc(seen(toes, out * side, TOE_PADS + radius, length), radius)
+    toes.at(out * side, TOE_PADS + radius, length, radius)
   );
   if (outerness > 0) {
     tips.reverse();
@@ -146,16 +129,50 @@ function toeLines(toes: BoneView, side: Sign): string {
   return path;
 }
 
-/** The fine lines of a close-up: her toes, and the ankle bone that faces the viewer. */
-export function footLines(camera: Camera, leg: Limb, shin: BoneView, side: Sign): string {
+/** The line of the ankle bone that faces the viewer. */
+function ankleBone(shin: BoneView): string {
   const x = Math.sign(shin.near.x) * 1.5;
-  const bone = [
-    seen(shin, x, -38.6, -1.3),
-    seen(shin, x, -40.6, -1.3),
-    seen(shin, x, -40.4, 0.6),
-  ];
-  return (
-    toeLines(viewOf(camera, toesOf(leg)), side) +
-    (Math.abs(shin.near.x) > 0.6 ? open(bone) : '')
-  );
+  return Math.abs(shin.near.x) > 0.6
+    ? open([shin.at(x, -38.6, -1.3), shin.at(x, -40.6, -1.3), shin.at(x, -40.4, 0.6)])
+    : '';
+}
+
+/** Only a close-up has fine lines. */
+type FootPaths = Record<'outline' | 'lines', string>;
+
+const hindfoot = keptWhileStill(
+  (shin: BoneView, foot: BoneView): string =>
+    profile(shin, foot) + closed(ankle(shin, foot))
+);
+
+/** All that stays put when her shin moves over a planted foot. */
+const forefoot = keptWhileStill(
+  (
+    foot: BoneView,
+    curl: number,
+    side: Sign,
+    camera: Camera,
+    showsToes?: boolean
+  ): FootPaths => {
+    const toes = viewOf(camera, toesOf({ end: foot.bone, curl }));
+    const tips = showsToes
+      ? TOES.map((one) => toe(toes, one, side)).join('')
+      : toe(toes, TOES[0], side) + smallToes(toes, side);
+    return {
+      outline: open(breadth(foot, side)) + tips,
+      lines: showsToes ? toeLines(toes, side) : '',
+    };
+  }
+);
+
+export function footPaths(
+  { body, camera, views, showsToes }: Sitter,
+  name: LimbName
+): FootPaths {
+  const { lower: shin, end: foot } = views[name];
+  const front = forefoot(foot, body[name].curl, LIMBS[name].side, camera, showsToes);
+  return {
+    outline: hindfoot(shin, foot) + front.outline,
+    lines: showsToes ? front.lines + ankleBone(shin) : '',
+  };
 }

@@ -1,10 +1,12 @@
 /** Lights where to feel it. The glow is a shape's own fill, so it never spills off her. */
+import { lruMemoize } from '@reduxjs/toolkit';
 import minBy from 'lodash-es/minBy';
 
 import type { Gradient, Landmark } from '../../../types/figure';
+import { LIMB_PARTS } from '../body/bulk';
 import { landmarkAt, landmarkFacing, SITES } from '../body/landmarks';
 import { add } from '../body/vector';
-import { project } from './camera';
+import { joined } from '../lists';
 import { GLOW, mix } from './colour';
 import { UNITS } from './path';
 import type { Patch, Sitter } from './sitter';
@@ -31,8 +33,9 @@ function thighsLitBy(landmark: Landmark, lit: Landmark[]): string[] {
 function regionsOf(landmark: Landmark, lit: Landmark[]): string[] {
   const { limb, bone } = SITES[landmark];
   if (limb) {
-    const joinedTo = limb.endsWith('Arm') ? ['top'] : ['hips'];
-    return [`${limb}.upper`, `${limb}.lower`, ...(bone === 'upper' ? joinedTo : [])];
+    const { upper, lower } = LIMB_PARTS[limb];
+    const joinedTo = limb.endsWith('Arm') ? 'top' : 'hips';
+    return bone === 'upper' ? [upper, lower, joinedTo] : [upper, lower];
   }
   if (bone === 'pelvis' || bone === 'waist') {
     return ['top', 'hips', ...thighsLitBy(landmark, lit)];
@@ -45,12 +48,16 @@ function regionsOf(landmark: Landmark, lit: Landmark[]): string[] {
     : ['top', 'neck'];
 }
 
+/** The same in every frame of a scene. */
+const sourcesOf = lruMemoize((lit: Landmark[]) =>
+  lit.map((landmark) => ({ landmark, regions: regionsOf(landmark, lit) }))
+);
+
 /** Lights that fall almost together, as a pair does from the side, become one. */
 function lightsFor({ body, camera }: Sitter, landmarks: Landmark[]): Light[] {
   const lights: Light[] = [];
-  for (const landmark of landmarks) {
-    const centre = project(
-      camera,
+  for (const { landmark, regions } of sourcesOf(landmarks)) {
+    const centre = camera.project(
       add(landmarkAt(body, landmark), landmarkFacing(body, landmark), -DEPTH)
     );
     const x = Math.round(centre.x * UNITS);
@@ -62,9 +69,9 @@ function lightsFor({ body, camera }: Sitter, landmarks: Landmark[]): Light[] {
     if (twin) {
       twin.x = (twin.x + x) / 2;
       twin.y = (twin.y + y) / 2;
-      twin.regions.push(...regionsOf(landmark, landmarks));
+      twin.regions = twin.regions.concat(regions);
     } else {
-      lights.push({ x, y, radius, regions: regionsOf(landmark, landmarks) });
+      lights.push({ x, y, radius, regions });
     }
   }
   return lights;
@@ -85,18 +92,23 @@ const FALLOFF = [
   { offset: 1, colour: GLOW.rim, strength: 0 },
 ];
 
-/** Fades into `ground`, or with none to nothing. */
+/** Fades into `ground`, or with none to nothing. Shapes of one cloth share their stops. */
+const stopsOf = lruMemoize(
+  (glow: number, ground?: string): Gradient['stops'] =>
+    FALLOFF.map(({ offset, colour, strength }) =>
+      ground
+        ? {
+            offset,
+            colour: strength ? mix(ground, colour, strength * glow) : ground,
+            opacity: 1,
+          }
+        : { offset, colour, opacity: Math.round(strength * glow * 100) / 100 }
+    ),
+  { maxSize: 4 }
+);
+
 function gradientOf({ x, y, radius }: Light, glow: number, ground?: string): Gradient {
-  const stops = FALLOFF.map(({ offset, colour, strength }) =>
-    ground
-      ? {
-          offset,
-          colour: strength ? mix(ground, colour, strength * glow) : ground,
-          opacity: 1,
-        }
-      : { offset, colour, opacity: Math.round(strength * glow * 100) / 100 }
-  );
-  return { x, y, radius, stops };
+  return { x, y, radius, stops: stopsOf(glow, ground) };
 }
 
 /** Each copy costs a path, so a moving picture can afford only these few. */
@@ -113,9 +125,14 @@ export function withGlow(
   const { glow } = sitter.body;
   const shapes: Patch[] = [];
   let copies = 0;
-  for (const patch of patches) {
-    const { d, fill } = patch;
+  const litRegions = joined(lights.map(({ regions }) => regions));
+  for (let index = 0; index < patches.length; index++) {
+    const patch = patches[index];
     shapes.push(patch);
+    if (!patch.region || !litRegions.includes(patch.region)) {
+      continue;
+    }
+    const { d, fill } = patch;
     for (const light of lightsOn(patch, lights)) {
       if (!patch.gradient) {
         patch.gradient = gradientOf(light, patch.opacity ? glow * ON_SHADE : glow, fill);

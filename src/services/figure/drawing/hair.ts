@@ -1,11 +1,12 @@
 /** Draws her hair: what lies behind her face, and what lies over it. */
 import { rotate } from '../body/rotation';
-import { add, clamp, dot, scale, vector, type Vector } from '../body/vector';
+import { add, clamp, dot, scale, type Vector } from '../body/vector';
 import { type Bone, pointOn } from '../body/skeleton';
-import { type BoneView, type Camera, project, seen, viewOf } from './camera';
+import type { Camera } from './camera';
 import type { Hairstyle } from './hairstyles';
 import { circle, disc, strand } from './outlines';
 import { closed, open, type Point } from './path';
+import type { BoneView } from './views';
 
 const FULL_TURN = 2 * Math.PI;
 const RIM_STEP = Math.PI / 6;
@@ -17,8 +18,14 @@ interface Run {
   leaves: number;
 }
 
-function onBall(view: BoneView, { x, y, z }: Vector, radius: number): Vector {
-  return seen(view, x * radius, y * radius, z * radius);
+function onBall(view: BoneView, { x, y, z }: Vector, radius: number): Point {
+  return view.at(x * radius, y * radius, z * radius);
+}
+
+/** Tells whether a place on the ball is on the half that can be seen. */
+function sightOf({ near }: BoneView): (place: Vector) => boolean {
+  const { x, y, z } = near;
+  return (place) => place.x * x + place.y * y + place.z * z > 0;
 }
 
 function onRim({ origin }: BoneView, angle: number, radius: number): Point {
@@ -39,7 +46,7 @@ function rimAngle(view: BoneView, shown: Vector, hidden: Vector): number {
 
 function visibleRuns(view: BoneView, { hairline, radius }: Hairstyle): Run[] {
   const count = hairline.length;
-  const shows = hairline.map((point) => dot(point, view.near) > 0);
+  const shows = hairline.map(sightOf(view));
   const runs: Run[] = [];
   for (let before = 0; before < count; before++) {
     let index = (before + 1) % count;
@@ -69,7 +76,9 @@ function scalp(view: BoneView, style: Hairstyle): string {
   const runs = visibleRuns(view, style);
   if (!runs.length) {
     const opening = hairline.map((point) => onBall(view, point, radius));
-    return closed(circle(view.origin, radius)) + (view.near.y < 0 ? closed(opening) : '');
+    return (
+      closed(circle(disc(view.origin, radius))) + (view.near.y < 0 ? closed(opening) : '')
+    );
   }
   const waiting = new Set(runs);
   let path = '';
@@ -98,10 +107,11 @@ function scalp(view: BoneView, style: Hairstyle): string {
 
 /** Each line runs clockwise, or it would cut a hole in the hair that it lies on. */
 function combing(view: BoneView, style: Hairstyle): string {
+  const shows = sightOf(view);
   let path = '';
   for (const line of style.combing) {
     const points = line
-      .filter((point) => dot(point, view.near) > 0)
+      .filter(shows)
       .map((point) => onBall(view, point, style.radius - 0.3));
     if (points.length > 2) {
       const [a, b, c] = points;
@@ -129,32 +139,32 @@ function ponytail(camera: Camera, skull: Bone, tie: Vector): string {
     const up = tie.y * out - length * bowed;
     const onFloor = Math.max(0, fall + radius - pointOn(skull, 0, up, tie.z * out).y);
     const { x, y, z } = pointOn(skull, sway, up + onFloor * 0.3, tie.z * out);
-    return disc(project(camera, vector(x, Math.max(radius, y - fall), z)), radius);
+    return camera.project({ x, y: Math.max(radius, y - fall), z }, radius);
   });
   return open(strand(discs));
 }
 
+/** `view` is from the centre of her skull. */
 export function hairPaths(
   camera: Camera,
-  skull: Bone,
+  view: BoneView,
   style: Hairstyle
 ): { behind: string; over: string } {
-  const view = viewOf(camera, skull);
   // In profile the far side of her hair must not show beyond her nose.
   const inset = Math.hypot(view.right.z, view.down.z) ** 6;
-  let behind = closed(circle(seen(view, 0, 0, -inset), style.radius - inset));
+  let behind = closed(circle(view.at(0, 0, -inset, style.radius - inset)));
   let over = scalp(view, style) + combing(view, style);
   for (const tuft of style.tufts) {
-    const centre = onBall(view, tuft, 1);
-    const outline = closed(circle(centre, tuft.radius, tuft.radius > 4 ? 8 : 5));
-    const isBunInView = style.tufts.length === 1 && centre.z - view.origin.z > 3;
+    const centre = view.at(tuft.x, tuft.y, tuft.z, tuft.radius);
+    const outline = closed(circle(centre, tuft.radius > 4 ? 'fine' : 'rough'));
+    const isBunInView = style.tufts.length === 1 && dot(tuft, view.near) > 3;
     over += isBunInView ? outline : '';
     behind += isBunInView ? '' : outline;
   }
   if (style.tie && view.near.z < -0.3) {
-    over += ponytail(camera, skull, style.tie);
+    over += ponytail(camera, view.bone, style.tie);
   } else if (style.tie) {
-    behind += ponytail(camera, skull, style.tie);
+    behind += ponytail(camera, view.bone, style.tie);
   }
   return { behind, over };
 }

@@ -2,11 +2,13 @@
 import type { Place } from '../../../types/figure';
 import { pointOn } from '../body/skeleton';
 import { clamp } from '../body/vector';
-import { type BoneView, seen, viewOf } from './camera';
+import type { Camera } from './camera';
+import type { Woman } from './cast';
 import { hairPaths } from './hair';
-import { disc, heading, hull } from './outlines';
+import { heading, hull } from './outlines';
 import { closed, open, type Point } from './path';
-import { edged, LINE_WIDTH, type Patch, type Sitter } from './sitter';
+import { edged, LINE_WIDTH, type Patch } from './sitter';
+import { type BoneView, keptWhileStill, viewOf } from './views';
 
 /** A feature on her left, from the centre of her skull, and the way that it faces. */
 interface Feature {
@@ -48,17 +50,13 @@ function pair(view: BoneView, { points, facing }: Feature, trace = open): string
   const { near } = view;
   // In true perspective, her brows would scowl from above and droop from below.
   const levelling = near.y * Math.max(0, near.z);
+  const firstZ = points[0][2];
   let path = '';
   for (let side = -1; side <= 1; side += 2) {
     if (near.x * facing[0] * side + near.y * facing[1] + near.z * facing[2] > 0.08) {
       path += trace(
         points.map((point) =>
-          seen(
-            view,
-            point[0] * side,
-            point[1] + levelling * (point[2] - points[0][2]),
-            point[2]
-          )
+          view.at(point[0] * side, point[1] + levelling * (point[2] - firstZ), point[2])
         )
       );
     }
@@ -75,54 +73,56 @@ function nose(view: BoneView): string {
   const turned = clamp(Math.abs(view.near.x) * 2.2, 0, 1);
   const width = side * (1 - turned);
   return open([
-    seen(view, -0.9 * width, -4.8 + 3.6 * turned, 8.05),
-    seen(view, -0.6 * width, -5.2 + 2.2 * turned, 8.5),
-    seen(view, 0, -5.4 + 0.7 * turned, 9 + 1.2 * turned),
-    seen(view, 0.6 * side, -5.3, 8.6),
-    seen(view, 0.9 * side, -4.8 - 0.7 * turned, 7.8),
+    view.at(-0.9 * width, -4.8 + 3.6 * turned, 8.05),
+    view.at(-0.6 * width, -5.2 + 2.2 * turned, 8.5),
+    view.at(0, -5.4 + 0.7 * turned, 9 + 1.2 * turned),
+    view.at(0.6 * side, -5.3, 8.6),
+    view.at(0.9 * side, -4.8 - 0.7 * turned, 7.8),
   ]);
 }
 
 function face(view: BoneView): Point[] {
-  const chin = seen(view, 0, -8.7, 5.3);
+  const chin = view.at(0, -8.7, 5.3, 2.6);
   const discs = [
-    disc(seen(view, 0, 0, 0.6), 7.6),
-    disc(seen(view, 0, -3.2, 1.7), 6.5),
-    disc(seen(view, 2.6, -6, 2.4), 3.4),
-    disc(seen(view, -2.6, -6, 2.4), 3.4),
-    disc(chin, 2.6),
+    view.at(0, 0, 0.6, 7.6),
+    view.at(0, -3.2, 1.7, 6.5),
+    view.at(2.6, -6, 2.4, 3.4),
+    view.at(-2.6, -6, 2.4, 3.4),
+    chin,
   ];
   return hull(discs, heading(view.origin, chin), 18);
 }
 
-export interface HeadPatches {
+interface HeadPatches {
   /** Goes behind her neck. */
   hairBehind: Patch;
   face: Patch;
   overFace: Patch[];
 }
 
-export function drawHead({ body, camera, woman, eyesOpen }: Sitter): HeadPatches {
-  const { skin, hair, lips, lashes } = woman;
-  const skull = { at: pointOn(body.head, 0, 8, 0.5), turn: body.head.turn };
-  const view = viewOf(camera, skull);
-  const { behind, over } = hairPaths(camera, skull, woman.hairstyle);
-  return {
-    hairBehind: edged(behind, hair, 0.3),
-    face: edged(closed(face(view)), skin, 0),
-    overFace: [
-      { d: pair(view, FEATURES.cheek, closed), fill: lips, opacity: 0.2 },
-      { d: pair(view, FEATURES.lips), fill: lips },
-      {
-        d:
-          pair(view, eyesOpen ? FEATURES.openEye : FEATURES.eye) +
-          pair(view, FEATURES.brow),
-        fill: lashes,
-        stroke: lashes,
-        strokeWidth: LINE_WIDTH * 0.75,
-      },
-      edged(over, hair, 0),
-      edged(nose(view) + pair(view, FEATURES.ear), skin, 0),
-    ],
-  };
-}
+/** No patch here has a region, so no glow alters one that is kept for the next frame. */
+export const drawHead = keptWhileStill(
+  ({ bone }: BoneView, camera: Camera, woman: Woman, eyesOpen?: boolean): HeadPatches => {
+    const { skin, hair, lips, lashes } = woman;
+    const view = viewOf(camera, { at: pointOn(bone, 0, 8, 0.5), turn: bone.turn });
+    const { behind, over } = hairPaths(camera, view, woman.hairstyle);
+    return {
+      hairBehind: edged(behind, hair, 0.3),
+      face: edged(closed(face(view)), skin, 0),
+      overFace: [
+        { d: pair(view, FEATURES.cheek, closed), fill: lips, opacity: 0.2 },
+        { d: pair(view, FEATURES.lips), fill: lips },
+        {
+          d:
+            pair(view, eyesOpen ? FEATURES.openEye : FEATURES.eye) +
+            pair(view, FEATURES.brow),
+          fill: lashes,
+          stroke: lashes,
+          strokeWidth: LINE_WIDTH * 0.75,
+        },
+        edged(over, hair, 0),
+        edged(nose(view) + pair(view, FEATURES.ear), skin, 0),
+      ],
+    };
+  }
+);

@@ -1,14 +1,13 @@
 /** Draws a leg: her leggings, and her bare ankle and foot. */
-import { LIMBS } from '../body/skeleton';
+import { LIMB_PARTS } from '../body/bulk';
+import type { LimbName } from '../body/skeleton';
 import { clamp, type Sign } from '../body/vector';
-import { type BoneView, project, seen, viewOf } from './camera';
-import { footLines, footPath } from './foot';
-import { beside, heading, partWay } from './outlines';
+import { footPaths } from './foot';
+import { beside, partWay } from './outlines';
 import { open, type Point } from './path';
-import { girthOf, type Profile, segment, shadeOf } from './segments';
-import { edged, fineLines, merged, type Patch, type Sitter } from './sitter';
-
-type LegName = 'leftLeg' | 'rightLeg';
+import { courseOf, girthOf, type Profile, segment, shadeOf } from './segments';
+import { edged, fineLines, type LimbPatches, merged, type Sitter } from './sitter';
+import { type BoneView, keptWhileStill } from './views';
 
 export const THIGH_ROOT = { radius: 8.9, forward: -1.2 };
 
@@ -18,10 +17,6 @@ const PROFILES = {
   shin: [[0, 4.8, 0], [4, 4.7, 0], [12, 5.4, -0.7], [23, 3.8, -0.3], [30, 3.15, 0]],
 } satisfies Record<string, Profile>;
 
-function shadeOfLeg({ body, camera }: Sitter, name: LegName): number {
-  return shadeOf(camera, body[name], name === 'leftLeg' ? body.rightLeg : body.leftLeg);
-}
-
 /** In radians: how far a raised thigh's edge curls round her hip. */
 const MOST_CURL = 1;
 
@@ -30,13 +25,13 @@ const MOST_CURL = 1;
  * to leave no corner on her top, and begins lower if it faces her seat.
  */
 function edgeStart(
-  [root, next]: Point[],
-  thigh: BoneView,
+  root: Point,
+  next: Point,
+  along: Point,
   { right, down }: BoneView,
   radius: number,
   side: Sign
 ): Point[] {
-  const along = heading(thigh.origin, seen(thigh, 0, -1, 0));
   const toWaist = (along.y * right.y - along.x * down.y) * side;
   const toSeat = (along.x * down.z - along.y * right.z) * side;
   const start = partWay(root, next, clamp(toSeat - Math.abs(toWaist), 0, 0.9));
@@ -55,47 +50,49 @@ function edgeStart(
     : [start];
 }
 
-export function drawThigh(sitter: Sitter, name: LegName): Patch[] {
-  const { body, camera, woman } = sitter;
-  const view = viewOf(camera, body[name].upper);
-  const pelvis = viewOf(camera, body.pelvis);
-  const girth = girthOf(woman);
-  const radius = THIGH_ROOT.radius * girth;
-  const flesh = segment(view, PROFILES.thigh, girth, 'open-round');
-  const outline = edgeStart(flesh, view, pelvis, radius, 1).concat(
-    flesh.slice(1, -1),
-    edgeStart(flesh.slice(-2).reverse(), view, pelvis, radius, -1).reverse()
-  );
-  return [
-    edged(open(outline), woman.leggings, shadeOfLeg(sitter, name), `${name}.upper`),
-  ];
-}
-
-export function drawShin(sitter: Sitter, name: LegName, isBehind: boolean): Patch[] {
-  const { body, camera, woman } = sitter;
-  const view = viewOf(camera, body[name].lower);
-  const shade = shadeOfLeg(sitter, name);
-
-  const region = `${name}.lower`;
-  const { side } = LIMBS[name];
-  const skin = merged(
-    footPath(sitter, body[name], view, side),
-    woman.skin,
-    shade,
-    region
-  );
-  if (sitter.showsToes) {
-    skin.push(fineLines(footLines(camera, body[name], view, side), woman.skin));
+const thigh = keptWhileStill(
+  (view: BoneView, pelvis: BoneView, girth: number): string => {
+    const along = courseOf(view);
+    const radius = THIGH_ROOT.radius * girth;
+    const flesh = segment(view, PROFILES.thigh, girth, 'open-round');
+    const last = flesh.length - 1;
+    const left = edgeStart(flesh[0], flesh[1], along, pelvis, radius, 1);
+    const right = edgeStart(flesh[last], flesh[last - 1], along, pelvis, radius, -1);
+    return open(left.concat(flesh.slice(1, last), right.reverse()));
   }
-  const ends = isBehind ? 'round-hem' : 'open-hem';
-  const outline = segment(
-    view,
-    PROFILES.shin,
-    girthOf(woman),
-    ends,
-    project(camera, body[name].upper.at)
+);
+
+const shin = keptWhileStill(
+  (view: BoneView, above: BoneView, girth: number, isBehind: boolean): string => {
+    const ends = isBehind ? 'round-hem' : 'open-hem';
+    return open(segment(view, PROFILES.shin, girth, ends, above.origin));
+  }
+);
+
+/** `isBehind` if the shin lies behind the thigh. */
+export function drawLeg(sitter: Sitter, name: LimbName, isBehind: boolean): LimbPatches {
+  const { views, woman } = sitter;
+  const { upper, lower } = views[name];
+  const regions = LIMB_PARTS[name];
+  const shade = shadeOf(views[name], name === 'leftLeg' ? views.rightLeg : views.leftLeg);
+  const girth = girthOf(woman);
+
+  const foot = footPaths(sitter, name);
+  const skin = merged(foot.outline, woman.skin, shade, regions.lower);
+  if (foot.lines) {
+    skin.push(fineLines(foot.lines, woman.skin));
+  }
+  const cloth = edged(
+    shin(lower, upper, girth, isBehind),
+    woman.leggings,
+    shade,
+    regions.lower
   );
-  const cloth = edged(open(outline), woman.leggings, shade, region);
-  const pointsAtViewer = view.near.y < -0.75;
-  return pointsAtViewer ? [cloth, ...skin] : [...skin, cloth];
+  const pointsAtViewer = lower.near.y < -0.75;
+  return {
+    upper: [
+      edged(thigh(upper, views.pelvis, girth), woman.leggings, shade, regions.upper),
+    ],
+    lower: pointsAtViewer ? [cloth, ...skin] : [...skin, cloth],
+  };
 }

@@ -18,10 +18,13 @@ export const UNITS = 24;
 const HALF_UNITS = UNITS / 2;
 
 /** Turning numbers into text is the costliest part of a frame, so each is done once. */
-const LONGEST_KEPT = 1200;
-const TEXTS = Array.from({ length: 2 * LONGEST_KEPT }, (_, index) =>
-  index < LONGEST_KEPT ? `${index - LONGEST_KEPT}` : ` ${index - LONGEST_KEPT}`
-);
+const FURTHEST = 250 * UNITS;
+const TEXTS = new Array<string | undefined>(2 * FURTHEST);
+
+/** With its separator, for which a minus sign serves. */
+function textOf(units: number): string {
+  return (TEXTS[units + FURTHEST] ??= units < 0 ? `${units}` : ` ${units}`);
+}
 
 function spline(points: Point[], isClosed: boolean): string {
   const { round } = Math;
@@ -36,7 +39,8 @@ function spline(points: Point[], isClosed: boolean): string {
     beforeX += beforeX - controlX;
     beforeY += beforeY - controlY;
   }
-  let path = `M${beforeX + controlX} ${beforeY + controlY}q${controlX - beforeX} ${controlY - beforeY}`;
+  let path = `M${textOf(beforeX + controlX)}${textOf(beforeY + controlY)}`;
+  path += `q${textOf(controlX - beforeX)}${textOf(controlY - beforeY)}`;
   for (let index = 2; index <= last; index++) {
     const point = points[index % count];
     let nextX = round(point.x * HALF_UNITS);
@@ -48,8 +52,9 @@ function spline(points: Point[], isClosed: boolean): string {
     if (index === 3) {
       path += 't';
     }
-    path += TEXTS[nextX - beforeX + LONGEST_KEPT] ?? ` ${nextX - beforeX}`;
-    path += TEXTS[nextY - beforeY + LONGEST_KEPT] ?? ` ${nextY - beforeY}`;
+    path +=
+      (TEXTS[nextX - beforeX + FURTHEST] ?? textOf(nextX - beforeX)) +
+      (TEXTS[nextY - beforeY + FURTHEST] ?? textOf(nextY - beforeY));
     beforeX = controlX;
     beforeY = controlY;
     controlX = nextX;
@@ -64,5 +69,10 @@ export const closed = (points: Point[]): string => `${spline(points, true)}z`;
 export const open = (points: Point[]): string => spline(points, false);
 
 export function straight(points: Point[]): string {
-  return `M${points.map(({ x, y }) => `${Math.round(x * UNITS)} ${Math.round(y * UNITS)}`).join('L')}`;
+  let path = '';
+  for (let index = 0; index < points.length; index++) {
+    const { x, y } = points[index];
+    path += `${index ? 'L' : 'M'}${textOf(Math.round(x * UNITS))}${textOf(Math.round(y * UNITS))}`;
+  }
+  return path;
 }

@@ -1,10 +1,9 @@
 /** The flesh on one bone of an arm or leg. */
-import type { Limb } from '../body/skeleton';
-import { clamp, dot, subtract, unit } from '../body/vector';
-import { type BoneView, type Camera, seen } from './camera';
+import { clamp, distance } from '../body/vector';
 import type { Woman } from './cast';
 import { beside, cap, heading, partWay } from './outlines';
 import type { Point } from './path';
+import type { BoneView, LimbViews } from './views';
 
 /** How far down the bone, the radius there, and how far forward the muscle sits. */
 export type Profile = [down: number, radius: number, forward: number][];
@@ -15,13 +14,15 @@ export type Ends = 'open-round' | 'round-round' | 'open-hem' | 'round-hem';
 export const girthOf = ({ build }: Woman): number => 0.97 + build * 0.17;
 
 /** The limb on her far side is shaded, the more so as she turns side on. */
-export function shadeOf(camera: Camera, limb: Limb, twin: Limb): number {
-  return clamp(
-    dot(unit(subtract(twin.upper.at, limb.upper.at)), camera.near) * 2.5 - 1.4,
-    0,
-    1
-  );
+export function shadeOf(limb: LimbViews, twin: LimbViews): number {
+  const { origin } = limb.upper;
+  const across = twin.upper.origin;
+  return clamp(((across.z - origin.z) / distance(across, origin)) * 2.5 - 1.4, 0, 1);
 }
+
+/** The way that a limb's bone runs in the picture. */
+export const courseOf = (view: BoneView): Point =>
+  heading(view.origin, view.at(0, -1, 0));
 
 /** Inside a bend, starts the line near the fold instead of deep within the bone above. */
 function shortenCrease(
@@ -34,7 +35,9 @@ function shortenCrease(
   const sine = above.x * along.y - above.y * along.x;
   const cosine = above.x * along.x + above.y * along.y;
   const inner = sine > 0 ? right : left;
-  const [start, next, goal] = inner;
+  const start = inner[0];
+  const next = inner[1];
+  const goal = inner[2];
   const length = Math.hypot(goal.x - start.x, goal.y - start.y) + 0.01;
   const share = Math.min(0.6, (0.8 * radius * Math.abs(sine)) / (1.01 + cosine) / length);
   inner[0] = partWay(start, goal, share);
@@ -51,30 +54,26 @@ export function segment(
   ends: Ends,
   parent?: Point
 ): Point[] {
-  const along = heading(view.origin, seen(view, 0, -1, 0));
+  const along = courseOf(view);
   const left: Point[] = [];
   const right: Point[] = [];
   let centre: Point = view.origin;
   let radius = 0;
   for (let index = 0; index < profile.length; index++) {
     const station = profile[index];
-    centre = seen(view, 0, -station[0], station[2]);
+    centre = view.at(0, -station[0], station[2]);
     radius = station[1] * girth;
-    left.push(beside(centre, along, 0, radius));
-    right.unshift(beside(centre, along, 0, -radius));
+    const asideX = along.y * radius;
+    const asideY = -along.x * radius;
+    left.push({ x: centre.x + asideX, y: centre.y + asideY });
+    right.push({ x: centre.x - asideX, y: centre.y - asideY });
   }
-  if (parent && !ends.startsWith('round')) {
-    shortenCrease(
-      left,
-      right,
-      heading(parent, view.origin),
-      along,
-      profile[0][1] * girth
-    );
+  right.reverse();
+  const rootRadius = profile[0][1] * girth;
+  const isRound = ends.startsWith('round');
+  if (parent && !isRound) {
+    shortenCrease(left, right, heading(parent, view.origin), along, rootRadius);
   }
-  const root = ends.startsWith('round')
-    ? cap(view.origin, { x: -along.x, y: -along.y }, profile[0][1] * girth)
-    : [];
   const bow = view.near.y * radius;
   const tip = ends.endsWith('hem')
     ? [
@@ -84,5 +83,8 @@ export function segment(
         right[0],
       ]
     : cap(centre, along, radius);
-  return left.concat(tip, right, root, root.length ? [left[0]] : []);
+  const outline = left.concat(tip, right);
+  return isRound
+    ? outline.concat(cap(view.origin, along, -rootRadius), [left[0]])
+    : outline;
 }

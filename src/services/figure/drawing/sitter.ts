@@ -5,10 +5,12 @@ import type { Camera } from './camera';
 import type { Woman } from './cast';
 import { type Material, tone } from './colour';
 import { type Point, UNITS } from './path';
+import type { Views } from './views';
 
 export interface Sitter {
   body: Skeleton;
   camera: Camera;
+  views: Views;
   woman: Woman;
   eyesOpen?: boolean;
   /** Her feet are near enough for fine lines. */
@@ -23,6 +25,8 @@ export interface Patch extends Shape {
   /** It is left out of a frame that has no path to spare. */
   isDetail?: boolean;
 }
+
+export type LimbPatches = Record<'upper' | 'lower', Patch[]>;
 
 export const LINE_WIDTH = 0.25 * UNITS;
 

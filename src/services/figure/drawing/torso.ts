@@ -2,15 +2,16 @@
 import { turnBetween } from '../body/rotation';
 import type { Bone } from '../body/skeleton';
 import { clamp } from '../body/vector';
-import { type BoneView, type Camera, seen, viewOf } from './camera';
+import type { Camera } from './camera';
 import { tone } from './colour';
 import { THIGH_ROOT } from './leg';
 import { beside, disc, heading, hull, partWay } from './outlines';
-import { closed, open, straight } from './path';
-import { edge, nearHalf, ring, type Ring, scoop, whole } from './rings';
+import { closed, open, type Point, straight } from './path';
+import { corner, edge, nearHalf, ring, type Ring, scoop, whole } from './rings';
 import { girthOf } from './segments';
 import { blades, shoulder } from './shoulders';
-import { type Patch, type Sitter } from './sitter';
+import type { Patch, Sitter } from './sitter';
+import { type BoneView, viewOf } from './views';
 
 /** A ring at a joint lies half way between the two bones, which keeps a bend smooth. */
 function jointView(camera: Camera, below: Bone, above: Bone): BoneView {
@@ -18,42 +19,39 @@ function jointView(camera: Camera, below: Bone, above: Bone): BoneView {
 }
 
 /** One skin from her waistband round the tops of both thighs and her seat. */
-function hips({ body, camera, woman }: Sitter, waistband: Ring): string {
-  const view = viewOf(camera, body.pelvis);
+function hips({ views, woman }: Sitter, waistband: Ring): string {
+  const view = views.pelvis;
   const girth = girthOf(woman);
-  const [left] = edge([waistband], 1);
-  const [right] = edge([waistband], -1);
+  const left = corner(waistband, 1);
+  const right = corner(waistband, -1);
+  const { forward, radius } = THIGH_ROOT;
   const discs = [
     disc(left, 0),
     disc(right, 0),
-    disc(seen(view, 6.5, -1, -3.6), 8.7 * girth),
-    disc(seen(view, -6.5, -1, -3.6), 8.7 * girth),
-    ...[body.leftLeg, body.rightLeg].map(({ upper }) =>
-      disc(
-        seen(viewOf(camera, upper), 0, 0, THIGH_ROOT.forward),
-        THIGH_ROOT.radius * girth + 0.1
-      )
-    ),
+    view.at(6.5, -1, -3.6, 8.7 * girth),
+    view.at(-6.5, -1, -3.6, 8.7 * girth),
+    views.leftLeg.upper.at(0, 0, forward, radius * girth + 0.1),
+    views.rightLeg.upper.at(0, 0, forward, radius * girth + 0.1),
   ];
-  const down = heading(waistband.centre, view.origin);
+  const { centre, up } = waistband;
+  const down = heading(centre, view.origin);
   // The hull rounds the waistband's corners off, so a panel squares them again.
-  const above = [left, right].map((corner) =>
-    beside(partWay(corner, waistband.centre, 0.14), waistband.up, 4.5, 0)
-  );
-  const below = [right, left].map(({ x, y }) => ({
-    x: x + down.x * 6,
-    y: y + down.y * 6,
-  }));
-  return (
-    closed(hull(discs, down, 16)) +
-    straight([left, ...above, right, ...below]) +
-    closed(whole(waistband))
-  );
+  const panel = [
+    left,
+    beside(partWay(left, centre, 0.14), up, 4.5, 0),
+    beside(partWay(right, centre, 0.14), up, 4.5, 0),
+    right,
+    beside(right, down, 6, 0),
+    beside(left, down, 6, 0),
+  ];
+  return closed(hull(discs, down, 16)) + straight(panel) + closed(whole(waistband));
 }
 
-/** A sweep of shade down one side of her waist gives her body its roundness. */
-function waistShade([waistband, waist, ribs, bust]: Ring[]): string {
-  const outer = edge([waistband, waist, ribs, bust], -1);
+/**
+ * A sweep of shade down one side of her waist gives her body its roundness.
+ * `outer` runs from her bust to her waistband.
+ */
+function waistShade(outer: Point[], waist: Ring, ribs: Ring): string {
   const start = partWay(outer[0], outer[1], 0.5);
   return open([
     start,
@@ -67,12 +65,11 @@ function waistShade([waistband, waist, ribs, bust]: Ring[]): string {
   ]);
 }
 
-function neck({ body, camera, woman }: Sitter, neckline: Ring): Patch[] {
-  const view = viewOf(camera, body.neck);
-  const head = viewOf(camera, body.head);
+function neck({ views, woman }: Sitter, neckline: Ring): Patch[] {
+  const view = views.neck;
   const radius = 3.7 + woman.build * 0.5;
   const middle = ring(view, 6.5, radius, -radius, radius, 0.8);
-  const top = ring(head, 3, radius + 0.3, -radius - 0.8, radius);
+  const top = ring(views.head, 3, radius + 0.3, -radius - 0.8, radius);
   const rings = [
     neckline,
     ring(view, 1.8, radius + 0.4, -radius - 0.2, radius + 0.2, 1.6),
@@ -103,10 +100,10 @@ function neck({ body, camera, woman }: Sitter, neckline: Ring): Patch[] {
 }
 
 export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
-  const { body, camera, woman } = sitter;
+  const { body, camera, views, woman } = sitter;
   const { belly, ribs } = body;
   const more = woman.build * 2.2;
-  const chest = viewOf(camera, body.chest);
+  const { chest } = views;
   const waistband = ring(
     jointView(camera, body.pelvis, body.waist),
     1,
@@ -121,11 +118,11 @@ export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
     -9.2 - more / 3,
     12.6 + more + ribs * 1.6
   );
-  const neckline = { ...ring(chest, 24.3, 7.6, -5.8, 6.6 + more / 3, 2.6), sag: 2.8 };
+  const neckline = ring(chest, 24.3, 7.6, -5.8, 6.6 + more / 3, 2.6, 2.8);
   const rings = [
     waistband,
     ring(
-      viewOf(camera, body.waist),
+      views.waist,
       8.5,
       10.6 + more + belly + ribs * 0.6,
       -6.6 - more / 2,
@@ -142,36 +139,34 @@ export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
     ring(chest, 17.5, 12.6, -9, 9.4 + more / 2 + ribs, 2.4),
     neckline,
   ];
-  const underNeck = seen(viewOf(camera, body.neck), 0, 2.5, 0);
+  const underNeck = views.neck.at(0, 2.5, 0);
   // Seen from its edge, this ring would only leave a seam across her chest.
   const endOn =
     Math.abs(chest.near.y) > 0.15
       ? closed(whole(ring(chest, 10, 12.4 + more * 0.7, -8.6, 10.6 + more)))
       : '';
+  const rightEdge = edge(rings, -1);
   const top =
     closed(
       edge(rings, 1).concat(
-        edge([neckline], 1),
-        underNeck,
-        underNeck,
-        edge([neckline], -1),
-        edge(rings, -1),
+        [corner(neckline, 1), underNeck, underNeck, corner(neckline, -1)],
+        rightEdge,
         nearHalf(waistband)
       )
     ) +
     endOn +
-    shoulder(sitter, chest, body.leftArm, 1) +
-    shoulder(sitter, chest, body.rightArm, -1);
+    shoulder(sitter, 1) +
+    shoulder(sitter, -1);
   return {
     clothes: [
       { d: hips(sitter, waistband), fill: tone(woman.leggings), region: 'hips' },
       { d: top, fill: tone(woman.top), region: 'top' },
       {
-        d: waistShade(rings) + blades(sitter, chest),
+        d: waistShade(rightEdge.slice(2), rings[1], rings[2]) + blades(views),
         fill: woman.top.line,
         opacity: 0.28,
         region: 'top',
-        centre: edge([rings[2]], -1)[0],
+        centre: corner(rings[2], -1),
       },
     ],
     neck: neck(sitter, neckline),

@@ -1,52 +1,44 @@
 /** Draws the whole woman, from the back of the picture to the front. */
 import type { Landmark, Shape } from '../../../types/figure';
-import type { PartName } from '../body/bulk';
-import { unrotate } from '../body/rotation';
-import type { LimbName } from '../body/skeleton';
-import { drawForearm, drawUpperArm } from './arm';
+import { LIMB_PARTS } from '../body/bulk';
+import { LIMB_NAMES, LIMBS } from '../body/skeleton';
+import { joined } from '../lists';
+import { drawArm } from './arm';
 import { withGlow } from './glow';
 import { drawHead } from './head';
 import { layerOrder } from './layers';
-import { drawShin, drawThigh } from './leg';
+import { drawLeg } from './leg';
 import type { Patch, Sitter } from './sitter';
 import { drawTorso } from './torso';
 
 const MOST_PATHS = 30;
-
-function drawLimbPart(sitter: Sitter, part: PartName, order: PartName[]): Patch[] {
-  const name = part.slice(0, part.indexOf('.')) as LimbName;
-  const isUpper = part.endsWith('upper');
-  const isBehind = order.indexOf(part) < order.indexOf(`${name}.upper`);
-  if (name === 'leftArm' || name === 'rightArm') {
-    return isUpper ? drawUpperArm(sitter, name) : drawForearm(sitter, name, isBehind);
-  }
-  return isUpper ? drawThigh(sitter, name) : drawShin(sitter, name, isBehind);
-}
 
 export function drawWoman(
   sitter: Sitter,
   glow: Landmark[],
   mostCopies?: number
 ): Shape[] {
-  const { body, camera } = sitter;
-  const { clothes, neck } = drawTorso(sitter);
-  const { hairBehind, face, overFace } = drawHead(sitter);
-  const facesAway = unrotate(body.head.turn, camera.near).z < -0.45;
-  const trunk = clothes.concat(hairBehind, facesAway ? face : [], neck);
-  const head = facesAway ? overFace : [face].concat(overFace);
-
+  const { body, camera, views, woman, eyesOpen } = sitter;
   const order = layerOrder(body, camera);
-  const patches = order.flatMap((part) => {
-    if (part === 'trunk' || part === 'head') {
-      return part === 'trunk' ? trunk : head;
-    }
-    return drawLimbPart(sitter, part, order);
-  });
-  const shapes = withGlow(
-    patches.filter(({ d }) => d),
-    sitter,
-    glow,
-    mostCopies
-  );
+  const layers = new Array<Patch[]>(order.length);
+
+  const { clothes, neck } = drawTorso(sitter);
+  const { hairBehind, face, overFace } = drawHead(views.head, camera, woman, eyesOpen);
+  const facesAway = views.head.near.z < -0.45;
+  const behindNeck = facesAway ? [hairBehind, face] : [hairBehind];
+  layers[order.indexOf('trunk')] = clothes.concat(behindNeck, neck);
+  layers[order.indexOf('head')] = facesAway ? overFace : [face].concat(overFace);
+
+  for (const name of LIMB_NAMES) {
+    const upper = order.indexOf(LIMB_PARTS[name].upper);
+    const lower = order.indexOf(LIMB_PARTS[name].lower);
+    const draw = LIMBS[name].isArm ? drawArm : drawLeg;
+    const limb = draw(sitter, name, lower < upper);
+    layers[upper] = limb.upper;
+    layers[lower] = limb.lower;
+  }
+
+  const patches = joined(layers).filter(({ d }) => d);
+  const shapes = withGlow(patches, sitter, glow, mostCopies);
   return shapes.length > MOST_PATHS ? shapes.filter(({ isDetail }) => !isDetail) : shapes;
 }

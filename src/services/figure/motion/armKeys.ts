@@ -102,7 +102,8 @@ export function armHold(
   // The hand follows the forearm, which depends on where the hand puts the wrist.
   let limb = reach(kind, root.at, point, pole);
   let turn = limb.lower.turn;
-  for (let pass = 0; pass < 4; pass++) {
+  const passes = palm && fingers ? 1 : 4;
+  for (let pass = 0; pass < passes; pass++) {
     const forearm = rotate(limb.lower.turn, 0, -1, 0);
     const eased = add(forearm, rotate(turn, 0, -1, 0));
     turn = palm

@@ -1,14 +1,17 @@
 /** Her skeleton between two keys. A held limb stays put, and any other swings on an arc. */
-import { clearOfFloor, swing, withLooseEnd } from '../body/limbs';
+import { type Angles, clearOfFloor, swing, withLooseEnd } from '../body/limbs';
 import { turnBetween } from '../body/rotation';
 import {
-  LIMB_NAMES,
+  type Bone,
+  byLimb,
+  type Limb,
+  type LimbName,
   LIMBS,
   type PartSkeleton,
   type Skeleton,
   type Spine,
 } from '../body/skeleton';
-import { rootOf, shifted, spineOf, type Trunk } from '../body/trunk';
+import { limbless, rootOf, shifted, spineOf, type Trunk } from '../body/trunk';
 import { between, distance, subtract, vector } from '../body/vector';
 import { headroom, heldLimb, type Hold, type Holds, placingOrder } from './holds';
 import type { Key } from './keys';
@@ -106,25 +109,36 @@ function supportedSpine({ from, to, share }: Span, trunk: Trunk, holds: Holds): 
     bearsAlike(from.holds.rightLeg, to.holds.rightLeg);
   const kneels = holds.leftLeg?.knee ?? holds.rightLeg?.knee;
   const rise = headroom(spine, trunk, holds);
-  return shifted(spine, vector(0, staysTall || kneels ? rise : Math.min(0, rise), 0));
+  return staysTall || kneels || rise < 0 ? shifted(spine, vector(0, rise, 0)) : spine;
+}
+
+function anglesIn(span: Span, name: LimbName): Angles {
+  return blendNumbers(span, (key) => key.angles[name]);
+}
+
+function limbIn(
+  span: Span,
+  name: LimbName,
+  root: Bone,
+  body: PartSkeleton,
+  hold?: Hold
+): Limb {
+  const kind = LIMBS[name];
+  if (!hold) {
+    return clearOfFloor(kind, swing(kind, root, anglesIn(span, name)));
+  }
+  const held = heldLimb(name, root, hold, body);
+  const limb = hold.isLoose ? withLooseEnd(held, anglesIn(span, name)) : held;
+  return hold.knee ? clearOfFloor(kind, limb) : limb;
 }
 
 export function skeletonIn(span: Span): Skeleton {
+  const { from, to, share } = span;
   const trunk = blendNumbers(span, (key) => key.trunk);
-  const holds: Holds = {};
-  for (const name of LIMB_NAMES) {
-    holds[name] = blendHold(span.from.holds[name], span.to.holds[name], span.share);
-  }
-  const body: PartSkeleton = supportedSpine(span, trunk, holds);
+  const holds = byLimb((name) => blendHold(from.holds[name], to.holds[name], share));
+  const body = limbless(supportedSpine(span, trunk, holds), trunk);
   for (const name of placingOrder(holds.leftLeg?.anchor, holds.leftArm?.anchor)) {
-    const root = rootOf(name, body, trunk);
-    const angles = blendNumbers(span, (key) => key.angles[name]);
-    const hold = holds[name];
-    const limb = hold
-      ? heldLimb(name, root, hold, body)
-      : swing(LIMBS[name], root, angles);
-    const turned = hold?.isLoose ? withLooseEnd(limb, angles) : limb;
-    body[name] = hold && !hold.knee ? turned : clearOfFloor(LIMBS[name], turned);
+    body[name] = limbIn(span, name, rootOf(name, body, trunk), body, holds[name]);
   }
-  return { ...body, belly: trunk.belly, ribs: trunk.ribs, glow: trunk.glow } as Skeleton;
+  return body as Skeleton;
 }

@@ -2,7 +2,7 @@
 import type { Landmark } from '../../../types/figure';
 import { boneUnder, SITES } from '../body/landmarks';
 import { reach, withEnd } from '../body/limbs';
-import { about, compose, rotate, type Rotation } from '../body/rotation';
+import { pitched, rotate, type Rotation } from '../body/rotation';
 import {
   BALL,
   type Bone,
@@ -38,8 +38,11 @@ export interface Hold {
 export type Holds = Partial<Record<LimbName, Hold>>;
 
 function rocked({ at, turn, rock }: Hold): Bone {
+  if (!rock) {
+    return { at, turn };
+  }
   const { x, y, z } = rock > 0 ? BALL : HEEL;
-  const tipped = compose(turn, about(rock, 0, 0));
+  const tipped = pitched(turn, rock);
   return {
     at: subtract(pointOn({ at, turn }, x, y, z), rotate(tipped, x, y, z)),
     turn: tipped,
@@ -69,29 +72,35 @@ export function heldLimb(
   );
 }
 
+function slackOf(name: LimbName, spine: Spine, trunk: Trunk, hold?: Hold): number {
+  if (!hold?.isOnFloor) {
+    return Infinity;
+  }
+  const { upper, lower } = LIMBS[name];
+  const length = hold.knee ? upper : upper + lower - 0.02;
+  const { x, y, z } = subtract(
+    hold.knee ?? rocked(hold).at,
+    rootOf(name, spine, trunk).at
+  );
+  return y + Math.sqrt(Math.max(0, length * length - x * x - z * z));
+}
+
 /** How far her hips can rise before a foot or knee leaves the floor. */
 export function headroom(spine: Spine, trunk: Trunk, holds: Holds): number {
-  const rises = (['leftLeg', 'rightLeg'] as const).map((name) => {
-    const hold = holds[name];
-    if (!hold?.isOnFloor) {
-      return Infinity;
-    }
-    const { upper, lower } = LIMBS[name];
-    const length = hold.knee ? upper : upper + lower - 0.02;
-    const gap = subtract(hold.knee ?? rocked(hold).at, rootOf(name, spine, trunk).at);
-    return gap.y + Math.sqrt(Math.max(0, length ** 2 - gap.x ** 2 - gap.z ** 2));
-  });
-  return Math.min(...rises);
+  return Math.min(
+    slackOf('leftLeg', spine, trunk, holds.leftLeg),
+    slackOf('rightLeg', spine, trunk, holds.rightLeg)
+  );
 }
 
 /** Legs come before arms, and a limb that rests on its twin comes after it. */
 export function placingOrder(leftLegOn?: string, leftArmOn?: string): LimbName[] {
   const legs: LimbName[] = ['leftLeg', 'rightLeg'];
   const arms: LimbName[] = ['leftArm', 'rightArm'];
-  if (SITES[leftLegOn as Landmark]?.limb === 'rightLeg') {
+  if (leftLegOn && SITES[leftLegOn as Landmark]?.limb === 'rightLeg') {
     legs.reverse();
   }
-  if (SITES[leftArmOn as Landmark]?.limb === 'rightArm') {
+  if (leftArmOn && SITES[leftArmOn as Landmark]?.limb === 'rightArm') {
     arms.reverse();
   }
   return legs.concat(arms);

@@ -2,7 +2,7 @@
 import type { ArmPose, LegPose, Props } from '../../../types/figure';
 import { type Angles, anglesOf, clearOfFloor, swing } from '../body/limbs';
 import { type LimbName, LIMBS, type PartSkeleton, type Spine } from '../body/skeleton';
-import { rootOf, shifted, spineOf, type Trunk } from '../body/trunk';
+import { limbless, rootOf, shifted, spineOf, type Trunk } from '../body/trunk';
 import { clamp, fromPlace, subtract, vector, type Vector } from '../body/vector';
 import { armAngles, armHold } from './armKeys';
 import { isPlaced, type WholePose } from './changes';
@@ -21,14 +21,20 @@ export interface Key {
 const STANDING_HIPS = 87;
 
 function trunkOf(pose: WholePose, glow: number): Trunk {
-  const { hips, head, breath, leftShoulder, rightShoulder } = pose;
-  const bends = (['pelvis', 'waist', 'chest', 'head'] as const).flatMap((joint) => [
-    [`${joint}Bend`, pose[joint].bend ?? 0],
-    [`${joint}Lean`, pose[joint].lean ?? 0],
-    [`${joint}Turn`, pose[joint].turn ?? 0],
-  ]);
+  const { hips, pelvis, waist, chest, head, breath, leftShoulder, rightShoulder } = pose;
   return {
-    ...Object.fromEntries(bends),
+    pelvisBend: pelvis.bend ?? 0,
+    pelvisLean: pelvis.lean ?? 0,
+    pelvisTurn: pelvis.turn ?? 0,
+    waistBend: waist.bend ?? 0,
+    waistLean: waist.lean ?? 0,
+    waistTurn: waist.turn ?? 0,
+    chestBend: chest.bend ?? 0,
+    chestLean: chest.lean ?? 0,
+    chestTurn: chest.turn ?? 0,
+    headBend: head.bend ?? 0,
+    headLean: head.lean ?? 0,
+    headTurn: head.turn ?? 0,
     x: hips.x ?? 0,
     y: typeof hips.y === 'number' ? hips.y : STANDING_HIPS,
     z: hips.z ?? 0,
@@ -64,36 +70,30 @@ function settledSpine(pose: WholePose, trunk: Trunk): Spine {
   return shifted(spine, vector(0, rise, 0));
 }
 
-function keyWith(pose: WholePose, trunk: Trunk, props: Props): Key {
-  const body: PartSkeleton = settledSpine(pose, trunk);
-  const angles = {} as Key['angles'];
-  const holds: Holds = {};
-  for (const name of placingOrder(pose.leftLeg.on, pose.leftArm.on)) {
-    const kind = LIMBS[name];
-    const root = rootOf(name, body, trunk);
-    const written = pose[name];
-    if (isPlaced(written)) {
-      const hold = kind.isArm
-        ? armHold(written as ArmPose, kind, root, body, props)
-        : legHold(written as LegPose, kind, root, body);
-      const limb = heldLimb(name, root, hold, body);
-      holds[name] = hold;
-      angles[name] = anglesOf(kind, root, limb);
-      body[name] = limb;
-    } else {
-      angles[name] = kind.isArm
-        ? armAngles(written as ArmPose, kind, root)
-        : legAngles(written as LegPose, kind, root);
-      body[name] = clearOfFloor(kind, swing(kind, root, angles[name]));
-    }
+/** Puts a written limb on `body`, and notes its hold and angles in the key. */
+function placeLimb(
+  name: LimbName,
+  written: ArmPose | LegPose,
+  body: PartSkeleton,
+  { trunk, angles, holds }: Key,
+  props: Props
+): void {
+  const kind = LIMBS[name];
+  const root = rootOf(name, body, trunk);
+  if (isPlaced(written)) {
+    const hold = kind.isArm
+      ? armHold(written as ArmPose, kind, root, body, props)
+      : legHold(written as LegPose, kind, root, body);
+    const limb = heldLimb(name, root, hold, body);
+    holds[name] = hold;
+    angles[name] = anglesOf(kind, root, limb);
+    body[name] = limb;
+  } else {
+    angles[name] = kind.isArm
+      ? armAngles(written as ArmPose, kind, root)
+      : legAngles(written as LegPose, kind, root);
+    body[name] = clearOfFloor(kind, swing(kind, root, angles[name]));
   }
-  return {
-    trunk: { ...trunk, ...body.pelvis.at },
-    angles,
-    holds,
-    isTall: pose.hips.y === 'auto',
-    neckAt: pose.neckAt ? body.neck.at : undefined,
-  };
 }
 
 /** A shoulder rises by itself as its arm goes overhead. */
@@ -103,8 +103,24 @@ function naturalLift({ forward, out }: Angles): number {
 
 export function keyFor(pose: WholePose, glow: number, props: Props): Key {
   const trunk = trunkOf(pose, glow);
-  const { angles } = keyWith(pose, trunk, props);
-  trunk.leftLift += naturalLift(angles.leftArm);
-  trunk.rightLift += naturalLift(angles.rightArm);
-  return keyWith(pose, trunk, props);
+  const body = limbless(settledSpine(pose, trunk), trunk);
+  const key: Key = {
+    trunk: Object.assign(trunk, body.pelvis.at),
+    angles: {} as Key['angles'],
+    holds: {},
+    isTall: pose.hips.y === 'auto',
+    neckAt: pose.neckAt ? body.neck.at : undefined,
+  };
+  const names = placingOrder(pose.leftLeg.on, pose.leftArm.on);
+  names.forEach((name) => placeLimb(name, pose[name], body, key, props));
+
+  const left = naturalLift(key.angles.leftArm);
+  const right = naturalLift(key.angles.rightArm);
+  if (left || right) {
+    trunk.leftLift += left;
+    trunk.rightLift += right;
+    const arms = names.filter((name) => LIMBS[name].isArm);
+    arms.forEach((name) => placeLimb(name, pose[name], body, key, props));
+  }
+  return key;
 }

@@ -4,11 +4,11 @@ import { landmarkAt, landmarkFacing } from '../body/landmarks';
 import { type Angles, reach, swing } from '../body/limbs';
 import {
   about,
-  compose,
   fromAxes,
   relative,
   rotate,
   type Rotation,
+  turned,
 } from '../body/rotation';
 import {
   ANKLE_HEIGHT,
@@ -46,7 +46,7 @@ function footTurn(leg: LegPose, shin: Rotation, side: Sign): Rotation {
     const up = scale(squareTo(fromDirection(leg.sole, side), toes), -1);
     return fromAxes(cross(up, toes), up);
   }
-  return compose(shin, about(leg.point ?? 0, (leg.sway ?? 0) * side, 0));
+  return turned(shin, leg.point ?? 0, (leg.sway ?? 0) * side, 0);
 }
 
 /** Unless told otherwise, a knee bends about the line through both hips. */

@@ -34,17 +34,18 @@ export function trackFor(
   props: Props
 ): Track {
   const start = changed(changed(EMPTY_POSE, base.pose), scene.start ?? {});
+  const startKey = keyFor(start, RESTING_GLOW, props);
   let pose = start;
   const passages = scene.steps.map((step, index) => {
     const { waypoints, laps } = waypointsOf(step);
     const glow = laps || index + 2 >= scene.keyStep ? 1 : 0.6;
     const lap = waypoints.map((waypoint) => {
       pose = waypoint === 'start' ? start : changed(pose, waypoint);
-      return keyFor(pose, pose === start ? RESTING_GLOW : glow, props);
+      return pose === start ? startKey : keyFor(pose, glow, props);
     });
     return { keys: Array.from({ length: laps || 1 }, () => lap).flat(), laps };
   });
-  return [{ keys: [keyFor(start, RESTING_GLOW, props)], laps: 0 }, ...passages];
+  return [{ keys: [startKey], laps: 0 }, ...passages];
 }
 
 /** Where a step sets out from. Later rounds carry on from the end of the last step. */

@@ -13,9 +13,9 @@ import {
   vector,
   type Vector,
 } from '../body/vector';
-import { type Camera, project } from '../drawing/camera';
+import type { Camera } from '../drawing/camera';
 import { ARROW } from '../drawing/colour';
-import { beside, type Disc, heading } from '../drawing/outlines';
+import { beside, boxAround, disc, type Disc, heading } from '../drawing/outlines';
 import { open, type Point, straight, UNITS } from '../drawing/path';
 
 const POINTS = 12;
@@ -87,6 +87,11 @@ function arcAlong(path: Vector[], bow = 0, length = lengthOf(path)): Vector[] {
   return arc;
 }
 
+/** Twelfths of a turn from straight ahead, the nearest first. */
+const SHIFT_ANGLES = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6].map(
+  (twelfths) => (twelfths * Math.PI) / 6
+);
+
 /** The shortest shift that clears everything, leaning away from `middle`. */
 function clearShift(
   path: Vector[],
@@ -98,32 +103,37 @@ function clearShift(
   const away = heading(middle, centreOf(path));
   const probes = path.filter((_, index) => index % 2 || !index);
   const lowest = Math.max(...path.map(({ y }) => y));
-  function blocks({ x, y, radius }: Disc, shift: Point): boolean {
+  const { left, top, right, bottom } = boxAround(
+    probes.map((one) => disc(one, clearance))
+  );
+  function blocks(obstacle: Disc, shift: Point): boolean {
+    const { radius } = obstacle;
+    const x = obstacle.x - shift.x;
+    const y = obstacle.y - shift.y;
+    if (
+      y - radius > bottom ||
+      y + radius < top ||
+      x - radius > right ||
+      x + radius < left
+    ) {
+      return false;
+    }
     return probes.some(
-      (probe) =>
-        (probe.x + shift.x - x) ** 2 + (probe.y + shift.y - y) ** 2 <
-        (radius + clearance) ** 2
+      (probe) => Math.hypot(probe.x - x, probe.y - y) < radius + clearance
     );
   }
-  // Whatever blocked a direction before most likely blocks it still.
-  const blockers = new Map<number, Disc | undefined>();
+  // Whatever blocked a way before most likely blocks it still.
+  const tries: { way: Point; blocker?: Disc }[] = SHIFT_ANGLES.map((angle) => ({
+    way: beside({ x: 0, y: 0 }, away, Math.cos(angle), Math.sin(angle)),
+  }));
   for (let length = 0; length < 70; length += 2) {
-    for (const turn of [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6]) {
-      const angle = (turn * Math.PI) / 6;
-      const shift = beside(
-        { x: 0, y: 0 },
-        away,
-        Math.cos(angle) * length,
-        Math.sin(angle) * length
-      );
-      const before = blockers.get(turn);
-      if (lowest + shift.y < floor && !(before && blocks(before, shift))) {
-        blockers.set(
-          turn,
-          obstacles.find((one) => blocks(one, shift))
-        );
-        if (!blockers.get(turn)) {
-          return vector(shift.x, shift.y, 0);
+    for (const attempt of tries) {
+      const { way, blocker = tries[0].blocker } = attempt;
+      const shift = { x: way.x * length, y: way.y * length, z: 0 };
+      if (lowest + shift.y < floor && !(blocker && blocks(blocker, shift))) {
+        attempt.blocker = obstacles.find((one) => blocks(one, shift));
+        if (!attempt.blocker) {
+          return shift;
         }
       }
     }
@@ -139,7 +149,10 @@ export function arrowPath(
   obstacles: Disc[],
   size: number
 ): Vector[] {
-  const flat = (point: Vector): Vector => ({ ...project(camera, point), z: 0 });
+  function flat(point: Vector): Vector {
+    const { x, y } = camera.project(point);
+    return { x, y, z: 0 };
+  }
   const last = bodies[bodies.length - 1];
   const end = landmarkAt(last, arrow.follow);
   const side = arrow.follow.startsWith('right') ? -1 : 1;

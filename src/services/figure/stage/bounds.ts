@@ -1,36 +1,32 @@
-/** Boxes round parts of the picture. */
+/** The room that she takes up. */
 import { ball, type Ball, bulkOf } from '../body/bulk';
 import { pointOn, type Skeleton } from '../body/skeleton';
-import { type Camera, project } from '../drawing/camera';
-import { disc, type Disc } from '../drawing/outlines';
-
-export interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
-
-export function boxAround(discs: Disc[]): Box {
-  return {
-    left: Math.min(...discs.map(({ x, radius }) => x - radius)),
-    top: Math.min(...discs.map(({ y, radius }) => y - radius)),
-    right: Math.max(...discs.map(({ x, radius }) => x + radius)),
-    bottom: Math.max(...discs.map(({ y, radius }) => y + radius)),
-  };
-}
+import type { Camera } from '../drawing/camera';
+import type { Disc } from '../drawing/outlines';
+import { joined } from '../lists';
 
 /** Room for the fullest of the hairstyles. */
 export const hairBall = ({ head }: Skeleton): Ball => ball(pointOn(head, 0, 16.5, -6), 8);
 
-export function allBalls(body: Skeleton): Ball[] {
+function ballsOf(body: Skeleton): Ball[] {
   const joints = [
-    ...[body.leftArm, body.rightArm].map(({ upper }) => ball(upper.at, 5)),
-    ...[body.leftLeg, body.rightLeg].map(({ upper }) => ball(upper.at, 9.5)),
+    ball(body.leftArm.upper.at, 5),
+    ball(body.rightArm.upper.at, 5),
+    ball(body.leftLeg.upper.at, 9.5),
+    ball(body.rightLeg.upper.at, 9.5),
   ];
-  return [...Object.values(bulkOf(body)).flat(), ...joints, hairBall(body)];
+  return joined(Object.values(bulkOf(body))).concat(joints, [hairBall(body)]);
+}
+
+/** The scenery, the arrows and the crop all ask about the same bodies. */
+const BALLS = new WeakMap<Skeleton, Ball[]>();
+
+export function allBalls(body: Skeleton): Ball[] {
+  const balls = BALLS.get(body) ?? ballsOf(body);
+  BALLS.set(body, balls);
+  return balls;
 }
 
 export function flattened(camera: Camera, balls: Ball[]): Disc[] {
-  return balls.map((one) => disc(project(camera, one), one.radius));
+  return balls.map((one) => camera.project(one, one.radius));
 }

@@ -4,10 +4,11 @@ import { ball, type Ball, bulkOf } from '../body/bulk';
 import { CHAIR } from '../body/furniture';
 import type { Skeleton } from '../body/skeleton';
 import { dot, subtract, unit } from '../body/vector';
-import { type Camera, project } from '../drawing/camera';
-import type { Disc } from '../drawing/outlines';
+import type { Camera } from '../drawing/camera';
+import { type Box, boxAround, type Disc } from '../drawing/outlines';
 import type { Point } from '../drawing/path';
-import { allBalls, type Box, boxAround, flattened, hairBall } from './bounds';
+import { joined } from '../lists';
+import { allBalls, flattened, hairBall } from './bounds';
 
 interface Framing {
   box: Box;
@@ -18,25 +19,31 @@ interface Framing {
 const MARGIN = 0.05;
 const HIPS_AND_SEAT = 16;
 
+function aboveWaist(body: Skeleton): Ball[] {
+  const up = unit(subtract(body.chest.at, body.waist.at));
+  const least = dot(body.waist.at, up) + 6;
+  return allBalls(body).filter((one) => dot(one, up) > least);
+}
+
 /** What each crop must show. */
 export function subjectOf(body: Skeleton, crop: Crop): Ball[] {
-  const bulk = bulkOf(body);
-  const head = [...bulk.head, hairBall(body), ...bulk.trunk.slice(-1)];
-  const shins = [...bulk['leftLeg.lower'], ...bulk['rightLeg.lower']];
-  const up = unit(subtract(body.chest.at, body.waist.at));
+  const { pelvis, waist, chest } = body;
   switch (crop) {
-    case 'neck':
-      return [...head, ball(body.chest.at, 0)];
+    case 'whole':
+      return allBalls(body);
     case 'upper':
-      return [
-        ball(body.waist.at, 3),
-        ...allBalls(body).filter((one) => dot(subtract(one, body.waist.at), up) > 6),
-      ];
+      return [...aboveWaist(body), ball(waist.at, 3)];
     case 'lap':
       return [
-        ball(body.pelvis.at, HIPS_AND_SEAT),
-        ...allBalls(body).filter(({ y, radius }) => y + radius > body.pelvis.at.y - 5),
+        ...allBalls(body).filter(({ y, radius }) => y + radius > pelvis.at.y - 5),
+        ball(pelvis.at, HIPS_AND_SEAT),
       ];
+  }
+  const bulk = bulkOf(body);
+  const shins = [...bulk['leftLeg.lower'], ...bulk['rightLeg.lower']];
+  switch (crop) {
+    case 'neck':
+      return [...bulk.head, hairBall(body), ...bulk.trunk.slice(-1), ball(chest.at, 0)];
     case 'legs':
       return [
         ...shins,
@@ -46,8 +53,6 @@ export function subjectOf(body: Skeleton, crop: Crop): Ball[] {
       ];
     case 'feet':
       return shins.map((one) => ball(one, one.radius + 4));
-    case 'whole':
-      return allBalls(body);
   }
 }
 
@@ -68,7 +73,7 @@ function padded({ left, top, right, bottom }: Box): Box {
 }
 
 function subjectBox(crop: Crop, camera: Camera, bodies: Skeleton[], others: Disc[]): Box {
-  const balls = bodies.flatMap((body) => subjectOf(body, crop));
+  const balls = joined(bodies.map((body) => subjectOf(body, crop)));
   return boxAround([...flattened(camera, balls), ...others]);
 }
 
@@ -80,7 +85,7 @@ export function stageBox(
   arrows: Disc[],
   props: Disc[]
 ): Box {
-  const hips = project(camera, bodies[0].pelvis.at);
+  const hips = camera.project(bodies[0].pelvis.at);
   const shown = props.filter(
     ({ y }) => crop === 'whole' || (crop === 'lap' && y < hips.y)
   );
@@ -120,7 +125,7 @@ export function stillFraming(
   }
   const subject = subjectBox(crop, camera, [body], arrows);
   if (crop === 'feet' && body.pelvis.at.y < CHAIR.seat + HIPS_AND_SEAT) {
-    return cornerFraming(subject, boxAround(everything), project(camera, body.pelvis.at));
+    return cornerFraming(subject, boxAround(everything), camera.project(body.pelvis.at));
   }
   const cutEdge = edgeCut(subject, boxAround([...her, ...arrows]));
   const outwards = cutEdge === 'bottom' || cutEdge === 'right' ? 1 : -1;
@@ -128,7 +133,7 @@ export function stillFraming(
   // Feet hang from the top of a thumbnail, so they need her whole legs to fill it.
   const cut =
     cutEdge === 'top'
-      ? Math.min(subject.top, project(camera, body.waist.at).y) - 3
+      ? Math.min(subject.top, camera.project(body.waist.at).y) - 3
       : subject[cutEdge] + 4 * outwards;
   const shown = everything.filter((one) => (one[axis] - cut) * outwards < one.radius);
   return { box: { ...padded(boxAround(shown)), [cutEdge]: cut }, cutEdge };

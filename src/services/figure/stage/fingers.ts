@@ -2,13 +2,14 @@
 import type { Props, Shape } from '../../../types/figure';
 import { CHAIR, chairBone } from '../body/furniture';
 import { unrotate } from '../body/rotation';
-import { pointOn, type Skeleton } from '../body/skeleton';
+import { pointAlong, type Skeleton } from '../body/skeleton';
 import { distance, subtract, vector } from '../body/vector';
-import { type Camera, seen, viewOf } from '../drawing/camera';
+import type { Camera } from '../drawing/camera';
 import type { Material } from '../drawing/colour';
-import { disc, strand } from '../drawing/outlines';
+import { strand } from '../drawing/outlines';
 import { open } from '../drawing/path';
 import { edged } from '../drawing/sitter';
+import { viewOf } from '../drawing/views';
 
 const FINGERS = [
   { across: -2.7, drop: 2.6 },
@@ -29,7 +30,7 @@ export function fingersOnRail(
   const view = viewOf(camera, chair);
   return (['leftArm', 'rightArm'] as const).flatMap((name) => {
     const palms = bodies.map((body) =>
-      unrotate(chair.turn, subtract(pointOn(body[name].end, 0, -5.5, 0), chair.at))
+      unrotate(chair.turn, subtract(pointAlong(body[name].end, -5.5), chair.at))
     );
     const grip = vector(palms[0].x, CHAIR.top, CHAIR.backZ);
     if (palms.some((palm) => distance(palm, grip) > GRIP_RANGE)) {
@@ -38,9 +39,7 @@ export function fingersOnRail(
     const fingers = FINGERS.map(({ across, drop }) =>
       open(
         strand(
-          [1.5, -drop].map((up) =>
-            disc(seen(view, grip.x + across, grip.y + up, grip.z + 3), 0.9)
-          )
+          [1.5, -drop].map((up) => view.at(grip.x + across, grip.y + up, grip.z + 3, 0.9))
         )
       )
     );

@@ -2,14 +2,15 @@
 import type { Place, Props, Shape } from '../../../types/figure';
 import { ball, type Ball } from '../body/bulk';
 import { CHAIR, chairBone, pointOnWall, towardWall, type Wall } from '../body/furniture';
-import type { Skeleton } from '../body/skeleton';
+import { pointOn, type Skeleton } from '../body/skeleton';
 import { add, between, clamp, dot, subtract, vector, type Vector } from '../body/vector';
 import { unrotate } from '../body/rotation';
-import { type Camera, project, seen, viewOf } from '../drawing/camera';
+import type { Camera } from '../drawing/camera';
 import { MAT, type Material, ROOM, WOOD } from '../drawing/colour';
-import { circle, disc, type Disc } from '../drawing/outlines';
+import { boxAround, circle, disc, type Disc } from '../drawing/outlines';
 import { closed, type Point, straight, UNITS } from '../drawing/path';
-import { allBalls, boxAround, flattened } from './bounds';
+import { joined } from '../lists';
+import { allBalls } from './bounds';
 import { fingersOnRail } from './fingers';
 
 export interface Scenery {
@@ -26,11 +27,14 @@ function slab(d: string, colour: string, thickness: number): Shape {
 
 const polygon = (points: Point[]): string => `${straight(points)}z`;
 
-function shadow(camera: Camera, standing: Disc[]): Scenery {
-  const { left, right, top, bottom } = boxAround(standing);
+function shadow(camera: Camera, balls: Ball[], chairFeet: Disc[] = []): Scenery {
+  const footprints = balls
+    .filter(({ y }) => y < 8)
+    .map(({ x, z }) => camera.project({ x, y: 0, z }));
+  const { left, right, top, bottom } = boxAround(chairFeet.concat(footprints));
   const halfWidth = (right - left) * 0.53 + 7;
   const halfHeight = Math.max((bottom - top) * 0.62 + 2, halfWidth * camera.near.y * 0.7);
-  const points = circle({ x: 0, y: 0 }, 1).map(({ x, y }) => ({
+  const points = circle({ x: 0, y: 0, radius: 1 }).map(({ x, y }) => ({
     x: (left + right) / 2 + x * halfWidth,
     y: (top + bottom) / 2 + y * halfHeight,
   }));
@@ -58,7 +62,7 @@ function mat(camera: Camera, balls: Ball[], hips: Vector, wall?: Wall): Scenery 
     vector(right, 0, plan.top),
     vector(right, 0, front),
     vector(left, 0, front),
-  ].map((corner) => project(camera, corner));
+  ].map((corner) => camera.project(corner));
   const underside = corners.map(({ x, y }) => ({ x, y: y + 1.2 }));
   return {
     behind: [slab(polygon(underside), MAT.edge, 3), slab(polygon(corners), MAT.top, 3)],
@@ -79,7 +83,7 @@ function wallPanel(camera: Camera, wall: Wall, balls: Ball[]): Scenery {
   const [far, near] = ends.sort((a, b) => dot(subtract(a, b), camera.near));
   function upright(from: Vector, to: Vector, top: number): Vector[] {
     return [from, to, { ...to, y: top }, { ...from, y: top }].map((corner) =>
-      project(camera, corner)
+      camera.project(corner)
     );
   }
   const panel = upright(far, near, height);
@@ -101,11 +105,10 @@ function chair(
   hips: Vector
 ): Scenery & { feet: Disc[]; hidesHer: boolean } {
   const bone = chairBone(props);
-  const view = viewOf(camera, bone);
   const { seat, top, backZ } = CHAIR;
   const half = CHAIR.half - 2;
   const at = (...places: Place[]): Vector[] =>
-    places.map((place) => seen(view, ...place));
+    places.map((place) => camera.project(pointOn(bone, ...place)));
   const sides = [half, -half];
   const legs = sides.flatMap((x) =>
     sides.map((z) => at([x * 1.05, 1, z * 1.12], [x * 0.94, seat - 3, z * 0.94]))
@@ -136,16 +139,18 @@ function chair(
   ];
   // The chair's back hides her only when it stands squarely between her and the viewer.
   const isBehindChair = unrotate(bone.turn, subtract(hips, bone.at)).z < backZ;
-  const isHidden = view.near.z * (isBehindChair ? 1 : -1) > 0.55;
+  const isHidden = unrotate(bone.turn, camera.near).z * (isBehindChair ? 1 : -1) > 0.55;
   const inFront = isHidden ? [...back, ...(isBehindChair ? base : base.slice(0, 1))] : [];
-  const tuckedFoot = balls.find((one) => {
-    const { x, y, z } = unrotate(bone.turn, subtract(one, bone.at));
-    return y < seat / 2 && Math.max(Math.abs(x), Math.abs(z)) < half;
-  });
+  const tuckedFoot = balls
+    .filter(({ y }) => y < seat / 2)
+    .find((one) => {
+      const { x, z } = unrotate(bone.turn, subtract(one, bone.at));
+      return Math.max(Math.abs(x), Math.abs(z)) < half;
+    });
   if (tuckedFoot && !isHidden) {
     // They stop short of the seat, where a hand may lie over them.
     const nearLegs = legs
-      .filter(([foot]) => foot.z > project(camera, tuckedFoot).z)
+      .filter(([foot]) => foot.z > camera.project(tuckedFoot).z)
       .map(([foot, head]) => straight([foot, between(foot, head, 0.8)]));
     inFront.push(slab(nearLegs.join(''), WOOD.dark, 3));
   }
@@ -164,25 +169,20 @@ export function sceneryFor(
   bodies: Skeleton[],
   skin?: Material
 ): Scenery {
-  const balls = bodies.flatMap(allBalls);
+  const balls = joined(bodies.map(allBalls));
   const hips = bodies[0].pelvis.at;
   const seat = props.chair && chair(camera, props, balls, hips);
-  const footprints = balls
-    .filter(({ y }) => y < 8)
-    .map((one) => ({ ...one, y: 0, radius: 0 }));
   const pieces = [
     ...(props.wall ? [wallPanel(camera, props.wall, balls)] : []),
-    props.mat
-      ? mat(camera, balls, hips, props.wall)
-      : shadow(camera, [...flattened(camera, footprints), ...(seat?.feet ?? [])]),
+    props.mat ? mat(camera, balls, hips, props.wall) : shadow(camera, balls, seat?.feet),
     ...(seat ? [seat] : []),
   ];
   return {
-    behind: pieces.flatMap(({ behind }) => behind),
+    behind: joined(pieces.map(({ behind }) => behind)),
     inFront: [
-      ...pieces.flatMap(({ inFront }) => inFront),
+      ...joined(pieces.map(({ inFront }) => inFront)),
       ...(skin && seat?.hidesHer ? fingersOnRail(props, camera, bodies, skin) : []),
     ],
-    extent: pieces.flatMap(({ extent }) => extent),
+    extent: joined(pieces.map(({ extent }) => extent)),
   };
 }
