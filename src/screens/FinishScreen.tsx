@@ -7,10 +7,11 @@ import type { ScrollView } from 'react-native';
 import { FeelingScale } from '../components/player/FeelingScale';
 import { FinishSummary } from '../components/player/FinishSummary';
 import { NoteField, type NoteForm } from '../components/player/NoteField';
+import { useOnLeaving } from '../components/player/useOnLeaving';
 import { AppText, Button, Screen } from '../components/ui';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { rateSession } from '../store/playing';
+import { keepNote, rateSession } from '../store/playing';
 import { selectSession } from '../store/selectors/sessions';
 import type { ScreenProps } from '../types/routes';
 
@@ -20,20 +21,26 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
   const dispatch = useAppDispatch();
   const session = useAppSelector((state) => selectSession(state, sessionId));
   const scroll = useRef<ScrollView>(null);
-  const { control, handleSubmit, formState } = useForm<NoteForm>({
+  const { control, handleSubmit, getValues, formState } = useForm<NoteForm>({
     defaultValues: { note: '' },
     mode: 'onChange',
   });
-  const release = useLeaveGuard(formState.isDirty, {
+  const tooLong = formState.errors.note !== undefined;
+  useLeaveGuard(tooLong, {
     title: t('player.finish.leave.title'),
     message: t('player.finish.leave.message'),
     confirmLabel: t('player.finish.leave.confirm'),
     destructive: true,
   });
 
+  useOnLeaving(() => {
+    if (!tooLong) {
+      dispatch(keepNote(sessionId, getValues('note')));
+    }
+  });
+
   const save = handleSubmit(({ note }) => {
-    dispatch(rateSession(sessionId, { note: note.trim() || null }));
-    release();
+    dispatch(keepNote(sessionId, note));
     navigation.popTo('Tabs', { screen: 'History' });
   });
 

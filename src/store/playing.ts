@@ -52,3 +52,14 @@ export const rateSession =
       dispatch(sessionRated({ id, feeling, note, ...changes, at: timestamp(clock) }));
     }
   };
+
+/** Stores her note at once, as the app may be about to close. */
+export const keepNote =
+  (id: string, typed: string): AppThunk =>
+  (dispatch, getState) => {
+    const note = typed.trim() || null;
+    if (note !== selectSession(getState(), id)?.note) {
+      dispatch(rateSession(id, { note }));
+      void dispatch(saveNow());
+    }
+  };

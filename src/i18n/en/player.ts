@@ -72,7 +72,7 @@ export const player = {
     feeling: 'How do you feel?',
     leave: {
       title: 'Leave without your note?',
-      message: 'Your session is saved, but the note you typed is not.',
+      message: 'Your session is saved, but the note is too long to keep.',
       confirm: 'Discard note',
     },
     note: 'Note (optional)',
