@@ -35,9 +35,10 @@ async function reachFinish(phone) {
   await phone.page.clock.resume();
 }
 
-async function skipTo(phone, locator) {
+async function skipTo(phone, locator, atEachTurn?) {
   const shown = () => phone.page.locator('body').innerText();
   while (!(await locator.isVisible())) {
+    await atEachTurn?.();
     const before = await shown();
     await phone.tap('Skip');
     await expect.poll(shown).not.toBe(before);
@@ -249,6 +250,40 @@ test('a note that is too long is refused and kept, and one of 280 is saved', asy
   await phone.tap(/, Completed$/);
   await expect(phone.text('🧘‍♀️'.repeat(280))).toBeVisible();
 });
+
+test('a note is kept when she leaves the app and it is killed', async ({ phone }) => {
+  await reachFinish(phone);
+  await phone.control('Note (optional)', 'textbox').fill('Left hip felt freer');
+  await phone.flip({ background: true });
+  const saved = async () => JSON.stringify((await loadData(storageOf(phone.page))).state);
+  await expect.poll(saved).toContain('Left hip felt freer');
+  await phone.reopen();
+  await phone.openTab('History');
+  await phone.tap(/, Completed$/);
+  await expect(phone.text('Left hip felt freer')).toBeVisible();
+});
+
+for (const [width, height] of [
+  [320, 568],
+  [375, 667],
+  [844, 390],
+]) {
+  test(`at ${width} x ${height}, every caution is in view before its movement`, async ({
+    phone,
+  }) => {
+    await openAndStart(phone);
+    await phone.page.setViewportSize({ width, height });
+    const caution = phone.text('Take care:').locator('..');
+    const seen = [];
+    await skipTo(phone, phone.text(/^(\d+) of \1 ·/), async () => {
+      if (await caution.isVisible()) {
+        await expect(caution).toBeInViewport({ ratio: 1 });
+        seen.push(await caution.innerText());
+      }
+    });
+    expect(seen).not.toEqual([]);
+  });
+}
 
 test('two quick taps on Start start one session', async ({ phone }) => {
   await phone.openToday();

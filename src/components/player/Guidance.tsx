@@ -1,9 +1,14 @@
 /** What there is to read: the steps, the caution in a rest, and more help when paused. */
+import compact from 'lodash-es/compact';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { currentPhase, isAtFirstReps } from '../../services/player/display';
+import {
+  currentPhase,
+  isAtFirstChair,
+  isAtFirstReps,
+} from '../../services/player/display';
 import { spacing } from '../../theme';
 import { HandsFreeSwitch } from './HandsFreeSwitch';
 import { Steps } from './Steps';
@@ -22,9 +27,23 @@ export function Guidance({ tight }: { tight: boolean }): ReactElement {
   const phase = usePlayerValue(currentPhase);
   const turnIndex = usePlayerValue((state) => state.progress.turnIndex);
   const atFirstReps = usePlayerValue(isAtFirstReps);
+  const atFirstChair = usePlayerValue(isAtFirstChair);
   // As it was on opening, so that the switch does not vanish under her finger.
   const [wasHandsFree] = useState(usePreference('handsFree')[0]);
-  const warning = paused || phase === 'gap' ? caution?.written : undefined;
+  // With little room a caution is short and comes first, so that it needs no scrolling.
+  const brief = tight && !paused;
+  const care = compact([
+    brief ? caution?.spoken : caution?.written,
+    atFirstChair && t('movement.steadyChair'),
+  ]).join(' ');
+  const warning = care !== '' && (paused || phase === 'gap') && (
+    <Tip
+      label={t('player.help.caution')}
+      text={care}
+      color="accent"
+      maxScale={brief ? 1.1 : undefined}
+    />
+  );
   return (
     <ScrollView
       // Back to the top whenever there is something new to read.
@@ -32,6 +51,7 @@ export function Guidance({ tight }: { tight: boolean }): ReactElement {
       tabIndex={0}
       contentContainerStyle={styles.content}
     >
+      {brief && warning}
       <WellnessNotice tight={tight} />
       {paused && (
         <>
@@ -40,10 +60,10 @@ export function Guidance({ tight }: { tight: boolean }): ReactElement {
         </>
       )}
       <Steps
-        currentOnly={tight && !paused}
+        currentOnly={brief}
         most={warning && !paused ? STEPS_BESIDE_A_CAUTION : undefined}
       />
-      {warning && <Tip label={t('player.help.caution')} text={warning} color="accent" />}
+      {!brief && warning}
       {!wasHandsFree && (atFirstReps || phase === 'waiting') && <HandsFreeSwitch />}
     </ScrollView>
   );

@@ -8,12 +8,13 @@ interface Props {
   label: string;
   text: string;
   color?: ColorName;
+  maxScale?: number;
 }
 
-export function Tip({ label, text, color }: Props): ReactElement {
+export function Tip({ label, text, color, maxScale }: Props): ReactElement {
   return (
-    <AppText variant="caption">
-      <AppText variant="label" color={color}>
+    <AppText variant="caption" maxScale={maxScale}>
+      <AppText variant="label" color={color} maxScale={maxScale}>
         {label}
       </AppText>{' '}
       {text}

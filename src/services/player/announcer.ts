@@ -10,8 +10,9 @@ import {
   withoutStale,
 } from './cues';
 import { currentPhase, isSwitching } from './display';
-import { type PlayerState, turnOf } from './machine';
+import type { PlayerState } from './machine';
 import { SECOND } from './progress';
+import type { Turn } from './timeline';
 
 export type CueDevice = Pick<
   Device,
@@ -26,8 +27,8 @@ export interface Listener {
 type Voice = 'speech' | 'screenReader';
 
 interface Announcer {
-  /** To be called on every tick while the Player runs. */
-  follow(state: PlayerState): void;
+  /** To be called on every tick while the Player runs. Returns a cue that it has just begun. */
+  follow(state: PlayerState): Cue | undefined;
   /** The phase has been made longer: what is still to come moves with its end. */
   replan(state: PlayerState): void;
   /** Falls silent and forgets the phase, so that the next one is introduced afresh. */
@@ -46,7 +47,8 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
   const { clock, speech, chimes, haptics, screenReader } = device;
   let place: string | null = null;
   let coming: Cue[] | null = null;
-  let saying: { until: number; through: Voice; cautionOf?: string } | null = null;
+  let saying: { until: number; through: Voice; cue: Cue } | null = null;
+  const introductions: Turn[] = [];
 
   function voice(): Voice | null {
     if (listener.preferences().sound !== 'voice') {
@@ -66,7 +68,8 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
     }
   }
 
-  function say(text: string, cautionOf?: string): void {
+  function say(cue: Cue): void {
+    const { text } = cue;
     const through = voice();
     if (through === 'speech') {
       speech.speak(text);
@@ -74,7 +77,7 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
       screenReader.announce(text);
     }
     const until = clock.monotonic() + speakingSeconds(text) * SECOND;
-    saying = through && { until, through, cautionOf };
+    saying = through && { until, through, cue };
   }
 
   function cutOff(): void {
@@ -82,20 +85,27 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
     saying = null;
   }
 
-  /** A caution counts as heard only once it has been said to its end. */
+  /** A cue counts as heard only once it has been said to its end. */
   function settleVoice(): void {
     if (saying && saying.through !== voice()) {
       cutOff();
     } else if (saying && saying.until <= clock.monotonic()) {
-      if (saying.cautionOf) {
-        listener.cautionHeard(saying.cautionOf);
+      const { cautionOf, introduces } = saying.cue;
+      if (cautionOf) {
+        listener.cautionHeard(cautionOf);
+      }
+      if (introduces) {
+        introductions.push(introduces);
       }
       saying = null;
     }
   }
 
   const plan = ({ timeline, progress }: PlayerState): Cue[] =>
-    planCues(timeline, progress, listener.preferences().cautionsMet);
+    planCues(timeline, progress, {
+      cautions: listener.preferences().cautionsMet,
+      introductions,
+    });
 
   return {
     follow(state) {
@@ -108,16 +118,16 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
       }
       settleVoice();
       if (saying || !voice()) {
-        return;
+        return undefined;
       }
       // Planned only once the voice is free, so that the words fit the time really left.
       const now = secondsIntoPhase(timeline, progress);
       coming = withoutStale(coming ?? plan(state), now);
-      const [next] = coming;
-      if (next && next.at <= now) {
-        coming.shift();
-        say(next.text, next.hasCaution ? turnOf(state).movement.id : undefined);
+      const due = coming[0]?.at <= now ? coming.shift() : undefined;
+      if (due) {
+        say(due);
       }
+      return due;
     },
     replan(state) {
       const now = secondsIntoPhase(state.timeline, state.progress);
@@ -130,7 +140,7 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
     finish() {
       place = null;
       mark('finish');
-      say(i18n.t('voice.finished'));
+      say({ at: 0, text: i18n.t('voice.finished') });
     },
   };
 }

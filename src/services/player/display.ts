@@ -5,7 +5,7 @@ import type { Movement } from '../../types/movement';
 import { cycleSeconds, stepAt } from '../figure/beats';
 import { type PlayerState, turnOf } from './machine';
 import { type Phase, phaseOf, SECOND, secondsLeft, workLength } from './progress';
-import type { Turn } from './timeline';
+import { type Turn, usesChair } from './timeline';
 
 export const currentPhase = ({ progress, timeline }: PlayerState): Phase =>
   phaseOf(progress, timeline);
@@ -74,6 +74,11 @@ export function itemShare(state: PlayerState): number {
 export const isAtFirstReps = (state: PlayerState): boolean =>
   turnOf(state).item ===
   state.timeline.find(({ item }) => item.targetType === 'reps')?.item;
+
+/** The first that she does, which is not the routine's first if she skipped that. */
+export const isAtFirstChair = (state: PlayerState): boolean =>
+  usesChair(turnOf(state)) &&
+  !state.progress.done.some((index) => usesChair(state.timeline[index]));
 
 export const nextMovement = (state: PlayerState): Movement | undefined =>
   state.timeline.find(({ itemIndex }) => itemIndex > turnOf(state).itemIndex)?.movement;

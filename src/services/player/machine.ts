@@ -116,6 +116,20 @@ export function advance(
   return current;
 }
 
+/** Lengthens the gap, by whole seconds, until this many are left of it. */
+export function withGapFor(state: PlayerState, seconds: number): PlayerState {
+  const { gap } = state.progress;
+  const lacking = Math.ceil(seconds) - Math.round(gap.left / SECOND);
+  return lacking > 0 ? withLongerGap(state, lacking * SECOND) : state;
+}
+
+function withLongerGap(state: PlayerState, extra: number): PlayerState {
+  const { gap } = state.progress;
+  return change(state, {
+    gap: { ...gap, length: gap.length + extra, left: gap.left + extra },
+  });
+}
+
 function leadIn(state: PlayerState): PlayerState {
   const { gap, worked } = state.progress;
   if (isWaiting(state)) {
@@ -159,9 +173,7 @@ const COMMANDS = {
     const { gap, added } = state.progress;
     const extra = EXTRA_SECONDS * SECOND;
     if (gap.left > 0) {
-      return change(state, {
-        gap: { ...gap, length: gap.length + extra, left: gap.left + extra },
-      });
+      return withLongerGap(state, extra);
     }
     return isReps(state) ? state : change(state, { added: added + extra });
   },

@@ -5,6 +5,7 @@ import type { ItemPlan } from '../../types/records';
 import { createSignal } from '../signal';
 import { timestamp } from '../time/clock';
 import { createAnnouncer, type CueDevice, type Listener } from './announcer';
+import { speakingSeconds } from './cues';
 import {
   advance,
   type Command,
@@ -12,6 +13,7 @@ import {
   obey,
   type PlayerState,
   turnOf,
+  withGapFor,
   withItemSwapped,
 } from './machine';
 import { completedItems, SECOND } from './progress';
@@ -90,15 +92,19 @@ export function createPlayer(
     }
   }
 
-  function moveTo(next: PlayerState): void {
+  /** The work waits until she has heard what she needs for it. */
+  function announced(reached: PlayerState): PlayerState {
+    const cue = announcer.follow(reached);
+    return cue?.introduces ? withGapFor(reached, speakingSeconds(cue.text)) : reached;
+  }
+
+  function moveTo(reached: PlayerState): void {
+    const running = attached && isRunning(reached);
+    const next = running ? announced(reached) : reached;
     const { progress, outcome } = next;
-    const running = attached && isRunning(next);
     state.set(next);
     seconds.set(progress.worked / SECOND);
     setTicking(running);
-    if (running) {
-      announcer.follow(next);
-    }
     if (
       !running ||
       progress.turnIndex !== checkpoint.progress.turnIndex ||

@@ -8,6 +8,8 @@ import { REST_SECONDS } from './rests';
 
 const READY_SECONDS = 10;
 const FLOOR_CHANGE_SECONDS = 15;
+/** Once a routine, to say what kind of chair is safe. */
+const CHAIR_SECONDS = 3;
 const SWITCH_SECONDS = 5;
 const TURNING_SWITCH_SECONDS = 10;
 
@@ -46,6 +48,12 @@ export function positionsOf(items: readonly Pick<ItemPlan, 'movementId'>[]): Pos
 export const floorChangeSeconds = (from: Movement | undefined, to: Movement): number =>
   (from?.needsFloor ?? false) === to.needsFloor ? 0 : FLOOR_CHANGE_SECONDS;
 
+export const usesChair = ({
+  position,
+  movement,
+}: Pick<Turn, 'position' | 'movement'>): boolean =>
+  position === 'chair' || movement.prop === 'chair';
+
 function sidesOf(item: ItemPlan, movement: Movement): (BodySide | null)[] {
   if (!movement.sided) {
     return [null];
@@ -82,6 +90,10 @@ export function timelineOf(
       })
     );
   });
+  const firstWithChair = turns.find(usesChair);
+  if (firstWithChair) {
+    firstWithChair.gapSeconds += CHAIR_SECONDS;
+  }
   return turns;
 }
 

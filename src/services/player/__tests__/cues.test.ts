@@ -9,17 +9,20 @@ import { timelineOf } from '../timeline';
 import { hold, item } from './fixtures';
 
 /** Every turn with the cues of its gap and its work, for someone new to every caution. */
-function script(items, restSeconds?, cautionsMet = []) {
+function script(items, restSeconds?) {
   const timeline = timelineOf(items, restSeconds);
   return timeline.map((turn, turnIndex) => {
-    const plan = (gapSeconds) =>
+    const plan = (gapSeconds, cautions) =>
       planCues(
         timeline,
         { ...startOf(timeline), turnIndex, gap: gapOf('planned', gapSeconds) },
-        cautionsMet
+        { cautions, introductions: timeline.slice(0, turnIndex) }
       );
     const words = wordsFor(turn.movement.id, turn.side ?? undefined);
-    return { turn, words, gap: plan(turn.gapSeconds), work: plan(0) };
+    const met = [turn.movement.id];
+    const gap = plan(turn.gapSeconds, turn.gap === 'switch' ? met : []);
+    const defaultGapSeconds = timelineOf(items)[turnIndex].gapSeconds;
+    return { turn, defaultGapSeconds, words, gap, work: plan(0, met) };
   });
 }
 
@@ -28,13 +31,14 @@ const overruns = (cues, seconds) =>
     .filter((cue, index) => endOf(cue) > (cues[index + 1]?.at ?? seconds) + 1e-9)
     .map((cue) => `"${cue.text}" overruns`);
 
-function faultsOf({ turn, words, gap, work }) {
+function faultsOf({ turn, defaultGapSeconds, words, gap, work }) {
   const wanted = [
     turn.gap === 'switch' ? 'switch' : words.name,
     turn.side ? `${turn.side} side` : '',
   ];
   return [
-    ...overruns(gap, turn.gapSeconds),
+    // A rest that is shorter than the default may grow, but never beyond it.
+    ...overruns(gap, Math.max(turn.gapSeconds, defaultGapSeconds)),
     ...overruns(work, turn.workSeconds),
     ...wanted
       .filter((part) => !gap[0].text.toLowerCase().includes(part.toLowerCase()))
@@ -95,9 +99,7 @@ test('every step is spoken at the moment that it lights up', () => {
 });
 
 test('reps are talked through twice, then counted', () => {
-  const [{ turn, words, work }] = script([item('chin-tuck', { target: 5 })], 10, [
-    'chin-tuck',
-  ]);
+  const [{ turn, words, work }] = script([item('chin-tuck', { target: 5 })]);
   const [beat] = turn.movement.beats;
   expect(work.filter(({ text }) => text !== words.feel)).toEqual([
     { at: 0, text: words.steps[1] },

@@ -84,7 +84,7 @@ describe('time', () => {
 
 describe('her pace', () => {
   test('skip and back move by one side, and back restarts after 3 s', () => {
-    const { player } = play([bothSides, hold(30)]);
+    const { player } = play([bothSides, hold(30)], { sound: 'chimes' });
     player.send('skip');
     expect(place(player)).toBe('1 right gap 3');
     wait(7);

@@ -5,23 +5,25 @@ import { wordsFor } from '../../../catalog/movements';
 import { i18n } from '../../../i18n';
 import type { Progress } from '../../../types/player';
 import { SECOND } from '../progress';
-import { floorChangeSeconds, type Turn } from '../timeline';
-import { type Cue, endOf, speakingSeconds } from './cue';
+import { floorChangeSeconds, type Turn, usesChair } from '../timeline';
+import { type Cue, endOf, type Heard, speakingSeconds } from './cue';
 
 /** After this long a silence, she is warned that the work is about to start. */
 const LONG_SILENCE = 5;
 const WARNING_SECONDS = 2;
 
+/** A caution comes before she is asked to move: the position itself may be the risk. */
 const SPOKEN_ORDER = [
   'release',
   'heading',
   'target',
-  'move',
-  'setUp',
   'caution',
+  'move',
+  'chair',
+  'setUp',
 ] as const;
-/** Most wanted first. The heading, which holds the name and the side, is always said. */
-const DETAILS = ['setUp', 'caution', 'move', 'release', 'target'] as const;
+/** What is added as far as there is room, most wanted first. */
+const DETAILS = ['setUp', 'move', 'release', 'target'] as const;
 
 type Parts = Partial<Record<(typeof SPOKEN_ORDER)[number], string>>;
 
@@ -52,7 +54,7 @@ function partsOf(timeline: readonly Turn[], { turnIndex, gap }: Progress): Parts
     setUp,
   });
   if (gap.kind === 'resume') {
-    return { heading: named('name').heading };
+    return { ...named('name'), target: undefined };
   }
   if (gap.kind === 'jump') {
     return named('name');
@@ -69,29 +71,40 @@ function partsOf(timeline: readonly Turn[], { turnIndex, gap }: Progress): Parts
   return { ...named(isLast ? 'last' : turn.gap), release, move: moveOf(turn, previous) };
 }
 
-/** The cues for what is left of the gap. Less time drops detail. */
+/**
+ * The cues for what is left of the gap. Less time drops detail, but never the name, the side,
+ * or a caution, chair or starting position that is new to her: for those the gap grows.
+ */
 export function gapCues(
   timeline: readonly Turn[],
   progress: Progress,
+  { introductions }: Heard,
   caution?: string
 ): Cue[] {
   const { length, left } = progress.gap;
-  const parts = { ...partsOf(timeline, progress), caution };
+  const turn = timeline[progress.turnIndex];
+  const parts = partsOf(timeline, progress);
+  const latest = introductions.at(-1);
+  const isFirstChair = usesChair(turn) && !introductions.some(usesChair);
+  const needed = {
+    heading: parts.heading,
+    caution,
+    chair: isFirstChair ? i18n.t('movement.steadyChair') : undefined,
+    setUp: latest && setUpOf(latest) === parts.setUp ? undefined : parts.setUp,
+  };
   const textOf = (chosen: Parts): string =>
     compact(SPOKEN_ORDER.map((part) => chosen[part])).join(' ');
   // Rounded, so that the few milliseconds of a tick cost her no word.
   const seconds = Math.round(left / SECOND);
-  const said = DETAILS.reduce<Parts>(
-    (chosen, part) => {
-      const fuller = { ...chosen, [part]: parts[part] };
-      return speakingSeconds(textOf(fuller)) <= seconds ? fuller : chosen;
-    },
-    { heading: parts.heading }
-  );
+  const said = DETAILS.reduce<Parts>((chosen, part) => {
+    const fuller = { ...chosen, [part]: parts[part] };
+    return speakingSeconds(textOf(fuller)) <= seconds ? fuller : chosen;
+  }, needed);
   const intro = {
     at: (length - left) / SECOND,
     text: textOf(said),
-    hasCaution: said.caution !== undefined,
+    cautionOf: caution && turn.movement.id,
+    introduces: turn,
   };
   const warning = {
     at: length / SECOND - WARNING_SECONDS,

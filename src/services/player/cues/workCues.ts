@@ -87,8 +87,7 @@ function timedCues(turn: Turn, steps: string[], seconds: number): Cue[] {
   return cues;
 }
 
-/** `caution` is one that the gap had no room for. */
-export function workCues(turn: Turn, seconds: number, caution?: string): Cue[] {
+export function workCues(turn: Turn, seconds: number): Cue[] {
   const { steps, feel, breath } = wordsFor(turn.movement.id, turn.side ?? undefined);
   const cues =
     turn.item.targetType === 'reps'
@@ -96,11 +95,9 @@ export function workCues(turn: Turn, seconds: number, caution?: string): Cue[] {
       : timedCues(turn, steps, seconds);
   // One tip a side. In strength work the breath matters most.
   const tips = turn.movement.isStrength ? [breath, feel] : [feel, breath];
-  const remark = caution
-    ? { text: caution, hasCaution: true }
-    : { text: tips[turn.gap === 'switch' ? 1 : 0] };
+  const text = tips[turn.gap === 'switch' ? 1 : 0];
   const candidates = [QUIET.best, QUIET.least].flatMap((quiet) =>
-    cues.map((cue) => ({ ...remark, at: endOf(cue) + quiet }))
+    cues.map((cue) => ({ text, at: endOf(cue) + quiet }))
   );
   return withOneOf(candidates, cues, seconds);
 }
