@@ -2,7 +2,11 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, statSync } from 'node:fs';
 
-import { animationFor, skeletonAt } from '../../src/services/figure/animation';
+import {
+  animationFor,
+  isMirrored,
+  skeletonAt,
+} from '../../src/services/figure/animation';
 import { stillFraming } from '../../src/services/figure/stage/crop';
 import type { CutEdge, Scene } from '../../src/types/figure';
 import { type Drawing, keyMoment } from './drawings';
@@ -10,6 +14,15 @@ import { pictureSvg } from './svg';
 
 /** Two and a half pixels to the point on the largest card. */
 const LARGEST = { width: 800, height: 500 };
+
+const FLIPPED: Record<CutEdge, CutEdge> = {
+  top: 'top',
+  bottom: 'bottom',
+  left: 'right',
+  right: 'left',
+  'top left': 'top right',
+  'top right': 'top left',
+};
 
 export const stillPath = ({ movement }: Drawing): string =>
   `assets/${movement.illustration}`;
@@ -37,7 +50,8 @@ export function stillOf(scene: Scene): { svg: string; cutEdge?: CutEdge } {
     Math.round(width * zoom),
     Math.round(height * zoom)
   );
-  return { svg, cutEdge };
+  const isFlipped = cutEdge && isMirrored(animation, 'left');
+  return { svg, cutEdge: isFlipped ? FLIPPED[cutEdge] : cutEdge };
 }
 
 export function fingerprintOf(svg: string): string {

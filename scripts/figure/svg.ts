@@ -29,14 +29,14 @@ export function pictureSvg(
   width: number,
   height: number
 ): string {
-  const { scene, scenery, arrows, box } = animation;
+  const { scenery, arrows, box } = animation;
   const shapes = [
     ...scenery.behind,
     ...frameAt(animation, moment),
     ...scenery.inFront,
     ...arrows[moment.step],
   ];
-  const flip = isMirrored(scene, 'left')
+  const flip = isMirrored(animation, 'left')
     ? ` transform="matrix(-1 0 0 1 ${width} 0)"`
     : '';
   return (

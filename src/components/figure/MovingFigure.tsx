@@ -38,7 +38,9 @@ export function MovingFigure({
   const woman = useMemo(() => frameAt(animation, moment), [animation, moment]);
   const viewBox = viewBoxOf(animation.box);
   return (
-    <View style={[StyleSheet.absoluteFill, isMirrored(scene, side) && styles.mirrored]}>
+    <View
+      style={[StyleSheet.absoluteFill, isMirrored(animation, side) && styles.mirrored]}
+    >
       <Layer shapes={animation.scenery.behind} viewBox={viewBox} />
       <Layer shapes={woman} viewBox={viewBox} />
       <Layer shapes={animation.scenery.inFront} viewBox={viewBox} />

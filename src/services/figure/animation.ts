@@ -3,6 +3,7 @@ import { BASES } from '../../catalog/poses/bases';
 import type { Crop, EitherBase, Props, Scene, Shape } from '../../types/figure';
 import type { BodySide } from '../../types/movement';
 import { stepAt, type StepMoment, type Timing } from './beats';
+import { unrotate } from './body/rotation';
 import type { Skeleton } from './body/skeleton';
 import type { Vector } from './body/vector';
 import { type Camera, cameraFor } from './drawing/camera';
@@ -25,6 +26,8 @@ export interface Animation {
   props: Props;
   track: Track;
   camera: Camera;
+  /** From behind her, or from above while she faces the floor. */
+  showsBack: boolean;
   scenery: Scenery;
   /** The arrows to show during each written step. */
   arrows: Shape[][];
@@ -51,14 +54,17 @@ export function skeletonAt(track: Track, moment: StepMoment): Skeleton {
 }
 
 function arrowPaths(
-  scene: Scene,
-  track: Track,
+  {
+    scene,
+    track,
+    camera,
+    showsBack,
+  }: Pick<Animation, 'scene' | 'track' | 'camera' | 'showsBack'>,
   bodiesThrough: Sampler,
-  camera: Camera,
   size: number
 ): Vector[][][] {
   const paths = track.map((): Vector[][] => []);
-  const flip = isMirrored(scene, 'left') ? -1 : 1;
+  const flip = showsBack ? -1 : 1;
   for (const arrow of scene.arrows) {
     const steps = (arrow.steps ?? [scene.keyStep]).map((number) => number - 1);
     const perKey = arrow.toward ? 1 : samplesFor(track[steps[0]]).trail;
@@ -90,7 +96,12 @@ export function animationFor(scene: Scene, either: EitherBase = 'standing'): Ani
     )
   );
   const scenery = sceneryFor(props, camera, bodies, CAST[scene.cast].skin);
-  const paths = arrowPaths(scene, track, bodiesThrough, camera, ARROW_SIZE[crop]);
+  const showsBack = unrotate(bodies[0].waist.turn, camera.near).z < -0.5;
+  const paths = arrowPaths(
+    { scene, track, camera, showsBack },
+    bodiesThrough,
+    ARROW_SIZE[crop]
+  );
   const arrowExtents = paths.map((ofStep) =>
     joined(ofStep).map((point) => disc(point, 1))
   );
@@ -99,6 +110,7 @@ export function animationFor(scene: Scene, either: EitherBase = 'standing'): Ani
     props,
     track,
     camera,
+    showsBack,
     scenery,
     arrows: paths.map((ofStep) =>
       ofStep.length ? [arrowShape(ofStep, ARROW_SIZE[crop])] : []
@@ -142,8 +154,8 @@ export function drawnSeconds(
 }
 
 /** Poses are written for the left. From behind she is no mirror image, so that flips too. */
-export function isMirrored({ camera }: Scene, side: BodySide): boolean {
-  return Math.abs(camera.turn) > 120 !== (side === 'right');
+export function isMirrored({ showsBack }: Animation, side: BodySide): boolean {
+  return showsBack !== (side === 'right');
 }
 
 export function viewBoxOf({ left, top, right, bottom }: Box): string {

@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const seatedFigureFour: Scene = {
   cast: 'ponytail',
   base: 'chairEdge',
-  camera: { turn: -9, tilt: 12 },
+  camera: { turn: 22, tilt: 14 },
   start: { rightLeg: { floor: [-8, 42] } },
   steps: [
     [
@@ -40,6 +40,6 @@ export const seatedFigureFour: Scene = {
     {},
   ],
   keyStep: 3,
-  glow: ['leftHip'],
-  arrows: [{ follow: 'leftKnee', toward: 'down', steps: [3, 4], shift: [-17, -5] }],
+  glow: ['leftButtock'],
+  arrows: [{ follow: 'leftKnee', toward: 'down', steps: [3, 4], shift: [-20, -5] }],
 };

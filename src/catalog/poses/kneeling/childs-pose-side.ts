@@ -43,6 +43,6 @@ export const childsPoseSide: Scene = {
   keyStep: 2,
   glow: ['leftRibs'],
   arrows: [
-    { follow: 'leftHand', toward: [-1, 0, -0.3], bow: -50, length: 30, shift: [17, -19] },
+    { follow: 'leftHand', toward: [-1, 0, -0.3], bow: 50, length: 30, shift: [-17, -19] },
   ],
 };

@@ -22,9 +22,9 @@ export const wLift: Scene = {
   keyStep: 2,
   glow: ['upperBack'],
   arrows: [
-    { follow: 'rightHand', toward: 'up', shift: [17, 2] },
-    { follow: 'leftHand', toward: 'up', shift: [19, -4] },
-    { follow: 'rightHand', toward: 'down', steps: [3], shift: [13, 14] },
-    { follow: 'leftHand', toward: 'down', steps: [3], shift: [16, 9] },
+    { follow: 'rightHand', toward: 'up', shift: [-17, 2] },
+    { follow: 'leftHand', toward: 'up', shift: [-19, -4] },
+    { follow: 'rightHand', toward: 'down', steps: [3], shift: [-13, 14] },
+    { follow: 'leftHand', toward: 'down', steps: [3], shift: [-16, 9] },
   ],
 };

@@ -1,8 +1,8 @@
 /** She turns from side to side over planted feet, and her loose arms wrap round her. */
 import type { ArmPose, Scene } from '../../../types/figure';
 
-const LOOSE: ArmPose = { raise: 22, toward: 85, bend: 14 };
-const IN_FRONT: ArmPose = { raise: 32, toward: 10, bend: 80, twist: -84, palm: 'back' };
+const LOOSE: ArmPose = { raise: 30, toward: 72, bend: 30 };
+const IN_FRONT: ArmPose = { raise: 52, toward: 10, bend: 92, twist: -68, palm: 'back' };
 const BEHIND: ArmPose = { raise: 44, toward: 105, bend: 62, twist: -105 };
 
 export const standingTwist: Scene = {
@@ -26,7 +26,7 @@ export const standingTwist: Scene = {
         waist: { turn: 0 },
         chest: { turn: 0 },
         head: { turn: 0 },
-        arms: { ...LOOSE, raise: 34, twist: -20 },
+        arms: { ...LOOSE, raise: 42, twist: -20 },
       },
       {
         pelvis: { turn: -8 },
@@ -42,14 +42,14 @@ export const standingTwist: Scene = {
   keyStep: 2,
   glow: ['lowerBack'],
   arrows: [
-    { follow: 'belly', toward: [1, 0.35, 0], bow: 80, length: 30, shift: [-38, 24] },
+    { follow: 'belly', toward: [1, 0.35, 0], bow: 80, length: 30, shift: [-42, 33] },
     {
       follow: 'belly',
       toward: [-1, 0.35, 0],
       bow: -80,
       length: 30,
       steps: [3],
-      shift: [38, 24],
+      shift: [42, 33],
     },
   ],
 };

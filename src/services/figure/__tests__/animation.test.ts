@@ -18,10 +18,24 @@ const bodyAt = ({ track }, step, progress, round = 0) =>
 test.each([0, 180])('seen from %d°, the side being played is on that side', (turn) => {
   const animation = animationFor(sceneWith({ camera: { turn } }));
   const { x } = animation.camera.project(bodyAt(animation, 0, 1).leftArm.end.at);
-  const shownAt = (side) => (isMirrored(animation.scene, side) ? -x : x);
+  const shownAt = (side) => (isMirrored(animation, side) ? -x : x);
   expect(shownAt('left')).toBeLessThan(0);
   expect(shownAt('right')).toBeGreaterThan(0);
 });
+
+test.each([
+  ['allFours', 94, true],
+  ['frontLying', 0, true],
+  ['backLying', 94, false],
+  ['backLying', 180, false],
+])(
+  'from above, %s at %d° is no mirror image only if her back shows',
+  (base, turn, flips) => {
+    const animation = animationFor(sceneWith({ base, camera: { turn, tilt: 54 } }));
+    expect(isMirrored(animation, 'left')).toBe(flips);
+    expect(isMirrored(animation, 'right')).toBe(!flips);
+  }
+);
 
 test('a free arm swings out on an arc', () => {
   const animation = animationFor(
@@ -73,7 +87,7 @@ test.each([0, 180])(
     const arrows = [{ follow: 'crown', toward: 'up', bow: 90, length: 33 }];
     const animation = animationFor(sceneWith({ camera: { turn }, arrows }));
     const points = animation.arrowExtents[1].map(({ x, y }) => ({
-      x: isMirrored(animation.scene, 'left') ? -x : x,
+      x: isMirrored(animation, 'left') ? -x : x,
       y,
       z: 0,
     }));

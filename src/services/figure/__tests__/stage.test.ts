@@ -47,3 +47,9 @@ test('only a hand that holds the rail has fingers over a chair in front of her',
   const inFront = (start) => staged('behindChair', { turn: 0 }, start).scenery.inFront;
   expect(inFront({})).toHaveLength(inFront({ leftArm: { raise: 10 } }).length + 1);
 });
+
+test('the mat lies under a foot that she plants out to her side', () => {
+  const start = { leftLeg: { floor: [78, -4] } };
+  const { scenery, body, seen } = staged('allFours', { turn: 0 }, start);
+  expect(seen(body.leftLeg.end).x).toBeGreaterThan(boxAround(scenery.extent).left);
+});

@@ -2,7 +2,13 @@
 import type { Place, Props, Shape } from '../../../types/figure';
 import { ball, type Ball } from '../body/bulk';
 import { CHAIR, chairBone, pointOnWall, towardWall, type Wall } from '../body/furniture';
-import { pointOn, type Skeleton } from '../body/skeleton';
+import {
+  ANKLE_HEIGHT,
+  type Limb,
+  pointAlong,
+  pointOn,
+  type Skeleton,
+} from '../body/skeleton';
 import { add, between, clamp, dot, subtract, vector, type Vector } from '../body/vector';
 import { unrotate } from '../body/rotation';
 import type { Camera } from '../drawing/camera';
@@ -45,15 +51,22 @@ function shadow(camera: Camera, balls: Ball[], chairFeet: Disc[] = []): Scenery 
   };
 }
 
-function mat(camera: Camera, balls: Ball[], hips: Vector, wall?: Wall): Scenery {
+/** How far to the side the toes of a planted foot reach. */
+function footing({ end }: Limb): number {
+  const isPlanted = pointAlong(end, -ANKLE_HEIGHT).y < 0.5;
+  return isPlanted ? Math.abs(pointOn(end, 0, 0, 18).x) : 0;
+}
+
+function mat(camera: Camera, balls: Ball[], start: Skeleton, wall?: Wall): Scenery {
   const plan = boxAround(
-    [...balls, ball(hips, 20)]
+    [...balls, ball(start.pelvis.at, 20)]
       .filter(({ y }) => y < 36)
       .map(({ x, z, radius }) => ({ x, y: z, radius: radius + 6 }))
   );
-  // Sitting wide, she has it across her. Lying along it, her limbs reach over its sides.
+  // Sitting wide, she has it across her. Lying along it, only free limbs overhang it.
   const isAcross = plan.bottom - plan.top < Math.min(plan.right - plan.left, 120);
-  const widest = isAcross ? Infinity : 48;
+  const stance = Math.max(footing(start.leftLeg), footing(start.rightLeg));
+  const widest = isAcross ? Infinity : Math.max(48, stance + 8);
   const left = clamp(plan.left, -widest, -28);
   const right = clamp(plan.right, 28, widest);
   const front = wall?.side === 'front' ? wall.distance - 2 : plan.bottom;
@@ -174,7 +187,9 @@ export function sceneryFor(
   const seat = props.chair && chair(camera, props, balls, hips);
   const pieces = [
     ...(props.wall ? [wallPanel(camera, props.wall, balls)] : []),
-    props.mat ? mat(camera, balls, hips, props.wall) : shadow(camera, balls, seat?.feet),
+    props.mat
+      ? mat(camera, balls, bodies[0], props.wall)
+      : shadow(camera, balls, seat?.feet),
     ...(seat ? [seat] : []),
   ];
   return {
