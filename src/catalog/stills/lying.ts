@@ -6,7 +6,7 @@ export const lying: Record<string, StillImage> = {
   clamshell: { source: require('../../../assets/stills/clamshell.webp') },
   'side-lying-quad': { source: require('../../../assets/stills/side-lying-quad.webp') },
   sphinx: { source: require('../../../assets/stills/sphinx.webp') },
-  'w-lift': { source: require('../../../assets/stills/w-lift.webp'), cutEdge: 'left' },
+  'w-lift': { source: require('../../../assets/stills/w-lift.webp'), cutEdge: 'right' },
   bridge: { source: require('../../../assets/stills/bridge.webp') },
   'pelvic-tilt': { source: require('../../../assets/stills/pelvic-tilt.webp') },
   'knee-to-chest': { source: require('../../../assets/stills/knee-to-chest.webp') },
