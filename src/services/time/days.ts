@@ -1,6 +1,5 @@
 /** Calendar arithmetic on her own days. The results do not depend on any time zone. */
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
@@ -9,9 +8,6 @@ import type { LocalDay } from '../../types/records';
 
 export const shiftDay = (day: LocalDay, days: number): LocalDay =>
   formatISO(addDays(parseISO(day), days), { representation: 'date' });
-
-export const daysBetween = (earlier: LocalDay, later: LocalDay): number =>
-  differenceInCalendarDays(parseISO(later), parseISO(earlier));
 
 /** 1 for Monday to 7 for Sunday. */
 export const weekdayOf = (day: LocalDay): number => getISODay(parseISO(day));
