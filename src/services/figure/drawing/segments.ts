@@ -68,12 +68,12 @@ export function segment(
     left.push({ x: centre.x + asideX, y: centre.y + asideY });
     right.push({ x: centre.x - asideX, y: centre.y - asideY });
   }
-  right.reverse();
   const rootRadius = profile[0][1] * girth;
   const isRound = ends.startsWith('round');
   if (parent && !isRound) {
     shortenCrease(left, right, heading(parent, view.origin), along, rootRadius);
   }
+  right.reverse();
   const bow = view.near.y * radius;
   const tip = ends.endsWith('hem')
     ? [
