@@ -15,11 +15,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     codeSent: false,
   });
 
-  function leave(): void {
-    // She may have gone back while the reply was on its way.
+  // She may leave while the reply is on its way, or while she is being asked.
+  async function leave(): Promise<void> {
+    if (navigation.isFocused()) {
+      await offerAdoption();
+    }
     if (navigation.isFocused()) {
       navigation.goBack();
-      void offerAdoption();
     }
   }
 
