@@ -1,10 +1,18 @@
 /** The catalog's filters. "No floor needed" starts from her profile, and again when that changes. */
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
-import type { Filters } from '../services/search/filters';
+import { applyFilters, type Filters, type Findable } from '../services/search/filters';
 import { useAppSelector } from './useStore';
 
-export function useFilters(): [Filters, (filters: Filters) => void] {
+interface Filtering<Entry> {
+  filters: Filters;
+  setFilters: (filters: Filters) => void;
+  found: Entry[];
+}
+
+export function useFilters<Entry extends Findable>(
+  entries: readonly Entry[]
+): Filtering<Entry> {
   const noFloor = useAppSelector((state) => state.profile?.noFloor ?? false);
   const [filters, setFilters] = useState<Filters>({ text: '', areas: [], noFloor });
   const [followed, setFollowed] = useState(noFloor);
@@ -12,5 +20,8 @@ export function useFilters(): [Filters, (filters: Filters) => void] {
     setFollowed(noFloor);
     setFilters({ ...filters, noFloor });
   }
-  return [filters, setFilters];
+  // Her tap or letter shows at once, and the list follows without holding up the next.
+  const applied = useDeferredValue(filters);
+  const found = useMemo(() => applyFilters(entries, applied), [entries, applied]);
+  return { filters, setFilters, found };
 }

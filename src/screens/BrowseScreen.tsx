@@ -1,5 +1,5 @@
 /** Browse: her own routines and the built-in ones, by area, floor or name. */
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilteredList } from '../components/browse/FilteredList';
@@ -9,7 +9,6 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useFilters } from '../hooks/useFilters';
 import { useIsLocked } from '../hooks/usePremium';
 import { useAppSelector } from '../hooks/useStore';
-import { applyFilters } from '../services/search/filters';
 import { selectAllRoutines } from '../store/selectors/routines';
 import type { Routine } from '../types/records';
 
@@ -18,8 +17,7 @@ export function BrowseScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isLocked = useIsLocked();
   const routines = useAppSelector(selectAllRoutines);
-  const [filters, setFilters] = useFilters();
-  const found = useMemo(() => applyFilters(routines, filters), [routines, filters]);
+  const { filters, setFilters, found } = useFilters(routines);
   const renderRoutine = useCallback(
     (routine: Routine) => <RoutineRow routine={routine} locked={isLocked(routine)} />,
     [isLocked]

@@ -1,6 +1,6 @@
 /** Adds movements to the end of a draft. Each tick counts at once, so leaving loses none. */
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_ROUTINE_ITEMS } from '../../../contract/values';
@@ -8,7 +8,6 @@ import { movements } from '../../catalog';
 import { useFilters } from '../../hooks/useFilters';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import { newItem } from '../../services/builder/draft';
-import { applyFilters } from '../../services/search/filters';
 import type { Movement } from '../../types/movement';
 import type { RoutineItem } from '../../types/records';
 import { FilteredList } from '../browse/FilteredList';
@@ -29,8 +28,7 @@ export function MovementPicker({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [filters, setFilters] = useFilters();
-  const found = useMemo(() => applyFilters(movements, filters), [filters]);
+  const { filters, setFilters, found } = useFilters(movements);
   useSystemBack(useIsFocused(), onClose);
 
   // Only this visit's picks are ticked, so that a routine can hold a movement twice.

@@ -22,6 +22,8 @@ export function LongList<Entry>(props: FlashListProps<Entry>): ReactElement {
   return (
     <FlashList
       CellRendererComponent={Cell}
+      // About one row beyond the screen: each is drawn again when a filter changes.
+      drawDistance={120}
       keyboardShouldPersistTaps="handled"
       // It would hold the old first row in place, and hide new ones above it.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,7 @@
 /** The catalog's filters, for routines in Browse and movements in the picker. */
+import type { ParseKeys } from 'i18next';
 import compact from 'lodash-es/compact';
+import memoize from 'lodash-es/memoize';
 
 import { findBuiltin, movementOf } from '../../catalog';
 import { i18n } from '../../i18n';
@@ -18,21 +20,23 @@ export interface Filters {
 
 export const NO_FILTERS: Filters = { text: '', areas: [], noFloor: false };
 
-type Findable = Routine | Movement;
+export type Findable = Routine | Movement;
 
 interface Indexes {
   name: string[];
   all: string[];
 }
 
+const indexOfText = memoize((key: ParseKeys) => indexOf([i18n.t(key)]));
+
 /** Its areas, its props, and a built-in routine's focus. */
 function factsOf(entry: Findable): string[] {
   const props = 'items' in entry ? propsOf(entry.items) : compact([entry.prop]);
   const focuses = compact([findBuiltin(entry.id)?.focus]);
   return [
-    ...entry.areas.map((area) => i18n.t(`common.area.${area}`)),
-    ...props.map((prop) => i18n.t(`movement.prop.${prop}`)),
-    ...focuses.map((focus) => i18n.t(`onboarding.focuses.${focus}.title`)),
+    ...entry.areas.flatMap((area) => indexOfText(`common.area.${area}`)),
+    ...props.flatMap((prop) => indexOfText(`movement.prop.${prop}`)),
+    ...focuses.flatMap((focus) => indexOfText(`onboarding.focuses.${focus}.title`)),
   ];
 }
 
@@ -42,7 +46,7 @@ function indexesOf(entry: Findable): Indexes {
   let indexes = known.get(entry);
   if (!indexes) {
     const name = indexOf(['items' in entry ? entry.title : entry.name]);
-    const facts = indexOf(factsOf(entry));
+    const facts = factsOf(entry);
     const inside =
       'items' in entry
         ? entry.items.flatMap((item) => indexesOf(movementOf(item)).name)
