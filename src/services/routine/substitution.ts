@@ -52,6 +52,9 @@ export const relaxationOf = ({ likeKind, fitsPosition }: Substitute): number =>
 const isCalm = ({ kind }: Movement): boolean =>
   kind === 'stretch' || kind === 'breathing';
 
+const endsCalmlyAt = (items: readonly ItemPlan[], index: number): boolean =>
+  index === items.length - 1 && isCalm(movementOf(items[index]));
+
 /** Those movements of a pool that could take an item's place. */
 export function substitutesAmong(
   pool: readonly Movement[],
@@ -62,7 +65,7 @@ export function substitutesAmong(
   const original = present[index];
   const fitting = positionsFitting(positionsOf(items), index);
   const amongFloorItems = isAmongFloorItems(items, index);
-  const isCalmEnding = index === items.length - 1 && isCalm(original);
+  const isCalmEnding = endsCalmlyAt(items, index);
   const isShared = (area: Area): boolean => original.areas.includes(area);
   return pool
     .filter(
@@ -133,7 +136,9 @@ export function noFloorVersion<Item extends ItemPlan>(
       const counterparts = items.map((item) => movementOf(item).withoutFloor);
       const own = counterparts[index];
       const isTaken = items.some(({ movementId }) => movementId === own);
-      if (own && !isTaken && !leftOut.includes(own)) {
+      const suitsPlace =
+        own && (isCalm(movementById(own)) || !endsCalmlyAt(items, index));
+      if (suitsPlace && !isTaken && !leftOut.includes(own)) {
         return movementById(own);
       }
       // Later floor items keep first call on their own counterparts.
