@@ -5,7 +5,9 @@ import { suggest } from '../../../src/services/suggestion/suggest';
 import type { Suggestion, Wishes } from '../../../src/services/suggestion/types';
 import { shiftDay } from '../../../src/services/time/days';
 import type { Area } from '../../../src/types/movement';
+import type { Routine } from '../../../src/types/records';
 import { judge, PROMISES, topScorers, type PromiseName } from './promises';
+import { firstWeek, type Week } from './variety';
 
 const areaChoices = AREAS.reduce<Area[][]>(
   (choices, area) => [...choices, ...choices.map((chosen) => [...chosen, area])],
@@ -38,7 +40,7 @@ interface Outcome {
 export function sweep(
   profiles: Wishes[],
   { days = 14, premium = false, attempt = 0 } = {}
-): Outcome[] {
+): { outcomes: Outcome[]; weeks: Week[] } {
   const calendar = Array.from({ length: days }, (_, at) => shiftDay('2026-12-25', at));
   const tallies = (Object.keys(PROMISES) as PromiseName[]).map((name) => ({
     name,
@@ -46,9 +48,11 @@ export function sweep(
     broken: 0,
     example: undefined as string | undefined,
   }));
+  const weeks: Week[] = [];
   for (const her of profiles) {
     const { restSeconds } = her;
     const top = topScorers(her, premium);
+    const routines: Routine[] = [];
     let yesterday: Suggestion | undefined;
     for (const day of calendar) {
       const suggestion = suggest({ answers: her, day, premium, restSeconds, attempt });
@@ -64,11 +68,14 @@ export function sweep(
         }
       }
       yesterday = suggestion;
+      routines.push(suggestion.routine);
     }
+    weeks.push(firstWeek(her, routines));
   }
-  return tallies.map(({ name, kept, broken, example }) => ({
+  const outcomes = tallies.map(({ name, kept, broken, example }) => ({
     name,
     percent: (100 * kept) / (kept + broken),
     example,
   }));
+  return { outcomes, weeks };
 }

@@ -10,6 +10,7 @@ import { changedItem } from '../../services/routine/targets';
 import { shareOn } from '../../services/suggestion/coverage';
 import { doseOf } from '../../services/suggestion/length';
 import { builtinRoutines, movementOf, movements } from '..';
+import { stills } from '../stills';
 
 const free = builtinRoutines.filter(({ premium }) => !premium);
 const titled = (title) => builtinRoutines.find((routine) => routine.title === title);
@@ -34,15 +35,32 @@ describe('the collection', () => {
     expect(repeatsIn(ids)).toEqual([]);
   });
 
-  test('repeats no title, blurb or cover', () => {
-    const words = builtinRoutines.flatMap(({ title, blurb, cover }) => [
-      title,
-      blurb,
-      cover,
-    ]);
+  test('repeats no title or blurb', () => {
+    const words = builtinRoutines.flatMap(({ title, blurb }) => [title, blurb]);
     expect(repeatsIn([...words, ...Object.values(today.composedTitles).flat()])).toEqual(
       []
     );
+  });
+
+  test('repeats no cover within a focus, so that a rotation never shows one twice', () => {
+    expect(
+      repeatsIn(builtinRoutines.map(({ focus, cover }) => `${focus} ${cover}`))
+    ).toEqual([]);
+  });
+
+  test.each([
+    ['all of Browse', builtinRoutines],
+    ['its no-floor list', builtinRoutines.filter(({ needsFloor }) => !needsFloor)],
+  ])('repeats no cover within ten rows of %s', (_list, routines) => {
+    const covers = routines.map(({ cover }) => cover);
+    expect(
+      covers.filter((cover, at) => covers.slice(at + 1, at + 10).includes(cover))
+    ).toEqual([]);
+  });
+
+  test('has no cover that is cut at a side or the top, which a wide card would show', () => {
+    const edges = builtinRoutines.map(({ cover }) => stills[cover].cutEdge);
+    expect(new Set(edges)).toEqual(new Set([undefined, 'bottom']));
   });
 
   test.each([
@@ -82,6 +100,9 @@ describe('the collection', () => {
     ['Standing stretches', 'standing'],
     ['All on a chair', 'chair'],
     ['Desk break', 'chair'],
+    ['Loosen up in your seat', 'chair'],
+    ['Sit tall', 'chair'],
+    ['A welcome sit-down', 'chair'],
     ['Next to no effort', 'back_lying'],
   ])('keeps "%s" to the position that it promises', (title, position) => {
     expect(new Set(positionsOf(titled(title).items))).toEqual(new Set([position]));

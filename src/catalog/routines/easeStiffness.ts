@@ -23,7 +23,7 @@ export const easeStiffness: RoutineSheet[] = [
     id: 'bd9a1bb8-bddb-476f-a470-dd1dac3a3f00',
     name: 'headToToe',
     minutes: 15,
-    cover: 'standing-quad',
+    cover: 'seated-figure-four',
     sequence: `shoulder-rolls neck-half-circles standing-twist hip-circles
       heel-toe-rock ear-to-shoulder cross-body-arm side-reach
       wall-calf-stretch standing-quad seated-hamstring seated-figure-four
@@ -77,7 +77,7 @@ export const easeStiffness: RoutineSheet[] = [
     id: 'a888dae1-5221-4bca-8887-aa4e8598de00',
     name: 'longJourney',
     minutes: 15,
-    cover: 'standing-hip-flexor',
+    cover: 'standing-quad',
     sequence: `slow-march heel-toe-rock hip-circles standing-back-arch
       standing-hip-flexor outer-hip-stretch wall-calf-stretch
       wall-sole-stretch standing-quad ankle-circles:25 toe-lifts
@@ -113,7 +113,7 @@ export const easeStiffness: RoutineSheet[] = [
     name: 'afterHeels',
     minutes: 10,
     premium: true,
-    cover: 'wall-sole-stretch',
+    cover: 'bent-knee-calf',
     sequence: `ankle-circles point-and-flex toe-lifts seated-sole-stretch
       top-of-foot-stretch heel-toe-rock wall-calf-stretch bent-knee-calf
       wall-sole-stretch long-back-stretch`,
@@ -137,6 +137,86 @@ export const easeStiffness: RoutineSheet[] = [
       lying-figure-four lying-twist both-knees-hug resting-breath`,
   },
   {
+    id: 'd1dc92e5-b08c-4cc8-80a3-87c32702f700',
+    name: 'inYourSeat',
+    minutes: 5,
+    cover: 'seated-inner-thigh',
+    sequence: `shoulder-rolls seated-cat-cow diagonal-neck-stretch
+      top-of-foot-stretch:25 seated-inner-thigh seated-fold`,
+  },
+  {
+    id: '96230a5f-22ba-4551-bf4c-eef5f634db00',
+    name: 'afterALongSit',
+    minutes: 10,
+    cover: 'standing-hip-flexor',
+    sequence: `shoulder-rolls seated-cat-cow diagonal-neck-stretch
+      seated-figure-four top-of-foot-stretch hip-circles standing-hip-flexor
+      bent-knee-calf side-reach ear-to-shoulder long-back-stretch`,
+  },
+  {
+    id: '598bc6c2-1d89-4c70-9e81-c9848fa46100',
+    name: 'bitByBit',
+    minutes: 15,
+    cover: 'seated-knee-hug',
+    sequence: `shoulder-rolls shrug-and-release hip-circles side-reach
+      outer-hip-stretch standing-hip-flexor wall-calf-stretch bent-knee-calf
+      long-back-stretch seated-cat-cow diagonal-neck-stretch seated-twist
+      top-of-foot-stretch seated-knee-hug ear-to-shoulder seated-fold`,
+  },
+  {
+    id: 'fe8bc489-5010-46be-b978-12dd0589fe00',
+    name: 'oldFavourites',
+    minutes: 5,
+    cover: 'low-lunge',
+    sequence: `cat-cow thread-the-needle low-lunge:20 kneeling-toe-stretch
+      childs-pose full-body-reach`,
+  },
+  {
+    id: '8e2a3887-4218-4ed4-8106-394ad232f600',
+    name: 'everyCorner',
+    minutes: 10,
+    cover: 'floor-twist',
+    sequence: `shoulder-rolls wall-calf-stretch cat-cow thread-the-needle low-lunge
+      kneeling-toe-stretch butterfly floor-twist full-body-reach
+      legs-up-the-wall:70`,
+  },
+  {
+    id: '41fe85d6-47ca-4575-a33e-bb4d5ffc2000',
+    name: 'goodLongStretch',
+    minutes: 15,
+    cover: 'lying-figure-four',
+    sequence: `shoulder-rolls ear-to-shoulder wall-calf-stretch bent-knee-calf
+      cat-cow thread-the-needle low-lunge childs-pose one-leg-reach:25 open-book
+      lying-figure-four lying-twist legs-up-the-wall`,
+  },
+  {
+    id: '324cae3a-e603-43dd-9111-d516bfff9000',
+    name: 'smallOfYourBack',
+    minutes: 5,
+    cover: 'seated-fold',
+    sequence: `seated-pelvic-rock seated-cat-cow seated-knee-hug seated-twist:20
+      seated-figure-four:25 seated-fold`,
+  },
+  {
+    id: 'e2aa5af8-c768-4d98-ac90-c58fce14e300',
+    name: 'shrugItOff',
+    minutes: 10,
+    cover: 'diagonal-neck-stretch',
+    sequence: `shrug-and-release arm-circles neck-half-circles chin-tuck
+      ear-to-shoulder:30 cross-body-arm overhead-reach diagonal-neck-stretch:25
+      chest-opener forward-reach chin-to-chest self-hug`,
+  },
+  {
+    id: 'a56feee0-4d7c-447f-9548-b7e50468e200',
+    name: 'heavyBag',
+    minutes: 15,
+    cover: 'neck-half-circles',
+    sequence: `shoulder-rolls:40 shrug-and-release arm-circles neck-half-circles
+      neck-turn wall-angel wall-chest-stretch cross-body-arm overhead-elbow-stretch
+      seated-cat-cow ear-to-shoulder:30 diagonal-neck-stretch:30 forward-reach
+      chin-to-chest rib-breathing:55`,
+  },
+  {
     id: '80560e96-c830-4c57-8744-542b9bbc6100',
     name: 'roomyHips',
     minutes: 15,
@@ -155,5 +235,34 @@ export const easeStiffness: RoutineSheet[] = [
     sequence: `shoulder-rolls neck-half-circles cat-cow thread-the-needle puppy-stretch
       childs-pose-side sphinx open-book full-body-reach lying-head-roll
       resting-breath`,
+  },
+  {
+    id: 'bab3b32f-e8b6-47f6-a315-eb510b309d00',
+    name: 'drivingBreak',
+    minutes: 5,
+    premium: true,
+    cover: 'shoulder-rolls',
+    sequence: `shoulder-rolls hip-circles standing-back-arch standing-twist
+      diagonal-neck-stretch chest-opener overhead-reach`,
+  },
+  {
+    id: 'b60246e3-43dd-48ff-b79a-15c7ce285d00',
+    name: 'afterARun',
+    minutes: 10,
+    premium: true,
+    cover: 'kneeling-hamstring',
+    sequence: `hip-circles wall-calf-stretch bent-knee-calf low-lunge
+      kneeling-hamstring kneeling-toe-stretch side-lying-quad lying-figure-four
+      resting-breath`,
+  },
+  {
+    id: 'fc5a05f6-d780-4a27-a0d9-fbc5190c4c00',
+    name: 'backsOfYourLegs',
+    minutes: 15,
+    premium: true,
+    cover: 'lying-hamstring',
+    sequence: `hip-circles hip-hinge wall-calf-stretch standing-hamstring
+      long-back-stretch cat-cow low-lunge kneeling-hamstring one-leg-reach
+      wide-leg-reach knee-to-chest lying-hamstring legs-up-the-wall:90`,
   },
 ];

@@ -23,7 +23,7 @@ export const moveFreely: RoutineSheet[] = [
     id: '0c5d8c1a-732c-43e9-bb43-cac708f77b00',
     name: 'everyWhichWay',
     minutes: 15,
-    cover: 'goalpost-arms',
+    cover: 'side-reach',
     sequence: `slow-march heel-toe-rock shoulder-rolls neck-turn goalpost-arms
       standing-twist hip-circles leg-swings side-lunge-stretch side-reach
       seated-cat-cow point-and-flex seated-figure-four seated-twist
@@ -49,7 +49,7 @@ export const moveFreely: RoutineSheet[] = [
     id: '20efaca3-7271-4133-baf6-5e1a09731a00',
     name: 'topShelf',
     minutes: 15,
-    cover: 'overhead-elbow-stretch',
+    cover: 'overhead-reach',
     sequence: `shoulder-rolls neck-half-circles:40 neck-turn:5 arm-circles
       standing-twist goalpost-arms wall-angel wall-chest-stretch
       overhead-elbow-stretch side-reach seated-cat-cow seated-back-arch
@@ -59,7 +59,7 @@ export const moveFreely: RoutineSheet[] = [
     id: '45bdc540-c5ea-4c3e-9e61-3db853194200',
     name: 'beforeAWalk',
     minutes: 5,
-    cover: 'slow-march',
+    cover: 'standing-quad',
     sequence: `slow-march heel-toe-rock hip-circles leg-swings bent-knee-calf:20
       standing-quad:20`,
   },
@@ -67,7 +67,7 @@ export const moveFreely: RoutineSheet[] = [
     id: '4d9b2f34-17ec-4fad-9196-1b919d153000',
     name: 'springInYourStep',
     minutes: 10,
-    cover: 'sit-to-stand',
+    cover: 'wall-calf-stretch',
     sequence: `seated-pelvic-rock ankle-circles toe-lifts sit-to-stand slow-march
       heel-toe-rock hip-circles leg-swings side-lunge-stretch standing-quad
       wall-calf-stretch`,
@@ -103,7 +103,7 @@ export const moveFreely: RoutineSheet[] = [
     id: '69fcdffc-d776-4ec7-aea7-ff78eedb0600',
     name: 'nimbleFeet',
     minutes: 10,
-    cover: 'point-and-flex',
+    cover: 'one-leg-balance',
     sequence: `ankle-circles point-and-flex toe-lifts top-of-foot-stretch heel-toe-rock
       heel-raises one-leg-balance bent-knee-calf:30 wall-sole-stretch:30`,
   },
@@ -114,6 +114,61 @@ export const moveFreely: RoutineSheet[] = [
     cover: 'cat-cow',
     sequence: `cat-cow inner-thigh-rock thread-the-needle low-lunge knee-sways
       open-book pelvic-tilt:8 full-body-reach resting-breath`,
+  },
+  {
+    id: 'fb51832b-e317-4adb-9e8c-cba8463b7800',
+    name: 'upYouGet',
+    minutes: 5,
+    cover: 'slow-march',
+    sequence: `shoulder-rolls seated-cat-cow toe-lifts:10 slow-march hip-circles:40
+      side-reach`,
+  },
+  {
+    id: '51223c89-4263-4157-8cf8-f2badfbda800',
+    name: 'findYourRhythm',
+    minutes: 10,
+    cover: 'hip-circles',
+    sequence: `slow-march:40 shoulder-rolls shrug-and-release heel-toe-rock
+      standing-twist:25 hip-circles leg-swings wall-angel:6 bent-knee-calf
+      ear-to-shoulder side-reach long-back-stretch`,
+  },
+  {
+    id: '8a9cc449-4882-4a7f-af52-71bbf6dd2f00',
+    name: 'oilTheHinges',
+    minutes: 15,
+    cover: 'seated-back-arch',
+    sequence: `shoulder-rolls shrug-and-release seated-pelvic-rock:20
+      seated-cat-cow seated-back-arch:4 point-and-flex:12 seated-knee-hug
+      slow-march heel-toe-rock standing-twist hip-circles leg-swings:25
+      side-lunge-stretch bent-knee-calf:30 ear-to-shoulder side-reach
+      long-back-stretch`,
+  },
+  {
+    id: 'ac0fad5e-bd22-4a43-9e4b-65a39613cf00',
+    name: 'rockAndRoll',
+    minutes: 5,
+    cover: 'open-book',
+    sequence: `cat-cow kneeling-toe-stretch inner-thigh-rock:4 open-book
+      both-knees-hug`,
+  },
+  {
+    id: 'bb86f49f-d1b8-456f-a659-696669e60600',
+    name: 'swingAndUnfold',
+    minutes: 10,
+    cover: 'knee-sways',
+    sequence: `shoulder-rolls heel-toe-rock:25 leg-swings cat-cow thread-the-needle
+      kneeling-toe-stretch knee-sways wide-leg-reach open-book full-body-reach
+      resting-breath`,
+  },
+  {
+    id: '1f0718de-091a-4cdd-b0d1-28d507817c00',
+    name: 'scenicRoute',
+    minutes: 15,
+    cover: 'cross-legged-side-bend',
+    sequence: `shoulder-rolls neck-half-circles hip-circles wall-calf-stretch
+      bent-knee-calf cat-cow inner-thigh-rock thread-the-needle low-lunge
+      knee-sways cross-legged-side-bend open-book full-body-reach
+      legs-up-the-wall:75`,
   },
   {
     id: '96601c34-a07e-47e5-b9af-3d29cfcd3000',
@@ -143,5 +198,33 @@ export const moveFreely: RoutineSheet[] = [
     sequence: `hip-circles standing-back-arch hip-hinge cat-cow inner-thigh-rock
       low-lunge kneeling-hamstring knee-sways one-leg-reach wide-leg-reach
       pelvic-tilt lying-hamstring knee-to-chest resting-breath`,
+  },
+  {
+    id: '103b5ad7-de2d-4949-8824-2d8915516a00',
+    name: 'beforeASwim',
+    minutes: 5,
+    premium: true,
+    cover: 'goalpost-arms',
+    sequence: `shoulder-rolls arm-circles neck-half-circles goalpost-arms
+      standing-twist overhead-elbow-stretch`,
+  },
+  {
+    id: '0de4eeee-ebaf-4254-98a4-fd14df54e500',
+    name: 'beforeYouDance',
+    minutes: 10,
+    premium: true,
+    cover: 'heel-raises',
+    sequence: `slow-march heel-toe-rock arm-circles standing-twist hip-circles
+      leg-swings mini-squat heel-raises side-lunge-stretch standing-quad side-reach`,
+  },
+  {
+    id: 'bd72dadd-6bce-45b8-824b-19f636ede600',
+    name: 'beforeYouPlay',
+    minutes: 10,
+    premium: true,
+    cover: 'cross-body-arm',
+    sequence: `slow-march heel-toe-rock arm-circles standing-twist:40 hip-circles
+      leg-swings goalpost-arms hip-hinge side-lunge-stretch cross-body-arm:20
+      side-reach chest-opener:20`,
   },
 ];

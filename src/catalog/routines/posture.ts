@@ -14,7 +14,7 @@ export const posture: RoutineSheet[] = [
     id: '55a54e9d-331f-44f2-bd41-0ad3e3dc8200',
     name: 'fromTheGroundUp',
     minutes: 10,
-    cover: 'heel-raises',
+    cover: 'sweeping-breath',
     sequence: `heel-toe-rock heel-raises hip-hinge wall-pelvic-tilt standing-hip-flexor
       wall-angel chin-tuck ear-to-shoulder chest-opener sweeping-breath`,
   },
@@ -22,7 +22,7 @@ export const posture: RoutineSheet[] = [
     id: '956c76e0-9cf8-4ac7-9739-31a5937cb000',
     name: 'tallAndEasy',
     minutes: 15,
-    cover: 'overhead-reach',
+    cover: 'side-reach',
     sequence: `shoulder-rolls heel-toe-rock chin-tuck wall-pelvic-tilt wall-angel
       wall-push-up hip-hinge one-leg-balance standing-hip-flexor
       wall-calf-stretch wall-chest-stretch side-reach front-neck-stretch
@@ -44,6 +44,15 @@ export const posture: RoutineSheet[] = [
     sequence: `shoulder-rolls chin-tuck wall-angel wall-push-up blade-squeeze
       wall-chest-stretch side-reach ear-to-shoulder:25 front-neck-stretch
       sweeping-breath`,
+  },
+  {
+    id: '08bbb8b5-9c09-4c0b-94a9-6ce375405d00',
+    name: 'openYourWings',
+    minutes: 10,
+    cover: 'goalpost-arms',
+    sequence: `shoulder-rolls:45 neck-half-circles chin-tuck goalpost-arms
+      blade-squeeze side-neck-press diagonal-neck-stretch:25 overhead-elbow-stretch
+      chest-opener overhead-reach rib-breathing`,
   },
   {
     id: '2489a953-7de7-4ca7-adc7-90a212976200',
@@ -75,7 +84,7 @@ export const posture: RoutineSheet[] = [
     id: '24673d38-d80d-4088-9ce6-188c28fc2500',
     name: 'rooted',
     minutes: 15,
-    cover: 'hip-extension',
+    cover: 'heel-raises',
     sequence: `seated-pelvic-rock toe-lifts ankle-circles sit-to-stand heel-toe-rock
       heel-raises hip-extension one-leg-balance hip-hinge standing-hip-flexor
       standing-hamstring wall-calf-stretch bent-knee-calf long-back-stretch`,
@@ -105,6 +114,58 @@ export const posture: RoutineSheet[] = [
       wall-push-up blade-squeeze wall-chest-stretch long-back-stretch`,
   },
   {
+    id: '8182b7aa-b93b-4c23-a23e-df7a89c7c000',
+    name: 'sitTall',
+    minutes: 5,
+    cover: 'seated-inner-thigh',
+    sequence: `shoulder-rolls seated-pelvic-rock toe-lifts chin-tuck:6
+      seated-inner-thigh side-reach`,
+  },
+  {
+    id: 'e0251f69-fe8f-4941-90c4-7cbf18694200',
+    name: 'riseAndBalance',
+    minutes: 10,
+    cover: 'sit-to-stand',
+    sequence: `shoulder-rolls seated-cat-cow chin-tuck blade-squeeze toe-lifts
+      sit-to-stand hip-hinge one-leg-balance diagonal-neck-stretch side-reach
+      chest-opener`,
+  },
+  {
+    id: 'fe21f0ba-e900-40b0-a3be-1353bbf55b00',
+    name: 'sitWellStandWell',
+    minutes: 15,
+    cover: 'standing-hip-flexor',
+    sequence: `shoulder-rolls seated-pelvic-rock seated-cat-cow chin-tuck
+      seated-back-arch toe-lifts sit-to-stand heel-raises:8 one-leg-balance
+      hip-hinge wall-angel standing-hip-flexor bent-knee-calf diagonal-neck-stretch
+      side-reach long-back-stretch`,
+  },
+  {
+    id: '99f549d9-3264-48a4-8618-5d805eed2300',
+    name: 'longSpine',
+    minutes: 5,
+    cover: 'kneeling-toe-stretch',
+    sequence: `cat-cow:50 kneeling-toe-stretch low-lunge:25 w-lift bridge
+      full-body-reach`,
+  },
+  {
+    id: '5e465765-ca2d-4239-9c5b-e81a17aa1d00',
+    name: 'frontAndBack',
+    minutes: 10,
+    cover: 'cat-cow',
+    sequence: `shoulder-rolls chin-tuck wall-angel wall-calf-stretch cat-cow
+      bird-dog low-lunge bridge legs-up-the-wall`,
+  },
+  {
+    id: '893ffab8-d826-46df-bfe4-4717d0cb1400',
+    name: 'heelsToCrown',
+    minutes: 15,
+    cover: 'thread-the-needle',
+    sequence: `shoulder-rolls:35 heel-toe-rock chin-tuck heel-raises:6
+      one-leg-balance cat-cow bird-dog low-lunge thread-the-needle w-lift sphinx
+      open-book:5 bridge resting-breath`,
+  },
+  {
     id: '2e10feeb-6cb6-4d5f-8461-3fe9d23d4700',
     name: 'steadyAndStrong',
     minutes: 15,
@@ -131,5 +192,33 @@ export const posture: RoutineSheet[] = [
     cover: 'bridge',
     sequence: `shoulder-rolls chin-tuck cat-cow bird-dog low-lunge w-lift sphinx
       clamshell open-book pelvic-tilt bridge both-knees-hug resting-breath`,
+  },
+  {
+    id: '51ba18f1-02f6-49cd-b26d-67c2a71bec00',
+    name: 'strengthFromAChair',
+    minutes: 10,
+    premium: true,
+    cover: 'seated-leg-straighten',
+    sequence: `shoulder-rolls seated-pelvic-rock side-neck-press blade-squeeze
+      seated-leg-straighten toe-lifts sit-to-stand seated-hamstring chest-opener
+      rib-breathing`,
+  },
+  {
+    id: '2a88cf97-4b78-45c6-94fc-9c27a76efe00',
+    name: 'strongHips',
+    minutes: 10,
+    premium: true,
+    cover: 'clamshell',
+    sequence: `hip-circles cat-cow bird-dog clamshell pelvic-tilt bridge
+      lying-figure-four both-knees-hug`,
+  },
+  {
+    id: 'b7508fe2-0ca6-42ec-91a8-38a0b30a6900',
+    name: 'afterARide',
+    minutes: 10,
+    premium: true,
+    cover: 'side-lying-quad',
+    sequence: `shoulder-rolls standing-back-arch chin-tuck chest-opener cat-cow
+      low-lunge sphinx side-lying-quad open-book bridge full-body-reach`,
   },
 ];

@@ -23,7 +23,7 @@ export const unwind: RoutineSheet[] = [
     id: '89fcf7bf-5f8d-49c4-a80a-c0ed9eef7900',
     name: 'putTheDayDown',
     minutes: 15,
-    cover: 'seated-fold',
+    cover: 'long-back-stretch',
     sequence: `standing-twist hip-circles shoulder-rolls side-reach wall-calf-stretch
       long-back-stretch seated-cat-cow ankle-circles seated-hamstring
       seated-figure-four seated-sole-stretch seated-twist ear-to-shoulder:30
@@ -58,9 +58,9 @@ export const unwind: RoutineSheet[] = [
   },
   {
     id: '819d2a58-62f7-401a-a156-34494947e300',
-    name: 'takeTheWeightOff',
+    name: 'welcomeSitDown',
     minutes: 5,
-    cover: 'ankle-circles',
+    cover: 'seated-inner-thigh',
     sequence: `seated-pelvic-rock ankle-circles seated-hamstring:20 top-of-foot-stretch
       seated-inner-thigh belly-breathing:50`,
   },
@@ -77,7 +77,7 @@ export const unwind: RoutineSheet[] = [
     id: '4b5b217a-9c03-4c2e-b674-16b817de8800',
     name: 'shoesOff',
     minutes: 15,
-    cover: 'heel-toe-rock',
+    cover: 'seated-sole-stretch',
     sequence: `hip-circles heel-toe-rock wall-calf-stretch wall-sole-stretch
       standing-hip-flexor long-back-stretch seated-pelvic-rock ankle-circles
       point-and-flex seated-hamstring seated-figure-four seated-sole-stretch
@@ -90,6 +90,75 @@ export const unwind: RoutineSheet[] = [
     cover: 'childs-pose',
     sequence: `cat-cow childs-pose butterfly knee-to-chest lying-figure-four
       lying-twist both-knees-hug lying-head-roll resting-breath:100`,
+  },
+  {
+    id: 'e5b55f29-e3b7-4d65-b0e7-c556f1049f00',
+    name: 'breathOfAir',
+    minutes: 5,
+    cover: 'sweeping-breath',
+    sequence: `shrug-and-release hip-circles bent-knee-calf:30 long-back-stretch
+      chin-to-chest sweeping-breath`,
+  },
+  {
+    id: '3c1593c7-5dd2-4f5b-91bf-b9f839e2b600',
+    name: 'comeToRest',
+    minutes: 10,
+    cover: 'seated-knee-hug',
+    sequence: `shoulder-rolls hip-circles wall-calf-stretch long-back-stretch
+      seated-cat-cow shrug-and-release diagonal-neck-stretch top-of-foot-stretch:25
+      seated-inner-thigh seated-knee-hug seated-fold rib-breathing`,
+  },
+  {
+    id: '965f79af-8021-42ec-b079-5ef055723b00',
+    name: 'timeToYourself',
+    minutes: 15,
+    cover: 'ear-to-shoulder',
+    sequence: `sweeping-breath shoulder-rolls shrug-and-release:10
+      seated-pelvic-rock seated-cat-cow point-and-flex diagonal-neck-stretch:30
+      side-reach seated-hamstring:20 top-of-foot-stretch seated-inner-thigh
+      seated-figure-four:20 ear-to-shoulder self-hug seated-fold belly-breathing`,
+  },
+  {
+    id: 'e349f759-6b0b-4c0f-95e2-f147bb130300',
+    name: 'softLanding',
+    minutes: 5,
+    cover: 'butterfly',
+    sequence: `cat-cow thread-the-needle childs-pose butterfly:40 legs-up-the-wall`,
+  },
+  {
+    id: '11963cb8-34bf-4680-bd6f-45652fff2500',
+    name: 'stillWaters',
+    minutes: 10,
+    cover: 'wide-leg-reach',
+    sequence: `shoulder-rolls ear-to-shoulder cat-cow kneeling-toe-stretch
+      childs-pose butterfly wide-leg-reach open-book lying-twist
+      legs-up-the-wall:90`,
+  },
+  {
+    id: '9610c914-1639-4c41-bb65-d9f0fe799c00',
+    name: 'slowerAndSlower',
+    minutes: 15,
+    cover: 'one-leg-reach',
+    sequence: `shoulder-rolls ear-to-shoulder wall-calf-stretch long-back-stretch
+      cat-cow thread-the-needle kneeling-toe-stretch childs-pose one-leg-reach
+      butterfly side-lying-quad open-book both-knees-hug legs-up-the-wall:110`,
+  },
+  {
+    id: '533dfa5c-ede0-4f51-9873-dd46a0583300',
+    name: 'unclench',
+    minutes: 10,
+    cover: 'neck-half-circles',
+    sequence: `shrug-and-release shoulder-rolls neck-half-circles:40 seated-cat-cow
+      ear-to-shoulder:30 cross-body-arm forward-reach diagonal-neck-stretch
+      self-hug chin-to-chest belly-breathing:70`,
+  },
+  {
+    id: 'c05e1dba-f5bc-4435-afd0-7de3ff4a1f00',
+    name: 'enoughForNow',
+    minutes: 5,
+    cover: 'seated-fold',
+    sequence: `seated-pelvic-rock seated-cat-cow seated-figure-four
+      seated-inner-thigh seated-fold belly-breathing:50`,
   },
   {
     id: '3a527301-9280-41bf-b5e7-0c52197f4900',
@@ -147,5 +216,14 @@ export const unwind: RoutineSheet[] = [
       thread-the-needle puppy-stretch childs-pose-side cross-legged-side-bend
       open-book full-body-reach lying-twist lying-head-roll:45
       resting-breath:80`,
+  },
+  {
+    id: '99bea005-4c7a-4457-84fd-dfcd6982ba00',
+    name: 'smallHours',
+    minutes: 10,
+    premium: true,
+    cover: 'full-body-reach',
+    sequence: `knee-sways butterfly open-book pelvic-tilt knee-to-chest
+      lying-figure-four full-body-reach lying-head-roll resting-breath:100`,
   },
 ];

@@ -58,7 +58,43 @@ export const routines = {
   },
   kindToYourBack: {
     title: 'Kind to your back',
-    blurb: 'Rock, curl and turn, with the floor taking your weight.',
+    blurb: 'Rock, curl and turn, with the floor to hold you.',
+  },
+  inYourSeat: {
+    title: 'Loosen up in your seat',
+    blurb: 'Neck, hips and feet, without leaving your chair.',
+  },
+  afterALongSit: {
+    title: 'After a long sit',
+    blurb: 'Start where you are, then stand and open out what was folded.',
+  },
+  bitByBit: {
+    title: 'Bit by bit',
+    blurb: 'Hips and calves at the wall, then a seat for your back and neck.',
+  },
+  oldFavourites: {
+    title: 'Old favourites',
+    blurb: 'Mat classics that reach the most places in the least time.',
+  },
+  everyCorner: {
+    title: 'Into every corner',
+    blurb: 'From your calves to between your shoulder blades, mostly on the mat.',
+  },
+  goodLongStretch: {
+    title: 'A good long stretch',
+    blurb: 'Stand, kneel, sit and lie down, with time for each stretch to ease.',
+  },
+  smallOfYourBack: {
+    title: 'The small of your back',
+    blurb: 'Rock, hug and fold, from the front of a chair.',
+  },
+  shrugItOff: {
+    title: 'Shrug it off',
+    blurb: 'Stand up and give your neck and shoulders some room.',
+  },
+  heavyBag: {
+    title: 'After a heavy bag',
+    blurb: 'Put it down, and give both shoulders the same slow attention.',
   },
   roomyHips: {
     title: 'Roomy hips',
@@ -67,6 +103,18 @@ export const routines = {
   deepShoulders: {
     title: 'Deep shoulder stretch',
     blurb: 'Let gravity do the work on a tight upper back.',
+  },
+  drivingBreak: {
+    title: 'A break from driving',
+    blurb: 'Park, step out and uncurl. You need nothing to lean on.',
+  },
+  afterARun: {
+    title: 'After a run',
+    blurb: 'Calves, thighs and hips, while they are still warm.',
+  },
+  backsOfYourLegs: {
+    title: 'The backs of your legs',
+    blurb: 'A patient visit to your hamstrings, from standing to lying down.',
   },
   postureReset: {
     title: 'Posture reset',
@@ -87,6 +135,10 @@ export const routines = {
   standTaller: {
     title: 'Stand taller',
     blurb: 'Open your chest and wake the muscles between your shoulder blades.',
+  },
+  openYourWings: {
+    title: 'Open your wings',
+    blurb: 'Draw your shoulder blades back, and let your head float on top.',
   },
   openAndUpright: {
     title: 'Open and upright',
@@ -116,6 +168,30 @@ export const routines = {
     title: 'Gentle strength',
     blurb: 'Sit-to-stands, wall push-ups and leg lifts, all at an easy pace.',
   },
+  sitTall: {
+    title: 'Sit tall',
+    blurb: 'Plant your feet, find your seat and grow upwards from there.',
+  },
+  riseAndBalance: {
+    title: 'Rise and balance',
+    blurb: 'Line yourself up in a chair, then take it with you on to your feet.',
+  },
+  sitWellStandWell: {
+    title: 'Sit well, stand well',
+    blurb: 'Practice for the two things that you do all day.',
+  },
+  longSpine: {
+    title: 'A long spine',
+    blurb: 'A short visit to the mat, to open your front and wake your back.',
+  },
+  frontAndBack: {
+    title: 'Front and back',
+    blurb: 'Find upright at the wall, then build on it down on the mat.',
+  },
+  heelsToCrown: {
+    title: 'Heels to crown',
+    blurb: 'Balance on your feet, then slow mat work for all that holds you up.',
+  },
   steadyAndStrong: {
     title: 'Steady and strong',
     blurb: 'A fuller round for your hips and legs, with a chair to hold.',
@@ -127,6 +203,18 @@ export const routines = {
   quietStrength: {
     title: 'Quiet strength',
     blurb: 'Slow, close-to-the-ground work for your back, hips and shoulders.',
+  },
+  strengthFromAChair: {
+    title: 'Strength from a chair',
+    blurb: 'Light work from your neck to your shins, with a seat to come back to.',
+  },
+  strongHips: {
+    title: 'Strong hips',
+    blurb: 'Clamshells and bridges, for stairs, hills and standing steady.',
+  },
+  afterARide: {
+    title: 'After a bike ride',
+    blurb: 'Unbend from the handlebars: hips, thighs and chest.',
   },
   morning: {
     title: 'Morning wake-up',
@@ -180,6 +268,30 @@ export const routines = {
     title: 'Easy flow',
     blurb: 'From all fours to lying down, one movement leading to the next.',
   },
+  upYouGet: {
+    title: 'Up you get',
+    blurb: 'Begin in your chair and finish on your feet.',
+  },
+  findYourRhythm: {
+    title: 'Find your rhythm',
+    blurb: 'March, roll and swing. This one goes well with music.',
+  },
+  oilTheHinges: {
+    title: 'Oil the hinges',
+    blurb: 'Small movements in a chair grow into bigger ones on your feet.',
+  },
+  rockAndRoll: {
+    title: 'Rock and roll',
+    blurb: 'Arch, rock and turn your way across the mat.',
+  },
+  swingAndUnfold: {
+    title: 'Swing and unfold',
+    blurb: 'Warm up on your feet, then spread out on the mat.',
+  },
+  scenicRoute: {
+    title: 'The scenic route',
+    blurb: 'The long way down to the mat, calling at every joint.',
+  },
   longFlow: {
     title: 'The long flow',
     blurb: 'Begin on your feet and travel slowly down to the mat.',
@@ -191,6 +303,18 @@ export const routines = {
   bendWithEase: {
     title: 'Bend with ease',
     blurb: 'For laces, low shelves and an afternoon in the garden.',
+  },
+  beforeASwim: {
+    title: 'Before a swim',
+    blurb: 'Get your shoulders circling and your neck ready to turn.',
+  },
+  beforeYouDance: {
+    title: 'Before you dance',
+    blurb: 'Warm ankles, knees and hips, for a class or the kitchen.',
+  },
+  beforeYouPlay: {
+    title: 'Before you play',
+    blurb: 'Turns and side steps, for a racket, a club or a bat.',
   },
   pause: {
     title: 'A small pause',
@@ -216,9 +340,9 @@ export const routines = {
     title: 'Soft neck, quiet mind',
     blurb: 'Long, slow stretches for the places where worry settles.',
   },
-  takeTheWeightOff: {
-    title: 'Take the weight off',
-    blurb: 'A short sit-down for tired legs.',
+  welcomeSitDown: {
+    title: 'A welcome sit-down',
+    blurb: 'Five minutes off duty for your legs and feet.',
   },
   tiredLegs: {
     title: 'Rest for tired legs',
@@ -231,6 +355,38 @@ export const routines = {
   bedtime: {
     title: 'Bedtime',
     blurb: 'Lights low. Each stretch is a little closer to lying still.',
+  },
+  breathOfAir: {
+    title: 'A breath of air',
+    blurb: 'Stand by a window, if there is one, and let your shoulders go.',
+  },
+  comeToRest: {
+    title: 'Come to rest',
+    blurb: 'Lean on a wall, sink into a chair, and do a little less each minute.',
+  },
+  timeToYourself: {
+    title: 'Time to yourself',
+    blurb: 'One chair, a quarter of an hour and nothing else to do.',
+  },
+  softLanding: {
+    title: 'A soft landing',
+    blurb: 'Straight down to the mat, ending with your feet up.',
+  },
+  stillWaters: {
+    title: 'Still waters',
+    blurb: 'Easy shapes on the mat, each one quieter than the last.',
+  },
+  slowerAndSlower: {
+    title: 'Slower and slower',
+    blurb: 'Drift from the wall to the mat, and stay for a long rest.',
+  },
+  unclench: {
+    title: 'Unclench',
+    blurb: 'Let your jaw go slack, and your neck and shoulders follow.',
+  },
+  enoughForNow: {
+    title: 'Enough for now',
+    blurb: 'A gentle sit for a back and hips that have done their share.',
   },
   threeBreaths: {
     title: 'Three ways to breathe',
@@ -255,5 +411,9 @@ export const routines = {
   meltAway: {
     title: 'Melt away',
     blurb: 'A long, low stretch for your neck, shoulders and back.',
+  },
+  smallHours: {
+    title: 'For the small hours',
+    blurb: 'Something quiet to do when you are awake and would rather not be.',
   },
 };

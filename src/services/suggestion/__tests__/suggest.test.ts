@@ -71,10 +71,14 @@ test('routines that tie take turns', () => {
     preferredMinutes: 5,
     noFloor: true,
   };
-  const titles = [DAY, shiftDay(DAY, 1)].map(
-    (day) => suggestFor(neck, { day }).routine.title
+  const titles = [0, 1, 2].map(
+    (days) => suggestFor(neck, { day: shiftDay(DAY, days) }).routine.title
   );
-  expect(titles.sort()).toEqual(['Just the neck', 'Neck and shoulders']);
+  expect(titles.sort()).toEqual([
+    'Just the neck',
+    'Loosen up in your seat',
+    'Neck and shoulders',
+  ]);
 });
 
 describe('a composed routine', () => {

@@ -1,9 +1,10 @@
 /** The suggestion's promises, over every profile. `npm run bench suggestion` prints the shares. */
 import { PROMISES } from '../../../../dev/testing/suggestion/promises';
 import { ALL_PROFILES, sweep } from '../../../../dev/testing/suggestion/sweep';
+import { varietyOf } from '../../../../dev/testing/suggestion/variety';
 import { movements } from '../../../catalog';
 
-const broken = (outcomes, ...waived) =>
+const broken = ({ outcomes }, ...waived) =>
   outcomes.filter(
     ({ name, percent }) => !waived.includes(name) && !(percent >= PROMISES[name].atLeast)
   );
@@ -19,8 +20,12 @@ test('there are 3,048 ways to answer onboarding', () => {
 test.each([
   ['free', false],
   ['premium', true],
-])('every promise holds for all profiles over 14 days: %s', (_plan, premium) => {
-  expect(broken(sweep(ALL_PROFILES, { days: 14, premium }))).toEqual([]);
+])('14 days keep every promise to all profiles, and are varied: %s', (_plan, premium) => {
+  const swept = sweep(ALL_PROFILES, { days: 14, premium });
+  expect(broken(swept)).toEqual([]);
+  expect(
+    varietyOf(swept.weeks).filter(({ value, atLeast }) => !(value >= atLeast))
+  ).toEqual([]);
 });
 
 test('composed routines keep them too, for all profiles', () => {
