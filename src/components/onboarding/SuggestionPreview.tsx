@@ -7,7 +7,6 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToday } from '../../hooks/useClock';
 import { usePremium } from '../../hooks/usePremium';
 import { useAppSelector } from '../../hooks/useStore';
-import { coverOf } from '../../services/routine/facts';
 import { suggest } from '../../services/suggestion/suggest';
 import type { Answers } from '../../types/records';
 import { Still } from '../figure/Still';
@@ -19,7 +18,7 @@ export function SuggestionPreview({
   answers: Answers;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { routine } = suggest({
+  const { routine, cover } = suggest({
     answers: { ...answers, leftOut: useAppSelector((state) => state.profile?.leftOut) },
     day: useToday(),
     premium: usePremium(),
@@ -32,10 +31,10 @@ export function SuggestionPreview({
       : undefined;
   useAnnouncement(line);
 
-  return line ? (
+  return cover ? (
     <Card>
       <Stage aria-hidden style={styles.picture}>
-        <Still movementId={coverOf(routine)} />
+        <Still movementId={cover} />
       </Stage>
       <AppText role="status">{line}</AppText>
     </Card>

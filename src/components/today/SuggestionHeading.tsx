@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppSelector } from '../../hooks/useStore';
 import { coverOf } from '../../services/routine/facts';
 import type { Routine } from '../../types/records';
 import { Still } from '../figure/Still';
@@ -17,7 +18,11 @@ interface Props {
 
 export function SuggestionHeading({ routine, done, large }: Props): ReactElement {
   const { t } = useTranslation();
-  const picture = <Still movementId={coverOf(routine)} style={StyleSheet.absoluteFill} />;
+  const cover = coverOf(routine, {
+    chosen: useAppSelector((state) => state.suggestion?.cover),
+    areas: useAppSelector((state) => state.profile?.areas),
+  });
+  const picture = <Still movementId={cover} style={StyleSheet.absoluteFill} />;
   const title = (
     <AppText role="heading" variant="heading" maxScale={1.3}>
       {routine.title}

@@ -1,12 +1,16 @@
 /** What follows from a routine's items. */
+import sortBy from 'lodash-es/sortBy';
+import uniq from 'lodash-es/uniq';
+
 import {
   areasOf,
+  builtinRoutines,
   findBuiltin,
   itemsPerArea,
   movementOf,
   needsFloor,
 } from '../../catalog';
-import type { Movement, Prop } from '../../types/movement';
+import type { Area, Movement, Prop } from '../../types/movement';
 import type { ItemPlan, Routine, RoutineItem } from '../../types/records';
 import { routineSeconds } from '../player/timeline';
 
@@ -22,23 +26,41 @@ export const wholeMinutes = (seconds: number): number =>
 export const minutesOf = (items: readonly ItemPlan[], restSeconds?: number): number =>
   wholeMinutes(routineSeconds(items, restSeconds));
 
-/** A held stretch makes the best picture, and a floor routine should look like one. */
-const pictureValue = (movement: Movement): number =>
-  (movement.needsFloor ? 2 : 0) + (movement.kind === 'stretch' ? 1 : 0);
+/** The pictures that are good enough to have been chosen for a built-in routine. */
+const HANDSOME = new Set(builtinRoutines.map(({ cover }) => cover));
 
-/** The id of the movement whose picture stands for a routine. */
-export function coverOf(routine: { id: string; items: readonly ItemPlan[] }): string {
-  const shown = routine.items.map(movementOf);
-  const chosen = findBuiltin(routine.id)?.cover;
-  if (chosen && shown.some(({ id }) => id === chosen)) {
-    return chosen;
-  }
-  const best = Math.max(...shown.map(pictureValue));
-  const choices = shown.filter((movement) => pictureValue(movement) === best);
+/** A good picture first, then one of her areas, and a floor routine should look like one. */
+const pictureValue = (movement: Movement, areas: readonly Area[]): number =>
+  (HANDSOME.has(movement.id) ? 4 : 0) +
+  (movement.areas.some((area) => areas.includes(area)) ? 2 : 0) +
+  (movement.needsFloor ? 1 : 0);
+
+interface CoverWishes {
+  /** Comes first for as long as it is among the items. */
+  chosen?: string;
+  areas?: readonly Area[];
+}
+
+/** The ids of these items' movements, by how well their pictures stand for them all. */
+export function coverChoices(
+  items: readonly ItemPlan[],
+  { chosen, areas = [] }: CoverWishes
+): string[] {
+  const shown = uniq(items.map(movementOf));
   // Any number that changes with the movements will do, so that like routines look apart.
   const spread = shown.map(({ id }) => id).join('').length;
-  return choices[spread % choices.length].id;
+  return sortBy(shown, [
+    ({ id }) => id !== chosen,
+    (movement) => -pictureValue(movement, areas),
+    (movement) => (shown.indexOf(movement) + spread) % shown.length,
+  ]).map(({ id }) => id);
 }
+
+/** The id of the movement whose picture stands for a routine. */
+export const coverOf = (
+  routine: { id: string; items: readonly ItemPlan[] },
+  wishes: CoverWishes = { chosen: findBuiltin(routine.id)?.cover }
+): string => coverChoices(routine.items, wishes)[0];
 
 /** The routine with other items, and the fields that follow from them. */
 export function withItems<Changed extends Routine>(

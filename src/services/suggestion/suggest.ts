@@ -1,10 +1,20 @@
 /** The daily suggestion. The same request always gives the same routine. */
-import { areasOf, itemsPerArea, needsFloor, numberedItems } from '../../catalog';
+import memoize from 'lodash-es/memoize';
+
+import {
+  areasOf,
+  itemsPerArea,
+  needsFloor,
+  numberedItems,
+  type CatalogRoutine,
+} from '../../catalog';
 import { i18n } from '../../i18n';
 import type { Answers, ItemPlan, LocalDay } from '../../types/records';
 import { REST_SECONDS } from '../player/rests';
+import { coverChoices } from '../routine/facts';
 import { isGrouped } from '../routine/positions';
 import { compose } from './compose';
+import { coverAt } from './cover';
 import { areasMissed } from './coverage';
 import { withoutLeftOut } from './leftOut';
 import { fitLength, isNearHerLength } from './length';
@@ -33,7 +43,7 @@ interface SuggestionRequest {
 interface Draft {
   title: string;
   items: ItemPlan[];
-  sourceId: string | null;
+  source?: CatalogRoutine;
 }
 
 function copyOfBest(wishes: Wishes, premium: boolean, turn: number): Draft | null {
@@ -43,7 +53,7 @@ function copyOfBest(wishes: Wishes, premium: boolean, turn: number): Draft | nul
   }
   const source = inTurn(rotation, turn);
   const allowed = withoutLeftOut(source.items, wishes);
-  const varied = vary(allowed, wishes, Math.floor(turn / rotation.length));
+  const varied = vary(allowed, wishes, Math.floor(turn / rotation.length), source.cover);
   const items = fitLength(varied ?? allowed, wishes);
   // What she has left out can leave too little of it to keep these promises.
   const qualifies =
@@ -51,7 +61,7 @@ function copyOfBest(wishes: Wishes, premium: boolean, turn: number): Draft | nul
     isGrouped(items) &&
     isNearHerLength(items, wishes) &&
     areasMissed(items, wishes.areas).length === 0;
-  return qualifies ? { title: source.title, items, sourceId: source.id } : null;
+  return qualifies ? { title: source.title, items, source } : null;
 }
 
 function composed(wishes: Wishes, turn: number): Draft {
@@ -59,9 +69,11 @@ function composed(wishes: Wishes, turn: number): Draft {
   return {
     title: inTurn(titles, turn),
     items: fitLength(compose(wishes, turn), wishes),
-    sourceId: null,
   };
 }
+
+const coversOf = ({ items, source }: Draft, { areas }: Wishes): string[] =>
+  coverChoices(items, { chosen: source?.cover, areas });
 
 export function suggest({
   answers: { focus, areas, preferredMinutes, noFloor, leftOut = [] },
@@ -73,13 +85,16 @@ export function suggest({
   const wishes = { focus, areas, preferredMinutes, noFloor, leftOut, restSeconds };
   const dayStart = new Date(day);
   // Counted from year 1, so that even a clock reset to 1970 has a turn before its own.
-  const turn =
-    (dayStart.getTime() - Date.parse('0001-01-01')) / DAY_MS +
-    attempt * TURNS_PER_ATTEMPT;
-  const { title, items, sourceId } =
-    (attempt === 0 && copyOfBest(wishes, premium, turn)) || composed(wishes, turn);
+  const firstTurn = (dayStart.getTime() - Date.parse('0001-01-01')) / DAY_MS;
+  const draftAt = memoize(
+    (tries: number): Draft =>
+      (tries === 0 && copyOfBest(wishes, premium, firstTurn)) ||
+      composed(wishes, firstTurn + tries * TURNS_PER_ATTEMPT)
+  );
+  const { title, items, source } = draftAt(attempt);
   return {
-    sourceId,
+    sourceId: source?.id ?? null,
+    cover: coverAt(attempt, (tries) => coversOf(draftAt(tries), wishes)),
     routine: {
       id: SUGGESTED_ROUTINE_ID,
       title,

@@ -21,4 +21,6 @@ export interface Suggestion {
   routine: Routine;
   /** The built-in routine that it was copied from. Null when it was composed. */
   sourceId: string | null;
+  /** The movement whose picture stands for it. */
+  cover?: string;
 }

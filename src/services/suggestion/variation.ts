@@ -13,26 +13,32 @@ import type { Wishes } from './types';
 const guestsOf = (exchanges: Exchange[]): Movement[] =>
   uniq(exchanges.map(({ incoming }) => incoming));
 
-/** Null when nothing in the routine can be exchanged. */
+/** Null when nothing can be exchanged. The `cover` movement is the last to give way. */
 export function vary(
   original: readonly ItemPlan[],
   wishes: Wishes,
-  turn: number
+  turn: number,
+  cover: string
 ): ItemPlan[] | null {
   const items = [...original];
   const plannedSeconds = movingTime(original, wishes.areas).total;
   const sound = (exchanges: Exchange[]): Exchange[] =>
     exchanges.filter(soundnessCheck(items, plannedSeconds, wishes));
+  const keepsCover = (index: number): boolean => original[index].movementId !== cover;
   // The kind is relaxed to give her areas the time that they lack, or for want of choice.
   const useful = (exchanges: Exchange[]): Exchange[] =>
     shareOn(items, wishes.areas) < SHARE_AIM
       ? exchanges.filter(({ gains }) => gains)
-      : exchanges.filter(({ likeKind }) => likeKind);
+      : exchanges.filter(({ likeKind, index }) => likeKind && keepsCover(index));
   const best = (exchanges: Exchange[]): Exchange | undefined =>
     maxBy(
       exchanges,
-      ({ incoming, likeKind, likeness, gains }) =>
-        (likeKind ? 2 : 0) + (gains ? 0.3 : 0) + likeness + luckOf(incoming, turn)
+      ({ index, incoming, likeKind, likeness, gains }) =>
+        (keepsCover(index) ? 5 : 0) +
+        (likeKind ? 2 : 0) +
+        (gains ? 0.3 : 0) +
+        likeness +
+        luckOf(incoming, turn)
     );
 
   const possible = possibleExchanges(original, wishes);

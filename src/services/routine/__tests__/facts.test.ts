@@ -20,9 +20,16 @@ test('its minutes follow her rests, and are never zero', () => {
 
 test('its cover is always one of its movements, on the floor if any is', () => {
   expect(coverOf(builtin)).toBe(builtin.cover);
-  expect(coverOf({ ...builtin, items: plansOf('self-hug cat-cow sphinx') })).toBe(
+  expect(coverOf({ ...builtin, items: plansOf('self-hug side-reach sphinx') })).toBe(
     'sphinx'
   );
+});
+
+test('without the chosen cover, it shows a good picture of her areas', () => {
+  const items = plansOf('front-neck-stretch ear-to-shoulder ankle-circles sphinx');
+  const shown = (chosen) => coverOf({ id: 'today', items }, { chosen, areas: ['neck'] });
+  expect(shown('sphinx')).toBe('sphinx');
+  expect(shown('bridge')).toBe('ear-to-shoulder');
 });
 
 test('one item lists an area in her own routine, but not in a long built-in one', () => {
