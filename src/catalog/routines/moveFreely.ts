@@ -34,7 +34,8 @@ export const moveFreely: RoutineSheet[] = [
     name: 'freeShoulders',
     minutes: 5,
     cover: 'arm-circles',
-    sequence: `shoulder-rolls arm-circles neck-turn:3 goalpost-arms side-reach self-hug`,
+    sequence: `shoulder-rolls:40 arm-circles neck-turn:3 goalpost-arms:8
+      ear-to-shoulder side-reach`,
   },
   {
     id: '36569e02-d58c-493d-913f-adceabd03600',
@@ -148,7 +149,7 @@ export const moveFreely: RoutineSheet[] = [
     name: 'rockAndRoll',
     minutes: 5,
     cover: 'open-book',
-    sequence: `cat-cow kneeling-toe-stretch inner-thigh-rock:4 open-book
+    sequence: `cat-cow:55 kneeling-toe-stretch inner-thigh-rock:4 open-book:3
       both-knees-hug`,
   },
   {
