@@ -39,6 +39,12 @@ export const isGrouped = (items: readonly ItemPlan[]): boolean =>
       position === all[index - 1] || all.indexOf(position) === index
   );
 
+/** Whether she stays on the floor, once she has gone down to it. */
+export const staysDown = (items: readonly ItemPlan[]): boolean =>
+  items
+    .map((item) => movementOf(item).needsFloor)
+    .every((isDown, index, all) => isDown || !all[index - 1]);
+
 /** Gathers the items of each position. The opening and the ending stay where they are. */
 export function regrouped<Item extends ItemPlan>(items: readonly Item[]): Item[] {
   const positions = positionsOf(items);

@@ -12,7 +12,7 @@ import { i18n } from '../../i18n';
 import type { Answers, ItemPlan, LocalDay } from '../../types/records';
 import { REST_SECONDS } from '../player/rests';
 import { coverChoices } from '../routine/facts';
-import { isGrouped } from '../routine/positions';
+import { isGrouped, staysDown } from '../routine/positions';
 import { compose } from './compose';
 import { coverAt } from './cover';
 import { areasMissed } from './coverage';
@@ -59,6 +59,7 @@ function copyOfBest(wishes: Wishes, premium: boolean, turn: number): Draft | nul
   const qualifies =
     (varied !== null || rotation.length > 1) &&
     isGrouped(items) &&
+    staysDown(items) &&
     isNearHerLength(items, wishes) &&
     areasMissed(items, wishes.areas).length === 0;
   return qualifies ? { title: source.title, items, source } : null;
