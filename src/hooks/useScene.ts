@@ -1,5 +1,5 @@
-/** A movement's scene, once its group has loaded. Asking early preloads it. */
-import { useEffect, useState } from 'react';
+/** A movement's scene, once its group has loaded. */
+import { startTransition, useEffect, useState } from 'react';
 
 import { loadedScene, loadScene } from '../catalog/poses';
 import type { Scene } from '../types/figure';
@@ -11,7 +11,8 @@ export function useScene(movementId: string): { scene?: Scene; isLoading: boolea
     let isWanted = true;
     const settle = (): void => {
       if (isWanted) {
-        setSettledId(movementId);
+        // In slices, as a first drawing is the slowest.
+        startTransition(() => setSettledId(movementId));
       }
     };
     if (!scene) {

@@ -1,6 +1,7 @@
 /** Guides her through the session that the store's checkpoint holds. */
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 
+import { PlayerOpening } from '../components/player/PlayerOpening';
 import { PlayerView } from '../components/player/PlayerView';
 import { PlayerContext } from '../components/player/usePlayer';
 import { useAppDispatch } from '../hooks/useStore';
@@ -13,13 +14,19 @@ export function PlayerScreen({
 }: ScreenProps<'Player'>): ReactElement | null {
   const dispatch = useAppDispatch();
   const [player] = useState(() => dispatch(openPlayer()));
+  // Start is answered with the stage at once. The rest follows in slices, and then the clock.
+  const ready = useDeferredValue(true, false);
 
-  useEffect(() => (player ? player.attach() : navigation.goBack()), [navigation, player]);
+  useEffect(() => {
+    if (ready) {
+      return player ? player.attach() : navigation.goBack();
+    }
+  }, [navigation, player, ready]);
 
   return (
     player && (
       <PlayerContext value={player}>
-        <PlayerView instead={route.params?.instead} />
+        {ready ? <PlayerView instead={route.params?.instead} /> : <PlayerOpening />}
       </PlayerContext>
     )
   );

@@ -1,19 +1,16 @@
-/** Plays a scene. Only her own layer is redrawn, and only while she moves. */
-import { type ReactElement, useMemo, useSyncExternalStore } from 'react';
+/** Plays a scene. The woman, the props and the arrows each have their own canvas. */
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  animationFor,
-  drawnSeconds,
-  frameAt,
-  isMirrored,
-  viewBoxOf,
-} from '../../services/figure/animation';
+import { useSignalInTransition } from '../../hooks/useSignalInTransition';
+import { animationFor, isMirrored, viewBoxOf } from '../../services/figure/animation';
 import { stepAt, type Timing } from '../../services/figure/beats';
 import type { Signal } from '../../types/device';
 import type { EitherBase, Scene } from '../../types/figure';
 import type { BodySide } from '../../types/movement';
+import { Canvas } from './Canvas';
 import { Layer } from './Layer';
+import { Woman } from './Woman';
 
 interface Props {
   scene: Scene;
@@ -31,20 +28,18 @@ export function MovingFigure({
   seconds,
 }: Props): ReactElement {
   const animation = useMemo(() => animationFor(scene, base), [scene, base]);
-  const time = useSyncExternalStore(seconds.subscribe, () =>
-    drawnSeconds(animation, timing, seconds.get())
-  );
-  const moment = useMemo(() => stepAt(timing, time), [timing, time]);
-  const woman = useMemo(() => frameAt(animation, moment), [animation, moment]);
+  const step = useSignalInTransition(seconds, (now) => stepAt(timing, now).step);
   const viewBox = viewBoxOf(animation.box);
   return (
     <View
       style={[StyleSheet.absoluteFill, isMirrored(animation, side) && styles.mirrored]}
     >
       <Layer shapes={animation.scenery.behind} viewBox={viewBox} />
-      <Layer shapes={woman} viewBox={viewBox} />
+      <Canvas viewBox={viewBox}>
+        <Woman animation={animation} timing={timing} seconds={seconds} />
+      </Canvas>
       <Layer shapes={animation.scenery.inFront} viewBox={viewBox} />
-      <Layer shapes={animation.arrows[moment.step]} viewBox={viewBox} />
+      <Layer shapes={animation.arrows[step]} viewBox={viewBox} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import type { PlayableRoutine } from '../../types/player';
 import { Controls } from './Controls';
 import { Guidance } from './Guidance';
 import { PaceStrip } from './PaceStrip';
+import { PlayerFigure } from './PlayerFigure';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerStage } from './PlayerStage';
 import { ProgressBar } from './ProgressBar';
@@ -58,7 +59,9 @@ export function PlayerView({ instead }: { instead?: PlayableRoutine }): ReactEle
             <PlayerHeader />
             <ProgressBar />
           </View>
-          <PlayerStage />
+          <PlayerStage>
+            <PlayerFigure />
+          </PlayerStage>
         </View>
         <View style={[styles.part, styles.words, share.words]}>
           <TurnHeading narrow={narrow} underStage={!landscape} />
