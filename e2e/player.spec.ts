@@ -141,7 +141,8 @@ test('the system’s back asks first, and cancelling keeps her place', async ({
 }) => {
   await openAndStart(phone);
   await skipTo(phone, phone.text(/^3 of \d+ ·/));
-  await phone.tap('Start now');
+  await pass(phone, 15);
+  await expect(phone.control('Start now')).toBeHidden();
   const before = await count(phone).innerText();
   await phone.pressSystemBack();
   await pass(phone, 30);
@@ -184,6 +185,7 @@ test('a reminder keeps the session, and another Start asks about it', async ({
   await phone.page.getByLabel('Time', { exact: true }).fill('10:01');
   await phone.tap('Back');
   await start(phone);
+  const opening = await count(phone).getAttribute('aria-label');
   await pass(phone, 65);
   await phone.tap(/^Notification/);
   await expect(phone.text('Pick up where you left off')).toBeVisible();
@@ -193,7 +195,7 @@ test('a reminder keeps the session, and another Start asks about it', async ({
   await expect(phone.text('Your 1 min will be saved in History.')).toBeVisible();
   await phone.answer('End and start new');
   await expect(phone.control('Pause')).toBeVisible();
-  await expect(count(phone)).toHaveAccessibleName('10 seconds left');
+  await expect(count(phone)).toHaveAccessibleName(opening);
 });
 
 test('the wellness notice shows once, and her choices are remembered', async ({

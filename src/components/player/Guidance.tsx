@@ -20,7 +20,12 @@ import { WellnessNotice } from './WellnessNotice';
 /** In a rest, a caution takes the place of later steps and not of the figure. */
 const STEPS_BESIDE_A_CAUTION = 3;
 
-export function Guidance({ tight }: { tight: boolean }): ReactElement {
+interface Props {
+  tight: boolean;
+  withNotice: boolean;
+}
+
+export function Guidance({ tight, withNotice }: Props): ReactElement {
   const { t } = useTranslation();
   const { caution, easier, slip } = useTurnWords();
   const paused = usePlayerValue((state) => state.paused);
@@ -31,7 +36,7 @@ export function Guidance({ tight }: { tight: boolean }): ReactElement {
   // As it was on opening, so that the switch does not vanish under her finger.
   const [wasHandsFree] = useState(usePreference('handsFree')[0]);
   // With little room a caution is short and comes first, so that it needs no scrolling.
-  const brief = tight && !paused;
+  const brief = (tight || withNotice) && !paused;
   const care = compact([
     brief ? caution?.spoken : caution?.written,
     atFirstChair && t('movement.steadyChair'),
@@ -52,7 +57,7 @@ export function Guidance({ tight }: { tight: boolean }): ReactElement {
       contentContainerStyle={styles.content}
     >
       {brief && warning}
-      <WellnessNotice tight={tight} />
+      {withNotice && <WellnessNotice tight={tight} />}
       {paused && (
         <>
           <Tip label={t('player.help.easier')} text={easier} />

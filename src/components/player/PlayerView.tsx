@@ -16,6 +16,7 @@ import { ProgressBar } from './ProgressBar';
 import { TurnHeading } from './TurnHeading';
 import { useEndQuestions } from './useEndQuestions';
 import { useWaysOut } from './useWaysOut';
+import { useWellnessNotice } from './useWellnessNotice';
 
 /** Below this height, at her text size, the whole list of steps would crowd the figure out. */
 const ROOMY_HEIGHT = 720;
@@ -34,6 +35,11 @@ const SHARES = {
     figure: { flexGrow: 3, flexBasis: 190 },
     words: { flexGrow: 2, flexShrink: 1, flexBasis: 300 },
   }),
+  /** The figure gives all that it can spare to the wellness notice. */
+  crowded: StyleSheet.create({
+    figure: { flexGrow: 1, flexBasis: 190 },
+    words: { flexShrink: 1 },
+  }),
   landscape: StyleSheet.create({
     figure: { flex: 5, paddingRight: 0, paddingBottom: spacing.sm },
     words: { flex: 6 },
@@ -47,7 +53,9 @@ export function PlayerView({ instead }: { instead?: PlayableRoutine }): ReactEle
   const tight = height / textScale < ROOMY_HEIGHT;
   const narrow = Math.min(width, height) / textScale < ROOMY_WIDTH;
   const landscape = width > height;
-  const upright = tight ? SHARES.tight : SHARES.roomy;
+  const withNotice = useWellnessNotice();
+  const whenTight = withNotice ? SHARES.crowded : SHARES.tight;
+  const upright = tight ? whenTight : SHARES.roomy;
   const share = landscape ? SHARES.landscape : upright;
   useWaysOut();
   useEndQuestions(instead);
@@ -65,7 +73,7 @@ export function PlayerView({ instead }: { instead?: PlayableRoutine }): ReactEle
         </View>
         <View style={[styles.part, styles.words, share.words]}>
           <TurnHeading narrow={narrow} underStage={!landscape} />
-          <Guidance tight={tight} />
+          <Guidance tight={tight} withNotice={withNotice} />
           <View style={[styles.part, styles.footer]}>
             <PaceStrip narrow={narrow} />
             <Controls />

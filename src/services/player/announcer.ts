@@ -10,7 +10,7 @@ import {
   withoutStale,
 } from './cues';
 import { currentPhase, isSwitching } from './display';
-import type { PlayerState } from './machine';
+import { type PlayerState, turnOf } from './machine';
 import { SECOND } from './progress';
 import type { Turn } from './timeline';
 
@@ -115,6 +115,10 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
         place = here;
         coming = null;
         mark(changeKindOf(state));
+        // Also after "Start now": she is in position, whatever she heard.
+        if (currentPhase(state) === 'work') {
+          introductions.push(turnOf(state));
+        }
       }
       settleVoice();
       if (saying || !voice()) {

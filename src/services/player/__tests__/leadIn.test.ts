@@ -54,6 +54,7 @@ test.each([
 
 test('a lead-in stays 3 s when she has nothing new to hear, or no voice', () => {
   const spoken = play([hold(30)]);
+  spoken.player.send('startNow');
   wait(20);
   spoken.player.send('back');
   const chimed = play([hold(30), item('neck-turn')], { sound: 'chimes' });

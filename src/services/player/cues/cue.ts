@@ -18,7 +18,7 @@ export interface Cue {
 export interface Heard {
   /** Movement ids, from any session. */
   cautions: readonly string[];
-  /** Since the Player opened, the latest last. */
+  /** Turns that she was introduced to or has begun since the Player opened, the latest last. */
   introductions: readonly Turn[];
 }
 
