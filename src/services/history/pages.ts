@@ -86,8 +86,12 @@ export function upsertSessions(history: History, sessions: Session[]): History {
     return history;
   }
   const byId = new Map(sessions.map((session) => [session.id, session]));
-  const arriving = [...byId.values()].sort(newestFirst);
-  const pages = removeSessions(history, [...byId.keys()]);
+  return addSessions(removeSessions(history, [...byId.keys()]), [...byId.values()]);
+}
+
+/** Adds sessions that it does not hold yet. */
+export function addSessions(pages: History, sessions: Session[]): History {
+  const arriving = [...sessions].sort(newestFirst);
   if (pages.length === 0) {
     return paginate(arriving);
   }

@@ -1,7 +1,9 @@
 /** Her history. Read it through selectors/sessions.ts or services/history/. */
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
+import { sessionsBetween } from '../../services/history/days';
 import {
+  addSessions,
   findSession,
   removeSessions,
   upsertSessions,
@@ -20,9 +22,11 @@ export const sessionsSlice = createSlice({
     /** Storing the same session again changes nothing. */
     sessionStored(draft, { payload }: PayloadAction<Session>) {
       const history = plain(draft);
-      return findSession(history, payload.id)
+      // A session's day never changes, so the years before it need no search.
+      const sameDay = sessionsBetween(history, payload.localDay, payload.localDay);
+      return sameDay.some(({ id }) => id === payload.id)
         ? history
-        : upsertSessions(history, [payload]);
+        : addSessions(history, [payload]);
     },
     sessionRated(
       draft,
