@@ -1,7 +1,9 @@
 /** The suggestion and her changes to routines, through the store. */
+import { AREAS, FOCUSES } from '../../../contract/values';
 import { createTestDevice } from '../../../dev/testing/device';
 import { idsOf, plansOf } from '../../../dev/testing/suggestion/plans';
 import { builtinRoutines, numberedItems } from '../../catalog';
+import { staysDown } from '../../services/routine/positions';
 import {
   suggest,
   SUGGESTED_ROUTINE_ID as TODAYS,
@@ -101,6 +103,27 @@ describe('leaving a movement out', () => {
     run(resetRoutine(TODAYS));
     expect(idsOf(routine().items)).not.toContain(first);
   });
+
+  test.each(FOCUSES)(
+    'never has her get up in the middle of a floor routine: %s',
+    (focus) => {
+      const upAndDown = [];
+      for (const day of ['2027-01-06', '2027-01-07', '2027-01-08', '2027-01-09']) {
+        store = createAppStore(createTestDevice());
+        run(
+          answer({ ...DESK, focus, areas: [...AREAS], noFloor: false }),
+          refreshSuggestion({ day, premium: false })
+        );
+        for (const id of idsOf(routine().items)) {
+          run(leaveOut(id));
+          if (!staysDown(routine().items)) {
+            upAndDown.push(`${day} ${id}`);
+          }
+        }
+      }
+      expect(upAndDown).toEqual([]);
+    }
+  );
 
   test('can be undone', () => {
     const before = routine();

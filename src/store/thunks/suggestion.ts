@@ -1,5 +1,6 @@
 /** Keeps today's suggestion in step with the day, her profile and her wishes. */
 import { withItems } from '../../services/routine/facts';
+import { staysDown } from '../../services/routine/positions';
 import { areasMissed } from '../../services/suggestion/coverage';
 import { withoutLeftOut } from '../../services/suggestion/leftOut';
 import { suggest } from '../../services/suggestion/suggest';
@@ -66,6 +67,7 @@ const mendSuggestion = (): AppThunk => (dispatch, getState) => {
   const routine = withItems(suggestion.routine, withoutLeftOut(items, profile));
   const isWhole =
     routine.items.length === items.length &&
+    staysDown(routine.items) &&
     areasMissed(routine.items, profile.areas).length === 0;
   if (!isWhole) {
     dispatch(makeSuggestion(suggestion, suggestion.attempt));
