@@ -1,5 +1,5 @@
 /** The catalog's filters. "No floor needed" starts from her profile, and again when that changes. */
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { applyFilters, type Filters, type Findable } from '../services/search/filters';
 import { useAppSelector } from './useStore';
@@ -20,8 +20,6 @@ export function useFilters<Entry extends Findable>(
     setFollowed(noFloor);
     setFilters({ ...filters, noFloor });
   }
-  // Her tap or letter shows at once, and the list follows without holding up the next.
-  const applied = useDeferredValue(filters);
-  const found = useMemo(() => applyFilters(entries, applied), [entries, applied]);
+  const found = useMemo(() => applyFilters(entries, filters), [entries, filters]);
   return { filters, setFilters, found };
 }

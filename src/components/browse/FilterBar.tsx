@@ -1,5 +1,5 @@
 /** Search, area chips and "No floor needed". */
-import type { ReactElement } from 'react';
+import { type ReactElement, startTransition, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -21,12 +21,20 @@ export function FilterBar({
   onChange,
 }: FilterBarProps): ReactElement {
   const { t } = useTranslation();
+  // Her tap or letter shows at once, and the list follows without holding up the next.
+  const [shown, show] = useOptimistic(filters);
+  const change = (changes: Partial<Filters>): void =>
+    startTransition(() => {
+      show({ ...shown, ...changes });
+      onChange({ ...shown, ...changes });
+    });
+
   return (
     <View style={[contentColumn, styles.bar]}>
       <SearchField
         label={searchLabel}
-        value={filters.text}
-        onChange={(text) => onChange({ ...filters, text })}
+        value={shown.text}
+        onChange={(text) => change({ text })}
       />
       <ScrollView
         horizontal
@@ -41,10 +49,8 @@ export function FilterBar({
           <Chip
             key={area}
             label={t(`common.area.${area}`)}
-            checked={filters.areas.includes(area)}
-            onPress={() =>
-              onChange({ ...filters, areas: toggle(AREAS, filters.areas, area) })
-            }
+            checked={shown.areas.includes(area)}
+            onPress={() => change({ areas: toggle(AREAS, shown.areas, area) })}
           />
         ))}
       </ScrollView>
@@ -52,8 +58,8 @@ export function FilterBar({
         <SwitchRow
           icon="human-handsup"
           title={t('browse.noFloor')}
-          value={filters.noFloor}
-          onChange={(noFloor) => onChange({ ...filters, noFloor })}
+          value={shown.noFloor}
+          onChange={(noFloor) => change({ noFloor })}
         />
       </Card>
     </View>
