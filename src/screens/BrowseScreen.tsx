@@ -17,7 +17,7 @@ export function BrowseScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isLocked = useIsLocked();
   const routines = useAppSelector(selectAllRoutines);
-  const { filters, setFilters, found } = useFilters(routines);
+  const { filters, changeFilters, found } = useFilters(routines);
   const renderRoutine = useCallback(
     (routine: Routine) => <RoutineRow routine={routine} locked={isLocked(routine)} />,
     [isLocked]
@@ -42,7 +42,7 @@ export function BrowseScreen(): ReactElement {
       <FilteredList
         searchLabel={t('browse.search')}
         filters={filters}
-        onChange={setFilters}
+        onChange={changeFilters}
         entries={found}
         renderEntry={renderRoutine}
         countText={t('browse.count', { count: found.length })}

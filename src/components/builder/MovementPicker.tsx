@@ -28,7 +28,7 @@ export function MovementPicker({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { filters, setFilters, found } = useFilters(movements);
+  const { filters, changeFilters, found } = useFilters(movements);
   useSystemBack(useIsFocused(), onClose);
 
   // Only this visit's picks are ticked, so that a routine can hold a movement twice.
@@ -67,7 +67,7 @@ export function MovementPicker({
       <FilteredList
         searchLabel={t('builder.picker.search')}
         filters={filters}
-        onChange={setFilters}
+        onChange={changeFilters}
         entries={found}
         renderEntry={renderMovement}
         countText={t('builder.count', { count: found.length })}
