@@ -1,6 +1,6 @@
 /** What there is to read: the steps, the caution in a rest, and more help when paused. */
 import compact from 'lodash-es/compact';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -35,6 +35,13 @@ export function Guidance({ tight, withNotice }: Props): ReactElement {
   const atFirstChair = usePlayerValue(isAtFirstChair);
   // As it was on opening, so that the switch does not vanish under her finger.
   const [wasHandsFree] = useState(usePreference('handsFree')[0]);
+  const scroll = useRef<ScrollView>(null);
+
+  // Back to the top whenever there is something new to read.
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [turnIndex, paused]);
+
   // With little room a caution is short and comes first, so that it needs no scrolling.
   const brief = (tight || withNotice) && !paused;
   const care = compact([
@@ -50,12 +57,7 @@ export function Guidance({ tight, withNotice }: Props): ReactElement {
     />
   );
   return (
-    <ScrollView
-      // Back to the top whenever there is something new to read.
-      key={`${turnIndex} ${paused}`}
-      tabIndex={0}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollView ref={scroll} tabIndex={0} contentContainerStyle={styles.content}>
       {brief && warning}
       {withNotice && <WellnessNotice tight={tight} />}
       {paused && (

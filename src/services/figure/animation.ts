@@ -2,7 +2,7 @@
 import { BASES } from '../../catalog/poses/bases';
 import type { Crop, EitherBase, Props, Scene, Shape } from '../../types/figure';
 import type { BodySide } from '../../types/movement';
-import { stepAt, type StepMoment, type Timing } from './beats';
+import { FRAMES_A_SECOND, stepAt, type StepMoment, type Timing } from './beats';
 import { unrotate } from './body/rotation';
 import type { Skeleton } from './body/skeleton';
 import type { Vector } from './body/vector';
@@ -136,8 +136,6 @@ export function frameAt(animation: Animation, moment: StepMoment): Shape[] {
     scene.glow
   );
 }
-
-const FRAMES_A_SECOND = 30;
 
 /** The time to draw. It stands still while she does, so that nothing is redrawn. */
 export function drawnSeconds(

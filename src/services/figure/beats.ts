@@ -1,6 +1,8 @@
 /** Which step a movement has reached. The figure, the lit step and the voice share it. */
 import type { MovementFacts } from '../../types/movement';
 
+export const FRAMES_A_SECOND = 30;
+
 export type Timing = Pick<MovementFacts, 'rhythm' | 'beats'>;
 
 export interface StepMoment {

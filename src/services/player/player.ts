@@ -2,6 +2,7 @@
 import type { Device, Signal, Unsubscribe } from '../../types/device';
 import type { Checkpoint, Outcome, PlayableRoutine } from '../../types/player';
 import type { ItemPlan } from '../../types/records';
+import { FRAMES_A_SECOND } from '../figure/beats';
 import { createSignal } from '../signal';
 import { timestamp } from '../time/clock';
 import { createAnnouncer, type CueDevice, type Listener } from './announcer';
@@ -19,8 +20,8 @@ import {
 import { completedItems, SECOND } from './progress';
 import { timelineOf } from './timeline';
 
-/** Two ticks to each of the figure's 30 frames a second, so that a late one loses none. */
-const TICK = 16;
+/** One tick to each of the figure's frames. */
+const FRAME = SECOND / FRAMES_A_SECOND;
 /** Leaves room for a slow write within the 5 s that a kill may cost her. */
 const SAVE_EVERY = 3 * SECOND;
 
@@ -45,6 +46,14 @@ export interface Player {
   attach(): Unsubscribe;
 }
 
+/** The figure shows the nearest frame. A tick just as that changes may run late and lose none. */
+const untilNextFrame = ({ progress }: PlayerState): number =>
+  Math.ceil(
+    progress.gap.left > 0
+      ? Math.min(FRAME, progress.gap.left)
+      : FRAME - ((progress.worked + FRAME / 2) % FRAME)
+  );
+
 /** A new session plays at once. One that she comes back to opens paused. */
 export function createPlayer(
   opened: Checkpoint,
@@ -62,7 +71,7 @@ export function createPlayer(
   });
   const seconds = createSignal(opened.progress.worked / SECOND);
   let checkpoint = opened;
-  let timer: ReturnType<typeof setInterval> | null = null;
+  let timer: ReturnType<typeof setTimeout> | null = null;
   let countedUntil = 0;
   let attached = false;
 
@@ -82,10 +91,10 @@ export function createPlayer(
   function setTicking(on: boolean): void {
     if (on && timer === null) {
       countedUntil = Math.round(clock.monotonic());
-      timer = setInterval(tick, TICK);
+      timer = setTimeout(tick, 0);
       device.keepAwake(true);
     } else if (!on && timer !== null) {
-      clearInterval(timer);
+      clearTimeout(timer);
       timer = null;
       device.keepAwake(false);
       announcer.hush();
@@ -132,6 +141,9 @@ export function createPlayer(
 
   function tick(): void {
     moveTo(caughtUp());
+    if (timer !== null) {
+      timer = setTimeout(tick, untilNextFrame(state.get()));
+    }
   }
 
   function send(command: Command): void {

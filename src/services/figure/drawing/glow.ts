@@ -104,12 +104,15 @@ const stopsOf = lruMemoize(
           }
         : { offset, colour, opacity: Math.round(strength * glow * 100) / 100 }
     ),
-  { maxSize: 4 }
+  { maxSize: 16 }
 );
 
 function gradientOf({ x, y, radius }: Light, glow: number, ground?: string): Gradient {
   return { x, y, radius, stops: stopsOf(glow, ground) };
 }
+
+/** Too fine to see as steps, yet most frames can keep the last one's stops. */
+const GLOW_LEVELS = 20;
 
 /** Each copy costs a path, so a moving picture can afford only these few. */
 const MOST_COPIES = 2;
@@ -122,7 +125,7 @@ export function withGlow(
   mostCopies = MOST_COPIES
 ): Patch[] {
   const lights = lightsFor(sitter, landmarks);
-  const { glow } = sitter.body;
+  const glow = Math.round(sitter.body.glow * GLOW_LEVELS) / GLOW_LEVELS;
   const shapes: Patch[] = [];
   let copies = 0;
   const litRegions = joined(lights.map(({ regions }) => regions));
