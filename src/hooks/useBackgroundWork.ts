@@ -1,5 +1,5 @@
 /** The work that runs behind the screens for as long as her data is open. */
-import { closeIfAbandoned } from '../store/playing';
+import { closeIfAbandoned } from '../store/thunks/playing';
 import { topUpReminders } from '../store/thunks/reminders';
 import { useOnActive } from './useOnActive';
 import { usePhotoSweep } from './usePhotoSweep';

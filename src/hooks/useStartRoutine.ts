@@ -1,5 +1,5 @@
 /** What every "Start" button does. */
-import { closeIfAbandoned } from '../store/playing';
+import { closeIfAbandoned } from '../store/thunks/playing';
 import { startSession } from '../store/thunks/startSession';
 import type { PlayableRoutine } from '../types/player';
 import { useAppNavigation } from './useAppNavigation';

@@ -11,7 +11,7 @@ import { useOnLeaving } from '../components/player/useOnLeaving';
 import { AppText, Button, Screen } from '../components/ui';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { keepNote, rateSession } from '../store/playing';
+import { keepNote, rateSession } from '../store/thunks/playing';
 import { selectSession } from '../store/selectors/sessions';
 import type { ScreenProps } from '../types/routes';
 

@@ -9,7 +9,7 @@ import { useToday } from '../hooks/useClock';
 import { useConfirm } from '../hooks/useConfirm';
 import { useDevice } from '../hooks/useDevice';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { deleteSession } from '../store/deleteSession';
+import { deleteSession } from '../store/thunks/deleteSession';
 import { selectSession } from '../store/selectors/sessions';
 import type { Session } from '../types/records';
 import type { ScreenProps } from '../types/routes';

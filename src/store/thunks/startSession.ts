@@ -3,7 +3,7 @@ import { v4 as uuid } from 'uuid';
 
 import { openCheckpoint } from '../../services/player/checkpoint';
 import type { PlayableRoutine } from '../../types/player';
-import { closeSession } from '../playing';
+import { closeSession } from './playing';
 import { checkpointOpened } from '../slices/checkpointSlice';
 import type { AppThunk } from '../types';
 

@@ -1,6 +1,6 @@
 import { createTestClock, createTestDevice } from '../../../../dev/testing/device';
 import { createAppStore } from '../../../store';
-import { closeIfAbandoned } from '../../../store/playing';
+import { closeIfAbandoned } from '../../../store/thunks/playing';
 import { startSession } from '../../../store/thunks/startSession';
 import { preferencesChanged } from '../../../store/slices/preferencesSlice';
 import { countNow, currentPhase } from '../display';

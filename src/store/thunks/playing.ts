@@ -1,14 +1,14 @@
 /** Closes and rates the session being played. Loaded at launch, so it stays light. */
-import { isAbandoned, sessionOf } from '../services/player/session';
-import { timestamp } from '../services/time/clock';
-import type { Outcome } from '../types/player';
-import type { Session } from '../types/records';
-import { editMarks } from './edits';
-import { saveNow } from './persistence/saveNow';
-import { selectSession } from './selectors/sessions';
-import { checkpointCleared } from './slices/checkpointSlice';
-import { sessionRated, sessionStored } from './slices/sessionsSlice';
-import type { AppThunk } from './types';
+import { isAbandoned, sessionOf } from '../../services/player/session';
+import { timestamp } from '../../services/time/clock';
+import type { Outcome } from '../../types/player';
+import type { Session } from '../../types/records';
+import { editMarks } from '../edits';
+import { saveNow } from '../persistence/saveNow';
+import { selectSession } from '../selectors/sessions';
+import { checkpointCleared } from '../slices/checkpointSlice';
+import { sessionRated, sessionStored } from '../slices/sessionsSlice';
+import type { AppThunk } from '../types';
 
 /** Moves the session to History, unless it ended too early to keep. */
 export const closeSession =
