@@ -5,7 +5,7 @@ import { addSampleHistory } from '../../../../dev/sampleHistory';
 import { deviceWith, launch, stateIn } from '../../../../dev/testing/launch';
 import { anySession, sessionOn } from '../../../../dev/testing/sessions';
 import { builtinRoutines } from '../../../catalog';
-import { closeSession } from '../../playing';
+import { closeSession } from '../../thunks/playing';
 import { startSession } from '../../thunks/startSession';
 import { selectSessions } from '../../selectors/sessions';
 import { checkpointSaved } from '../../slices/checkpointSlice';
