@@ -4,7 +4,7 @@ import sumBy from 'lodash-es/sumBy';
 
 import type { LocalDay, Session } from '../../types/records';
 import { mondayOf, shiftDay } from '../time/days';
-import type { History } from './pages';
+import { type History, sessionsBetween } from './pages';
 
 const DAY = 86_400_000;
 
@@ -20,22 +20,10 @@ export interface WeekTotal {
 
 const isCompleted = (session: Session): boolean => session.status === 'completed';
 
-/** Newest first. Both days are included. */
-export const sessionsBetween = (
-  history: History,
-  first: LocalDay,
-  last: LocalDay
-): Session[] =>
-  history
-    .filter((page) => page[0].localDay >= first && page[page.length - 1].localDay <= last)
-    .flatMap((page) =>
-      page.filter(({ localDay }) => localDay >= first && localDay <= last)
-    );
-
 /** Days in a row with a completed session. One that reached yesterday stands all today. */
 export function streakOn(history: History, today: LocalDay): number {
   // Days are read as UTC dates, all of one length: a long streak is counted before the
-  // first screen shows, and this is many times quicker than `daysBetween`.
+  // first screen shows, and this is many times quicker than date-fns.
   let reached = Date.parse(today);
   let lastCounted: LocalDay | null = null;
   let streak = 0;

@@ -3,9 +3,7 @@
  * of only the pages that it touches, so only those are written to storage, and questions
  * about recent days never reach the old ones. None of these functions alters its input.
  */
-import sumBy from 'lodash-es/sumBy';
-
-import type { Session } from '../../types/records';
+import type { LocalDay, Session } from '../../types/records';
 
 /** Never empty. */
 export type Page = Session[];
@@ -29,7 +27,8 @@ export const toPage = (sessions: Session[]): Page => Object.freeze(sessions) as 
 
 /** One page if they fit, and otherwise half-full pages, which have room to grow. */
 function paginate(sessions: Session[]): Page[] {
-  const fits = sumBy(sessions, bytesOf) <= MAX_PAGE_BYTES;
+  const fits =
+    sessions.reduce((sum, session) => sum + bytesOf(session), 0) <= MAX_PAGE_BYTES;
   const pages: Session[][] = [];
   let room = 0;
   for (const session of sessions) {
@@ -45,6 +44,18 @@ function paginate(sessions: Session[]): Page[] {
 
 /** Newest first. */
 export const listSessions = (history: History): Session[] => history.flat();
+
+/** Newest first. Both days are included. */
+export const sessionsBetween = (
+  history: History,
+  first: LocalDay,
+  last: LocalDay
+): Session[] =>
+  history
+    .filter((page) => page[0].localDay >= first && page[page.length - 1].localDay <= last)
+    .flatMap((page) =>
+      page.filter(({ localDay }) => localDay >= first && localDay <= last)
+    );
 
 export function findNewest(
   history: History,

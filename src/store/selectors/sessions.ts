@@ -2,16 +2,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { entriesByDate } from '../../services/history/byDate';
-import {
-  sessionsBetween,
-  streakOn,
-  weeklyMinutes,
-  weekMarks,
-} from '../../services/history/days';
+import { streakOn, weeklyMinutes, weekMarks } from '../../services/history/days';
 import {
   findNewest,
   findSession,
   listSessions,
+  sessionsBetween,
   type History,
 } from '../../services/history/pages';
 import type { LocalDay } from '../../types/records';

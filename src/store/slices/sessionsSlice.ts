@@ -1,11 +1,11 @@
 /** Her history. Read it through selectors/sessions.ts or services/history/. */
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import { sessionsBetween } from '../../services/history/days';
 import {
   addSessions,
   findSession,
   removeSessions,
+  sessionsBetween,
   upsertSessions,
   type History,
 } from '../../services/history/pages';

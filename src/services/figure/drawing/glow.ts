@@ -1,5 +1,6 @@
 /** Lights where to feel it. The glow is a shape's own fill, so it never spills off her. */
 import { lruMemoize } from '@reduxjs/toolkit';
+import memoize from 'lodash-es/memoize';
 import minBy from 'lodash-es/minBy';
 
 import type { Gradient, Landmark } from '../../../types/figure';
@@ -93,7 +94,7 @@ const FALLOFF = [
 ];
 
 /** Fades into `ground`, or with none to nothing. Shapes of one cloth share their stops. */
-const stopsOf = lruMemoize(
+const stopsOf = memoize(
   (glow: number, ground?: string): Gradient['stops'] =>
     FALLOFF.map(({ offset, colour, strength }) =>
       ground
@@ -104,7 +105,7 @@ const stopsOf = lruMemoize(
           }
         : { offset, colour, opacity: Math.round(strength * glow * 100) / 100 }
     ),
-  { maxSize: 16 }
+  (glow, ground) => `${glow} ${ground}`
 );
 
 function gradientOf({ x, y, radius }: Light, glow: number, ground?: string): Gradient {

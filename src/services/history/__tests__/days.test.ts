@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { createTestClock } from '../../../../dev/testing/device';
 import { anySession, sessionOn } from '../../../../dev/testing/sessions';
 import { shiftDay } from '../../time/days';
-import { sessionsBetween, streakOn, weeklyMinutes, weekMarks } from '../days';
-import { upsertSessions } from '../pages';
+import { streakOn, weeklyMinutes, weekMarks } from '../days';
+import { upsertSessions, sessionsBetween } from '../pages';
 
 const historyOf = (...sessions) => upsertSessions([], sessions);
 const completedOn = (...days) => historyOf(...days.map((day) => sessionOn(day)));
