@@ -11,14 +11,15 @@ export function useSignalInTransition<Source, Value>(
   signal: Signal<Source>,
   read: (source: Source) => Value
 ): Value {
-  const [value, setValue] = useState(() => read(signal.get()));
-  const latest = useRef(value);
+  // The source is kept, not its value: `read` may depend on props that have since changed.
+  const [source, setSource] = useState(signal.get);
+  const latest = useRef(source);
 
   const update = useEffectEvent(() => {
-    const next = read(signal.get());
-    if (next !== latest.current) {
+    const next = signal.get();
+    if (read(next) !== read(latest.current)) {
       latest.current = next;
-      startTransition(() => setValue(next));
+      startTransition(() => setSource(next));
     }
   });
 
@@ -26,5 +27,5 @@ export function useSignalInTransition<Source, Value>(
     update();
     return signal.subscribe(() => update());
   }, [signal]);
-  return value;
+  return read(source);
 }

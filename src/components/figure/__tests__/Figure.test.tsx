@@ -49,3 +49,22 @@ test('reduced motion shows the still instead', async () => {
   expect(screen.UNSAFE_getByType(Still).props.movementId).toBe('side-reach');
   expect(outlines()).toEqual([]);
 });
+
+test('a movement with fewer steps can take over while the clock is on a late one', async () => {
+  const [long, short] = ['side-reach', 'blade-squeeze'].map(movementById);
+  expect(long.steps.length).toBeGreaterThan(short.steps.length);
+  const device = { reducedMotion: createSignal(false) };
+  const seconds = createSignal(13);
+  const figure = (movement, key) => (
+    <DeviceContext value={device}>
+      <Figure key={key} movement={movement} side="left" seconds={seconds} />
+    </DeviceContext>
+  );
+  render(figure(long, 'kept'));
+  await act(async () => {});
+
+  screen.rerender(figure(short, 'kept'));
+  const takenOver = outlines();
+  screen.rerender(figure(short, 'fresh'));
+  expect(takenOver).toEqual(outlines());
+});
