@@ -55,16 +55,16 @@ test('a movement with fewer steps can take over while the clock is on a late one
   expect(long.steps.length).toBeGreaterThan(short.steps.length);
   const device = { reducedMotion: createSignal(false) };
   const seconds = createSignal(13);
-  const figure = (movement, key) => (
+  const figure = (movement) => (
     <DeviceContext value={device}>
-      <Figure key={key} movement={movement} side="left" seconds={seconds} />
+      <Figure movement={movement} side="left" seconds={seconds} />
     </DeviceContext>
   );
-  render(figure(long, 'kept'));
+  render(figure(long));
   await act(async () => {});
 
-  screen.rerender(figure(short, 'kept'));
+  screen.rerender(figure(short));
   const takenOver = outlines();
-  screen.rerender(figure(short, 'fresh'));
+  render(figure(short));
   expect(takenOver).toEqual(outlines());
 });
