@@ -3,7 +3,6 @@ import { useMemo, useReducer, useState } from 'react';
 
 import {
   applyFilters,
-  changedFilters,
   NO_FILTERS,
   type Filters,
   type Findable,
@@ -15,6 +14,11 @@ interface Filtering<Entry> {
   changeFilters: (changes: Partial<Filters>) => void;
   found: Entry[];
 }
+
+const changedFilters = (filters: Filters, changes: Partial<Filters>): Filters => ({
+  ...filters,
+  ...changes,
+});
 
 export function useFilters<Entry extends Findable>(
   entries: readonly Entry[]

@@ -1,11 +1,13 @@
 /** The filters. Her tap or letter shows at once, and the list follows without holding up the next. */
-import { type ReactElement, startTransition, useCallback, useOptimistic } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { changedFilters, type Filters } from '../../services/search/filters';
+import type { Filters } from '../../services/search/filters';
 import { contentColumn, spacing } from '../../theme';
 import { SearchField } from '../ui';
 import { AreaAndFloorFilters } from './AreaAndFloorFilters';
+
+const ONE_FRAME_MS = 17;
 
 export interface FilterBarProps {
   searchLabel: string;
@@ -18,15 +20,24 @@ export function FilterBar({
   filters,
   onChange,
 }: FilterBarProps): ReactElement {
-  const [{ text, areas, noFloor }, show] = useOptimistic(filters, changedFilters);
+  const [pending, setPending] = useState<Partial<Filters> | null>(null);
+  const { text, areas, noFloor } = { ...filters, ...pending };
   const change = useCallback(
-    (changes: Partial<Filters>) =>
-      startTransition(() => {
-        show(changes);
-        onChange(changes);
-      }),
-    [show, onChange]
+    (changes: Partial<Filters>) => setPending((earlier) => ({ ...earlier, ...changes })),
+    []
   );
+
+  // Not a transition: FlashList changes its own state as it renders, and throws if paused midway.
+  useEffect(() => {
+    if (pending) {
+      const timer = setTimeout(() => {
+        onChange(pending);
+        setPending(null);
+      }, ONE_FRAME_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [pending, onChange]);
+
   return (
     <View style={[contentColumn, styles.bar]}>
       <SearchField

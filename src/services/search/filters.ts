@@ -20,11 +20,6 @@ export interface Filters {
 
 export const NO_FILTERS: Filters = { text: '', areas: [], noFloor: false };
 
-export const changedFilters = (filters: Filters, changes: Partial<Filters>): Filters => ({
-  ...filters,
-  ...changes,
-});
-
 export type Findable = Routine | Movement;
 
 interface Indexes {
