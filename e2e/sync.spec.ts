@@ -164,8 +164,7 @@ test('her history goes to a second account only if she agrees, and outlives it',
   await syncNow(phone);
   await phone.tap('Sign out');
   await phone.answer('Sign out');
-  await signIn(phone, second);
-  await phone.answer('Keep separate');
+  await signIn(phone, second, 'Keep separate');
   await expectSynced(phone);
   await tablet.openToday();
   await signIn(tablet, second);

@@ -28,11 +28,15 @@ export async function openSignIn(phone) {
   await phone.tap(/^Sign in,/);
 }
 
-export async function signIn(phone, email) {
+/** `answer` is hers to the question about another account's records, when she will be asked. */
+export async function signIn(phone, email, answer?) {
   await openSignIn(phone);
   await enterAddress(phone, email);
   await phone.control('Code', 'textbox').waitFor();
   await enterCode(phone, await codeFor(phone, email));
+  if (answer) {
+    await phone.answer(answer);
+  }
   await expect(phone.text('Sync now')).toBeVisible();
 }
 
