@@ -1,11 +1,10 @@
 /** Values that depend on the time, kept fresh while the app stays open. */
 import { useCallback, useSyncExternalStore } from 'react';
 
+import { MINUTE } from '../services/time/units';
 import type { Clock } from '../types/device';
 import type { LocalDay } from '../types/records';
 import { useDevice } from './useDevice';
-
-const MINUTE = 60_000;
 
 /** Reads again as each minute turns and on return, and renders only when the answer changes. */
 export function useClockValue<Value extends string | number | boolean>(

@@ -1,7 +1,7 @@
 /** How long the store's last answer is trusted. */
 import type { Entitlement } from '../../types/billing';
+import { DAY } from '../time/units';
 
-const DAY = 24 * 60 * 60_000;
 const TRUSTED_FOR = 7 * DAY;
 
 /**

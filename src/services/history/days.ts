@@ -4,9 +4,8 @@ import sumBy from 'lodash-es/sumBy';
 
 import type { LocalDay, Session } from '../../types/records';
 import { mondayOf, shiftDay } from '../time/days';
+import { DAY } from '../time/units';
 import { type History, sessionsBetween } from './pages';
-
-const DAY = 86_400_000;
 
 export interface DayMark {
   day: LocalDay;

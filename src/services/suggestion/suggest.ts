@@ -13,6 +13,7 @@ import type { Answers, ItemPlan, LocalDay } from '../../types/records';
 import { REST_SECONDS } from '../player/rests';
 import { coverChoices } from '../routine/facts';
 import { isGrouped, staysDown } from '../routine/positions';
+import { DAY } from '../time/units';
 import { compose } from './compose';
 import { coverAt } from './cover';
 import { areasMissed } from './coverage';
@@ -26,7 +27,6 @@ import { vary } from './variation';
 /** Every suggestion has this id, so a screen that shows one follows it when it changes. */
 export const SUGGESTED_ROUTINE_ID = '5f1d7c52-93be-4a60-8c47-2be6a0d91e00';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** Large, so that today's tries are not yesterday's, and prime, so that every rota moves on. */
 const TURNS_PER_ATTEMPT = 1_009;
 
@@ -86,7 +86,7 @@ export function suggest({
   const wishes = { focus, areas, preferredMinutes, noFloor, leftOut, restSeconds };
   const dayStart = new Date(day);
   // Counted from year 1, so that even a clock reset to 1970 has a turn before its own.
-  const firstTurn = (dayStart.getTime() - Date.parse('0001-01-01')) / DAY_MS;
+  const firstTurn = (dayStart.getTime() - Date.parse('0001-01-01')) / DAY;
   const draftAt = memoize(
     (tries: number): Draft =>
       (tries === 0 && copyOfBest(wishes, premium, firstTurn)) ||
