@@ -11,7 +11,6 @@ function httpsSetting(name) {
 }
 
 const config = {
-  transformer: { babelTransformerPath: require.resolve('./metro.transformer') },
   // Babel writes these into the code, so a change of either must empty Metro's cache.
   cacheVersion: ['LISSOM_API_URL', 'LISSOM_SENTRY_DSN'].map(httpsSetting).join(' '),
   server: {

@@ -1,6 +1,7 @@
 /** Signing in. The form and the server read an address and a code by the same rules. */
+import * as z from 'zod/mini';
+
 import { CODE_DIGITS } from './api';
-import * as z from './zod.shaken';
 
 /** Zero-width and direction marks, which come along when text is copied. */
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;

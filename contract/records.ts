@@ -1,4 +1,6 @@
 /** Records as they travel. Other fields are dropped, so nothing else can be stored. */
+import * as z from 'zod/mini';
+
 import { visibleLength } from './text';
 import {
   AREAS,
@@ -10,7 +12,6 @@ import {
   SIDES,
   TARGET_LIMITS,
 } from './values';
-import * as z from './zod.shaken';
 
 /** Outer spaces do not count as characters, so they need a bound of their own. */
 const MAX_CODE_UNITS = 5000;

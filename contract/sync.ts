@@ -1,6 +1,7 @@
 /** The requests and replies of pushing and pulling. */
+import * as z from 'zod/mini';
+
 import { markerSchema, profileSchema, routineSchema, sessionSchema } from './records';
-import * as z from './zod.shaken';
 
 const revision = z.int().check(z.nonnegative());
 

@@ -5,10 +5,8 @@ import { relative } from 'node:path';
 
 import { OUTPUT, type Platform, read, run } from './tools';
 
-const MOST_MEGABYTES = 5;
+const MOST_MEGABYTES = 6.5;
 const NOT_FOR_RELEASE = /^(dev|e2e|scripts|server)\/|^src\/.*__tests__/;
-/** Their code comes in through a `*.shaken.ts` file. Any other import brings all of it. */
-const NEVER_WHOLE = /^node_modules\/(zod|@sentry)\/.*\bindex\./;
 const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 
 const megabytesOf = (path: string): number => statSync(path).size / 1e6;
@@ -29,9 +27,7 @@ export function checkBundle(platform: Platform): void {
   const { sources }: { sources: string[] } = JSON.parse(read(`${bundle}.map`));
   const files = sources.map((source) => relative('.', source));
   assert.ok(files.includes('index.js'), 'The source map does not name our files');
-  const strays = files.filter(
-    (file) => NOT_FOR_RELEASE.test(file) || NEVER_WHOLE.test(file)
-  );
+  const strays = files.filter((file) => NOT_FOR_RELEASE.test(file));
   assert.equal(strays.length, 0, `The ${platform} release holds ${strays.join(', ')}`);
 
   run(

@@ -3,7 +3,7 @@ import { scrub } from '../services/crash/scrub';
 import type { CrashReports } from '../types/device';
 import { settings } from './settings';
 
-type Sentry = typeof import('./sentry.shaken');
+type Sentry = typeof import('@sentry/react-native');
 
 declare const HermesInternal: {
   enablePromiseRejectionTracker(options: {
@@ -24,7 +24,7 @@ function startSentry(dsn: string): Sentry {
   if (!sentry) {
     // Sentry takes over from here, and passes each error on to the handler that it finds.
     ErrorUtils.setGlobalHandler(systemHandler);
-    sentry = require('./sentry.shaken') as Sentry;
+    sentry = require('@sentry/react-native') as Sentry;
     sentry.init({
       dsn,
       // The native SDKs would add breadcrumbs that never pass through `beforeSend`.
