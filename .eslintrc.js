@@ -8,6 +8,7 @@ const LAYERS = [
   'store',
   'device',
   'services',
+  'figure',
   'catalog',
   'theme',
   'i18n',
@@ -45,6 +46,14 @@ module.exports = {
   rules: {
     'import/no-restricted-paths': ['error', { zones }],
     'import/no-cycle': ['error', { ignoreExternal: true }],
+    'import/order': [
+      'error',
+      {
+        groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+        alphabetize: { order: 'asc', caseInsensitive: true },
+        'newlines-between': 'always',
+      },
+    ],
     // `void` marks a promise that is left to run on purpose.
     'no-void': 'off',
     // React Native loads assets, and modules that are wanted later, with require().

@@ -1,5 +1,6 @@
 /** Builds the browser preview: the same app, through react-native-web. */
 const path = require('node:path');
+
 const MinimizerPlugin = require('minimizer-webpack-plugin');
 const { DefinePlugin } = require('webpack');
 

@@ -9,9 +9,9 @@ import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import { App } from '../src/App';
 import { device as phone } from '../src/device';
+import { createFakeStore } from './standIns/billing';
 import { listenForNotificationTaps } from '../src/device/notifications';
 import type { Device } from '../src/types/device';
-import { createFakeStore } from './standIns/billing';
 
 const device: Device = {
   ...phone,

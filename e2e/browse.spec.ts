@@ -1,5 +1,5 @@
-import { builtinRoutines, movementOf } from '../src/catalog';
 import { expect, test } from './support';
+import { builtinRoutines, movementOf } from '../src/catalog';
 import { itemNames, openRoutine } from './support/routines';
 
 const hasFloorItem = ({ items }) => items.some((item) => movementOf(item).needsFloor);

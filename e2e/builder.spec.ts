@@ -1,5 +1,5 @@
-import { movements } from '../src/catalog';
 import { expect, test } from './support';
+import { movements } from '../src/catalog';
 import { buildRoutine, itemNames, pickMovements } from './support/routines';
 
 const THREE = ['Chin tuck', 'Side reach', 'Bridge'];

@@ -1,5 +1,5 @@
-import { reopenWithHistory } from '../scripts/pageStorage';
 import { expect, test } from './support';
+import { reopenWithHistory } from '../scripts/pageStorage';
 import { keyOfNewestSample } from './support/sampleHistory';
 
 const rowsOf = (phone) => phone.control(/, (Completed|Ended early)/);

@@ -1,7 +1,7 @@
+import { expect, test } from './support';
 import { storageOf } from '../scripts/pageStorage';
 import { endOf } from '../src/services/player/cues/cue';
 import { loadData } from '../src/store/persistence/loadData';
-import { expect, test } from './support';
 
 /** Starts today's routine with the clock stopped, so that only `pass` moves it. */
 async function start(phone) {

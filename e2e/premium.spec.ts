@@ -1,5 +1,5 @@
-import { builtinRoutines } from '../src/catalog';
 import { expect, test } from './support';
+import { builtinRoutines } from '../src/catalog';
 import { buildRoutine, openRoutine } from './support/routines';
 
 const { title } = builtinRoutines.find(({ premium }) => premium);

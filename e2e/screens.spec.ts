@@ -1,6 +1,6 @@
 /** Every screen at the sizes that are hardest to lay out. Screenshots go to test-results/. */
-import { builtinRoutines } from '../src/catalog';
 import { expect, test } from './support';
+import { builtinRoutines } from '../src/catalog';
 import { enterAddress, newAddress } from './support/account';
 import { takePhoto } from './support/posture';
 import { openRoutine, pickMovements } from './support/routines';

@@ -1,5 +1,5 @@
-import { reopenWithHistory, storageOf } from '../scripts/pageStorage';
 import { expect, test } from './support';
+import { reopenWithHistory, storageOf } from '../scripts/pageStorage';
 import { keyOfNewestSample } from './support/sampleHistory';
 
 const UNREADABLE = 'We could not load your data';

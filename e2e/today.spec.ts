@@ -1,5 +1,5 @@
-import { movements } from '../src/catalog';
 import { expect, test } from './support';
+import { movements } from '../src/catalog';
 import { itemNames } from './support/routines';
 
 async function answerOnboarding(phone) {

@@ -9,13 +9,13 @@ import chunk from 'lodash-es/chunk';
 import shuffle from 'lodash-es/shuffle';
 import sharp from 'sharp';
 
-import { animationFor, skeletonAt } from '../src/services/figure/animation';
-import type { StepMoment } from '../src/services/figure/beats';
-import { LIMB_NAMES } from '../src/services/figure/body/skeleton';
 import { written } from './figure/contacts';
 import { type Drawing, drawingsFor, keyMoment, momentsOf } from './figure/drawings';
 import { faultsOf } from './figure/faults';
 import { pictureSvg } from './figure/svg';
+import { animationFor, skeletonAt } from '../src/figure/animation';
+import type { StepMoment } from '../src/figure/beats';
+import { LIMB_NAMES } from '../src/figure/body/skeleton';
 
 const { values: options, positionals: names } = parseArgs({
   allowPositionals: true,

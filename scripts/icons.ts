@@ -4,6 +4,7 @@
  */
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+
 import sharp from 'sharp';
 
 import { type Colors, palettes } from '../src/theme';

@@ -1,12 +1,12 @@
 /** The rules of codes, tokens and accounts. */
 import { createHmac, randomBytes, randomInt } from 'node:crypto';
 
-import { CODE_DIGITS, CODE_MINUTES } from '../contract/api';
-import type { Credentials } from '../contract/auth';
 import { countOrRefuse, LIMITS } from './limits';
 import type { Mailer } from './mail';
 import { Refusal, unauthorised } from './refusal';
 import type { Account, Store } from './store';
+import { CODE_DIGITS, CODE_MINUTES } from '../contract/api';
+import type { Credentials } from '../contract/auth';
 
 const MAX_TRIES = 5;
 const TOKEN_BYTES = 32;

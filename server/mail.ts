@@ -1,8 +1,8 @@
 /** Sends the sign-in code by SMTP. */
 import { createTransport } from 'nodemailer';
 
-import { CODE_MINUTES } from '../contract/api';
 import { Refusal } from './refusal';
+import { CODE_MINUTES } from '../contract/api';
 
 /** Shorter than the app's own timeout, so that she hears why. */
 const SMTP_TIMEOUT_MS = 8000;

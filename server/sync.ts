@@ -4,6 +4,8 @@ import { randomInt } from 'node:crypto';
 import isEqual from 'lodash-es/isEqual';
 import type * as z from 'zod/mini';
 
+import { explain, Refusal, unauthorised } from './refusal';
+import type { Account, RecordStore } from './store';
 import { MAX_PUSHED_CHANGES, type Kind } from '../contract/api';
 import { pageContent } from '../contract/pages';
 import { outranks, type Change } from '../contract/ranking';
@@ -14,8 +16,6 @@ import {
   sessionSchema,
 } from '../contract/records';
 import type { Page, Receipt } from '../contract/sync';
-import { explain, Refusal, unauthorised } from './refusal';
-import type { Account, RecordStore } from './store';
 
 /** A page holds whole pushes. With room for two, it is always over half full. */
 const PAGE_SIZE = 2 * MAX_PUSHED_CHANGES;

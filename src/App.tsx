@@ -1,14 +1,13 @@
 /** The whole app. An entry point hands it the Device. */
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmProvider } from './components/app/ConfirmProvider';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
+import { ThemeProvider } from './components/app/ThemeProvider';
 import { StoreProvider } from './components/storage/StoreProvider';
-import { DeviceContext } from './hooks/useDevice';
-import { useScheme } from './hooks/useTheme';
+import { DeviceContext } from './hooks/device/useDevice';
 import { i18n } from './i18n';
 import { Root } from './navigation/Root';
 import type { Device } from './types/device';
@@ -18,16 +17,15 @@ export function App({ device }: { device: Device }): ReactElement {
     <DeviceContext value={device}>
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StatusBar
-            barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'}
-          />
-          <ConfirmProvider>
-            <StoreProvider>
-              <ErrorBoundary onError={(error) => device.crashReports.report(error)}>
-                <Root />
-              </ErrorBoundary>
-            </StoreProvider>
-          </ConfirmProvider>
+          <ThemeProvider>
+            <ConfirmProvider>
+              <StoreProvider>
+                <ErrorBoundary onError={(error) => device.crashReports.report(error)}>
+                  <Root />
+                </ErrorBoundary>
+              </StoreProvider>
+            </ConfirmProvider>
+          </ThemeProvider>
         </SafeAreaProvider>
       </I18nextProvider>
     </DeviceContext>

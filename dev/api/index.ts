@@ -7,11 +7,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import express, { type Express, type Request, type RequestHandler } from 'express';
 
-import { createApp } from '../../server/http/app';
-import { replyToErrors } from '../../server/http/errors';
-import { createLog } from '../../server/log';
-import { openPostgresStore } from '../../server/postgres';
-import { Refusal, unauthorised } from '../../server/refusal';
 import { createMemoryStore } from './memoryStore';
 import {
   cookieName,
@@ -20,6 +15,11 @@ import {
   readSwitches,
   type Letter,
 } from './switches';
+import { createApp } from '../../server/http/app';
+import { replyToErrors } from '../../server/http/errors';
+import { createLog } from '../../server/log';
+import { openPostgresStore } from '../../server/postgres';
+import { Refusal, unauthorised } from '../../server/refusal';
 
 /** Fixed, so that tokens kept in PostgreSQL outlive a restart of the preview. */
 const SECRET = 'for the preview only';

@@ -4,12 +4,12 @@ import { createRoot } from 'react-dom/client';
 
 import { ApiSwitches } from '../api/ApiSwitches';
 import { addSampleHistory } from '../sampleHistory';
+import { ActivityLog } from './ActivityLog';
+import { Switch } from './Switch';
 import { BACK_EVENT } from '../standIns/backButton';
 import { STORE_BEHAVIOURS } from '../standIns/billing';
 import { createBrowserClock } from '../standIns/clock';
 import { storage } from '../standIns/storage';
-import { ActivityLog } from './ActivityLog';
-import { Switch } from './Switch';
 
 const SIZES = ['390 x 844', '320 x 568', '844 x 390', '768 x 1024'];
 const ANSWERS = ['askable', 'granted', 'blocked', 'unavailable'] as const;

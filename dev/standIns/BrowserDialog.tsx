@@ -2,9 +2,9 @@
 import type { ReactElement } from 'react';
 import { Modal, ScrollView } from 'react-native';
 
-import { AppText, Button, Card, Row } from '../../src/components/ui';
-import { themedStyles } from '../../src/hooks/useTheme';
+import { Text, Button, Card, Row } from '../../src/components/ui';
 import { spacing } from '../../src/theme';
+import { themedStyles } from '../../src/theme/useTheme';
 import type { ConfirmDialogProps } from '../../src/types/device';
 
 export function BrowserDialog(props: ConfirmDialogProps): ReactElement {
@@ -18,10 +18,10 @@ export function BrowserDialog(props: ConfirmDialogProps): ReactElement {
     >
       <ScrollView contentContainerStyle={styles.scrim}>
         <Card style={styles.dialog}>
-          <AppText role="heading" variant="heading">
+          <Text role="heading" preset="heading">
             {props.title}
-          </AppText>
-          <AppText color="textSecondary">{props.message}</AppText>
+          </Text>
+          <Text tone="textSecondary">{props.message}</Text>
           <Row wrap style={styles.answers}>
             <Button variant="text" label={props.cancelLabel} onPress={props.onCancel} />
             <Button

@@ -1,8 +1,8 @@
 /** The time picker, on the browser's own time field. */
 import type { ReactElement } from 'react';
 
-import { useColors, useTypeStyle } from '../../src/hooks/useTheme';
 import { radii, spacing } from '../../src/theme';
+import { useColors, useTypeStyle } from '../../src/theme/useTheme';
 import type { TimePickerProps } from '../../src/types/device';
 
 export function BrowserTimePicker({

@@ -1,7 +1,7 @@
 /** The browser's clock, moved on or sped up by its switches. */
+import { switches } from './switches';
 import { createClock } from '../../src/services/time/clock';
 import type { Clock } from '../../src/types/device';
-import { switches } from './switches';
 
 const DAY = 24 * 60 * 60_000;
 

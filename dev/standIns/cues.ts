@@ -1,7 +1,7 @@
 /** Voice, chimes, haptics and keep-awake, on the browser's own APIs. */
-import type { ChangeKind, Chimes, Haptics, Speech } from '../../src/types/device';
 import { note } from './activity';
 import { switches, watch } from './switches';
+import type { ChangeKind, Chimes, Haptics, Speech } from '../../src/types/device';
 
 const SOUNDS: Record<ChangeKind, string> = {
   start: require('../../assets/sounds/start.wav'),

@@ -1,5 +1,4 @@
 /** The Device for a browser. */
-import type { Device, Permissions } from '../../src/types/device';
 import { note } from './activity';
 import { backButton } from './backButton';
 import { createFakeStore } from './billing';
@@ -11,6 +10,7 @@ import { createNotifications } from './notifications';
 import { photos } from './photos';
 import { storage, tokenStore } from './storage';
 import { flip, switches, watch } from './switches';
+import type { Device, Permissions } from '../../src/types/device';
 
 /** Asking grants it, unless its switch says otherwise. */
 const permissions: Permissions = {

@@ -1,7 +1,7 @@
 /** Reminders while the page is open: a banner as a phone shows it, and the browser's own. */
-import type { Clock, Notifications, PlannedNotification } from '../../src/types/device';
 import { note } from './activity';
 import { switches } from './switches';
+import type { Clock, Notifications, PlannedNotification } from '../../src/types/device';
 
 export const PENDING_KEY = 'lissom-notifications';
 

@@ -1,8 +1,8 @@
 /** The app's storage and its keychain, on IndexedDB. */
 import { createStore, del, get, getMany, keys, set } from 'idb-keyval';
 
-import type { KeyValueStorage, TokenStore } from '../../src/types/device';
 import { type Switches, switches } from './switches';
+import type { KeyValueStorage, TokenStore } from '../../src/types/device';
 
 const values = createStore('lissom', 'values');
 const secrets = createStore('lissom-keychain', 'secrets');

@@ -1,8 +1,8 @@
 /** The stand-ins' switches. They live in localStorage, which the frame and its page share. */
+import type { StoreBehaviour } from './billing';
 import { createSignal } from '../../src/services/signal';
 import type { PlanId } from '../../src/types/billing';
 import type { PermissionAnswer, Signal } from '../../src/types/device';
-import type { StoreBehaviour } from './billing';
 
 const DEFAULTS = {
   background: false,

@@ -1,10 +1,10 @@
 /** A Device in memory, for Jest. Its calls are jest.fn() and its signals can be set. */
 import { tzOffset } from '@date-fns/tz';
 
+import { createTestPhotos } from './photos';
 import { createSignal } from '../../src/services/signal';
 import { createClock } from '../../src/services/time/clock';
 import { controlsInMemory, createFakeStore } from '../standIns/billing';
-import { createTestPhotos } from './photos';
 
 export function createMemoryStorage(values = new Map()) {
   return {

@@ -1,7 +1,7 @@
 /** Opens the persisted store in Jest, as a launch of the app does. */
+import { createMemoryStorage, createTestDevice } from './device';
 import { createKeeper } from '../../src/store/persistence/createKeeper';
 import { saveNow } from '../../src/store/persistence/saveNow';
-import { createMemoryStorage, createTestDevice } from './device';
 
 const keepers = [];
 afterEach(() => Promise.all(keepers.splice(0).map((keeper) => keeper.close())));

@@ -2,9 +2,9 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
+import { createTestDevice } from './device';
 import { App } from '../../src/App';
 import { BrowserDialog } from '../standIns/BrowserDialog';
-import { createTestDevice } from './device';
 
 const TimePicker = ({ label, value, onChange }) => (
   <TextInput aria-label={label} value={value} onChangeText={onChange} />

@@ -143,6 +143,7 @@ export class Phone {
   async expectAccessible() {
     const { violations } = await new AxeBuilder({ page: this.page })
       .setLegacyMode()
+      .options({ rules: { 'label-content-name-mismatch': { enabled: true } } })
       .analyze();
     const faults = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')

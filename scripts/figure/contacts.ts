@@ -1,19 +1,14 @@
 /** Checks how she meets the floor, the wall and the chair. */
-import type { Animation } from '../../src/services/figure/animation';
-import { type Ball, bulkOf } from '../../src/services/figure/body/bulk';
-import { CHAIR, chairBone, towardWall } from '../../src/services/figure/body/furniture';
-import { unrotate } from '../../src/services/figure/body/rotation';
-import { LIMB_NAMES, type Skeleton } from '../../src/services/figure/body/skeleton';
-import {
-  distance,
-  dot,
-  subtract,
-  type Vector,
-} from '../../src/services/figure/body/vector';
-import { blendHold, type Span } from '../../src/services/figure/motion/blend';
-import { targetOf } from '../../src/services/figure/motion/holds';
-import type { Props } from '../../src/types/figure';
 import type { Finding } from './joints';
+import type { Animation } from '../../src/figure/animation';
+import { type Ball, bulkOf } from '../../src/figure/body/bulk';
+import { CHAIR, chairBone, towardWall } from '../../src/figure/body/furniture';
+import { unrotate } from '../../src/figure/body/rotation';
+import { LIMB_NAMES, type Skeleton } from '../../src/figure/body/skeleton';
+import { distance, dot, subtract, type Vector } from '../../src/figure/body/vector';
+import { blendHold, type Span } from '../../src/figure/motion/blend';
+import { targetOf } from '../../src/figure/motion/holds';
+import type { Props } from '../../src/types/figure';
 
 const MOST_SLIP = 0.95;
 /** Flesh and mats give a little. */

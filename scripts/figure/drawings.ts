@@ -1,7 +1,7 @@
 /** The movements that the scripts and tests work on, each with its scene. */
 import { movementById } from '../../src/catalog/movements';
 import { GROUPS, loadScene } from '../../src/catalog/poses';
-import type { StepMoment } from '../../src/services/figure/beats';
+import type { StepMoment } from '../../src/figure/beats';
 import type { EitherBase, Scene } from '../../src/types/figure';
 import type { Movement } from '../../src/types/movement';
 

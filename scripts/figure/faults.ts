@@ -1,25 +1,25 @@
 /** Goes through a movement frame by frame, and says what its author must put right. */
+import { BUDGET, pathBytes } from './budget';
+import { isOnFloor, sinkingFindings, slipFindings } from './contacts';
+import { basesOf, type Drawing, momentsOf } from './drawings';
+import { type Finding, jointFindings } from './joints';
 import {
   type Animation,
   animationFor,
   frameAt,
   skeletonAt,
-} from '../../src/services/figure/animation';
-import type { StepMoment } from '../../src/services/figure/beats';
-import { ball } from '../../src/services/figure/body/bulk';
-import { towardWall } from '../../src/services/figure/body/furniture';
-import { landmarkAt } from '../../src/services/figure/body/landmarks';
-import type { Skeleton } from '../../src/services/figure/body/skeleton';
-import { dot } from '../../src/services/figure/body/vector';
-import { boxAround } from '../../src/services/figure/drawing/outlines';
-import { spanAt } from '../../src/services/figure/motion/track';
-import { flattened } from '../../src/services/figure/stage/bounds';
-import { subjectOf } from '../../src/services/figure/stage/crop';
+} from '../../src/figure/animation';
+import type { StepMoment } from '../../src/figure/beats';
+import { ball } from '../../src/figure/body/bulk';
+import { towardWall } from '../../src/figure/body/furniture';
+import { landmarkAt } from '../../src/figure/body/landmarks';
+import type { Skeleton } from '../../src/figure/body/skeleton';
+import { dot } from '../../src/figure/body/vector';
+import { boxAround } from '../../src/figure/drawing/outlines';
+import { spanAt } from '../../src/figure/motion/track';
+import { flattened } from '../../src/figure/stage/bounds';
+import { subjectOf } from '../../src/figure/stage/crop';
 import type { EitherBase, Shape } from '../../src/types/figure';
-import { BUDGET, pathBytes } from './budget';
-import { isOnFloor, sinkingFindings, slipFindings } from './contacts';
-import { basesOf, type Drawing, momentsOf } from './drawings';
-import { type Finding, jointFindings } from './joints';
 
 /** A multiple of 2, 3 and 4, so that the samples fall on the poses of a path. */
 const FRAMES_A_STEP = 12;

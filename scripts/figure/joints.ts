@@ -1,13 +1,13 @@
 /** Checks that every joint is within what an ordinary, supple body can do. */
-import { anglesOf } from '../../src/services/figure/body/limbs';
-import { relative, rotate } from '../../src/services/figure/body/rotation';
+import { anglesOf } from '../../src/figure/body/limbs';
+import { relative, rotate } from '../../src/figure/body/rotation';
 import {
   type Bone,
   LIMB_NAMES,
   type LimbName,
   LIMBS,
   type Skeleton,
-} from '../../src/services/figure/body/skeleton';
+} from '../../src/figure/body/skeleton';
 import {
   angleBetween,
   cross,
@@ -15,7 +15,7 @@ import {
   RADIANS,
   squareTo,
   vector,
-} from '../../src/services/figure/body/vector';
+} from '../../src/figure/body/vector';
 
 /** One thing that is wrong in one frame. Of each topic, only the worst is reported. */
 export interface Finding {

@@ -2,15 +2,11 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, statSync } from 'node:fs';
 
-import {
-  animationFor,
-  isMirrored,
-  skeletonAt,
-} from '../../src/services/figure/animation';
-import { stillFraming } from '../../src/services/figure/stage/crop';
-import type { CutEdge, Scene } from '../../src/types/figure';
 import { type Drawing, keyMoment } from './drawings';
 import { pictureSvg } from './svg';
+import { animationFor, isMirrored, skeletonAt } from '../../src/figure/animation';
+import { stillFraming } from '../../src/figure/stage/crop';
+import type { CutEdge, Scene } from '../../src/types/figure';
 
 /** Two and a half pixels to the point on the largest card. */
 const LARGEST = { width: 800, height: 500 };

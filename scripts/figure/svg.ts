@@ -4,8 +4,8 @@ import {
   frameAt,
   isMirrored,
   viewBoxOf,
-} from '../../src/services/figure/animation';
-import type { StepMoment } from '../../src/services/figure/beats';
+} from '../../src/figure/animation';
+import type { StepMoment } from '../../src/figure/beats';
 import type { Gradient, Shape } from '../../src/types/figure';
 
 function gradientTag({ x, y, radius, stops }: Gradient, id: string): string {

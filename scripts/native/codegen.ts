@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 
-import { codegenConfig } from '../../package.json';
 import { OUTPUT, read, run } from './tools';
+import { codegenConfig } from '../../package.json';
 
 const KOTLIN = 'android/app/src/main/java/app/lissom';
 const MADE_FOR_IOS = `${OUTPUT}/build/generated/ios/ReactCodegen`;

@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 
-import { dependencies, expo } from '../../package.json';
 import { type Platform, run } from './tools';
+import { dependencies, expo } from '../../package.json';
 
 const APP_ID = 'app.lissom';
 

@@ -10,8 +10,8 @@ import {
 import Dialog from 'react-native-dialog';
 
 import { MAX_TEXT_SCALE, radii, touch, typography } from '../theme';
+import { useColors } from '../theme/useTheme';
 import type { ConfirmDialogProps } from '../types/device';
-import { usePalette } from './usePalette';
 
 /** The library passes these on to its Modal, which would otherwise turn an iPhone upright. */
 const MODAL: Pick<ModalProps, 'supportedOrientations'> = {
@@ -31,7 +31,7 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
-  const colors = usePalette();
+  const colors = useColors();
   const { height } = useWindowDimensions();
   // The library's fade-out would also close a question that is asked while it runs.
   if (!visible) {

@@ -5,13 +5,13 @@ import DateTimePicker, {
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 
-import { formatTime } from '../services/time/format';
+import { formatTime } from '../i18n/format/dates';
 import { MAX_TEXT_SCALE, radii, spacing, touch, typography } from '../theme';
+import { useColors } from '../theme/useTheme';
 import type { TimePickerProps } from '../types/device';
-import { usePalette } from './usePalette';
 
 export function TimePicker({ label, value, onChange }: TimePickerProps): ReactElement {
-  const colors = usePalette();
+  const colors = useColors();
   // Only the clock face matters. In UTC it reads the same to Hermes and to the system.
   const picker = {
     mode: 'time',

@@ -1,7 +1,7 @@
 /** Subscriptions, with our own native module. */
+import { clock } from './clock';
 import { timestamp } from '../services/time/clock';
 import type { BillingService, Entitlement, PlanId } from '../types/billing';
-import { clock } from './clock';
 import NativeBilling, { type StoreSubscription } from './specs/NativeBilling';
 
 const PLANS: PlanId[] = ['weekly', 'yearly'];

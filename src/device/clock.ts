@@ -1,6 +1,6 @@
 /** The phone's time. */
-import { createClock } from '../services/time/clock';
 import NativeSystem from './specs/NativeSystem';
+import { createClock } from '../services/time/clock';
 
 export const clock = createClock({
   now: () => Date.now(),

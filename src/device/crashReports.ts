@@ -1,7 +1,7 @@
 /** Crash reports, with Sentry. It is large, so it is loaded only by the first error. */
+import { settings } from './settings';
 import { scrub } from '../services/crash/scrub';
 import type { CrashReports } from '../types/device';
-import { settings } from './settings';
 
 type Sentry = typeof import('@sentry/react-native');
 

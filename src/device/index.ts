@@ -1,5 +1,4 @@
 /** The Device of a real phone. */
-import type { Device } from '../types/device';
 import { billing } from './billing';
 import { chimes } from './chimes';
 import { clock } from './clock';
@@ -24,6 +23,7 @@ import {
 } from './system';
 import { TimePicker } from './TimePicker';
 import { tokenStore } from './tokenStore';
+import type { Device } from '../types/device';
 
 export const device: Device = {
   clock,

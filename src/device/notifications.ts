@@ -11,9 +11,9 @@ import { Platform } from 'react-native';
 
 import { i18n } from '../i18n';
 import { palettes } from '../theme';
-import type { Notifications, PlannedNotification } from '../types/device';
 import { clock } from './clock';
 import { crashReports } from './crashReports';
+import type { Notifications, PlannedNotification } from '../types/device';
 
 const CHANNEL_ID = 'reminders';
 /** notifee throws on a time that has passed by the moment it looks. */

@@ -9,9 +9,9 @@ import {
   Platform,
 } from 'react-native';
 
+import { crashReports } from './crashReports';
 import { createSignal } from '../services/signal';
 import type { BackButton, ScreenReader, Signal, SystemLinks } from '../types/device';
-import { crashReports } from './crashReports';
 
 export const appActive = createSignal(AppState.currentState === 'active');
 AppState.addEventListener('change', (state) => appActive.set(state === 'active'));

@@ -8,12 +8,12 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useBackgroundWork } from '../hooks/useBackgroundWork';
-import { useDevice } from '../hooks/useDevice';
-import { useScheme } from '../hooks/useTheme';
+import { useDevice } from '../hooks/device/useDevice';
+import { useBackgroundWork } from '../hooks/store/useBackgroundWork';
 import { type Colors, palettes } from '../theme';
-import type { StackRoutes } from '../types/routes';
 import { RootStack } from './RootStack';
+import { useScheme } from '../theme/useTheme';
+import type { StackRoutes } from '../types/routes';
 
 const grounded = (theme: Theme, { ground }: Colors): Theme => ({
   ...theme,

@@ -1,10 +1,9 @@
-/** The tabs, and the screens that open over them. */
+/** The tabs, and the screens that open over them. Each screen's code runs when first shown. */
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import type { StackRoutes } from '../types/routes';
-import { screens } from './screens';
 import { Tabs } from './Tabs';
+import type { StackRoutes } from '../types/routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -19,29 +18,72 @@ export function RootStack(): ReactElement {
       }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="ChangeFocus" component={screens.ChangeFocus} />
-      <Stack.Screen name="RoutineDetail" component={screens.RoutineDetail} />
-      <Stack.Screen name="MovementDetail" component={screens.MovementDetail} />
+      <Stack.Screen
+        name="ChangeFocus"
+        getComponent={() => require('../screens/ChangeFocusScreen').ChangeFocusScreen}
+      />
+      <Stack.Screen
+        name="RoutineDetail"
+        getComponent={() => require('../screens/RoutineDetailScreen').RoutineDetailScreen}
+      />
+      <Stack.Screen
+        name="MovementDetail"
+        getComponent={() =>
+          require('../screens/MovementDetailScreen').MovementDetailScreen
+        }
+      />
       <Stack.Screen
         name="Player"
-        component={screens.Player}
+        getComponent={() => require('../screens/PlayerScreen').PlayerScreen}
         options={{ orientation: 'default' }}
       />
-      <Stack.Screen name="Finish" component={screens.Finish} />
-      <Stack.Screen name="SessionDetail" component={screens.SessionDetail} />
-      <Stack.Screen name="Builder" component={screens.Builder} />
+      <Stack.Screen
+        name="Finish"
+        getComponent={() => require('../screens/FinishScreen').FinishScreen}
+      />
+      <Stack.Screen
+        name="SessionDetail"
+        getComponent={() => require('../screens/SessionDetailScreen').SessionDetailScreen}
+      />
+      <Stack.Screen
+        name="Builder"
+        getComponent={() => require('../screens/BuilderScreen').BuilderScreen}
+      />
       <Stack.Screen
         name="Paywall"
-        component={screens.Paywall}
+        getComponent={() => require('../screens/PaywallScreen').PaywallScreen}
         options={{ animation: 'slide_from_bottom' }}
       />
-      <Stack.Screen name="NewCheckin" component={screens.NewCheckin} />
-      <Stack.Screen name="CheckinDetail" component={screens.CheckinDetail} />
-      <Stack.Screen name="CompareCheckins" component={screens.CompareCheckins} />
-      <Stack.Screen name="Reminders" component={screens.Reminders} />
-      <Stack.Screen name="LeftOut" component={screens.LeftOut} />
-      <Stack.Screen name="SignIn" component={screens.SignIn} />
-      <Stack.Screen name="About" component={screens.About} />
+      <Stack.Screen
+        name="NewCheckin"
+        getComponent={() => require('../screens/NewCheckinScreen').NewCheckinScreen}
+      />
+      <Stack.Screen
+        name="CheckinDetail"
+        getComponent={() => require('../screens/CheckinDetailScreen').CheckinDetailScreen}
+      />
+      <Stack.Screen
+        name="CompareCheckins"
+        getComponent={() =>
+          require('../screens/CompareCheckinsScreen').CompareCheckinsScreen
+        }
+      />
+      <Stack.Screen
+        name="Reminders"
+        getComponent={() => require('../screens/RemindersScreen').RemindersScreen}
+      />
+      <Stack.Screen
+        name="LeftOut"
+        getComponent={() => require('../screens/LeftOutScreen').LeftOutScreen}
+      />
+      <Stack.Screen
+        name="SignIn"
+        getComponent={() => require('../screens/SignInScreen').SignInScreen}
+      />
+      <Stack.Screen
+        name="About"
+        getComponent={() => require('../screens/AboutScreen').AboutScreen}
+      />
     </Stack.Navigator>
   );
 }

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewProps } from 'react-native';
 
-import { AppText, Icon, type IconName, Touchable } from '../components/ui';
-import { themedStyles } from '../hooks/useTheme';
+import { Text, Icon, type IconName, Touchable } from '../components/ui';
 import { contentColumn, radii, spacing } from '../theme';
+import { themedStyles } from '../theme/useTheme';
 import type { TabRoutes } from '../types/routes';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -44,9 +44,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               style={[styles.tab, open && styles.open]}
             >
               <Icon name={ICONS[name]} size={26} color={color} />
-              <AppText variant="small" color={color} maxScale={1.1} numberOfLines={1}>
+              <Text preset="small" tone={color} maxScale={1.1} numberOfLines={1}>
                 {label}
-              </AppText>
+              </Text>
             </Touchable>
           );
         })}

@@ -5,22 +5,17 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect } from 'react';
 
-import { useDevice } from '../hooks/useDevice';
-import { usePreload } from '../hooks/usePreload';
+import { TabBar } from './TabBar';
+import { useDevice } from '../hooks/device/useDevice';
 import { TodayScreen } from '../screens/TodayScreen';
 import type { ScreenProps, TabRoutes } from '../types/routes';
-import { screens } from './screens';
-import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-const LIKELY_NEXT = [screens.Player, screens.RoutineDetail, screens.Browse];
 
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   const { notifications } = useDevice();
-  usePreload(LIKELY_NEXT);
   useEffect(
     () =>
       notifications.onTap(() =>
@@ -32,10 +27,22 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Browse" component={screens.Browse} />
-      <Tab.Screen name="History" component={screens.History} />
-      <Tab.Screen name="Posture" component={screens.Posture} />
-      <Tab.Screen name="Settings" component={screens.Settings} />
+      <Tab.Screen
+        name="Browse"
+        getComponent={() => require('../screens/BrowseScreen').BrowseScreen}
+      />
+      <Tab.Screen
+        name="History"
+        getComponent={() => require('../screens/HistoryScreen').HistoryScreen}
+      />
+      <Tab.Screen
+        name="Posture"
+        getComponent={() => require('../screens/PostureScreen').PostureScreen}
+      />
+      <Tab.Screen
+        name="Settings"
+        getComponent={() => require('../screens/SettingsScreen').SettingsScreen}
+      />
     </Tab.Navigator>
   );
 }

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, BackButton, Screen, Section } from '../components/ui';
+import { Text, BackButton, Screen, Section } from '../components/ui';
 import type { ScreenProps } from '../types/routes';
 
 export function AboutScreen({ route }: ScreenProps<'About'>): ReactElement {
@@ -12,7 +12,7 @@ export function AboutScreen({ route }: ScreenProps<'About'>): ReactElement {
     <Screen title={title} bar={<BackButton />}>
       {parts.map(({ heading, text }) => (
         <Section key={heading} title={heading}>
-          <AppText>{text}</AppText>
+          <Text>{text}</Text>
         </Section>
       ))}
     </Screen>

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { FilteredList } from '../components/browse/FilteredList';
 import { RoutineRow } from '../components/browse/RoutineRow';
 import { Button, Screen } from '../components/ui';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useFilters } from '../hooks/useFilters';
-import { useIsLocked } from '../hooks/usePremium';
-import { useAppSelector } from '../hooks/useStore';
+import { useIsLocked } from '../hooks/billing/usePremium';
+import { useFilters } from '../hooks/browse/useFilters';
+import { useAppNavigation } from '../hooks/navigation/useAppNavigation';
+import { useAppSelector } from '../hooks/store/useStore';
 import { selectAllRoutines } from '../store/selectors/routines';
 import type { Routine } from '../types/records';
 

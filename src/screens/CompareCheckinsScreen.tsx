@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { CheckinGone } from '../components/posture/CheckinGone';
 import { Comparison } from '../components/posture/Comparison';
 import { BackButton, Button, EmptyState, Screen } from '../components/ui';
-import { useIsLocked } from '../hooks/usePremium';
-import { useAppSelector } from '../hooks/useStore';
+import { useIsLocked } from '../hooks/billing/usePremium';
+import { useAppSelector } from '../hooks/store/useStore';
 import { selectCheckins } from '../store/selectors/checkins';
 import type { ScreenProps } from '../types/routes';
 

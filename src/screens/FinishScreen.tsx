@@ -4,15 +4,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { FeelingScale } from '../components/player/FeelingScale';
-import { FinishSummary } from '../components/player/FinishSummary';
-import { NoteField, type NoteForm } from '../components/player/NoteField';
-import { useOnLeaving } from '../components/player/useOnLeaving';
-import { AppText, Button, Screen } from '../components/ui';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { keepNote, rateSession } from '../store/thunks/playing';
+import { FeelingScale } from '../components/finish/FeelingScale';
+import { FinishSummary } from '../components/finish/FinishSummary';
+import { NoteField, type NoteForm } from '../components/finish/NoteField';
+import { Text, Button, Screen } from '../components/ui';
+import { useLeaveGuard } from '../hooks/navigation/useLeaveGuard';
+import { useOnLeaving } from '../hooks/navigation/useOnLeaving';
+import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
 import { selectSession } from '../store/selectors/sessions';
+import { keepNote, rateSession } from '../store/thunks/playing';
 import type { ScreenProps } from '../types/routes';
 
 export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): ReactElement {
@@ -50,9 +50,9 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
       footer={<Button label={t('common.save')} onPress={save} />}
     >
       {session && <FinishSummary session={session} />}
-      <AppText role="heading" variant="heading" maxScale={1.25}>
+      <Text role="heading" preset="heading" maxScale={1.25}>
         {t('player.finish.feeling')}
-      </AppText>
+      </Text>
       <FeelingScale
         value={session?.feeling ?? null}
         onChange={(feeling) => dispatch(rateSession(sessionId, { feeling }))}

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SessionList } from '../components/history/SessionList';
 import { Button, EmptyState, Screen } from '../components/ui';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useAppSelector } from '../hooks/useStore';
+import { useAppNavigation } from '../hooks/navigation/useAppNavigation';
+import { useAppSelector } from '../hooks/store/useStore';
 import { selectHistoryEntries } from '../store/selectors/sessions';
 
 export function HistoryScreen(): ReactElement {

@@ -7,7 +7,7 @@ import { isKnownMovement } from '../catalog/movements/facts';
 import { EmptiedAreasNotice } from '../components/today/EmptiedAreasNotice';
 import { LeftOutRow } from '../components/today/LeftOutRow';
 import { BackButton, EmptyState, Screen } from '../components/ui';
-import { useAppSelector } from '../hooks/useStore';
+import { useAppSelector } from '../hooks/store/useStore';
 import { selectLimits } from '../store/selectors/routines';
 
 export function LeftOutScreen(): ReactElement {

@@ -8,10 +8,10 @@ import { GuideStep } from '../components/posture/steps/GuideStep';
 import { PhotoStep } from '../components/posture/steps/PhotoStep';
 import { ReviewStep } from '../components/posture/steps/ReviewStep';
 import { StepBar } from '../components/posture/steps/StepBar';
+import { useAppNavigation } from '../hooks/navigation/useAppNavigation';
+import { useLeaveGuard } from '../hooks/navigation/useLeaveGuard';
 import { useCameraAccess } from '../hooks/posture/useCameraAccess';
 import { useCheckinDraft } from '../hooks/posture/useCheckinDraft';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { confirmedDraft, STEPS } from '../services/posture/draft';
 import type { Lens } from '../types/device';
 

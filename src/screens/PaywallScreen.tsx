@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { Benefits } from '../components/paywall/Benefits';
 import { PlanOption } from '../components/paywall/PlanOption';
 import { StoreNotice } from '../components/paywall/StoreNotice';
-import { AppText, Button, IconButton, Loading, Row, Screen } from '../components/ui';
-import { useDevice } from '../hooks/useDevice';
-import { usePremium } from '../hooks/usePremium';
-import { useAppDispatch } from '../hooks/useStore';
-import { useStoreRequest } from '../hooks/useStoreRequest';
+import { Text, Button, IconButton, Loading, Row, Screen } from '../components/ui';
+import { useBillingRequest } from '../hooks/billing/useBillingRequest';
+import { usePremium } from '../hooks/billing/usePremium';
+import { useDevice } from '../hooks/device/useDevice';
+import { useAppDispatch } from '../hooks/store/useStore';
 import { purchasePlan, restorePurchases } from '../store/thunks/billing';
 import { spacing } from '../theme';
 import type { PlanId, Product } from '../types/billing';
@@ -21,7 +21,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { billing } = useDevice();
-  const [status, run] = useStoreRequest();
+  const [status, run] = useBillingRequest();
   const [products, setProducts] = useState<Product[]>([]);
   const [planId, setPlanId] = useState<PlanId>('yearly');
   const chosen = products.find((product) => product.planId === planId) ?? products.at(0);
@@ -94,9 +94,9 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
               />
             ))}
           </View>
-          <AppText variant="caption" color="textSecondary">
+          <Text preset="caption" tone="textSecondary">
             {t('paywall.renewal', { price })}
-          </AppText>
+          </Text>
         </>
       ) : (
         waiting && <Loading />

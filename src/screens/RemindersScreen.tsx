@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReminderTimes } from '../components/reminders/ReminderTimes';
 import {
-  AppText,
+  Text,
   BackButton,
   Button,
   Card,
@@ -12,9 +12,9 @@ import {
   Screen,
   SwitchRow,
 } from '../components/ui';
-import { useClockValue } from '../hooks/useClock';
-import { useDevice } from '../hooks/useDevice';
-import { useReminder } from '../hooks/useReminder';
+import { useClockValue } from '../hooks/device/useClock';
+import { useDevice } from '../hooks/device/useDevice';
+import { useReminder } from '../hooks/reminders/useReminder';
 import { describeNextReminder } from '../services/reminders/words';
 
 export function RemindersScreen(): ReactElement {
@@ -66,9 +66,9 @@ export function RemindersScreen(): ReactElement {
       )}
       {reminder.enabled && <ReminderTimes reminder={reminder} onChange={change} />}
       {next !== '' && (obstacle === null || obstacle === 'late') && (
-        <AppText variant="caption" color="textSecondary" center>
+        <Text preset="caption" tone="textSecondary" align="center">
           {next}
-        </AppText>
+        </Text>
       )}
     </Screen>
   );

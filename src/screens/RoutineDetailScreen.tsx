@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { findBuiltin } from '../catalog';
 import { RoutineItems } from '../components/routine/RoutineItems';
 import { RoutineTags } from '../components/routine/RoutineTags';
-import { AppText, BackButton, Button, EmptyState, Screen } from '../components/ui';
-import { useIsLocked } from '../hooks/usePremium';
-import { useStartRoutine } from '../hooks/useStartRoutine';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { Text, BackButton, Button, EmptyState, Screen } from '../components/ui';
+import { useIsLocked } from '../hooks/billing/usePremium';
+import { useStartRoutine } from '../hooks/routine/useStartRoutine';
+import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
 import { propsOf } from '../services/routine/facts';
 import { selectIsAdjusted, selectRoutine } from '../store/selectors/routines';
 import { resetRoutine } from '../store/thunks/adjustments';
@@ -74,9 +74,9 @@ export function RoutineDetailScreen({
     >
       <RoutineTags routine={routine} />
       {propsOf(routine.items).includes('chair') && (
-        <AppText variant="caption" color="textSecondary">
+        <Text preset="caption" tone="textSecondary">
           {t('movement.steadyChair')}
-        </AppText>
+        </Text>
       )}
       {locked ? (
         <EmptyState icon="lock-outline" title={t('routine.needsPremium')} />

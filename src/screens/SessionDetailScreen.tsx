@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { SessionFacts } from '../components/history/SessionFacts';
 import { dayText, startText } from '../components/history/sessionLook';
 import { BackButton, Button, EmptyState, Screen } from '../components/ui';
-import { useToday } from '../hooks/useClock';
-import { useConfirm } from '../hooks/useConfirm';
-import { useDevice } from '../hooks/useDevice';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { deleteSession } from '../store/thunks/deleteSession';
+import { useToday } from '../hooks/device/useClock';
+import { useDevice } from '../hooks/device/useDevice';
+import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
+import { useConfirm } from '../hooks/ui/useConfirm';
 import { selectSession } from '../store/selectors/sessions';
+import { deleteSession } from '../store/thunks/deleteSession';
 import type { Session } from '../types/records';
 import type { ScreenProps } from '../types/routes';
 

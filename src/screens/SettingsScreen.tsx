@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountSettings } from '../components/account/AccountSettings';
 import { SubscriptionSettings } from '../components/paywall/SubscriptionSettings';
-import { PlayerSettings } from '../components/player/PlayerSettings';
+import { PlayerSettings } from '../components/playerSettings/PlayerSettings';
 import { RoutineSettings } from '../components/settings/RoutineSettings';
 import { DeleteAllDataRow } from '../components/storage/DeleteAllDataRow';
-import { AppText, ListRow, Screen, Section } from '../components/ui';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useDevice } from '../hooks/useDevice';
+import { Text, ActionRow, Screen, Section } from '../components/ui';
+import { useDevice } from '../hooks/device/useDevice';
+import { useAppNavigation } from '../hooks/navigation/useAppNavigation';
 
 const TEXTS = [
   { topic: 'wellness', icon: 'heart-outline' },
@@ -30,11 +30,11 @@ export function SettingsScreen(): ReactElement {
       <AccountSettings />
       <SubscriptionSettings />
       <Section title={t('settings.about')}>
-        <AppText variant="caption" color="textSecondary">
+        <Text preset="caption" tone="textSecondary">
           {t('settings.wellness')}
-        </AppText>
+        </Text>
         {TEXTS.map(({ topic, icon }) => (
-          <ListRow
+          <ActionRow
             key={topic}
             icon={icon}
             title={t(`about.${topic}.title`)}
@@ -44,9 +44,9 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section title={t('settings.data')}>
         {apiUrl === null && (
-          <AppText variant="caption" color="textSecondary">
+          <Text preset="caption" tone="textSecondary">
             {t('settings.nothingIsBackedUp')}
-          </AppText>
+          </Text>
         )}
         <DeleteAllDataRow />
       </Section>

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 
 import { CodeStep } from '../components/account/CodeStep';
 import { EmailStep } from '../components/account/EmailStep';
-import { useAdoptionOffer } from '../hooks/useAdoptionOffer';
-import { useAppSelector } from '../hooks/useStore';
+import { useAdoptionOffer } from '../hooks/account/useAdoptionOffer';
+import { useAppSelector } from '../hooks/store/useStore';
 import type { ScreenProps } from '../types/routes';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {

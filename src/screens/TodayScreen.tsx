@@ -8,11 +8,11 @@ import { DoneCard } from '../components/today/DoneCard';
 import { EmptiedAreasNotice } from '../components/today/EmptiedAreasNotice';
 import { SuggestionCard } from '../components/today/SuggestionCard';
 import { Button, Screen } from '../components/ui';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useClockValue, useToday } from '../hooks/useClock';
-import { useFreshSuggestion } from '../hooks/useFreshSuggestion';
-import { useAppSelector } from '../hooks/useStore';
-import { formatDay } from '../services/time/format';
+import { useClockValue, useToday } from '../hooks/device/useClock';
+import { useAppNavigation } from '../hooks/navigation/useAppNavigation';
+import { useAppSelector } from '../hooks/store/useStore';
+import { useFreshSuggestion } from '../hooks/today/useFreshSuggestion';
+import { formatDay } from '../i18n/format/dates';
 import { partOfDay } from '../services/time/partOfDay';
 import { selectSessionsOfDay } from '../store/selectors/sessions';
 

@@ -1,8 +1,8 @@
 /** The store's types. Thunks get the Device as their third argument. */
 import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
-import type { Device } from '../types/device';
 import type { rootReducer } from './rootReducer';
+import type { Device } from '../types/device';
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Device, UnknownAction>;

@@ -47,6 +47,7 @@ const dark: Colors = {
 };
 
 export const palettes = { light, dark };
+export type Scheme = keyof typeof palettes;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
 
@@ -56,13 +57,13 @@ export const radii = { sm: 10, md: 16, lg: 22, pill: 999 } as const;
 export const touch = { min: 48, main: 64 } as const;
 
 /** On a tablet, lines stay short enough to read. */
-export const MAX_CONTENT_WIDTH = 640;
+export const COLUMN_WIDTH = 640;
 
 /** The centred, padded column that a screen's content stands in. */
 export const contentColumn = {
   alignSelf: 'center',
   width: '100%',
-  maxWidth: MAX_CONTENT_WIDTH,
+  maxWidth: COLUMN_WIDTH,
   paddingHorizontal: spacing.xl,
 } as const;
 
@@ -87,11 +88,23 @@ export const typography = {
   heading: { fontFamily: fonts.semiBold, fontSize: 22, lineHeight: 28 },
   action: { fontFamily: fonts.semiBold, fontSize: 20, lineHeight: 26 },
   body: { fontFamily: fonts.regular, fontSize: 18, lineHeight: 25 },
-  bodyStrong: { fontFamily: fonts.semiBold, fontSize: 18, lineHeight: 25 },
+  emphasis: { fontFamily: fonts.semiBold, fontSize: 18, lineHeight: 25 },
   label: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   /** Tags and tab names. Nothing is smaller. */
   small: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 18 },
 } as const;
 
-export type TextVariant = keyof typeof typography;
+export type TextPreset = keyof typeof typography;
+
+/**
+ * We scale text ourselves, in place of `allowFontScaling`, so that it and the layouts that
+ * make room for it follow one number on every platform.
+ */
+export function typeStyle(
+  preset: TextPreset,
+  scale: number
+): { fontFamily: string; fontSize: number; lineHeight: number } {
+  const { fontFamily, fontSize, lineHeight } = typography[preset];
+  return { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}

@@ -4,12 +4,12 @@
  */
 
 /** In the room: x is to her left, y is up from the floor, z is forward. */
-export type Place = readonly [x: number, y: number, z: number];
+export type RoomPoint = readonly [x: number, y: number, z: number];
 export type FloorSpot = readonly [x: number, z: number];
 
 export type Way = 'up' | 'down' | 'forward' | 'back' | 'left' | 'right' | 'in' | 'out';
 /** A direction in the room. Two ways give the diagonal between them. */
-export type Direction = Way | `${Way} ${Way}` | Place;
+export type Direction = Way | `${Way} ${Way}` | RoomPoint;
 
 // prettier-ignore
 export type CentralLandmark =
@@ -41,9 +41,9 @@ interface LimbPose {
   /** Rolls the whole limb outwards. */
   twist?: number;
   /** A placed limb: the palm or the ankle is here. */
-  at?: Place;
+  at?: RoomPoint;
   floor?: FloorSpot;
-  offset?: Place;
+  offset?: RoomPoint;
   /** Glides to a new spot on the floor, where it would otherwise step. */
   slide?: boolean;
 }
@@ -88,7 +88,7 @@ export interface Pose {
   /** `auto` is as high as her planted feet or knees allow. */
   hips?: { x?: number; y?: number | 'auto'; z?: number };
   /** Pins the base of her neck, so that the hips follow the spine. Null lets go. */
-  neckAt?: Place | null;
+  neckAt?: RoomPoint | null;
   pelvis?: Bend;
   waist?: Bend;
   chest?: Bend;

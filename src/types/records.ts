@@ -1,6 +1,6 @@
 /** What she makes and keeps: her profile, routines and sessions. */
-import type { FOCUSES, LENGTHS, SIDES } from '../../contract/values';
 import type { Area, TargetType } from './movement';
+import type { FOCUSES, LENGTHS, SIDES } from '../../contract/values';
 
 /** An instant in ISO 8601, in UTC. */
 export type DateTime = string;

@@ -2,8 +2,8 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
-import type { CameraViewProps } from '../../../src/types/device';
 import { temporaryPhoto } from './temporary';
+import type { CameraViewProps } from '../../../src/types/device';
 
 const FACING_MODES = { front: 'user', back: 'environment' };
 

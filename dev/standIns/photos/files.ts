@@ -1,9 +1,9 @@
 /** The private photo folder, in IndexedDB. */
 import { clear, createStore, del, entries, get, keys, set, setMany } from 'idb-keyval';
 
+import { removeTemporary, temporaryFiles } from './temporary';
 import { NoSpaceError } from '../../../src/services/posture/photoLimits';
 import type { PhotoFiles } from '../../../src/types/device';
-import { removeTemporary, temporaryFiles } from './temporary';
 
 const kept = createStore('lissom-photos', 'photos');
 const aside = createStore('lissom-photos-aside', 'photos');

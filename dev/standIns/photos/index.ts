@@ -1,7 +1,7 @@
 /** Posture photos in a browser. */
-import type { Photos } from '../../../src/types/device';
 import { files } from './files';
 import { pick } from './pick';
 import { WebCamera } from './WebCamera';
+import type { Photos } from '../../../src/types/device';
 
 export const photos: Photos = { files, pick, CameraView: WebCamera };

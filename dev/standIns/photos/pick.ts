@@ -1,6 +1,6 @@
 /** The photo library, as a file chooser. */
-import type { Photo } from '../../../src/types/device';
 import { temporaryPhoto } from './temporary';
+import type { Photo } from '../../../src/types/device';
 
 export async function pick(): Promise<Photo | null> {
   const input = document.createElement('input');

@@ -4,14 +4,14 @@ import { once } from 'node:events';
 
 import supertest from 'supertest';
 
+import { createScratchDatabase } from './database';
+import { startInbox } from './inbox';
+import { signInAt } from './process';
 import { createApp } from '../../../server/http/app';
 import { createLog } from '../../../server/log';
 import { createSmtpMailer } from '../../../server/mail';
 import { openPostgresStore } from '../../../server/postgres';
 import { createMemoryStore } from '../../api/memoryStore';
-import { createScratchDatabase } from './database';
-import { startInbox } from './inbox';
-import { signInAt } from './process';
 
 export const STORES = ['memory', 'PostgreSQL'];
 

@@ -3,9 +3,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-import type { Credentials } from '../../../contract/auth';
 import type { ScratchDatabase } from './database';
 import type { Inbox } from './inbox';
+import type { Credentials } from '../../../contract/auth';
 
 const ROOT = path.join(__dirname, '../../..');
 

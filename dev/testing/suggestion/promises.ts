@@ -2,11 +2,11 @@
  * What every suggestion promises. The checks are written plainly from the catalog and the
  * Player's timeline, and share nothing with the code that they judge.
  */
+import { teachingFaults } from './teaching';
 import { builtinRoutines, movementOf, movements } from '../../../src/catalog';
 import { routineSeconds, timelineOf } from '../../../src/services/player/timeline';
 import type { Suggestion, Wishes } from '../../../src/services/suggestion/types';
 import type { BuiltinRoutine } from '../../../src/types/records';
-import { teachingFaults } from './teaching';
 
 export const PROMISES = {
   topScorer: { atLeast: 100, label: 'comes from a top scorer' },

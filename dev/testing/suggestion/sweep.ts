@@ -1,4 +1,6 @@
 /** Runs the suggestion for many profiles over many days, and counts the promises kept. */
+import { judge, PROMISES, topScorers, type PromiseName } from './promises';
+import { firstWeek, type Week } from './variety';
 import { AREAS, FOCUSES, LENGTHS } from '../../../contract/values';
 import { REST_SECONDS } from '../../../src/services/player/rests';
 import { suggest } from '../../../src/services/suggestion/suggest';
@@ -6,8 +8,6 @@ import type { Suggestion, Wishes } from '../../../src/services/suggestion/types'
 import { shiftDay } from '../../../src/services/time/days';
 import type { Area } from '../../../src/types/movement';
 import type { Routine } from '../../../src/types/records';
-import { judge, PROMISES, topScorers, type PromiseName } from './promises';
-import { firstWeek, type Week } from './variety';
 
 const areaChoices = AREAS.reduce<Area[][]>(
   (choices, area) => [...choices, ...choices.map((chosen) => [...chosen, area])],

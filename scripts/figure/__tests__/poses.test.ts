@@ -1,5 +1,5 @@
-import { GROUPS } from '../../../src/catalog/poses';
 import { movementById, movements } from '../../../src/catalog';
+import { GROUPS } from '../../../src/catalog/poses';
 import { stills } from '../../../src/catalog/stills';
 import { BUDGET } from '../budget';
 import { faultsOf } from '../faults';

@@ -1,5 +1,6 @@
 import { validate } from 'uuid';
 
+import { builtinRoutines, movementOf, movements } from '..';
 import { AREAS, FOCUSES, LENGTHS, MAX_TITLE_LENGTH } from '../../../contract/values';
 import { idsOf } from '../../../dev/testing/suggestion/plans';
 import { teachingFaults } from '../../../dev/testing/suggestion/teaching';
@@ -9,7 +10,6 @@ import { minutesOf } from '../../services/routine/facts';
 import { changedItem } from '../../services/routine/targets';
 import { shareOn } from '../../services/suggestion/coverage';
 import { doseOf } from '../../services/suggestion/length';
-import { builtinRoutines, movementOf, movements } from '..';
 import { stills } from '../stills';
 
 const free = builtinRoutines.filter(({ premium }) => !premium);

@@ -1,5 +1,4 @@
 /** Every movement's facts. Launch needs these, but not yet their words. */
-import type { MovementFacts } from '../../types/movement';
 import { chair } from './chair';
 import { floorSeated } from './floorSeated';
 import { kneeling } from './kneeling';
@@ -9,6 +8,7 @@ import { standing } from './standing';
 import { supported } from './supported';
 import { upperBody } from './upperBody';
 import { wall } from './wall';
+import type { MovementFacts } from '../../types/movement';
 
 export const movementFacts: MovementFacts[] = [
   ...neck,

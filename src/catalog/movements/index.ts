@@ -1,4 +1,5 @@
 /** The 96 movements: their facts, joined with their words. */
+import { movementFacts } from './facts';
 import { i18n } from '../../i18n';
 import { movementWords } from '../../i18n/en/movements';
 import type {
@@ -7,7 +8,6 @@ import type {
   MovementFacts,
   MovementWords,
 } from '../../types/movement';
-import { movementFacts } from './facts';
 
 i18n.addResourceBundle('en', 'movements', movementWords);
 

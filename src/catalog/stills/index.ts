@@ -1,5 +1,4 @@
 /** Every movement's still, by id. `npm run stills` writes the groups. */
-import type { StillImage } from '../../types/figure';
 import { chair } from './chair';
 import { floorSeated } from './floorSeated';
 import { kneeling } from './kneeling';
@@ -9,6 +8,7 @@ import { standing } from './standing';
 import { supported } from './supported';
 import { upperBody } from './upperBody';
 import { wall } from './wall';
+import type { StillImage } from '../../types/figure';
 
 export const stills: Record<string, StillImage> = {
   ...neck,

@@ -2,13 +2,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountCall } from '../../hooks/useAccountCall';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDevice } from '../../hooks/useDevice';
-import { useAppSelector } from '../../hooks/useStore';
-import { deleteAccount } from '../../store/sync/account';
-import { AppText, ListRow, Notice, Section } from '../ui';
 import { SignedInRows } from './SignedInRows';
+import { useAccountCall } from '../../hooks/account/useAccountCall';
+import { useDevice } from '../../hooks/device/useDevice';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useAppSelector } from '../../hooks/store/useStore';
+import { deleteAccount } from '../../store/sync/account';
+import { Text, ActionRow, Notice, Section } from '../ui';
 
 export function AccountSettings(): ReactElement | null {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function AccountSettings(): ReactElement | null {
     <Section title={t('account.title')}>
       {lapsed && <Notice message={t('account.lapsed')} />}
       {email === null ? (
-        <ListRow
+        <ActionRow
           icon="account-circle-outline"
           title={t('account.signIn')}
           detail={t('account.signInDetail')}
@@ -42,9 +42,9 @@ export function AccountSettings(): ReactElement | null {
         />
       )}
       {deletion.notice && <Notice {...deletion.notice} />}
-      <AppText variant="caption" color="textSecondary">
+      <Text preset="caption" tone="textSecondary">
         {t('account.phoneOnly')}
-      </AppText>
+      </Text>
     </Section>
   );
 }

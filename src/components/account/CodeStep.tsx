@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CODE_MINUTES } from '../../../contract/api';
 import { codeSchema } from '../../../contract/auth';
-import { useAccountCall } from '../../hooks/useAccountCall';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAccountCall } from '../../hooks/account/useAccountCall';
+import { useAppDispatch } from '../../hooks/store/useStore';
 import { requestCode, signIn } from '../../store/sync/account';
 import { Button, Notice } from '../ui';
 import { SignInStep } from './SignInStep';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { emailSchema } from '../../../contract/auth';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch } from '../../hooks/store/useStore';
 import { requestCode } from '../../store/sync/account';
 import { Notice } from '../ui';
 import { SignInStep } from './SignInStep';

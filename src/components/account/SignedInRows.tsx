@@ -2,13 +2,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdoptionOffer } from '../../hooks/useAdoptionOffer';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useAppSelector, useAppStore } from '../../hooks/useStore';
+import { SyncRow } from './SyncRow';
+import { useAdoptionOffer } from '../../hooks/account/useAdoptionOffer';
+import { useAppSelector, useAppStore } from '../../hooks/store/useStore';
+import { useConfirm } from '../../hooks/ui/useConfirm';
 import { signOut } from '../../store/sync/account';
 import { selectHasUnsent, selectHoldsOthers } from '../../store/sync/selectors';
-import { Icon, ListRow, Row, RowText } from '../ui';
-import { SyncRow } from './SyncRow';
+import { Icon, ActionRow, Row, RowText } from '../ui';
 
 interface Props {
   email: string;
@@ -55,7 +55,7 @@ export function SignedInRows({ email, deleting, onDelete }: Props): ReactElement
       </Row>
       <SyncRow />
       {holdsOthers && (
-        <ListRow
+        <ActionRow
           icon="account-plus-outline"
           title={t('account.adopt.row')}
           detail={t('account.adopt.detail')}
@@ -63,14 +63,14 @@ export function SignedInRows({ email, deleting, onDelete }: Props): ReactElement
           onPress={offerAdoption}
         />
       )}
-      <ListRow
+      <ActionRow
         icon="logout"
         title={t('account.signOut.action')}
         disabled={deleting}
         trailing={null}
         onPress={askToSignOut}
       />
-      <ListRow
+      <ActionRow
         icon="account-remove-outline"
         color="danger"
         title={t(deleting ? 'account.remove.busy' : 'account.remove.action')}

@@ -2,13 +2,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '../../hooks/useClock';
-import { useDevice, useSignal } from '../../hooks/useDevice';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { formatDay, formatTime } from '../../services/time/format';
+import { useToday } from '../../hooks/device/useClock';
+import { useDevice, useSignal } from '../../hooks/device/useDevice';
+import { useAppDispatch, useAppSelector } from '../../hooks/store/useStore';
+import { formatDay, formatTime } from '../../i18n/format/dates';
 import { syncAsked } from '../../store/slices/accountSlice';
 import { selectParkedCount } from '../../store/sync/selectors';
-import { ListRow, Notice } from '../ui';
+import { ActionRow, Notice } from '../ui';
 
 export function SyncRow(): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function SyncRow(): ReactElement {
   const situation = online ? status : 'offline';
   return (
     <>
-      <ListRow
+      <ActionRow
         icon="sync"
         title={t('account.sync.now')}
         detail={

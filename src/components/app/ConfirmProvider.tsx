@@ -2,8 +2,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmContext, type Dialogs, type Question } from '../../hooks/useConfirm';
-import { useDevice, useSignal } from '../../hooks/useDevice';
+import { useDevice, useSignal } from '../../hooks/device/useDevice';
+import { ConfirmContext, type Dialogs, type Question } from '../../hooks/ui/useConfirm';
 import { createSignal } from '../../services/signal';
 import type { Signal } from '../../types/device';
 

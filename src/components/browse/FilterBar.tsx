@@ -1,13 +1,11 @@
-/** The filters. Her tap or letter shows at once, and the list follows without holding up the next. */
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+/** The search field and the filters under it. */
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Filters } from '../../services/search/filters';
 import { contentColumn, spacing } from '../../theme';
 import { SearchField } from '../ui';
 import { AreaAndFloorFilters } from './AreaAndFloorFilters';
-
-const ONE_FRAME_MS = 17;
 
 export interface FilterBarProps {
   searchLabel: string;
@@ -20,32 +18,15 @@ export function FilterBar({
   filters,
   onChange,
 }: FilterBarProps): ReactElement {
-  const [pending, setPending] = useState<Partial<Filters> | null>(null);
-  const { text, areas, noFloor } = { ...filters, ...pending };
-  const change = useCallback(
-    (changes: Partial<Filters>) => setPending((earlier) => ({ ...earlier, ...changes })),
-    []
-  );
-
-  // Not a transition: FlashList changes its own state as it renders, and throws if paused midway.
-  useEffect(() => {
-    if (pending) {
-      const timer = setTimeout(() => {
-        onChange(pending);
-        setPending(null);
-      }, ONE_FRAME_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [pending, onChange]);
-
+  const { text, areas, noFloor } = filters;
   return (
     <View style={[contentColumn, styles.bar]}>
       <SearchField
         label={searchLabel}
         value={text}
-        onChange={(typed) => change({ text: typed })}
+        onChange={(typed) => onChange({ text: typed })}
       />
-      <AreaAndFloorFilters areas={areas} noFloor={noFloor} onChange={change} />
+      <AreaAndFloorFilters areas={areas} noFloor={noFloor} onChange={onChange} />
     </View>
   );
 }

@@ -3,12 +3,12 @@ import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { FilterBar, type FilterBarProps } from './FilterBar';
+import { useAnnouncement } from '../../hooks/device/useAnnouncement';
 import { NO_FILTERS } from '../../services/search/filters';
 import { contentColumn, spacing } from '../../theme';
-import { AppText, Button, EmptyState } from '../ui';
+import { Text, Button, EmptyState } from '../ui';
 import { LongList } from '../ui/LongList';
-import { FilterBar, type FilterBarProps } from './FilterBar';
 
 interface Props<Entry> extends FilterBarProps {
   entries: Entry[];
@@ -44,13 +44,13 @@ export function FilteredList<Entry extends { id: string }>({
         <>
           <FilterBar {...bar} />
           {entries.length > 0 && (
-            <AppText
-              variant="label"
-              color="textSecondary"
+            <Text
+              preset="label"
+              tone="textSecondary"
               style={[contentColumn, styles.count]}
             >
               {countText}
-            </AppText>
+            </Text>
           )}
         </>
       }

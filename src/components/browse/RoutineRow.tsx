@@ -3,9 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDeleteRoutine } from '../../hooks/useDeleteRoutine';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useDeleteRoutine } from '../../hooks/routine/useDeleteRoutine';
+import { useAppSelector } from '../../hooks/store/useStore';
 import { coverOf } from '../../services/routine/facts';
 import { routineLine } from '../../services/routine/labels';
 import type { Routine } from '../../types/records';

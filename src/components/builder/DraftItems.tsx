@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { useDevice } from '../../hooks/useDevice';
-import { useAppSelector } from '../../hooks/useStore';
+import { useDevice } from '../../hooks/device/useDevice';
+import { useAppSelector } from '../../hooks/store/useStore';
 import { dropIndex, moved } from '../../services/builder/order';
 import { minutesOf } from '../../services/routine/facts';
 import { changedItem } from '../../services/routine/targets';
 import type { RoutineItem } from '../../types/records';
-import { AppText } from '../ui';
+import { Text } from '../ui';
 import { type Drag, DraftItem } from './DraftItem';
 
 interface Props {
@@ -39,9 +39,9 @@ export function DraftItems({ items, onChange }: Props): ReactElement {
 
   return (
     <View>
-      <AppText variant="label" color="textSecondary">
+      <Text preset="label" tone="textSecondary">
         {`${t('builder.count', { count: items.length })} · ${t('common.minutes', { count: minutesOf(items, restSeconds) })}`}
-      </AppText>
+      </Text>
       <View role="list">
         {items.map((item, index) => (
           <DraftItem

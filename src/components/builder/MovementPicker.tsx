@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_ROUTINE_ITEMS } from '../../../contract/values';
 import { movements } from '../../catalog';
-import { useFilters } from '../../hooks/useFilters';
-import { useSystemBack } from '../../hooks/useSystemBack';
+import { useFilters } from '../../hooks/browse/useFilters';
+import { useSystemBack } from '../../hooks/navigation/useSystemBack';
 import { newItem } from '../../services/builder/draft';
 import type { Movement } from '../../types/movement';
 import type { RoutineItem } from '../../types/records';

@@ -2,7 +2,7 @@
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type Facing, showsOn } from '../../services/figure/bodyMap';
+import { type Facing, showsOn } from '../../figure/bodyMap';
 import { spacing } from '../../theme';
 import type { Area } from '../../types/movement';
 import { IconButton } from '../ui';

@@ -2,17 +2,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { radii } from '../../theme';
-import { viewBoxOf } from '../../services/figure/animation';
-import {
-  bodyMapShapes,
-  type Facing,
-  MAP_BOX,
-  tapRows,
-} from '../../services/figure/bodyMap';
-import { GLOW } from '../../services/figure/drawing/colour';
-import type { Area } from '../../types/movement';
 import { Layer } from './Layer';
+import { viewBoxOf } from '../../figure/animation';
+import { bodyMapShapes, type Facing, MAP_BOX, tapRows } from '../../figure/bodyMap';
+import { GLOW } from '../../figure/drawing/colour';
+import { radii } from '../../theme';
+import type { Area } from '../../types/movement';
 
 interface Props {
   facing: Facing;

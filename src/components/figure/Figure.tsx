@@ -2,14 +2,14 @@
 import { type ReactElement, useMemo } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { MovingFigure } from './MovingFigure';
+import { Still } from './Still';
 import { wordsFor } from '../../catalog/movements';
-import { useDevice, useSignal } from '../../hooks/useDevice';
-import { useScene } from '../../hooks/useScene';
+import { useDevice, useSignal } from '../../hooks/device/useDevice';
+import { useScene } from '../../hooks/figure/useScene';
 import type { Signal } from '../../types/device';
 import type { EitherBase } from '../../types/figure';
 import type { BodySide, Movement } from '../../types/movement';
-import { MovingFigure } from './MovingFigure';
-import { Still } from './Still';
 
 interface Props {
   movement: Movement;

@@ -1,9 +1,9 @@
 /** Shapes on a canvas of their own, drawn again only when they change. */
 import { memo, type ReactElement } from 'react';
 
-import type { Shape } from '../../types/figure';
 import { Canvas } from './Canvas';
 import { Shapes } from './Shapes';
+import type { Shape } from '../../types/figure';
 
 interface Props {
   shapes: Shape[];

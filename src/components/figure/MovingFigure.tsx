@@ -2,15 +2,15 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSignalInTransition } from '../../hooks/useSignalInTransition';
-import { animationFor, isMirrored, viewBoxOf } from '../../services/figure/animation';
-import { stepAt, type Timing } from '../../services/figure/beats';
-import type { Signal } from '../../types/device';
-import type { EitherBase, Scene } from '../../types/figure';
-import type { BodySide } from '../../types/movement';
 import { Canvas } from './Canvas';
 import { Layer } from './Layer';
 import { Woman } from './Woman';
+import { animationFor, isMirrored, viewBoxOf } from '../../figure/animation';
+import { stepAt, type Timing } from '../../figure/beats';
+import { useSignalInTransition } from '../../hooks/device/useSignalInTransition';
+import type { Signal } from '../../types/device';
+import type { EitherBase, Scene } from '../../types/figure';
+import type { BodySide } from '../../types/movement';
 
 interface Props {
   scene: Scene;

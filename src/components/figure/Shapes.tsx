@@ -4,8 +4,8 @@ import uniqWith from 'lodash-es/uniqWith';
 import { memo, type ReactElement, useId } from 'react';
 import { Defs, Path } from 'react-native-svg';
 
-import type { Gradient, Shape } from '../../types/figure';
 import { Glow } from './Glow';
+import type { Gradient, Shape } from '../../types/figure';
 
 const KeptPath = memo(Path);
 

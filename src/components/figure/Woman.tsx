@@ -1,11 +1,11 @@
 /** The woman alone, which is all that a frame renders, and only while she moves. */
 import type { ReactElement } from 'react';
 
-import { useSignalInTransition } from '../../hooks/useSignalInTransition';
-import { type Animation, drawnSeconds, frameAt } from '../../services/figure/animation';
-import { stepAt, type Timing } from '../../services/figure/beats';
-import type { Signal } from '../../types/device';
 import { Shapes } from './Shapes';
+import { type Animation, drawnSeconds, frameAt } from '../../figure/animation';
+import { stepAt, type Timing } from '../../figure/beats';
+import { useSignalInTransition } from '../../hooks/device/useSignalInTransition';
+import type { Signal } from '../../types/device';
 
 interface Props {
   animation: Animation;

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { shiftDay } from '../../services/time/days';
 import { spacing } from '../../theme';
 import type { LocalDay } from '../../types/records';
-import { AppText } from '../ui';
+import { Text } from '../ui';
 import { dayText } from './sessionLook';
 
 export function DayHeading({
@@ -22,9 +22,9 @@ export function DayHeading({
     [shiftDay(today, -1)]: t('history.yesterday'),
   };
   return (
-    <AppText role="heading" variant="label" color="textSecondary" style={styles.heading}>
+    <Text role="heading" preset="label" tone="textSecondary" style={styles.heading}>
       {names[day] ?? dayText(day, today)}
-    </AppText>
+    </Text>
   );
 }
 

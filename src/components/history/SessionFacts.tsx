@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { roughTime } from '../../services/player/wording';
 import type { Session } from '../../types/records';
-import { AppText, Card, Icon, type IconName, Row, RowText, Section } from '../ui';
+import { Text, Card, Icon, type IconName, Row, RowText, Section } from '../ui';
 import { FEELING_ICONS, feelingText, STATUS_ICONS } from './sessionLook';
 
 export function SessionFacts({ session }: { session: Session }): ReactElement {
@@ -38,12 +38,12 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
             <RowText title={feelingText(feeling)} />
           </Row>
         ) : (
-          <AppText color="textSecondary">{t('history.detail.noFeeling')}</AppText>
+          <Text tone="textSecondary">{t('history.detail.noFeeling')}</Text>
         )}
       </Section>
       {note ? (
         <Section title={t('history.detail.note')}>
-          <AppText selectable>{note}</AppText>
+          <Text selectable>{note}</Text>
         </Section>
       ) : null}
     </>

@@ -3,14 +3,14 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useToday } from '../../hooks/useClock';
-import type { HistoryEntry } from '../../services/history/byDate';
-import { contentColumn, spacing } from '../../theme';
-import { LongList } from '../ui/LongList';
 import { DayHeading } from './DayHeading';
 import { SessionRow } from './SessionRow';
 import { StreakCard } from './StreakCard';
 import { WeeklyChart } from './WeeklyChart';
+import { useToday } from '../../hooks/device/useClock';
+import type { HistoryEntry } from '../../services/history/byDate';
+import { contentColumn, spacing } from '../../theme';
+import { LongList } from '../ui/LongList';
 
 const keyOf = (entry: HistoryEntry): string =>
   typeof entry === 'string' ? entry : entry.id;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDevice } from '../../hooks/useDevice';
+import { useDevice } from '../../hooks/device/useDevice';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { roughTime } from '../../services/player/wording';
 import { spacing } from '../../theme';
 import type { Session } from '../../types/records';

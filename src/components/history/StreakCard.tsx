@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useToday } from '../../hooks/useClock';
-import { useAppSelector } from '../../hooks/useStore';
+import { useToday } from '../../hooks/device/useClock';
+import { useAppSelector } from '../../hooks/store/useStore';
 import { selectLastFeeling, selectStreak } from '../../store/selectors/sessions';
-import { AppText, Card, Icon, Row } from '../ui';
+import { Text, Card, Icon, Row } from '../ui';
 import { feelingWord } from './sessionLook';
 import { WeekDots } from './WeekDots';
 
@@ -20,18 +20,18 @@ export function StreakCard(): ReactElement {
       <Row spread wrap>
         <Row gap="xs" style={styles.shrink}>
           <Icon name="fire" color="accent" />
-          <AppText variant="bodyStrong" color="accent" style={styles.shrink}>
+          <Text preset="emphasis" tone="accent" style={styles.shrink}>
             {streak > 0
               ? t('history.streak.days', { count: streak })
               : t('history.streak.none')}
-          </AppText>
+          </Text>
         </Row>
         {feeling !== null && (
-          <AppText variant="caption" color="textSecondary">
+          <Text preset="caption" tone="textSecondary">
             {t('history.streak.lastFelt', {
               feeling: feelingWord(feeling).toLowerCase(),
             })}
-          </AppText>
+          </Text>
         )}
       </Row>
       <WeekDots today={today} />

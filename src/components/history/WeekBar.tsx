@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { useColors } from '../../hooks/useTheme';
+import { formatDay } from '../../i18n/format/dates';
 import type { WeekTotal } from '../../services/history/days';
-import { formatDay } from '../../services/time/format';
 import { spacing } from '../../theme';
-import { AppText } from '../ui';
+import { useColors } from '../../theme/useTheme';
+import { Text } from '../ui';
 
 const WIDTH = 28;
 const HEIGHT = 88;
@@ -43,9 +43,9 @@ export function WeekBar({
       aria-label={t('history.chart.total', { name, count: minutes })}
       style={styles.week}
     >
-      <AppText variant="label" color={ink} maxScale={MAX_LABEL_SCALE}>
+      <Text preset="label" tone={ink} maxScale={MAX_LABEL_SCALE}>
         {minutes}
-      </AppText>
+      </Text>
       <Svg width={WIDTH} height={HEIGHT}>
         <Rect width={WIDTH} height={HEIGHT} rx={RADIUS} fill={colors.primarySoft} />
         <Rect
@@ -56,9 +56,9 @@ export function WeekBar({
           fill={colors.primary}
         />
       </Svg>
-      <AppText variant="small" color={ink} center maxScale={MAX_LABEL_SCALE}>
+      <Text preset="small" tone={ink} align="center" maxScale={MAX_LABEL_SCALE}>
         {(current ? name : date).replace(' ', '\n')}
-      </AppText>
+      </Text>
     </View>
   );
 }

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAppSelector } from '../../hooks/useStore';
-import { themedStyles } from '../../hooks/useTheme';
-import { formatDay } from '../../services/time/format';
+import { useAppSelector } from '../../hooks/store/useStore';
+import { formatDay } from '../../i18n/format/dates';
 import { selectWeekMarks } from '../../store/selectors/sessions';
 import { radii, spacing } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 import type { LocalDay } from '../../types/records';
-import { AppText, Icon, Row } from '../ui';
+import { Text, Icon, Row } from '../ui';
 
 export function WeekDots({ today }: { today: LocalDay }): ReactElement {
   const { t } = useTranslation();
@@ -31,12 +31,12 @@ export function WeekDots({ today }: { today: LocalDay }): ReactElement {
     >
       {marks.map(({ day, completed }) => (
         <View key={day} style={styles.day}>
-          <AppText
-            variant={day === today ? 'label' : 'caption'}
-            color={day === today ? 'text' : 'textSecondary'}
+          <Text
+            preset={day === today ? 'label' : 'caption'}
+            tone={day === today ? 'text' : 'textSecondary'}
           >
             {formatDay(day, 'initial')}
-          </AppText>
+          </Text>
           <View
             style={[styles.dot, day === today && styles.today, completed && styles.done]}
           >

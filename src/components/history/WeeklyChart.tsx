@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/store/useStore';
 import { selectWeeklyMinutes } from '../../store/selectors/sessions';
 import type { LocalDay } from '../../types/records';
-import { AppText, Card, Row } from '../ui';
+import { Text, Card, Row } from '../ui';
 import { WeekBar } from './WeekBar';
 
 /** So that a first five minutes does not fill the chart. */
@@ -18,9 +18,9 @@ export function WeeklyChart({ today }: { today: LocalDay }): ReactElement {
   const scale = Math.max(LEAST_SCALE_MINUTES, ...weeks.map(({ minutes }) => minutes));
   return (
     <Card>
-      <AppText role="heading" variant="bodyStrong">
+      <Text role="heading" preset="emphasis">
         {t('history.chart.title')}
-      </AppText>
+      </Text>
       <Row style={styles.bars}>
         {weeks.map((week, index) => (
           <WeekBar

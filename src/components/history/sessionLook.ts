@@ -1,6 +1,6 @@
 /** The words and icons that a session has both in the list and on its own screen. */
 import { i18n } from '../../i18n';
-import { formatDay, formatTime } from '../../services/time/format';
+import { formatDay, formatTime } from '../../i18n/format/dates';
 import type { Clock } from '../../types/device';
 import type { Feeling, LocalDay, Session } from '../../types/records';
 import type { IconName } from '../ui';

@@ -3,12 +3,12 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useDemonstration } from '../../hooks/useDemonstration';
-import { useDevice, useSignal } from '../../hooks/useDevice';
+import { useDevice, useSignal } from '../../hooks/device/useDevice';
+import { useDemonstration } from '../../hooks/figure/useDemonstration';
 import { radii } from '../../theme';
 import type { BodySide, Movement } from '../../types/movement';
 import { Figure } from '../figure/Figure';
-import { AppText, IconButton, Row, Stage, StepList } from '../ui';
+import { Text, IconButton, Row, Stage, StepList } from '../ui';
 
 /** Leaves room for the steps on the same screenful. */
 const STAGE_SHARE = 0.34;
@@ -39,9 +39,9 @@ export function MovementDemonstration({
       </Stage>
       {/* The control is off the stage, where a reaching hand can be in any corner. */}
       <Row>
-        <AppText role="heading" variant="title" maxScale={1.25} style={styles.name}>
+        <Text role="heading" preset="title" maxScale={1.25} style={styles.name}>
           {movement.name}
-        </AppText>
+        </Text>
         {moves && (
           <IconButton
             filled

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { areasLabel } from '../../services/routine/labels';
+import { areasLabel } from '../../i18n/format/areas';
 import type { Movement } from '../../types/movement';
 import { Row, Tag } from '../ui';
 import { NeedTags } from './NeedTags';

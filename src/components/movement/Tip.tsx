@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, spacing } from '../../theme';
-import { AppText, Icon, type IconName, Row } from '../ui';
+import { Text, Icon, type IconName, Row } from '../ui';
 
 interface Props {
   icon: IconName;
@@ -17,11 +17,11 @@ export function Tip({ icon, title, text, color = 'primary' }: Props): ReactEleme
     <View style={styles.tip}>
       <Row>
         <Icon name={icon} size={20} color={color} />
-        <AppText role="heading" variant="label" color={color} style={styles.title}>
+        <Text role="heading" preset="label" tone={color} style={styles.title}>
           {title}
-        </AppText>
+        </Text>
       </Row>
-      <AppText>{text}</AppText>
+      <Text>{text}</Text>
     </View>
   );
 }

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { StepProps } from './stepProps';
 import { AREAS } from '../../../contract/values';
-import { useIsCramped } from '../../hooks/useTheme';
 import { toggle } from '../../services/lists/toggle';
 import { spacing } from '../../theme';
+import { useIsCramped } from '../../theme/useTheme';
 import type { Area } from '../../types/movement';
 import { BodyMap } from '../figure/BodyMap';
 import { Chip, Stage } from '../ui';
-import type { StepProps } from './stepProps';
 
 export function AreasStep({ draft: { areas }, onChange }: StepProps): ReactElement {
   const { t } = useTranslation();

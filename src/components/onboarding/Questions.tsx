@@ -3,21 +3,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { lazyComponent } from '../app/lazyComponent';
+import { AreasStep } from './AreasStep';
 import { FocusStep } from './FocusStep';
-import { AppText, StepBackButton, Button, Notice, Screen } from '../ui';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { usePreload } from '../../hooks/usePreload';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useSystemBack } from '../../hooks/useSystemBack';
+import { LengthStep } from './LengthStep';
+import { useAnnouncement } from '../../hooks/device/useAnnouncement';
+import { useSystemBack } from '../../hooks/navigation/useSystemBack';
+import { useAppDispatch, useAppSelector } from '../../hooks/store/useStore';
 import { type DraftAnswers, UNANSWERED } from '../../services/profile/answers';
 import { saveAnswers } from '../../store/thunks/profile';
 import { spacing } from '../../theme';
-
-const AreasStep = lazyComponent(async () => (await import('./AreasStep')).AreasStep);
-const LengthStep = lazyComponent(async () => (await import('./LengthStep')).LengthStep);
-
-const LATER_STEPS = [AreasStep, LengthStep];
+import { Text, StepBackButton, Button, Notice, Screen } from '../ui';
 
 const STEPS = [
   {
@@ -51,7 +46,6 @@ export function Questions({ onSaved, onCancel }: Props): ReactElement {
   const last = index === STEPS.length - 1;
   const title = t(`onboarding.${name}.title`);
   useAnnouncement(title);
-  usePreload(LATER_STEPS);
   useSystemBack(index > 0, () => setIndex(index - 1));
 
   const finish = (): void => {
@@ -68,14 +62,9 @@ export function Questions({ onSaved, onCancel }: Props): ReactElement {
       bar={
         <>
           {index > 0 && <StepBackButton onPress={() => setIndex(index - 1)} />}
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            maxScale={1}
-            style={styles.count}
-          >
+          <Text preset="caption" tone="textSecondary" maxScale={1} style={styles.count}>
             {t('onboarding.step', { step: index + 1, total: STEPS.length })}
-          </AppText>
+          </Text>
           <Button
             variant="text"
             label={t(onCancel ? 'common.cancel' : 'onboarding.skip')}

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useToday } from '../../hooks/useClock';
-import { usePremium } from '../../hooks/usePremium';
-import { useAppSelector } from '../../hooks/useStore';
+import { usePremium } from '../../hooks/billing/usePremium';
+import { useAnnouncement } from '../../hooks/device/useAnnouncement';
+import { useToday } from '../../hooks/device/useClock';
+import { useAppSelector } from '../../hooks/store/useStore';
 import { suggest } from '../../services/suggestion/suggest';
 import type { Answers } from '../../types/records';
 import { Still } from '../figure/Still';
-import { AppText, Card, Stage } from '../ui';
+import { Text, Card, Stage } from '../ui';
 
 export function SuggestionPreview({
   answers,
@@ -36,7 +36,7 @@ export function SuggestionPreview({
       <Stage aria-hidden style={styles.picture}>
         <Still movementId={cover} />
       </Stage>
-      <AppText role="status">{line}</AppText>
+      <Text role="status">{line}</Text>
     </Card>
   ) : null;
 }

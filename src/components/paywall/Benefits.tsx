@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Still } from '../figure/Still';
-import { AppText, Card, Icon, Row, Stage } from '../ui';
+import { Text, Card, Icon, Row, Stage } from '../ui';
 
 const BENEFITS = ['routines', 'builder', 'posture'] as const;
 const PICTURES = ['low-lunge', 'hip-abduction', 'butterfly'];
@@ -24,7 +24,7 @@ export function Benefits(): ReactElement {
       {BENEFITS.map((benefit) => (
         <Row key={benefit}>
           <Icon name="check" color="primary" />
-          <AppText style={styles.fill}>{t(`paywall.benefits.${benefit}`)}</AppText>
+          <Text style={styles.fill}>{t(`paywall.benefits.${benefit}`)}</Text>
         </Row>
       ))}
     </Card>

@@ -2,13 +2,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { StoreStatus } from '../../hooks/useStoreRequest';
+import type { BillingStatus } from '../../hooks/billing/useBillingRequest';
+import { useAnnouncement } from '../../hooks/device/useAnnouncement';
 import { Notice } from '../ui';
 
-const FAULTS: StoreStatus[] = ['refused', 'slow', 'unreachable'];
+const FAULTS: BillingStatus[] = ['refused', 'slow', 'unreachable'];
 
-export function StoreNotice({ status }: { status: StoreStatus }): ReactElement | null {
+export function StoreNotice({ status }: { status: BillingStatus }): ReactElement | null {
   const { t } = useTranslation();
   const message =
     status === 'idle' || status === 'waiting' ? undefined : t(`paywall.status.${status}`);

@@ -2,11 +2,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice } from '../../hooks/useDevice';
-import { useAppDispatch } from '../../hooks/useStore';
-import { useStoreRequest } from '../../hooks/useStoreRequest';
+import { useBillingRequest } from '../../hooks/billing/useBillingRequest';
+import { useDevice } from '../../hooks/device/useDevice';
+import { useAppDispatch } from '../../hooks/store/useStore';
 import { restorePurchases } from '../../store/thunks/billing';
-import { Icon, ListRow, Section } from '../ui';
+import { Icon, ActionRow, Section } from '../ui';
 import { StoreNotice } from './StoreNotice';
 import { SubscriptionStatus } from './SubscriptionStatus';
 
@@ -14,17 +14,17 @@ export function SubscriptionSettings(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { links } = useDevice();
-  const [status, run] = useStoreRequest();
+  const [status, run] = useBillingRequest();
   return (
     <Section title={t('paywall.subscription.title')}>
       <SubscriptionStatus />
-      <ListRow
+      <ActionRow
         icon="credit-card-outline"
         title={t('paywall.subscription.manage')}
         trailing={<Icon name="open-in-new" color="textSecondary" />}
         onPress={() => links.openSubscriptions()}
       />
-      <ListRow
+      <ActionRow
         icon="restore"
         title={t('paywall.restore')}
         trailing={null}

@@ -2,12 +2,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDevice } from '../../hooks/useDevice';
-import { usePremium } from '../../hooks/usePremium';
-import { useAppSelector } from '../../hooks/useStore';
-import { formatDay } from '../../services/time/format';
-import { Icon, ListRow, Row, RowText } from '../ui';
+import { usePremium } from '../../hooks/billing/usePremium';
+import { useDevice } from '../../hooks/device/useDevice';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useAppSelector } from '../../hooks/store/useStore';
+import { formatDay } from '../../i18n/format/dates';
+import { Icon, ActionRow, Row, RowText } from '../ui';
 
 export function SubscriptionStatus(): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function SubscriptionStatus(): ReactElement {
 
   if (!entitlement?.premium) {
     return (
-      <ListRow
+      <ActionRow
         icon="star-outline"
         title={t('paywall.subscription.free')}
         detail={t('paywall.subscription.freeDetail')}

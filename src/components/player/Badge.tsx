@@ -2,9 +2,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '../../hooks/useTheme';
 import { type ColorName, radii, spacing } from '../../theme';
-import { AppText } from '../ui';
+import { useColors } from '../../theme/useTheme';
+import { Text } from '../ui';
 
 export function Badge({
   label,
@@ -21,9 +21,9 @@ export function Badge({
         { backgroundColor: colors[color], borderColor: colors.stage },
       ]}
     >
-      <AppText variant="bodyStrong" color="onFill" maxScale={1.1}>
+      <Text preset="emphasis" tone="onFill" maxScale={1.1}>
         {label}
-      </AppText>
+      </Text>
     </View>
   );
 }

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useTextScale } from '../../hooks/useTheme';
+import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
 import { currentPhase } from '../../services/player/display';
 import { touch } from '../../theme';
-import { AppText, Button, Icon, Row, Touchable } from '../ui';
-import { usePlayer, usePlayerValue } from './usePlayer';
+import { useTextScale } from '../../theme/useTheme';
+import { Text, Button, Icon, Row, Touchable } from '../ui';
 
 const LOOKS = {
   back: { icon: 'skip-previous', label: 'common.back' },
@@ -30,9 +30,9 @@ export function Controls(): ReactElement {
       style={styles.side}
     >
       <Icon name={LOOKS[command].icon} size={32} color="primary" />
-      <AppText variant="small" color="primary" maxScale={1.3}>
+      <Text preset="small" tone="primary" maxScale={1.3}>
         {t(LOOKS[command].label)}
-      </AppText>
+      </Text>
     </Touchable>
   ));
 

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 
-import { useColors } from '../../hooks/useTheme';
+import { usePlayerValue } from '../../hooks/player/usePlayer';
 import {
   countNow,
   countTotal,
   currentPhase,
   isCountingReps,
 } from '../../services/player/display';
-import { AppText } from '../ui';
-import { usePlayerValue } from './usePlayer';
+import { useColors } from '../../theme/useTheme';
+import { Text } from '../ui';
 
 /** The shorter side of the smallest phones, which have no room for the full ring. */
 const SMALL_PHONE = 340;
@@ -43,12 +43,12 @@ export function CountRing(): ReactElement {
       >
         {() => (
           <>
-            <AppText variant={small || count > 99 ? 'display' : 'count'} maxScale={1}>
+            <Text preset={small || count > 99 ? 'display' : 'count'} maxScale={1}>
               {count}
-            </AppText>
-            <AppText variant="small" color="textSecondary" maxScale={1}>
+            </Text>
+            <Text preset="small" tone="textSecondary" maxScale={1}>
               {t(`player.ring.${unit}`, { total })}
-            </AppText>
+            </Text>
           </>
         )}
       </CircularProgress>

@@ -4,18 +4,18 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { Steps } from './Steps';
+import { Tip } from './Tip';
+import { WellnessNotice } from './WellnessNotice';
+import { usePlayerValue, useTurnWords } from '../../hooks/player/usePlayer';
+import { usePreference } from '../../hooks/store/usePreference';
 import {
   currentPhase,
   isAtFirstChair,
   isAtFirstReps,
 } from '../../services/player/display';
 import { spacing } from '../../theme';
-import { HandsFreeSwitch } from './HandsFreeSwitch';
-import { Steps } from './Steps';
-import { Tip } from './Tip';
-import { usePlayerValue, useTurnWords } from './usePlayer';
-import { usePreference } from './usePreference';
-import { WellnessNotice } from './WellnessNotice';
+import { HandsFreeSwitch } from '../playerSettings/HandsFreeSwitch';
 
 /** In a rest, a caution takes the place of later steps and not of the figure. */
 const STEPS_BESIDE_A_CAUTION = 3;

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { usePlayerValue } from '../../hooks/player/usePlayer';
 import { nextMovement } from '../../services/player/display';
 import { Still } from '../figure/Still';
-import { AppText, Stage } from '../ui';
-import { usePlayerValue } from './usePlayer';
+import { Text, Stage } from '../ui';
 
 export function NextUp({ narrow }: { narrow: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -21,9 +21,9 @@ export function NextUp({ narrow }: { narrow: boolean }): ReactElement {
           <Still movementId={movement.id} />
         </Stage>
       )}
-      <AppText
-        variant="caption"
-        color="textSecondary"
+      <Text
+        preset="caption"
+        tone="textSecondary"
         maxScale={1.1}
         numberOfLines={2}
         style={styles.text}
@@ -31,7 +31,7 @@ export function NextUp({ narrow }: { narrow: boolean }): ReactElement {
         {t(`player.next.${first}.${movement ? 'more' : 'last'}`, {
           name: movement?.name,
         })}
-      </AppText>
+      </Text>
     </>
   );
 }

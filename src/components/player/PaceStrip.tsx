@@ -8,7 +8,7 @@ import { Row } from '../ui';
 import { NextUp } from './NextUp';
 import { Pill } from './Pill';
 import { SwapButton } from './SwapButton';
-import { usePlayer, usePlayerValue } from './usePlayer';
+import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
 
 export function PaceStrip({ narrow }: { narrow: boolean }): ReactElement {
   const { t } = useTranslation();

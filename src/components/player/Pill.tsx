@@ -1,9 +1,9 @@
 /** An action for the moment, in the strip above the Player's controls. */
 import type { ReactElement } from 'react';
 
-import { themedStyles } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme';
-import { AppText, Icon, type IconName, Touchable } from '../ui';
+import { themedStyles } from '../../theme/useTheme';
+import { Text, Icon, type IconName, Touchable } from '../ui';
 
 interface Props {
   icon: IconName;
@@ -33,9 +33,9 @@ export function Pill({
       style={[styles.pill, grow && styles.grow, main && styles.main]}
     >
       <Icon name={icon} size={main ? 24 : 20} color={ink} />
-      <AppText variant={main ? 'action' : 'label'} color={ink} maxScale={1.2}>
+      <Text preset={main ? 'action' : 'label'} tone={ink} maxScale={1.2}>
         {shortLabel ?? label}
-      </AppText>
+      </Text>
     </Touchable>
   );
 }

@@ -3,10 +3,10 @@ import noop from 'lodash-es/noop';
 import { type ReactElement, useEffect } from 'react';
 
 import { loadScene } from '../../catalog/poses';
+import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
 import { nextMovement } from '../../services/player/display';
 import { turnOf } from '../../services/player/machine';
 import { Figure } from '../figure/Figure';
-import { usePlayer, usePlayerValue } from './usePlayer';
 
 export function PlayerFigure(): ReactElement {
   const { seconds } = usePlayer();

@@ -7,9 +7,9 @@ import { roughSecondsLeft } from '../../services/player/display';
 import { turnOf } from '../../services/player/machine';
 import { placeText } from '../../services/player/wording';
 import { spacing } from '../../theme';
-import { AppText, Button, Row } from '../ui';
+import { Text, Button, Row } from '../ui';
 import { SoundButton } from './SoundButton';
-import { usePlayer, usePlayerValue } from './usePlayer';
+import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
 
 export function PlayerHeader(): ReactElement {
   const { t } = useTranslation();
@@ -25,14 +25,9 @@ export function PlayerHeader(): ReactElement {
         label={t('player.end')}
         onPress={() => send('askToEnd')}
       />
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        maxScale={1.1}
-        style={styles.place}
-      >
+      <Text preset="caption" tone="textSecondary" maxScale={1.1} style={styles.place}>
         {placeText(timeline, turn, left)}
-      </AppText>
+      </Text>
       <SoundButton />
     </Row>
   );

@@ -8,7 +8,7 @@ import { type PlayerState, turnOf } from '../../services/player/machine';
 import { radii, spacing } from '../../theme';
 import { Stage } from '../ui';
 import { Badge } from './Badge';
-import { usePlayerValue } from './usePlayer';
+import { usePlayerValue } from '../../hooks/player/usePlayer';
 
 function badgeOf(state: PlayerState): 'paused' | 'switch' | 'getReady' | null {
   if (state.paused) {

@@ -3,9 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { themedStyles, useTextScale } from '../../hooks/useTheme';
-import { MAX_CONTENT_WIDTH, spacing } from '../../theme';
-import type { PlayableRoutine } from '../../types/player';
 import { Controls } from './Controls';
 import { Guidance } from './Guidance';
 import { PaceStrip } from './PaceStrip';
@@ -14,9 +11,12 @@ import { PlayerHeader } from './PlayerHeader';
 import { PlayerStage } from './PlayerStage';
 import { ProgressBar } from './ProgressBar';
 import { TurnHeading } from './TurnHeading';
-import { useEndQuestions } from './useEndQuestions';
-import { useWaysOut } from './useWaysOut';
-import { useWellnessNotice } from './useWellnessNotice';
+import { useEndQuestions } from '../../hooks/player/useEndQuestions';
+import { useWaysOut } from '../../hooks/player/useWaysOut';
+import { useWellnessNotice } from '../../hooks/player/useWellnessNotice';
+import { COLUMN_WIDTH, spacing } from '../../theme';
+import { themedStyles, useTextScale } from '../../theme/useTheme';
+import type { PlayableRoutine } from '../../types/player';
 
 /** Below this height, at her text size, the whole list of steps would crowd the figure out. */
 const ROOMY_HEIGHT = 720;
@@ -87,7 +87,7 @@ export function PlayerView({ instead }: { instead?: PlayableRoutine }): ReactEle
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   sideBySide: { flex: 1, flexDirection: 'row' },
-  stacked: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  stacked: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
   part: { gap: spacing.sm, paddingHorizontal: spacing.xl },
   words: { paddingVertical: spacing.sm },
   footer: {

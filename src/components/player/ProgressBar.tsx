@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { themedStyles } from '../../hooks/useTheme';
+import { usePlayerValue } from '../../hooks/player/usePlayer';
 import { itemShare } from '../../services/player/display';
 import { turnOf } from '../../services/player/machine';
 import { itemCount } from '../../services/player/timeline';
 import { radii } from '../../theme';
-import { usePlayerValue } from './usePlayer';
+import { themedStyles } from '../../theme/useTheme';
 
 export function ProgressBar(): ReactElement {
   const { t } = useTranslation();

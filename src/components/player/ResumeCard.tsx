@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useStore';
-import { themedStyles } from '../../hooks/useTheme';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useAppSelector } from '../../hooks/store/useStore';
 import { secondsLeft } from '../../services/player/progress';
 import { timelineOf } from '../../services/player/timeline';
 import { placeText } from '../../services/player/wording';
-import { AppText, Button, Card } from '../ui';
+import { themedStyles } from '../../theme/useTheme';
+import { Text, Button, Card } from '../ui';
 
 export function ResumeCard(): ReactElement | null {
   const { t } = useTranslation();
@@ -27,17 +27,17 @@ export function ResumeCard(): ReactElement | null {
   return (
     <Card style={styles.card}>
       <View>
-        <AppText variant="label" color="primary">
+        <Text preset="label" tone="primary">
           {t('player.unfinished.title')}
-        </AppText>
-        <AppText variant="heading">{routine.title}</AppText>
-        <AppText variant="caption" color="textSecondary">
+        </Text>
+        <Text preset="heading">{routine.title}</Text>
+        <Text preset="caption" tone="textSecondary">
           {placeText(
             timeline,
             timeline[progress.turnIndex],
             secondsLeft(progress, timeline)
           )}
-        </AppText>
+        </Text>
       </View>
       <Button
         icon="play"

@@ -2,11 +2,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePlayerValue } from '../../hooks/player/usePlayer';
+import { usePreference } from '../../hooks/store/usePreference';
 import type { SoundMode } from '../../types/player';
+import { SoundChoice } from '../playerSettings/SoundChoice';
 import { IconButton, type IconName, Sheet } from '../ui';
-import { SoundChoice } from './SoundChoice';
-import { usePlayerValue } from './usePlayer';
-import { usePreference } from './usePreference';
 
 const ICONS: Record<SoundMode, IconName> = {
   voice: 'volume-high',

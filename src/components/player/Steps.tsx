@@ -1,9 +1,9 @@
 /** The steps with the current one lit, or that one alone where there is no room for more. */
 import type { ReactElement } from 'react';
 
+import { usePlayerValue, useTurnWords } from '../../hooks/player/usePlayer';
 import { litStep } from '../../services/player/display';
-import { AppText, StepList } from '../ui';
-import { usePlayerValue, useTurnWords } from './usePlayer';
+import { Text, StepList } from '../ui';
 
 interface Props {
   currentOnly: boolean;
@@ -16,7 +16,5 @@ export function Steps({ currentOnly, most }: Props): ReactElement | null {
   if (!currentOnly) {
     return <StepList steps={steps.slice(0, most)} current={current} />;
   }
-  return current === undefined ? null : (
-    <AppText maxScale={1.3}>{steps[current]}</AppText>
-  );
+  return current === undefined ? null : <Text maxScale={1.3}>{steps[current]}</Text>;
 }

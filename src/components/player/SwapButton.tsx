@@ -2,11 +2,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Pill } from './Pill';
+import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
 import { turnOf } from '../../services/player/machine';
 import { swappedItem } from '../../services/routine/targets';
 import { SwapSheet } from '../routine/SwapSheet';
-import { Pill } from './Pill';
-import { usePlayer, usePlayerValue } from './usePlayer';
 
 export function SwapButton(): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import type { ColorName } from '../../theme';
-import { AppText } from '../ui';
+import { Text } from '../ui';
 
 interface Props {
   label: string;
@@ -13,11 +13,11 @@ interface Props {
 
 export function Tip({ label, text, color, maxScale }: Props): ReactElement {
   return (
-    <AppText variant="caption" maxScale={maxScale}>
-      <AppText variant="label" color={color} maxScale={maxScale}>
+    <Text preset="caption" maxScale={maxScale}>
+      <Text preset="label" tone={color} maxScale={maxScale}>
         {label}
-      </AppText>{' '}
+      </Text>{' '}
       {text}
-    </AppText>
+    </Text>
   );
 }

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { themedStyles } from '../../hooks/useTheme';
+import { CountRing } from './CountRing';
+import { usePlayerValue, useTurnWords } from '../../hooks/player/usePlayer';
 import { currentPhase } from '../../services/player/display';
 import { turnOf } from '../../services/player/machine';
 import { radii } from '../../theme';
-import { AppText, Row } from '../ui';
-import { CountRing } from './CountRing';
-import { usePlayerValue, useTurnWords } from './usePlayer';
+import { themedStyles } from '../../theme/useTheme';
+import { Text, Row } from '../ui';
 
 const RIM = 6;
 
@@ -34,13 +34,13 @@ export function TurnHeading({ narrow, underStage }: Props): ReactElement {
   return (
     <Row>
       <View style={styles.words}>
-        <AppText role="heading" variant={narrow ? 'heading' : 'title'} maxScale={1.2}>
+        <Text role="heading" preset={narrow ? 'heading' : 'title'} maxScale={1.2}>
           {name}
-        </AppText>
+        </Text>
         {lines[phase] && (
-          <AppText variant="caption" color="textSecondary" maxScale={1.2}>
+          <Text preset="caption" tone="textSecondary" maxScale={1.2}>
             {lines[phase]}
-          </AppText>
+          </Text>
         )}
       </View>
       <View style={underStage && styles.raised}>

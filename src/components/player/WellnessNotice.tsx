@@ -2,14 +2,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Notice } from '../ui';
+import { Text, Notice } from '../ui';
 
 export function WellnessNotice({ tight }: { tight: boolean }): ReactElement | null {
   const { t } = useTranslation();
   return tight ? (
-    <AppText variant="label" color="accent" maxScale={1.2}>
+    <Text preset="label" tone="accent" maxScale={1.2}>
       {t('settings.wellness')}
-    </AppText>
+    </Text>
   ) : (
     <Notice icon="heart-outline" message={t('settings.wellness')} />
   );

@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
-import type { Point, PostureView } from '../../types/posture';
 import { ink } from './ink';
+import type { Point, PostureView } from '../../types/posture';
 
 /** Lines run on past their dots by this share of their length, so a small angle shows. */
 const OVERRUN = 0.4;

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { useColors } from '../../hooks/useTheme';
-import { dotsOf, OUTLINE_FRAME, OUTLINE_LANDMARKS } from '../../services/posture/dots';
-import type { PostureView } from '../../types/posture';
 import { ink } from './ink';
+import { dotsOf, OUTLINE_FRAME, OUTLINE_LANDMARKS } from '../../services/posture/dots';
+import { useColors } from '../../theme/useTheme';
+import type { PostureView } from '../../types/posture';
 
 // In these paths x is measured from her middle.
 const FRONT_HALF = `M0 14C6 14 10 20 7 27C14 30 18 37 18 48C18 59 14 67 9 71V80

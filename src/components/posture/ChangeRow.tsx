@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { themedStyles } from '../../hooks/useTheme';
 import {
   describeChange,
   describeDirection,
   formatAngle,
 } from '../../services/posture/words';
 import { spacing } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 import type { Measure } from '../../types/posture';
-import { AppText, Row, RowText } from '../ui';
+import { Text, Row, RowText } from '../ui';
 
 interface Props {
   measure: Measure;
@@ -25,10 +25,10 @@ export function ChangeRow({ measure, earlier, later }: Props): ReactElement {
   const name = t(`posture.measures.${measure}.name`);
   return (
     <View role="group" aria-label={name} style={styles.change}>
-      <AppText variant="label" color="textSecondary">
+      <Text preset="label" tone="textSecondary">
         {name}
-      </AppText>
-      <AppText variant="heading">{describeChange(measure, earlier, later)}</AppText>
+      </Text>
+      <Text preset="heading">{describeChange(measure, earlier, later)}</Text>
       <Row gap="lg" style={styles.readings}>
         {Object.entries({ earlier, later }).map(([when, degrees]) => (
           <RowText

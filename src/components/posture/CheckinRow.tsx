@@ -1,7 +1,7 @@
 /** A check-in in the list. While she chooses two to compare, it is a checkbox. */
 import type { ReactElement } from 'react';
 
-import { formatDay, formatTime } from '../../services/time/format';
+import { formatDay, formatTime } from '../../i18n/format/dates';
 import type { PostureCheckin } from '../../types/posture';
 import { PictureRow } from '../ui';
 import { KeptImage } from './KeptImage';

@@ -2,11 +2,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatDay, formatTime } from '../../i18n/format/dates';
 import { SAME_BELOW } from '../../services/posture/compare';
 import { VIEWS } from '../../services/posture/measures';
-import { formatDay, formatTime } from '../../services/time/format';
 import type { PostureCheckin, PostureView } from '../../types/posture';
-import { AppText, Choice, Row, RowText } from '../ui';
+import { Text, Choice, Row, RowText } from '../ui';
 import { ChangeRow } from './ChangeRow';
 import { KeptImage } from './KeptImage';
 import { MeasuredPhoto } from './MeasuredPhoto';
@@ -55,9 +55,9 @@ export function Comparison({ earlier, later }: Props): ReactElement {
           />
         )}
       </MeasuresCard>
-      <AppText variant="caption" color="textSecondary">
+      <Text preset="caption" tone="textSecondary">
         {t('posture.compare.bands', { ...SAME_BELOW })}
-      </AppText>
+      </Text>
     </>
   );
 }

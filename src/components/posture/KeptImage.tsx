@@ -3,9 +3,9 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDevice } from '../../hooks/useDevice';
+import { useDevice } from '../../hooks/device/useDevice';
 import { spacing } from '../../theme';
-import { AppText, Icon } from '../ui';
+import { Text, Icon } from '../ui';
 import { PrivateImage } from './PrivateImage';
 
 interface Props {
@@ -42,9 +42,9 @@ export function KeptImage({ name, thumbnail }: Props): ReactElement | null {
       <Icon name="image-off-outline" color="textSecondary" />
     </View>
   ) : (
-    <AppText variant="small" center style={styles.message}>
+    <Text preset="small" align="center" style={styles.message}>
       {t('posture.photoMissing')}
-    </AppText>
+    </Text>
   );
 }
 

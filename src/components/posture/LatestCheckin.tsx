@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsLocked } from '../../hooks/usePremium';
-import { formatDay } from '../../services/time/format';
+import { useIsLocked } from '../../hooks/billing/usePremium';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { formatDay } from '../../i18n/format/dates';
 import { spacing } from '../../theme';
 import type { PostureCheckin } from '../../types/posture';
-import { AppText, Button, Row } from '../ui';
+import { Text, Button, Row } from '../ui';
 import { MeasureRow } from './MeasureRow';
 import { MeasuresCard } from './MeasuresCard';
 
@@ -30,9 +30,9 @@ export function LatestCheckin({ checkin, onCompare }: Props): ReactElement {
         {(measure) => <MeasureRow measure={measure} degrees={checkin[measure]} />}
       </MeasuresCard>
       <Row spread wrap>
-        <AppText role="heading" variant="heading">
+        <Text role="heading" preset="heading">
           {t('posture.list')}
-        </AppText>
+        </Text>
         {onCompare && (
           <Button
             variant="text"

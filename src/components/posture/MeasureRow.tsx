@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeDirection, formatAngle } from '../../services/posture/words';
 import type { Measure } from '../../types/posture';
-import { AppText, Row, RowText } from '../ui';
+import { Text, Row, RowText } from '../ui';
 
 interface Props {
   measure: Measure;
@@ -19,9 +19,9 @@ export function MeasureRow({ measure, degrees }: Props): ReactElement {
   return (
     <Row accessible role="group" aria-label={`${name}, ${angle}, ${direction}`}>
       <RowText title={name} detail={direction} />
-      <AppText variant="title" maxScale={1}>
+      <Text preset="title" maxScale={1}>
         {angle}
-      </AppText>
+      </Text>
     </Row>
   );
 }

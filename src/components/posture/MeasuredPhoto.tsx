@@ -9,7 +9,7 @@ import { ENDS_OF, MEASURES_OF } from '../../services/posture/measures';
 import { formatAngle } from '../../services/posture/words';
 import { radii, spacing } from '../../theme';
 import type { PostureView, Reading } from '../../types/posture';
-import { AppText } from '../ui';
+import { Text } from '../ui';
 import { AngleMark } from './AngleMark';
 import { ink } from './ink';
 import { PhotoStage } from './PhotoStage';
@@ -52,9 +52,9 @@ export function MeasuredPhoto({ view, reading, label, children }: Props): ReactE
                   <AngleMark view={view} from={from} to={to} />
                 </Svg>
                 <View style={[styles.label, { top, [roomierSide]: spacing.xs }]}>
-                  <AppText variant="small" maxScale={1} style={styles.angle}>
+                  <Text preset="small" maxScale={1} style={styles.angle}>
                     {formatAngle(reading[measure])}
-                  </AppText>
+                  </Text>
                 </View>
               </View>
             );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MEASURES } from '../../services/posture/measures';
 import type { Measure } from '../../types/posture';
-import { AppText, Card, Notice } from '../ui';
+import { Text, Card, Notice } from '../ui';
 
 interface Props {
   title?: string;
@@ -16,9 +16,9 @@ export function MeasuresCard({ title, children }: Props): ReactElement {
   return (
     <Card>
       {title ? (
-        <AppText role="heading" variant="label" color="textSecondary">
+        <Text role="heading" preset="label" tone="textSecondary">
           {title}
-        </AppText>
+        </Text>
       ) : null}
       {MEASURES.map((measure) => (
         <Fragment key={measure}>{children(measure)}</Fragment>

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Card } from '../ui';
+import { Text, Card } from '../ui';
 import { OutlinePair } from './OutlinePair';
 
 export function PostureIntro(): ReactElement {
@@ -10,10 +10,10 @@ export function PostureIntro(): ReactElement {
   return (
     <Card>
       <OutlinePair />
-      <AppText role="heading" variant="heading">
+      <Text role="heading" preset="heading">
         {t('posture.intro.title')}
-      </AppText>
-      <AppText color="textSecondary">{t('posture.intro.message')}</AppText>
+      </Text>
+      <Text tone="textSecondary">{t('posture.intro.message')}</Text>
     </Card>
   );
 }

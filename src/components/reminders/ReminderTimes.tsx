@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useDevice } from '../../hooks/useDevice';
+import { useDevice } from '../../hooks/device/useDevice';
 import { toggle } from '../../services/lists/toggle';
 import { WEEKDAYS } from '../../services/reminders/plan';
 import { weekdayName } from '../../services/reminders/words';
 import type { ReminderChoices } from '../../types/reminder';
-import { AppText, Card, Chip, Notice, Row } from '../ui';
+import { Text, Card, Chip, Notice, Row } from '../ui';
 
 interface Props {
   reminder: ReminderChoices;
@@ -24,14 +24,14 @@ export function ReminderTimes({
   return (
     <Card>
       <Row spread wrap>
-        <AppText variant="bodyStrong">{t('reminders.time')}</AppText>
+        <Text preset="emphasis">{t('reminders.time')}</Text>
         <TimePicker
           label={t('reminders.time')}
           value={time}
           onChange={(picked) => onChange({ time: picked })}
         />
       </Row>
-      <AppText variant="bodyStrong">{t('reminders.days')}</AppText>
+      <Text preset="emphasis">{t('reminders.days')}</Text>
       <Row role="group" aria-label={t('reminders.days')} wrap>
         {WEEKDAYS.map((weekday) => (
           <Chip

@@ -2,15 +2,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ItemControls } from './ItemControls';
 import { movementOf } from '../../catalog';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useTextScale } from '../../hooks/useTheme';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import type { ItemChange } from '../../services/routine/targets';
 import { spacing } from '../../theme';
+import { useTextScale } from '../../theme/useTheme';
 import type { ItemPlan } from '../../types/records';
 import { Still } from '../figure/Still';
 import { Card, Row, RowText, Stage, Touchable } from '../ui';
-import { ItemControls } from './ItemControls';
 
 /** From this width, at her text size, the controls fit beside a large picture. */
 const ROOMY_WIDTH = 385;

@@ -7,7 +7,7 @@ import { SIDES, TARGET_LIMITS } from '../../../contract/values';
 import { movementOf } from '../../catalog';
 import type { ItemChange } from '../../services/routine/targets';
 import type { ItemPlan } from '../../types/records';
-import { AppText, Row, Stepper, Touchable } from '../ui';
+import { Text, Row, Stepper, Touchable } from '../ui';
 
 interface Props {
   item: ItemPlan;
@@ -27,14 +27,14 @@ export function ItemControls({ item, onChange }: Props): ReactElement {
           onPress={() => onChange({ side: nextSide })}
           style={styles.side}
         >
-          <AppText variant="label" color="primary">
+          <Text preset="label" tone="primary">
             {side}
-          </AppText>
+          </Text>
         </Touchable>
       ) : (
-        <AppText variant="caption" color="textSecondary">
+        <Text preset="caption" tone="textSecondary">
           {t(`routine.kind.${kind}`)}
-        </AppText>
+        </Text>
       )}
       <View style={styles.target}>
         <Stepper

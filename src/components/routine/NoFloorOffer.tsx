@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { movementById } from '../../catalog';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppStore } from '../../hooks/useStore';
+import { useAnnouncement } from '../../hooks/device/useAnnouncement';
+import { useAppStore } from '../../hooks/store/useStore';
 import type { Replacement } from '../../services/routine/substitution';
 import { selectRoutine } from '../../store/selectors/routines';
 import { makeNoFloor } from '../../store/thunks/adjustments';

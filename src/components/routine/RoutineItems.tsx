@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { movementById, movementOf } from '../../catalog';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch } from '../../hooks/store/useStore';
 import { changeItem, swapItem } from '../../store/thunks/adjustments';
 import { spacing } from '../../theme';
 import type { ItemPlan, Routine } from '../../types/records';

@@ -2,9 +2,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/store/useStore';
+import { areasLabel } from '../../i18n/format/areas';
 import { minutesOf, propsOf } from '../../services/routine/facts';
-import { areasLabel } from '../../services/routine/labels';
 import type { Routine } from '../../types/records';
 import { NeedTags } from '../movement/NeedTags';
 import { Row, Tag } from '../ui';

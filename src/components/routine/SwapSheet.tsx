@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { movementOf } from '../../catalog';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/store/useStore';
 import { movementLine } from '../../services/routine/labels';
 import { swapsFor } from '../../services/routine/substitution';
 import { selectLimits } from '../../store/selectors/routines';
@@ -11,7 +11,7 @@ import { leaveOut } from '../../store/thunks/suggestion';
 import type { Movement } from '../../types/movement';
 import type { ItemPlan } from '../../types/records';
 import { Still } from '../figure/Still';
-import { AppText, Card, ListRow, PictureRow, Sheet } from '../ui';
+import { Text, Card, ActionRow, PictureRow, Sheet } from '../ui';
 
 const MOST_OFFERED = 4;
 
@@ -51,9 +51,7 @@ export function SwapSheet({
 
   return (
     <Sheet title={t('routine.swap.title', { name: current.name })} onClose={onClose}>
-      {offered.length === 0 && (
-        <AppText color="textSecondary">{t('routine.swap.none')}</AppText>
-      )}
+      {offered.length === 0 && <Text tone="textSecondary">{t('routine.swap.none')}</Text>}
       {offered.map((movement) => (
         <PictureRow
           key={movement.id}
@@ -66,7 +64,7 @@ export function SwapSheet({
       ))}
       {!limits.leftOut.includes(current.id) && (
         <Card>
-          <ListRow
+          <ActionRow
             icon="eye-off-outline"
             title={t('routine.swap.leaveOut')}
             detail={t('routine.swap.leaveOutDetail')}

@@ -2,11 +2,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useAppSelector } from '../../hooks/store/useStore';
 import { describeReminder } from '../../services/reminders/words';
 import { selectReminder } from '../../store/selectors/reminder';
-import { ListRow, Section } from '../ui';
+import { ActionRow, Section } from '../ui';
 
 export function RoutineSettings(): ReactElement | null {
   const { t } = useTranslation();
@@ -16,19 +16,19 @@ export function RoutineSettings(): ReactElement | null {
   return (
     profile && (
       <Section title={t('settings.routine')}>
-        <ListRow
+        <ActionRow
           icon="target"
           title={t('settings.changeFocus')}
           detail={t(`onboarding.focuses.${profile.focus}.title`)}
           onPress={() => navigation.navigate('ChangeFocus')}
         />
-        <ListRow
+        <ActionRow
           icon="eye-off-outline"
           title={t('settings.leftOut')}
           detail={t('settings.leftOutCount', { count: profile.leftOut.length })}
           onPress={() => navigation.navigate('LeftOut')}
         />
-        <ListRow
+        <ActionRow
           icon="bell-outline"
           title={t('reminders.title')}
           detail={describeReminder(reminder)}

@@ -2,13 +2,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../hooks/useConfirm';
-import { useDevice } from '../../hooks/useDevice';
-import { useKeeper } from '../../hooks/useKeeper';
-import { useAppStore } from '../../hooks/useStore';
+import { useDevice } from '../../hooks/device/useDevice';
+import { useKeeper } from '../../hooks/store/useKeeper';
+import { useAppStore } from '../../hooks/store/useStore';
+import { useConfirm } from '../../hooks/ui/useConfirm';
 import { signOut } from '../../store/sync/account';
 import { selectAccountId, selectHasUnsent } from '../../store/sync/selectors';
-import { ListRow } from '../ui';
+import { ActionRow } from '../ui';
 
 export function DeleteAllDataRow(): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function DeleteAllDataRow(): ReactElement {
   }
 
   return (
-    <ListRow
+    <ActionRow
       icon="trash-can-outline"
       color="danger"
       title={t('storage.deleteAll.action')}

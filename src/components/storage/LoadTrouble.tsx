@@ -2,9 +2,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useKeeper } from '../../hooks/useKeeper';
+import { useAnnouncement } from '../../hooks/device/useAnnouncement';
+import { useKeeper } from '../../hooks/store/useKeeper';
+import { useConfirm } from '../../hooks/ui/useConfirm';
 import type { Trouble } from '../../store/persistence/createKeeper';
 import { Button, EmptyState, type IconName, Screen } from '../ui';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useSignal } from '../../hooks/useDevice';
-import { useColors } from '../../hooks/useTheme';
+import { useSignal } from '../../hooks/device/useDevice';
+import { useColors } from '../../theme/useTheme';
 import type { Signal } from '../../types/device';
 import { Notice } from '../ui';
 

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { useDevice, useSignal } from '../../hooks/useDevice';
-import { KeeperContext } from '../../hooks/useKeeper';
-import { themedStyles } from '../../hooks/useTheme';
-import { createKeeper } from '../../store/persistence/createKeeper';
-import { Loading } from '../ui';
 import { LoadTrouble } from './LoadTrouble';
 import { SaveWarning } from './SaveWarning';
+import { useDevice, useSignal } from '../../hooks/device/useDevice';
+import { KeeperContext } from '../../hooks/store/useKeeper';
+import { createKeeper } from '../../store/persistence/createKeeper';
+import { themedStyles } from '../../theme/useTheme';
+import { Loading } from '../ui';
 
 export function StoreProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();

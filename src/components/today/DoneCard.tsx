@@ -3,8 +3,8 @@ import sumBy from 'lodash-es/sumBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { themedStyles } from '../../hooks/useTheme';
 import { wholeMinutes } from '../../services/routine/facts';
+import { themedStyles } from '../../theme/useTheme';
 import type { Session } from '../../types/records';
 import { Card, Icon, RowText } from '../ui';
 

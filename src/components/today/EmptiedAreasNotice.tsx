@@ -2,8 +2,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector } from '../../hooks/useStore';
-import { areasText } from '../../services/suggestion/reason';
+import { useAppSelector } from '../../hooks/store/useStore';
+import { areasText } from '../../i18n/format/areas';
 import { selectEmptiedAreas } from '../../store/selectors/suggestion';
 import { Notice } from '../ui';
 

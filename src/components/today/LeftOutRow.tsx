@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice } from '../../hooks/useDevice';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useDevice } from '../../hooks/device/useDevice';
+import { useAppDispatch } from '../../hooks/store/useStore';
 import { bringBack } from '../../store/thunks/suggestion';
 import type { Movement } from '../../types/movement';
 import { Still } from '../figure/Still';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDevice } from '../../hooks/useDevice';
-import { useStartRoutine } from '../../hooks/useStartRoutine';
-import { useAppStore } from '../../hooks/useStore';
+import { useDevice } from '../../hooks/device/useDevice';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useStartRoutine } from '../../hooks/routine/useStartRoutine';
+import { useAppStore } from '../../hooks/store/useStore';
 import { selectSuggestedRoutine } from '../../store/selectors/routines';
 import { tryAnother } from '../../store/thunks/suggestion';
 import { spacing } from '../../theme';

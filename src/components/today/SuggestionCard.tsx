@@ -2,16 +2,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useAppSelector } from '../../hooks/useStore';
-import { useTextScale } from '../../hooks/useTheme';
+import { SuggestionActions } from './SuggestionActions';
+import { SuggestionHeading } from './SuggestionHeading';
+import { useAppSelector } from '../../hooks/store/useStore';
 import { reasonText } from '../../services/suggestion/reason';
 import { selectSuggestedRoutine } from '../../store/selectors/routines';
 import { selectReason } from '../../store/selectors/suggestion';
 import { spacing } from '../../theme';
+import { useTextScale } from '../../theme/useTheme';
 import { RoutineTags } from '../routine/RoutineTags';
-import { AppText, Card } from '../ui';
-import { SuggestionActions } from './SuggestionActions';
-import { SuggestionHeading } from './SuggestionHeading';
+import { Text, Card } from '../ui';
 
 /** Below this height, at her text size, a large picture would push Start off the screen. */
 const ROOM_FOR_PICTURE = 660;
@@ -34,7 +34,7 @@ export function SuggestionCard({ done }: { done: boolean }): ReactElement | null
       >
         <SuggestionHeading routine={routine} done={done} large={large} />
         <RoutineTags routine={routine} />
-        <AppText color="textSecondary">{reasonText(reason)}</AppText>
+        <Text tone="textSecondary">{reasonText(reason)}</Text>
       </View>
       <SuggestionActions routine={routine} />
     </Card>

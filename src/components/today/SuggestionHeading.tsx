@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/store/useStore';
 import { coverOf } from '../../services/routine/facts';
 import type { Routine } from '../../types/records';
 import { Still } from '../figure/Still';
-import { AppText, Row, Stage } from '../ui';
+import { Text, Row, Stage } from '../ui';
 
 interface Props {
   routine: Routine;
@@ -24,9 +24,9 @@ export function SuggestionHeading({ routine, done, large }: Props): ReactElement
   });
   const picture = <Still movementId={cover} style={StyleSheet.absoluteFill} />;
   const title = (
-    <AppText role="heading" variant="heading" maxScale={1.3}>
+    <Text role="heading" preset="heading" maxScale={1.3}>
       {routine.title}
-    </AppText>
+    </Text>
   );
   return large ? (
     <>
@@ -38,9 +38,9 @@ export function SuggestionHeading({ routine, done, large }: Props): ReactElement
       <Stage size={72}>{picture}</Stage>
       <View style={styles.words}>
         {done && (
-          <AppText variant="caption" color="textSecondary">
+          <Text preset="caption" tone="textSecondary">
             {t('today.more')}
-          </AppText>
+          </Text>
         )}
         {title}
       </View>

@@ -1,8 +1,8 @@
 /** Leaves the screen, from its bar. */
 import type { ReactElement } from 'react';
 
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { StepBackButton } from './StepBackButton';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 
 export function BackButton(): ReactElement {
   return <StepBackButton onPress={useAppNavigation().goBack} />;

@@ -2,11 +2,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { themedStyles, useColors } from '../../hooks/useTheme';
-import { type ColorName, radii, spacing, touch } from '../../theme';
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { type ColorName, radii, spacing, touch } from '../../theme';
+import { themedStyles, useColors } from '../../theme/useTheme';
 
 const INKS = {
   primary: 'onFill',
@@ -50,15 +50,15 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}
-      <AppText
-        variant={large ? 'action' : 'bodyStrong'}
-        color={ink}
-        center
+      <Text
+        preset={large ? 'action' : 'emphasis'}
+        tone={ink}
+        align="center"
         maxScale={large ? 1.35 : undefined}
         style={styles.label}
       >
         {label}
-      </AppText>
+      </Text>
     </Touchable>
   );
 }

@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { themedStyles } from '../../hooks/useTheme';
 import { cardShadow, radii, spacing } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 
 export function Card({ style, ...rest }: ViewProps): ReactElement {
   return <View style={[useStyles().card, style]} {...rest} />;

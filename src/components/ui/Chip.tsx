@@ -1,11 +1,11 @@
 /** A choice that is on or off. A tick, and not only colour, shows which. */
 import type { ReactElement } from 'react';
 
-import { themedStyles } from '../../hooks/useTheme';
-import { radii, spacing } from '../../theme';
-import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { radii, spacing } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 
 interface Props extends Pick<TouchableProps, 'style' | 'aria-label'> {
   label: string;
@@ -33,9 +33,9 @@ export function Chip({
       {...rest}
     >
       {checked && <Icon name="check" size={18} color="primary" />}
-      <AppText variant="label" color={checked ? 'primary' : 'text'} style={styles.label}>
+      <Text preset="label" tone={checked ? 'primary' : 'text'} style={styles.label}>
         {label}
-      </AppText>
+      </Text>
     </Touchable>
   );
 }

@@ -2,10 +2,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { themedStyles } from '../../hooks/useTheme';
-import { radii, spacing } from '../../theme';
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { radii, spacing } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 
 interface Props {
   icon: IconName;
@@ -21,13 +21,13 @@ export function EmptyState({ icon, title, message, children }: Props): ReactElem
       <View style={styles.badge}>
         <Icon name={icon} size={40} color="primary" />
       </View>
-      <AppText role="heading" variant="heading" center>
+      <Text role="heading" preset="heading" align="center">
         {title}
-      </AppText>
+      </Text>
       {message ? (
-        <AppText color="textSecondary" center>
+        <Text tone="textSecondary" align="center">
           {message}
-        </AppText>
+        </Text>
       ) : null}
       {children}
     </View>

@@ -2,9 +2,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { useColors } from '../../hooks/useTheme';
 import type { ColorName } from '../../theme';
 import { glyphs } from '../../theme/glyphs';
+import { useColors } from '../../theme/useTheme';
 
 export type IconName = keyof typeof glyphs;
 

@@ -1,10 +1,10 @@
 /** An action shown as an icon alone. Its label is for screen readers. */
 import type { ReactElement } from 'react';
 
-import { themedStyles } from '../../hooks/useTheme';
-import { type ColorName, radii } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { type ColorName, radii } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 
 interface Props {
   icon: IconName;

@@ -2,9 +2,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useColors } from '../../hooks/useTheme';
 import { i18n } from '../../i18n';
 import { spacing } from '../../theme';
+import { useColors } from '../../theme/useTheme';
 
 const UNNOTICED_MS = 400;
 

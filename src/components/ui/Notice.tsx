@@ -2,11 +2,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { themedStyles } from '../../hooks/useTheme';
-import { radii, spacing } from '../../theme';
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from '../../hooks/device/useAnnouncement';
+import { radii, spacing } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 
 interface Props {
   message: string;
@@ -28,13 +28,9 @@ export function Notice({
     <View style={[styles.notice, error && styles.error]}>
       <View style={styles.line}>
         <Icon name={icon} size={22} color={error ? 'danger' : 'primary'} />
-        <AppText
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          style={styles.message}
-        >
+        <Text role={error ? 'alert' : undefined} preset="caption" style={styles.message}>
           {message}
-        </AppText>
+        </Text>
       </View>
       {children}
     </View>

@@ -1,12 +1,12 @@
 /** A tappable card with a thumbnail: a routine, a movement or a choice. */
 import type { ReactElement, ReactNode } from 'react';
 
-import { useIsCramped, themedStyles } from '../../hooks/useTheme';
-import { cardShadow, radii, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { RowText } from './RowText';
 import { Stage } from './Stage';
 import { Touchable, type TouchableProps } from './Touchable';
+import { cardShadow, radii, spacing } from '../../theme';
+import { useIsCramped, themedStyles } from '../../theme/useTheme';
 
 interface Props extends Pick<
   TouchableProps,

@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from './Text';
 import type { ColorName } from '../../theme';
-import { AppText } from './AppText';
 
 export interface RowTextProps {
   title: string;
@@ -14,13 +14,13 @@ export interface RowTextProps {
 export function RowText({ title, detail, color }: RowTextProps): ReactElement {
   return (
     <View style={styles.text}>
-      <AppText variant="bodyStrong" color={color}>
+      <Text preset="emphasis" tone={color}>
         {title}
-      </AppText>
+      </Text>
       {detail ? (
-        <AppText variant="caption" color="textSecondary">
+        <Text preset="caption" tone="textSecondary">
           {detail}
-        </AppText>
+        </Text>
       ) : null}
     </View>
   );

@@ -7,10 +7,10 @@ import {
   useSafeAreaFrame,
 } from 'react-native-safe-area-context';
 
-import { themedStyles } from '../../hooks/useTheme';
-import { contentColumn, spacing } from '../../theme';
-import { AppText } from './AppText';
 import { Row } from './Row';
+import { Text } from './Text';
+import { contentColumn, spacing } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 
 const ABOVE_THE_TAB_BAR: Edge[] = ['top', 'left', 'right'];
 
@@ -48,20 +48,20 @@ export function Screen({
   const heading = title !== undefined && (
     <View style={!bar && styles.topHeading}>
       <Row spread wrap>
-        <AppText
+        <Text
           role="heading"
-          variant={tab ? 'display' : 'title'}
+          preset={tab ? 'display' : 'title'}
           maxScale={1.25}
           style={styles.title}
         >
           {title}
-        </AppText>
+        </Text>
         {action}
       </Row>
       {subtitle ? (
-        <AppText color="textSecondary" style={styles.subtitle}>
+        <Text tone="textSecondary" style={styles.subtitle}>
           {subtitle}
-        </AppText>
+        </Text>
       ) : null}
     </View>
   );

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { themedStyles, useColors, useTypeStyle } from '../../hooks/useTheme';
-import { cardShadow, radii, spacing, touch } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { cardShadow, radii, spacing, touch } from '../../theme';
+import { themedStyles, useColors, useTypeStyle } from '../../theme/useTheme';
 
 interface Props {
   label: string;

@@ -2,9 +2,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
-import { AppText } from './AppText';
 import { Card } from './Card';
+import { Text } from './Text';
+import { spacing } from '../../theme';
 
 export function Section({
   title,
@@ -15,9 +15,9 @@ export function Section({
 }): ReactElement {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="label" color="textSecondary">
+      <Text role="heading" preset="label" tone="textSecondary">
         {title}
-      </AppText>
+      </Text>
       <Card>{children}</Card>
     </View>
   );

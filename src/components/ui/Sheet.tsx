@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { themedStyles } from '../../hooks/useTheme';
-import { MAX_CONTENT_WIDTH, radii, spacing } from '../../theme';
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { Text } from './Text';
+import { COLUMN_WIDTH, radii, spacing } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 
 interface Props {
   title: string;
@@ -41,14 +41,9 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           onAccessibilityEscape={onClose}
         >
           <Row style={styles.header}>
-            <AppText
-              role="heading"
-              variant="heading"
-              maxScale={1.25}
-              style={styles.outside}
-            >
+            <Text role="heading" preset="heading" maxScale={1.25} style={styles.outside}>
               {title}
-            </AppText>
+            </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
@@ -66,7 +61,7 @@ const useStyles = themedStyles((colors) => ({
   panel: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: COLUMN_WIDTH,
     maxHeight: '88%',
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,

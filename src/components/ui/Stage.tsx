@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { themedStyles } from '../../hooks/useTheme';
 import { radii } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 
 interface Props extends ViewProps {
   /** Makes it a square thumbnail. Otherwise `style` sizes it. */

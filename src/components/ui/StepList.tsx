@@ -2,10 +2,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { themedStyles } from '../../hooks/useTheme';
-import { radii, spacing } from '../../theme';
-import { AppText } from './AppText';
 import { Row } from './Row';
+import { Text } from './Text';
+import { radii, spacing } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 
 interface Props {
   steps: readonly string[];
@@ -28,16 +28,16 @@ export function StepList({ steps, current }: Props): ReactElement {
             style={[styles.step, lit && styles.litStep]}
           >
             <View style={[styles.number, lit && styles.litNumber]}>
-              <AppText variant="label" color={lit ? 'onFill' : 'primary'} maxScale={1.2}>
+              <Text preset="label" tone={lit ? 'onFill' : 'primary'} maxScale={1.2}>
                 {index + 1}
-              </AppText>
+              </Text>
             </View>
-            <AppText
-              color={lit || current === undefined ? 'text' : 'textSecondary'}
+            <Text
+              tone={lit || current === undefined ? 'text' : 'textSecondary'}
               style={styles.text}
             >
               {step}
-            </AppText>
+            </Text>
           </Row>
         );
       })}

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useDevice } from '../../hooks/useDevice';
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { Text } from './Text';
+import { useDevice } from '../../hooks/device/useDevice';
 
 interface Props {
   /** What is being set. The buttons are named "Less: label" and "More: label". */
@@ -39,9 +39,9 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => change(Math.max(min, value - step))}
       />
-      <AppText variant="label" center style={styles.value}>
+      <Text preset="label" align="center" style={styles.value}>
         {format(value)}
-      </AppText>
+      </Text>
       <IconButton
         filled
         icon="plus"

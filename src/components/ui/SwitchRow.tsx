@@ -2,10 +2,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { themedStyles } from '../../hooks/useTheme';
-import { radii } from '../../theme';
+import { ActionRow } from './ActionRow';
 import { Icon, type IconName } from './Icon';
-import { ListRow } from './ListRow';
+import { radii } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 
 interface Props {
   title: string;
@@ -18,7 +18,7 @@ interface Props {
 export function SwitchRow({ value, onChange, ...text }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <ListRow
+    <ActionRow
       {...text}
       role="switch"
       aria-checked={value}

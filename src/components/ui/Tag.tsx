@@ -1,20 +1,20 @@
 /** A small fact with its icon, such as "10 min". It is not a control. */
 import type { ReactElement } from 'react';
 
-import { themedStyles } from '../../hooks/useTheme';
-import { radii, spacing } from '../../theme';
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
+import { Text } from './Text';
+import { radii, spacing } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
 
 export function Tag({ icon, label }: { icon: IconName; label: string }): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="xs" style={styles.tag}>
       <Icon name={icon} size={18} />
-      <AppText variant="small" style={styles.label}>
+      <Text preset="small" style={styles.label}>
         {label}
-      </AppText>
+      </Text>
     </Row>
   );
 }

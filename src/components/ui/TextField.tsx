@@ -2,10 +2,10 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { themedStyles, useColors, useTypeStyle } from '../../hooks/useTheme';
+import { Text } from './Text';
+import { useAnnouncement } from '../../hooks/device/useAnnouncement';
 import { radii, spacing } from '../../theme';
-import { AppText } from './AppText';
+import { themedStyles, useColors, useTypeStyle } from '../../theme/useTheme';
 
 interface Props extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -21,9 +21,9 @@ export function TextField({ label, hint, error, ...input }: Props): ReactElement
   useAnnouncement(error);
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="label">
+      <Text aria-hidden preset="label">
         {label}
-      </AppText>
+      </Text>
       <TextInput
         aria-label={label}
         allowFontScaling={false}
@@ -37,14 +37,14 @@ export function TextField({ label, hint, error, ...input }: Props): ReactElement
         {...input}
       />
       {error ? (
-        <AppText role="alert" variant="caption" color="danger">
+        <Text role="alert" preset="caption" tone="danger">
           {error}
-        </AppText>
+        </Text>
       ) : null}
       {hint && !error ? (
-        <AppText variant="caption" color="textSecondary">
+        <Text preset="caption" tone="textSecondary">
           {hint}
-        </AppText>
+        </Text>
       ) : null}
     </View>
   );

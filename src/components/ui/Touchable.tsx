@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useMeantPress } from '../../hooks/useMeantPress';
+import { useMeantPress } from '../../hooks/ui/useMeantPress';
 import { touch } from '../../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {

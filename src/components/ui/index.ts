@@ -1,5 +1,5 @@
 /** The kit. Screens compose these, and so share their type, targets and labels. */
-export { AppText } from './AppText';
+export { Text } from './Text';
 export { BackButton } from './BackButton';
 export { Button } from './Button';
 export { Card } from './Card';
@@ -8,7 +8,7 @@ export { Choice } from './Choice';
 export { EmptyState } from './EmptyState';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
-export { ListRow } from './ListRow';
+export { ActionRow } from './ActionRow';
 export { Loading } from './Loading';
 export { Notice } from './Notice';
 export { PictureRow } from './PictureRow';

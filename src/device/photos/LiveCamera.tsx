@@ -4,10 +4,10 @@ import { useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
 
-import { JPEG_QUALITY } from '../../services/posture/photoLimits';
-import type { CameraViewProps } from '../../types/device';
 import { requireSpace } from './space';
 import { uprightPhoto } from './uprightPhoto';
+import { JPEG_QUALITY } from '../../services/posture/photoLimits';
+import type { CameraViewProps } from '../../types/device';
 
 export function LiveCamera({ ref, lens, onUnavailable }: CameraViewProps): ReactElement {
   const output = usePhotoOutput({

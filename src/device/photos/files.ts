@@ -12,8 +12,8 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { v4 as uuid } from 'uuid';
 
-import type { PhotoFiles } from '../../types/device';
 import { requireSpace } from './space';
+import type { PhotoFiles } from '../../types/device';
 
 const ROOT = `${DocumentDirectoryPath}/posture`;
 const KEPT = `${ROOT}/kept`;

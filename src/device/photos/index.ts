@@ -1,9 +1,9 @@
 /** Posture photos on a phone. */
 import { createElement } from 'react';
 
-import type { Photos } from '../../types/device';
 import { files } from './files';
 import { pick } from './pick';
+import type { Photos } from '../../types/device';
 
 export const photos: Photos = {
   files,

@@ -1,10 +1,10 @@
 /** Choosing a photo from her library, with react-native-image-picker. */
 import { launchImageLibrary } from 'react-native-image-picker';
 
-import { JPEG_QUALITY, LONGEST_SIDE } from '../../services/posture/photoLimits';
-import type { Photo } from '../../types/device';
 import { requireSpace } from './space';
 import { uprightPhoto } from './uprightPhoto';
+import { JPEG_QUALITY, LONGEST_SIDE } from '../../services/posture/photoLimits';
+import type { Photo } from '../../types/device';
 
 export async function pick(): Promise<Photo | null> {
   // A quality below 1 makes the picker encode the pixels afresh, without location data.

@@ -2,8 +2,8 @@
 import { useState } from 'react';
 
 import type { PermissionAnswer } from '../../types/device';
-import { useDevice } from '../useDevice';
-import { useOnActive } from '../useOnActive';
+import { useDevice } from '../device/useDevice';
+import { useOnActive } from '../device/useOnActive';
 
 export type CameraRefusal = 'denied' | 'unavailable';
 

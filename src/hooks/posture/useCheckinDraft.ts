@@ -7,7 +7,7 @@ import {
   NEW_DRAFT,
   updateDraft,
 } from '../../services/posture/draft';
-import { useDevice } from '../useDevice';
+import { useDevice } from '../device/useDevice';
 
 export function useCheckinDraft(): [Draft, Dispatch<DraftEvent>] {
   const { photos, crashReports } = useDevice();

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { NoSpaceError } from '../../services/posture/photoLimits';
 import type { Photo } from '../../types/device';
-import { useDevice } from '../useDevice';
+import { useDevice } from '../device/useDevice';
 
 type Source = 'camera' | 'library';
 

@@ -1,7 +1,7 @@
 /** The camera's countdown, which gives her time to walk to her spot. */
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useDevice } from '../useDevice';
+import { useDevice } from '../device/useDevice';
 
 export const TIMER_SECONDS = 10;
 /** Side-on she cannot see the count, so a chime tells her when to stand still. */

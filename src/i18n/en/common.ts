@@ -19,6 +19,8 @@ export const common = {
   minutes: '{{count}} min',
   seconds: '{{count}} s',
   bodySide: { left: 'left', right: 'right' },
+  list: '{{others}} and {{last}}',
+  wholeBody: 'Whole body',
   area: {
     neck: 'Neck',
     shoulders: 'Shoulders',

@@ -1,6 +1,5 @@
 /** Routine Detail and swaps. */
 export const routine = {
-  wholeBody: 'Whole body',
   yours: 'Yours',
   locked: '{{label}}, locked',
   reps: '× {{count}}',

@@ -26,7 +26,6 @@ export const today = {
       'With the movements you have left out, there is nothing to suggest for your {{areas}}.',
     review: 'See left-out movements',
   },
-  areas: { all: 'whole body', list: '{{others}} and {{last}}' },
   reason: {
     ease_stiffness: 'To ease stiffness in your {{areas}}.',
     posture: 'For your {{areas}}, with posture in mind.',

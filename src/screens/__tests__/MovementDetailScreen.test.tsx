@@ -6,7 +6,7 @@ import { act, render, screen, within } from '@testing-library/react-native';
 import { createTestDevice } from '../../../dev/testing/device';
 import { press } from '../../../dev/testing/render';
 import { wordsFor } from '../../catalog';
-import { DeviceContext } from '../../hooks/useDevice';
+import { DeviceContext } from '../../hooks/device/useDevice';
 import { MovementDetailScreen } from '../MovementDetailScreen';
 
 const Stack = createNativeStackNavigator();

@@ -2,10 +2,10 @@
 import range from 'lodash-es/range';
 import sumBy from 'lodash-es/sumBy';
 
+import { type History, sessionsBetween } from './pages';
 import type { LocalDay, Session } from '../../types/records';
 import { mondayOf, shiftDay } from '../time/days';
 import { DAY } from '../time/units';
-import { type History, sessionsBetween } from './pages';
 
 export interface DayMark {
   day: LocalDay;

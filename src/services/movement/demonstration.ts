@@ -1,9 +1,9 @@
 /** Shows a movement over and over, outside a session: the clock of Movement Detail. */
+import { cycleSeconds, FRAMES_A_SECOND, stepAt, type Timing } from '../../figure/beats';
 import type { Clock, Signal, Unsubscribe } from '../../types/device';
-import { cycleSeconds, stepAt, type Timing } from '../figure/beats';
 import { createSignal } from '../signal';
 
-const FRAME_MS = Math.ceil(1000 / 30);
+const FRAME_MS = Math.ceil(1000 / FRAMES_A_SECOND);
 /** Time to read the first step before anything moves. */
 const OPENING_SECONDS = 2;
 const STAY_SECONDS = 2;

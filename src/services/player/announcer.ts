@@ -1,7 +1,4 @@
 /** Delivers the planned cues as she reaches them: by voice or chime, and by touch. */
-import { i18n } from '../../i18n';
-import type { ChangeKind, Device } from '../../types/device';
-import type { Preferences } from '../../types/player';
 import {
   type Cue,
   planCues,
@@ -13,6 +10,9 @@ import { currentPhase, isSwitching } from './display';
 import { type PlayerState, turnOf } from './machine';
 import { SECOND } from './progress';
 import type { Turn } from './timeline';
+import { i18n } from '../../i18n';
+import type { ChangeKind, Device } from '../../types/device';
+import type { Preferences } from '../../types/player';
 
 export type CueDevice = Pick<
   Device,

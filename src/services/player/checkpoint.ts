@@ -1,10 +1,10 @@
 /** A new session's first checkpoint. */
+import { startOf } from './progress';
+import { timelineOf } from './timeline';
 import type { Clock } from '../../types/device';
 import type { Checkpoint, PlayableRoutine } from '../../types/player';
 import type { ItemPlan } from '../../types/records';
 import { timestamp } from '../time/clock';
-import { startOf } from './progress';
-import { timelineOf } from './timeline';
 
 const planOf = ({ movementId, targetType, target, side }: ItemPlan): ItemPlan => ({
   movementId,

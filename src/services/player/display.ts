@@ -1,11 +1,11 @@
 /** What the Player shows of its state. Nothing here changes more than once a second. */
 import sumBy from 'lodash-es/sumBy';
 
-import type { Movement } from '../../types/movement';
-import { cycleSeconds, stepAt } from '../figure/beats';
 import { type PlayerState, turnOf } from './machine';
 import { type Phase, phaseOf, SECOND, secondsLeft, workLength } from './progress';
 import { type Turn, usesChair } from './timeline';
+import { cycleSeconds, stepAt } from '../../figure/beats';
+import type { Movement } from '../../types/movement';
 
 export const currentPhase = ({ progress, timeline }: PlayerState): Phase =>
   phaseOf(progress, timeline);

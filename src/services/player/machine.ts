@@ -1,15 +1,15 @@
 /** The Player's rules, as a state machine over a timeline. Time and taps are handed in. */
-import type { Outcome, Progress } from '../../types/player';
-import { cycleSeconds } from '../figure/beats';
 import {
   completedItems,
   gapOf,
-  isWorthKeeping,
+  isLongEnoughToSave,
   phaseOf,
   SECOND,
   workLength,
 } from './progress';
 import { floorChangeSeconds, type Turn } from './timeline';
+import { cycleSeconds } from '../../figure/beats';
+import type { Outcome, Progress } from '../../types/player';
 
 const LEAD_IN_SECONDS = 3;
 const BACK_RESTARTS_AFTER = 3 * SECOND;
@@ -61,7 +61,7 @@ function passLastTurn(state: PlayerState): PlayerState {
   if (completedItems(progress, timeline).length > 0) {
     return { ...state, outcome: 'completed' };
   }
-  return isWorthKeeping(progress)
+  return isLongEnoughToSave(progress)
     ? { ...state, outcome: 'ended_early' }
     : { ...jump(state, progress.turnIndex), confirming: true };
 }

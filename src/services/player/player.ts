@@ -1,10 +1,4 @@
 /** Runs one session: feeds the machine from the clock, and keeps voice, screen and store in step. */
-import type { Device, Signal, Unsubscribe } from '../../types/device';
-import type { Checkpoint, Outcome, PlayableRoutine } from '../../types/player';
-import type { ItemPlan } from '../../types/records';
-import { FRAMES_A_SECOND } from '../figure/beats';
-import { createSignal } from '../signal';
-import { timestamp } from '../time/clock';
 import { createAnnouncer, type CueDevice, type Listener } from './announcer';
 import { speakingSeconds } from './cues';
 import {
@@ -19,6 +13,12 @@ import {
 } from './machine';
 import { completedItems, SECOND } from './progress';
 import { timelineOf } from './timeline';
+import { FRAMES_A_SECOND } from '../../figure/beats';
+import type { Device, Signal, Unsubscribe } from '../../types/device';
+import type { Checkpoint, Outcome, PlayableRoutine } from '../../types/player';
+import type { ItemPlan } from '../../types/records';
+import { createSignal } from '../signal';
+import { timestamp } from '../time/clock';
 
 /** One tick to each of the figure's frames. */
 const FRAME = SECOND / FRAMES_A_SECOND;

@@ -1,11 +1,11 @@
 /** What can be read from her place in a timeline. */
-import type { Progress } from '../../types/player';
 import type { Turn } from './timeline';
+import type { Progress } from '../../types/player';
 
 export const SECOND = 1000;
 
 /** An early end is kept in History from this many active seconds. */
-const WORTH_KEEPING_SECONDS = 60;
+const SHORTEST_SAVED_SECONDS = 60;
 
 export type Phase = 'gap' | 'work' | 'waiting';
 
@@ -51,8 +51,8 @@ export function secondsLeft(progress: Progress, timeline: readonly Turn[]): numb
 export const activeSeconds = ({ active }: Progress): number =>
   Math.floor(active / SECOND);
 
-export const isWorthKeeping = (progress: Progress): boolean =>
-  activeSeconds(progress) >= WORTH_KEEPING_SECONDS;
+export const isLongEnoughToSave = (progress: Progress): boolean =>
+  activeSeconds(progress) >= SHORTEST_SAVED_SECONDS;
 
 /** Indexes of the items whose every side she has done. */
 export function completedItems({ done }: Progress, timeline: readonly Turn[]): number[] {

@@ -1,7 +1,7 @@
 /** When a session is over, and what History keeps of it. Runs at launch, without the catalog. */
+import { activeSeconds, isLongEnoughToSave, SECOND } from './progress';
 import type { Checkpoint, Outcome } from '../../types/player';
 import type { Session, Syncable } from '../../types/records';
-import { activeSeconds, isWorthKeeping, SECOND } from './progress';
 
 const LONGEST_BREAK = 3 * 60 * 60 * SECOND;
 
@@ -13,7 +13,7 @@ export function sessionOf(
   { routine, itemsCompleted, startedAt, savedAt, localDay, progress }: Checkpoint,
   status: Outcome
 ): Omit<Session, keyof Syncable | 'ownerId'> | null {
-  if (status === 'ended_early' && !isWorthKeeping(progress)) {
+  if (status === 'ended_early' && !isLongEnoughToSave(progress)) {
     return null;
   }
   return {

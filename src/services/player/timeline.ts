@@ -1,10 +1,10 @@
 /** Lays a routine's items out in time: what the Player does when she never touches it. */
-import { movementById } from '../../catalog/movements';
-import type { BodySide, Movement, Position } from '../../types/movement';
-import type { ItemPlan } from '../../types/records';
-import { cycleSeconds } from '../figure/beats';
 import { secondsOf } from './progress';
 import { REST_SECONDS } from './rests';
+import { movementById } from '../../catalog/movements';
+import { cycleSeconds } from '../../figure/beats';
+import type { BodySide, Movement, Position } from '../../types/movement';
+import type { ItemPlan } from '../../types/records';
 
 const READY_SECONDS = 10;
 const FLOOR_CHANGE_SECONDS = 15;

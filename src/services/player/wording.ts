@@ -1,6 +1,6 @@
 /** Her place and her time in words, for the Player and the offer to resume. */
-import { i18n } from '../../i18n';
 import { itemCount, type Turn } from './timeline';
+import { i18n } from '../../i18n';
 
 export const roughTime = (seconds: number): string =>
   seconds < 60

@@ -1,6 +1,6 @@
 /** What changed between two check-ins, allowing for how poorly photos repeat. */
-import type { Measure, Measures } from '../../types/posture';
 import { tenthsOf } from './measures';
+import type { Measure, Measures } from '../../types/posture';
 
 /** Estimates from 5 mm of error in each dot. They are not published thresholds. */
 export const SAME_BELOW: Measures = {

@@ -1,4 +1,6 @@
 /** Where the dots start, how far a nudge moves one, and when they cannot give an angle. */
+import { moveOnPhoto, placeWithin, pointInBox } from './geometry';
+import { ENDS_OF, MEASURES_OF } from './measures';
 import type {
   Landmark,
   Landmarks,
@@ -7,8 +9,6 @@ import type {
   PostureView,
   Size,
 } from '../../types/posture';
-import { moveOnPhoto, placeWithin, pointInBox } from './geometry';
-import { ENDS_OF, MEASURES_OF } from './measures';
 
 /** The frame of the body outline that the camera shows. */
 export const OUTLINE_FRAME: Size = { width: 300, height: 400 };

@@ -1,4 +1,6 @@
 /** A check-in being made: its steps, and what she has given so far. It is never stored. */
+import { findDotProblem, OUTLINE_LANDMARKS, startingDots } from './dots';
+import { measuresOf } from './measures';
 import type { Photo } from '../../types/device';
 import type {
   Facing,
@@ -9,8 +11,6 @@ import type {
   Reading,
   Size,
 } from '../../types/posture';
-import { findDotProblem, OUTLINE_LANDMARKS, startingDots } from './dots';
-import { measuresOf } from './measures';
 
 type Step =
   { kind: 'guide' | 'review' } | { kind: 'photo' | 'facing' | 'dots'; view: PostureView };

@@ -1,8 +1,8 @@
 /** Angles and their changes in words, none of which says good, bad or normal. */
-import { i18n } from '../../i18n';
-import type { Measure } from '../../types/posture';
 import { changeIn } from './compare';
 import { tenthsOf } from './measures';
+import { i18n } from '../../i18n';
+import type { Measure } from '../../types/posture';
 
 /** An angle's size alone, as "4.2°". Its direction is always given in words. */
 export const formatAngle = (degrees: number): string =>

@@ -1,10 +1,10 @@
 /** Her reminder in words. */
+import { planReminders, WEEKDAYS } from './plan';
 import { i18n } from '../../i18n';
+import { formatDay, formatTime } from '../../i18n/format/dates';
 import type { Clock } from '../../types/device';
 import type { ReminderChoices } from '../../types/reminder';
 import { shiftDay } from '../time/days';
-import { formatDay, formatTime } from '../time/format';
-import { planReminders, WEEKDAYS } from './plan';
 
 const A_SUNDAY = '2027-01-03';
 

@@ -3,13 +3,13 @@
  * daily variation: a shared area, a like kind, a position that fits its neighbours, and
  * not already in the routine. With no match the kind is relaxed, then the position.
  */
+import { allowedMovements, type Limits } from './limits';
+import { isAmongFloorItems, positionsFitting, regrouped } from './positions';
+import { swappedItem } from './targets';
 import { movementById, movementOf } from '../../catalog';
 import type { Area, Movement } from '../../types/movement';
 import type { ItemPlan } from '../../types/records';
 import { positionsOf } from '../player/timeline';
-import { allowedMovements, type Limits } from './limits';
-import { isAmongFloorItems, positionsFitting, regrouped } from './positions';
-import { swappedItem } from './targets';
 
 interface Substitute {
   movement: Movement;

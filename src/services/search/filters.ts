@@ -3,13 +3,13 @@ import type { ParseKeys } from 'i18next';
 import compact from 'lodash-es/compact';
 import memoize from 'lodash-es/memoize';
 
+import { indexOf, matcherFor } from './match';
 import { findBuiltin, movementOf } from '../../catalog';
 import { i18n } from '../../i18n';
 import type { Area, Movement } from '../../types/movement';
 import type { Routine } from '../../types/records';
 import { propsOf } from '../routine/facts';
 import { passesFloorFilter } from '../routine/limits';
-import { indexOf, matcherFor } from './match';
 
 export interface Filters {
   text: string;

@@ -3,16 +3,16 @@ import countBy from 'lodash-es/countBy';
 import maxBy from 'lodash-es/maxBy';
 import partition from 'lodash-es/partition';
 
-import { MAX_ROUTINE_ITEMS } from '../../../contract/values';
-import { defaultPlan, itemsPerArea } from '../../catalog';
-import type { Area, Movement, MovementKind } from '../../types/movement';
-import type { Focus, ItemPlan } from '../../types/records';
-import { allowedMovements } from '../routine/limits';
 import { areasMissed, withNeighbours, worksAny } from './coverage';
 import { frameFor, inTeachingOrder, type Frame } from './frame';
 import { secondsToFill, SLACK_SECONDS } from './length';
 import { luckOf } from './luck';
 import type { Wishes } from './types';
+import { MAX_ROUTINE_ITEMS } from '../../../contract/values';
+import { defaultPlan, itemsPerArea } from '../../catalog';
+import type { Area, Movement, MovementKind } from '../../types/movement';
+import type { Focus, ItemPlan } from '../../types/records';
+import { allowedMovements } from '../routine/limits';
 
 /** The blend that each focus aims for. A kind that is not named is a last resort. */
 const BLENDS: Record<Focus, Partial<Record<MovementKind, number>>> = {

@@ -1,6 +1,8 @@
 /** The exchanges that a day's variation can choose from, and which of them are sound. */
 import memoize from 'lodash-es/memoize';
 
+import { areasMissed, movingTime, worksAny } from './coverage';
+import type { Wishes } from './types';
 import { defaultPlan, itemsPerArea, movementOf } from '../../catalog';
 import type { Area, Movement } from '../../types/movement';
 import type { ItemPlan } from '../../types/records';
@@ -9,8 +11,6 @@ import { propsOf } from '../routine/facts';
 import { allowedMovements } from '../routine/limits';
 import { positionsFitting } from '../routine/positions';
 import { isStretching, substitutesAmong } from '../routine/substitution';
-import { areasMissed, movingTime, worksAny } from './coverage';
-import type { Wishes } from './types';
 
 /** A little over half, since fitting the length afterwards can move it a little. */
 export const SHARE_AIM = 0.55;

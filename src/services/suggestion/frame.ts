@@ -1,13 +1,13 @@
 /** The shape of a composed routine: how it opens, where it goes and how it ends. */
 import sortBy from 'lodash-es/sortBy';
 
+import { withNeighbours, worksAny } from './coverage';
+import { inTurn, luckOf } from './luck';
+import type { Wishes } from './types';
 import { AREAS } from '../../../contract/values';
 import type { Area, Movement, MovementKind, Position } from '../../types/movement';
 import { DOWNWARDS, UPRIGHT } from '../routine/positions';
 import { isStretching } from '../routine/substitution';
-import { withNeighbours, worksAny } from './coverage';
-import { inTurn, luckOf } from './luck';
-import type { Wishes } from './types';
 
 export interface Frame {
   opening: Movement;

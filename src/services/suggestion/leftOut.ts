@@ -1,12 +1,12 @@
 /** Takes the movements that she has left out from a suggestion. */
 import minBy from 'lodash-es/minBy';
 
+import { areasMissed, worksAny } from './coverage';
 import { AREAS } from '../../../contract/values';
 import type { Area } from '../../types/movement';
 import type { ItemPlan, Profile } from '../../types/records';
 import { allowedMovements, type Limits } from '../routine/limits';
 import { relaxationOf, replaceItems, substitutesFor } from '../routine/substitution';
-import { areasMissed, worksAny } from './coverage';
 
 type Choices = Limits & Pick<Profile, 'areas'>;
 

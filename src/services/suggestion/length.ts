@@ -1,13 +1,13 @@
 /** Brings a routine to her length by easing its targets up or down. */
 import minBy from 'lodash-es/minBy';
 
+import { worksAny } from './coverage';
+import type { Wishes } from './types';
 import { TARGET_LIMITS } from '../../../contract/values';
 import { movementOf } from '../../catalog';
 import type { Movement } from '../../types/movement';
 import type { ItemPlan } from '../../types/records';
 import { routineSeconds } from '../player/timeline';
-import { worksAny } from './coverage';
-import type { Wishes } from './types';
 
 const WINDOW_SECONDS = 5 * 60;
 /** Near enough to be shown as her number of minutes. */

@@ -1,11 +1,11 @@
 /** Which built-in routines suit her best. */
 import memoize from 'lodash-es/memoize';
 
-import { builtinRoutines, type CatalogRoutine } from '../../catalog';
-import { passesFloorFilter } from '../routine/limits';
 import { shareOn } from './coverage';
 import { isNearHerLength } from './length';
 import type { Wishes } from './types';
+import { builtinRoutines, type CatalogRoutine } from '../../catalog';
+import { passesFloorFilter } from '../routine/limits';
 
 const POINTS_PER_AREA = 2;
 const POINTS_FOR_FOCUS = 3;

@@ -1,6 +1,15 @@
 /** The daily suggestion. The same request always gives the same routine. */
 import memoize from 'lodash-es/memoize';
 
+import { compose } from './compose';
+import { coverAt } from './cover';
+import { areasMissed } from './coverage';
+import { withoutLeftOut } from './leftOut';
+import { fitLength, isNearHerLength } from './length';
+import { inTurn } from './luck';
+import { bestRoutines } from './ranking';
+import type { Suggestion, Wishes } from './types';
+import { vary } from './variation';
 import {
   areasOf,
   itemsPerArea,
@@ -14,15 +23,6 @@ import { REST_SECONDS } from '../player/rests';
 import { coverChoices } from '../routine/facts';
 import { isGrouped, staysDown } from '../routine/positions';
 import { DAY } from '../time/units';
-import { compose } from './compose';
-import { coverAt } from './cover';
-import { areasMissed } from './coverage';
-import { withoutLeftOut } from './leftOut';
-import { fitLength, isNearHerLength } from './length';
-import { inTurn } from './luck';
-import { bestRoutines } from './ranking';
-import type { Suggestion, Wishes } from './types';
-import { vary } from './variation';
 
 /** Every suggestion has this id, so a screen that shows one follows it when it changes. */
 export const SUGGESTED_ROUTINE_ID = '5f1d7c52-93be-4a60-8c47-2be6a0d91e00';

@@ -2,13 +2,13 @@
 import maxBy from 'lodash-es/maxBy';
 import uniq from 'lodash-es/uniq';
 
-import { defaultPlan } from '../../catalog';
-import type { Movement } from '../../types/movement';
-import type { ItemPlan } from '../../types/records';
 import { movingTime, shareOn } from './coverage';
 import { possibleExchanges, SHARE_AIM, soundnessCheck, type Exchange } from './exchanges';
 import { inTurn, luckOf } from './luck';
 import type { Wishes } from './types';
+import { defaultPlan } from '../../catalog';
+import type { Movement } from '../../types/movement';
+import type { ItemPlan } from '../../types/records';
 
 const guestsOf = (exchanges: Exchange[]): Movement[] =>
   uniq(exchanges.map(({ incoming }) => incoming));

@@ -2,6 +2,7 @@
 import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
 import type { ZodMiniType } from 'zod/mini';
 
+import { ApiFailure, type FailureCode } from './failure';
 import { ERROR_STATUSES, PUSH_PATHS, type Kind } from '../../../contract/api';
 import { credentialsSchema, type Credentials } from '../../../contract/auth';
 import type { Change } from '../../../contract/ranking';
@@ -11,7 +12,6 @@ import {
   type Page,
   type Receipt,
 } from '../../../contract/sync';
-import { ApiFailure, type FailureCode } from './failure';
 
 const TIMEOUT_MS = 10_000;
 const NO_CONTENT = 204;

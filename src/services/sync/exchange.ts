@@ -1,10 +1,10 @@
 /** One round of sync: pull what is new, then push what is unsent. Safe to cut off anywhere. */
+import type { Api } from './api';
+import { failedWith } from './failure';
 import { KINDS, type Kind } from '../../../contract/api';
 import { pageContent } from '../../../contract/pages';
 import type { Change } from '../../../contract/ranking';
 import type { Page } from '../../../contract/sync';
-import type { Api } from './api';
-import { failedWith } from './failure';
 
 /** The phone's side of the exchange, for the account that is signed in. */
 export interface Local {

@@ -1,6 +1,6 @@
 /** Says what went wrong with a call to the API, and what she can do about it. */
-import { i18n } from '../../i18n';
 import { ApiFailure } from './failure';
+import { i18n } from '../../i18n';
 
 export function failureMessage(error: unknown): string {
   const failure = error instanceof ApiFailure ? error : null;

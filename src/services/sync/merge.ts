@@ -1,11 +1,11 @@
 /** Takes a page of the server's changes into her library. Only this marks anything as sent. */
+import type { Library, Owned } from './library';
+import { claimOwnerless, isAnothers } from './ownership';
 import { isMarker, outranks, type Edit, type Marker } from '../../../contract/ranking';
 import type { Page } from '../../../contract/sync';
 import type { CustomRoutine, DateTime, Deletion } from '../../types/records';
 import { findSessions, removeSessions, upsertSessions } from '../history/pages';
 import { without } from '../lists/without';
-import type { Library, Owned } from './library';
-import { claimOwnerless, isAnothers } from './ownership';
 
 export interface Arrival {
   accountId: string;

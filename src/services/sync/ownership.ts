@@ -1,6 +1,6 @@
 /** Which account each record on the phone belongs to. */
-import { without } from '../lists/without';
 import { reassign, type Library } from './library';
+import { without } from '../lists/without';
 
 export const isAnothers = (ownerId: string | null, accountId: string): boolean =>
   ownerId !== null && ownerId !== accountId;

@@ -1,9 +1,9 @@
 /** What an account has not been sent yet, packed into pushes that the server will take. */
+import { asOwned, type Library, type Owned } from './library';
 import { MAX_BODY_BYTES, MAX_PUSHED_CHANGES, type Kind } from '../../../contract/api';
 import type { Change, Marker } from '../../../contract/ranking';
 import type { ProfileEdit, RoutineEdit, SessionEdit } from '../../../contract/records';
 import { listSessions } from '../history/pages';
-import { asOwned, type Library, type Owned } from './library';
 
 const ROOM_IN_BODY = MAX_BODY_BYTES - JSON.stringify({ changes: [] }).length;
 

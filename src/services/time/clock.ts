@@ -1,7 +1,7 @@
 /** Builds a Clock from a source of time and of her zone's offset. */
+import { DAY, MINUTE } from './units';
 import type { Clock } from '../../types/device';
 import type { DateTime } from '../../types/records';
-import { DAY, MINUTE } from './units';
 
 export interface TimeSource extends Pick<Clock, 'now' | 'monotonic'> {
   /** Minutes that her wall clock is ahead of UTC at an instant. */

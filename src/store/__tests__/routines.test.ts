@@ -1,4 +1,5 @@
 /** The suggestion and her changes to routines, through the store. */
+import { createAppStore } from '..';
 import { createTestDevice } from '../../../dev/testing/device';
 import { idsOf, plansOf } from '../../../dev/testing/suggestion/plans';
 import { builtinRoutines, numberedItems } from '../../catalog';
@@ -7,7 +8,6 @@ import {
   suggest,
   SUGGESTED_ROUTINE_ID as TODAYS,
 } from '../../services/suggestion/suggest';
-import { createAppStore } from '..';
 import {
   selectAllRoutines,
   selectIsAdjusted,

@@ -2,9 +2,9 @@
  * The two ways of emptying the app. Each first leaves a note in storage and removes it
  * last, so that one which was interrupted is finished at the next launch.
  */
+import { EMPTY_ROOT, findShelf, keyOf } from './format';
 import type { Device } from '../../types/device';
 import { discardToken } from '../sync/account';
-import { EMPTY_ROOT, findShelf, keyOf } from './format';
 
 const NOTE_KEY = 'clearing';
 

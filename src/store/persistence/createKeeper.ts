@@ -1,9 +1,9 @@
 /** Takes her data from storage to an open store, and through clearing to a new one. */
-import { createSignal } from '../../services/signal';
-import type { Device, Signal } from '../../types/device';
 import { clearData, unfinishedClearing, type Clearing } from './clearing';
 import { loadData, NewerDataError } from './loadData';
 import { openStore, type OpenStore } from './openStore';
+import { createSignal } from '../../services/signal';
+import type { Device, Signal } from '../../types/device';
 
 const SLOW_AFTER_MS = 8_000;
 

@@ -5,8 +5,6 @@
  */
 import max from 'lodash-es/max';
 
-import type { Page } from '../../services/history/pages';
-import type { KeyValueStorage } from '../../types/device';
 import {
   EMPTY_ROOT,
   findShelf,
@@ -18,6 +16,8 @@ import {
 } from './format';
 import type { LoadedData, Whereabouts } from './loadData';
 import { pageToText } from './sessionRows';
+import type { Page } from '../../services/history/pages';
+import type { KeyValueStorage } from '../../types/device';
 
 /** A slice this short sits in the root, so most saves are a single write. */
 const MAX_INLINE_LENGTH = 4_000;

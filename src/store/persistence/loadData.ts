@@ -2,8 +2,6 @@
 import chunk from 'lodash-es/chunk';
 import { createMigrate } from 'redux-persist';
 
-import type { Page } from '../../services/history/pages';
-import type { KeyValueStorage } from '../../types/device';
 import { isNumber, isText, listOf, recordOf, withFields, type Check } from './checks';
 import {
   EMPTY_ROOT,
@@ -18,6 +16,8 @@ import {
 } from './format';
 import { pageFromText } from './sessionRows';
 import { sliceChecks } from './shapes';
+import type { Page } from '../../services/history/pages';
+import type { KeyValueStorage } from '../../types/device';
 
 /** SQLite on older Android takes at most 999 values in one query. */
 const KEYS_PER_READ = 200;

@@ -3,9 +3,9 @@
  * the first screen shows, so fields go by position, which halves the text to parse, and
  * the checks are written out. Add a new field at the end of a row; never move one.
  */
+import { isDate, type Check } from './checks';
 import { toPage, type Page } from '../../services/history/pages';
 import type { Session } from '../../types/records';
-import { isDate, type Check } from './checks';
 
 const toRow = (session: Session) =>
   [

@@ -1,9 +1,9 @@
 /** Her changes to built-in routines and to suggestions. They stay on this device. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { suggestionMade } from './suggestionSlice';
 import type { ItemChange } from '../../services/routine/targets';
 import type { RoutineItem } from '../../types/records';
-import { suggestionMade } from './suggestionSlice';
 
 export interface Adjustments {
   /** By routine id: all the items of a routine that she has changed. */

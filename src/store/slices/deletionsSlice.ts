@@ -1,10 +1,10 @@
 /** Records that were deleted under an account. One with no owner leaves nothing behind. */
 import { createSlice } from '@reduxjs/toolkit';
 
-import type { KeptDeletion, Owned } from '../../services/sync/library';
-import type { Deletion } from '../../types/records';
 import { routineDeleted } from './routinesSlice';
 import { sessionDeleted } from './sessionsSlice';
+import type { KeptDeletion, Owned } from '../../services/sync/library';
+import type { Deletion } from '../../types/records';
 
 const noteDeletion =
   (kind: Deletion['kind']) =>

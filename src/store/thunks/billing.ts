@@ -3,7 +3,7 @@ import type { PlanId } from '../../types/billing';
 import { entitlementChecked } from '../slices/entitlementSlice';
 import type { AppThunk } from '../types';
 
-export type StoreOutcome =
+export type BillingOutcome =
   'unlocked' | 'cancelled' | 'refused' | 'pending' | 'nothingToRestore' | 'unreachable';
 
 export const refreshEntitlement =
@@ -21,7 +21,7 @@ export const refreshEntitlement =
   };
 
 export const purchasePlan =
-  (planId: PlanId): AppThunk<Promise<StoreOutcome>> =>
+  (planId: PlanId): AppThunk<Promise<BillingOutcome>> =>
   async (dispatch, _getState, { billing }) => {
     const result = await billing.purchase(planId).catch(() => null);
     if (result?.outcome !== 'purchased') {
@@ -32,7 +32,7 @@ export const purchasePlan =
   };
 
 export const restorePurchases =
-  (): AppThunk<Promise<StoreOutcome>> =>
+  (): AppThunk<Promise<BillingOutcome>> =>
   async (dispatch, _getState, { billing, online }) => {
     const answer = await billing.restore().catch(() => null);
     if (!answer || (!answer.premium && !online.get())) {

@@ -1,6 +1,6 @@
 /** Joins a Player to the store. Apart from playing.ts, which is loaded at launch. */
-import { createPlayer, type Player } from '../../services/player/player';
 import { closeSession } from './playing';
+import { createPlayer, type Player } from '../../services/player/player';
 import { checkpointSaved } from '../slices/checkpointSlice';
 import { cautionMet } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';

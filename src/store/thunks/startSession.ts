@@ -1,9 +1,9 @@
 /** Opens a session of a routine. */
 import { v4 as uuid } from 'uuid';
 
+import { closeSession } from './playing';
 import { openCheckpoint } from '../../services/player/checkpoint';
 import type { PlayableRoutine } from '../../types/player';
-import { closeSession } from './playing';
 import { checkpointOpened } from '../slices/checkpointSlice';
 import type { AppThunk } from '../types';
 

@@ -1,5 +1,4 @@
 /** This group's scenes, by movement id. */
-import type { Scene } from '../../../types/figure';
 import { ankleCircles } from './ankle-circles';
 import { pointAndFlex } from './point-and-flex';
 import { seatedBackArch } from './seated-back-arch';
@@ -16,6 +15,7 @@ import { seatedTwist } from './seated-twist';
 import { sitToStand } from './sit-to-stand';
 import { toeLifts } from './toe-lifts';
 import { topOfFootStretch } from './top-of-foot-stretch';
+import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
   'ankle-circles': ankleCircles,

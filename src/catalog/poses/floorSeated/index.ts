@@ -1,11 +1,11 @@
 /** This group's scenes, by movement id. */
-import type { Scene } from '../../../types/figure';
 import { butterfly } from './butterfly';
 import { crossLeggedSideBend } from './cross-legged-side-bend';
 import { floorTwist } from './floor-twist';
 import { kneeSways } from './knee-sways';
 import { oneLegReach } from './one-leg-reach';
 import { wideLegReach } from './wide-leg-reach';
+import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
   butterfly,

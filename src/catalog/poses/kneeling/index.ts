@@ -1,5 +1,4 @@
 /** This group's scenes, by movement id. */
-import type { Scene } from '../../../types/figure';
 import { birdDog } from './bird-dog';
 import { catCow } from './cat-cow';
 import { childsPose } from './childs-pose';
@@ -10,6 +9,7 @@ import { kneelingToeStretch } from './kneeling-toe-stretch';
 import { lowLunge } from './low-lunge';
 import { puppyStretch } from './puppy-stretch';
 import { threadTheNeedle } from './thread-the-needle';
+import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
   'bird-dog': birdDog,

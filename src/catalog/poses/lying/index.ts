@@ -1,5 +1,4 @@
 /** This group's scenes, by movement id. */
-import type { Scene } from '../../../types/figure';
 import { bothKneesHug } from './both-knees-hug';
 import { bridge } from './bridge';
 import { clamshell } from './clamshell';
@@ -16,6 +15,7 @@ import { restingBreath } from './resting-breath';
 import { sideLyingQuad } from './side-lying-quad';
 import { sphinx } from './sphinx';
 import { wLift } from './w-lift';
+import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
   'both-knees-hug': bothKneesHug,

@@ -1,5 +1,4 @@
 /** This group's scenes, by movement id. */
-import type { Scene } from '../../../types/figure';
 import { chinToChest } from './chin-to-chest';
 import { chinTuck } from './chin-tuck';
 import { diagonalNeckStretch } from './diagonal-neck-stretch';
@@ -8,6 +7,7 @@ import { frontNeckStretch } from './front-neck-stretch';
 import { neckHalfCircles } from './neck-half-circles';
 import { neckTurn } from './neck-turn';
 import { sideNeckPress } from './side-neck-press';
+import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
   'chin-to-chest': chinToChest,

@@ -1,10 +1,10 @@
 /** This group's scenes, by movement id. */
-import type { Scene } from '../../../types/figure';
 import { armCircles } from './arm-circles';
 import { hipCircles } from './hip-circles';
 import { hipHinge } from './hip-hinge';
 import { standingBackArch } from './standing-back-arch';
 import { standingTwist } from './standing-twist';
+import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
   'arm-circles': armCircles,

@@ -1,5 +1,4 @@
 /** This group's scenes, by movement id. */
-import type { Scene } from '../../../types/figure';
 import { heelRaises } from './heel-raises';
 import { heelToeRock } from './heel-toe-rock';
 import { hipAbduction } from './hip-abduction';
@@ -10,6 +9,7 @@ import { oneLegBalance } from './one-leg-balance';
 import { sideLungeStretch } from './side-lunge-stretch';
 import { slowMarch } from './slow-march';
 import { standingQuad } from './standing-quad';
+import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
   'heel-raises': heelRaises,

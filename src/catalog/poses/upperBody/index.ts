@@ -1,5 +1,4 @@
 /** This group's scenes, by movement id. */
-import type { Scene } from '../../../types/figure';
 import { bellyBreathing } from './belly-breathing';
 import { bladeSqueeze } from './blade-squeeze';
 import { chestOpener } from './chest-opener';
@@ -14,6 +13,7 @@ import { shoulderRolls } from './shoulder-rolls';
 import { shrugAndRelease } from './shrug-and-release';
 import { sideReach } from './side-reach';
 import { sweepingBreath } from './sweeping-breath';
+import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
   'belly-breathing': bellyBreathing,

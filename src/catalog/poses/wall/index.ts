@@ -1,5 +1,4 @@
 /** This group's scenes, by movement id. */
-import type { Scene } from '../../../types/figure';
 import { bentKneeCalf } from './bent-knee-calf';
 import { longBackStretch } from './long-back-stretch';
 import { outerHipStretch } from './outer-hip-stretch';
@@ -11,6 +10,7 @@ import { wallChestStretch } from './wall-chest-stretch';
 import { wallPelvicTilt } from './wall-pelvic-tilt';
 import { wallPushUp } from './wall-push-up';
 import { wallSoleStretch } from './wall-sole-stretch';
+import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
   'bent-knee-calf': bentKneeCalf,

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../../dev/testing/device';
-import { DeviceContext } from '../../../hooks/useDevice';
+import { DeviceContext } from '../../../hooks/device/useDevice';
 import { BodyMap } from '../BodyMap';
 
 const device = createTestDevice();

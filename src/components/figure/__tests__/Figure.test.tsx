@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { movementById, wordsFor } from '../../../catalog';
-import { DeviceContext } from '../../../hooks/useDevice';
+import { DeviceContext } from '../../../hooks/device/useDevice';
 import { createSignal } from '../../../services/signal';
 import { Figure } from '../Figure';
 import { MovingFigure } from '../MovingFigure';

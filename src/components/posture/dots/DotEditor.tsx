@@ -8,7 +8,7 @@ import { dotsOf, nudge } from '../../../services/posture/dots';
 import { ENDS_OF, MEASURES_OF } from '../../../services/posture/measures';
 import type { Photo } from '../../../types/device';
 import type { Landmark, Landmarks, Point, PostureView } from '../../../types/posture';
-import { AppText, Row } from '../../ui';
+import { Text, Row } from '../../ui';
 import { PhotoStage } from '../PhotoStage';
 import { PrivateImage } from '../PrivateImage';
 import { DotHandle } from './DotHandle';
@@ -39,12 +39,12 @@ export function DotEditor({
     <>
       <Row gap="md">
         <View style={styles.text}>
-          <AppText role="heading" variant="heading" maxScale={1.1}>
+          <Text role="heading" preset="heading" maxScale={1.1}>
             {t('posture.dots.title')}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" maxScale={1.25}>
+          </Text>
+          <Text preset="caption" tone="textSecondary" maxScale={1.25}>
             {t(`posture.${view}.mark`)}
-          </AppText>
+          </Text>
         </View>
         <Loupe photo={photo} live={live} dot={chosen} />
       </Row>
@@ -80,9 +80,9 @@ export function DotEditor({
         )}
       </PhotoStage>
       <Row gap="xs">
-        <AppText variant="label" maxScale={1} style={styles.text}>
+        <Text preset="label" maxScale={1} style={styles.text}>
           {t(`posture.dots.names.${chosen}`)}
-        </AppText>
+        </Text>
         {DIRECTIONS.map((direction) => (
           <NudgeButton
             key={direction}

@@ -17,7 +17,7 @@ import {
 } from '../../../services/posture/geometry';
 import { radii, touch } from '../../../theme';
 import type { Landmark, Landmarks, Point, Size } from '../../../types/posture';
-import { AppText, Touchable } from '../../ui';
+import { Text, Touchable } from '../../ui';
 import { ink } from '../ink';
 
 const RING = 18;
@@ -101,14 +101,14 @@ export function DotHandle({
           <View style={[styles.ring, { borderColor: color }]} />
           <View style={[styles.stalk, { backgroundColor: color }]} />
           <View style={[styles.label, chosen && styles.chosenLabel]}>
-            <AppText
-              variant="small"
-              center
+            <Text
+              preset="small"
+              align="center"
               maxScale={1}
               style={{ color: chosen ? ink.dark : ink.mark }}
             >
               {name}
-            </AppText>
+            </Text>
           </View>
         </Touchable>
       </Animated.View>

@@ -2,8 +2,8 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { themedStyles } from '../../../hooks/useTheme';
 import { radii } from '../../../theme';
+import { themedStyles } from '../../../theme/useTheme';
 import type { Point } from '../../../types/posture';
 import { Icon, Touchable } from '../../ui';
 

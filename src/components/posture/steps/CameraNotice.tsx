@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDevice } from '../../../hooks/device/useDevice';
 import type { CameraRefusal } from '../../../hooks/posture/useCameraAccess';
-import { useDevice } from '../../../hooks/useDevice';
 import { Button, Notice } from '../../ui';
 
 export function CameraNotice({ refusal }: { refusal: CameraRefusal }): ReactElement {

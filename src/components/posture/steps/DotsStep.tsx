@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useConfirm } from '../../../hooks/ui/useConfirm';
 import { areUntouched, findDotProblem } from '../../../services/posture/dots';
 import { Button, Notice, Row, Screen } from '../../ui';
 import { DotEditor, type DotEditorProps } from '../dots/DotEditor';

@@ -2,10 +2,10 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDevice } from '../../../hooks/device/useDevice';
 import type { CameraAccess } from '../../../hooks/posture/useCameraAccess';
 import { usePhotoSource } from '../../../hooks/posture/usePhotoSource';
 import { TIMER_SECONDS, useSelfTimer } from '../../../hooks/posture/useSelfTimer';
-import { useDevice } from '../../../hooks/useDevice';
 import { OUTLINE_FRAME } from '../../../services/posture/dots';
 import type { CameraHandle, Lens, Photo } from '../../../types/device';
 import type { PostureView } from '../../../types/posture';

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAppDispatch } from '../../../hooks/useStore';
+import { useAppDispatch } from '../../../hooks/store/useStore';
 import type { ConfirmedDraft } from '../../../services/posture/draft';
 import { NoSpaceError } from '../../../services/posture/photoLimits';
 import { saveCheckin } from '../../../store/thunks/checkins';

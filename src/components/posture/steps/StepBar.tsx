@@ -2,9 +2,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../../hooks/navigation/useAppNavigation';
 import { STEPS } from '../../../services/posture/draft';
-import { AppText, StepBackButton, IconButton } from '../../ui';
+import { Text, StepBackButton, IconButton } from '../../ui';
 
 interface Props {
   /** An index into STEPS. The guide before the first photo is not counted. */
@@ -18,9 +18,9 @@ export function StepBar({ step, onBack }: Props): ReactElement {
   return (
     <>
       <StepBackButton onPress={onBack} />
-      <AppText variant="caption" color="textSecondary" maxScale={1.2}>
+      <Text preset="caption" tone="textSecondary" maxScale={1.2}>
         {t('posture.step', { step, total: STEPS.length - 1 })}
-      </AppText>
+      </Text>
       <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
     </>
   );

@@ -2,13 +2,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useDevice, useSignal } from '../../../hooks/useDevice';
+import { useAnnouncement } from '../../../hooks/device/useAnnouncement';
+import { useDevice, useSignal } from '../../../hooks/device/useDevice';
 import { OUTLINE_FRAME } from '../../../services/posture/dots';
 import { radii, spacing } from '../../../theme';
 import type { CameraViewProps } from '../../../types/device';
 import type { PostureView } from '../../../types/posture';
-import { AppText } from '../../ui';
+import { Text } from '../../ui';
 import { BodyOutline } from '../BodyOutline';
 import { ink } from '../ink';
 import { PhotoStage } from '../PhotoStage';
@@ -32,9 +32,9 @@ export function Viewfinder({ view, secondsLeft, ...camera }: Props): ReactElemen
           </View>
           {secondsLeft !== null && (
             <View role="timer" style={styles.timer}>
-              <AppText variant="count" maxScale={1} style={styles.count}>
+              <Text preset="count" maxScale={1} style={styles.count}>
                 {secondsLeft}
-              </AppText>
+              </Text>
             </View>
           )}
         </View>

@@ -4,7 +4,7 @@ import { BrowserDialog } from '../../../../dev/standIns/BrowserDialog';
 import { deviceWith, launch, stateIn } from '../../../../dev/testing/launch';
 import { press } from '../../../../dev/testing/render';
 import { sessionOn } from '../../../../dev/testing/sessions';
-import { DeviceContext } from '../../../hooks/useDevice';
+import { DeviceContext } from '../../../hooks/device/useDevice';
 import { sessionStored } from '../../../store/slices/sessionsSlice';
 import { ConfirmProvider } from '../../app/ConfirmProvider';
 import { DeleteAllDataRow } from '../DeleteAllDataRow';

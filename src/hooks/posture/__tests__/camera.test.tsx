@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../../dev/testing/device';
-import { DeviceContext } from '../../useDevice';
+import { DeviceContext } from '../../device/useDevice';
 import { usePhotoSource } from '../usePhotoSource';
 import { useSelfTimer } from '../useSelfTimer';
 

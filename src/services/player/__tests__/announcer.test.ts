@@ -1,10 +1,10 @@
 import maxBy from 'lodash-es/maxBy';
 
+import { createLateClock, hold, item, play, wait } from './fixtures';
 import { createTestDevice } from '../../../../dev/testing/device';
 import { movements, wordsFor } from '../../../catalog';
 import { preferencesChanged } from '../../../store/slices/preferencesSlice';
 import { endOf } from '../cues/cue';
-import { createLateClock, hold, item, play, wait } from './fixtures';
 
 const routine = [item('ear-to-shoulder', { target: 45 }), hold(10)];
 const CHANGES = ['rest', 'start', 'switch', 'start', 'rest', 'start', 'finish'];

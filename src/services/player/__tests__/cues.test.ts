@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { builtinRoutines, movements, wordsFor } from '../../../catalog';
-import { stepAt } from '../../figure/beats';
+import { stepAt } from '../../../figure/beats';
 import { planCues } from '../cues';
 import { endOf } from '../cues/cue';
 import { gapOf, startOf } from '../progress';

@@ -2,10 +2,10 @@
 import { createTestClock, createTestDevice } from '../../../../dev/testing/device';
 import { defaultPlan, movementById } from '../../../catalog';
 import { createAppStore } from '../../../store';
-import { openPlayer } from '../../../store/thunks/openPlayer';
-import { startSession } from '../../../store/thunks/startSession';
 import { selectSessions } from '../../../store/selectors/sessions';
 import { preferencesChanged } from '../../../store/slices/preferencesSlice';
+import { openPlayer } from '../../../store/thunks/openPlayer';
+import { startSession } from '../../../store/thunks/startSession';
 
 export const item = (movementId, changes = {}) => ({
   ...defaultPlan(movementById(movementId)),

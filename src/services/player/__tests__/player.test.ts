@@ -1,13 +1,13 @@
+import { attachTo, createLateClock, hold, item, play, wait } from './fixtures';
 import { createTestClock, createTestDevice } from '../../../../dev/testing/device';
 import { createAppStore } from '../../../store';
+import { preferencesChanged } from '../../../store/slices/preferencesSlice';
 import { closeIfAbandoned } from '../../../store/thunks/playing';
 import { startSession } from '../../../store/thunks/startSession';
-import { preferencesChanged } from '../../../store/slices/preferencesSlice';
 import { countNow, currentPhase } from '../display';
 import { turnOf } from '../machine';
 import { activeSeconds } from '../progress';
 import { routineSeconds } from '../timeline';
-import { attachTo, createLateClock, hold, item, play, wait } from './fixtures';
 
 const bothSides = item('ear-to-shoulder', { target: 20 });
 const twoReps = item('chin-tuck', { target: 2 });

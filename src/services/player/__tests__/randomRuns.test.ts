@@ -3,14 +3,14 @@ import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import noop from 'lodash-es/noop';
 
+import { attachTo, createLateClock, hold, item } from './fixtures';
 import { createTestDevice } from '../../../../dev/testing/device';
 import { createAppStore } from '../../../store';
 import { selectSessions } from '../../../store/selectors/sessions';
-import { startSession } from '../../../store/thunks/startSession';
 import { checkpointOpened } from '../../../store/slices/checkpointSlice';
 import { preferencesChanged } from '../../../store/slices/preferencesSlice';
+import { startSession } from '../../../store/thunks/startSession';
 import { isRunning } from '../machine';
-import { attachTo, createLateClock, hold, item } from './fixtures';
 
 const anyItem = fc.constantFrom(
   hold(10),

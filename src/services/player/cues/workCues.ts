@@ -3,11 +3,11 @@ import range from 'lodash-es/range';
 import sortBy from 'lodash-es/sortBy';
 import sum from 'lodash-es/sum';
 
-import { wordsFor } from '../../../catalog/movements';
-import { i18n } from '../../../i18n';
-import { cycleSeconds } from '../../figure/beats';
-import type { Turn } from '../timeline';
 import { type Cue, endOf, speakingSeconds } from './cue';
+import { wordsFor } from '../../../catalog/movements';
+import { cycleSeconds } from '../../../figure/beats';
+import { i18n } from '../../../i18n';
+import type { Turn } from '../timeline';
 
 /** The silence on each side of a remark that she could do without: at least, and at best. */
 const QUIET = { least: 1, best: 3 };

@@ -5,12 +5,12 @@ import { addSampleHistory } from '../../../../dev/sampleHistory';
 import { deviceWith, launch, stateIn } from '../../../../dev/testing/launch';
 import { anySession, sessionOn } from '../../../../dev/testing/sessions';
 import { builtinRoutines } from '../../../catalog';
-import { closeSession } from '../../thunks/playing';
-import { startSession } from '../../thunks/startSession';
 import { selectSessions } from '../../selectors/sessions';
 import { checkpointSaved } from '../../slices/checkpointSlice';
 import { routineSaved } from '../../slices/routinesSlice';
 import { sessionDeleted, sessionRated, sessionStored } from '../../slices/sessionsSlice';
+import { closeSession } from '../../thunks/playing';
+import { startSession } from '../../thunks/startSession';
 
 const AT = '2027-01-07T09:00:00.000Z';
 const [routine] = builtinRoutines;

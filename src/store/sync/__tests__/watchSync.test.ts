@@ -1,7 +1,7 @@
+import { createAppStore } from '../..';
 import { createTestDevice } from '../../../../dev/testing/device';
 import { sessionEdit } from '../../../../dev/testing/server/edits';
 import { sessionOn } from '../../../../dev/testing/sessions';
-import { createAppStore } from '../..';
 import { createApi } from '../../../services/sync/api';
 import { ApiFailure } from '../../../services/sync/failure';
 import { keepToken } from '../../../services/sync/token';

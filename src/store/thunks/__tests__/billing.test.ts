@@ -1,5 +1,5 @@
-import { createTestDevice } from '../../../../dev/testing/device';
 import { createAppStore } from '../..';
+import { createTestDevice } from '../../../../dev/testing/device';
 import { purchasePlan, refreshEntitlement, restorePurchases } from '../billing';
 
 const paid = {

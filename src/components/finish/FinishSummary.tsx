@@ -1,0 +1,81 @@
+/** A warm word, and the session in numbers. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useToday } from '../../hooks/device/useClock';
+import { useAppSelector } from '../../hooks/store/useStore';
+import { selectStreak } from '../../store/selectors/sessions';
+import { radii, spacing } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
+import type { Session } from '../../types/records';
+import { Still } from '../figure/Still';
+import { Text, Card, Stage } from '../ui';
+
+const PICTURE = 'side-reach';
+
+export function FinishSummary({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const today = useToday();
+  const streak = useAppSelector((state) => selectStreak(state, today));
+  const { activeSeconds, itemsCompleted } = session;
+  const figures = [
+    activeSeconds < 60
+      ? (['seconds', activeSeconds] as const)
+      : (['minutes', Math.round(activeSeconds / 60)] as const),
+    ['movements', itemsCompleted],
+    ['streak', streak],
+  ] as const;
+  return (
+    <>
+      <View style={styles.top}>
+        <Stage aria-hidden size={Math.round(height / 6)} style={styles.picture}>
+          <Still movementId={PICTURE} />
+        </Stage>
+        <Text role="heading" preset="display" maxScale={1.25} align="center">
+          {t(`player.finish.${session.status}`)}
+        </Text>
+        <Text tone="textSecondary" align="center">
+          {session.routineTitle}
+        </Text>
+      </View>
+      <Card style={styles.figures}>
+        {figures
+          .filter(([, count]) => count > 0)
+          .map(([name, count]) => (
+            <View key={name} accessible style={styles.figure}>
+              <Text
+                preset="display"
+                tone={name === 'streak' ? 'accent' : 'primary'}
+                maxScale={1.25}
+                align="center"
+              >
+                {count}
+              </Text>
+              <Text preset="small" tone="textSecondary" maxScale={1.15} align="center">
+                {t(`player.finish.${name}`, { count })}
+              </Text>
+            </View>
+          ))}
+      </Card>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  top: { alignItems: 'center', paddingTop: spacing.xl },
+  picture: {
+    marginBottom: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primarySoft,
+  },
+  figures: {
+    flexDirection: 'row',
+    gap: 0,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+  figure: { flex: 1 },
+}));

@@ -1,0 +1,170 @@
+/** Draws her hair: what lies behind her face, and what lies over it. */
+import type { Camera } from './camera';
+import type { Hairstyle } from './hairstyles';
+import { circle, disc, strand } from './outlines';
+import { closed, open, type Point } from './path';
+import type { BoneView } from './views';
+import { rotate } from '../body/rotation';
+import { type Bone, pointOn } from '../body/skeleton';
+import { add, clamp, dot, scale, type Vector } from '../body/vector';
+
+const FULL_TURN = 2 * Math.PI;
+const RIM_STEP = Math.PI / 6;
+
+/** A stretch of hairline that can be seen, and where it meets the rim of the ball. */
+interface Run {
+  points: Point[];
+  enters: number;
+  leaves: number;
+}
+
+function onBall(view: BoneView, { x, y, z }: Vector, radius: number): Point {
+  return view.at(x * radius, y * radius, z * radius);
+}
+
+/** Tells whether a place on the ball is on the half that can be seen. */
+function sightOf({ near }: BoneView): (place: Vector) => boolean {
+  const { x, y, z } = near;
+  return (place) => place.x * x + place.y * y + place.z * z > 0;
+}
+
+function onRim({ origin }: BoneView, angle: number, radius: number): Point {
+  return {
+    x: origin.x + Math.cos(angle) * radius,
+    y: origin.y + Math.sin(angle) * radius,
+  };
+}
+
+function rimAngle(view: BoneView, shown: Vector, hidden: Vector): number {
+  const crossing = add(
+    scale(hidden, dot(shown, view.near)),
+    shown,
+    -dot(hidden, view.near)
+  );
+  return Math.atan2(dot(crossing, view.down), dot(crossing, view.right));
+}
+
+function visibleRuns(view: BoneView, { hairline, radius }: Hairstyle): Run[] {
+  const count = hairline.length;
+  const shows = hairline.map(sightOf(view));
+  const runs: Run[] = [];
+  for (let before = 0; before < count; before++) {
+    let index = (before + 1) % count;
+    if (shows[index] && !shows[before]) {
+      const enters = rimAngle(view, hairline[index], hairline[before]);
+      const points: Point[] = [];
+      for (; shows[index]; index = (index + 1) % count) {
+        points.push(onBall(view, hairline[index], radius));
+      }
+      const leaves = rimAngle(
+        view,
+        hairline[(index + count - 1) % count],
+        hairline[index]
+      );
+      runs.push({ points, enters, leaves });
+    }
+  }
+  return runs;
+}
+
+const clockwise = (from: number, to: number): number =>
+  (to - from + FULL_TURN) % FULL_TURN;
+
+/** Follows the hairline while it can be seen, and the rim of the ball while it cannot. */
+function scalp(view: BoneView, style: Hairstyle): string {
+  const { radius, hairline } = style;
+  const runs = visibleRuns(view, style);
+  if (!runs.length) {
+    const opening = hairline.map((point) => onBall(view, point, radius));
+    return (
+      closed(circle(disc(view.origin, radius))) + (view.near.y < 0 ? closed(opening) : '')
+    );
+  }
+  const waiting = new Set(runs);
+  let path = '';
+  for (let run of runs) {
+    const points: Point[] = [];
+    while (waiting.delete(run)) {
+      const { enters, leaves } = run;
+      const first = onRim(view, enters, radius);
+      const last = onRim(view, leaves, radius);
+      points.push(first, first, ...run.points, last, last);
+      run = runs.reduce((a, b) =>
+        clockwise(leaves, a.enters) < clockwise(leaves, b.enters) ? a : b
+      );
+      const arc = clockwise(leaves, run.enters);
+      const steps = Math.ceil(arc / RIM_STEP);
+      for (let step = 0.5; step < steps; step++) {
+        points.push(
+          onRim(view, leaves + (arc * step) / steps, radius / Math.cos(arc / steps / 2))
+        );
+      }
+    }
+    path += points.length ? closed(points) : '';
+  }
+  return path;
+}
+
+/** Each line runs clockwise, or it would cut a hole in the hair that it lies on. */
+function combing(view: BoneView, style: Hairstyle): string {
+  const shows = sightOf(view);
+  let path = '';
+  for (const line of style.combing) {
+    const points = line
+      .filter(shows)
+      .map((point) => onBall(view, point, style.radius - 0.3));
+    if (points.length > 2) {
+      const [a, b, c] = points;
+      const isClockwise = (b.x - a.x) * (c.y - a.y) > (b.y - a.y) * (c.x - a.x);
+      path += open(isClockwise ? points : points.reverse());
+    }
+  }
+  return path;
+}
+
+/** How far out from the tie, to one side and down each part lies, and how thick it is. */
+const PONYTAIL = [
+  { out: 0.9, sway: 0, fall: 0, radius: 1.8 },
+  { out: 1.45, sway: 1.5, fall: 0, radius: 2.2 },
+  { out: 1.9, sway: 8, fall: 7, radius: 3.9 },
+  { out: 1.75, sway: 8, fall: 17, radius: 2.9 },
+  { out: 1.9, sway: 10.5, fall: 27, radius: 0.2 },
+];
+
+/** It hangs straight down until it meets the floor, or lies along her neck if she bows. */
+function ponytail(camera: Camera, skull: Bone, tie: Vector): string {
+  const bowed = clamp(-3 * rotate(skull.turn, 0, 0, 1).y, 0, 0.7);
+  const discs = PONYTAIL.map(({ out, sway, fall: length, radius }) => {
+    const fall = length * (1 - bowed);
+    const up = tie.y * out - length * bowed;
+    const onFloor = Math.max(0, fall + radius - pointOn(skull, 0, up, tie.z * out).y);
+    const { x, y, z } = pointOn(skull, sway, up + onFloor * 0.3, tie.z * out);
+    return camera.project({ x, y: Math.max(radius, y - fall), z }, radius);
+  });
+  return open(strand(discs));
+}
+
+/** `view` is from the centre of her skull. */
+export function hairPaths(
+  camera: Camera,
+  view: BoneView,
+  style: Hairstyle
+): { behind: string; over: string } {
+  // In profile the far side of her hair must not show beyond her nose.
+  const inset = Math.hypot(view.right.z, view.down.z) ** 6;
+  let behind = closed(circle(view.at(0, 0, -inset, style.radius - inset)));
+  let over = scalp(view, style) + combing(view, style);
+  for (const tuft of style.tufts) {
+    const centre = view.at(tuft.x, tuft.y, tuft.z, tuft.radius);
+    const outline = closed(circle(centre, tuft.radius > 4 ? 'fine' : 'rough'));
+    const isBunInView = style.tufts.length === 1 && dot(tuft, view.near) > 3;
+    over += isBunInView ? outline : '';
+    behind += isBunInView ? '' : outline;
+  }
+  if (style.tie && view.near.z < -0.3) {
+    over += ponytail(camera, view.bone, style.tie);
+  } else if (style.tie) {
+    behind += ponytail(camera, view.bone, style.tie);
+  }
+  return { behind, over };
+}

@@ -1,0 +1,141 @@
+/** Hair is a ball round her skull with a window for the face, and whatever is tied to it. */
+import type { CastName } from '../../types/figure';
+import { ball, type Ball } from '../body/bulk';
+import { RADIANS, scale, vector, type Vector } from '../body/vector';
+
+export interface Hairstyle {
+  radius: number;
+  /** Directions from the ball's centre: over her brow to her left, and round the nape. */
+  hairline: Vector[];
+  /** Fine lines that show the way it is combed. */
+  combing: Vector[][];
+  /** A bun or curls, from the ball's centre. */
+  tufts: Ball[];
+  /** Where a ponytail is tied. */
+  tie?: Vector;
+}
+
+/** Degrees round from her nose towards her left, and up from the level. */
+type Bearing = [round: number, up: number];
+
+function direction([round, up]: Bearing): Vector {
+  const level = Math.cos(up * RADIANS);
+  return vector(
+    Math.sin(round * RADIANS) * level,
+    Math.sin(up * RADIANS),
+    Math.cos(round * RADIANS) * level
+  );
+}
+
+const line = (...bearings: Bearing[]): Vector[] => bearings.map(direction);
+const mirror = (points: Vector[]): Vector[] =>
+  points.map(({ x, y, z }) => vector(-x, y, z)).reverse();
+const paired = (...lines: Vector[][]): Vector[][] => [...lines, ...lines.map(mirror)];
+const tuft = (bearing: Bearing, out: number, radius: number): Ball =>
+  ball(scale(direction(bearing), out), radius);
+
+const ROUND_THE_EAR = line(
+  [66, -2],
+  [78, -20],
+  [88, -14],
+  [104, -24],
+  [122, -46],
+  [156, -54]
+);
+
+function hairline(...overTheBrow: Bearing[]): Vector[] {
+  return [...mirror(ROUND_THE_EAR), ...line(...overTheBrow), ...ROUND_THE_EAR];
+}
+
+/** A cloud of curls, gathered high on her head. */
+function puff(): Ball[] {
+  const centre = scale(direction([180, 66]), 11);
+  const curls = line(
+    [0, 90],
+    [50, 35],
+    [120, 25],
+    [180, 35],
+    [240, 25],
+    [310, 35],
+    [90, -12],
+    [180, -15],
+    [270, -12]
+  );
+  return [
+    ball(centre, 5.6),
+    ...curls.map(({ x, y, z }) =>
+      ball(vector(x * 5, centre.y + y * 3.6, centre.z + z * 3.8), 2.9)
+    ),
+  ];
+}
+
+export const HAIRSTYLES: Record<CastName, Hairstyle> = {
+  topknot: {
+    radius: 9.5,
+    hairline: hairline(
+      [-50, 10],
+      [-22, 16],
+      [4, 27],
+      [16, 38],
+      [16, 38],
+      [30, 22],
+      [52, 11]
+    ),
+    combing: [
+      line([10, 48], [-14, 32], [-42, 22], [-70, 14]),
+      line([30, 44], [44, 28], [66, 18]),
+      ...paired(
+        line([84, 8], [108, 22], [134, 48]),
+        line([128, -24], [148, 0], [162, 36])
+      ),
+    ],
+    tufts: [tuft([180, 60], 12, 4.7)],
+  },
+  curls: {
+    radius: 9.4,
+    hairline: hairline([-50, 10], [-36, 26], [-14, 32], [14, 32], [36, 26], [50, 10]),
+    combing: paired(
+      line([24, 42], [32, 54], [50, 64]),
+      line([66, 16], [84, 32], [106, 46])
+    ),
+    tufts: puff(),
+  },
+  silver: {
+    radius: 9.7,
+    hairline: hairline(
+      [-52, 10],
+      [-36, 22],
+      [-24, 38],
+      [-24, 38],
+      [-6, 27],
+      [24, 20],
+      [50, 12]
+    ),
+    combing: [
+      line([-16, 46], [10, 36], [46, 26], [84, 14], [128, 18]),
+      line([-18, 60], [30, 58], [84, 44], [130, 38]),
+      line([-36, 44], [-54, 24], [-88, 14], [-128, 18]),
+      ...paired(line([116, -20], [140, -12], [160, 6])),
+    ],
+    tufts: [tuft([180, 30], 11.2, 4.3)],
+  },
+  ponytail: {
+    radius: 9.4,
+    hairline: hairline(
+      [-52, 9],
+      [-30, 18],
+      [-9, 26],
+      [0, 36],
+      [0, 36],
+      [9, 26],
+      [30, 18],
+      [52, 9]
+    ),
+    combing: paired(
+      line([12, 44], [38, 26], [76, 18], [124, 26]),
+      line([116, -20], [144, -2], [164, 24])
+    ),
+    tufts: [],
+    tie: scale(direction([180, 44]), 9),
+  },
+};

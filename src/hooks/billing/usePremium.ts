@@ -1,0 +1,21 @@
+/** Whether she has premium, and what is locked without it. */
+import { useCallback } from 'react';
+
+import { isPremium } from '../../services/billing/entitlement';
+import { isLocked, type Lockable } from '../../services/billing/locks';
+import { useClockValue } from '../device/useClock';
+import { useAppSelector } from '../store/useStore';
+
+export function usePremium(): boolean {
+  const entitlement = useAppSelector((state) => state.entitlement);
+  return useClockValue((clock) => isPremium(entitlement, clock.now()));
+}
+
+export function useIsLocked(): (thing: Lockable) => boolean {
+  const premium = usePremium();
+  const routines = useAppSelector((state) => state.routines);
+  return useCallback(
+    (thing) => isLocked(thing, { premium, customRoutines: Object.values(routines) }),
+    [premium, routines]
+  );
+}

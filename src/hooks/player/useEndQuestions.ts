@@ -1,0 +1,64 @@
+/** Asks before a session ends early, and says whether it will be kept. */
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlayer, usePlayerValue } from './usePlayer';
+import { activeSeconds, isLongEnoughToSave } from '../../services/player/progress';
+import { roughTime } from '../../services/player/wording';
+import { startSession } from '../../store/thunks/startSession';
+import type { PlayableRoutine } from '../../types/player';
+import { useAppDispatch } from '../store/useStore';
+import { type Question, useConfirm } from '../ui/useConfirm';
+
+/** `instead` is a routine that she tapped Start on while this session was unfinished. */
+export function useEndQuestions(instead?: PlayableRoutine): void {
+  const { t } = useTranslation();
+  const player = usePlayer();
+  const confirm = useConfirm();
+  const dispatch = useAppDispatch();
+  const confirming = usePlayerValue((state) => state.confirming);
+
+  function ask(question: Omit<Question, 'message'>): Promise<boolean> {
+    const { progress } = player.state.get();
+    const kept = isLongEnoughToSave(progress);
+    return confirm({
+      ...question,
+      destructive: !kept,
+      message: kept
+        ? t('player.ending.kept', { time: roughTime(activeSeconds(progress)) })
+        : t('player.ending.discarded'),
+    });
+  }
+
+  const askToEnd = useEffectEvent(async () => {
+    const ended = await ask({
+      title: t('player.ending.title'),
+      confirmLabel: t('player.ending.confirm'),
+      cancelLabel: t('player.ending.cancel'),
+    });
+    player.send(ended ? 'end' : 'keepGoing');
+  });
+
+  const askToReplace = useEffectEvent(async (routine: PlayableRoutine) => {
+    const replaced = await ask({
+      title: t('player.unfinished.question', { title: player.routine().title }),
+      confirmLabel: t('player.unfinished.startNew'),
+      cancelLabel: t('player.unfinished.keep'),
+    });
+    if (replaced) {
+      dispatch(startSession(routine));
+    }
+  });
+
+  useEffect(() => {
+    if (confirming) {
+      void askToEnd();
+    }
+  }, [confirming]);
+
+  useEffect(() => {
+    if (instead) {
+      void askToReplace(instead);
+    }
+  }, [instead]);
+}
