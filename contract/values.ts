@@ -15,6 +15,16 @@ export const AREAS = [
 
 export const LENGTHS = [5, 10, 15] as const;
 
+/** Where she stretches. The last four refine `no_floor`. */
+export const PLACES = [
+  'anywhere',
+  'no_floor',
+  'seated',
+  'standing',
+  'desk',
+  'bed',
+] as const;
+
 export const SIDES = ['both', 'left', 'right'] as const;
 
 export const TARGET_LIMITS = {

@@ -3,7 +3,7 @@ export { movementById, movements, wordsFor } from './movements';
 export { builtinRoutines, findBuiltin, type CatalogRoutine } from './routines';
 export {
   areasOf,
-  defaultPlan,
+  defaultItem,
   itemsPerArea,
   movementOf,
   needsFloor,

@@ -14,10 +14,18 @@ export interface StepMoment {
   round: number;
 }
 
-/** One rep or breath of a cycle, or the time that a hold takes to ease in. */
+/** One rep or breath of a cycle, or one pass through a hold's steps. */
 export function cycleSeconds({ beats }: Pick<Timing, 'beats'>): number {
   return beats.reduce((total, beat) => total + beat, 0);
 }
+
+/** The time before a hold's count starts. */
+export const easeInSeconds = ({ rhythm, beats }: Timing): number =>
+  rhythm === 'hold' ? cycleSeconds({ beats: beats.slice(0, -2) }) : 0;
+
+/** The time after a hold's count ends. */
+export const wayOutSeconds = ({ rhythm, beats }: Timing): number =>
+  rhythm === 'hold' ? beats[beats.length - 1] : 0;
 
 export function stepAt(movement: Timing, seconds: number): StepMoment {
   const { rhythm, beats } = movement;

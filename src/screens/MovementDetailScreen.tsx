@@ -20,7 +20,7 @@ export function MovementDetailScreen({
   const { t } = useTranslation();
   const [side, setSide] = useState<BodySide>('left');
   const movement = movementById(route.params.movementId);
-  const words = wordsFor(movement.id, side);
+  const words = wordsFor(movement.id, { side });
   const { withoutFloor } = movement;
 
   return (

@@ -1,7 +1,9 @@
 /** A movement of the bundled catalog. */
-import type { AREAS, TARGET_LIMITS } from '../../contract/values';
+import type { AREAS, PLACES, TARGET_LIMITS } from '../../contract/values';
+import type { Concern } from './care';
 
 export type Area = (typeof AREAS)[number];
+export type Place = (typeof PLACES)[number];
 export type TargetType = keyof typeof TARGET_LIMITS;
 export type BodySide = 'left' | 'right';
 export type Prop = 'chair' | 'wall';
@@ -29,7 +31,10 @@ export interface MovementFacts {
   turnsToSwitch?: boolean;
   defaultTargetType: TargetType;
   defaultTarget: number;
-  /** A hold goes through its steps once and stays on the last. A cycle repeats them. */
+  /**
+   * A cycle repeats its steps. A hold goes through them once: she eases in, stays on the last
+   * step but one for her target, and the last is the way out.
+   */
   rhythm: 'hold' | 'cycle';
   /**
    * Seconds for each step after the first, which is the starting position. Figure, lit
@@ -38,6 +43,23 @@ export interface MovementFacts {
   beats: number[];
   /** For a floor movement, the id of its counterpart that needs no floor. */
   withoutFloor?: string;
+  /** Where else it can be done. `desk` means shoes, no wall and a chair that may roll. */
+  places: Extract<Place, 'seated' | 'desk' | 'bed'>[];
+  /** With one of these concerns it is never offered. */
+  avoid: Concern[];
+  /** With one of these it is played in its gentler form, with a caution. */
+  adapt: Concern[];
+  /** A support that only the gentler form needs. */
+  gentlerProp?: Prop;
+}
+
+/** One way of doing a movement. All share its beats, so each takes the same time. */
+export interface Variant {
+  /** The left by default. */
+  side?: BodySide;
+  gentler?: boolean;
+  /** Only `desk` and `bed` change the words and the picture. */
+  place?: Place;
 }
 
 /** What is written and spoken. Translations may hold `{{side}}` and `{{other}}`. */
@@ -50,6 +72,8 @@ export interface MovementWords {
   slip: string;
   easier: string;
   caution?: { written: string; spoken: string };
+  /** One for each concern that the movement is adapted for. */
+  cautions?: Partial<Record<Concern, string>>;
   /** The picture, for screen readers. */
   description: string;
 }

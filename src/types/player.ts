@@ -1,5 +1,5 @@
 /** A session while it is being played, and her choices for the Player. */
-import type { DateTime, ItemPlan, LocalDay, Session } from './records';
+import type { DateTime, MovementTarget, LocalDay, Session } from './records';
 
 export type SoundMode = 'voice' | 'chimes' | 'silent';
 
@@ -16,7 +16,7 @@ export interface Preferences {
 export interface PlayableRoutine {
   id: string;
   title: string;
-  items: ItemPlan[];
+  items: MovementTarget[];
 }
 
 /** Where she is in a timeline. Times are in milliseconds. */

@@ -37,14 +37,14 @@ export interface Profile extends Answers, Syncable {
 }
 
 /** A movement with its target: all that is needed to play it. */
-export interface ItemPlan {
+export interface MovementTarget {
   movementId: string;
   targetType: TargetType;
   target: number;
   side: Side;
 }
 
-export interface RoutineItem extends ItemPlan {
+export interface RoutineItem extends MovementTarget {
   id: string;
   routineId: string;
   position: number;

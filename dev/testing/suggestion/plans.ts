@@ -1,7 +1,7 @@
 /** Items from movement ids, and back. */
-import { defaultPlan, movementById } from '../../../src/catalog';
+import { defaultItem, movementById } from '../../../src/catalog';
 
 export const plansOf = (ids: string) =>
-  ids.split(' ').map((id) => defaultPlan(movementById(id)));
+  ids.split(' ').map((id) => defaultItem(movementById(id)));
 
 export const idsOf = (items) => items.map((item) => item.movementId);

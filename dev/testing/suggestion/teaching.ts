@@ -1,9 +1,9 @@
 /** What a teacher would object to in a sequence. */
 import { movementOf } from '../../../src/catalog';
 import { positionsOf } from '../../../src/services/player/timeline';
-import type { ItemPlan } from '../../../src/types/records';
+import type { MovementTarget } from '../../../src/types/records';
 
-export function teachingFaults(items: readonly ItemPlan[]): string[] {
+export function teachingFaults(items: readonly MovementTarget[]): string[] {
   const played = items.map(movementOf);
   const ending = played[played.length - 1];
   const route = positionsOf(items).filter(

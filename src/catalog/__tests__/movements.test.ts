@@ -165,13 +165,16 @@ describe('speaking time', () => {
 
 describe('sides', () => {
   it.each(['left', 'right'] as const)('leaves no placeholder on the %s', (side) => {
-    const texts = movements.flatMap(({ id }) => textsOf(wordsFor(id, side)));
+    const texts = movements.flatMap(({ id }) => textsOf(wordsFor(id, { side })));
     expect(texts.filter((text) => /[{}]|bodySide/.test(text))).toEqual([]);
   });
 
   it('changes the steps and picture of sided movements, and nothing in the rest', () => {
     const changing = (pick: (words: MovementWords) => string) =>
-      idsWhere(({ id }) => pick(wordsFor(id, 'left')) !== pick(wordsFor(id, 'right')));
+      idsWhere(
+        ({ id }) =>
+          pick(wordsFor(id, { side: 'left' })) !== pick(wordsFor(id, { side: 'right' }))
+      );
     const sidedIds = idsWhere(({ sided }) => sided);
     expect(changing(({ steps }) => steps.join())).toEqual(sidedIds);
     expect(changing(({ description }) => description)).toEqual(sidedIds);
@@ -188,7 +191,7 @@ describe('sides', () => {
   });
 
   it('names the side being stretched, and leans away from it', () => {
-    const { feel, steps } = wordsFor('side-reach', 'right');
+    const { feel, steps } = wordsFor('side-reach', { side: 'right' });
     expect(feel).toBe('Feel it along your right ribs.');
     expect(steps).toContain('Lean over to the left in one long curve.');
   });

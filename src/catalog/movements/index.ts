@@ -3,18 +3,18 @@ import { movementFacts } from './facts';
 import { i18n } from '../../i18n';
 import { movementWords } from '../../i18n/en/movements';
 import type {
-  BodySide,
   Movement,
   MovementFacts,
   MovementWords,
+  Variant,
 } from '../../types/movement';
 
 i18n.addResourceBundle('en', 'movements', movementWords);
 
 const OFF_THE_FLOOR: MovementFacts['position'][] = ['either', 'standing', 'chair'];
 
-/** A movement's words for the side being played. */
-export function wordsFor(id: string, side: BodySide = 'left'): MovementWords {
+/** A movement's words for the variant being played. */
+export function wordsFor(id: string, { side = 'left' }: Variant = {}): MovementWords {
   return i18n.t(id, {
     ns: 'movements',
     returnObjects: true,

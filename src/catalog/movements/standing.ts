@@ -12,6 +12,9 @@ export const standing: MovementFacts[] = [
     defaultTarget: 30,
     rhythm: 'cycle',
     beats: [7.5, 7.5],
+    places: [],
+    avoid: ['shoulders'],
+    adapt: ['balance'],
   },
   {
     id: 'standing-twist',
@@ -23,6 +26,9 @@ export const standing: MovementFacts[] = [
     defaultTarget: 30,
     rhythm: 'cycle',
     beats: [3, 3, 1.5],
+    places: [],
+    avoid: ['bones', 'hip_replacement', 'dizziness'],
+    adapt: ['pregnant', 'pelvic_pain', 'knees', 'balance'],
   },
   {
     id: 'standing-back-arch',
@@ -34,6 +40,17 @@ export const standing: MovementFacts[] = [
     defaultTarget: 6,
     rhythm: 'cycle',
     beats: [3.5, 2.5],
+    places: ['desk'],
+    avoid: ['dizziness'],
+    adapt: [
+      'pregnant',
+      'recent_birth',
+      'bones',
+      'hip_replacement',
+      'wrists',
+      'shoulders',
+      'balance',
+    ],
   },
   {
     id: 'hip-circles',
@@ -45,6 +62,9 @@ export const standing: MovementFacts[] = [
     defaultTarget: 30,
     rhythm: 'cycle',
     beats: [5, 5],
+    places: [],
+    avoid: [],
+    adapt: ['pelvic_pain', 'hip_replacement', 'balance', 'dizziness'],
   },
   {
     id: 'hip-hinge',
@@ -56,5 +76,8 @@ export const standing: MovementFacts[] = [
     defaultTarget: 8,
     rhythm: 'cycle',
     beats: [3.5, 2.5],
+    places: [],
+    avoid: ['dizziness'],
+    adapt: ['pregnant', 'pelvic_pain', 'bones', 'hip_replacement', 'balance'],
   },
 ];

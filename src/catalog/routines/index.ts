@@ -1,10 +1,10 @@
 /** The built-in routines: their sheets, written out in full and joined with their words. */
 import { FOCUSES } from '../../../contract/values';
 import { i18n } from '../../i18n';
-import type { BuiltinRoutine, Focus, ItemPlan, Minutes } from '../../types/records';
+import type { BuiltinRoutine, Focus, MovementTarget, Minutes } from '../../types/records';
 import { movementById } from '../movements';
 import { easeStiffness } from './easeStiffness';
-import { areasOf, defaultPlan, itemsPerArea, needsFloor, numberedItems } from './items';
+import { areasOf, defaultItem, itemsPerArea, needsFloor, numberedItems } from './items';
 import { moveFreely } from './moveFreely';
 import { posture } from './posture';
 import type { RoutineSheet } from './sheet';
@@ -25,9 +25,9 @@ const SHEETS: Record<Focus, RoutineSheet[]> = {
   unwind,
 };
 
-function readItem(word: string): ItemPlan {
+function readItem(word: string): MovementTarget {
   const [movementId, target] = word.split(':');
-  const plan = defaultPlan(movementById(movementId));
+  const plan = defaultItem(movementById(movementId));
   return target ? { ...plan, target: Number(target) } : plan;
 }
 

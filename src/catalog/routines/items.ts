@@ -1,12 +1,13 @@
 /** Turns movements into a routine's items, and reads its stored fields back from them. */
 import { AREAS } from '../../../contract/values';
 import type { Area, Movement } from '../../types/movement';
-import type { ItemPlan, RoutineItem } from '../../types/records';
+import type { MovementTarget, RoutineItem } from '../../types/records';
 import { movementById } from '../movements';
 
-export const movementOf = (item: ItemPlan): Movement => movementById(item.movementId);
+export const movementOf = (item: MovementTarget): Movement =>
+  movementById(item.movementId);
 
-export const defaultPlan = (movement: Movement): ItemPlan => ({
+export const defaultItem = (movement: Movement): MovementTarget => ({
   movementId: movement.id,
   targetType: movement.defaultTargetType,
   target: movement.defaultTarget,
@@ -14,7 +15,10 @@ export const defaultPlan = (movement: Movement): ItemPlan => ({
 });
 
 /** Numbers the items of a routine whose id ends in 00, so that their ids are fixed too. */
-export const numberedItems = (routineId: string, plans: ItemPlan[]): RoutineItem[] =>
+export const numberedItems = (
+  routineId: string,
+  plans: MovementTarget[]
+): RoutineItem[] =>
   plans.map((plan, position) => ({
     ...plan,
     id: routineId.slice(0, -2) + String(position + 1).padStart(2, '0'),
@@ -22,14 +26,14 @@ export const numberedItems = (routineId: string, plans: ItemPlan[]): RoutineItem
     position,
   }));
 
-export const needsFloor = (items: readonly ItemPlan[]): boolean =>
+export const needsFloor = (items: readonly MovementTarget[]): boolean =>
   items.some((item) => movementOf(item).needsFloor);
 
 /** It takes two items to really work an area, or one in a routine of about 5 minutes. */
 export const itemsPerArea = (minutes: number): number => (minutes < 7.5 ? 1 : 2);
 
 /** The areas that at least so many of the items work, head to toe. */
-export function areasOf(items: readonly ItemPlan[], leastItems = 1): Area[] {
+export function areasOf(items: readonly MovementTarget[], leastItems = 1): Area[] {
   const worked = items.map((item) => movementOf(item).areas);
   return AREAS.filter(
     (area) => worked.filter((areas) => areas.includes(area)).length >= leastItems

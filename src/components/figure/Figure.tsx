@@ -32,7 +32,7 @@ export function Figure({
   const { id } = movement;
   const reducedMotion = useSignal(useDevice().reducedMotion);
   const { scene, isLoading } = useScene(id);
-  const description = useMemo(() => wordsFor(id, side).description, [id, side]);
+  const description = useMemo(() => wordsFor(id, { side }).description, [id, side]);
   return (
     <View accessible role="img" aria-label={description} style={style}>
       {scene && !reducedMotion ? (

@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import type { ItemChange } from '../../services/routine/targets';
 import { spacing } from '../../theme';
 import { useTextScale } from '../../theme/useTheme';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 import { Still } from '../figure/Still';
 import { Card, Row, RowText, Stage, Touchable } from '../ui';
 
@@ -17,7 +17,7 @@ const ROOMY_WIDTH = 385;
 const LARGE_PICTURE = 84;
 
 interface Props {
-  item: ItemPlan;
+  item: MovementTarget;
   onChange: (change: ItemChange) => void;
   detail?: string;
   /** Beside the name. */

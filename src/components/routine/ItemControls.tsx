@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { SIDES, TARGET_LIMITS } from '../../../contract/values';
 import { movementOf } from '../../catalog';
 import type { ItemChange } from '../../services/routine/targets';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 import { Text, Row, Stepper, Touchable } from '../ui';
 
 interface Props {
-  item: ItemPlan;
+  item: MovementTarget;
   onChange: (change: ItemChange) => void;
 }
 

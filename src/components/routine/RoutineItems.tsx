@@ -7,7 +7,7 @@ import { movementById, movementOf } from '../../catalog';
 import { useAppDispatch } from '../../hooks/store/useStore';
 import { changeItem, swapItem } from '../../store/thunks/adjustments';
 import { spacing } from '../../theme';
-import type { ItemPlan, Routine } from '../../types/records';
+import type { MovementTarget, Routine } from '../../types/records';
 import { IconButton } from '../ui';
 import { ItemCard } from './ItemCard';
 import { type NoFloorChange, NoFloorOffer } from './NoFloorOffer';
@@ -19,7 +19,7 @@ export function RoutineItems({ routine }: { routine: Routine }): ReactElement {
   const [swapping, setSwapping] = useState<number | null>(null);
   const [noFloor, setNoFloor] = useState<NoFloorChange | null>(null);
 
-  const insteadOf = ({ movementId }: ItemPlan): string | undefined => {
+  const insteadOf = ({ movementId }: MovementTarget): string | undefined => {
     const from = noFloor?.replacements.find(({ to }) => to === movementId)?.from;
     return from && !routine.needsFloor
       ? t('routine.noFloor.instead', { name: movementById(from).name })

@@ -9,14 +9,14 @@ import { swapsFor } from '../../services/routine/substitution';
 import { selectLimits } from '../../store/selectors/routines';
 import { leaveOut } from '../../store/thunks/suggestion';
 import type { Movement } from '../../types/movement';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 import { Still } from '../figure/Still';
 import { Text, Card, ActionRow, PictureRow, Sheet } from '../ui';
 
 const MOST_OFFERED = 4;
 
 interface Props {
-  items: readonly ItemPlan[];
+  items: readonly MovementTarget[];
   index: number;
   /** In a routine that she built, leaving a movement out of suggestions changes nothing. */
   herOwn?: boolean;

@@ -23,5 +23,8 @@ export const usePlayerValue = <Value>(read: (state: PlayerState) => Value): Valu
 
 export function useTurnWords(): MovementWords {
   const { movement, side } = usePlayerValue(turnOf);
-  return useMemo(() => wordsFor(movement.id, side ?? undefined), [movement, side]);
+  return useMemo(
+    () => wordsFor(movement.id, { side: side ?? undefined }),
+    [movement, side]
+  );
 }

@@ -66,7 +66,7 @@ it('words everything for the side she picks', async () => {
   expect(screen.getByText('Put your left hand on your hip.')).toBeOnTheScreen();
   expect(screen.getByText('Feel it along your right ribs.')).toBeOnTheScreen();
   expect(
-    screen.getByLabelText(wordsFor('side-reach', 'right').description)
+    screen.getByLabelText(wordsFor('side-reach', { side: 'right' }).description)
   ).toBeOnTheScreen();
   expect(screen.queryByText(/Take care|Strength|Without the floor/)).toBeNull();
 });

@@ -3,7 +3,7 @@ import { v4 as uuid } from 'uuid';
 
 import { visibleLength } from '../../../contract/text';
 import { MAX_TITLE_LENGTH } from '../../../contract/values';
-import { defaultPlan } from '../../catalog';
+import { defaultItem } from '../../catalog';
 import { i18n } from '../../i18n';
 import type { Movement } from '../../types/movement';
 import type { Routine, RoutineItem } from '../../types/records';
@@ -20,7 +20,7 @@ export const newItem = (
   { id, items }: Pick<Draft, 'id' | 'items'>,
   movement: Movement
 ): RoutineItem => ({
-  ...defaultPlan(movement),
+  ...defaultItem(movement),
   id: uuid(),
   routineId: id,
   position: items.length,

@@ -3,10 +3,15 @@ import { startOf } from './progress';
 import { timelineOf } from './timeline';
 import type { Clock } from '../../types/device';
 import type { Checkpoint, PlayableRoutine } from '../../types/player';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 import { timestamp } from '../time/clock';
 
-const planOf = ({ movementId, targetType, target, side }: ItemPlan): ItemPlan => ({
+const planOf = ({
+  movementId,
+  targetType,
+  target,
+  side,
+}: MovementTarget): MovementTarget => ({
   movementId,
   targetType,
   target,

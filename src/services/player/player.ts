@@ -16,7 +16,7 @@ import { timelineOf } from './timeline';
 import { FRAMES_A_SECOND } from '../../figure/beats';
 import type { Device, Signal, Unsubscribe } from '../../types/device';
 import type { Checkpoint, Outcome, PlayableRoutine } from '../../types/player';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 import { createSignal } from '../signal';
 import { timestamp } from '../time/clock';
 
@@ -41,7 +41,7 @@ export interface Player {
   seconds: Signal<number>;
   send(command: Command): void;
   /** Puts another item in the current one's place, for this session only. */
-  swap(item: ItemPlan): void;
+  swap(item: MovementTarget): void;
   /** Time passes from now until the returned function is called. */
   attach(): Unsubscribe;
 }

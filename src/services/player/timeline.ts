@@ -4,7 +4,7 @@ import { REST_SECONDS } from './rests';
 import { movementById } from '../../catalog/movements';
 import { cycleSeconds } from '../../figure/beats';
 import type { BodySide, Movement, Position } from '../../types/movement';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 
 const READY_SECONDS = 10;
 const FLOOR_CHANGE_SECONDS = 15;
@@ -16,7 +16,7 @@ const TURNING_SWITCH_SECONDS = 10;
 /** One side of one item, with the gap that leads up to it. */
 export interface Turn {
   itemIndex: number;
-  item: ItemPlan;
+  item: MovementTarget;
   movement: Movement;
   position: Position;
   /** Null for a movement that has no sides. */
@@ -30,7 +30,9 @@ export interface Turn {
  * The position that each item is done in. `either` keeps the one she is in. With none to
  * keep (first, or just up from the floor) it takes a chair only if one comes next.
  */
-export function positionsOf(items: readonly Pick<ItemPlan, 'movementId'>[]): Position[] {
+export function positionsOf(
+  items: readonly Pick<MovementTarget, 'movementId'>[]
+): Position[] {
   const given = items.map(({ movementId }) => movementById(movementId).position);
   let current: Position | undefined;
   return given.map((position, index) => {
@@ -54,7 +56,7 @@ export const usesChair = ({
 }: Pick<Turn, 'position' | 'movement'>): boolean =>
   position === 'chair' || movement.prop === 'chair';
 
-function sidesOf(item: ItemPlan, movement: Movement): (BodySide | null)[] {
+function sidesOf(item: MovementTarget, movement: Movement): (BodySide | null)[] {
   if (!movement.sided) {
     return [null];
   }
@@ -62,7 +64,7 @@ function sidesOf(item: ItemPlan, movement: Movement): (BodySide | null)[] {
 }
 
 export function timelineOf(
-  items: readonly ItemPlan[],
+  items: readonly MovementTarget[],
   restSeconds: number = REST_SECONDS.default
 ): Turn[] {
   const positions = positionsOf(items);
@@ -102,6 +104,6 @@ export const itemCount = (timeline: readonly Turn[]): number =>
 
 /** A routine's length, wherever one is shown or compared. */
 export const routineSeconds = (
-  items: readonly ItemPlan[],
+  items: readonly MovementTarget[],
   restSeconds?: number
 ): number => secondsOf(timelineOf(items, restSeconds));

@@ -11,20 +11,22 @@ import {
   needsFloor,
 } from '../../catalog';
 import type { Area, Movement, Prop } from '../../types/movement';
-import type { ItemPlan, Routine, RoutineItem } from '../../types/records';
+import type { MovementTarget, Routine, RoutineItem } from '../../types/records';
 import { routineSeconds } from '../player/timeline';
 
 const PROPS: Prop[] = ['chair', 'wall'];
 
-export const propsOf = (items: readonly ItemPlan[]): Prop[] =>
+export const propsOf = (items: readonly MovementTarget[]): Prop[] =>
   PROPS.filter((prop) => items.some((item) => movementOf(item).prop === prop));
 
 export const wholeMinutes = (seconds: number): number =>
   Math.max(1, Math.round(seconds / 60));
 
 /** The length that she is shown. */
-export const minutesOf = (items: readonly ItemPlan[], restSeconds?: number): number =>
-  wholeMinutes(routineSeconds(items, restSeconds));
+export const minutesOf = (
+  items: readonly MovementTarget[],
+  restSeconds?: number
+): number => wholeMinutes(routineSeconds(items, restSeconds));
 
 /** The pictures that are good enough to have been chosen for a built-in routine. */
 const HANDSOME = new Set(builtinRoutines.map(({ cover }) => cover));
@@ -43,7 +45,7 @@ interface CoverWishes {
 
 /** The ids of these items' movements, by how well their pictures stand for them all. */
 export function coverChoices(
-  items: readonly ItemPlan[],
+  items: readonly MovementTarget[],
   { chosen, areas = [] }: CoverWishes
 ): string[] {
   const shown = uniq(items.map(movementOf));
@@ -58,7 +60,7 @@ export function coverChoices(
 
 /** The id of the movement whose picture stands for a routine. */
 export const coverOf = (
-  routine: { id: string; items: readonly ItemPlan[] },
+  routine: { id: string; items: readonly MovementTarget[] },
   wishes: CoverWishes = { chosen: findBuiltin(routine.id)?.cover }
 ): string => coverChoices(routine.items, wishes)[0];
 

@@ -3,7 +3,7 @@ import sortBy from 'lodash-es/sortBy';
 
 import { movementOf } from '../../catalog';
 import type { Movement, Position } from '../../types/movement';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 import { positionsOf } from '../player/timeline';
 
 export const UPRIGHT: Position[] = ['standing', 'chair'];
@@ -27,26 +27,29 @@ export function positionsFitting(
   return index === 0 || isUp ? [...around, 'either'] : around;
 }
 
-export const isAmongFloorItems = (items: readonly ItemPlan[], index: number): boolean =>
+export const isAmongFloorItems = (
+  items: readonly MovementTarget[],
+  index: number
+): boolean =>
   [items[index - 1], items[index + 1]].every(
     (neighbour) => neighbour && movementOf(neighbour).needsFloor
   );
 
 /** Whether she never has to come back to a position that she has left. */
-export const isGrouped = (items: readonly ItemPlan[]): boolean =>
+export const isGrouped = (items: readonly MovementTarget[]): boolean =>
   positionsOf(items).every(
     (position, index, all) =>
       position === all[index - 1] || all.indexOf(position) === index
   );
 
 /** Whether she stays on the floor, once she has gone down to it. */
-export const staysDown = (items: readonly ItemPlan[]): boolean =>
+export const staysDown = (items: readonly MovementTarget[]): boolean =>
   items
     .map((item) => movementOf(item).needsFloor)
     .every((isDown, index, all) => isDown || !all[index - 1]);
 
 /** Gathers the items of each position. The opening and the ending stay where they are. */
-export function regrouped<Item extends ItemPlan>(items: readonly Item[]): Item[] {
+export function regrouped<Item extends MovementTarget>(items: readonly Item[]): Item[] {
   const positions = positionsOf(items);
   const route = [positions[0], ...UPRIGHT, ...DOWNWARDS];
   return sortBy(items, (item) => {

@@ -8,7 +8,7 @@ import { isAmongFloorItems, positionsFitting, regrouped } from './positions';
 import { swappedItem } from './targets';
 import { movementById, movementOf } from '../../catalog';
 import type { Area, Movement } from '../../types/movement';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 import { positionsOf } from '../player/timeline';
 
 interface Substitute {
@@ -52,13 +52,13 @@ export const relaxationOf = ({ likeKind, fitsPosition }: Substitute): number =>
 const isCalm = ({ kind }: Movement): boolean =>
   kind === 'stretch' || kind === 'breathing';
 
-const endsCalmlyAt = (items: readonly ItemPlan[], index: number): boolean =>
+const endsCalmlyAt = (items: readonly MovementTarget[], index: number): boolean =>
   index === items.length - 1 && isCalm(movementOf(items[index]));
 
 /** Those movements of a pool that could take an item's place. */
 export function substitutesAmong(
   pool: readonly Movement[],
-  items: readonly ItemPlan[],
+  items: readonly MovementTarget[],
   index: number
 ): Substitute[] {
   const present = items.map(movementOf);
@@ -85,7 +85,7 @@ export function substitutesAmong(
 
 /** Everything within her limits that could take an item's place, best first. */
 export function substitutesFor(
-  items: readonly ItemPlan[],
+  items: readonly MovementTarget[],
   index: number,
   limits: Limits
 ): Substitute[] {
@@ -96,7 +96,7 @@ export function substitutesFor(
 
 /** What she is offered for an item, best first. Another position is the last resort. */
 export function swapsFor(
-  items: readonly ItemPlan[],
+  items: readonly MovementTarget[],
   index: number,
   limits: Limits
 ): Movement[] {
@@ -106,7 +106,7 @@ export function swapsFor(
 }
 
 /** Replaces each unwanted item, first to last, and drops those for which nothing is chosen. */
-export function replaceItems<Item extends ItemPlan>(
+export function replaceItems<Item extends MovementTarget>(
   original: readonly Item[],
   isUnwanted: (movement: Movement) => boolean,
   choose: (items: readonly Item[], index: number) => Movement | undefined
@@ -124,7 +124,7 @@ export function replaceItems<Item extends ItemPlan>(
 }
 
 /** The same routine standing or on a chair, with what changed. */
-export function noFloorVersion<Item extends ItemPlan>(
+export function noFloorVersion<Item extends MovementTarget>(
   original: readonly Item[],
   leftOut: readonly string[]
 ): Revision<Item> {

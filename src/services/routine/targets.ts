@@ -2,14 +2,14 @@
 import clamp from 'lodash-es/clamp';
 
 import { TARGET_LIMITS } from '../../../contract/values';
-import { defaultPlan, movementOf } from '../../catalog';
+import { defaultItem, movementOf } from '../../catalog';
 import type { Movement } from '../../types/movement';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 
-export type ItemChange = Partial<Pick<ItemPlan, 'target' | 'side'>>;
+export type ItemChange = Partial<Pick<MovementTarget, 'target' | 'side'>>;
 
 /** The target lands on a step within its limits. Only a sided movement has one side. */
-export function changedItem<Item extends ItemPlan>(
+export function changedItem<Item extends MovementTarget>(
   item: Item,
   { target = item.target, side = item.side }: ItemChange
 ): Item {
@@ -22,7 +22,7 @@ export function changedItem<Item extends ItemPlan>(
 }
 
 /** The new movement brings its own target. If she was sparing one side, she still is. */
-export const swappedItem = <Item extends ItemPlan>(
+export const swappedItem = <Item extends MovementTarget>(
   item: Item,
   movement: Movement
-): Item => changedItem({ ...item, ...defaultPlan(movement) }, { side: item.side });
+): Item => changedItem({ ...item, ...defaultItem(movement) }, { side: item.side });

@@ -9,9 +9,9 @@ import { secondsToFill, SLACK_SECONDS } from './length';
 import { luckOf } from './luck';
 import type { Wishes } from './types';
 import { MAX_ROUTINE_ITEMS } from '../../../contract/values';
-import { defaultPlan, itemsPerArea } from '../../catalog';
+import { defaultItem, itemsPerArea } from '../../catalog';
 import type { Area, Movement, MovementKind } from '../../types/movement';
-import type { Focus, ItemPlan } from '../../types/records';
+import type { Focus, MovementTarget } from '../../types/records';
 import { allowedMovements } from '../routine/limits';
 
 /** The blend that each focus aims for. A kind that is not named is a last resort. */
@@ -79,7 +79,7 @@ function suppliesFor(suitable: Movement[], frame: Frame, areas: Area[]): Movemen
 }
 
 /** Empty only when she has left out every movement that she could do. */
-export function compose(wishes: Wishes, turn: number): ItemPlan[] {
+export function compose(wishes: Wishes, turn: number): MovementTarget[] {
   const suitable = suitableMovements(wishes);
   if (suitable.length === 0) {
     return [];
@@ -91,7 +91,7 @@ export function compose(wishes: Wishes, turn: number): ItemPlan[] {
     // Floor items last, as they will be played, since getting down takes time too.
     const [down, up] = partition(middle, ({ needsFloor }) => needsFloor);
     const chosen = [frame.opening, ...up, ...down, frame.ending];
-    const items = chosen.map(defaultPlan);
+    const items = chosen.map(defaultItem);
     const missed = areasMissed(
       items,
       wishes.areas,
@@ -109,5 +109,5 @@ export function compose(wishes: Wishes, turn: number): ItemPlan[] {
     }
     middle.push(...supply.splice(supply.indexOf(next), 1));
   }
-  return inTeachingOrder(frame, middle).map(defaultPlan);
+  return inTeachingOrder(frame, middle).map(defaultItem);
 }

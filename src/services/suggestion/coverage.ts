@@ -2,7 +2,7 @@
 import { AREAS } from '../../../contract/values';
 import { areasOf } from '../../catalog';
 import type { Area, Movement } from '../../types/movement';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 import { timelineOf } from '../player/timeline';
 
 export const worksAny = (movement: Movement, areas: readonly Area[]): boolean =>
@@ -10,7 +10,7 @@ export const worksAny = (movement: Movement, areas: readonly Area[]): boolean =>
 
 /** The seconds that she spends moving: in all, and on these areas. */
 export function movingTime(
-  items: readonly ItemPlan[],
+  items: readonly MovementTarget[],
   areas: readonly Area[]
 ): { total: number; onAreas: number } {
   const time = { total: 0, onAreas: 0 };
@@ -22,14 +22,17 @@ export function movingTime(
 }
 
 /** The part of its moving time that goes to these areas, from 0 to 1. */
-export function shareOn(items: readonly ItemPlan[], areas: readonly Area[]): number {
+export function shareOn(
+  items: readonly MovementTarget[],
+  areas: readonly Area[]
+): number {
   const { total, onAreas } = movingTime(items, areas);
   return onAreas / total;
 }
 
 /** Those of these areas that fewer than so many items work. */
 export function areasMissed(
-  items: readonly ItemPlan[],
+  items: readonly MovementTarget[],
   areas: readonly Area[],
   leastItems = 1
 ): Area[] {

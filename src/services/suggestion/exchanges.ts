@@ -3,9 +3,9 @@ import memoize from 'lodash-es/memoize';
 
 import { areasMissed, movingTime, worksAny } from './coverage';
 import type { Wishes } from './types';
-import { defaultPlan, itemsPerArea, movementOf } from '../../catalog';
+import { defaultItem, itemsPerArea, movementOf } from '../../catalog';
 import type { Area, Movement } from '../../types/movement';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 import { positionsOf } from '../player/timeline';
 import { propsOf } from '../routine/facts';
 import { allowedMovements } from '../routine/limits';
@@ -31,12 +31,12 @@ export interface Exchange {
 }
 
 const usualSeconds = memoize(
-  (movement: Movement): number => movingTime([defaultPlan(movement)], []).total
+  (movement: Movement): number => movingTime([defaultItem(movement)], []).total
 );
 
 /** Never the first or the last item, never a new prop, and only the kind is relaxed. */
 export function possibleExchanges(
-  items: readonly ItemPlan[],
+  items: readonly MovementTarget[],
   wishes: Wishes
 ): Exchange[] {
   const props = propsOf(items);
@@ -80,7 +80,7 @@ export function possibleExchanges(
 
 /** A sound exchange keeps the routine's flow, its length and its care for her areas. */
 export function soundnessCheck(
-  items: readonly ItemPlan[],
+  items: readonly MovementTarget[],
   plannedSeconds: number,
   { areas, preferredMinutes }: Wishes
 ): (exchange: Exchange) => boolean {

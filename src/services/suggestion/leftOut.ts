@@ -4,7 +4,7 @@ import minBy from 'lodash-es/minBy';
 import { areasMissed, worksAny } from './coverage';
 import { AREAS } from '../../../contract/values';
 import type { Area } from '../../types/movement';
-import type { ItemPlan, Profile } from '../../types/records';
+import type { MovementTarget, Profile } from '../../types/records';
 import { allowedMovements, type Limits } from '../routine/limits';
 import { relaxationOf, replaceItems, substitutesFor } from '../routine/substitution';
 
@@ -19,7 +19,7 @@ export function areasEmptied(wishes: Choices): Area[] {
   );
 }
 
-export function withoutLeftOut<Item extends ItemPlan>(
+export function withoutLeftOut<Item extends MovementTarget>(
   original: readonly Item[],
   wishes: Choices
 ): Item[] {

@@ -6,7 +6,7 @@ import type { Wishes } from './types';
 import { TARGET_LIMITS } from '../../../contract/values';
 import { movementOf } from '../../catalog';
 import type { Movement } from '../../types/movement';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 import { routineSeconds } from '../player/timeline';
 
 const WINDOW_SECONDS = 5 * 60;
@@ -14,11 +14,13 @@ const WINDOW_SECONDS = 5 * 60;
 export const SLACK_SECONDS = 25;
 
 /** Negative when the routine is longer than she asked for. */
-export const secondsToFill = (items: readonly ItemPlan[], wishes: Wishes): number =>
+export const secondsToFill = (items: readonly MovementTarget[], wishes: Wishes): number =>
   wishes.preferredMinutes * 60 - routineSeconds(items, wishes.restSeconds);
 
-export const isNearHerLength = (items: readonly ItemPlan[], wishes: Wishes): boolean =>
-  Math.abs(secondsToFill(items, wishes)) <= WINDOW_SECONDS;
+export const isNearHerLength = (
+  items: readonly MovementTarget[],
+  wishes: Wishes
+): boolean => Math.abs(secondsToFill(items, wishes)) <= WINDOW_SECONDS;
 
 /** The targets that the app may set unasked. She can go further herself. */
 export function doseOf(movement: Movement): { min: number; max: number } {
@@ -36,17 +38,20 @@ export function doseOf(movement: Movement): { min: number; max: number } {
   return isRestful ? { min: 30, max: 60 } : { min: 15, max: 30 };
 }
 
-export function fitLength(original: readonly ItemPlan[], wishes: Wishes): ItemPlan[] {
+export function fitLength(
+  original: readonly MovementTarget[],
+  wishes: Wishes
+): MovementTarget[] {
   const items = [...original];
   const direction = Math.sign(secondsToFill(items, wishes));
-  const nextTarget = (item: ItemPlan): number =>
+  const nextTarget = (item: MovementTarget): number =>
     item.target + direction * TARGET_LIMITS[item.targetType].step;
-  const hasRoom = (item: ItemPlan): boolean => {
+  const hasRoom = (item: MovementTarget): boolean => {
     const { min, max } = doseOf(movementOf(item));
     return nextTarget(item) >= min && nextTarget(item) <= max;
   };
   // Time is given to her areas first and taken from them last, and otherwise spread evenly.
-  const reluctanceOf = (item: ItemPlan): number => {
+  const reluctanceOf = (item: MovementTarget): number => {
     const movement = movementOf(item);
     const favour = worksAny(movement, wishes.areas) ? 1 : 0;
     return direction * (nextTarget(item) / movement.defaultTarget - favour);

@@ -18,7 +18,7 @@ import {
   type CatalogRoutine,
 } from '../../catalog';
 import { i18n } from '../../i18n';
-import type { Answers, ItemPlan, LocalDay } from '../../types/records';
+import type { Answers, MovementTarget, LocalDay } from '../../types/records';
 import { REST_SECONDS } from '../player/rests';
 import { coverChoices } from '../routine/facts';
 import { isGrouped, staysDown } from '../routine/positions';
@@ -42,7 +42,7 @@ interface SuggestionRequest {
 
 interface Draft {
   title: string;
-  items: ItemPlan[];
+  items: MovementTarget[];
   source?: CatalogRoutine;
 }
 

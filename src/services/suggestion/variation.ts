@@ -6,20 +6,20 @@ import { movingTime, shareOn } from './coverage';
 import { possibleExchanges, SHARE_AIM, soundnessCheck, type Exchange } from './exchanges';
 import { inTurn, luckOf } from './luck';
 import type { Wishes } from './types';
-import { defaultPlan } from '../../catalog';
+import { defaultItem } from '../../catalog';
 import type { Movement } from '../../types/movement';
-import type { ItemPlan } from '../../types/records';
+import type { MovementTarget } from '../../types/records';
 
 const guestsOf = (exchanges: Exchange[]): Movement[] =>
   uniq(exchanges.map(({ incoming }) => incoming));
 
 /** Null when nothing can be exchanged. The `cover` movement is the last to give way. */
 export function vary(
-  original: readonly ItemPlan[],
+  original: readonly MovementTarget[],
   wishes: Wishes,
   turn: number,
   cover: string
-): ItemPlan[] | null {
+): MovementTarget[] | null {
   const items = [...original];
   const plannedSeconds = movingTime(original, wishes.areas).total;
   const sound = (exchanges: Exchange[]): Exchange[] =>
@@ -63,7 +63,7 @@ export function vary(
     if (!next) {
       break;
     }
-    items[next.index] = defaultPlan(next.incoming);
+    items[next.index] = defaultItem(next.incoming);
     open = open.filter(
       ({ index, incoming }) => index !== next.index && incoming !== next.incoming
     );

@@ -3,7 +3,7 @@ import { AREAS, FOCUSES, LENGTHS, SIDES, TARGET_LIMITS } from '../../../contract
 import type { Entitlement } from '../../types/billing';
 import type { Checkpoint, PlayableRoutine } from '../../types/player';
 import type { PostureCheckin } from '../../types/posture';
-import type { CustomRoutine, ItemPlan, Profile } from '../../types/records';
+import type { CustomRoutine, MovementTarget, Profile } from '../../types/records';
 import { rootReducer } from '../rootReducer';
 import type { KeptSuggestion } from '../slices/suggestionSlice';
 import type { RootState } from '../types';
@@ -33,7 +33,7 @@ const syncable = {
 const areAreas = listOf(oneOf(AREAS));
 
 const areItems = listOf(
-  withFields<ItemPlan>({
+  withFields<MovementTarget>({
     movementId: isText,
     targetType: oneOf(Object.keys(TARGET_LIMITS)),
     target: isNumber,

@@ -38,6 +38,7 @@ export const seatedFigureFour: Scene = {
       leftLeg: { knee: [1, 0, 0.3] },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftButtock'],

@@ -29,6 +29,7 @@ export const seatedFold: Scene = {
       arms: { offset: [3, -22, -5] },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['lowerBack'],

@@ -22,6 +22,7 @@ export const seatedHamstring: Scene = {
       rightArm: { offset: [-1, -2.5, 14] },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHamstring'],

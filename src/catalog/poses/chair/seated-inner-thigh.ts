@@ -23,6 +23,7 @@ export const seatedInnerThigh: Scene = {
       arms: { offset: [1, 0, 1], elbow: [0.3, -0.3, -1] },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftInnerThigh', 'rightInnerThigh'],

@@ -32,6 +32,7 @@ export const seatedKneeHug: Scene = {
       leftLeg: { at: [10, 45, 35], point: 30 },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftButtock'],

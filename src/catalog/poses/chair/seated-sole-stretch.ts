@@ -42,6 +42,7 @@ export const seatedSoleStretch: Scene = {
       rightArm: { offset: [2, 1, 0], palm: [1, -0.5, 0] },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftSole'],

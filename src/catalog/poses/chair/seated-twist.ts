@@ -29,6 +29,7 @@ export const seatedTwist: Scene = {
       leftArm: { at: [21, 41, -18], palm: [-1, -0.35, 0], grip: 0.5, elbow: 'back in' },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftWaist'],

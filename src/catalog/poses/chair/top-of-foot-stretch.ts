@@ -21,6 +21,7 @@ export const topOfFootStretch: Scene = {
       { leftLeg: { at: [8, 15, 14], point: 60, toeBend: -28 } },
     ],
     { leftLeg: { at: [8, 13.3, 16], point: 72, toeBend: -24 } },
+    'start',
   ],
   keyStep: 4,
   glow: ['leftInstep'],

@@ -36,6 +36,7 @@ export const butterfly: Scene = {
       legs: { knee: [1, 0.3, 0.2] },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftInnerThigh', 'rightInnerThigh'],

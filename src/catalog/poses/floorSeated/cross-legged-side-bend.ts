@@ -28,6 +28,7 @@ export const crossLeggedSideBend: Scene = {
       },
     ],
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftWaist'],

@@ -43,6 +43,7 @@ export const floorTwist: Scene = {
       },
     ],
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHip'],

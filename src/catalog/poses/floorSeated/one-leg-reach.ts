@@ -26,6 +26,7 @@ export const oneLegReach: Scene = {
       rightArm: { on: 'leftShin', offset: [0, 0, 9], grip: 0.3 },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHamstring'],

@@ -30,6 +30,7 @@ export const wideLegReach: Scene = {
       },
     ],
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHamstring', 'rightHamstring'],

@@ -39,6 +39,7 @@ export const childsPoseSide: Scene = {
       },
     ],
     {},
+    'start',
   ],
   keyStep: 2,
   glow: ['leftRibs'],

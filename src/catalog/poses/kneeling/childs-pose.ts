@@ -25,6 +25,7 @@ export const childsPose: Scene = {
       arms: { floor: [20, 59], elbow: 'down out', slide: true },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['lowerBack'],

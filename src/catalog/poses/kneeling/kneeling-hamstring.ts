@@ -27,6 +27,7 @@ export const kneelingHamstring: Scene = {
       rightArm: { offset: [-4, -4.5, 8] },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHamstring'],

@@ -20,6 +20,7 @@ export const kneelingToeStretch: Scene = {
       },
     ],
     {},
+    'start',
   ],
   keyStep: 2,
   glow: ['leftSole', 'rightSole'],

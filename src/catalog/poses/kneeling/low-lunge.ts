@@ -25,6 +25,7 @@ export const lowLunge: Scene = {
       rightArm: { offset: [-4, 0, 8] },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHipFront'],

@@ -24,6 +24,7 @@ export const puppyStretch: Scene = {
       arms: { floor: [19, 90], elbow: 'down' },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftBlade'],

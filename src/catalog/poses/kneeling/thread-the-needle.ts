@@ -37,6 +37,7 @@ export const threadTheNeedle: Scene = {
       rightArm: { elbow: [-1, 0.8, -0.3] },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftBlade'],

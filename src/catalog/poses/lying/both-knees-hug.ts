@@ -24,6 +24,7 @@ export const bothKneesHug: Scene = {
       },
     ],
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['lowerBack'],

@@ -17,6 +17,7 @@ export const fullBodyReach: Scene = {
       breath: { ribs: 0.8 },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftRibs'],

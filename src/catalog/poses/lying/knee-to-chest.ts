@@ -32,6 +32,7 @@ export const kneeToChest: Scene = {
     ],
     { leftLeg: { raise: 140, bend: 140 }, shoulders: { forward: 1 } },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftButtock'],

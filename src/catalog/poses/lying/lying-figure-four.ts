@@ -46,6 +46,7 @@ export const lyingFigureFour: Scene = {
       },
     ],
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHip'],

@@ -26,6 +26,7 @@ export const lyingHamstring: Scene = {
     },
     { leftLeg: { bend: 8, point: -8 } },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHamstring'],

@@ -20,6 +20,7 @@ export const lyingTwist: Scene = {
     },
     { head: { turn: 45, bend: 3, lean: -6 } },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftWaist'],

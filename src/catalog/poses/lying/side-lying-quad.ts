@@ -30,6 +30,7 @@ export const sideLyingQuad: Scene = {
     ],
     { leftLeg: { raise: 11, toward: -160, bend: 136 } },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftThigh'],

@@ -15,6 +15,7 @@ export const sphinx: Scene = {
       arms: { floor: [16, 67], elbow: 'down back', slide: true },
     },
     {},
+    'start',
   ],
   keyStep: 2,
   glow: ['lowerBack'],

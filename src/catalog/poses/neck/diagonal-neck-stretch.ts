@@ -24,6 +24,7 @@ export const diagonalNeckStretch: Scene = {
       },
     ],
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftNeck'],

@@ -11,6 +11,7 @@ export const earToShoulder: Scene = {
     { head: { lean: -36 } },
     { leftArm: { raise: 22, toward: 90, bend: 2 }, leftShoulder: { lift: -1.5 } },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftNeck'],

@@ -19,7 +19,7 @@ export const frontNeckStretch: Scene = {
       elbow: [0.35, -1, 0],
     },
   },
-  steps: [{ head: { turn: -48, bend: -26, lean: 5 } }, {}],
+  steps: [{ head: { turn: -48, bend: -26, lean: 5 } }, {}, 'start'],
   keyStep: 2,
   glow: ['leftNeck', 'throat'],
   arrows: [{ follow: 'chin', toward: [-0.7, 1, 0], bow: -45, shift: [10, 5] }],

@@ -10,6 +10,7 @@ export const oneLegBalance: Scene = {
     { hips: { x: 6 }, rightLeg: { raise: 46, toward: 8, bend: 84, point: 8 } },
     { leftArm: { raise: 82, toward: 88, bend: 10, palm: 'down' } },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHip', 'leftAnkle'],

@@ -20,6 +20,7 @@ export const sideLungeStretch: Scene = {
       rightLeg: { knee: [-0.8, 0, 1] },
     },
     {},
+    'start',
   ],
   keyStep: 2,
   glow: ['leftInnerThigh'],

@@ -19,6 +19,7 @@ export const standingQuad: Scene = {
       leftArm: { on: 'leftAnkle', offset: [3, 3, 1], palm: 'in forward', grip: 0.75 },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftThigh'],

@@ -29,6 +29,7 @@ export const chestOpener: Scene = {
       breath: { ribs: 0.4 },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftChest', 'rightChest'],

@@ -30,6 +30,7 @@ export const crossBodyArm: Scene = {
       },
     ],
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftShoulder'],

@@ -18,6 +18,7 @@ export const forwardReach: Scene = {
       head: { bend: 26 },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['upperBack'],

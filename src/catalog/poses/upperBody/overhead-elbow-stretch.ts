@@ -24,6 +24,7 @@ export const overheadElbowStretch: Scene = {
       },
     ],
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftUpperArm'],

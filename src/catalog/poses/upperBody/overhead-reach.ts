@@ -38,6 +38,7 @@ export const overheadReach: Scene = {
       },
     ],
     {},
+    'start',
   ],
   keyStep: 2,
   glow: ['leftWaist', 'rightWaist'],

@@ -34,6 +34,7 @@ export const selfHug: Scene = {
     ],
     { head: { bend: 20, lean: 9 }, chest: { bend: 4 } },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftShoulder', 'rightShoulder'],

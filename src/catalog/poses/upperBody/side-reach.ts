@@ -19,6 +19,7 @@ export const sideReach: Scene = {
       leftArm: { raise: 176, bend: 30, palm: 'forward down' },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftRibs'],

@@ -14,6 +14,7 @@ export const bentKneeCalf: Scene = {
     },
     { hips: { y: 76, z: -6 }, pelvis: { bend: 10 }, head: { bend: -6 } },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftAnkle', 'leftHeel'],

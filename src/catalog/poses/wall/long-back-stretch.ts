@@ -27,6 +27,7 @@ export const longBackStretch: Scene = {
       head: { bend: -4 },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftBlade', 'leftHamstring'],

@@ -26,6 +26,7 @@ export const outerHipStretch: Scene = {
       head: { lean: 2 },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHip', 'leftOuterThigh'],

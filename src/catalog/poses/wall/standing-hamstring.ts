@@ -19,6 +19,7 @@ export const standingHamstring: Scene = {
       leftArm: { on: 'leftThigh', elbow: 'back out', offset: [1, -2, 2] },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHamstring'],

@@ -26,6 +26,7 @@ export const standingHipFlexor: Scene = {
       waist: { bend: 10 },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftHipFront'],

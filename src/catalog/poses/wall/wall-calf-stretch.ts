@@ -20,6 +20,7 @@ export const wallCalfStretch: Scene = {
     },
     { hips: { z: 1 }, pelvis: { bend: 24 }, head: { bend: -12 } },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftCalf'],

@@ -23,6 +23,7 @@ export const wallChestStretch: Scene = {
       leftShoulder: { forward: -3 },
     },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftChest'],

@@ -14,6 +14,7 @@ export const wallSoleStretch: Scene = {
     },
     { hips: { z: 17, y: 85 } },
     {},
+    'start',
   ],
   keyStep: 3,
   glow: ['leftSole'],

@@ -38,7 +38,7 @@ test('she moves with the clock, and is not redrawn while she holds', async () =>
 
 test('the right side is mirrored, and described as the right', async () => {
   await show({ side: 'right' });
-  const name = wordsFor('side-reach', 'right').description;
+  const name = wordsFor('side-reach', { side: 'right' }).description;
   expect(screen.getByRole('img', { name })).toBeOnTheScreen();
   const [sheet] = screen.UNSAFE_getByType(MovingFigure).children;
   expect(StyleSheet.flatten(sheet.props.style).transform).toEqual([{ scaleX: -1 }]);

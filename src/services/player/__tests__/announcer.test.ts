@@ -19,9 +19,13 @@ afterEach(() => jest.clearAllTimers());
 test('a 45 s stretch on both sides is 45 s, a switch cue and gap, then a full 45 s', () => {
   const { spoken, device } = play(routine);
   wait(130);
-  expect(timesOf(spoken, wordsFor('ear-to-shoulder', 'left').steps[1])).toEqual([10]);
+  expect(timesOf(spoken, wordsFor('ear-to-shoulder', { side: 'left' }).steps[1])).toEqual(
+    [10]
+  );
   expect(timesOf(spoken, 'Switch: right side.')).toEqual([55]);
-  expect(timesOf(spoken, wordsFor('ear-to-shoulder', 'right').steps[1])).toEqual([60]);
+  expect(
+    timesOf(spoken, wordsFor('ear-to-shoulder', { side: 'right' }).steps[1])
+  ).toEqual([60]);
   expect(timesOf(spoken, 'Lastly: Chin to chest.')).toEqual([105]);
   expect(timesOf(spoken, 'Well done.')).toEqual([125]);
   expect(played(device.haptics)).toEqual(CHANGES);

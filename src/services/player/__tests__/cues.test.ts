@@ -18,7 +18,7 @@ function script(items, restSeconds?) {
         { ...startOf(timeline), turnIndex, gap: gapOf('planned', gapSeconds) },
         { cautions, introductions: timeline.slice(0, turnIndex) }
       );
-    const words = wordsFor(turn.movement.id, turn.side ?? undefined);
+    const words = wordsFor(turn.movement.id, { side: turn.side ?? undefined });
     const met = [turn.movement.id];
     const gap = plan(turn.gapSeconds, turn.gap === 'switch' ? met : []);
     const defaultGapSeconds = timelineOf(items)[turnIndex].gapSeconds;

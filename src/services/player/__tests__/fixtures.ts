@@ -1,6 +1,6 @@
 /** Items, and a phone that plays them through the real store, for the Player's tests. */
 import { createTestClock, createTestDevice } from '../../../../dev/testing/device';
-import { defaultPlan, movementById } from '../../../catalog';
+import { defaultItem, movementById } from '../../../catalog';
 import { createAppStore } from '../../../store';
 import { selectSessions } from '../../../store/selectors/sessions';
 import { preferencesChanged } from '../../../store/slices/preferencesSlice';
@@ -8,7 +8,7 @@ import { openPlayer } from '../../../store/thunks/openPlayer';
 import { startSession } from '../../../store/thunks/startSession';
 
 export const item = (movementId, changes = {}) => ({
-  ...defaultPlan(movementById(movementId)),
+  ...defaultItem(movementById(movementId)),
   ...changes,
 });
 

@@ -28,7 +28,7 @@ const DETAILS = ['setUp', 'move', 'release', 'target'] as const;
 type Parts = Partial<Record<(typeof SPOKEN_ORDER)[number], string>>;
 
 const setUpOf = ({ movement, side }: Turn): string =>
-  wordsFor(movement.id, side ?? undefined).steps[0];
+  wordsFor(movement.id, { side: side ?? undefined }).steps[0];
 
 function moveOf({ movement, position }: Turn, previous?: Turn): string | undefined {
   if (floorChangeSeconds(previous?.movement, movement) > 0) {

@@ -48,7 +48,7 @@ export function planCues(
   const now = secondsIntoPhase(timeline, progress);
   const caution = heard.cautions.includes(turn.movement.id)
     ? undefined
-    : wordsFor(turn.movement.id, turn.side ?? undefined).caution?.spoken;
+    : wordsFor(turn.movement.id, { side: turn.side ?? undefined }).caution?.spoken;
   switch (phaseOf(progress, timeline)) {
     case 'gap':
       return gapCues(timeline, progress, heard, caution);

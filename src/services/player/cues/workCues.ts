@@ -88,7 +88,9 @@ function timedCues(turn: Turn, steps: string[], seconds: number): Cue[] {
 }
 
 export function workCues(turn: Turn, seconds: number): Cue[] {
-  const { steps, feel, breath } = wordsFor(turn.movement.id, turn.side ?? undefined);
+  const { steps, feel, breath } = wordsFor(turn.movement.id, {
+    side: turn.side ?? undefined,
+  });
   const cues =
     turn.item.targetType === 'reps'
       ? repCues(turn, steps)
