@@ -1,7 +1,7 @@
 /** Prepares a scene once, and then gives its picture at any moment. */
 import { FRAMES_A_SECOND, stepAt, type StepMoment, type Timing } from './beats';
 import { BASES } from '../catalog/poses/bases';
-import type { Crop, EitherBase, Props, Scene, Shape } from '../types/figure';
+import type { CastName, Crop, EitherBase, Props, Scene, Shape } from '../types/figure';
 import type { BodySide } from '../types/movement';
 import { unrotate } from './body/rotation';
 import type { Skeleton } from './body/skeleton';
@@ -23,6 +23,7 @@ import { type Scenery, sceneryFor } from './stage/props';
 
 export interface Animation {
   scene: Scene;
+  guide: CastName;
   props: Props;
   track: Track;
   camera: Camera;
@@ -79,7 +80,11 @@ function arrowPaths(
   return paths;
 }
 
-export function animationFor(scene: Scene, either: EitherBase = 'standing'): Animation {
+export function animationFor(
+  scene: Scene,
+  either: EitherBase = 'standing',
+  guide: CastName = 'topknot'
+): Animation {
   const base = BASES[scene.base === 'either' ? either : scene.base];
   const props = {
     chair: scene.chair ?? (base.chair && (scene.seat ?? base.chair)),
@@ -95,7 +100,7 @@ export function animationFor(scene: Scene, either: EitherBase = 'standing'): Ani
       bodiesThrough(step, step ? samplesFor(passage).room : 1).slice(1)
     )
   );
-  const scenery = sceneryFor(props, camera, bodies, CAST[scene.cast].skin);
+  const scenery = sceneryFor(props, camera, bodies, CAST[guide].skin);
   const showsBack = unrotate(bodies[0].waist.turn, camera.near).z < -0.5;
   const paths = arrowPaths(
     { scene, track, camera, showsBack },
@@ -107,6 +112,7 @@ export function animationFor(scene: Scene, either: EitherBase = 'standing'): Ani
   );
   return {
     scene,
+    guide,
     props,
     track,
     camera,
@@ -129,7 +135,7 @@ export function frameAt(animation: Animation, moment: StepMoment): Shape[] {
       body,
       views: animation.views,
       camera,
-      woman: CAST[scene.cast],
+      woman: CAST[animation.guide],
       eyesOpen: scene.eyesOpen,
       showsToes: TOE_CROPS.includes(scene.camera.crop ?? 'whole'),
     },

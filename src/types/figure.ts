@@ -149,7 +149,6 @@ export interface Arrow {
 }
 
 export interface Scene extends Props {
-  cast: CastName;
   base: BaseName | 'either';
   /** Moves the chair of an `either` scene, which has none while she stands. */
   seat?: Props['chair'];

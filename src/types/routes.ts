@@ -2,6 +2,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Variant } from './movement';
 import type { PlayableRoutine } from './player';
 
 export type TabRoutes = {
@@ -16,7 +17,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ChangeFocus: undefined;
   RoutineDetail: { routineId: string };
-  MovementDetail: { movementId: string };
+  MovementDetail: { movementId: string } & Variant;
   /** Plays the checkpoint's session. `instead` is a routine she started over an unfinished one. */
   Player: { instead: PlayableRoutine } | undefined;
   Finish: { sessionId: string };

@@ -9,22 +9,23 @@ import { useDevice, useSignal } from '../../hooks/device/useDevice';
 import { useScene } from '../../hooks/figure/useScene';
 import type { Signal } from '../../types/device';
 import type { EitherBase } from '../../types/figure';
-import type { BodySide, Movement } from '../../types/movement';
+import type { Movement, Variant } from '../../types/movement';
 
-interface Props {
+interface Props extends Variant {
   movement: Movement;
-  side: BodySide;
   /** For a movement whose position is `either`. */
   base?: EitherBase;
-  /** The time into the movement. 0 is the starting position. */
-  seconds: Signal<number>;
+  /** The time into the movement. 0 is the starting position. Without it, the key pose. */
+  seconds?: Signal<number>;
   /** It fills its parent unless this sizes it. */
   style?: StyleProp<ViewStyle>;
 }
 
 export function Figure({
   movement,
-  side,
+  side = 'left',
+  gentler,
+  place,
   base,
   seconds,
   style = StyleSheet.absoluteFill,
@@ -32,10 +33,13 @@ export function Figure({
   const { id } = movement;
   const reducedMotion = useSignal(useDevice().reducedMotion);
   const { scene, isLoading } = useScene(id);
-  const description = useMemo(() => wordsFor(id, { side }).description, [id, side]);
+  const description = useMemo(
+    () => wordsFor(id, { side, gentler, place }).description,
+    [id, side, gentler, place]
+  );
   return (
     <View accessible role="img" aria-label={description} style={style}>
-      {scene && !reducedMotion ? (
+      {scene && seconds && !reducedMotion ? (
         <MovingFigure
           scene={scene}
           timing={movement}

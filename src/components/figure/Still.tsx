@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { stills } from '../../catalog/stills';
-import type { BodySide } from '../../types/movement';
+import type { Variant } from '../../types/movement';
 
-interface Props {
+interface Props extends Variant {
   movementId: string;
-  side?: BodySide;
   /** It fills its parent unless this sizes it. */
   style?: StyleProp<ViewStyle>;
 }

@@ -3,7 +3,6 @@ import { distance } from '../body/vector';
 import { layerOrder } from '../drawing/layers';
 
 const sceneWith = (fields) => ({
-  cast: 'topknot',
   base: 'standing',
   camera: { turn: 0 },
   steps: [{}],

@@ -3,7 +3,7 @@ import { boxAround } from '../drawing/outlines';
 import { stillFraming } from '../stage/crop';
 
 function staged(base, camera, start = {}) {
-  const scene = { cast: 'silver', steps: [{}], keyStep: 2, glow: [], arrows: [] };
+  const scene = { steps: [{}], keyStep: 2, glow: [], arrows: [] };
   const animation = animationFor({ ...scene, base, camera, start });
   const body = skeletonAt(animation.track, { step: 0, progress: 1, round: 0 });
   return { ...animation, body, seen: ({ at }) => animation.camera.project(at) };

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const ankleCircles: Scene = {
-  cast: 'topknot',
   base: 'chair',
   camera: { turn: -30, tilt: 6, crop: 'feet' },
   start: { leftLeg: { at: [14, 23, 63], point: 42 } },

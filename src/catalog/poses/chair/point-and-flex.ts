@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const pointAndFlex: Scene = {
-  cast: 'curls',
   base: 'chair',
   chair: { at: [0, 5] },
   camera: { turn: 72, tilt: 8, crop: 'feet' },

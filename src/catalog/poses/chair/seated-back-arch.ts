@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedBackArch: Scene = {
-  cast: 'ponytail',
   base: 'chair',
   chair: { at: [0, 7] },
   camera: { turn: 41, tilt: 6, crop: 'lap' },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedCatCow: Scene = {
-  cast: 'topknot',
   base: 'chairEdge',
   camera: { turn: 80, tilt: 5, crop: 'lap' },
   start: {

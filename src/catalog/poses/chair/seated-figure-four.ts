@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedFigureFour: Scene = {
-  cast: 'ponytail',
   base: 'chairEdge',
   camera: { turn: 22, tilt: 14 },
   start: { rightLeg: { floor: [-8, 42] } },

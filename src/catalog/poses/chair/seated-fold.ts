@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedFold: Scene = {
-  cast: 'topknot',
   base: 'chairEdge',
   camera: { turn: 84, tilt: 6 },
   start: { legs: { floor: [19, 40], turnOut: 12, knee: [0.25, 0.7, 0.7] } },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedHamstring: Scene = {
-  cast: 'silver',
   base: 'chairEdge',
   chair: { at: [0, -15] },
   camera: { turn: 76 },

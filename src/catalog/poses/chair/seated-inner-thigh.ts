@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedInnerThigh: Scene = {
-  cast: 'curls',
   base: 'chairEdge',
   camera: { turn: 26, tilt: 10 },
   start: {

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedKneeHug: Scene = {
-  cast: 'curls',
   base: 'chair',
   chair: { at: [0, 6] },
   camera: { turn: 72 },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedLegStraighten: Scene = {
-  cast: 'ponytail',
   base: 'chair',
   chair: { at: [0, 8] },
   camera: { turn: 70 },

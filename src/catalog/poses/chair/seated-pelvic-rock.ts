@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedPelvicRock: Scene = {
-  cast: 'silver',
   base: 'chairEdge',
   chair: { at: [0, -14] },
   camera: { turn: 93, tilt: 4, crop: 'lap' },

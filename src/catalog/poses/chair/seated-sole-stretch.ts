@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedSoleStretch: Scene = {
-  cast: 'topknot',
   base: 'chair',
   camera: { turn: 6, tilt: 8, crop: 'lap' },
   start: {

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedTwist: Scene = {
-  cast: 'curls',
   base: 'chair',
   chair: { at: [0, -6] },
   camera: { turn: 34, tilt: 10, crop: 'lap' },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const sitToStand: Scene = {
-  cast: 'silver',
   eyesOpen: true,
   base: 'chairEdge',
   camera: { turn: 70 },

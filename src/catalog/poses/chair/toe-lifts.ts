@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const toeLifts: Scene = {
-  cast: 'ponytail',
   base: 'chair',
   camera: { turn: 62, tilt: 5, crop: 'feet' },
   start: { legs: { floor: [10, 51], turnOut: 0 } },

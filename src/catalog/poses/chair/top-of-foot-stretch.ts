@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const topOfFootStretch: Scene = {
-  cast: 'silver',
   base: 'chairEdge',
   chair: { at: [0, -14.5] },
   camera: { turn: 56, tilt: 6, crop: 'feet' },

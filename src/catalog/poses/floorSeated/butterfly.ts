@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const butterfly: Scene = {
-  cast: 'curls',
   base: 'longSitting',
   camera: { turn: 5, tilt: 18 },
   start: {

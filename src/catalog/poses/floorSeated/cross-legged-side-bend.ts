@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const crossLeggedSideBend: Scene = {
-  cast: 'curls',
   base: 'crossLegged',
   camera: { turn: 6, tilt: 14 },
   steps: [

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const floorTwist: Scene = {
-  cast: 'silver',
   base: 'longSitting',
   camera: { turn: 55, tilt: 22 },
   start: {

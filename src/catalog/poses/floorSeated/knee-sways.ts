@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const kneeSways: Scene = {
-  cast: 'ponytail',
   base: 'longSitting',
   camera: { turn: 48, tilt: 16 },
   start: {

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const oneLegReach: Scene = {
-  cast: 'topknot',
   base: 'longSitting',
   camera: { turn: -40, tilt: 20 },
   start: { legs: { point: 0 }, leftLeg: { at: [22, 6, 78.7], point: 0 } },

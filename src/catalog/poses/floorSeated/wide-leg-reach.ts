@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const wideLegReach: Scene = {
-  cast: 'ponytail',
   base: 'longSitting',
   camera: { turn: 11, tilt: 15 },
   start: {

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const birdDog: Scene = {
-  cast: 'curls',
   base: 'allFours',
   camera: { turn: 80, tilt: 10 },
   steps: [

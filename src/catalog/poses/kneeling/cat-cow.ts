@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const catCow: Scene = {
-  cast: 'silver',
   base: 'allFours',
   camera: { turn: 82, tilt: 10 },
   steps: [

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const childsPoseSide: Scene = {
-  cast: 'topknot',
   base: 'allFours',
   camera: { turn: 94, tilt: 54 },
   start: {

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const childsPose: Scene = {
-  cast: 'topknot',
   base: 'allFours',
   camera: { turn: 84, tilt: 12 },
   steps: [

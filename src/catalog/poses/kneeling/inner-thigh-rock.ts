@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const innerThighRock: Scene = {
-  cast: 'silver',
   base: 'allFours',
   camera: { turn: 36, tilt: 16 },
   start: {

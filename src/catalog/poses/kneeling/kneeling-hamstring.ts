@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const kneelingHamstring: Scene = {
-  cast: 'ponytail',
   base: 'tallKneeling',
   camera: { turn: 78, tilt: 10 },
   start: {

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const kneelingToeStretch: Scene = {
-  cast: 'curls',
   base: 'tallKneeling',
   camera: { turn: 84, tilt: 10 },
   start: { legs: { kneel: [8, 0], tucked: true } },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const lowLunge: Scene = {
-  cast: 'ponytail',
   base: 'tallKneeling',
   camera: { turn: 76, tilt: 10 },
   steps: [

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const puppyStretch: Scene = {
-  cast: 'curls',
   base: 'allFours',
   camera: { turn: 84, tilt: 14 },
   steps: [

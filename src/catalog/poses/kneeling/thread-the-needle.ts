@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const threadTheNeedle: Scene = {
-  cast: 'topknot',
   base: 'allFours',
   camera: { turn: -48, tilt: 16 },
   start: { pelvis: { bend: 82 }, arms: { floor: [26, 48], elbow: 'back' } },

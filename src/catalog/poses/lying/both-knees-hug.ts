@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const bothKneesHug: Scene = {
-  cast: 'silver',
   base: 'backLying',
   camera: { turn: 74, tilt: 17 },
   steps: [

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const clamshell: Scene = {
-  cast: 'curls',
   base: 'sideLying',
   camera: { turn: -68, tilt: 16 },
   start: {

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const fullBodyReach: Scene = {
-  cast: 'ponytail',
   base: 'backLyingLong',
   camera: { turn: 62, tilt: 48 },
   steps: [

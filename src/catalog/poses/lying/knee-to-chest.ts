@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const kneeToChest: Scene = {
-  cast: 'topknot',
   base: 'backLyingLong',
   camera: { turn: 82, tilt: 14 },
   steps: [

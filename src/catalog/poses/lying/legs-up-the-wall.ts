@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const legsUpTheWall: Scene = {
-  cast: 'silver',
   base: 'backLying',
   wall: { side: 'front', distance: 20 },
   camera: { turn: 106, tilt: 18 },

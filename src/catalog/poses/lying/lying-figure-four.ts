@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const lyingFigureFour: Scene = {
-  cast: 'ponytail',
   base: 'backLying',
   camera: { turn: 76, tilt: 34 },
   steps: [

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const lyingHamstring: Scene = {
-  cast: 'curls',
   base: 'backLying',
   camera: { turn: 82, tilt: 12 },
   steps: [

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const lyingHeadRoll: Scene = {
-  cast: 'topknot',
   base: 'backLying',
   camera: { turn: 80, tilt: 78, crop: 'neck' },
   steps: [{ head: { turn: 52 } }, 'start', { head: { turn: -52 } }, 'start'],

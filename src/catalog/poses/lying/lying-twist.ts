@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const lyingTwist: Scene = {
-  cast: 'silver',
   base: 'backLying',
   camera: { turn: -80, tilt: 48 },
   start: {

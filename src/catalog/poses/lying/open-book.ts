@@ -20,7 +20,6 @@ const OVERHEAD: Pose = {
 };
 
 export const openBook: Scene = {
-  cast: 'topknot',
   base: 'sideLying',
   camera: { turn: -142, tilt: 34 },
   start: {

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const pelvicTilt: Scene = {
-  cast: 'ponytail',
   base: 'backLying',
   camera: { turn: 88, tilt: 4 },
   start: {

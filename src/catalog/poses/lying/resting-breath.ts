@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const restingBreath: Scene = {
-  cast: 'curls',
   base: 'backLyingLong',
   camera: { turn: 70, tilt: 38 },
   start: {

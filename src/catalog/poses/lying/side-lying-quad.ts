@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const sideLyingQuad: Scene = {
-  cast: 'ponytail',
   base: 'sideLying',
   camera: { turn: -86, tilt: 54 },
   start: {

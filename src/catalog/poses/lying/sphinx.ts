@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const sphinx: Scene = {
-  cast: 'silver',
   base: 'frontLying',
   camera: { turn: 78, tilt: 12 },
   start: { arms: { floor: [20, 68], elbow: [1, -0.3, -0.8] } },

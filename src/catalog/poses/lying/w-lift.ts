@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const wLift: Scene = {
-  cast: 'topknot',
   base: 'frontLying',
   camera: { turn: 112, tilt: 46, crop: 'upper' },
   start: {

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const chinToChest: Scene = {
-  cast: 'curls',
   base: 'either',
   camera: { turn: 86, tilt: 2, crop: 'neck' },
   start: { chest: { bend: -3 }, head: { bend: 2 } },

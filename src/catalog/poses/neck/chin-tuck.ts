@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const chinTuck: Scene = {
-  cast: 'silver',
   base: 'either',
   eyesOpen: true,
   camera: { turn: 82, tilt: 2, crop: 'neck' },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const diagonalNeckStretch: Scene = {
-  cast: 'ponytail',
   base: 'either',
   camera: { turn: -4, tilt: 2, crop: 'upper' },
   start: {

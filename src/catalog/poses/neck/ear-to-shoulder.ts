@@ -3,7 +3,6 @@ import type { Scene } from '../../../types/figure';
 import { HANGING } from '../bases';
 
 export const earToShoulder: Scene = {
-  cast: 'topknot',
   base: 'either',
   camera: { turn: 0, tilt: 3, crop: 'upper' },
   start: { arms: HANGING },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const frontNeckStretch: Scene = {
-  cast: 'curls',
   base: 'either',
   camera: { turn: 28, tilt: 4, crop: 'neck' },
   start: {

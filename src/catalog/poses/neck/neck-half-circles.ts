@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const neckHalfCircles: Scene = {
-  cast: 'silver',
   base: 'either',
   camera: { turn: 0, tilt: -3, crop: 'neck' },
   start: { head: { bend: 36, glide: 1.5 } },

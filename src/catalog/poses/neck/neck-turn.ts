@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const neckTurn: Scene = {
-  cast: 'ponytail',
   base: 'either',
   eyesOpen: true,
   camera: { turn: 0, tilt: 6, crop: 'neck' },

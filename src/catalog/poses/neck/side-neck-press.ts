@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const sideNeckPress: Scene = {
-  cast: 'silver',
   base: 'either',
   camera: { turn: 8, tilt: 3, crop: 'upper' },
   start: {

@@ -7,7 +7,6 @@ const DOWN: Pose = { arms: { raise: 75, toward: 84 } };
 const BACK: Pose = { arms: { raise: 88, toward: 97 } };
 
 export const armCircles: Scene = {
-  cast: 'curls',
   base: 'standing',
   eyesOpen: true,
   camera: { turn: 32, tilt: 4 },

@@ -32,7 +32,6 @@ const FRONT: Pose = {
 };
 
 export const hipCircles: Scene = {
-  cast: 'curls',
   eyesOpen: true,
   base: 'standing',
   camera: { turn: 6, tilt: 16 },

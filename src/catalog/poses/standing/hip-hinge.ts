@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const hipHinge: Scene = {
-  cast: 'topknot',
   base: 'standing',
   eyesOpen: true,
   camera: { turn: 70, tilt: 5 },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const standingBackArch: Scene = {
-  cast: 'ponytail',
   base: 'standing',
   eyesOpen: true,
   camera: { turn: 80, tilt: 5 },

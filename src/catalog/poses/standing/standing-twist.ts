@@ -6,7 +6,6 @@ const IN_FRONT: ArmPose = { raise: 52, toward: 10, bend: 92, twist: -68, palm: '
 const BEHIND: ArmPose = { raise: 44, toward: 105, bend: 62, twist: -105 };
 
 export const standingTwist: Scene = {
-  cast: 'silver',
   base: 'standing',
   eyesOpen: true,
   camera: { turn: 0, tilt: 8 },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const heelRaises: Scene = {
-  cast: 'topknot',
   eyesOpen: true,
   base: 'behindChair',
   camera: { turn: 82, tilt: 5 },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const heelToeRock: Scene = {
-  cast: 'curls',
   eyesOpen: true,
   base: 'behindChair',
   chair: { at: [0, 54] },

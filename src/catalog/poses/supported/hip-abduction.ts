@@ -3,7 +3,6 @@ import type { Scene } from '../../../types/figure';
 import { handOnHip } from '../bases';
 
 export const hipAbduction: Scene = {
-  cast: 'silver',
   eyesOpen: true,
   base: 'besideChair',
   camera: { turn: 8 },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const hipExtension: Scene = {
-  cast: 'ponytail',
   eyesOpen: true,
   base: 'behindChair',
   camera: { turn: 84, tilt: 6 },

@@ -3,7 +3,6 @@ import type { Scene } from '../../../types/figure';
 import { LEFT_HAND_ON_WAIST } from '../bases';
 
 export const legSwings: Scene = {
-  cast: 'silver',
   eyesOpen: true,
   base: 'besideChair',
   chair: { at: [-44, -2], turn: 180 },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const miniSquat: Scene = {
-  cast: 'curls',
   eyesOpen: true,
   base: 'behindChair',
   camera: { turn: 76 },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const oneLegBalance: Scene = {
-  cast: 'ponytail',
   eyesOpen: true,
   base: 'besideChair',
   camera: { turn: 26 },

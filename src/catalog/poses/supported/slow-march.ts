@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const slowMarch: Scene = {
-  cast: 'topknot',
   eyesOpen: true,
   base: 'besideChair',
   chair: { at: [-66, 0], turn: -90 },

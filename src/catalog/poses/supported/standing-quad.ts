@@ -3,7 +3,6 @@ import type { Scene } from '../../../types/figure';
 import { HANGING } from '../bases';
 
 export const standingQuad: Scene = {
-  cast: 'topknot',
   eyesOpen: true,
   base: 'behindChair',
   chair: { at: [-10, 54] },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const bellyBreathing: Scene = {
-  cast: 'curls',
   base: 'either',
   camera: { turn: 36, tilt: 4, crop: 'upper' },
   start: {

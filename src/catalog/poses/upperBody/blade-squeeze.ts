@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const bladeSqueeze: Scene = {
-  cast: 'topknot',
   base: 'either',
   seat: { at: [0, -11] },
   camera: { turn: 172, tilt: 7, crop: 'upper' },

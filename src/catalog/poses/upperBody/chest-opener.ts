@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const chestOpener: Scene = {
-  cast: 'ponytail',
   base: 'either',
   // Sitting sideways leaves room for her arms.
   seat: { at: [0, 4], turn: 90 },

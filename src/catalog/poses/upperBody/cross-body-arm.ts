@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const crossBodyArm: Scene = {
-  cast: 'ponytail',
   base: 'either',
   camera: { turn: 6, tilt: 5, crop: 'upper' },
   start: { leftArm: { raise: 86, toward: 62, bend: 5, twist: 55, palm: 'forward in' } },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const forwardReach: Scene = {
-  cast: 'topknot',
   base: 'either',
   camera: { turn: 84, tilt: 8, crop: 'upper' },
   start: {

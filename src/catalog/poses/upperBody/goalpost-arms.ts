@@ -16,7 +16,6 @@ const CLOSED: Pose = {
 };
 
 export const goalpostArms: Scene = {
-  cast: 'curls',
   base: 'either',
   camera: { turn: 26, tilt: 4, crop: 'upper' },
   start: OPEN,

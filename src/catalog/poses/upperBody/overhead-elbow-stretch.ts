@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const overheadElbowStretch: Scene = {
-  cast: 'topknot',
   base: 'either',
   camera: { turn: 166, tilt: 4, crop: 'upper' },
   start: { leftArm: { raise: 172, toward: 10, bend: 4 } },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const overheadReach: Scene = {
-  cast: 'ponytail',
   base: 'either',
   camera: { turn: 10, tilt: 3, crop: 'upper' },
   start: {

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const ribBreathing: Scene = {
-  cast: 'ponytail',
   base: 'either',
   camera: { turn: 8, tilt: 3, crop: 'upper' },
   start: {

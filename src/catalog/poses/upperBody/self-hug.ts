@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const selfHug: Scene = {
-  cast: 'silver',
   base: 'either',
   camera: { turn: 3, tilt: 3, crop: 'upper' },
   start: {

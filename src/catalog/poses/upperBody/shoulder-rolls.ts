@@ -3,7 +3,6 @@ import type { Scene } from '../../../types/figure';
 import { HANGING } from '../bases';
 
 export const shoulderRolls: Scene = {
-  cast: 'curls',
   base: 'either',
   camera: { turn: 34, tilt: 4, crop: 'upper' },
   start: { arms: HANGING },

@@ -3,7 +3,6 @@ import type { Scene } from '../../../types/figure';
 import { HANGING } from '../bases';
 
 export const shrugAndRelease: Scene = {
-  cast: 'silver',
   base: 'either',
   camera: { turn: 0, tilt: 3, crop: 'upper' },
   start: { arms: HANGING, shoulders: { lift: -1 } },

@@ -3,7 +3,6 @@ import type { Scene } from '../../../types/figure';
 import { HANGING, handOnHip } from '../bases';
 
 export const sideReach: Scene = {
-  cast: 'topknot',
   base: 'either',
   camera: { turn: 8, tilt: 4, crop: 'upper' },
   start: {

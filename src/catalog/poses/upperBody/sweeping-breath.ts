@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const sweepingBreath: Scene = {
-  cast: 'silver',
   base: 'either',
   camera: { turn: 8, tilt: 3, crop: 'lap' },
   start: { arms: { raise: 16, toward: 85, bend: 8, twist: 70, palm: 'forward' } },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const bentKneeCalf: Scene = {
-  cast: 'curls',
   base: 'facingWall',
   camera: { turn: 96 },
   start: { hips: { z: 17 }, legs: { floor: [9, 17] }, arms: { wall: [19, 124] } },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const longBackStretch: Scene = {
-  cast: 'topknot',
   base: 'facingWall',
   camera: { turn: 96, tilt: 5 },
   start: {

@@ -3,7 +3,6 @@ import type { Scene } from '../../../types/figure';
 import { handOnHip } from '../bases';
 
 export const outerHipStretch: Scene = {
-  cast: 'silver',
   eyesOpen: true,
   base: 'standing',
   wall: { side: 'left', distance: 58 },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const standingHamstring: Scene = {
-  cast: 'silver',
   eyesOpen: true,
   base: 'besideWall',
   wall: { side: 'right', distance: 48 },

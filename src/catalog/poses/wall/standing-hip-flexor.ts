@@ -3,7 +3,6 @@ import type { Scene } from '../../../types/figure';
 import { LEFT_HAND_ON_WAIST } from '../bases';
 
 export const standingHipFlexor: Scene = {
-  cast: 'ponytail',
   eyesOpen: true,
   base: 'besideWall',
   wall: { side: 'right', distance: 42 },

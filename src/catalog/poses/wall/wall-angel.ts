@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const wallAngel: Scene = {
-  cast: 'topknot',
   base: 'backToWall',
   camera: { turn: 12, tilt: 6 },
   start: {

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const wallCalfStretch: Scene = {
-  cast: 'ponytail',
   base: 'facingWall',
   wall: { side: 'front', distance: 58 },
   camera: { turn: 98 },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const wallChestStretch: Scene = {
-  cast: 'ponytail',
   base: 'standing',
   wall: { side: 'left', distance: 62 },
   camera: { turn: -12, tilt: 10, crop: 'upper' },

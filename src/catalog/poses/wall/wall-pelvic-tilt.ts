@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const wallPelvicTilt: Scene = {
-  cast: 'topknot',
   base: 'backToWall',
   camera: { turn: 88, tilt: 2 },
   start: {

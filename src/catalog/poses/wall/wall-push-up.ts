@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const wallPushUp: Scene = {
-  cast: 'silver',
   eyesOpen: true,
   base: 'facingWall',
   wall: { side: 'front', distance: 68 },

@@ -2,7 +2,6 @@
 import type { Scene } from '../../../types/figure';
 
 export const wallSoleStretch: Scene = {
-  cast: 'curls',
   base: 'facingWall',
   wall: { side: 'front', distance: 44 },
   camera: { turn: 94, tilt: 4, crop: 'legs' },
