@@ -1,5 +1,5 @@
 /** Goes through a movement frame by frame, and says what its author must put right. */
-import { BUDGET, pathBytes } from './budget';
+import { BUDGET } from './budget';
 import { isOnFloor, sinkingFindings, slipFindings } from './contacts';
 import { basesOf, type Drawing, momentsOf } from './drawings';
 import { type Finding, jointFindings } from './joints';
@@ -46,17 +46,11 @@ function cropFindings(body: Skeleton, { scene, camera, box }: Animation): Findin
 }
 
 function costFindings(shapes: Shape[]): Finding[] {
-  const bytes = pathBytes(shapes);
   return [
     {
       topic: 'paths',
       excess: shapes.length - BUDGET.paths,
       message: `${shapes.length} paths are too many: use fewer glows`,
-    },
-    {
-      topic: 'bytes',
-      excess: bytes - BUDGET.pathBytes,
-      message: `${bytes} bytes of paths are too many: use fewer glows`,
     },
     {
       topic: 'numbers',

@@ -8,12 +8,12 @@ import {
 import type { StepMoment } from '../../src/figure/beats';
 import type { Gradient, Shape } from '../../src/types/figure';
 
-function gradientTag({ x, y, radius, stops }: Gradient, id: string): string {
+function gradientTag({ matrix, stops }: Gradient, id: string): string {
   const stopTags = stops.map(
     ({ offset, colour, opacity }) =>
       `<stop offset="${offset}" stop-color="${colour}" stop-opacity="${opacity}"/>`
   );
-  return `<radialGradient id="${id}" gradientUnits="userSpaceOnUse" cx="${x}" cy="${y}" r="${radius}">${stopTags.join('')}</radialGradient>`;
+  return `<radialGradient id="${id}" gradientUnits="userSpaceOnUse" cx="0" cy="0" r="1" gradientTransform="matrix(${matrix.join(' ')})">${stopTags.join('')}</radialGradient>`;
 }
 
 function pathTag(shape: Shape, index: number): string {

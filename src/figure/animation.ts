@@ -1,17 +1,17 @@
 /** Prepares a scene once, and then gives its picture at any moment. */
 import { FRAMES_A_SECOND, stepAt, type StepMoment, type Timing } from './beats';
 import { BASES } from '../catalog/poses/bases';
-import type { CastName, Crop, EitherBase, Props, Scene, Shape } from '../types/figure';
+import type { GuideId, Crop, EitherBase, Props, Scene, Shape } from '../types/figure';
 import type { BodySide } from '../types/movement';
 import { unrotate } from './body/rotation';
 import type { Skeleton } from './body/skeleton';
 import type { Vector } from './body/vector';
 import { type Camera, cameraFor } from './drawing/camera';
-import { CAST } from './drawing/cast';
+import { drawFigure } from './drawing/figure';
+import { GUIDES } from './drawing/guides';
 import { type Box, disc, type Disc } from './drawing/outlines';
 import { UNITS } from './drawing/path';
 import { type Views, viewsOf } from './drawing/views';
-import { drawWoman } from './drawing/woman';
 import { joined } from './lists';
 import { skeletonIn } from './motion/blend';
 import { type Sampler, samplerFor, samplesFor } from './motion/samples';
@@ -23,7 +23,7 @@ import { type Scenery, sceneryFor } from './stage/props';
 
 export interface Animation {
   scene: Scene;
-  guide: CastName;
+  guide: GuideId;
   props: Props;
   track: Track;
   camera: Camera;
@@ -83,7 +83,7 @@ function arrowPaths(
 export function animationFor(
   scene: Scene,
   either: EitherBase = 'standing',
-  guide: CastName = 'topknot'
+  guide: GuideId = 'average'
 ): Animation {
   const base = BASES[scene.base === 'either' ? either : scene.base];
   const props = {
@@ -93,14 +93,14 @@ export function animationFor(
   };
   const { crop = 'whole' } = scene.camera;
   const camera = cameraFor(scene.camera);
-  const track = trackFor(scene, base, props);
+  const track = trackFor(scene, base, props, GUIDES[guide].build);
   const bodiesThrough = samplerFor(track);
   const bodies = joined(
     track.map((passage, step) =>
       bodiesThrough(step, step ? samplesFor(passage).room : 1).slice(1)
     )
   );
-  const scenery = sceneryFor(props, camera, bodies, CAST[guide].skin);
+  const scenery = sceneryFor(props, camera, bodies, GUIDES[guide].skin);
   const showsBack = unrotate(bodies[0].waist.turn, camera.near).z < -0.5;
   const paths = arrowPaths(
     { scene, track, camera, showsBack },
@@ -130,12 +130,12 @@ export function frameAt(animation: Animation, moment: StepMoment): Shape[] {
   const { scene, track, camera } = animation;
   const body = skeletonAt(track, moment);
   animation.views = viewsOf(camera, body, animation.views);
-  return drawWoman(
+  return drawFigure(
     {
       body,
       views: animation.views,
       camera,
-      woman: CAST[animation.guide],
+      guide: GUIDES[animation.guide],
       eyesOpen: scene.eyesOpen,
       showsToes: TOE_CROPS.includes(scene.camera.crop ?? 'whole'),
     },

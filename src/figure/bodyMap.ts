@@ -4,10 +4,10 @@ import { BASES } from '../catalog/poses/bases';
 import type { Landmark, Scene, Shape } from '../types/figure';
 import type { Area } from '../types/movement';
 import { cameraFor } from './drawing/camera';
-import { CAST } from './drawing/cast';
+import { drawFigure } from './drawing/figure';
+import { GUIDES } from './drawing/guides';
 import type { Box } from './drawing/outlines';
 import { viewsOf } from './drawing/views';
-import { drawWoman } from './drawing/woman';
 import { trackFor } from './motion/track';
 import { sceneryFor } from './stage/props';
 
@@ -48,14 +48,14 @@ const GLOWS: Record<Facing, Partial<Record<Area, Landmark[]>>> = {
 export const showsOn = (facing: Facing, area: Area): boolean => area in GLOWS[facing];
 
 export function bodyMapShapes(facing: Facing, areas: readonly Area[]): Shape[] {
-  const track = trackFor(STANDING, BASES.standing, {});
+  const track = trackFor(STANDING, BASES.standing, {}, GUIDES.average.build);
   const body = { ...skeletonAt(track, { step: 0, progress: 1, round: 0 }), glow: 1 };
   const camera = cameraFor({ turn: facing === 'front' ? 0 : 180 });
   const glow = areas.flatMap((area) => GLOWS[facing][area] ?? []);
   return [
     ...sceneryFor({}, camera, [body]).behind,
-    ...drawWoman(
-      { body, camera, views: viewsOf(camera, body), woman: CAST.topknot },
+    ...drawFigure(
+      { body, camera, views: viewsOf(camera, body), guide: GUIDES.average },
       glow,
       Infinity
     ),

@@ -14,13 +14,15 @@ export type Direction = Way | `${Way} ${Way}` | RoomPoint;
 // prettier-ignore
 export type CentralLandmark =
   | 'crown' | 'forehead' | 'chin' | 'backOfHead' | 'throat' | 'nape'
-  | 'chest' | 'belly' | 'upperBack' | 'midBack' | 'lowerBack' | 'tailbone';
+  | 'chest' | 'belly' | 'upperBack' | 'midBack' | 'lowerBack' | 'tailbone' | 'pelvicFloor';
 
 // prettier-ignore
 export type PairedLandmark =
   | 'Temple' | 'Neck' | 'Chest' | 'Blade' | 'Ribs' | 'LowRibs' | 'Waist' | 'LowerBack'
   | 'Hip' | 'HipFront' | 'Buttock' | 'Shoulder' | 'UpperArm' | 'Elbow' | 'Forearm' | 'Hand'
   | 'Thigh' | 'InnerThigh' | 'OuterThigh' | 'Hamstring' | 'Knee' | 'Shin' | 'Calf'
+  | 'BackOfNeck' | 'ShoulderTop' | 'ShoulderFront' | 'ShoulderBack'
+  | 'InnerForearm' | 'Wrist' | 'OuterHip' | 'LowCalf'
   | 'Ankle' | 'Heel' | 'Instep' | 'Sole' | 'Toes';
 
 export type Landmark = CentralLandmark | `${'left' | 'right'}${PairedLandmark}`;
@@ -56,6 +58,8 @@ export interface ArmPose extends LimbPose {
   fingers?: Direction;
   /** 0 is a flat hand and 1 a fist. */
   grip?: number;
+  /** Both hands meet at their place, with the fingers woven together. */
+  interlace?: boolean;
 }
 
 export interface LegPose extends LimbPose {
@@ -131,7 +135,7 @@ export type BaseName =
 
 /** What a movement whose position is `either` is drawn on. */
 export type EitherBase = Extract<BaseName, 'standing' | 'chair'>;
-export type CastName = 'topknot' | 'curls' | 'silver' | 'ponytail';
+export type GuideId = 'slim' | 'average' | 'full' | 'older' | 'pregnant';
 export type Crop = 'whole' | 'lap' | 'upper' | 'neck' | 'legs' | 'feet';
 
 export interface Arrow {
@@ -167,10 +171,10 @@ export interface Scene extends Props {
   arrows: Arrow[];
 }
 
+/** An oval gradient. */
 export interface Gradient {
-  x: number;
-  y: number;
-  radius: number;
+  /** The SVG matrix that takes a circle of radius 1 to the oval. */
+  matrix: [number, number, number, number, number, number];
   stops: { offset: number; colour: string; opacity: number }[];
 }
 

@@ -1,11 +1,11 @@
-/** A radial gradient. Its stops are not rendered again when it only moves. */
+/** An oval gradient. Its stops are not rendered again when it only moves. */
 import { memo, type ReactElement, useMemo } from 'react';
 import { RadialGradient, Stop } from 'react-native-svg';
 
 import type { Gradient } from '../../types/figure';
 
 export const Glow = memo(
-  ({ id, x, y, radius, stops }: Gradient & { id: string }): ReactElement => {
+  ({ id, matrix, stops }: Gradient & { id: string }): ReactElement => {
     const children = useMemo(
       () =>
         stops.map(({ offset, colour, opacity }) => (
@@ -14,7 +14,14 @@ export const Glow = memo(
       [stops]
     );
     return (
-      <RadialGradient id={id} gradientUnits="userSpaceOnUse" cx={x} cy={y} r={radius}>
+      <RadialGradient
+        id={id}
+        gradientUnits="userSpaceOnUse"
+        cx={0}
+        cy={0}
+        r={1}
+        gradientTransform={matrix}
+      >
         {children}
       </RadialGradient>
     );

@@ -10,10 +10,7 @@ import type { Gradient, Shape } from '../../types/figure';
 const KeptPath = memo(Path);
 
 const isSame = (one: Gradient, other: Gradient): boolean =>
-  one.stops === other.stops &&
-  one.x === other.x &&
-  one.y === other.y &&
-  one.radius === other.radius;
+  one.stops === other.stops && one.matrix === other.matrix;
 
 export function Shapes({ shapes }: { shapes: Shape[] }): ReactElement {
   const id = useId();

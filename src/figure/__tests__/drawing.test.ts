@@ -16,8 +16,8 @@ test.each(['Waist', 'Hip', 'HipFront'])('both sides of a lit %s glow alike', (pa
     ({ gradient, opacity }) => gradient && !opacity
   );
   // Her top, her hips and one thigh.
-  expect(lit.filter(({ gradient }) => gradient.x < 0)).toHaveLength(3);
-  expect(lit.filter(({ gradient }) => gradient.x > 0)).toHaveLength(3);
+  expect(lit.filter(({ gradient }) => gradient.matrix[4] < 0)).toHaveLength(3);
+  expect(lit.filter(({ gradient }) => gradient.matrix[4] > 0)).toHaveLength(3);
 });
 
 test('a close-up adds lines to each foot, unless a second glow needs the paths', () => {

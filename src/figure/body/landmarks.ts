@@ -40,6 +40,7 @@ const CENTRAL: Record<CentralLandmark, Row> = {
   upperBack: ['chest', [0, 14, -8.5], BACK, 17],
   midBack: ['chest', [0, 2, -8.5], BACK, 19],
   lowerBack: ['waist', [0, 4, -7.5], BACK, 16],
+  pelvicFloor: ['pelvis', [0, -1, 6], FRONT, 12],
   tailbone: ['pelvis', [0, 0, -11], BACK, 15],
 };
 
@@ -47,6 +48,14 @@ const CENTRAL: Record<CentralLandmark, Row> = {
 const PAIRED: Record<PairedLandmark, Row> = {
   Temple: ['head', [8.5, 9, 2], OUT, 7],
   Neck: ['neck', [5, 1.5, -1], OUT, 10],
+  BackOfNeck: ['neck', [2.6, 3, -3.2], [0.6, 0, -1], 9],
+  ShoulderTop: ['chest', [9, 24, -2], [0.3, 1, 0], 10],
+  ShoulderFront: ['chest', [13, 18, 3.5], FRONT, 10],
+  ShoulderBack: ['chest', [13, 17, -5.5], BACK, 10],
+  InnerForearm: ['Arm.lower', [-2.8, -11, 0], IN, 11],
+  Wrist: ['Arm.end', [1.8, 0, 0], OUT, 7],
+  OuterHip: ['pelvis', [16, 2, -2], OUT, 13],
+  LowCalf: ['Leg.lower', [0, -24, -3.8], BACK, 11],
   Chest: ['chest', [9, 19, 6.5], [0, 0.6, 1], 12],
   Blade: ['chest', [9, 14, -7.5], [0.4, 0, -1], 12],
   Ribs: ['chest', [12.5, 1, 2], [1, 0, 0.3], 15],

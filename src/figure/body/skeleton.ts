@@ -1,4 +1,5 @@
-/** Her bones. The whole cast shares these lengths, so any pose fits any of them. */
+/** The figure's bones. Every guide has these lengths, so any pose fits any of them. */
+import type { Build } from './builds';
 import { pitched, rotate, type Rotation } from './rotation';
 import { type Sign, vector, type Vector } from './vector';
 
@@ -35,6 +36,7 @@ export function byLimb<Value>(
 }
 
 export interface Skeleton extends Spine, Record<LimbName, Limb> {
+  build: Build;
   belly: number;
   ribs: number;
   glow: number;

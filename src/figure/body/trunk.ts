@@ -1,4 +1,5 @@
 /** Builds her spine, and finds where the limbs join it. */
+import type { Build } from './builds';
 import { about, pitched, type Rotation, turnBetween, turned } from './rotation';
 import {
   type Bone,
@@ -73,7 +74,8 @@ export function shifted({ pelvis, waist, chest, neck, head }: Spine, by: Vector)
 /** Every field is there from the start, since adding one to an object is slow. */
 export function limbless(
   { pelvis, waist, chest, neck, head }: Spine,
-  { belly, ribs, glow }: Trunk
+  { belly, ribs, glow }: Trunk,
+  build: Build
 ): PartSkeleton {
   return {
     pelvis,
@@ -81,6 +83,7 @@ export function limbless(
     chest,
     neck,
     head,
+    build,
     belly,
     ribs,
     glow,

@@ -1,9 +1,9 @@
 /** Draws an arm: its sleeve, its skin and its hand. */
 import { tone } from './colour';
 import { disc, hull, strand } from './outlines';
+import { edged, type LimbPatches, merged, type Posed } from './patches';
 import { closed, open } from './path';
 import { courseOf, girthOf, type Profile, segment, shadeOf } from './segments';
-import { edged, type LimbPatches, merged, type Sitter } from './sitter';
 import { type BoneView, keptWhileStill } from './views';
 import { LIMB_PARTS } from '../body/bulk';
 import { type LimbName, LIMBS } from '../body/skeleton';
@@ -69,7 +69,7 @@ const upperArm = keptWhileStill((view: BoneView, girth: number) => ({
 
 /** `isBehind` if the forearm lies behind the upper arm. */
 export function drawArm(
-  { body, views, woman }: Sitter,
+  { body, views, guide }: Posed,
   name: LimbName,
   isBehind: boolean
 ): LimbPatches {
@@ -77,20 +77,20 @@ export function drawArm(
   const { side } = LIMBS[name];
   const regions = LIMB_PARTS[name];
   const shade = shadeOf(views[name], side > 0 ? views.rightArm : views.leftArm);
-  const girth = girthOf(woman);
+  const girth = girthOf(guide);
 
   const { skin, cloth } = upperArm(upper, girth);
-  const sleeve = edged(cloth, woman.top, shade, regions.upper);
+  const sleeve = edged(cloth, guide.top, shade, regions.upper);
   // The sleeve needs its line only from the side, where it lies over her top.
   const sideOn = Math.min(Math.abs(views.chest.near.x) * 1.6, 1);
-  sleeve.stroke = sideOn > 0.1 ? tone(woman.top, sideOn) : undefined;
+  sleeve.stroke = sideOn > 0.1 ? tone(guide.top, sideOn) : undefined;
 
   const ends = isBehind ? 'round-round' : 'open-round';
   const forearm =
     open(segment(lower, PROFILES.lower, girth, ends, upper.origin)) +
     hand(end, body[name].curl, side);
   return {
-    upper: [edged(skin, woman.skin, shade, regions.upper), sleeve],
-    lower: merged(forearm, woman.skin, shade, regions.lower),
+    upper: [edged(skin, guide.skin, shade, regions.upper), sleeve],
+    lower: merged(forearm, guide.skin, shade, regions.lower),
   };
 }

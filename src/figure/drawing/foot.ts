@@ -1,8 +1,8 @@
 /** Draws a bare ankle and foot. */
 import type { Camera } from './camera';
 import { asideOf, beside, disc, heading, partWay, strand } from './outlines';
+import type { Posed } from './patches';
 import { closed, open, type Point } from './path';
-import type { Sitter } from './sitter';
 import { type BoneView, keptWhileStill, viewOf } from './views';
 import { BALL, HEEL, type LimbName, LIMBS, toesOf } from '../body/skeleton';
 import type { Sign } from '../body/vector';
@@ -166,7 +166,7 @@ const forefoot = keptWhileStill(
 );
 
 export function footPaths(
-  { body, camera, views, showsToes }: Sitter,
+  { body, camera, views, showsToes }: Posed,
   name: LimbName
 ): FootPaths {
   const { lower: shin, end: foot } = views[name];

@@ -3,6 +3,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import memoize from 'lodash-es/memoize';
 import minBy from 'lodash-es/minBy';
 
+import type { Patch, Posed } from './patches';
 import type { Gradient, Landmark } from '../../types/figure';
 import { LIMB_PARTS } from '../body/bulk';
 import { landmarkAt, landmarkFacing, SITES } from '../body/landmarks';
@@ -10,9 +11,11 @@ import { add } from '../body/vector';
 import { joined } from '../lists';
 import { GLOW, mix } from './colour';
 import { UNITS } from './path';
-import type { Patch, Sitter } from './sitter';
 
-interface Light extends Omit<Gradient, 'stops'> {
+interface Light {
+  x: number;
+  y: number;
+  radius: number;
   regions: string[];
 }
 
@@ -55,7 +58,7 @@ const sourcesOf = lruMemoize((lit: Landmark[]) =>
 );
 
 /** Lights that fall almost together, as a pair does from the side, become one. */
-function lightsFor({ body, camera }: Sitter, landmarks: Landmark[]): Light[] {
+function lightsFor({ body, camera }: Posed, landmarks: Landmark[]): Light[] {
   const lights: Light[] = [];
   for (const { landmark, regions } of sourcesOf(landmarks)) {
     const centre = camera.project(
@@ -109,7 +112,7 @@ const stopsOf = memoize(
 );
 
 function gradientOf({ x, y, radius }: Light, glow: number, ground?: string): Gradient {
-  return { x, y, radius, stops: stopsOf(glow, ground) };
+  return { matrix: [radius, 0, 0, radius, x, y], stops: stopsOf(glow, ground) };
 }
 
 /** Too fine to see as steps, yet most frames can keep the last one's stops. */
@@ -121,12 +124,12 @@ const MOST_COPIES = 2;
 /** A shape's first light becomes its fill. A further one takes a copy laid over it. */
 export function withGlow(
   patches: Patch[],
-  sitter: Sitter,
+  posed: Posed,
   landmarks: Landmark[],
   mostCopies = MOST_COPIES
 ): Patch[] {
-  const lights = lightsFor(sitter, landmarks);
-  const glow = Math.round(sitter.body.glow * GLOW_LEVELS) / GLOW_LEVELS;
+  const lights = lightsFor(posed, landmarks);
+  const glow = Math.round(posed.body.glow * GLOW_LEVELS) / GLOW_LEVELS;
   const shapes: Patch[] = [];
   let copies = 0;
   const litRegions = joined(lights.map(({ regions }) => regions));

@@ -1,5 +1,4 @@
 /** Hair is a ball round her skull with a window for the face, and whatever is tied to it. */
-import type { CastName } from '../../types/figure';
 import { ball, type Ball } from '../body/bulk';
 import { RADIANS, scale, vector, type Vector } from '../body/vector';
 
@@ -69,73 +68,74 @@ function puff(): Ball[] {
   ];
 }
 
-export const HAIRSTYLES: Record<CastName, Hairstyle> = {
-  topknot: {
-    radius: 9.5,
-    hairline: hairline(
-      [-50, 10],
-      [-22, 16],
-      [4, 27],
-      [16, 38],
-      [16, 38],
-      [30, 22],
-      [52, 11]
-    ),
-    combing: [
-      line([10, 48], [-14, 32], [-42, 22], [-70, 14]),
-      line([30, 44], [44, 28], [66, 18]),
-      ...paired(
-        line([84, 8], [108, 22], [134, 48]),
-        line([128, -24], [148, 0], [162, 36])
+export const HAIRSTYLES: Record<'topknot' | 'curls' | 'silver' | 'ponytail', Hairstyle> =
+  {
+    topknot: {
+      radius: 9.5,
+      hairline: hairline(
+        [-50, 10],
+        [-22, 16],
+        [4, 27],
+        [16, 38],
+        [16, 38],
+        [30, 22],
+        [52, 11]
       ),
-    ],
-    tufts: [tuft([180, 60], 12, 4.7)],
-  },
-  curls: {
-    radius: 9.4,
-    hairline: hairline([-50, 10], [-36, 26], [-14, 32], [14, 32], [36, 26], [50, 10]),
-    combing: paired(
-      line([24, 42], [32, 54], [50, 64]),
-      line([66, 16], [84, 32], [106, 46])
-    ),
-    tufts: puff(),
-  },
-  silver: {
-    radius: 9.7,
-    hairline: hairline(
-      [-52, 10],
-      [-36, 22],
-      [-24, 38],
-      [-24, 38],
-      [-6, 27],
-      [24, 20],
-      [50, 12]
-    ),
-    combing: [
-      line([-16, 46], [10, 36], [46, 26], [84, 14], [128, 18]),
-      line([-18, 60], [30, 58], [84, 44], [130, 38]),
-      line([-36, 44], [-54, 24], [-88, 14], [-128, 18]),
-      ...paired(line([116, -20], [140, -12], [160, 6])),
-    ],
-    tufts: [tuft([180, 30], 11.2, 4.3)],
-  },
-  ponytail: {
-    radius: 9.4,
-    hairline: hairline(
-      [-52, 9],
-      [-30, 18],
-      [-9, 26],
-      [0, 36],
-      [0, 36],
-      [9, 26],
-      [30, 18],
-      [52, 9]
-    ),
-    combing: paired(
-      line([12, 44], [38, 26], [76, 18], [124, 26]),
-      line([116, -20], [144, -2], [164, 24])
-    ),
-    tufts: [],
-    tie: scale(direction([180, 44]), 9),
-  },
-};
+      combing: [
+        line([10, 48], [-14, 32], [-42, 22], [-70, 14]),
+        line([30, 44], [44, 28], [66, 18]),
+        ...paired(
+          line([84, 8], [108, 22], [134, 48]),
+          line([128, -24], [148, 0], [162, 36])
+        ),
+      ],
+      tufts: [tuft([180, 60], 12, 4.7)],
+    },
+    curls: {
+      radius: 9.4,
+      hairline: hairline([-50, 10], [-36, 26], [-14, 32], [14, 32], [36, 26], [50, 10]),
+      combing: paired(
+        line([24, 42], [32, 54], [50, 64]),
+        line([66, 16], [84, 32], [106, 46])
+      ),
+      tufts: puff(),
+    },
+    silver: {
+      radius: 9.7,
+      hairline: hairline(
+        [-52, 10],
+        [-36, 22],
+        [-24, 38],
+        [-24, 38],
+        [-6, 27],
+        [24, 20],
+        [50, 12]
+      ),
+      combing: [
+        line([-16, 46], [10, 36], [46, 26], [84, 14], [128, 18]),
+        line([-18, 60], [30, 58], [84, 44], [130, 38]),
+        line([-36, 44], [-54, 24], [-88, 14], [-128, 18]),
+        ...paired(line([116, -20], [140, -12], [160, 6])),
+      ],
+      tufts: [tuft([180, 30], 11.2, 4.3)],
+    },
+    ponytail: {
+      radius: 9.4,
+      hairline: hairline(
+        [-52, 9],
+        [-30, 18],
+        [-9, 26],
+        [0, 36],
+        [0, 36],
+        [9, 26],
+        [30, 18],
+        [52, 9]
+      ),
+      combing: paired(
+        line([12, 44], [38, 26], [76, 18], [124, 26]),
+        line([116, -20], [144, -2], [164, 24])
+      ),
+      tufts: [],
+      tie: scale(direction([180, 44]), 9),
+    },
+  };

@@ -1,10 +1,10 @@
 /** Draws her head. The features lie on its surface, so they turn with it. */
 import type { Camera } from './camera';
-import type { Woman } from './cast';
+import type { Guide } from './guides';
 import { hairPaths } from './hair';
 import { heading, hull } from './outlines';
+import { edged, LINE_WIDTH, type Patch } from './patches';
 import { closed, open, type Point } from './path';
-import { edged, LINE_WIDTH, type Patch } from './sitter';
 import { type BoneView, keptWhileStill, viewOf } from './views';
 import type { RoomPoint } from '../../types/figure';
 import { pointOn } from '../body/skeleton';
@@ -102,10 +102,10 @@ interface HeadPatches {
 
 /** No patch here has a region, so no glow alters one that is kept for the next frame. */
 export const drawHead = keptWhileStill(
-  ({ bone }: BoneView, camera: Camera, woman: Woman, eyesOpen?: boolean): HeadPatches => {
-    const { skin, hair, lips, lashes } = woman;
+  ({ bone }: BoneView, camera: Camera, guide: Guide, eyesOpen?: boolean): HeadPatches => {
+    const { skin, hair, lips, lashes } = guide;
     const view = viewOf(camera, { at: pointOn(bone, 0, 8, 0.5), turn: bone.turn });
-    const { behind, over } = hairPaths(camera, view, woman.hairstyle);
+    const { behind, over } = hairPaths(camera, view, guide.hairstyle);
     return {
       hairBehind: edged(behind, hair, 0.3),
       face: edged(closed(face(view)), skin, 0),

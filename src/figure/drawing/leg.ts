@@ -1,9 +1,9 @@
 /** Draws a leg: her leggings, and her bare ankle and foot. */
 import { footPaths } from './foot';
 import { beside, partWay } from './outlines';
+import { edged, fineLines, type LimbPatches, merged, type Posed } from './patches';
 import { open, type Point } from './path';
 import { courseOf, girthOf, type Profile, segment, shadeOf } from './segments';
-import { edged, fineLines, type LimbPatches, merged, type Sitter } from './sitter';
 import { type BoneView, keptWhileStill } from './views';
 import { LIMB_PARTS } from '../body/bulk';
 import type { LimbName } from '../body/skeleton';
@@ -70,28 +70,28 @@ const shin = keptWhileStill(
 );
 
 /** `isBehind` if the shin lies behind the thigh. */
-export function drawLeg(sitter: Sitter, name: LimbName, isBehind: boolean): LimbPatches {
-  const { views, woman } = sitter;
+export function drawLeg(posed: Posed, name: LimbName, isBehind: boolean): LimbPatches {
+  const { views, guide } = posed;
   const { upper, lower } = views[name];
   const regions = LIMB_PARTS[name];
   const shade = shadeOf(views[name], name === 'leftLeg' ? views.rightLeg : views.leftLeg);
-  const girth = girthOf(woman);
+  const girth = girthOf(guide);
 
-  const foot = footPaths(sitter, name);
-  const skin = merged(foot.outline, woman.skin, shade, regions.lower);
+  const foot = footPaths(posed, name);
+  const skin = merged(foot.outline, guide.skin, shade, regions.lower);
   if (foot.lines) {
-    skin.push(fineLines(foot.lines, woman.skin));
+    skin.push(fineLines(foot.lines, guide.skin));
   }
   const cloth = edged(
     shin(lower, upper, girth, isBehind),
-    woman.leggings,
+    guide.leggings,
     shade,
     regions.lower
   );
   const pointsAtViewer = lower.near.y < -0.75;
   return {
     upper: [
-      edged(thigh(upper, views.pelvis, girth), woman.leggings, shade, regions.upper),
+      edged(thigh(upper, views.pelvis, girth), guide.leggings, shade, regions.upper),
     ],
     lower: pointsAtViewer ? [cloth, ...skin] : [...skin, cloth],
   };

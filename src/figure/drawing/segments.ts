@@ -1,5 +1,5 @@
 /** The flesh on one bone of an arm or leg. */
-import type { Woman } from './cast';
+import type { Guide } from './guides';
 import { beside, cap, heading, partWay } from './outlines';
 import type { Point } from './path';
 import type { BoneView, LimbViews } from './views';
@@ -11,7 +11,7 @@ export type Profile = [down: number, radius: number, forward: number][];
 /** An open end joins its neighbour with no line. A hem is cut across. */
 export type Ends = 'open-round' | 'round-round' | 'open-hem' | 'round-hem';
 
-export const girthOf = ({ build }: Woman): number => 0.97 + build * 0.17;
+export const girthOf = ({ build }: Guide): number => 0.97 + build.limbs * 0.17;
 
 /** The limb on her far side is shaded, the more so as she turns side on. */
 export function shadeOf(limb: LimbViews, twin: LimbViews): number {

@@ -1,9 +1,9 @@
 /** Draws the parts of her top that move with her shoulders. */
 import { SHOULDER_RADIUS } from './arm';
 import { beside, capsule, disc, type Disc, heading } from './outlines';
+import type { Posed } from './patches';
 import { closed, open, straight } from './path';
 import { girthOf } from './segments';
-import type { Sitter } from './sitter';
 import type { Views } from './views';
 import { SHOULDER } from '../body/trunk';
 import { clamp, dot, type Sign, subtract, vector, type Vector } from '../body/vector';
@@ -26,10 +26,10 @@ function jointOf({ leftArm, rightArm }: Views, side: Sign): Vector {
   return (side > 0 ? leftArm : rightArm).upper.origin;
 }
 
-export function shoulder({ views, woman }: Sitter, side: Sign): string {
+export function shoulder({ views, guide }: Posed, side: Sign): string {
   const { chest } = views;
   const joint = jointOf(views, side);
-  const girth = girthOf(woman);
+  const girth = girthOf(guide);
   const radius = SHOULDER_RADIUS * girth;
   const up = vector(chest.right.y, chest.down.y, chest.near.y);
   const lift = Math.max(0, dot(subtract(joint, chest.origin), up) - SHOULDER.y);

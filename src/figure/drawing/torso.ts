@@ -3,11 +3,11 @@ import type { Camera } from './camera';
 import { tone } from './colour';
 import { THIGH_ROOT } from './leg';
 import { beside, disc, heading, hull, partWay } from './outlines';
+import type { Patch, Posed } from './patches';
 import { closed, open, type Point, straight } from './path';
 import { corner, edge, nearHalf, ring, type Ring, scoop, whole } from './rings';
 import { girthOf } from './segments';
 import { blades, shoulder } from './shoulders';
-import type { Patch, Sitter } from './sitter';
 import { type BoneView, viewOf } from './views';
 import { turnBetween } from '../body/rotation';
 import type { Bone } from '../body/skeleton';
@@ -19,9 +19,9 @@ function jointView(camera: Camera, below: Bone, above: Bone): BoneView {
 }
 
 /** One skin from her waistband round the tops of both thighs and her seat. */
-function hips({ views, woman }: Sitter, waistband: Ring): string {
+function hips({ views, guide }: Posed, waistband: Ring): string {
   const view = views.pelvis;
-  const girth = girthOf(woman);
+  const girth = girthOf(guide);
   const left = corner(waistband, 1);
   const right = corner(waistband, -1);
   const { forward, radius } = THIGH_ROOT;
@@ -65,9 +65,9 @@ function waistShade(outer: Point[], waist: Ring, ribs: Ring): string {
   ]);
 }
 
-function neck({ views, woman }: Sitter, neckline: Ring): Patch[] {
+function neck({ views, guide }: Posed, neckline: Ring): Patch[] {
   const view = views.neck;
-  const radius = 3.7 + woman.build * 0.5;
+  const radius = 3.7 + guide.build.limbs * 0.5;
   const middle = ring(view, 6.5, radius, -radius, radius, 0.8);
   const top = ring(views.head, 3, radius + 0.3, -radius - 0.8, radius);
   const rings = [
@@ -88,21 +88,21 @@ function neck({ views, woman }: Sitter, neckline: Ring): Patch[] {
   return [
     {
       d: closed(edge(rings, 1).concat(edge(rings, -1), scoop(neckline))),
-      fill: tone(woman.skin),
+      fill: tone(guide.skin),
       region: 'neck',
     },
     {
       d: closed(edge(shaded, 1).concat(edge(shaded, -1), nearHalf(underChin))),
-      fill: woman.skin.line,
+      fill: guide.skin.line,
       opacity: 0.38 * clamp(view.near.z + 0.8, 0, 1),
     },
   ];
 }
 
-export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
-  const { body, camera, views, woman } = sitter;
+export function drawTorso(posed: Posed): { clothes: Patch[]; neck: Patch[] } {
+  const { body, camera, views, guide } = posed;
   const { belly, ribs } = body;
-  const more = woman.build * 2.2;
+  const more = guide.build.limbs * 2.2;
   const { chest } = views;
   const waistband = ring(
     jointView(camera, body.pelvis, body.waist),
@@ -155,20 +155,20 @@ export function drawTorso(sitter: Sitter): { clothes: Patch[]; neck: Patch[] } {
       )
     ) +
     endOn +
-    shoulder(sitter, 1) +
-    shoulder(sitter, -1);
+    shoulder(posed, 1) +
+    shoulder(posed, -1);
   return {
     clothes: [
-      { d: hips(sitter, waistband), fill: tone(woman.leggings), region: 'hips' },
-      { d: top, fill: tone(woman.top), region: 'top' },
+      { d: hips(posed, waistband), fill: tone(guide.leggings), region: 'hips' },
+      { d: top, fill: tone(guide.top), region: 'top' },
       {
         d: waistShade(rightEdge.slice(2), rings[1], rings[2]) + blades(views),
-        fill: woman.top.line,
+        fill: guide.top.line,
         opacity: 0.28,
         region: 'top',
         centre: corner(rings[2], -1),
       },
     ],
-    neck: neck(sitter, neckline),
+    neck: neck(posed, neckline),
   };
 }

@@ -136,7 +136,7 @@ export function skeletonIn(span: Span): Skeleton {
   const { from, to, share } = span;
   const trunk = blendNumbers(span, (key) => key.trunk);
   const holds = byLimb((name) => blendHold(from.holds[name], to.holds[name], share));
-  const body = limbless(supportedSpine(span, trunk, holds), trunk);
+  const body = limbless(supportedSpine(span, trunk, holds), trunk, from.build);
   for (const name of placingOrder(holds.leftLeg?.anchor, holds.leftArm?.anchor)) {
     body[name] = limbIn(span, name, rootOf(name, body, trunk), body, holds[name]);
   }

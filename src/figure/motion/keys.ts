@@ -4,12 +4,14 @@ import { isPlaced, type WholePose } from './changes';
 import { headroom, heldLimb, type Holds, placingOrder } from './holds';
 import { legAngles, legHold } from './legKeys';
 import type { ArmPose, LegPose, Props } from '../../types/figure';
+import type { Build } from '../body/builds';
 import { type Angles, anglesOf, clearOfFloor, swing } from '../body/limbs';
 import { type LimbName, LIMBS, type PartSkeleton, type Spine } from '../body/skeleton';
 import { limbless, rootOf, shifted, spineOf, type Trunk } from '../body/trunk';
 import { clamp, fromPlace, subtract, vector, type Vector } from '../body/vector';
 
 export interface Key {
+  build: Build;
   trunk: Trunk;
   angles: Record<LimbName, Angles>;
   holds: Holds;
@@ -101,10 +103,11 @@ function naturalLift({ forward, out }: Angles): number {
   return 3.5 * clamp((Math.hypot(forward, out) - 70) / 100, 0, 1);
 }
 
-export function keyFor(pose: WholePose, glow: number, props: Props): Key {
+export function keyFor(pose: WholePose, glow: number, props: Props, build: Build): Key {
   const trunk = trunkOf(pose, glow);
-  const body = limbless(settledSpine(pose, trunk), trunk);
+  const body = limbless(settledSpine(pose, trunk), trunk, build);
   const key: Key = {
+    build,
     trunk: Object.assign(trunk, body.pelvis.at),
     angles: {} as Key['angles'],
     holds: {},

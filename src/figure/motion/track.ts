@@ -4,6 +4,7 @@ import type { StepMoment } from '../beats';
 import type { Span } from './blend';
 import { changed, EMPTY_POSE } from './changes';
 import { type Key, keyFor } from './keys';
+import type { Build } from '../body/builds';
 
 /** The keys that one written step goes through. It has none if she stays still. */
 export interface Passage {
@@ -31,17 +32,18 @@ function waypointsOf(step: Step): { waypoints: Waypoint[]; laps: number } {
 export function trackFor(
   scene: Pick<Scene, 'start' | 'steps' | 'keyStep'>,
   base: Base,
-  props: Props
+  props: Props,
+  build: Build
 ): Track {
   const start = changed(changed(EMPTY_POSE, base.pose), scene.start ?? {});
-  const startKey = keyFor(start, RESTING_GLOW, props);
+  const startKey = keyFor(start, RESTING_GLOW, props, build);
   let pose = start;
   const passages = scene.steps.map((step, index) => {
     const { waypoints, laps } = waypointsOf(step);
     const glow = laps || index + 2 >= scene.keyStep ? 1 : 0.6;
     const lap = waypoints.map((waypoint) => {
       pose = waypoint === 'start' ? start : changed(pose, waypoint);
-      return pose === start ? startKey : keyFor(pose, glow, props);
+      return pose === start ? startKey : keyFor(pose, glow, props, build);
     });
     return { keys: Array.from({ length: laps || 1 }, () => lap).flat(), laps };
   });

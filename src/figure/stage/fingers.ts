@@ -7,8 +7,8 @@ import { distance, subtract, vector } from '../body/vector';
 import type { Camera } from '../drawing/camera';
 import type { Material } from '../drawing/colour';
 import { strand } from '../drawing/outlines';
+import { edged } from '../drawing/patches';
 import { open } from '../drawing/path';
-import { edged } from '../drawing/sitter';
 import { viewOf } from '../drawing/views';
 
 const FINGERS = [

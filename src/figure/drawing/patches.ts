@@ -1,17 +1,17 @@
 /** What every part of the drawing works from, and what it hands back. */
 import type { Camera } from './camera';
-import type { Woman } from './cast';
 import { type Material, tone } from './colour';
+import type { Guide } from './guides';
 import { type Point, UNITS } from './path';
 import type { Views } from './views';
 import type { Shape } from '../../types/figure';
 import type { Skeleton } from '../body/skeleton';
 
-export interface Sitter {
+export interface Posed {
   body: Skeleton;
   camera: Camera;
   views: Views;
-  woman: Woman;
+  guide: Guide;
   eyesOpen?: boolean;
   /** Her feet are near enough for fine lines. */
   showsToes?: boolean;

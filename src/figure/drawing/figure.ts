@@ -1,4 +1,4 @@
-/** Draws the whole woman, from the back of the picture to the front. */
+/** Draws the whole guide, from the back of the picture to the front. */
 import type { Landmark, Shape } from '../../types/figure';
 import { LIMB_PARTS } from '../body/bulk';
 import { LIMB_NAMES, LIMBS } from '../body/skeleton';
@@ -8,22 +8,18 @@ import { withGlow } from './glow';
 import { drawHead } from './head';
 import { layerOrder } from './layers';
 import { drawLeg } from './leg';
-import type { Patch, Sitter } from './sitter';
+import type { Patch, Posed } from './patches';
 import { drawTorso } from './torso';
 
 const MOST_PATHS = 30;
 
-export function drawWoman(
-  sitter: Sitter,
-  glow: Landmark[],
-  mostCopies?: number
-): Shape[] {
-  const { body, camera, views, woman, eyesOpen } = sitter;
+export function drawFigure(posed: Posed, glow: Landmark[], mostCopies?: number): Shape[] {
+  const { body, camera, views, guide, eyesOpen } = posed;
   const order = layerOrder(body, camera);
   const layers = new Array<Patch[]>(order.length);
 
-  const { clothes, neck } = drawTorso(sitter);
-  const { hairBehind, face, overFace } = drawHead(views.head, camera, woman, eyesOpen);
+  const { clothes, neck } = drawTorso(posed);
+  const { hairBehind, face, overFace } = drawHead(views.head, camera, guide, eyesOpen);
   const facesAway = views.head.near.z < -0.45;
   const behindNeck = facesAway ? [hairBehind, face] : [hairBehind];
   layers[order.indexOf('trunk')] = clothes.concat(behindNeck, neck);
@@ -33,12 +29,12 @@ export function drawWoman(
     const upper = order.indexOf(LIMB_PARTS[name].upper);
     const lower = order.indexOf(LIMB_PARTS[name].lower);
     const draw = LIMBS[name].isArm ? drawArm : drawLeg;
-    const limb = draw(sitter, name, lower < upper);
+    const limb = draw(posed, name, lower < upper);
     layers[upper] = limb.upper;
     layers[lower] = limb.lower;
   }
 
   const patches = joined(layers).filter(({ d }) => d);
-  const shapes = withGlow(patches, sitter, glow, mostCopies);
+  const shapes = withGlow(patches, posed, glow, mostCopies);
   return shapes.length > MOST_PATHS ? shapes.filter(({ isDetail }) => !isDetail) : shapes;
 }

@@ -1,9 +1,10 @@
-/** The four women who show the movements. */
+/** The five guides who show the movements: their builds, colours and hair. */
 import { material, type Material } from './colour';
 import { type Hairstyle, HAIRSTYLES } from './hairstyles';
-import type { CastName } from '../../types/figure';
+import type { GuideId } from '../../types/figure';
+import { type Build, BUILDS } from '../body/builds';
 
-export interface Woman {
+export interface Guide {
   skin: Material;
   top: Material;
   leggings: Material;
@@ -11,12 +12,11 @@ export interface Woman {
   hairstyle: Hairstyle;
   lashes: string;
   lips: string;
-  /** 0 is slight and 1 is full. */
-  build: number;
+  build: Build;
 }
 
-export const CAST: Record<CastName, Woman> = {
-  topknot: {
+export const GUIDES: Record<GuideId, Guide> = {
+  average: {
     skin: material('#E4AC86', '#CF916B', '#B97A56'),
     top: material('#35907F', '#2A7A6C', '#226A5D'),
     leggings: material('#566494', '#444F7B', '#39436B'),
@@ -24,9 +24,9 @@ export const CAST: Record<CastName, Woman> = {
     hairstyle: HAIRSTYLES.topknot,
     lashes: '#3A211A',
     lips: '#C4625A',
-    build: 0.3,
+    build: BUILDS.average,
   },
-  curls: {
+  full: {
     skin: material('#A2694A', '#8A553A', '#70412B'),
     top: material('#E2846A', '#CE6F57', '#B65B45'),
     leggings: material('#357478', '#295E62', '#204E52'),
@@ -34,9 +34,9 @@ export const CAST: Record<CastName, Woman> = {
     hairstyle: HAIRSTYLES.curls,
     lashes: '#221412',
     lips: '#8C3A3C',
-    build: 1,
+    build: BUILDS.full,
   },
-  silver: {
+  older: {
     skin: material('#F2C6AA', '#E0AB8D', '#C98F72'),
     top: material('#A05F86', '#8A4D72', '#743F5F'),
     leggings: material('#64788C', '#506275', '#435364'),
@@ -44,9 +44,9 @@ export const CAST: Record<CastName, Woman> = {
     hairstyle: HAIRSTYLES.silver,
     lashes: '#5C4741',
     lips: '#CE7270',
-    build: 0.62,
+    build: BUILDS.older,
   },
-  ponytail: {
+  slim: {
     skin: material('#EEBF98', '#DBA57C', '#C48B63'),
     top: material('#5E8FBF', '#4C7AA8', '#3F6892'),
     leggings: material('#7D5873', '#66455E', '#55384E'),
@@ -54,6 +54,16 @@ export const CAST: Record<CastName, Woman> = {
     hairstyle: HAIRSTYLES.ponytail,
     lashes: '#2A2026',
     lips: '#CF6B62',
-    build: 0,
+    build: BUILDS.slim,
+  },
+  pregnant: {
+    skin: material('#C98F66', '#B27751', '#98603F'),
+    top: material('#8E7CC3', '#7967AE', '#655496'),
+    leggings: material('#4F6272', '#3F505F', '#344350'),
+    hair: material('#33211C', '#231613', '#5C4034'),
+    hairstyle: HAIRSTYLES.silver,
+    lashes: '#2A1A16',
+    lips: '#AD5450',
+    build: BUILDS.pregnant,
   },
 };
