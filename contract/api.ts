@@ -5,6 +5,8 @@ export const MAX_PUSHED_CHANGES = 500;
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
+/** A token that goes unused for this long ends. */
+export const TOKEN_IDLE_DAYS = 180;
 
 /** Each kind of record that is synced, and where it is pushed. */
 export const PUSH_PATHS = {

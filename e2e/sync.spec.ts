@@ -81,7 +81,7 @@ test('two profiles on one account end with the same history, routines and profil
   await expectSessions(tablet, 1);
 });
 
-test('signing in names each slip, sends a new code and takes a pasted one', async ({
+test('signing in names each slip, sends the code again and takes a pasted one', async ({
   phone,
 }) => {
   const email = newAddress();
@@ -101,8 +101,8 @@ test('signing in names each slip, sends a new code and takes a pasted one', asyn
   await expect(phone.text('That code doesn’t match')).toBeVisible();
   await phone.expectAccessible();
 
-  await phone.tap('Send a new code');
-  await expect(phone.text('A new code is on its way')).toBeVisible();
+  await phone.tap('Send it again');
+  await expect(phone.text('Another email is on its way')).toBeVisible();
   const code = await codeFor(phone, email);
   await enterCode(phone, ` ${code.slice(0, 3)}-${code.slice(3)} `);
   await expectSynced(phone);

@@ -80,7 +80,15 @@ export async function push(
         }
       }
       const previous = stored.revision;
-      return { changes, previous, revision: revisionAfter(previous) };
+      // A push that only repeats what is stored keeps the revision, and nothing is written.
+      const repeats = accepted.every((change) =>
+        isEqual(change, stored.changes.get(keyOf(change)))
+      );
+      return {
+        changes,
+        previous,
+        revision: repeats ? previous : revisionAfter(previous),
+      };
     }
   );
   if (!outcome) {

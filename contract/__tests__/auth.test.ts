@@ -10,9 +10,22 @@ test.each([
   expect(emailSchema.parse(typed)).toBe('her@example.com');
 });
 
-test('dots, tags and apostrophes in an address are kept', () => {
-  const address = "first.o'last+yoga@mail.example.co.uk";
+test.each([
+  "first.o'last+yoga@mail.example.co.uk",
+  'josé@example.com',
+  'her@müller.example',
+  'her@example.xn--p1ai',
+  'a&b@example.com',
+  'अनु@उदाहरण.भारत',
+])('the address %j is kept as it is', (address) => {
   expect(emailSchema.parse(address)).toBe(address);
+});
+
+test.each([
+  ['o’neill@example.com', "o'neill@example.com"],
+  ['JOSE\u0301@example.com', 'josé@example.com'],
+])('the address %j is %j', (typed, address) => {
+  expect(emailSchema.parse(typed)).toBe(address);
 });
 
 test.each([
@@ -21,6 +34,11 @@ test.each([
   'her@example',
   'h er@example.com',
   'her@example,com',
+  'her..self@example.com',
+  'her@example.com.',
+  '“her@example.com”',
+  'Her <her@example.com>',
+  'her@other@example.com',
   'her@example.com, other@example.com',
   'her@example.com\r\nBcc: other@example.com',
   `${'h'.repeat(250)}@example.com`,

@@ -15,7 +15,8 @@ import type {
 } from '../../server/store';
 
 interface Holdings extends Account {
-  tokens: Set<string>;
+  /** By hash, when each was last used. */
+  tokens: Map<string, Date>;
   revisions: Set<number>;
   rows: Map<string, Row>;
 }
@@ -57,12 +58,12 @@ function accountsIn(accounts: Map<string, Holdings>): AccountStore {
         id: randomUUID(),
         email,
         revision: 0,
-        tokens: new Set(),
+        tokens: new Map(),
         revisions: new Set(),
         rows: new Map(),
       };
       accounts.set(account.id, account);
-      account.tokens.add(tokenHash);
+      account.tokens.set(tokenHash, new Date());
       return account.id;
     },
     async findByToken(tokenHash) {
@@ -92,6 +93,9 @@ function recordsIn(accounts: Map<string, Holdings>): RecordStore {
       const decision = decide({ revision: account.revision, changes: new Map(stored) });
 
       const { revision, changes } = decision;
+      if (revision === account.revision) {
+        return decision;
+      }
       for (const [key, change] of changes) {
         account.rows.set(`${kind}/${key}`, { kind, revision, change });
       }

@@ -31,6 +31,9 @@ export const recordsIn = (db: Database): RecordStore => ({
       });
 
       const { revision, changes } = decision;
+      if (revision === Number(account.revision)) {
+        return decision;
+      }
       const stamp = { account_id: accountId, revision };
       await transaction
         .insertInto('records')

@@ -4,19 +4,22 @@ import { useState, type ReactElement } from 'react';
 import { CodeStep } from '../components/account/CodeStep';
 import { EmailStep } from '../components/account/EmailStep';
 import { useAdoptionOffer } from '../hooks/account/useAdoptionOffer';
+import { useAwaitedCode } from '../hooks/account/useAwaitedCode';
 import { useAppSelector } from '../hooks/store/useStore';
 import type { ScreenProps } from '../types/routes';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const offerAdoption = useAdoptionOffer();
   const lastEmail = useAppSelector((state) => state.account.lapsed?.email ?? '');
-  const [{ email, codeSent }, setProgress] = useState({
-    email: lastEmail,
-    codeSent: false,
+  const awaitedCode = useAwaitedCode();
+  const [{ email, codeSent }, setProgress] = useState(() => {
+    const sentTo = awaitedCode.email();
+    return { email: sentTo ?? lastEmail, codeSent: sentTo !== undefined };
   });
 
   // She may leave while the reply is on its way, or while she is being asked.
   async function leave(): Promise<void> {
+    awaitedCode.forget();
     if (navigation.isFocused()) {
       await offerAdoption();
     }
@@ -29,12 +32,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     <CodeStep
       email={email}
       onSignedIn={leave}
-      onChangeEmail={() => setProgress({ email, codeSent: false })}
+      onChangeEmail={() => {
+        awaitedCode.forget();
+        setProgress({ email, codeSent: false });
+      }}
     />
   ) : (
     <EmailStep
       email={email}
-      onCodeSent={(address) => setProgress({ email: address, codeSent: true })}
+      onCodeSent={(address) => {
+        awaitedCode.remember(address);
+        setProgress({ email: address, codeSent: true });
+      }}
     />
   );
 }

@@ -17,6 +17,7 @@ export const glyphs = {
   'camera-off-outline': 0xf19bf,
   'camera-outline': 0xf0d5d,
   'camera-timer': 0xf0109,
+  'cellphone-remove': 0xf094d,
   'chart-bar': 0xf0128,
   check: 0xf012c,
   'check-bold': 0xf0e1e,

@@ -13,14 +13,15 @@ const overTheWire = (value) => JSON.parse(JSON.stringify(value));
 const copyOf = (accounts) =>
   [...accounts.values()].map(({ tokens, revisions, rows, ...account }) => ({
     ...account,
-    tokens: new Set(tokens),
+    tokens: new Map(tokens),
     revisions: new Set(revisions),
     rows: new Map(rows),
   }));
 
 export function createNetwork() {
   const accounts = new Map();
-  const unlimited = { consume: async () => {} };
+  const ignore = async () => {};
+  const unlimited = { consume: ignore, reward: ignore, delete: ignore };
   const store = { ...createMemoryStore(accounts), createLimiter: () => unlimited };
   let code;
   const mailer = { sendCode: async (_email, sent) => (code = sent) };

@@ -1,4 +1,4 @@
-/** Takes the emailed code and signs her in, or sends another. */
+/** Takes the emailed code and signs her in, or has it sent again. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +22,7 @@ export function CodeStep({ email, onSignedIn, onChangeEmail }: Props): ReactElem
   const resend = useAccountCall(t('account.code.resent'));
   return (
     <SignInStep
-      // A new code empties the field of the old one and its error.
+      // Sending again empties the field and clears its error.
       key={resend.successes}
       title={t('account.code.title')}
       subtitle={t('account.code.subtitle', { email })}

@@ -1,4 +1,4 @@
-/** Asks for her address and has a code sent to it. */
+/** Asks for her address and has a code sent to it, unless she already has one. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,6 +35,7 @@ export function EmailStep({ email, onCodeSent }: Props): ReactElement {
         await dispatch(requestCode(address));
         onCodeSent(address);
       }}
+      shortcut={{ label: t('account.email.haveCode'), onPress: onCodeSent }}
     >
       <Notice icon="lock-outline" message={t('account.email.backup')} />
     </SignInStep>

@@ -16,6 +16,8 @@ interface Props {
   invalidMessage: string;
   action: string;
   onSubmit(value: string): Promise<void>;
+  /** A second way on with the same checked value, which sends nothing. */
+  shortcut?: { label: string; onPress(value: string): void };
   children: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function SignInStep({
   invalidMessage,
   action,
   onSubmit,
+  shortcut,
   children,
 }: Props): ReactElement {
   const { control, handleSubmit, setError, formState } = useForm({
@@ -63,6 +66,13 @@ export function SignInStep({
         autoCapitalize="none"
         autoCorrect={false}
       />
+      {shortcut && (
+        <Button
+          variant="text"
+          label={shortcut.label}
+          onPress={handleSubmit(({ text }) => shortcut.onPress(schema.parse(text)))}
+        />
+      )}
       {children}
     </Screen>
   );

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignOutOthersRow } from './SignOutOthersRow';
 import { SyncRow } from './SyncRow';
 import { useAdoptionOffer } from '../../hooks/account/useAdoptionOffer';
 import { useAppSelector, useAppStore } from '../../hooks/store/useStore';
@@ -70,6 +71,7 @@ export function SignedInRows({ email, deleting, onDelete }: Props): ReactElement
         trailing={null}
         onPress={askToSignOut}
       />
+      <SignOutOthersRow disabled={deleting} />
       <ActionRow
         icon="account-remove-outline"
         color="danger"

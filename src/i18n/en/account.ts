@@ -13,6 +13,7 @@ export const account = {
     hint: 'New here? This makes your account too.',
     invalid: 'Enter an email address, like name@example.com.',
     action: 'Email me a code',
+    haveCode: 'I already have a code',
     backup:
       'Your account backs up your history, routines and focus. Posture photos never leave this phone.',
   },
@@ -22,17 +23,18 @@ export const account = {
     label: 'Code',
     hint: 'It works for {{minutes}} minutes. If you can’t see it, look in your spam folder.',
     invalid: 'Enter the six digits from the email.',
-    resend: 'Send a new code',
-    resent: 'A new code is on its way. The earlier one no longer works.',
+    resend: 'Send it again',
+    resent: 'Another email is on its way.',
     changeEmail: 'Use another address',
   },
   failure: {
     wrong_code: 'That code doesn’t match. Check the latest email and try again.',
-    expired_code: 'That code no longer works. Send yourself a new one.',
+    expired_code: 'That code has run out of time or tries. Tap “Send it again”.',
     undeliverable: 'We couldn’t send an email there. Check the address.',
     too_many_requests_one: 'That’s a lot of tries. Please try again in a minute.',
     too_many_requests_other:
       'That’s a lot of tries. Please try again in {{count}} minutes.',
+    tooManyToday: 'That’s a lot of tries. Please try again in {{hours}} hours.',
     unauthorised: 'We couldn’t confirm that. Sign in again to check.',
     unreachable: 'We couldn’t reach Lissom. Check your connection and try again.',
     other: 'Something went wrong on our side. Please try again in a moment.',
@@ -68,6 +70,15 @@ export const account = {
     message: 'Everything stays on this phone, but it is no longer backed up.',
     unsent:
       'Some changes haven’t been backed up yet. They stay on this phone, and are sent when you sign in again.',
+  },
+  signOutOthers: {
+    action: 'Sign out other phones',
+    busy: 'Signing them out…',
+    title: 'Sign out other phones?',
+    message:
+      'They can no longer read or change your account, but keep what is already on them. This phone stays signed in.',
+    confirm: 'Sign them out',
+    done: 'Only this phone is signed in now.',
   },
   remove: {
     action: 'Delete account',

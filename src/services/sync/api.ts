@@ -4,7 +4,12 @@ import type { ZodMiniType } from 'zod/mini';
 
 import { ApiFailure, type FailureCode } from './failure';
 import { ERROR_STATUSES, PUSH_PATHS, type Kind } from '../../../contract/api';
-import { credentialsSchema, type Credentials } from '../../../contract/auth';
+import {
+  credentialsSchema,
+  operatorSchema,
+  type Credentials,
+  type Operator,
+} from '../../../contract/auth';
 import type { Change } from '../../../contract/ranking';
 import {
   pageSchema,
@@ -21,6 +26,8 @@ export interface Api {
   requestCode(email: string): Promise<void>;
   verify(email: string, code: string): Promise<Credentials>;
   signOut(): Promise<void>;
+  signOutOthers(): Promise<void>;
+  operator(): Promise<Operator>;
   deleteAccount(): Promise<void>;
   push(kind: Kind, changes: Change[]): Promise<Receipt>;
   pull(since: number): Promise<Page>;
@@ -69,6 +76,8 @@ export function createApi(baseURL: string, token?: string, signal?: AbortSignal)
         data: { email, code },
       }),
     signOut: () => tell({ method: 'POST', url: '/auth/sign-out' }),
+    signOutOthers: () => tell({ method: 'POST', url: '/auth/sign-out-others' }),
+    operator: () => ask(operatorSchema, { url: '/operator' }),
     deleteAccount: () => tell({ method: 'DELETE', url: '/account' }),
     push: (kind, changes) =>
       ask(receiptSchema, { method: 'PUT', url: PUSH_PATHS[kind], data: { changes } }),

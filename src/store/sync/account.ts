@@ -1,4 +1,5 @@
 /** Signing in and out, and deleting the account. They reject with an ApiFailure. */
+import type { Operator } from '../../../contract/auth';
 import type { Api } from '../../services/sync/api';
 import { ApiFailure, failedWith } from '../../services/sync/failure';
 import { keepToken, readToken } from '../../services/sync/token';
@@ -102,6 +103,13 @@ export const signOut =
         .catch(() => undefined);
     }
   };
+
+export const signOutOthers = (): AppThunk<Promise<void>> =>
+  withAccount(({ api }) => api.signOutOthers());
+
+export const fetchOperator =
+  (): AppThunk<Promise<Operator>> => async (_dispatch, _getState, device) =>
+    (await connect(device)).operator();
 
 export const deleteAccount =
   (): AppThunk<Promise<void>> => (dispatch, _getState, device) =>
