@@ -168,8 +168,8 @@ export const easeStiffness: RoutineSheet[] = [
     name: 'oldFavourites',
     minutes: 5,
     cover: 'low-lunge',
-    sequence: `cat-cow thread-the-needle low-lunge:20 kneeling-toe-stretch
-      childs-pose full-body-reach`,
+    sequence: `cat-cow thread-the-needle low-lunge:20 childs-pose heel-slide:3
+      full-body-reach`,
   },
   {
     id: '8e2a3887-4218-4ed4-8106-394ad232f600',
@@ -177,8 +177,7 @@ export const easeStiffness: RoutineSheet[] = [
     minutes: 10,
     cover: 'floor-twist',
     sequence: `shoulder-rolls wall-calf-stretch cat-cow thread-the-needle low-lunge
-      kneeling-toe-stretch butterfly floor-twist full-body-reach
-      legs-up-the-wall:70`,
+      butterfly floor-twist heel-slide:3 full-body-reach legs-up-the-wall:70`,
   },
   {
     id: '41fe85d6-47ca-4575-a33e-bb4d5ffc2000',
@@ -222,9 +221,9 @@ export const easeStiffness: RoutineSheet[] = [
     minutes: 15,
     premium: true,
     cover: 'butterfly',
-    sequence: `hip-circles cat-cow inner-thigh-rock low-lunge kneeling-hamstring
-      childs-pose knee-sways butterfly floor-twist side-lying-quad
-      knee-to-chest lying-figure-four resting-breath`,
+    sequence: `hip-circles cat-cow low-lunge childs-pose one-leg-reach knee-sways
+      butterfly floor-twist clamshell:6 side-lying-quad knee-to-chest
+      lying-figure-four resting-breath`,
   },
   {
     id: '6be2e234-b3ea-418a-b91c-5fd4435c4f00',
@@ -232,8 +231,8 @@ export const easeStiffness: RoutineSheet[] = [
     minutes: 10,
     premium: true,
     cover: 'thread-the-needle',
-    sequence: `shoulder-rolls neck-half-circles cat-cow thread-the-needle puppy-stretch
-      childs-pose-side sphinx open-book full-body-reach lying-head-roll
+    sequence: `shoulder-rolls neck-half-circles cat-cow thread-the-needle childs-pose
+      cross-legged-side-bend sphinx open-book full-body-reach lying-head-roll
       resting-breath`,
   },
   {
@@ -250,10 +249,9 @@ export const easeStiffness: RoutineSheet[] = [
     name: 'afterARun',
     minutes: 10,
     premium: true,
-    cover: 'kneeling-hamstring',
-    sequence: `hip-circles wall-calf-stretch bent-knee-calf low-lunge
-      kneeling-hamstring kneeling-toe-stretch side-lying-quad lying-figure-four
-      resting-breath`,
+    cover: 'one-leg-reach',
+    sequence: `hip-circles wall-calf-stretch bent-knee-calf low-lunge one-leg-reach
+      side-lying-quad heel-slide:3 lying-figure-four resting-breath`,
   },
   {
     id: 'fc5a05f6-d780-4a27-a0d9-fbc5190c4c00',
@@ -262,7 +260,7 @@ export const easeStiffness: RoutineSheet[] = [
     premium: true,
     cover: 'lying-hamstring',
     sequence: `hip-circles hip-hinge wall-calf-stretch standing-hamstring
-      long-back-stretch cat-cow low-lunge kneeling-hamstring one-leg-reach
-      wide-leg-reach knee-to-chest lying-hamstring legs-up-the-wall:90`,
+      long-back-stretch cat-cow low-lunge one-leg-reach butterfly:30 heel-slide
+      knee-to-chest lying-hamstring legs-up-the-wall:90`,
   },
 ];

@@ -113,8 +113,8 @@ export const moveFreely: RoutineSheet[] = [
     name: 'easyFlow',
     minutes: 10,
     cover: 'cat-cow',
-    sequence: `cat-cow inner-thigh-rock thread-the-needle low-lunge knee-sways
-      open-book pelvic-tilt:8 full-body-reach resting-breath`,
+    sequence: `cat-cow thread-the-needle low-lunge butterfly knee-sways open-book
+      pelvic-tilt:8 full-body-reach resting-breath`,
   },
   {
     id: 'fb51832b-e317-4adb-9e8c-cba8463b7800',
@@ -149,8 +149,7 @@ export const moveFreely: RoutineSheet[] = [
     name: 'rockAndRoll',
     minutes: 5,
     cover: 'open-book',
-    sequence: `cat-cow:55 kneeling-toe-stretch inner-thigh-rock:4 open-book:3
-      both-knees-hug`,
+    sequence: `cat-cow:55 knee-sways open-book:3 heel-slide:3 both-knees-hug`,
   },
   {
     id: 'bb86f49f-d1b8-456f-a659-696669e60600',
@@ -158,7 +157,7 @@ export const moveFreely: RoutineSheet[] = [
     minutes: 10,
     cover: 'knee-sways',
     sequence: `shoulder-rolls heel-toe-rock:25 leg-swings cat-cow thread-the-needle
-      kneeling-toe-stretch knee-sways wide-leg-reach open-book full-body-reach
+      knee-sways butterfly:30 open-book heel-slide:3 full-body-reach
       resting-breath`,
   },
   {
@@ -167,9 +166,8 @@ export const moveFreely: RoutineSheet[] = [
     minutes: 15,
     cover: 'cross-legged-side-bend',
     sequence: `shoulder-rolls neck-half-circles hip-circles wall-calf-stretch
-      bent-knee-calf cat-cow inner-thigh-rock thread-the-needle low-lunge
-      knee-sways cross-legged-side-bend open-book full-body-reach
-      legs-up-the-wall:75`,
+      bent-knee-calf cat-cow thread-the-needle low-lunge butterfly knee-sways
+      cross-legged-side-bend open-book full-body-reach legs-up-the-wall:75`,
   },
   {
     id: '96601c34-a07e-47e5-b9af-3d29cfcd3000',
@@ -177,10 +175,9 @@ export const moveFreely: RoutineSheet[] = [
     minutes: 15,
     premium: true,
     cover: 'low-lunge',
-    sequence: `shoulder-rolls standing-twist hip-circles cat-cow inner-thigh-rock
-      low-lunge kneeling-hamstring kneeling-toe-stretch knee-sways
-      cross-legged-side-bend wide-leg-reach open-book bridge lying-twist
-      resting-breath`,
+    sequence: `shoulder-rolls standing-twist hip-circles cat-cow low-lunge butterfly
+      one-leg-reach knee-sways cross-legged-side-bend open-book lying-hamstring:20
+      heel-slide:3 bridge lying-twist resting-breath`,
   },
   {
     id: 'adcc77d3-8c38-4add-a3d5-87c112d45100',
@@ -188,7 +185,7 @@ export const moveFreely: RoutineSheet[] = [
     minutes: 5,
     premium: true,
     cover: 'sphinx',
-    sequence: `cat-cow childs-pose-side:30 sphinx open-book full-body-reach:30`,
+    sequence: `cat-cow cross-legged-side-bend sphinx open-book full-body-reach:30`,
   },
   {
     id: 'e8966fb3-9100-4c84-8d33-bfbbf63d1300',
@@ -196,9 +193,9 @@ export const moveFreely: RoutineSheet[] = [
     minutes: 15,
     premium: true,
     cover: 'one-leg-reach',
-    sequence: `hip-circles standing-back-arch hip-hinge cat-cow inner-thigh-rock
-      low-lunge kneeling-hamstring knee-sways one-leg-reach wide-leg-reach
-      pelvic-tilt lying-hamstring knee-to-chest resting-breath`,
+    sequence: `hip-circles standing-back-arch hip-hinge cat-cow low-lunge butterfly
+      knee-sways one-leg-reach heel-slide pelvic-tilt lying-hamstring
+      knee-to-chest resting-breath`,
   },
   {
     id: '103b5ad7-de2d-4949-8824-2d8915516a00',

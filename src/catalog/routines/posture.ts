@@ -102,7 +102,7 @@ export const posture: RoutineSheet[] = [
     name: 'supportedBack',
     minutes: 10,
     cover: 'bird-dog',
-    sequence: `cat-cow bird-dog puppy-stretch w-lift sphinx pelvic-tilt bridge
+    sequence: `cat-cow bird-dog childs-pose w-lift sphinx pelvic-tilt bridge
       knee-to-chest full-body-reach resting-breath`,
   },
   {
@@ -144,9 +144,8 @@ export const posture: RoutineSheet[] = [
     id: '99f549d9-3264-48a4-8618-5d805eed2300',
     name: 'longSpine',
     minutes: 5,
-    cover: 'kneeling-toe-stretch',
-    sequence: `cat-cow:50 kneeling-toe-stretch low-lunge:25 w-lift bridge
-      full-body-reach`,
+    cover: 'heel-slide',
+    sequence: `cat-cow:50 low-lunge:25 w-lift heel-slide:3 bridge full-body-reach`,
   },
   {
     id: '5e465765-ca2d-4239-9c5b-e81a17aa1d00',

@@ -129,10 +129,9 @@ export const unwind: RoutineSheet[] = [
     id: '11963cb8-34bf-4680-bd6f-45652fff2500',
     name: 'stillWaters',
     minutes: 10,
-    cover: 'wide-leg-reach',
-    sequence: `shoulder-rolls ear-to-shoulder cat-cow kneeling-toe-stretch
-      childs-pose butterfly wide-leg-reach open-book lying-twist
-      legs-up-the-wall:90`,
+    cover: 'butterfly',
+    sequence: `shoulder-rolls ear-to-shoulder cat-cow childs-pose butterfly
+      one-leg-reach:20 open-book heel-slide:3 lying-twist legs-up-the-wall:90`,
   },
   {
     id: '9610c914-1639-4c41-bb65-d9f0fe799c00',
@@ -140,8 +139,8 @@ export const unwind: RoutineSheet[] = [
     minutes: 15,
     cover: 'one-leg-reach',
     sequence: `shoulder-rolls ear-to-shoulder wall-calf-stretch long-back-stretch
-      cat-cow thread-the-needle kneeling-toe-stretch childs-pose one-leg-reach
-      butterfly side-lying-quad open-book both-knees-hug legs-up-the-wall:110`,
+      cat-cow thread-the-needle childs-pose one-leg-reach butterfly
+      side-lying-quad open-book heel-slide:3 both-knees-hug legs-up-the-wall:110`,
   },
   {
     id: '533dfa5c-ede0-4f51-9873-dd46a0583300',
@@ -183,9 +182,8 @@ export const unwind: RoutineSheet[] = [
     minutes: 10,
     premium: true,
     cover: 'legs-up-the-wall',
-    sequence: `hip-circles wall-calf-stretch kneeling-toe-stretch childs-pose
-      one-leg-reach butterfly lying-hamstring lying-figure-four
-      legs-up-the-wall:90`,
+    sequence: `hip-circles wall-calf-stretch childs-pose one-leg-reach butterfly
+      heel-slide:3 lying-hamstring lying-figure-four legs-up-the-wall:90`,
   },
   {
     id: '6ac14f90-dd8c-4df2-84f5-0638e2df6500',
@@ -211,11 +209,10 @@ export const unwind: RoutineSheet[] = [
     name: 'meltAway',
     minutes: 15,
     premium: true,
-    cover: 'puppy-stretch',
+    cover: 'childs-pose',
     sequence: `shoulder-rolls neck-half-circles neck-turn ear-to-shoulder:30 cat-cow
-      thread-the-needle puppy-stretch childs-pose-side cross-legged-side-bend
-      open-book full-body-reach lying-twist lying-head-roll:45
-      resting-breath:80`,
+      thread-the-needle childs-pose floor-twist cross-legged-side-bend open-book
+      full-body-reach lying-twist lying-head-roll:45 resting-breath:80`,
   },
   {
     id: '99bea005-4c7a-4457-84fd-dfcd6982ba00',

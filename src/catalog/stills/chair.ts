@@ -3,6 +3,7 @@ import type { StillImage } from '../../types/figure';
 
 export const chair: Record<string, StillImage> = {
   'sit-to-stand': { source: require('../../../assets/stills/sit-to-stand.webp') },
+  'seated-march': { source: require('../../../assets/stills/seated-march.webp') },
   'seated-cat-cow': {
     source: require('../../../assets/stills/seated-cat-cow.webp'),
     cutEdge: 'bottom',
@@ -18,6 +19,10 @@ export const chair: Record<string, StillImage> = {
   'seated-fold': { source: require('../../../assets/stills/seated-fold.webp') },
   'seated-pelvic-rock': {
     source: require('../../../assets/stills/seated-pelvic-rock.webp'),
+    cutEdge: 'bottom',
+  },
+  'pelvic-floor-lift': {
+    source: require('../../../assets/stills/pelvic-floor-lift.webp'),
     cutEdge: 'bottom',
   },
   'seated-figure-four': {

@@ -4,7 +4,6 @@ import type { StillImage } from '../../types/figure';
 export const floorSeated: Record<string, StillImage> = {
   butterfly: { source: require('../../../assets/stills/butterfly.webp') },
   'one-leg-reach': { source: require('../../../assets/stills/one-leg-reach.webp') },
-  'wide-leg-reach': { source: require('../../../assets/stills/wide-leg-reach.webp') },
   'cross-legged-side-bend': {
     source: require('../../../assets/stills/cross-legged-side-bend.webp'),
   },

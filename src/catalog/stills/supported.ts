@@ -16,5 +16,6 @@ export const supported: Record<string, StillImage> = {
     source: require('../../../assets/stills/heel-toe-rock.webp'),
     cutEdge: 'top',
   },
+  'tandem-stand': { source: require('../../../assets/stills/tandem-stand.webp') },
   'one-leg-balance': { source: require('../../../assets/stills/one-leg-balance.webp') },
 };

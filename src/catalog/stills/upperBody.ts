@@ -46,6 +46,10 @@ export const upperBody: Record<string, StillImage> = {
     source: require('../../../assets/stills/side-reach.webp'),
     cutEdge: 'bottom',
   },
+  'wrist-stretch': {
+    source: require('../../../assets/stills/wrist-stretch.webp'),
+    cutEdge: 'bottom',
+  },
   'belly-breathing': {
     source: require('../../../assets/stills/belly-breathing.webp'),
     cutEdge: 'bottom',

@@ -113,8 +113,8 @@ describe('leaving a movement out', () => {
       }),
       refreshSuggestion(THURSDAY)
     );
-    expect(idsOf(routine().items)).toContain('kneeling-toe-stretch');
-    run(leaveOut('kneeling-toe-stretch'));
+    expect(idsOf(routine().items)).toContain('heel-slide');
+    run(leaveOut('heel-slide'));
     expect(staysDown(routine().items)).toBe(true);
   });
 

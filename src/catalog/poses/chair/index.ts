@@ -1,5 +1,6 @@
 /** This group's scenes, by movement id. */
 import { ankleCircles } from './ankle-circles';
+import { pelvicFloorLift } from './pelvic-floor-lift';
 import { pointAndFlex } from './point-and-flex';
 import { seatedBackArch } from './seated-back-arch';
 import { seatedCatCow } from './seated-cat-cow';
@@ -9,6 +10,7 @@ import { seatedHamstring } from './seated-hamstring';
 import { seatedInnerThigh } from './seated-inner-thigh';
 import { seatedKneeHug } from './seated-knee-hug';
 import { seatedLegStraighten } from './seated-leg-straighten';
+import { seatedMarch } from './seated-march';
 import { seatedPelvicRock } from './seated-pelvic-rock';
 import { seatedSoleStretch } from './seated-sole-stretch';
 import { seatedTwist } from './seated-twist';
@@ -19,6 +21,7 @@ import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
   'ankle-circles': ankleCircles,
+  'pelvic-floor-lift': pelvicFloorLift,
   'point-and-flex': pointAndFlex,
   'seated-back-arch': seatedBackArch,
   'seated-cat-cow': seatedCatCow,
@@ -28,6 +31,7 @@ export const scenes: Record<string, Scene> = {
   'seated-inner-thigh': seatedInnerThigh,
   'seated-knee-hug': seatedKneeHug,
   'seated-leg-straighten': seatedLegStraighten,
+  'seated-march': seatedMarch,
   'seated-pelvic-rock': seatedPelvicRock,
   'seated-sole-stretch': seatedSoleStretch,
   'seated-twist': seatedTwist,

@@ -4,7 +4,6 @@ import { crossLeggedSideBend } from './cross-legged-side-bend';
 import { floorTwist } from './floor-twist';
 import { kneeSways } from './knee-sways';
 import { oneLegReach } from './one-leg-reach';
-import { wideLegReach } from './wide-leg-reach';
 import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
@@ -13,5 +12,4 @@ export const scenes: Record<string, Scene> = {
   'floor-twist': floorTwist,
   'knee-sways': kneeSways,
   'one-leg-reach': oneLegReach,
-  'wide-leg-reach': wideLegReach,
 };

@@ -3,6 +3,7 @@ import { bothKneesHug } from './both-knees-hug';
 import { bridge } from './bridge';
 import { clamshell } from './clamshell';
 import { fullBodyReach } from './full-body-reach';
+import { heelSlide } from './heel-slide';
 import { kneeToChest } from './knee-to-chest';
 import { legsUpTheWall } from './legs-up-the-wall';
 import { lyingFigureFour } from './lying-figure-four';
@@ -13,6 +14,7 @@ import { openBook } from './open-book';
 import { pelvicTilt } from './pelvic-tilt';
 import { restingBreath } from './resting-breath';
 import { sideLyingQuad } from './side-lying-quad';
+import { sideLyingRest } from './side-lying-rest';
 import { sphinx } from './sphinx';
 import { wLift } from './w-lift';
 import type { Scene } from '../../../types/figure';
@@ -22,6 +24,7 @@ export const scenes: Record<string, Scene> = {
   bridge,
   clamshell,
   'full-body-reach': fullBodyReach,
+  'heel-slide': heelSlide,
   'knee-to-chest': kneeToChest,
   'legs-up-the-wall': legsUpTheWall,
   'lying-figure-four': lyingFigureFour,
@@ -32,6 +35,7 @@ export const scenes: Record<string, Scene> = {
   'pelvic-tilt': pelvicTilt,
   'resting-breath': restingBreath,
   'side-lying-quad': sideLyingQuad,
+  'side-lying-rest': sideLyingRest,
   sphinx,
   'w-lift': wLift,
 };

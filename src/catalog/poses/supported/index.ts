@@ -9,6 +9,7 @@ import { oneLegBalance } from './one-leg-balance';
 import { sideLungeStretch } from './side-lunge-stretch';
 import { slowMarch } from './slow-march';
 import { standingQuad } from './standing-quad';
+import { tandemStand } from './tandem-stand';
 import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
@@ -22,4 +23,5 @@ export const scenes: Record<string, Scene> = {
   'side-lunge-stretch': sideLungeStretch,
   'slow-march': slowMarch,
   'standing-quad': standingQuad,
+  'tandem-stand': tandemStand,
 };

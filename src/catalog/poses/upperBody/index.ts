@@ -13,6 +13,7 @@ import { shoulderRolls } from './shoulder-rolls';
 import { shrugAndRelease } from './shrug-and-release';
 import { sideReach } from './side-reach';
 import { sweepingBreath } from './sweeping-breath';
+import { wristStretch } from './wrist-stretch';
 import type { Scene } from '../../../types/figure';
 
 export const scenes: Record<string, Scene> = {
@@ -30,4 +31,5 @@ export const scenes: Record<string, Scene> = {
   'shrug-and-release': shrugAndRelease,
   'side-reach': sideReach,
   'sweeping-breath': sweepingBreath,
+  'wrist-stretch': wristStretch,
 };

@@ -22,6 +22,22 @@ export const chair: Record<string, MovementWords> = {
     description:
       'Seen from the side, a woman leans forwards from a chair with her arms out in front, stands up fully, and sits down again.',
   },
+  'seated-march': {
+    name: 'Seated march',
+    steps: [
+      'Sit tall, away from the backrest, holding the sides of the seat.',
+      'Raise your left knee.',
+      'Lower it again.',
+      'Raise your right knee.',
+      'Place it down softly.',
+    ],
+    feel: 'Feel the fronts of your hips warming.',
+    breath: 'Keep an even breath, as on an easy walk.',
+    slip: 'You sink backwards as each knee rises. Keep your shoulders above your hips, and lift less.',
+    easier: 'Lift only your heels, one after the other.',
+    description:
+      'A woman sits tall on a chair, holding its sides, and lifts one bent knee and then the other.',
+  },
   'seated-cat-cow': {
     name: 'Seated cat-cow',
     steps: [
@@ -112,6 +128,20 @@ export const chair: Record<string, MovementWords> = {
     easier: 'Sit on a folded towel, and make the rocking tiny.',
     description:
       'Seen from the side, a seated woman with her hands on her hips tips them forwards and backwards, while her head stays level.',
+  },
+  'pelvic-floor-lift': {
+    name: 'Pelvic floor lift',
+    steps: [
+      'Sit tall, feet hip-width apart, with one hand low on your belly.',
+      'Lift, as if stopping wind and wee.',
+      'Let go completely, and feel everything soften.',
+    ],
+    feel: 'Feel a lift inside, then a full release.',
+    breath: 'Breathe out to lift, and in to let go.',
+    slip: 'Your bottom and thighs clench, or your breath stops. Keep them soft, as nothing moves on the outside.',
+    easier: 'Lean on the backrest, and lift half as strongly.',
+    description:
+      'A woman sits tall and still on a chair, with one hand low on her belly. An arrow shows a lift inside her hips, then a release.',
   },
   'seated-figure-four': {
     name: 'Seated figure four',

@@ -44,27 +44,6 @@ export const floorSeated: Record<string, MovementWords> = {
     description:
       'A woman sits on the floor with her {{side}} leg straight and the other folded in, and reaches both hands along her shin.',
   },
-  'wide-leg-reach': {
-    name: 'Wide-leg forward reach',
-    steps: [
-      'Sit on the floor with your legs in a wide V.',
-      'Put your hands down between your legs.',
-      'Walk them forwards, tipping from your hips.',
-      'Stay here, with your toes pointing up.',
-      'Ease slowly back to where you began.',
-    ],
-    feel: 'Feel it inside and behind both legs.',
-    breath: 'Wait for a breath out before your fingers creep further.',
-    slip: 'Your legs roll inwards as you lean. Keep your kneecaps facing the ceiling.',
-    easier: 'Narrow the V, and sit tall with your hands behind you.',
-    caution: {
-      written:
-        'If you have pelvic pain, keep your legs close together. With osteoporosis, stay upright with your hands behind you.',
-      spoken: 'Stay narrow with pelvic pain, upright with osteoporosis.',
-    },
-    description:
-      'A woman sits on the floor with her straight legs wide apart and leans forwards, her hands on the floor between them.',
-  },
   'cross-legged-side-bend': {
     name: 'Cross-legged side bend',
     steps: [

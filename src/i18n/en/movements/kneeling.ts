@@ -43,26 +43,6 @@ export const kneeling: Record<string, MovementWords> = {
     description:
       'Seen from the side, a woman kneels with her hips on her heels, her forehead down and her arms stretched along the floor.',
   },
-  'childs-pose-side': {
-    name: 'Child’s pose side reach',
-    steps: [
-      'Kneel, sit on your heels and fold forwards, arms long.',
-      'Walk both hands over to the {{other}}.',
-      'Stay here, drawing your {{side}} hip back.',
-      'Ease slowly back to where you began.',
-    ],
-    feel: 'Feel it from your {{side}} armpit to your hip.',
-    breath: 'Fill your {{side}} ribs with air, then let them soften.',
-    slip: 'Your hips lift and follow your hands. Leave them anchored over your heels.',
-    easier: 'Stay up on your forearms, and walk only a little way round.',
-    caution: {
-      written:
-        'Put a pillow behind sore knees. If you have osteoporosis, stay up on your forearms with a long back.',
-      spoken: 'With sore knees or osteoporosis, stay higher.',
-    },
-    description:
-      'A woman kneels folded over her thighs, with both arms reaching along the floor to the {{other}}, so that her {{side}} side curves open.',
-  },
   'thread-the-needle': {
     name: 'Thread the needle',
     steps: [
@@ -83,27 +63,6 @@ export const kneeling: Record<string, MovementWords> = {
     },
     description:
       'A woman kneels with her hips high and her {{side}} shoulder on the floor, that arm threaded beneath her chest and out the other side.',
-  },
-  'puppy-stretch': {
-    name: 'Puppy stretch',
-    steps: [
-      'Kneel on all fours, with your hips right above your knees.',
-      'Walk your hands far out in front.',
-      'Melt your chest down, leaving your hips high.',
-      'Stay here, with your forehead near the floor.',
-      'Ease slowly back to where you began.',
-    ],
-    feel: 'Feel it under your arms and upper back.',
-    breath: 'Let your chest sink each time you breathe out.',
-    slip: 'Your hips travel forwards with your hands. Keep your thighs upright, like table legs.',
-    easier: 'Rest on your forearms, with a cushion under your forehead.',
-    caution: {
-      written:
-        'If your knees are sore, kneel on a folded blanket, or do this stretch standing with your hands on a wall.',
-      spoken: 'Put a blanket under sore knees.',
-    },
-    description:
-      'Seen from the side, a woman kneels with her hips high above her knees, her chest low and both arms stretched forwards on the floor.',
   },
   'bird-dog': {
     name: 'Bird dog',
@@ -144,65 +103,5 @@ export const kneeling: Record<string, MovementWords> = {
     },
     description:
       'Seen from the side, a woman kneels on her {{side}} knee with her other foot planted ahead, her body upright and her hips pressing forwards.',
-  },
-  'kneeling-hamstring': {
-    name: 'Kneeling hamstring stretch',
-    steps: [
-      'Kneel up, with your {{side}} foot planted in front.',
-      'Draw your hips back until that leg straightens.',
-      'Toes up, tip forwards with hands on your thigh.',
-      'Stay here, with your back long.',
-      'Ease slowly back to where you began.',
-    ],
-    feel: 'Feel it from your {{side}} knee to your bottom.',
-    breath: 'Let your front leg relax with each breath out.',
-    slip: 'You sit all the way back on your heel. Keep your hips above the knee that is down.',
-    easier: 'Leave your front knee bent, and keep a hand on something steady.',
-    caution: {
-      written:
-        'Cushion your lower knee if it is sore. If you have osteoporosis, stay nearly upright and do not round your back.',
-      spoken: 'Pad sore knees. With osteoporosis, stay upright.',
-    },
-    description:
-      'Seen from the side, a woman kneels on one knee with her {{side}} leg straight in front, toes up, and leans over it.',
-  },
-  'inner-thigh-rock': {
-    name: 'Inner thigh rock back',
-    steps: [
-      'On all fours, stretch your {{side}} leg out sideways.',
-      'Rock your hips back towards your heel.',
-      'Glide forwards over your hands again.',
-    ],
-    feel: 'Feel it inside your {{side}} thigh.',
-    breath: 'Breathe out to rock back, and in to come forwards.',
-    slip: 'Your back rounds as you go further. Stop where it can still stay flat.',
-    easier: 'Bring the straight leg in a little, and rock halfway.',
-    caution: {
-      written:
-        'Leave this one out if you have pelvic pain. Pad a sore knee, and come down onto your forearms if your wrists hurt.',
-      spoken: 'Skip with pelvic, wrist or knee pain.',
-    },
-    description:
-      'A woman on hands and one knee has her {{side}} leg straight out to the side, and rocks her hips backwards and forwards.',
-  },
-  'kneeling-toe-stretch': {
-    name: 'Kneeling toe stretch',
-    steps: [
-      'Kneel up tall and tuck all your toes under.',
-      'Sit slowly back on your heels, hands on your thighs.',
-      'Stay as long as it feels kind.',
-      'Ease slowly back to where you began.',
-    ],
-    feel: 'Feel it through your toes and both soles.',
-    breath: 'This one is strong, so breathe out long and slow.',
-    slip: 'Your little toes get left out. Reach back and tuck them under too.',
-    easier: 'Lean forwards and put your hands on the floor.',
-    caution: {
-      written:
-        'This bends your knees deeply. If they are sore, stay up high, or stretch your soles on a chair instead.',
-      spoken: 'Stay up high if your knees are sore.',
-    },
-    description:
-      'Seen from the side, a woman sits upright on her heels with her toes tucked under and her hands on her thighs.',
   },
 };

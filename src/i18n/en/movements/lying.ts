@@ -56,6 +56,20 @@ export const lying: Record<string, MovementWords> = {
     description:
       'A woman lies on her side with her head on her arm, holding her {{side}} ankle behind her so that the heel nears her bottom.',
   },
+  'side-lying-rest': {
+    name: 'Side-lying rest',
+    steps: [
+      'Lie on either side, pillows under your head and between your bent knees.',
+      'Breathe in, and let your waist widen.',
+      'Breathe out, and sink into the pillows.',
+    ],
+    feel: 'Feel your back and hips grow quiet.',
+    breath: 'Let each breath out last a little longer.',
+    slip: 'Your top knee slides off and twists your back. Keep the pillow under it, all the way to the ankle.',
+    easier: 'Bend your knees less, and hug another pillow to carry your top arm.',
+    description:
+      'A woman rests on her side with her knees bent, one pillow under her head and another between her knees.',
+  },
   sphinx: {
     name: 'Sphinx',
     steps: [
@@ -132,6 +146,21 @@ export const lying: Record<string, MovementWords> = {
     },
     description:
       'Seen from the side, a woman lies with her knees bent and her hands on her hips, and rolls her hips until her lower back meets the floor.',
+  },
+  'heel-slide': {
+    name: 'Heel slide',
+    steps: [
+      'Lie on your back, with both knees bent and your arms resting.',
+      'Slide your {{side}} heel away.',
+      'Point your toes, then pull them up.',
+      'Slide the heel back in.',
+    ],
+    feel: 'Feel your {{side}} hip, knee and ankle loosen.',
+    breath: 'Breathe out as your leg lengthens, in as it bends.',
+    slip: 'Your back arches as the leg straightens. Keep your hips still, and let your heel stay down.',
+    easier: 'Rest your head on a pillow, and slide only halfway.',
+    description:
+      'Seen from the side, a woman lies on her back, slides her {{side}} heel away until the leg is long, points and flexes the foot, and slides it back.',
   },
   'knee-to-chest': {
     name: 'Knee to chest',

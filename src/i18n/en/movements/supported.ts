@@ -170,6 +170,21 @@ export const supported: Record<string, MovementWords> = {
     description:
       'Holding a chair back, a standing woman rocks from the balls of her feet back onto her heels, with her toes lifted.',
   },
+  'tandem-stand': {
+    name: 'Heel-to-toe stand',
+    steps: [
+      'Stand side-on to the chair, with one hand holding it.',
+      'Place your {{side}} foot directly in front, heel to toe.',
+      'Balance here, standing tall and looking ahead.',
+      'Step back, so your feet are side by side.',
+    ],
+    feel: 'Feel your feet and ankles making small corrections.',
+    breath: 'Let your breath stay slow while your ankles work.',
+    slip: 'You look down at your feet. Pick a spot at eye level, and stand evenly on both legs.',
+    easier: 'Take half a step forwards, with a gap between your feet.',
+    description:
+      'With one hand on a chair, a woman stands with her {{side}} foot directly in front of the other, heel touching toes.',
+  },
   'one-leg-balance': {
     name: 'Supported one-leg balance',
     steps: [

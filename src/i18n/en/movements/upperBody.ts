@@ -176,6 +176,23 @@ export const upperBody: Record<string, MovementWords> = {
     description:
       'With her {{other}} hand on her hip, a woman arcs her {{side}} arm over her head and leans to the {{other}}.',
   },
+  'wrist-stretch': {
+    name: 'Wrist stretch',
+    steps: [
+      'Reach your {{side}} arm out in front, palm down.',
+      'Fingers up. Ease them back with your {{other}} hand.',
+      'Stay, with your elbow long and your shoulder low.',
+      'Now fingers down. Lightly press the back of that hand.',
+      'Stay again, and let your fingers hang loose.',
+      'Let go, and level your hand.',
+    ],
+    feel: 'Feel it along your {{side}} wrist and forearm.',
+    breath: 'Take two slow breaths in each direction.',
+    slip: 'You bend only your fingertips back. Hold across the whole hand, and keep the pressure light.',
+    easier: 'Bend your elbow, and tip the hand up and down without pressing on it.',
+    description:
+      'A woman holds her {{side}} arm straight out in front. Her {{other}} hand eases its fingers up and back, and then down.',
+  },
   'belly-breathing': {
     name: 'Belly breathing',
     steps: [

@@ -34,7 +34,7 @@ test('without the chosen cover, it shows a good picture of her areas', () => {
 
 test('one item lists an area in her own routine, but not in a long built-in one', () => {
   const long = builtinRoutines.find(({ title }) => title === 'Stand taller');
-  const items = [...long.items, ...plansOf('kneeling-toe-stretch')];
+  const items = [...long.items, ...plansOf('heel-slide')];
   expect(withItems(long, items)).toMatchObject({ areas: long.areas, needsFloor: true });
   expect(withItems({ ...long, kind: 'custom' }, items).areas).toContain('feet');
 });
