@@ -1,12 +1,16 @@
 /** A movement of the bundled catalog. */
-import type { AREAS, PLACES, TARGET_LIMITS } from '../../contract/values';
 import type { Concern } from './care';
+import type { AREAS, PLACES, TARGET_LIMITS } from '../../contract/values';
 
 export type Area = (typeof AREAS)[number];
 export type Place = (typeof PLACES)[number];
 export type TargetType = keyof typeof TARGET_LIMITS;
 export type BodySide = 'left' | 'right';
-export type Prop = 'chair' | 'wall';
+/** What she sits on, holds or leans against. */
+export type Prop = 'chair' | 'wall' | 'worktop' | 'desk';
+/** Something soft that she fetches before she starts. */
+export type Aid = 'cushion' | 'pillow' | 'towel';
+export type AidCounts = Partial<Record<Aid, number>>;
 export type MovementKind = 'stretch' | 'mobility' | 'strength' | 'breathing';
 
 export type Position =
@@ -49,8 +53,12 @@ export interface MovementFacts {
   avoid: Concern[];
   /** With one of these it is played in its gentler form, with a caution. */
   adapt: Concern[];
-  /** A support that only the gentler form needs. */
+  /** The gentler form's support, where it is not `prop`. */
   gentlerProp?: Prop;
+  /** How many of each the full form needs. */
+  aids?: AidCounts;
+  /** The gentler form's, where they are not `aids`. */
+  gentlerAids?: AidCounts;
 }
 
 /** One way of doing a movement. All share its beats, so each takes the same time. */
@@ -62,7 +70,7 @@ export interface Variant {
   place?: Place;
 }
 
-/** What is written and spoken. Translations may hold `{{side}}` and `{{other}}`. */
+/** What is written and spoken for one variant. */
 export interface MovementWords {
   name: string;
   /** The first step gets her into the starting position. */
@@ -70,12 +78,34 @@ export interface MovementWords {
   feel: string;
   breath: string;
   slip: string;
+  /** The gentler form in one line. */
   easier: string;
   caution?: { written: string; spoken: string };
-  /** One for each concern that the movement is adapted for. */
+  /** One for each concern in `adapt`, said before the gentler form. None names the concern. */
   cautions?: Partial<Record<Concern, string>>;
   /** The picture, for screen readers. */
   description: string;
+}
+
+/** How a variant's words differ. Steps go by their written numbers, from 1. */
+export interface WordChanges extends Partial<
+  Pick<MovementWords, 'feel' | 'breath' | 'slip' | 'easier' | 'description'>
+> {
+  steps?: Partial<Record<number, string>>;
+}
+
+interface PlaceChanges extends WordChanges {
+  gentler?: WordChanges;
+}
+
+/**
+ * A movement's translation: the full form, then changes that apply in the order gentler, place,
+ * the place's gentler. docs/movement-words.md lists the placeholders.
+ */
+export interface MovementText extends MovementWords {
+  gentler?: WordChanges;
+  desk?: PlaceChanges;
+  bed?: PlaceChanges;
 }
 
 export interface Movement extends MovementFacts {

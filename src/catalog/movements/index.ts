@@ -1,27 +1,13 @@
 /** The 96 movements: their facts, joined with their words. */
 import { movementFacts } from './facts';
+import { wordsFor } from './words';
 import { i18n } from '../../i18n';
-import { movementWords } from '../../i18n/en/movements';
-import type {
-  Movement,
-  MovementFacts,
-  MovementWords,
-  Variant,
-} from '../../types/movement';
+import type { Movement, MovementFacts } from '../../types/movement';
 
-i18n.addResourceBundle('en', 'movements', movementWords);
+export { aidsFor, propFor } from './needs';
+export { wordsFor };
 
 const OFF_THE_FLOOR: MovementFacts['position'][] = ['either', 'standing', 'chair'];
-
-/** A movement's words for the variant being played. */
-export function wordsFor(id: string, { side = 'left' }: Variant = {}): MovementWords {
-  return i18n.t(id, {
-    ns: 'movements',
-    returnObjects: true,
-    side: i18n.t(`common.bodySide.${side}`),
-    other: i18n.t(`common.bodySide.${side === 'left' ? 'right' : 'left'}`),
-  }) as MovementWords;
-}
 
 export const movements: Movement[] = movementFacts.map((facts) => ({
   get name() {
