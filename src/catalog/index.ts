@@ -5,7 +5,9 @@ export {
   areasOf,
   defaultItem,
   itemsPerArea,
+  knownItems,
   movementOf,
   needsFloor,
   numberedItems,
+  workedAreas,
 } from './routines/items';

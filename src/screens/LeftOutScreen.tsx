@@ -8,7 +8,7 @@ import { EmptiedAreasNotice } from '../components/today/EmptiedAreasNotice';
 import { LeftOutRow } from '../components/today/LeftOutRow';
 import { BackButton, EmptyState, Screen } from '../components/ui';
 import { useAppSelector } from '../hooks/store/useStore';
-import { selectLimits } from '../store/selectors/routines';
+import { selectLimits } from '../store/selectors/plans';
 
 export function LeftOutScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,8 +3,10 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { PlayerView } from '../components/player/PlayerView';
 import { PlayerContext } from '../hooks/player/usePlayer';
-import { useAppDispatch } from '../hooks/store/useStore';
+import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
+import { selectLimits } from '../store/selectors/plans';
 import { openPlayer } from '../store/thunks/openPlayer';
+import { revisePlayer } from '../store/thunks/revisePlayer';
 import type { ScreenProps } from '../types/routes';
 
 export function PlayerScreen({
@@ -14,6 +16,13 @@ export function PlayerScreen({
   const dispatch = useAppDispatch();
   const [player] = useState(() => dispatch(openPlayer()));
   useEffect(() => (player ? player.attach() : navigation.goBack()), [navigation, player]);
+
+  const limits = useAppSelector(selectLimits);
+  useEffect(() => {
+    if (player) {
+      dispatch(revisePlayer(player));
+    }
+  }, [dispatch, limits, player]);
 
   return (
     player && (

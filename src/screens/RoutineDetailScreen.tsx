@@ -1,88 +1,88 @@
-/** Routine Detail: its movements in order, hers to adjust, then Start. */
+/** Routine Detail: the movements that she would get, hers to adjust, then Start. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findBuiltin } from '../catalog';
+import { PlaceActions } from '../components/routine/PlaceActions';
+import { ResetButton } from '../components/routine/ResetButton';
 import { RoutineItems } from '../components/routine/RoutineItems';
 import { RoutineTags } from '../components/routine/RoutineTags';
-import { Text, BackButton, Button, EmptyState, Screen } from '../components/ui';
-import { useIsLocked } from '../hooks/billing/usePremium';
+import { BackButton, Button, EmptyState, Notice, Screen } from '../components/ui';
+import { useAnnouncement } from '../hooks/device/useAnnouncement';
+import { usePlan } from '../hooks/routine/usePlan';
 import { useStartRoutine } from '../hooks/routine/useStartRoutine';
-import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
-import { propsOf } from '../services/routine/facts';
-import { selectIsAdjusted, selectRoutine } from '../store/selectors/routines';
-import { resetRoutine } from '../store/thunks/adjustments';
+import { useAppSelector } from '../hooks/store/useStore';
+import { suitsHer } from '../services/plan/listing';
+import { changesText } from '../services/plan/wording';
+import { selectSource } from '../store/selectors/plans';
 import type { ScreenProps } from '../types/routes';
 
 export function RoutineDetailScreen({
   navigation,
-  route,
+  route: { params: routine },
 }: ScreenProps<'RoutineDetail'>): ReactElement {
-  const { routineId } = route.params;
+  const { routineId } = routine;
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const start = useStartRoutine();
-  const isLocked = useIsLocked();
-  const routine = useAppSelector((state) => selectRoutine(state, routineId));
-  const adjusted = useAppSelector((state) => selectIsAdjusted(state, routineId));
+  const plan = usePlan(routine);
+  const title = useAppSelector((state) => selectSource(state, routine)?.title);
+  const changes = plan.refused ? '' : changesText(plan);
+  useAnnouncement(changes);
 
-  if (!routine?.items.length) {
+  const bar = (
+    <>
+      <BackButton />
+      <ResetButton routine={routine} />
+      {!plan.refused && plan.origin.kind === 'custom' && (
+        <Button
+          variant="text"
+          label={t('routine.edit')}
+          onPress={() => navigation.navigate('Builder', { routineId })}
+        />
+      )}
+    </>
+  );
+
+  if (plan.refused) {
+    const isLocked = plan.refused === 'locked';
     return (
-      <Screen bar={<BackButton />}>
-        <EmptyState icon="playlist-remove" title={t('routine.gone')} />
+      <Screen
+        title={title}
+        bar={bar}
+        footer={
+          isLocked && (
+            <Button
+              icon="lock-outline"
+              label={t('routine.unlock')}
+              onPress={() => navigation.navigate('Paywall')}
+            />
+          )
+        }
+      >
+        <EmptyState
+          icon={isLocked ? 'lock-outline' : 'playlist-remove'}
+          title={t(`routine.refused.${plan.refused}`)}
+        />
       </Screen>
     );
   }
 
-  // Its blurb may speak of the mat that she has just done away with.
-  const builtin = findBuiltin(routineId);
-  const locked = isLocked(routine);
+  // Its blurb may speak of the mat, or of movements that have gone.
+  const isAsWritten =
+    suitsHer(plan) && plan.replacements.every(({ reason }) => reason !== 'place');
   return (
     <Screen
-      title={routine.title}
-      subtitle={builtin?.needsFloor === routine.needsFloor ? builtin.blurb : undefined}
-      bar={
-        <>
-          <BackButton />
-          {adjusted && (
-            <Button
-              variant="text"
-              label={t('routine.reset')}
-              onPress={() => dispatch(resetRoutine(routineId))}
-            />
-          )}
-          {routine.kind === 'custom' && !locked && (
-            <Button
-              variant="text"
-              label={t('routine.edit')}
-              onPress={() => navigation.navigate('Builder', { routineId })}
-            />
-          )}
-        </>
-      }
+      title={title}
+      subtitle={isAsWritten ? findBuiltin(routineId)?.blurb : undefined}
+      bar={bar}
       footer={
-        locked ? (
-          <Button
-            icon="lock-outline"
-            label={t('routine.unlock')}
-            onPress={() => navigation.navigate('Paywall')}
-          />
-        ) : (
-          <Button icon="play" label={t('common.start')} onPress={() => start(routine)} />
-        )
+        <Button icon="play" label={t('common.start')} onPress={() => start(routine)} />
       }
     >
-      <RoutineTags routine={routine} />
-      {propsOf(routine.items).includes('chair') && (
-        <Text preset="caption" tone="textSecondary">
-          {t('movement.steadyChair')}
-        </Text>
-      )}
-      {locked ? (
-        <EmptyState icon="lock-outline" title={t('routine.needsPremium')} />
-      ) : (
-        <RoutineItems routine={routine} />
-      )}
+      <RoutineTags plan={plan} />
+      {changes !== '' && <Notice icon="swap-horizontal" message={changes} />}
+      <PlaceActions routine={routine} plan={plan} />
+      <RoutineItems routine={routine} plan={plan} />
     </Screen>
   );
 }

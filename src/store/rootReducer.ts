@@ -3,6 +3,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { accountSlice } from './slices/accountSlice';
 import { adjustmentsSlice } from './slices/adjustmentsSlice';
+import { careSlice } from './slices/careSlice';
 import { checkinsSlice } from './slices/checkinsSlice';
 import { checkpointSlice } from './slices/checkpointSlice';
 import { deletionsSlice } from './slices/deletionsSlice';
@@ -18,6 +19,7 @@ import { syncReducer } from './sync/reducer';
 const slicesReducer = combineSlices(
   accountSlice,
   adjustmentsSlice,
+  careSlice,
   checkinsSlice,
   checkpointSlice,
   deletionsSlice,

@@ -1,5 +1,6 @@
 /** A session while it is being played, and her choices for the Player. */
-import type { DateTime, MovementTarget, LocalDay, Session } from './records';
+import type { StoredPlan } from './plan';
+import type { DateTime, LocalDay, Session, SessionItem } from './records';
 
 export type SoundMode = 'voice' | 'chimes' | 'silent';
 
@@ -13,10 +14,9 @@ export interface Preferences {
   wellnessNoticeSeen: boolean;
 }
 
-export interface PlayableRoutine {
+/** What became of an item of the plan. */
+export interface ItemResult extends SessionItem {
   id: string;
-  title: string;
-  items: MovementTarget[];
 }
 
 /** Where she is in a timeline. Times are in milliseconds. */
@@ -37,15 +37,17 @@ export interface Progress {
 export interface Checkpoint {
   sessionId: string;
   /** The session's own copy: later changes to the routine do not reach it. */
-  routine: PlayableRoutine;
+  plan: StoredPlan;
   restSeconds: number;
   startedAt: DateTime;
   localDay: LocalDay;
+  utcOffset?: number;
   /** When the progress last changed, which is when a break began. */
   savedAt: DateTime;
   progress: Progress;
-  /** Counted when saving, so that closing a session needs no timeline. */
-  itemsCompleted: number;
+  /** These two are noted when saving, so that closing a session needs no timeline. */
+  results: ItemResult[];
+  itemsPassed: number;
 }
 
 export type Outcome = Session['status'];

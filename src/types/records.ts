@@ -1,5 +1,5 @@
 /** What she makes and keeps: her profile, routines and sessions. */
-import type { Area, TargetType } from './movement';
+import type { Area, Place, TargetType } from './movement';
 import type { FOCUSES, LENGTHS, SIDES } from '../../contract/values';
 
 /** An instant in ISO 8601, in UTC. */
@@ -27,6 +27,8 @@ export interface Answers {
   areas: Area[];
   preferredMinutes: Minutes;
   noFloor: boolean;
+  /** Her usual place. It refines `noFloor`, and counts only while that is on. */
+  place?: Place;
 }
 
 export interface Profile extends Answers, Syncable {
@@ -48,6 +50,8 @@ export interface RoutineItem extends MovementTarget {
   id: string;
   routineId: string;
   position: number;
+  /** Only built-in routines and suggestions ask for a gentler form. */
+  gentler?: boolean;
 }
 
 export interface Routine {
@@ -76,6 +80,21 @@ export interface CustomRoutine extends Routine, Syncable {
 
 export type SessionStatus = 'in_progress' | 'paused' | 'completed' | 'ended_early';
 
+/** Where a session's routine came from. */
+export interface Origin {
+  kind: Routine['kind'];
+  /** For a suggestion, the built-in routine that it was made from, or null if it was composed. */
+  routineId: string | null;
+}
+
+export interface SessionItem extends MovementTarget {
+  /** A swapped item is followed by the one that took its place. */
+  outcome: 'done' | 'skipped' | 'swapped' | 'not_reached';
+}
+
+/** How hard she found a session. */
+export type Effort = 'easy' | 'right' | 'much';
+
 /** A session in History. One still being played lives in the Player's checkpoint. */
 export interface Session extends Syncable {
   ownerId: string | null;
@@ -91,6 +110,13 @@ export interface Session extends Syncable {
   status: Extract<SessionStatus, 'completed' | 'ended_early'>;
   feeling: Feeling | null;
   note: string | null;
+  /** The first release kept none of the following. */
+  origin?: Origin;
+  place?: Place;
+  /** Minutes that her clock was ahead of UTC when she started. */
+  utcOffset?: number;
+  items?: SessionItem[];
+  effort?: Effort | null;
 }
 
 /** The mark of a deleted record. It is kept, so that a restored server cannot bring it back. */

@@ -3,7 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Variant } from './movement';
-import type { PlayableRoutine } from './player';
+import type { PlanRef, RoutineRef } from './plan';
 
 export type TabRoutes = {
   Today: undefined;
@@ -16,10 +16,10 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ChangeFocus: undefined;
-  RoutineDetail: { routineId: string };
+  RoutineDetail: RoutineRef;
   MovementDetail: { movementId: string } & Variant;
   /** Plays the checkpoint's session. `instead` is a routine she started over an unfinished one. */
-  Player: { instead: PlayableRoutine } | undefined;
+  Player: { instead: PlanRef } | undefined;
   Finish: { sessionId: string };
   SessionDetail: { sessionId: string };
   Builder: { routineId: string } | undefined;

@@ -2,6 +2,7 @@
 import { judge, PROMISES, topScorers, type PromiseName } from './promises';
 import { firstWeek, type Week } from './variety';
 import { AREAS, FOCUSES, LENGTHS } from '../../../contract/values';
+import { NO_LIMITS } from '../../../src/services/plan/limits';
 import { REST_SECONDS } from '../../../src/services/player/rests';
 import { suggest } from '../../../src/services/suggestion/suggest';
 import type { Suggestion, Wishes } from '../../../src/services/suggestion/types';
@@ -23,7 +24,7 @@ export const ALL_PROFILES: Wishes[] = FOCUSES.flatMap((focus) =>
         areas,
         preferredMinutes,
         noFloor,
-        leftOut: [],
+        ...NO_LIMITS,
         restSeconds: REST_SECONDS.default,
       }))
     )

@@ -1,6 +1,6 @@
 /** What a teacher would object to in a sequence. */
 import { movementOf } from '../../../src/catalog';
-import { positionsOf } from '../../../src/services/player/timeline';
+import { positionsOf } from '../../../src/services/plan/positions';
 import type { MovementTarget } from '../../../src/types/records';
 
 export function teachingFaults(items: readonly MovementTarget[]): string[] {

@@ -10,7 +10,7 @@ import { posture } from './posture';
 import type { RoutineSheet } from './sheet';
 import { unwind } from './unwind';
 
-export interface CatalogRoutine extends BuiltinRoutine {
+export interface CatalogRoutine extends BuiltinRoutine, Pick<RoutineSheet, 'place'> {
   /** The length it was written for. What she is shown follows her rests and changes. */
   plannedMinutes: Minutes;
   cover: string;
@@ -45,6 +45,7 @@ function readSheet(sheet: RoutineSheet, focus: Focus): CatalogRoutine {
     focus,
     plannedMinutes: sheet.minutes,
     cover: sheet.cover,
+    place: sheet.place,
     areas: areasOf(items, itemsPerArea(sheet.minutes)),
     needsFloor: needsFloor(items),
     premium: sheet.premium ?? false,

@@ -3,9 +3,14 @@ import { AREAS } from '../../../contract/values';
 import type { Area, Movement } from '../../types/movement';
 import type { MovementTarget, RoutineItem } from '../../types/records';
 import { movementById } from '../movements';
+import { isKnownMovement } from '../movements/facts';
 
 export const movementOf = (item: MovementTarget): Movement =>
   movementById(item.movementId);
+
+/** Stored items can name a movement that this version lacks. */
+export const knownItems = <Item extends MovementTarget>(items: readonly Item[]): Item[] =>
+  items.filter(({ movementId }) => isKnownMovement(movementId));
 
 export const defaultItem = (movement: Movement): MovementTarget => ({
   movementId: movement.id,
@@ -32,9 +37,13 @@ export const needsFloor = (items: readonly MovementTarget[]): boolean =>
 /** It takes two items to really work an area, or one in a routine of about 5 minutes. */
 export const itemsPerArea = (minutes: number): number => (minutes < 7.5 ? 1 : 2);
 
+/** Breathing is felt in an area, but does not work it. */
+export const workedAreas = ({ kind, areas }: Movement): Area[] =>
+  kind === 'breathing' ? [] : areas;
+
 /** The areas that at least so many of the items work, head to toe. */
 export function areasOf(items: readonly MovementTarget[], leastItems = 1): Area[] {
-  const worked = items.map((item) => movementOf(item).areas);
+  const worked = items.map((item) => workedAreas(movementOf(item)));
   return AREAS.filter(
     (area) => worked.filter((areas) => areas.includes(area)).length >= leastItems
   );

@@ -1,5 +1,6 @@
 /** The short form in which a built-in routine is written. */
 import type { routines } from '../../i18n/en/routines';
+import type { Place } from '../../types/movement';
 import type { Minutes } from '../../types/records';
 
 export interface RoutineSheet {
@@ -9,6 +10,8 @@ export interface RoutineSheet {
   name: keyof typeof routines;
   minutes: Minutes;
   premium?: true;
+  /** The place that it is written for. Its words, pictures and swaps keep to it. */
+  place?: Place;
   /** The movement whose picture stands for it. */
   cover: string;
   /** Movement ids in order. `id:20` sets a target other than the movement's own. */

@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { movementOf } from '../../catalog';
-import type { ItemChange } from '../../services/routine/targets';
 import { spacing, touch } from '../../theme';
+import type { ItemChange } from '../../types/plan';
 import type { RoutineItem } from '../../types/records';
 import { ItemCard } from '../routine/ItemCard';
 import { Icon, IconButton, Row } from '../ui';

@@ -8,6 +8,7 @@ import { useAnnouncement } from '../../hooks/device/useAnnouncement';
 import { useToday } from '../../hooks/device/useClock';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { suggest } from '../../services/suggestion/suggest';
+import { selectLimits } from '../../store/selectors/plans';
 import type { Answers } from '../../types/records';
 import { Still } from '../figure/Still';
 import { Text, Card, Stage } from '../ui';
@@ -19,7 +20,8 @@ export function SuggestionPreview({
 }): ReactElement | null {
   const { t } = useTranslation();
   const { routine, cover } = suggest({
-    answers: { ...answers, leftOut: useAppSelector((state) => state.profile?.leftOut) },
+    answers,
+    limits: useAppSelector(selectLimits),
     day: useToday(),
     premium: usePremium(),
     restSeconds: useAppSelector((state) => state.preferences.restSeconds),

@@ -16,7 +16,7 @@ import { useWaysOut } from '../../hooks/player/useWaysOut';
 import { useWellnessNotice } from '../../hooks/player/useWellnessNotice';
 import { COLUMN_WIDTH, spacing } from '../../theme';
 import { themedStyles, useTextScale } from '../../theme/useTheme';
-import type { PlayableRoutine } from '../../types/player';
+import type { PlanRef } from '../../types/plan';
 
 /** Below this height, at her text size, the whole list of steps would crowd the figure out. */
 const ROOMY_HEIGHT = 720;
@@ -46,7 +46,7 @@ const SHARES = {
   }),
 };
 
-export function PlayerView({ instead }: { instead?: PlayableRoutine }): ReactElement {
+export function PlayerView({ instead }: { instead?: PlanRef }): ReactElement {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const textScale = useTextScale();

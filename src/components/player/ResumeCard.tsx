@@ -22,15 +22,15 @@ export function ResumeCard(): ReactElement | null {
   if (!checkpoint) {
     return null;
   }
-  const { routine, restSeconds, progress } = checkpoint;
-  const timeline = timelineOf(routine.items, restSeconds);
+  const { plan, restSeconds, progress } = checkpoint;
+  const timeline = timelineOf(plan.items, restSeconds);
   return (
     <Card style={styles.card}>
       <View>
         <Text preset="label" tone="primary">
           {t('player.unfinished.title')}
         </Text>
-        <Text preset="heading">{routine.title}</Text>
+        <Text preset="heading">{plan.title}</Text>
         <Text preset="caption" tone="textSecondary">
           {placeText(
             timeline,

@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill } from './Pill';
 import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
+import { useAppDispatch } from '../../hooks/store/useStore';
 import { turnOf } from '../../services/player/machine';
-import { swappedItem } from '../../services/routine/targets';
+import { leaveOut } from '../../store/thunks/adjustments';
+import { revisePlayer } from '../../store/thunks/revisePlayer';
 import { SwapSheet } from '../routine/SwapSheet';
 
 export function SwapButton(): ReactElement {
   const { t } = useTranslation();
   const player = usePlayer();
-  const { item, itemIndex } = usePlayerValue(turnOf);
+  const { item } = usePlayerValue(turnOf);
+  const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -22,9 +25,12 @@ export function SwapButton(): ReactElement {
       />
       {open && (
         <SwapSheet
-          items={player.routine().items}
-          index={itemIndex}
-          onSwap={(movement) => player.swap(swappedItem(item, movement))}
+          plan={player.plan()}
+          item={item}
+          onSwap={(movementId) =>
+            dispatch(revisePlayer(player, { seen: item, movementId }))
+          }
+          onLeaveOut={() => dispatch(leaveOut(item.movementId))}
           onClose={() => setOpen(false)}
         />
       )}

@@ -3,12 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ItemControls } from './ItemControls';
+import { Mark } from './Mark';
 import { movementOf } from '../../catalog';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
-import type { ItemChange } from '../../services/routine/targets';
 import { spacing } from '../../theme';
 import { useTextScale } from '../../theme/useTheme';
-import type { MovementTarget } from '../../types/records';
+import type { Variant } from '../../types/movement';
+import type { AnyItem, ItemChange } from '../../types/plan';
 import { Still } from '../figure/Still';
 import { Card, Row, RowText, Stage, Touchable } from '../ui';
 
@@ -17,9 +18,11 @@ const ROOMY_WIDTH = 385;
 const LARGE_PICTURE = 84;
 
 interface Props {
-  item: MovementTarget;
+  item: AnyItem;
   onChange: (change: ItemChange) => void;
   detail?: string;
+  /** What speaks against it. */
+  mark?: string;
   /** Beside the name. */
   action: ReactNode;
   children?: ReactNode;
@@ -29,16 +32,24 @@ export function ItemCard({
   item,
   onChange,
   detail,
+  mark,
   action,
   children,
 }: Props): ReactElement {
   const navigation = useAppNavigation();
   const roomy = useWindowDimensions().width / useTextScale() >= ROOMY_WIDTH;
   const { id: movementId, name } = movementOf(item);
-  const open = (): void => navigation.navigate('MovementDetail', { movementId });
+  const { gentler, place } = item;
+  const variant: Variant = {
+    side: item.side === 'right' ? 'right' : 'left',
+    gentler,
+    place,
+  };
+  const open = (): void =>
+    navigation.navigate('MovementDetail', { movementId, ...variant });
   const picture = (
     <Stage aria-hidden size={roomy ? LARGE_PICTURE : 56}>
-      <Still movementId={movementId} side={item.side === 'right' ? 'right' : 'left'} />
+      <Still movementId={movementId} {...variant} />
     </Stage>
   );
 
@@ -61,6 +72,7 @@ export function ItemCard({
           </Touchable>
           {action}
         </Row>
+        {mark ? <Mark text={mark} /> : null}
         <ItemControls item={item} onChange={onChange} />
         {children}
       </View>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIDES, TARGET_LIMITS } from '../../../contract/values';
 import { movementOf } from '../../catalog';
-import type { ItemChange } from '../../services/routine/targets';
+import type { ItemChange } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
 import { Text, Row, Stepper, Touchable } from '../ui';
 

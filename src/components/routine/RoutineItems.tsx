@@ -1,57 +1,55 @@
-/** A routine's items, hers to adjust, swap or take off the floor. */
+/** A plan's items, hers to adjust, swap or leave out. */
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { movementById, movementOf } from '../../catalog';
-import { useAppDispatch } from '../../hooks/store/useStore';
-import { changeItem, swapItem } from '../../store/thunks/adjustments';
-import { spacing } from '../../theme';
-import type { MovementTarget, Routine } from '../../types/records';
-import { IconButton } from '../ui';
 import { ItemCard } from './ItemCard';
-import { type NoFloorChange, NoFloorOffer } from './NoFloorOffer';
 import { SwapSheet } from './SwapSheet';
+import { movementOf } from '../../catalog';
+import { useAppDispatch } from '../../hooks/store/useStore';
+import { itemNote, markText } from '../../services/plan/wording';
+import { changeItem, leaveOut, swapItem } from '../../store/thunks/adjustments';
+import { spacing } from '../../theme';
+import type { Plan, PlanItem, RoutineRef } from '../../types/plan';
+import { IconButton } from '../ui';
 
-export function RoutineItems({ routine }: { routine: Routine }): ReactElement {
+interface Props {
+  routine: RoutineRef;
+  plan: Plan;
+}
+
+export function RoutineItems({ routine, plan }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [swapping, setSwapping] = useState<number | null>(null);
-  const [noFloor, setNoFloor] = useState<NoFloorChange | null>(null);
-
-  const insteadOf = ({ movementId }: MovementTarget): string | undefined => {
-    const from = noFloor?.replacements.find(({ to }) => to === movementId)?.from;
-    return from && !routine.needsFloor
-      ? t('routine.noFloor.instead', { name: movementById(from).name })
-      : undefined;
-  };
+  // The item itself and not its place in the list: the plan can change under the sheet.
+  const [swapping, setSwapping] = useState<PlanItem | null>(null);
 
   return (
     <>
-      <NoFloorOffer routine={routine} made={noFloor} onMade={setNoFloor} />
       <View role="list" style={styles.items}>
-        {routine.items.map((item, index) => (
+        {plan.items.map((item) => (
           <ItemCard
             key={item.id}
             item={item}
-            detail={insteadOf(item)}
-            onChange={(change) => dispatch(changeItem(routine.id, index, change))}
+            detail={itemNote(plan, item)}
+            mark={markText(item.objections)}
+            onChange={(change) => dispatch(changeItem(routine, item, change))}
             action={
               <IconButton
                 icon="swap-horizontal"
                 label={t('routine.swap.title', { name: movementOf(item).name })}
-                onPress={() => setSwapping(index)}
+                onPress={() => setSwapping(item)}
               />
             }
           />
         ))}
       </View>
-      {swapping !== null && swapping < routine.items.length && (
+      {swapping && (
         <SwapSheet
-          items={routine.items}
-          index={swapping}
-          herOwn={routine.kind === 'custom'}
-          onSwap={({ id }) => dispatch(swapItem(routine.id, swapping, id))}
+          plan={plan}
+          item={swapping}
+          onSwap={(movementId) => dispatch(swapItem(routine, swapping, movementId))}
+          onLeaveOut={() => dispatch(leaveOut(swapping.movementId, routine))}
           onClose={() => setSwapping(null)}
         />
       )}

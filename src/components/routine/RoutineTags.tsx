@@ -1,28 +1,28 @@
-/** A routine at a glance: its length, its areas, and whether it needs the floor, a chair or a wall. */
+/** A plan at a glance: its length, its place, what it needs and its areas. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PlaceTag } from './PlaceTag';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { areasLabel } from '../../i18n/format/areas';
-import { minutesOf, propsOf } from '../../services/routine/facts';
-import type { Routine } from '../../types/records';
-import { NeedTags } from '../movement/NeedTags';
+import { listedAreas, minutesOf } from '../../services/routine/facts';
+import { needsLabel } from '../../services/routine/labels';
+import type { Plan } from '../../types/plan';
 import { Row, Tag } from '../ui';
 
-export function RoutineTags({
-  routine: { items, areas, needsFloor },
-}: {
-  routine: Routine;
-}): ReactElement {
+export function RoutineTags({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const restSeconds = useAppSelector((state) => state.preferences.restSeconds);
+  const areas = listedAreas(plan.items, plan.origin.kind);
+  const needs = needsLabel(plan.items);
   return (
     <Row wrap>
       <Tag
         icon="clock-outline"
-        label={t('common.minutes', { count: minutesOf(items, restSeconds) })}
+        label={t('common.minutes', { count: minutesOf(plan.items, restSeconds) })}
       />
-      <NeedTags needsFloor={needsFloor} props={propsOf(items)} />
+      <PlaceTag plan={plan} />
+      {needs !== '' && <Tag icon="seat-outline" label={needs} />}
       {areas.length > 0 && <Tag icon="target" label={areasLabel(areas)} />}
     </Row>
   );

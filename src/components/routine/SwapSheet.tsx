@@ -1,75 +1,72 @@
-/** Offers other movements for one item, and leaving its movement out of suggestions. */
+/** Offers other movements for one item, and leaving its movement out. */
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { movementOf } from '../../catalog';
-import { useAppDispatch, useAppSelector } from '../../hooks/store/useStore';
+import { useAppSelector } from '../../hooks/store/useStore';
+import { isPlayedGentler } from '../../services/plan/limits';
+import { swapsFor } from '../../services/plan/swaps';
 import { movementLine } from '../../services/routine/labels';
-import { swapsFor } from '../../services/routine/substitution';
-import { selectLimits } from '../../store/selectors/routines';
-import { leaveOut } from '../../store/thunks/suggestion';
-import type { Movement } from '../../types/movement';
-import type { MovementTarget } from '../../types/records';
+import { selectLimits } from '../../store/selectors/plans';
+import type { Plan, PlanItem } from '../../types/plan';
 import { Still } from '../figure/Still';
-import { Text, Card, ActionRow, PictureRow, Sheet } from '../ui';
+import { ActionRow, Card, PictureRow, Sheet, Text } from '../ui';
 
 const MOST_OFFERED = 4;
 
 interface Props {
-  items: readonly MovementTarget[];
-  index: number;
-  /** In a routine that she built, leaving a movement out of suggestions changes nothing. */
-  herOwn?: boolean;
-  onSwap: (movement: Movement) => void;
+  plan: Plan;
+  item: PlanItem;
+  onSwap: (movementId: string) => void;
+  onLeaveOut: () => void;
   onClose: () => void;
 }
 
 export function SwapSheet({
-  items,
-  index,
-  herOwn,
+  plan,
+  item,
   onSwap,
+  onLeaveOut,
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const limits = useAppSelector(selectLimits);
-  const current = movementOf(items[index]);
-  const [offered] = useState(() => swapsFor(items, index, limits).slice(0, MOST_OFFERED));
-
-  const swap = (movement: Movement | undefined): void => {
+  const [offered] = useState(() => swapsFor(plan, item, limits).slice(0, MOST_OFFERED));
+  const closeThen = (action: () => void) => (): void => {
     onClose();
-    if (movement) {
-      onSwap(movement);
-    }
-  };
-  // She does not want it here either, so the best match takes its place.
-  const neverSuggest = (): void => {
-    swap(herOwn ? undefined : offered[0]);
-    dispatch(leaveOut(current.id));
+    action();
   };
 
   return (
-    <Sheet title={t('routine.swap.title', { name: current.name })} onClose={onClose}>
+    <Sheet
+      title={t('routine.swap.title', { name: movementOf(item).name })}
+      onClose={onClose}
+    >
       {offered.length === 0 && <Text tone="textSecondary">{t('routine.swap.none')}</Text>}
       {offered.map((movement) => (
         <PictureRow
           key={movement.id}
-          picture={<Still movementId={movement.id} />}
+          picture={
+            <Still
+              movementId={movement.id}
+              gentler={isPlayedGentler(movement, limits)}
+              place={plan.place}
+            />
+          }
           title={movement.name}
-          detail={movementLine(movement)}
+          detail={movementLine(movement, plan.place)}
           icon="swap-horizontal"
-          onPress={() => swap(movement)}
+          onPress={closeThen(() => onSwap(movement.id))}
         />
       ))}
-      {!limits.leftOut.includes(current.id) && (
+      {!limits.leftOut.includes(item.movementId) && (
         <Card>
           <ActionRow
             icon="eye-off-outline"
             title={t('routine.swap.leaveOut')}
             detail={t('routine.swap.leaveOutDetail')}
             trailing={null}
-            onPress={neverSuggest}
+            onPress={closeThen(onLeaveOut)}
           />
         </Card>
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../hooks/device/useDevice';
 import { useAppDispatch } from '../../hooks/store/useStore';
-import { bringBack } from '../../store/thunks/suggestion';
+import { bringBack } from '../../store/thunks/adjustments';
 import type { Movement } from '../../types/movement';
 import { Still } from '../figure/Still';
 import { PictureRow } from '../ui';

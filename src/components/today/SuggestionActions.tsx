@@ -7,13 +7,12 @@ import { useDevice } from '../../hooks/device/useDevice';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useStartRoutine } from '../../hooks/routine/useStartRoutine';
 import { useAppStore } from '../../hooks/store/useStore';
-import { selectSuggestedRoutine } from '../../store/selectors/routines';
 import { tryAnother } from '../../store/thunks/suggestion';
 import { spacing } from '../../theme';
-import type { Routine } from '../../types/records';
+import type { Plan } from '../../types/plan';
 import { Button, Row } from '../ui';
 
-export function SuggestionActions({ routine }: { routine: Routine }): ReactElement {
+export function SuggestionActions({ plan: { routineId } }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const { screenReader } = useDevice();
   const navigation = useAppNavigation();
@@ -22,7 +21,7 @@ export function SuggestionActions({ routine }: { routine: Routine }): ReactEleme
 
   const showAnother = (): void => {
     store.dispatch(tryAnother());
-    const title = selectSuggestedRoutine(store.getState())?.title;
+    const title = store.getState().suggestion?.routine.title;
     screenReader.announce(t('today.nowSuggested', { title }));
   };
 
@@ -32,13 +31,13 @@ export function SuggestionActions({ routine }: { routine: Routine }): ReactEleme
         <Button
           variant="secondary"
           label={t('today.preview')}
-          onPress={() => navigation.navigate('RoutineDetail', { routineId: routine.id })}
+          onPress={() => navigation.navigate('RoutineDetail', { routineId })}
           style={styles.grow}
         />
         <Button
           icon="play"
           label={t('common.start')}
-          onPress={() => start(routine)}
+          onPress={() => start({ routineId })}
           style={styles.start}
         />
       </Row>

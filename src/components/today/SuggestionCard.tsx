@@ -4,9 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SuggestionActions } from './SuggestionActions';
 import { SuggestionHeading } from './SuggestionHeading';
+import { usePlan } from '../../hooks/routine/usePlan';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { reasonText } from '../../services/suggestion/reason';
-import { selectSuggestedRoutine } from '../../store/selectors/routines';
+import { SUGGESTED_ROUTINE_ID } from '../../services/suggestion/suggest';
 import { selectReason } from '../../store/selectors/suggestion';
 import { spacing } from '../../theme';
 import { useTextScale } from '../../theme/useTheme';
@@ -20,11 +21,11 @@ const SHARE_ABOVE_ACTIONS = 0.42;
 
 /** Once she is `done` for the day, the routine steps back into a quieter offer. */
 export function SuggestionCard({ done }: { done: boolean }): ReactElement | null {
-  const routine = useAppSelector(selectSuggestedRoutine);
+  const plan = usePlan({ routineId: SUGGESTED_ROUTINE_ID });
   const reason = useAppSelector(selectReason);
   const { height } = useWindowDimensions();
   const large = height / useTextScale() >= ROOM_FOR_PICTURE && !done;
-  if (!routine?.items.length || !reason) {
+  if (plan.refused || !reason) {
     return null;
   }
   return (
@@ -32,11 +33,11 @@ export function SuggestionCard({ done }: { done: boolean }): ReactElement | null
       <View
         style={[styles.summary, large && { minHeight: height * SHARE_ABOVE_ACTIONS }]}
       >
-        <SuggestionHeading routine={routine} done={done} large={large} />
-        <RoutineTags routine={routine} />
+        <SuggestionHeading plan={plan} done={done} large={large} />
+        <RoutineTags plan={plan} />
         <Text tone="textSecondary">{reasonText(reason)}</Text>
       </View>
-      <SuggestionActions routine={routine} />
+      <SuggestionActions plan={plan} />
     </Card>
   );
 }

@@ -5,27 +5,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store/useStore';
 import { coverOf } from '../../services/routine/facts';
-import type { Routine } from '../../types/records';
+import type { Plan } from '../../types/plan';
 import { Still } from '../figure/Still';
 import { Text, Row, Stage } from '../ui';
 
 interface Props {
-  routine: Routine;
+  plan: Plan;
   done: boolean;
   /** The picture fills the height that is left. Otherwise it is a thumbnail. */
   large: boolean;
 }
 
-export function SuggestionHeading({ routine, done, large }: Props): ReactElement {
+export function SuggestionHeading({ plan, done, large }: Props): ReactElement {
   const { t } = useTranslation();
-  const cover = coverOf(routine, {
-    chosen: useAppSelector((state) => state.suggestion?.cover),
-    areas: useAppSelector((state) => state.profile?.areas),
-  });
+  const cover = coverOf(
+    { id: plan.routineId, items: plan.items },
+    {
+      chosen: useAppSelector((state) => state.suggestion?.cover),
+      areas: useAppSelector((state) => state.profile?.areas),
+    }
+  );
   const picture = <Still movementId={cover} style={StyleSheet.absoluteFill} />;
   const title = (
     <Text role="heading" preset="heading" maxScale={1.3}>
-      {routine.title}
+      {plan.title}
     </Text>
   );
   return large ? (

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { usePlayer, usePlayerValue } from './usePlayer';
 import { activeSeconds, isLongEnoughToSave } from '../../services/player/progress';
 import { roughTime } from '../../services/player/wording';
+import { planFor } from '../../store/thunks/plans';
 import { startSession } from '../../store/thunks/startSession';
-import type { PlayableRoutine } from '../../types/player';
+import type { PlanRef } from '../../types/plan';
 import { useAppDispatch } from '../store/useStore';
 import { type Question, useConfirm } from '../ui/useConfirm';
 
 /** `instead` is a routine that she tapped Start on while this session was unfinished. */
-export function useEndQuestions(instead?: PlayableRoutine): void {
+export function useEndQuestions(instead?: PlanRef): void {
   const { t } = useTranslation();
   const player = usePlayer();
   const confirm = useConfirm();
@@ -39,14 +40,15 @@ export function useEndQuestions(instead?: PlayableRoutine): void {
     player.send(ended ? 'end' : 'keepGoing');
   });
 
-  const askToReplace = useEffectEvent(async (routine: PlayableRoutine) => {
+  const askToReplace = useEffectEvent(async (ref: PlanRef) => {
     const replaced = await ask({
-      title: t('player.unfinished.question', { title: player.routine().title }),
+      title: t('player.unfinished.question', { title: player.plan().title }),
       confirmLabel: t('player.unfinished.startNew'),
       cancelLabel: t('player.unfinished.keep'),
     });
-    if (replaced) {
-      dispatch(startSession(routine));
+    const plan = dispatch(planFor(ref));
+    if (replaced && !plan.refused) {
+      dispatch(startSession(plan));
     }
   });
 

@@ -30,6 +30,14 @@ export const common = {
     legs: 'Legs',
     feet: 'Feet',
   },
+  place: {
+    anywhere: 'Anywhere',
+    no_floor: 'No floor',
+    seated: 'Seated',
+    standing: 'Standing',
+    desk: 'At my desk',
+    bed: 'In bed',
+  },
   feeling: { 1: 'Rough', 2: 'Stiff', 3: 'Okay', 4: 'Good', 5: 'Great' },
   tabs: {
     Today: 'Today',

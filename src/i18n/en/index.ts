@@ -3,6 +3,7 @@ import { about } from './about';
 import { account } from './account';
 import { browse } from './browse';
 import { builder } from './builder';
+import { care } from './care';
 import { common } from './common';
 import { history } from './history';
 import { movement } from './movement';
@@ -24,6 +25,7 @@ export const en = {
   account,
   browse,
   builder,
+  care,
   common,
   history,
   movement,

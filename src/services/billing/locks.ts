@@ -1,5 +1,6 @@
 /** The one place that decides what needs premium. */
-import type { CustomRoutine, Routine } from '../../types/records';
+import { findBuiltin } from '../../catalog';
+import type { CustomRoutine, Origin, Routine } from '../../types/records';
 
 export type Lockable =
   Pick<Routine, 'id' | 'kind' | 'premium'> | 'newRoutine' | 'comparison';
@@ -8,6 +9,8 @@ export interface Access {
   premium: boolean;
   customRoutines: Pick<CustomRoutine, 'id' | 'createdAt'>[];
 }
+
+export const FULL_ACCESS: Access = { premium: true, customRoutines: [] };
 
 export function isLocked(thing: Lockable, { premium, customRoutines }: Access): boolean {
   if (premium) {
@@ -27,4 +30,16 @@ export function isLocked(thing: Lockable, { premium, customRoutines }: Access): 
     (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1)
   );
   return thing.id !== oldest?.id;
+}
+
+/** Whatever comes from a locked routine is locked. A routine that she has deleted locks nothing. */
+export function isOriginLocked({ routineId: id }: Origin, access: Access): boolean {
+  if (id === null) {
+    return false;
+  }
+  const isHerOwn = access.customRoutines.some((routine) => routine.id === id);
+  const routine = isHerOwn
+    ? { id, kind: 'custom' as const, premium: false }
+    : findBuiltin(id);
+  return routine !== undefined && isLocked(routine, access);
 }

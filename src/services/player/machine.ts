@@ -193,17 +193,26 @@ export function obey(state: PlayerState, command: Command): PlayerState {
   return applies && !state.outcome ? COMMANDS[command](state) : state;
 }
 
-/** Moves to a timeline in which the current item is another, and starts that afresh. */
-export function withItemSwapped(
-  state: PlayerState,
-  timeline: readonly Turn[]
-): PlayerState {
-  const { itemIndex } = turnOf(state);
-  const first = timeline.findIndex((turn) => turn.itemIndex === itemIndex);
-  const shift = timeline.length - state.timeline.length;
-  const done = state.progress.done
-    .filter((index) => state.timeline[index].itemIndex !== itemIndex)
-    .map((index) => (index < first ? index : index + shift));
-  const gap = gapOf('jump', timeline[first].gapSeconds);
-  return enter(change({ ...state, timeline }, { done }), first, gap);
+/** Moves to a revised timeline. She keeps her place, unless its movement has gone. */
+export function withTimeline(state: PlayerState, timeline: readonly Turn[]): PlayerState {
+  const { timeline: old, progress } = state;
+  const indexOfSame = ({ item, movement, side }: Turn): number =>
+    timeline.findIndex(
+      (turn) =>
+        turn.item.id === item.id && turn.movement === movement && turn.side === side
+    );
+  const done = progress.done
+    .map((index) => indexOfSame(old[index]))
+    .filter((index) => index >= 0);
+  const revised = change(
+    { ...state, timeline },
+    { done, turnIndex: indexOfSame(turnOf(state)) }
+  );
+  if (revised.progress.turnIndex >= 0) {
+    return revised;
+  }
+  const ahead = old.slice(progress.turnIndex).map(({ item }) => item.id);
+  const next = timeline.findIndex(({ item }) => ahead.includes(item.id));
+  const turnIndex = next < 0 ? timeline.length - 1 : next;
+  return enter(revised, turnIndex, gapOf('jump', timeline[turnIndex].gapSeconds));
 }

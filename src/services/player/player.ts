@@ -1,5 +1,8 @@
 /** Runs one session: feeds the machine from the clock, and keeps voice, screen and store in step. */
+import isEqual from 'lodash-es/isEqual';
+
 import { createAnnouncer, type CueDevice, type Listener } from './announcer';
+import { withPlan, withProgress } from './checkpoint';
 import { speakingSeconds } from './cues';
 import {
   advance,
@@ -7,16 +10,15 @@ import {
   isRunning,
   obey,
   type PlayerState,
-  turnOf,
   withGapFor,
-  withItemSwapped,
+  withTimeline,
 } from './machine';
-import { completedItems, SECOND } from './progress';
+import { SECOND } from './progress';
 import { timelineOf } from './timeline';
 import { FRAMES_A_SECOND } from '../../figure/beats';
 import type { Device, Signal, Unsubscribe } from '../../types/device';
-import type { Checkpoint, Outcome, PlayableRoutine } from '../../types/player';
-import type { MovementTarget } from '../../types/records';
+import type { Plan, Refusal } from '../../types/plan';
+import type { Checkpoint, Outcome } from '../../types/player';
 import { createSignal } from '../signal';
 import { timestamp } from '../time/clock';
 
@@ -35,13 +37,13 @@ export interface PlayerHost extends Listener {
 
 export interface Player {
   sessionId: string;
-  routine(): PlayableRoutine;
+  plan(): Plan;
   state: Signal<PlayerState>;
   /** Seconds into the current turn's work, for the figure. */
   seconds: Signal<number>;
   send(command: Command): void;
-  /** Puts another item in the current one's place, for this session only. */
-  swap(item: MovementTarget): void;
+  /** Goes on with a revised plan. A refusal ends the session, as nothing of it is left. */
+  revise(plan: Plan | Refusal): void;
   /** Time passes from now until the returned function is called. */
   attach(): Unsubscribe;
 }
@@ -57,20 +59,27 @@ const untilNextFrame = ({ progress }: PlayerState): number =>
 /** A new session plays at once. One that she comes back to opens paused. */
 export function createPlayer(
   opened: Checkpoint,
+  firstPlan: Plan,
   device: PlayerDevice,
   host: PlayerHost
 ): Player {
   const { clock, appActive } = device;
   const announcer = createAnnouncer(device, host);
-  const state = createSignal<PlayerState>({
-    timeline: timelineOf(opened.routine.items, opened.restSeconds),
-    progress: opened.progress,
-    paused: opened.progress.active > 0 || !appActive.get(),
-    confirming: false,
-    outcome: null,
-  });
-  const seconds = createSignal(opened.progress.worked / SECOND);
-  let checkpoint = opened;
+  const state = createSignal(
+    withTimeline(
+      {
+        timeline: timelineOf(opened.plan.items, opened.restSeconds),
+        progress: opened.progress,
+        paused: opened.progress.active > 0 || !appActive.get(),
+        confirming: false,
+        outcome: null,
+      },
+      timelineOf(firstPlan.items, opened.restSeconds)
+    )
+  );
+  const seconds = createSignal(state.get().progress.worked / SECOND);
+  let plan = firstPlan;
+  let checkpoint = withPlan(opened, plan);
   let timer: ReturnType<typeof setTimeout> | null = null;
   let countedUntil = 0;
   let attached = false;
@@ -79,9 +88,7 @@ export function createPlayer(
     const { progress, timeline } = state.get();
     if (progress !== checkpoint.progress) {
       checkpoint = {
-        ...checkpoint,
-        progress,
-        itemsCompleted: completedItems(progress, timeline).length,
+        ...withProgress(checkpoint, progress, timeline),
         savedAt: timestamp(clock),
       };
       host.save(checkpoint);
@@ -163,22 +170,25 @@ export function createPlayer(
 
   return {
     sessionId: opened.sessionId,
-    routine: () => checkpoint.routine,
+    plan: () => plan,
     state,
     seconds,
     send,
-    swap(item) {
-      send('pause');
-      if (state.get().outcome) {
+    revise(revised) {
+      if (
+        state.get().outcome ||
+        (!revised.refused && isEqual(revised.items, plan.items))
+      ) {
         return;
       }
-      const { routine, restSeconds } = checkpoint;
-      const { itemIndex } = turnOf(state.get());
-      const items = routine.items.map((kept, index) =>
-        index === itemIndex ? item : kept
-      );
-      checkpoint = { ...checkpoint, routine: { ...routine, items } };
-      moveTo(withItemSwapped(state.get(), timelineOf(items, restSeconds)));
+      send('pause');
+      if (revised.refused) {
+        moveTo({ ...state.get(), outcome: 'ended_early' });
+      } else if (!state.get().outcome) {
+        plan = revised;
+        checkpoint = withPlan(checkpoint, plan);
+        moveTo(withTimeline(state.get(), timelineOf(plan.items, checkpoint.restSeconds)));
+      }
     },
     attach() {
       attached = true;

@@ -1,5 +1,5 @@
 /** What can be read from her place in a timeline. */
-import type { Turn } from './timeline';
+import { secondsOf, type Turn } from './timeline';
 import type { Progress } from '../../types/player';
 
 export const SECOND = 1000;
@@ -37,9 +37,6 @@ export function phaseOf(progress: Progress, timeline: readonly Turn[]): Phase {
   }
   return progress.worked < workLength(progress, timeline) ? 'work' : 'waiting';
 }
-
-export const secondsOf = (turns: readonly Turn[]): number =>
-  turns.reduce((total, turn) => total + turn.gapSeconds + turn.workSeconds, 0);
 
 export function secondsLeft(progress: Progress, timeline: readonly Turn[]): number {
   const ofThisTurn = progress.gap.left + workLength(progress, timeline) - progress.worked;

@@ -1,31 +1,60 @@
 /** When a session is over, and what History keeps of it. Runs at launch, without the catalog. */
 import { activeSeconds, isLongEnoughToSave, SECOND } from './progress';
 import type { Checkpoint, Outcome } from '../../types/player';
-import type { Session, Syncable } from '../../types/records';
+import type { Session, SessionItem, Syncable } from '../../types/records';
 
 const LONGEST_BREAK = 3 * 60 * 60 * SECOND;
 
 export const isAbandoned = ({ savedAt }: Checkpoint, now: number): boolean =>
   now - Date.parse(savedAt) >= LONGEST_BREAK;
 
+/** The form that she did them in is left out: a session syncs, and that would show her concerns. */
+function itemsOf(
+  { plan, results, itemsPassed }: Checkpoint,
+  status: Outcome
+): SessionItem[] {
+  const dropped = results.filter(({ id }) => !plan.items.some((item) => item.id === id));
+  const planned = plan.items.flatMap((item, index): SessionItem[] => {
+    const noted = results.filter(({ id }) => id === item.id);
+    const outcome =
+      status === 'completed' || index < itemsPassed ? 'skipped' : 'not_reached';
+    return noted.at(-1)?.outcome === 'done' ? noted : [...noted, { ...item, outcome }];
+  });
+  return [...dropped, ...planned].map(
+    ({ movementId, targetType, target, side, outcome }) => ({
+      movementId,
+      targetType,
+      target,
+      side,
+      outcome,
+    })
+  );
+}
+
 /** Null for an early end that is too short to keep. */
 export function sessionOf(
-  { routine, itemsCompleted, startedAt, savedAt, localDay, progress }: Checkpoint,
+  checkpoint: Checkpoint,
   status: Outcome
 ): Omit<Session, keyof Syncable | 'ownerId'> | null {
+  const { plan, startedAt, savedAt, localDay, utcOffset, progress } = checkpoint;
   if (status === 'ended_early' && !isLongEnoughToSave(progress)) {
     return null;
   }
+  const items = itemsOf(checkpoint, status);
   return {
-    routineId: routine.id,
-    routineTitle: routine.title,
+    routineId: plan.routineId,
+    routineTitle: plan.title,
+    origin: plan.origin,
+    place: plan.place,
     startedAt,
     // The phone's date may have been set back meanwhile.
     endedAt: savedAt < startedAt ? startedAt : savedAt,
     localDay,
+    utcOffset,
     activeSeconds: activeSeconds(progress),
-    itemsCompleted,
-    itemsTotal: routine.items.length,
+    items,
+    itemsCompleted: items.filter(({ outcome }) => outcome === 'done').length,
+    itemsTotal: items.filter(({ outcome }) => outcome !== 'swapped').length,
     status,
     feeling: null,
     note: null,

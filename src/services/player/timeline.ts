@@ -1,10 +1,11 @@
 /** Lays a routine's items out in time: what the Player does when she never touches it. */
-import { secondsOf } from './progress';
 import { REST_SECONDS } from './rests';
 import { movementById } from '../../catalog/movements';
-import { cycleSeconds } from '../../figure/beats';
+import { cycleSeconds, easeInSeconds, wayOutSeconds } from '../../figure/beats';
 import type { BodySide, Movement, Position } from '../../types/movement';
+import type { AnyItem, PlanItem } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
+import { positionsOf } from '../plan/positions';
 
 const READY_SECONDS = 10;
 const FLOOR_CHANGE_SECONDS = 15;
@@ -14,36 +15,17 @@ const SWITCH_SECONDS = 5;
 const TURNING_SWITCH_SECONDS = 10;
 
 /** One side of one item, with the gap that leads up to it. */
-export interface Turn {
+export interface Turn<Item extends AnyItem = PlanItem> {
   itemIndex: number;
-  item: MovementTarget;
+  item: Item;
   movement: Movement;
   position: Position;
   /** Null for a movement that has no sides. */
   side: BodySide | null;
   gap: 'ready' | 'rest' | 'switch';
   gapSeconds: number;
+  /** For a hold: easing in, the hold itself and the way out. */
   workSeconds: number;
-}
-
-/**
- * The position that each item is done in. `either` keeps the one she is in. With none to
- * keep (first, or just up from the floor) it takes a chair only if one comes next.
- */
-export function positionsOf(
-  items: readonly Pick<MovementTarget, 'movementId'>[]
-): Position[] {
-  const given = items.map(({ movementId }) => movementById(movementId).position);
-  let current: Position | undefined;
-  return given.map((position, index) => {
-    if (position !== 'either') {
-      current = position;
-    } else if (current !== 'standing' && current !== 'chair') {
-      const coming = given.find((later, at) => at > index && later !== 'either');
-      current = coming === 'chair' ? 'chair' : 'standing';
-    }
-    return current;
-  });
 }
 
 /** The time to get down to or up from the floor. She starts a routine off it. */
@@ -63,12 +45,12 @@ function sidesOf(item: MovementTarget, movement: Movement): (BodySide | null)[] 
   return item.side === 'both' ? ['left', 'right'] : [item.side];
 }
 
-export function timelineOf(
-  items: readonly MovementTarget[],
+export function timelineOf<Item extends AnyItem>(
+  items: readonly Item[],
   restSeconds: number = REST_SECONDS.default
-): Turn[] {
+): Turn<Item>[] {
   const positions = positionsOf(items);
-  const turns: Turn[] = [];
+  const turns: Turn<Item>[] = [];
   items.forEach((item, itemIndex) => {
     const movement = movementById(item.movementId);
     const opening = itemIndex === 0 ? 'ready' : 'rest';
@@ -83,11 +65,13 @@ export function timelineOf(
         itemIndex,
         item,
         movement,
-        position: positions[itemIndex],
+        position: item.bodyPosition ?? positions[itemIndex],
         side,
         gap: sideIndex === 0 ? opening : 'switch',
         gapSeconds: sideIndex === 0 ? openingSeconds : switchSeconds,
         workSeconds:
+          easeInSeconds(movement) +
+          wayOutSeconds(movement) +
           item.target * (item.targetType === 'reps' ? cycleSeconds(movement) : 1),
       })
     );
@@ -102,8 +86,9 @@ export function timelineOf(
 export const itemCount = (timeline: readonly Turn[]): number =>
   timeline[timeline.length - 1].itemIndex + 1;
 
+export const secondsOf = (turns: readonly Turn<AnyItem>[]): number =>
+  turns.reduce((total, turn) => total + turn.gapSeconds + turn.workSeconds, 0);
+
 /** A routine's length, wherever one is shown or compared. */
-export const routineSeconds = (
-  items: readonly MovementTarget[],
-  restSeconds?: number
-): number => secondsOf(timelineOf(items, restSeconds));
+export const routineSeconds = (items: readonly AnyItem[], restSeconds?: number): number =>
+  secondsOf(timelineOf(items, restSeconds));

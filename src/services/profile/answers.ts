@@ -19,9 +19,11 @@ export const withDefaults = ({
   areas,
   preferredMinutes,
   noFloor,
+  place,
 }: DraftAnswers): Answers => ({
   focus: focus ?? 'move_freely',
   areas: areas.length > 0 ? areas : [...AREAS],
   preferredMinutes,
   noFloor,
+  place,
 });

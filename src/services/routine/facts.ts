@@ -10,14 +10,25 @@ import {
   movementOf,
   needsFloor,
 } from '../../catalog';
+import { propFor } from '../../catalog/movements';
 import type { Area, Movement, Prop } from '../../types/movement';
-import type { MovementTarget, Routine, RoutineItem } from '../../types/records';
+import type { AnyItem, SourceItem } from '../../types/plan';
+import type { MovementTarget, Routine } from '../../types/records';
 import { routineSeconds } from '../player/timeline';
 
-const PROPS: Prop[] = ['chair', 'wall'];
+const PROPS: Prop[] = ['chair', 'wall', 'worktop'];
 
-export const propsOf = (items: readonly MovementTarget[]): Prop[] =>
-  PROPS.filter((prop) => items.some((item) => movementOf(item).prop === prop));
+/** At a desk she has all that she needs. */
+const propsOfItem = (item: AnyItem): (Prop | undefined)[] =>
+  item.place === 'desk'
+    ? []
+    : [
+        propFor(movementOf(item), { gentler: item.gentler, place: item.place }),
+        item.bodyPosition === 'chair' ? 'chair' : undefined,
+      ];
+
+export const propsOf = (items: readonly AnyItem[]): Prop[] =>
+  PROPS.filter((prop) => items.some((item) => propsOfItem(item).includes(prop)));
 
 export const wholeMinutes = (seconds: number): number =>
   Math.max(1, Math.round(seconds / 60));
@@ -29,11 +40,11 @@ export const minutesOf = (
 ): number => wholeMinutes(routineSeconds(items, restSeconds));
 
 /** The pictures that are good enough to have been chosen for a built-in routine. */
-const HANDSOME = new Set(builtinRoutines.map(({ cover }) => cover));
+const BUILTIN_COVERS = new Set(builtinRoutines.map(({ cover }) => cover));
 
 /** A good picture first, then one of her areas, and a floor routine should look like one. */
 const pictureValue = (movement: Movement, areas: readonly Area[]): number =>
-  (HANDSOME.has(movement.id) ? 4 : 0) +
+  (BUILTIN_COVERS.has(movement.id) ? 4 : 0) +
   (movement.areas.some((area) => areas.includes(area)) ? 2 : 0) +
   (movement.needsFloor ? 1 : 0);
 
@@ -64,16 +75,21 @@ export const coverOf = (
   wishes: CoverWishes = { chosen: findBuiltin(routine.id)?.cover }
 ): string => coverChoices(routine.items, wishes)[0];
 
+/** Her own routine lists every area that it touches. Any other, those that it really works. */
+export const listedAreas = (
+  items: readonly MovementTarget[],
+  kind: Routine['kind']
+): Area[] => areasOf(items, kind === 'custom' ? 1 : itemsPerArea(minutesOf(items)));
+
 /** The routine with other items, and the fields that follow from them. */
 export function withItems<Changed extends Routine>(
   routine: Changed,
-  items: readonly RoutineItem[]
+  items: readonly SourceItem[]
 ): Changed {
-  const leastItems = routine.kind === 'custom' ? 1 : itemsPerArea(minutesOf(items));
   return {
     ...routine,
-    items: items.map((item, position) => ({ ...item, position })),
-    areas: areasOf(items, leastItems),
+    items: items.map((item, position) => ({ ...item, routineId: routine.id, position })),
+    areas: listedAreas(items, routine.kind),
     needsFloor: needsFloor(items),
   };
 }

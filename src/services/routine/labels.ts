@@ -1,27 +1,45 @@
 /** The short lines under a routine's or a movement's name. */
 import { minutesOf, propsOf } from './facts';
+import { defaultItem } from '../../catalog';
 import { i18n } from '../../i18n';
 import { areasLabel } from '../../i18n/format/areas';
 import { commaList, dottedLine } from '../../i18n/format/lists';
-import type { Movement, Prop } from '../../types/movement';
+import type { Movement, Place } from '../../types/movement';
+import type { AnyItem } from '../../types/plan';
 import type { Routine } from '../../types/records';
 
-const needsLabel = (needsFloor: boolean, props: Prop[]): string =>
+/** "Chair, wall". `where` goes first. */
+export const needsLabel = (items: readonly AnyItem[], where?: string): string =>
   commaList([
-    ...(needsFloor ? [i18n.t('movement.floor')] : []),
-    ...props.map((prop) => i18n.t(`movement.prop.${prop}`)),
+    ...(where ? [where] : []),
+    ...propsOf(items).map((prop) => i18n.t(`movement.prop.${prop}`)),
   ]);
 
-export const movementLine = ({ areas, needsFloor, prop }: Movement): string =>
-  dottedLine([areasLabel(areas), needsLabel(needsFloor, prop ? [prop] : [])]);
+function whereLabel(needsFloor: boolean, place?: Place): string | undefined {
+  if (place === 'desk' || place === 'bed') {
+    return i18n.t(`common.place.${place}`);
+  }
+  return needsFloor ? i18n.t('movement.floor') : undefined;
+}
+
+export const movementLine = (movement: Movement, place?: Place): string =>
+  dottedLine([
+    movement.kind === 'breathing'
+      ? i18n.t('routine.kind.breathing')
+      : areasLabel(movement.areas),
+    needsLabel(
+      [{ ...defaultItem(movement), place }],
+      whereLabel(movement.needsFloor, place)
+    ),
+  ]);
 
 export const routineLine = (
-  { kind, items, areas, needsFloor }: Routine,
+  { kind, items, areas, needsFloor, place }: Routine & { place?: Place },
   restSeconds: number
 ): string =>
   dottedLine([
     kind === 'custom' && i18n.t('routine.yours'),
     i18n.t('common.minutes', { count: minutesOf(items, restSeconds) }),
     areasLabel(areas),
-    needsLabel(needsFloor, propsOf(items)),
+    needsLabel(items, whereLabel(needsFloor, place)),
   ]);

@@ -4,9 +4,8 @@ import clamp from 'lodash-es/clamp';
 import { TARGET_LIMITS } from '../../../contract/values';
 import { defaultItem, movementOf } from '../../catalog';
 import type { Movement } from '../../types/movement';
+import type { ItemChange, SourceItem } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
-
-export type ItemChange = Partial<Pick<MovementTarget, 'target' | 'side'>>;
 
 /** The target lands on a step within its limits. Only a sided movement has one side. */
 export function changedItem<Item extends MovementTarget>(
@@ -21,8 +20,6 @@ export function changedItem<Item extends MovementTarget>(
   };
 }
 
-/** The new movement brings its own target. If she was sparing one side, she still is. */
-export const swappedItem = <Item extends MovementTarget>(
-  item: Item,
-  movement: Movement
-): Item => changedItem({ ...item, ...defaultItem(movement) }, { side: item.side });
+/** The new movement brings its own target and form. If she was sparing one side, she still is. */
+export const swappedItem = ({ id, side }: SourceItem, movement: Movement): SourceItem =>
+  changedItem({ id, ...defaultItem(movement) }, { side });

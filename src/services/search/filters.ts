@@ -9,7 +9,6 @@ import { i18n } from '../../i18n';
 import type { Area, Movement } from '../../types/movement';
 import type { Routine } from '../../types/records';
 import { propsOf } from '../routine/facts';
-import { passesFloorFilter } from '../routine/limits';
 
 export interface Filters {
   text: string;
@@ -72,7 +71,7 @@ export function applyFilters<Entry extends Findable>(
   return entries
     .filter(
       (entry) =>
-        passesFloorFilter(entry, noFloor) &&
+        !(noFloor && entry.needsFloor) &&
         (areas.length === 0 || overlap(entry) > 0) &&
         matches(entry, 'all')
     )

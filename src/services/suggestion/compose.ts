@@ -12,7 +12,7 @@ import { MAX_ROUTINE_ITEMS } from '../../../contract/values';
 import { defaultItem, itemsPerArea } from '../../catalog';
 import type { Area, Movement, MovementKind } from '../../types/movement';
 import type { Focus, MovementTarget } from '../../types/records';
-import { allowedMovements } from '../routine/limits';
+import { allowedMovements } from '../plan/limits';
 
 /** The blend that each focus aims for. A kind that is not named is a last resort. */
 const BLENDS: Record<Focus, Partial<Record<MovementKind, number>>> = {

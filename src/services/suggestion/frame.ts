@@ -6,8 +6,8 @@ import { inTurn, luckOf } from './luck';
 import type { Wishes } from './types';
 import { AREAS } from '../../../contract/values';
 import type { Area, Movement, MovementKind, Position } from '../../types/movement';
-import { DOWNWARDS, UPRIGHT } from '../routine/positions';
-import { isStretching } from '../routine/substitution';
+import { DOWNWARDS, UPRIGHT } from '../plan/positions';
+import { isStretching } from '../plan/substitution';
 
 export interface Frame {
   opening: Movement;

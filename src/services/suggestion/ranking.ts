@@ -5,7 +5,6 @@ import { shareOn } from './coverage';
 import { isNearHerLength } from './length';
 import type { Wishes } from './types';
 import { builtinRoutines, type CatalogRoutine } from '../../catalog';
-import { passesFloorFilter } from '../routine/limits';
 
 const POINTS_PER_AREA = 2;
 const POINTS_FOR_FOCUS = 3;
@@ -34,7 +33,8 @@ function allBest(
 export function bestRoutines(wishes: Wishes, premium: boolean): CatalogRoutine[] {
   const candidates = inWindow(wishes).filter(
     (routine) =>
-      (premium || !routine.premium) && passesFloorFilter(routine, wishes.noFloor)
+      (premium || !routine.premium) &&
+      (wishes.place === 'anywhere' || !routine.needsFloor)
   );
   const topScorers = allBest(candidates, (routine) => scoreOf(routine, wishes));
   const herLength = allBest(

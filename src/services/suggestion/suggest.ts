@@ -4,12 +4,10 @@ import memoize from 'lodash-es/memoize';
 import { compose } from './compose';
 import { coverAt } from './cover';
 import { areasMissed } from './coverage';
-import { withoutLeftOut } from './leftOut';
 import { fitLength, isNearHerLength } from './length';
 import { inTurn } from './luck';
 import { bestRoutines } from './ranking';
 import type { Suggestion, Wishes } from './types';
-import { vary } from './variation';
 import {
   areasOf,
   itemsPerArea,
@@ -18,10 +16,12 @@ import {
   type CatalogRoutine,
 } from '../../catalog';
 import { i18n } from '../../i18n';
+import type { Limits } from '../../types/plan';
 import type { Answers, MovementTarget, LocalDay } from '../../types/records';
+import { NO_LIMITS, usualPlace } from '../plan/limits';
+import { isGrouped, staysDown } from '../plan/positions';
 import { REST_SECONDS } from '../player/rests';
 import { coverChoices } from '../routine/facts';
-import { isGrouped, staysDown } from '../routine/positions';
 import { DAY } from '../time/units';
 
 /** Every suggestion has this id, so a screen that shows one follows it when it changes. */
@@ -32,7 +32,8 @@ const TURNS_PER_ATTEMPT = 1_009;
 
 interface SuggestionRequest {
   /** Her Profile, or her answers so far. */
-  answers: Answers & { leftOut?: readonly string[] };
+  answers: Answers;
+  limits?: Limits;
   day: LocalDay;
   premium: boolean;
   restSeconds?: number;
@@ -52,12 +53,9 @@ function copyOfBest(wishes: Wishes, premium: boolean, turn: number): Draft | nul
     return null;
   }
   const source = inTurn(rotation, turn);
-  const allowed = withoutLeftOut(source.items, wishes);
-  const varied = vary(allowed, wishes, Math.floor(turn / rotation.length), source.cover);
-  const items = fitLength(varied ?? allowed, wishes);
+  const items = fitLength(source.items, wishes);
   // What she has left out can leave too little of it to keep these promises.
   const qualifies =
-    (varied !== null || rotation.length > 1) &&
     isGrouped(items) &&
     staysDown(items) &&
     isNearHerLength(items, wishes) &&
@@ -77,13 +75,14 @@ const coversOf = ({ items, source }: Draft, { areas }: Wishes): string[] =>
   coverChoices(items, { chosen: source?.cover, areas });
 
 export function suggest({
-  answers: { focus, areas, preferredMinutes, noFloor, leftOut = [] },
+  answers,
+  limits = NO_LIMITS,
   day,
   premium,
   restSeconds = REST_SECONDS.default,
   attempt = 0,
 }: SuggestionRequest): Suggestion {
-  const wishes = { focus, areas, preferredMinutes, noFloor, leftOut, restSeconds };
+  const wishes = { ...answers, ...limits, place: usualPlace(answers), restSeconds };
   const dayStart = new Date(day);
   // Counted from year 1, so that even a clock reset to 1970 has a turn before its own.
   const firstTurn = (dayStart.getTime() - Date.parse('0001-01-01')) / DAY;
@@ -95,12 +94,13 @@ export function suggest({
   const { title, items, source } = draftAt(attempt);
   return {
     sourceId: source?.id ?? null,
+    place: wishes.place,
     cover: coverAt(attempt, (tries) => coversOf(draftAt(tries), wishes)),
     routine: {
       id: SUGGESTED_ROUTINE_ID,
       title,
       kind: 'suggested',
-      areas: areasOf(items, itemsPerArea(preferredMinutes)),
+      areas: areasOf(items, itemsPerArea(answers.preferredMinutes)),
       needsFloor: needsFloor(items),
       premium: false,
       ownerId: null,

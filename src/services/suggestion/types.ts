@@ -1,10 +1,10 @@
 /** What a suggestion is made from, and what it holds. */
-import type { Area } from '../../types/movement';
+import type { Area, Place } from '../../types/movement';
+import type { Limits } from '../../types/plan';
 import type { Answers, Focus, Routine } from '../../types/records';
-import type { Limits } from '../routine/limits';
 
 /** All that she has asked of a routine. */
-export interface Wishes extends Answers, Limits {
+export interface Wishes extends Omit<Answers, 'place'>, Limits {
   restSeconds: number;
 }
 
@@ -21,6 +21,7 @@ export interface Suggestion {
   routine: Routine;
   /** The built-in routine that it was copied from. Null when it was composed. */
   sourceId: string | null;
+  place: Place;
   /** The movement whose picture stands for it. */
   cover?: string;
 }

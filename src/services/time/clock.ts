@@ -3,16 +3,14 @@ import { DAY, MINUTE } from './units';
 import type { Clock } from '../../types/device';
 import type { DateTime } from '../../types/records';
 
-export interface TimeSource extends Pick<Clock, 'now' | 'monotonic'> {
-  /** Minutes that her wall clock is ahead of UTC at an instant. */
-  utcOffsetAt(at: number): number;
-}
+export type TimeSource = Pick<Clock, 'now' | 'monotonic' | 'utcOffsetAt'>;
 
 export function createClock({ now, monotonic, utcOffsetAt }: TimeSource): Clock {
   const wallAt = (at: number): number => at + utcOffsetAt(at) * MINUTE;
   return {
     now,
     monotonic,
+    utcOffsetAt,
     localTime(at = now()) {
       const wall = new Date(wallAt(at)).toISOString();
       return { day: wall.slice(0, 10), time: wall.slice(11, 16) };

@@ -3,7 +3,7 @@ import { createAppStore } from '..';
 import { createTestDevice } from '../../../dev/testing/device';
 import { idsOf, plansOf } from '../../../dev/testing/suggestion/plans';
 import { builtinRoutines, numberedItems } from '../../catalog';
-import { staysDown } from '../../services/routine/positions';
+import { staysDown } from '../../services/plan/positions';
 import {
   suggest,
   SUGGESTED_ROUTINE_ID as TODAYS,

@@ -27,7 +27,7 @@ const toRow = (session: Session) =>
     session.syncedAt,
   ] as const;
 
-const fromRow = (row: ReturnType<typeof toRow>): Required<Session> => ({
+const fromRow = (row: ReturnType<typeof toRow>): Session => ({
   id: row[0],
   ownerId: row[1],
   routineId: row[2],

@@ -1,7 +1,7 @@
 /** What each slice must look like to count as readable. */
 import { AREAS, FOCUSES, LENGTHS, SIDES, TARGET_LIMITS } from '../../../contract/values';
 import type { Entitlement } from '../../types/billing';
-import type { Checkpoint, PlayableRoutine } from '../../types/player';
+import type { Checkpoint } from '../../types/player';
 import type { PostureCheckin } from '../../types/posture';
 import type { CustomRoutine, MovementTarget, Profile } from '../../types/records';
 import { rootReducer } from '../rootReducer';
@@ -41,7 +41,7 @@ const areItems = listOf(
   })
 );
 
-const isRoutine = withFields<PlayableRoutine>({
+const isRoutine = withFields<CustomRoutine>({
   id: isText,
   title: isText,
   items: areItems,
@@ -82,7 +82,7 @@ const recordChecks: Partial<Record<keyof RootState, Check>> = {
   checkpoint: orNull(
     withFields<Checkpoint>({
       sessionId: isText,
-      routine: isRoutine,
+      plan: isObject,
       startedAt: isDate,
       localDay: isDate,
       progress: isObject,

@@ -1,18 +1,23 @@
-/** Her changes to built-in routines and to suggestions. They stay on this device. */
+/** Her changes to routines and movements. They are not synced. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { routineDeleted } from './routinesSlice';
 import { suggestionMade } from './suggestionSlice';
-import type { ItemChange } from '../../services/routine/targets';
-import type { RoutineItem } from '../../types/records';
+import type { ItemChange, RoutineChanges } from '../../types/plan';
 
 export interface Adjustments {
-  /** By routine id: all the items of a routine that she has changed. */
-  routines: Record<string, RoutineItem[]>;
+  /** By routine id. */
+  routines: Record<string, RoutineChanges>;
   /** By movement id: the target or side that she wants whenever it is suggested. */
   movements: Record<string, ItemChange>;
+  /** By movement id: whether she has chosen its gentler form, or its full one. */
+  gentler: Record<string, boolean>;
 }
 
-const initialState: Adjustments = { routines: {}, movements: {} };
+/** What a reset takes away. */
+export type ResetChanges = Pick<Adjustments, 'routines' | 'movements'>;
+
+const initialState: Adjustments = { routines: {}, movements: {}, gentler: {} };
 
 export const adjustmentsSlice = createSlice({
   name: 'adjustments',
@@ -20,9 +25,12 @@ export const adjustmentsSlice = createSlice({
   reducers: {
     routineAdjusted(
       { routines },
-      { payload }: PayloadAction<{ routineId: string; items: RoutineItem[] }>
+      { payload }: PayloadAction<{ routineId: string; changes: RoutineChanges }>
     ) {
-      routines[payload.routineId] = payload.items;
+      routines[payload.routineId] = {
+        ...routines[payload.routineId],
+        ...payload.changes,
+      };
     },
     movementAdjusted(
       { movements },
@@ -33,20 +41,36 @@ export const adjustmentsSlice = createSlice({
         ...payload.change,
       };
     },
-    adjustmentsForgotten(
-      { routines, movements },
-      { payload }: PayloadAction<{ routineId: string; movementIds: string[] }>
+    formChosen(
+      { gentler },
+      { payload }: PayloadAction<{ movementId: string; gentler: boolean }>
     ) {
-      delete routines[payload.routineId];
-      payload.movementIds.forEach((id) => delete movements[id]);
+      gentler[payload.movementId] = payload.gentler;
+    },
+    changesReset({ routines, movements }, { payload }: PayloadAction<ResetChanges>) {
+      Object.keys(payload.routines).forEach((id) => delete routines[id]);
+      Object.keys(payload.movements).forEach((id) => delete movements[id]);
+    },
+    resetUndone({ routines, movements }, { payload }: PayloadAction<ResetChanges>) {
+      Object.assign(routines, payload.routines);
+      Object.assign(movements, payload.movements);
     },
   },
   extraReducers: (builder) =>
-    // Swaps belong to the suggestion that they were made in.
-    builder.addCase(suggestionMade, ({ routines }, { payload }) => {
-      delete routines[payload.routine.id];
-    }),
+    builder
+      // Swaps belong to the suggestion that they were made in.
+      .addCase(suggestionMade, ({ routines }, { payload }) => {
+        delete routines[payload.routine.id];
+      })
+      .addCase(routineDeleted, ({ routines }, { payload }) => {
+        delete routines[payload.id];
+      }),
 });
 
-export const { routineAdjusted, movementAdjusted, adjustmentsForgotten } =
-  adjustmentsSlice.actions;
+export const {
+  routineAdjusted,
+  movementAdjusted,
+  formChosen,
+  changesReset,
+  resetUndone,
+} = adjustmentsSlice.actions;

@@ -1,87 +1,149 @@
-/** Changes to a routine of any kind. Items are named by their index in it. */
+/** Her changes to a routine of any kind. Each is made to its plan as she sees it now. */
+import omit from 'lodash-es/omit';
 import pick from 'lodash-es/pick';
+import union from 'lodash-es/union';
+import without from 'lodash-es/without';
 
-import { movementById } from '../../catalog';
-import { noFloorVersion, type Replacement } from '../../services/routine/substitution';
+import { planFor } from './plans';
+import { saveRoutine } from './routines';
+import { FULL_ACCESS } from '../../services/billing/locks';
+import { makePlan } from '../../services/plan/makePlan';
+import type { PlanSource } from '../../services/plan/sources';
+import { findItem, type SeenItem, swapChanges } from '../../services/plan/swaps';
+import { changedItem } from '../../services/routine/targets';
+import { timestamp } from '../../services/time/clock';
+import type { Place } from '../../types/movement';
+import type { ItemChange, Plan, RoutineChanges, RoutineRef } from '../../types/plan';
+import { selectResettable } from '../selectors/adjustments';
+import { selectLimits, selectSource } from '../selectors/plans';
 import {
-  changedItem,
-  swappedItem,
-  type ItemChange,
-} from '../../services/routine/targets';
-import type { Routine, RoutineItem } from '../../types/records';
-import { selectLimits, selectRoutine } from '../selectors/routines';
-import {
-  adjustmentsForgotten,
+  changesReset,
   movementAdjusted,
+  type ResetChanges,
   routineAdjusted,
 } from '../slices/adjustmentsSlice';
+import { leftOutChanged } from '../slices/profileSlice';
 import type { AppThunk } from '../types';
-import { saveRoutine } from './routines';
 
-const saveItems =
-  (routine: Routine, items: RoutineItem[]): AppThunk =>
-  (dispatch) =>
-    routine.kind === 'custom'
-      ? dispatch(saveRoutine({ ...routine, items }))
-      : dispatch(routineAdjusted({ routineId: routine.id, items }));
-
-const saveItem = (routine: Routine, changed: RoutineItem): AppThunk =>
-  saveItems(
-    routine,
-    routine.items.map((item) => (item.id === changed.id ? changed : item))
-  );
+/**
+ * Stores a change with the substitutes that she has seen, so that it changes no other item.
+ * New items of her own routine are an edit of that routine.
+ */
+const adjust =
+  (
+    ref: RoutineRef,
+    changesTo: (plan: Plan, source: PlanSource) => RoutineChanges | undefined
+  ): AppThunk =>
+  (dispatch, getState) => {
+    const plan = dispatch(planFor(ref));
+    const source = selectSource(getState(), ref);
+    const changes = source && !plan.refused && changesTo(plan, source);
+    if (!changes) {
+      return;
+    }
+    const { routineId, title, origin, replacements } = plan;
+    const substitutes = Object.fromEntries(
+      replacements.flatMap(({ itemId, to }) => (to ? [[itemId, to]] : []))
+    );
+    const { items, ...others } = changes;
+    const isEdit = items && origin.kind === 'custom';
+    dispatch(
+      routineAdjusted({
+        routineId,
+        changes: { substitutes, ...(isEdit ? others : changes) },
+      })
+    );
+    if (isEdit) {
+      dispatch(saveRoutine({ id: routineId, title, items }));
+    }
+  };
 
 /** In a suggestion, the change is remembered for that movement in later ones too. */
 export const changeItem =
-  (routineId: string, index: number, change: ItemChange): AppThunk =>
-  (dispatch, getState) => {
-    const routine = selectRoutine(getState(), routineId);
-    if (!routine?.items[index]) {
-      return;
-    }
-    const item = changedItem(routine.items[index], change);
-    if (routine.kind === 'suggested') {
-      const { movementId } = item;
-      dispatch(movementAdjusted({ movementId, change: pick(item, Object.keys(change)) }));
-    } else {
-      dispatch(saveItem(routine, item));
-    }
-  };
+  (ref: RoutineRef, seen: SeenItem, wanted: ItemChange): AppThunk =>
+  (dispatch) =>
+    dispatch(
+      adjust(ref, (plan, { items, targets }) => {
+        const item = findItem(plan, seen);
+        if (!item) {
+          return undefined;
+        }
+        const { id, movementId } = item;
+        const change = pick(changedItem(item, wanted), Object.keys(wanted));
+        if (plan.origin.kind === 'suggested') {
+          dispatch(movementAdjusted({ movementId, change }));
+          return undefined;
+        }
+        const isSubstitute = plan.replacements.some(({ itemId }) => itemId === id);
+        return plan.origin.kind === 'custom' && !isSubstitute
+          ? {
+              items: items.map((own) => (own.id === id ? { ...own, ...change } : own)),
+              targets: omit(targets, movementId),
+            }
+          : {
+              targets: {
+                ...targets,
+                [movementId]: { ...targets?.[movementId], ...change },
+              },
+            };
+      })
+    );
 
 export const swapItem =
-  (routineId: string, index: number, movementId: string): AppThunk =>
+  (ref: RoutineRef, seen: SeenItem, movementId: string): AppThunk =>
+  (dispatch, getState) =>
+    dispatch(
+      adjust(ref, (plan, source) =>
+        swapChanges(source, plan, { seen, movementId }, selectLimits(getState()))
+      )
+    );
+
+/** False, with nothing changed, when none of the routine can be done there. */
+export const moveToPlace =
+  (ref: RoutineRef, place: Place): AppThunk<boolean> =>
   (dispatch, getState) => {
-    const routine = selectRoutine(getState(), routineId);
-    if (routine?.items[index]) {
-      const item = swappedItem(routine.items[index], movementById(movementId));
-      dispatch(saveItem(routine, item));
+    const source = selectSource(getState(), ref);
+    const moved = makePlan(
+      source && { ...source, place },
+      selectLimits(getState()),
+      FULL_ACCESS
+    );
+    if (!moved.refused) {
+      dispatch(adjust(ref, () => ({ place, substitutes: {} })));
     }
+    return !moved.refused;
   };
 
-/** Returns what changed. */
-export const makeNoFloor =
-  (routineId: string): AppThunk<Replacement[]> =>
-  (dispatch, getState) => {
-    const routine = selectRoutine(getState(), routineId);
-    if (!routine?.needsFloor) {
-      return [];
-    }
-    const { leftOut } = selectLimits(getState());
-    const { items, replacements } = noFloorVersion(routine.items, leftOut);
-    if (items.length === 0) {
-      return [];
-    }
-    dispatch(saveItems(routine, items));
-    return replacements;
-  };
-
+/** Returns what it took away, for `resetUndone`. */
 export const resetRoutine =
-  (routineId: string): AppThunk =>
+  (ref: RoutineRef): AppThunk<ResetChanges | null> =>
   (dispatch, getState) => {
-    const state = getState();
-    const versions = [state.suggestion?.routine, selectRoutine(state, routineId)];
-    const movementIds = versions
-      .filter((routine) => routine?.id === routineId && routine.kind === 'suggested')
-      .flatMap((routine) => routine?.items.map((item) => item.movementId) ?? []);
-    dispatch(adjustmentsForgotten({ routineId, movementIds }));
+    const changes = selectResettable(getState(), ref);
+    if (changes) {
+      dispatch(changesReset(changes));
+    }
+    return changes;
   };
+
+const saveLeftOut =
+  (change: (leftOut: string[]) => string[]): AppThunk =>
+  (dispatch, getState, { clock }) => {
+    const before = getState().profile?.leftOut ?? [];
+    const leftOut = change(before);
+    if (leftOut.length !== before.length) {
+      dispatch(leftOutChanged({ leftOut, at: timestamp(clock) }));
+    }
+  };
+
+/** Leaves a movement out of every routine but her own. `open` is the one that she is looking at. */
+export const leaveOut =
+  (movementId: string, open?: RoutineRef): AppThunk =>
+  (dispatch) => {
+    if (open) {
+      dispatch(adjust(open, () => ({})));
+    }
+    dispatch(saveLeftOut((leftOut) => union(leftOut, [movementId])));
+  };
+
+export const bringBack = (movementId: string): AppThunk =>
+  saveLeftOut((leftOut) => without(leftOut, movementId));

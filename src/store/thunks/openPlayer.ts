@@ -1,24 +1,26 @@
 /** Joins a Player to the store. Apart from playing.ts, which is loaded at launch. */
+import { planToResume } from './plans';
 import { closeSession } from './playing';
 import { createPlayer, type Player } from '../../services/player/player';
 import { checkpointSaved } from '../slices/checkpointSlice';
 import { cautionMet } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';
 
-/** Null when no session is open. It changes nothing until it is attached. */
+/** Null when there is no session that she may resume. It changes nothing until it is attached. */
 export const openPlayer = (): AppThunk<Player | null> => (dispatch, getState, device) => {
   const { checkpoint } = getState();
-  return (
-    checkpoint &&
-    createPlayer(checkpoint, device, {
-      preferences: () => getState().preferences,
-      cautionHeard: (movementId) => dispatch(cautionMet(movementId)),
-      save: (saved) => dispatch(checkpointSaved(saved)),
-      close(outcome) {
-        if (getState().checkpoint?.sessionId === checkpoint.sessionId) {
-          dispatch(closeSession(outcome));
-        }
-      },
-    })
-  );
+  const plan = dispatch(planToResume());
+  if (!checkpoint || plan.refused) {
+    return null;
+  }
+  return createPlayer(checkpoint, plan, device, {
+    preferences: () => getState().preferences,
+    cautionHeard: (movementId) => dispatch(cautionMet(movementId)),
+    save: (saved) => dispatch(checkpointSaved(saved)),
+    close(outcome) {
+      if (getState().checkpoint?.sessionId === checkpoint.sessionId) {
+        dispatch(closeSession(outcome));
+      }
+    },
+  });
 };

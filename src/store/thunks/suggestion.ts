@@ -1,21 +1,15 @@
 /** Keeps today's suggestion in step with the day, her profile and her wishes. */
-import { withItems } from '../../services/routine/facts';
-import { staysDown } from '../../services/routine/positions';
-import { areasMissed } from '../../services/suggestion/coverage';
-import { withoutLeftOut } from '../../services/suggestion/leftOut';
+import { withDefaults } from '../../services/profile/answers';
 import { suggest } from '../../services/suggestion/suggest';
-import { timestamp } from '../../services/time/clock';
-import type { Profile } from '../../types/records';
-import { routineAdjusted } from '../slices/adjustmentsSlice';
-import { leftOutChanged } from '../slices/profileSlice';
+import { selectLimits, selectPlan } from '../selectors/plans';
 import { suggestionMade, type KeptSuggestion } from '../slices/suggestionSlice';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 
 type Occasion = Pick<KeptSuggestion, 'day' | 'premium'>;
 
-/** Changes with every edit, here or on another phone, but not when it is merely synced. */
-const versionOf = (profile: Profile): string =>
-  `${profile.editCount} ${profile.updatedAt}`;
+/** Leaving a movement out is no part of it: the plan replaces just that item. */
+const versionOf = ({ profile, care }: RootState): string =>
+  JSON.stringify([profile && withDefaults(profile), care.concerns]);
 
 const makeSuggestion =
   ({ day, premium }: Occasion, attempt: number): AppThunk =>
@@ -25,11 +19,18 @@ const makeSuggestion =
       const { restSeconds } = preferences;
       dispatch(
         suggestionMade({
-          ...suggest({ answers: profile, day, premium, restSeconds, attempt }),
+          ...suggest({
+            answers: profile,
+            limits: selectLimits(getState()),
+            day,
+            premium,
+            restSeconds,
+            attempt,
+          }),
           day,
           premium,
           attempt,
-          profileVersion: versionOf(profile),
+          profileVersion: versionOf(getState()),
         })
       );
     }
@@ -43,8 +44,9 @@ export const refreshSuggestion =
     const isFresh =
       profile &&
       suggestion?.day === now.day &&
-      suggestion.profileVersion === versionOf(profile) &&
-      (now.premium || !suggestion.premium);
+      suggestion.profileVersion === versionOf(getState()) &&
+      selectPlan(getState(), { routineId: suggestion.routine.id }, now.premium)
+        .refused !== 'locked';
     if (!isFresh) {
       dispatch(makeSuggestion(now, 0));
     }
@@ -56,57 +58,3 @@ export const tryAnother = (): AppThunk => (dispatch, getState) => {
     dispatch(makeSuggestion(suggestion, suggestion.attempt + 1));
   }
 };
-
-/** She may be looking at the suggestion, so all of it stays but what is now left out. */
-const mendSuggestion = (): AppThunk => (dispatch, getState) => {
-  const { profile, suggestion, adjustments } = getState();
-  if (!profile || !suggestion) {
-    return;
-  }
-  const { id, items } = suggestion.routine;
-  const routine = withItems(suggestion.routine, withoutLeftOut(items, profile));
-  const isWhole =
-    routine.items.length === items.length &&
-    staysDown(routine.items) &&
-    areasMissed(routine.items, profile.areas).length === 0;
-  if (!isWhole) {
-    dispatch(makeSuggestion(suggestion, suggestion.attempt));
-    return;
-  }
-  dispatch(
-    suggestionMade({ ...suggestion, routine, profileVersion: versionOf(profile) })
-  );
-  const swapped = adjustments.routines[id];
-  // A swap that only made way for leaving it out is now part of the suggestion itself.
-  if (swapped?.some((item, at) => item.movementId !== routine.items[at].movementId)) {
-    dispatch(routineAdjusted({ routineId: id, items: withoutLeftOut(swapped, profile) }));
-  }
-};
-
-/** Leaves a movement out of today's suggestion and all later ones. */
-export const leaveOut =
-  (movementId: string): AppThunk =>
-  (dispatch, getState, { clock }) => {
-    const { profile } = getState();
-    if (profile && !profile.leftOut.includes(movementId)) {
-      const leftOut = [...profile.leftOut, movementId];
-      dispatch(leftOutChanged({ leftOut, at: timestamp(clock) }));
-      dispatch(mendSuggestion());
-    }
-  };
-
-/** Today's suggestion goes back to what it would have been, unless she has swaps in it. */
-export const bringBack =
-  (movementId: string): AppThunk =>
-  (dispatch, getState, { clock }) => {
-    const { profile, suggestion, adjustments } = getState();
-    if (profile?.leftOut.includes(movementId)) {
-      const leftOut = profile.leftOut.filter((id) => id !== movementId);
-      dispatch(leftOutChanged({ leftOut, at: timestamp(clock) }));
-      dispatch(
-        suggestion && !adjustments.routines[suggestion.routine.id]
-          ? makeSuggestion(suggestion, suggestion.attempt)
-          : mendSuggestion()
-      );
-    }
-  };

@@ -22,6 +22,8 @@ export interface Clock {
   monotonic(): number;
   /** Her wall clock at an instant (by default now), in the zone she is in now. */
   localTime(at?: number): LocalTime;
+  /** Minutes that her wall clock is ahead of UTC at an instant. */
+  utcOffsetAt(at: number): number;
   instantOf(local: LocalTime): number;
 }
 

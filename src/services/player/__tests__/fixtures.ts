@@ -1,4 +1,5 @@
 /** Items, and a phone that plays them through the real store, for the Player's tests. */
+import { planOf } from '../../../../dev/samplePlan';
 import { createTestClock, createTestDevice } from '../../../../dev/testing/device';
 import { defaultItem, movementById } from '../../../catalog';
 import { createAppStore } from '../../../store';
@@ -31,7 +32,7 @@ export function play(items, preferences = {}, device = createTestDevice()) {
   );
   const store = createAppStore(device);
   store.dispatch(preferencesChanged(preferences));
-  store.dispatch(startSession({ id: 'routine', title: 'Stand taller', items }));
+  store.dispatch(startSession(planOf(items, { title: 'Stand taller' })));
   return {
     ...attachTo(store),
     device,
