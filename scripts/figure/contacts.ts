@@ -2,13 +2,13 @@
 import type { Finding } from './joints';
 import type { Animation } from '../../src/figure/animation';
 import { type Ball, bulkOf } from '../../src/figure/body/bulk';
-import { CHAIR, chairBone, towardWall } from '../../src/figure/body/furniture';
+import { CHAIR, chairBone, SUPPORT, towardWall } from '../../src/figure/body/furniture';
 import { unrotate } from '../../src/figure/body/rotation';
 import { LIMB_NAMES, type Skeleton } from '../../src/figure/body/skeleton';
 import { distance, dot, subtract, type Vector } from '../../src/figure/body/vector';
 import { blendHold, type Span } from '../../src/figure/motion/blend';
 import { targetOf } from '../../src/figure/motion/holds';
-import type { Props } from '../../src/types/figure';
+import type { Props, RoomPoint } from '../../src/types/figure';
 
 const MOST_SLIP = 0.95;
 /** Flesh and mats give a little. */
@@ -17,15 +17,22 @@ const GIVE = 1.5;
 export const written = ({ x, y, z }: Vector): string =>
   `[${[x, y, z].map(Math.round).join(', ')}]`;
 
-function depthInSeat(one: Ball, props: Props): number {
+/** How far a ball is into a box, whose corners are given in the chair's axes. */
+function depthInBox(one: Ball, props: Props, from: RoomPoint, to: RoomPoint): number {
   const chair = chairBone(props);
   const { x, y, z } = unrotate(chair.turn, subtract(one, chair.at));
-  const gaps = [
-    Math.abs(x) - CHAIR.half,
-    Math.abs(y - CHAIR.seat + 2) - 2,
-    Math.abs(z) - CHAIR.half,
-  ];
-  return one.radius - Math.hypot(...gaps.map((gap) => Math.max(0, gap)));
+  const gaps = [x, y, z].map((at, axis) => Math.max(0, from[axis] - at, at - to[axis]));
+  return one.radius - Math.hypot(...gaps);
+}
+
+function depthInFurniture(one: Ball, props: Props): number {
+  if (!props.support) {
+    const { half, seat } = CHAIR;
+    return depthInBox(one, props, [-half, seat - 4, -half], [half, seat, half]);
+  }
+  const { half, top, edge, far, overhang } = SUPPORT;
+  const lowest = props.support === 'desk' ? top - 10 : 9;
+  return depthInBox(one, props, [-half, lowest, edge + overhang], [half, top, far]);
 }
 
 function depthsOf(one: Ball, props: Props): Record<string, number> {
@@ -33,7 +40,7 @@ function depthsOf(one: Ball, props: Props): Record<string, number> {
   return {
     floor: one.radius - one.y,
     wall: wall ? dot(one, towardWall(wall)) + one.radius - wall.distance : -Infinity,
-    seat: chair ? depthInSeat(one, props) : -Infinity,
+    [props.support ?? 'seat']: chair ? depthInFurniture(one, props) : -Infinity,
   };
 }
 
@@ -84,10 +91,10 @@ export function slipFindings(body: Skeleton, { from, to, share }: Span): Finding
   });
 }
 
-/** Whether her knees, hips or back are down: feet and fingertips do not count. */
+/** Whether her knees, hips or back are down, or on a cushion: feet and fingertips do not count. */
 export function isOnFloor(body: Skeleton): boolean {
   const bulk = bulkOf(body);
   return [...bulk.trunk, ...bulk['leftLeg.upper'], ...bulk['rightLeg.upper']].some(
-    ({ y, radius }) => y - radius < 5
+    ({ y, radius }) => y - radius < 12
   );
 }

@@ -1,8 +1,11 @@
 /** The movements that the scripts and tests work on, each with its scene. */
+import compact from 'lodash-es/compact';
+
 import { movementById } from '../../src/catalog/movements';
 import { GROUPS, loadScene } from '../../src/catalog/poses';
 import type { StepMoment } from '../../src/figure/beats';
-import type { EitherBase, Scene } from '../../src/types/figure';
+import { sceneIn, setupFor, type Showing } from '../../src/figure/form';
+import type { Scene } from '../../src/types/figure';
 import type { Movement } from '../../src/types/movement';
 
 export interface Drawing {
@@ -27,13 +30,38 @@ export async function drawingsFor(names: string[]): Promise<Drawing[]> {
   return drawings;
 }
 
-export function basesOf(scene: Scene): EitherBase[] {
-  return scene.base === 'either' ? ['standing', 'chair'] : ['standing'];
+/** The places that change the picture: a bed, or a desk in place of a chair that she holds. */
+function placesOf({ movement, scene }: Drawing, gentler: boolean): Showing['place'][] {
+  const changed = movement.places.filter((place) => {
+    const { bed, support } = setupFor(scene, { gentler, place }).props;
+    return bed || support === 'desk';
+  });
+  return [undefined, ...changed];
 }
 
-export function keyMoment({ keyStep, keyShare = 1 }: Scene): StepMoment {
-  return { step: keyStep - 1, progress: keyShare, round: 0 };
+/** Each form, in each place where it looks different. */
+export function variantsOf(drawing: Drawing): Showing[] {
+  const { scene } = drawing;
+  return [false, true].flatMap((gentler) =>
+    placesOf(drawing, gentler)
+      .filter((place) => !gentler || sceneIn(scene, place).gentler)
+      .map((place) => ({ gentler, place }))
+  );
 }
+
+/** The variants, with those that suit either base on both. */
+export function showingsOf(drawing: Drawing): Showing[] {
+  return variantsOf(drawing).flatMap((variant) =>
+    setupFor(drawing.scene, variant).form.base === 'either'
+      ? [variant, { ...variant, base: 'chair' as const }]
+      : [variant]
+  );
+}
+
+export const labelOf = (
+  { movement }: Drawing,
+  { gentler, place, base }: Showing
+): string => compact([movement.id, gentler && 'gentler', place, base]).join(' ');
 
 /** The start, then even times through every step. A cycle goes on into its second round. */
 export function momentsOf({ rhythm, beats }: Movement, perStep: number): StepMoment[] {

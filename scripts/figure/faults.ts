@@ -1,8 +1,9 @@
 /** Goes through a movement frame by frame, and says what its author must put right. */
 import { BUDGET } from './budget';
-import { isOnFloor, sinkingFindings, slipFindings } from './contacts';
-import { basesOf, type Drawing, momentsOf } from './drawings';
+import { sinkingFindings, slipFindings } from './contacts';
+import { type Drawing, labelOf, momentsOf, showingsOf } from './drawings';
 import { type Finding, jointFindings } from './joints';
+import { mismatches } from './mismatches';
 import {
   type Animation,
   animationFor,
@@ -11,24 +12,24 @@ import {
 } from '../../src/figure/animation';
 import type { StepMoment } from '../../src/figure/beats';
 import { ball } from '../../src/figure/body/bulk';
-import { towardWall } from '../../src/figure/body/furniture';
 import { landmarkAt } from '../../src/figure/body/landmarks';
 import type { Skeleton } from '../../src/figure/body/skeleton';
-import { dot } from '../../src/figure/body/vector';
 import { boxAround } from '../../src/figure/drawing/outlines';
+import { setupFor, type Showing } from '../../src/figure/form';
 import { spanAt } from '../../src/figure/motion/track';
 import { flattened } from '../../src/figure/stage/bounds';
 import { subjectOf } from '../../src/figure/stage/crop';
-import type { EitherBase, Shape } from '../../src/types/figure';
+import { guidesFor } from '../../src/services/movement/guides';
+import type { GuideId, Shape } from '../../src/types/figure';
 
 /** A multiple of 2, 3 and 4, so that the samples fall on the poses of a path. */
 const FRAMES_A_STEP = 12;
 const ROUNDING = 0.01;
 
-function cropFindings(body: Skeleton, { scene, camera, box }: Animation): Finding[] {
+function cropFindings(body: Skeleton, { form, camera, box }: Animation): Finding[] {
   const subjects = [
-    { name: 'her body', balls: subjectOf(body, scene.camera.crop ?? 'whole') },
-    ...scene.glow.map((name) => ({ name, balls: [ball(landmarkAt(body, name), 0)] })),
+    { name: 'her body', balls: subjectOf(body, form.camera.crop ?? 'whole') },
+    ...form.glow.map((name) => ({ name, balls: [ball(landmarkAt(body, name), 0)] })),
   ];
   return subjects.map(({ name, balls }) => {
     const { left, top, right, bottom } = boxAround(flattened(camera, balls));
@@ -60,76 +61,61 @@ function costFindings(shapes: Shape[]): Finding[] {
   ];
 }
 
-/** Where the scene disagrees with the movement's facts. */
-function mismatches(
-  { movement, scene }: Drawing,
-  { props, track, arrows, camera }: Animation
-): string[] {
-  const { needsFloor, position, prop } = movement;
-  const isDown = momentsOf(movement, 2).some((moment) =>
-    isOnFloor(skeletonAt(track, moment))
-  );
-  const drawnProp = (props.wall && 'wall') ?? (props.chair && 'chair');
-  const rules: [holds: boolean, message: string][] = [
-    [isDown === needsFloor, `needsFloor is ${needsFloor}, but the poses disagree`],
-    [Boolean(props.mat) === needsFloor, 'a floor movement, and no other, has a mat'],
-    [
-      (scene.base === 'either') === (position === 'either'),
-      'base is "either" exactly when the position is',
-    ],
-    [position === 'either' || drawnProp === prop, `the prop must be ${prop ?? 'absent'}`],
-    [
-      !props.wall || dot(towardWall(props.wall), camera.near) < ROUNDING,
-      'the camera is behind the wall',
-    ],
-    [scene.glow.length > 0, 'it needs a glow'],
-    [
-      arrows[scene.keyStep - 1]?.length > 0,
-      'keyStep must be a written step that has an arrow',
-    ],
-  ];
-  return rules.filter(([holds]) => !holds).map(([, message]) => message);
-}
-
-function faultsOn(drawing: Drawing, base: EitherBase): string[] {
-  const animation = animationFor(drawing.scene, base);
-  const worst = new Map<string, Finding & StepMoment>();
-  for (const moment of momentsOf(drawing.movement, FRAMES_A_STEP)) {
-    const body = skeletonAt(animation.track, moment);
-    for (const finding of [
-      ...jointFindings(body),
-      ...sinkingFindings(body, animation),
-      ...slipFindings(body, spanAt(animation.track, moment)),
-      ...cropFindings(body, animation),
-      ...costFindings(frameAt(animation, moment)),
-    ]) {
-      if (finding.excess > (worst.get(finding.topic)?.excess ?? 0) + ROUNDING) {
-        worst.set(finding.topic, { ...finding, ...moment });
+/** The worst finding on each topic, in any frame and on any of the guides. */
+function frameFaults({ movement }: Drawing, animations: Animation[]): string[] {
+  const worst = new Map<string, Finding & StepMoment & { guides: Set<GuideId> }>();
+  animations.forEach((animation, index) => {
+    // The builds share their bones, so the first is looked at closely and the rest at each pose.
+    const moments = momentsOf(movement, FRAMES_A_STEP).filter(({ step, progress }) => {
+      const { length } = animation.track[step].keys;
+      return length && (!index || Number.isInteger(progress * Math.min(length, 4) * 2));
+    });
+    for (const moment of moments) {
+      const body = skeletonAt(animation.track, moment);
+      for (const finding of [
+        ...jointFindings(body),
+        ...sinkingFindings(body, animation),
+        ...slipFindings(body, spanAt(animation.track, moment)),
+        ...cropFindings(body, animation),
+        ...(Number.isInteger(moment.progress * 2)
+          ? costFindings(frameAt(animation, moment))
+          : []),
+      ].filter(({ excess }) => excess > ROUNDING)) {
+        const before = worst.get(finding.topic);
+        const guides = (before?.guides ?? new Set<GuideId>()).add(animation.guide);
+        if (finding.excess > (before?.excess ?? 0) + ROUNDING) {
+          worst.set(finding.topic, { ...finding, ...moment, guides });
+        }
       }
     }
-  }
-  return [
-    ...mismatches(drawing, animation),
-    ...[...worst.values()].map(
-      ({ step, progress, message }) =>
-        `step ${step + 1} at ${Math.round(progress * 100)}%: ${message}`
-    ),
-  ];
+  });
+  return [...worst.values()].map(({ step, progress, message, guides }) => {
+    const who = guides.size < animations.length ? ` (${[...guides].join(', ')})` : '';
+    return `step ${step + 1} at ${Math.round(progress * 100)}%: ${message}${who}`;
+  });
 }
 
-export function faultsOf(drawing: Drawing): string[] {
+function faultsIn(drawing: Drawing, showing: Showing): string[] {
   const { movement, scene } = drawing;
-  if (scene.steps.length !== movement.beats.length) {
-    return [
-      `${movement.id}: "steps" needs ${movement.beats.length} entries, one for each beat`,
-    ];
+  if (setupFor(scene, showing).form.steps.length !== movement.beats.length) {
+    return [`"steps" needs ${movement.beats.length} entries, one for each beat`];
   }
-  return basesOf(scene).flatMap((base) => {
-    const label = scene.base === 'either' ? `${movement.id} (${base})` : movement.id;
-    try {
-      return faultsOn(drawing, base).map((fault) => `${label}: ${fault}`);
-    } catch (error) {
-      return `${label}: ${(error as Error).message}`;
-    }
-  });
+  try {
+    const animations = guidesFor([movement]).map((guide) =>
+      animationFor(scene, { ...showing, guide })
+    );
+    return [
+      ...mismatches(movement, showing, animations[0]),
+      ...frameFaults(drawing, animations),
+    ];
+  } catch (error) {
+    return [(error as Error).message];
+  }
+}
+
+/** In every form and place, on every guide who may show it. */
+export function faultsOf(drawing: Drawing, showings = showingsOf(drawing)): string[] {
+  return showings.flatMap((showing) =>
+    faultsIn(drawing, showing).map((fault) => `${labelOf(drawing, showing)}: ${fault}`)
+  );
 }

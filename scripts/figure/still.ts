@@ -2,9 +2,14 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, statSync } from 'node:fs';
 
-import { type Drawing, keyMoment } from './drawings';
+import type { Drawing } from './drawings';
 import { pictureSvg } from './svg';
-import { animationFor, isMirrored, skeletonAt } from '../../src/figure/animation';
+import {
+  animationFor,
+  isMirrored,
+  keyMoment,
+  skeletonAt,
+} from '../../src/figure/animation';
 import { stillFraming } from '../../src/figure/stage/crop';
 import type { CutEdge, Scene } from '../../src/types/figure';
 

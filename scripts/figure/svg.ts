@@ -1,8 +1,8 @@
 /** Writes a picture as SVG text, from the same shapes that the app draws. */
 import {
   type Animation,
-  frameAt,
   isMirrored,
+  pictureAt,
   viewBoxOf,
 } from '../../src/figure/animation';
 import type { StepMoment } from '../../src/figure/beats';
@@ -29,20 +29,14 @@ export function pictureSvg(
   width: number,
   height: number
 ): string {
-  const { scenery, arrows, box } = animation;
-  const shapes = [
-    ...scenery.behind,
-    ...frameAt(animation, moment),
-    ...scenery.inFront,
-    ...arrows[moment.step],
-  ];
+  const shapes = pictureAt(animation, moment);
   const flip = isMirrored(animation, 'left')
     ? ` transform="matrix(-1 0 0 1 ${width} 0)"`
     : '';
   return (
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">` +
     `<g stroke-linecap="round" stroke-linejoin="round"${flip}>` +
-    `<svg width="${width}" height="${height}" viewBox="${viewBoxOf(box)}">${shapes.map(pathTag).join('')}</svg>` +
+    `<svg width="${width}" height="${height}" viewBox="${viewBoxOf(animation.box)}">${shapes.map(pathTag).join('')}</svg>` +
     '</g></svg>'
   );
 }

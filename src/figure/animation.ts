@@ -1,7 +1,6 @@
 /** Prepares a scene once, and then gives its picture at any moment. */
 import { FRAMES_A_SECOND, stepAt, type StepMoment, type Timing } from './beats';
-import { BASES } from '../catalog/poses/bases';
-import type { GuideId, Crop, EitherBase, Props, Scene, Shape } from '../types/figure';
+import type { Crop, Form, GuideId, Props, Scene, Shape } from '../types/figure';
 import type { BodySide } from '../types/movement';
 import { unrotate } from './body/rotation';
 import type { Skeleton } from './body/skeleton';
@@ -10,8 +9,10 @@ import { type Camera, cameraFor } from './drawing/camera';
 import { drawFigure } from './drawing/figure';
 import { GUIDES } from './drawing/guides';
 import { type Box, disc, type Disc } from './drawing/outlines';
+import type { Insert } from './drawing/patches';
 import { UNITS } from './drawing/path';
 import { type Views, viewsOf } from './drawing/views';
+import { isUnderHead, setupFor, type Showing } from './form';
 import { joined } from './lists';
 import { skeletonIn } from './motion/blend';
 import { type Sampler, samplerFor, samplesFor } from './motion/samples';
@@ -19,12 +20,21 @@ import { spanAt, type Track, trackFor } from './motion/track';
 import { arrowPath, arrowShape } from './stage/arrows';
 import { allBalls, flattened } from './stage/bounds';
 import { stageBox } from './stage/crop';
-import { type Scenery, sceneryFor } from './stage/props';
+import {
+  isScenery,
+  paddingInsert,
+  type PlacedPadding,
+  placePadding,
+} from './stage/padding';
+import { sceneryFor } from './stage/props';
+import type { Scenery } from './stage/scenery';
+import { strapInserts } from './stage/strap';
 
 export interface Animation {
-  scene: Scene;
+  form: Form;
   guide: GuideId;
   props: Props;
+  padding: PlacedPadding[];
   track: Track;
   camera: Camera;
   /** From behind her, or from above while she faces the floor. */
@@ -56,18 +66,18 @@ export function skeletonAt(track: Track, moment: StepMoment): Skeleton {
 
 function arrowPaths(
   {
-    scene,
+    form,
     track,
     camera,
     showsBack,
-  }: Pick<Animation, 'scene' | 'track' | 'camera' | 'showsBack'>,
+  }: Pick<Animation, 'form' | 'track' | 'camera' | 'showsBack'>,
   bodiesThrough: Sampler,
   size: number
 ): Vector[][][] {
   const paths = track.map((): Vector[][] => []);
   const flip = showsBack ? -1 : 1;
-  for (const arrow of scene.arrows) {
-    const steps = (arrow.steps ?? [scene.keyStep]).map((number) => number - 1);
+  for (const arrow of form.arrows) {
+    const steps = (arrow.steps ?? [form.keyStep]).map((number) => number - 1);
     const perKey = arrow.toward ? 1 : samplesFor(track[steps[0]]).trail;
     const bodies = joined(steps.map((step) => bodiesThrough(step, perKey)));
     const atKeys = bodies.filter((_, index) => index % perKey === 0);
@@ -82,28 +92,29 @@ function arrowPaths(
 
 export function animationFor(
   scene: Scene,
-  either: EitherBase = 'standing',
-  guide: GuideId = 'average'
+  { guide = 'average', ...showing }: Showing & { guide?: GuideId } = {}
 ): Animation {
-  const base = BASES[scene.base === 'either' ? either : scene.base];
-  const props = {
-    chair: scene.chair ?? (base.chair && (scene.seat ?? base.chair)),
-    wall: scene.wall ?? base.wall,
-    mat: scene.mat ?? base.mat,
-  };
-  const { crop = 'whole' } = scene.camera;
-  const camera = cameraFor(scene.camera);
-  const track = trackFor(scene, base, props, GUIDES[guide].build);
+  const { form, base, props, padding: written } = setupFor(scene, showing);
+  const { crop = 'whole' } = form.camera;
+  const camera = cameraFor(form.camera);
+  const track = trackFor(form, base, props, GUIDES[guide].build);
   const bodiesThrough = samplerFor(track);
   const bodies = joined(
     track.map((passage, step) =>
       bodiesThrough(step, step ? samplesFor(passage).room : 1).slice(1)
     )
   );
-  const scenery = sceneryFor(props, camera, bodies, GUIDES[guide].skin);
+  const bodyAfter = (number: number): Skeleton =>
+    skeletonAt(track, { step: number - 1, progress: 1, round: 0 });
+  const padding = written.map((one) => placePadding(one, bodyAfter, camera, props));
+  const scenery = sceneryFor(props, camera, bodies, {
+    skin: GUIDES[guide].skin,
+    padding,
+    hasSparePillow: !written.some(isUnderHead),
+  });
   const showsBack = unrotate(bodies[0].waist.turn, camera.near).z < -0.5;
   const paths = arrowPaths(
-    { scene, track, camera, showsBack },
+    { form, track, camera, showsBack },
     bodiesThrough,
     ARROW_SIZE[crop]
   );
@@ -111,9 +122,10 @@ export function animationFor(
     joined(ofStep).map((point) => disc(point, 1))
   );
   return {
-    scene,
+    form,
     guide,
     props,
+    padding,
     track,
     camera,
     showsBack,
@@ -126,8 +138,27 @@ export function animationFor(
   };
 }
 
+function insertsAt(
+  { form, camera, padding }: Animation,
+  body: Skeleton,
+  step: number
+): Insert[] {
+  const { strap } = form;
+  const inserts = padding
+    .filter((one) => !isScenery(one))
+    .map((one) => paddingInsert(one, body, camera));
+  return strap && (strap.steps?.includes(step + 1) ?? true)
+    ? inserts.concat(strapInserts(strap, body, camera))
+    : inserts;
+}
+
+/** The moment that a still shows. */
+export function keyMoment({ keyStep, keyShare = 1 }: Form): StepMoment {
+  return { step: keyStep - 1, progress: keyShare, round: 0 };
+}
+
 export function frameAt(animation: Animation, moment: StepMoment): Shape[] {
-  const { scene, track, camera } = animation;
+  const { form, track, camera } = animation;
   const body = skeletonAt(track, moment);
   animation.views = viewsOf(camera, body, animation.views);
   return drawFigure(
@@ -136,11 +167,23 @@ export function frameAt(animation: Animation, moment: StepMoment): Shape[] {
       views: animation.views,
       camera,
       guide: GUIDES[animation.guide],
-      eyesOpen: scene.eyesOpen,
-      showsToes: TOE_CROPS.includes(scene.camera.crop ?? 'whole'),
+      eyesOpen: form.eyesOpen,
+      showsToes: TOE_CROPS.includes(form.camera.crop ?? 'whole'),
+      inserts: insertsAt(animation, body, moment.step),
     },
-    scene.glow
+    form.glow
   );
+}
+
+/** The figure with her props and arrows, for a picture that does not move. */
+export function pictureAt(animation: Animation, moment: StepMoment): Shape[] {
+  const { scenery, arrows } = animation;
+  return joined([
+    scenery.behind,
+    frameAt(animation, moment),
+    scenery.inFront,
+    arrows[moment.step],
+  ]);
 }
 
 /** The time to draw. It stands still while she does, so that nothing is redrawn. */

@@ -120,6 +120,53 @@ export interface Props {
   chair?: { at: FloorSpot; turn?: number };
   wall?: { side: 'front' | 'back' | 'left' | 'right'; distance: number };
   mat?: boolean;
+  /** Stands in for the chair that she holds. */
+  support?: 'worktop' | 'desk';
+  /** Stands in for the mat. */
+  bed?: boolean;
+}
+
+/** Where a cushion, pillow or towel lies. It takes one of `under`, `against` and `on`. */
+export interface Placement {
+  /** On the floor or seat, and thick enough to reach these. */
+  under?: Landmark | Landmark[];
+  /** Flat against these, where it stays. */
+  against?: Landmark | Landmark[];
+  /** Flat against this, and moving with it. */
+  on?: Landmark;
+  /** The written step whose pose it is fitted to. 1 by default. */
+  step?: number;
+  offset?: RoomPoint;
+  /** Slides it up the bone that it lies against. */
+  along?: number;
+  turn?: number;
+  height?: number;
+  /** Its width and depth, as a share of the usual. */
+  size?: number;
+}
+
+// prettier-ignore
+export type NamedPlacement =
+  | 'underHead' | 'underNeck' | 'underHips' | 'underKnees' | 'underHands'
+  | 'betweenKnees' | 'behindBack';
+
+export interface Padding {
+  item: 'cushion' | 'pillow' | 'foldedTowel' | 'rolledTowel';
+  placement: Placement | NamedPlacement;
+}
+
+type Paddings = Partial<
+  Record<Padding['item'], Padding['placement'] | Padding['placement'][]>
+>;
+
+/** A towel in her hands. */
+export interface Strap {
+  /** What it loops round. Without this it runs from hand to hand. */
+  round?: Landmark;
+  /** One hand holds both ends. */
+  hand?: 'left' | 'right';
+  /** The written steps in which it shows. All by default. */
+  steps?: number[];
 }
 
 export interface Base extends Props {
@@ -152,10 +199,12 @@ export interface Arrow {
   shift?: readonly [right: number, up: number];
 }
 
-export interface Scene extends Props {
+/** One way of doing a movement, drawn. */
+export interface Form extends Omit<Props, 'bed'>, Paddings {
   base: BaseName | 'either';
   /** Moves the chair of an `either` scene, which has none while she stands. */
   seat?: Props['chair'];
+  strap?: Strap;
   eyesOpen?: boolean;
   /** `turn` 0 sees her front, 90 her left and 180 her back. `tilt` looks down. */
   camera: { turn: number; tilt?: number; crop?: Crop };
@@ -163,12 +212,31 @@ export interface Scene extends Props {
   start?: Pose;
   /** Written steps 2 and on: one for each beat. */
   steps: Step[];
+  /** Added to the pose that a written step ends in, by its number. 1 is the start. */
+  adjust?: Record<number, Pose>;
+  /** Added to every pose. */
+  always?: Pose;
+  /** The share of the way that she goes: from the start, or in the steps with these numbers. */
+  range?: number | Record<number, number>;
   /** The number of the written step that the still shows. */
   keyStep: number;
   /** How far through that step, from 0 to 1. Its end by default. */
   keyShare?: number;
   glow: Landmark[];
   arrows: Arrow[];
+}
+
+/** Each field replaces the full form's, but for these two. */
+export interface FormChanges extends Partial<Omit<Form, 'camera' | 'steps'>> {
+  camera?: Partial<Form['camera']>;
+  /** All of the steps, or just those with these written numbers. */
+  steps?: Step[] | Record<number, Step>;
+}
+
+export interface Scene extends Form {
+  gentler?: FormChanges;
+  /** Shown in bed, for a movement that is otherwise done upright. */
+  lying?: Omit<Scene, 'lying'>;
 }
 
 /** An oval gradient. */

@@ -4,7 +4,9 @@ import { faultsOf } from '../faults';
 
 async function faultsWith(id, change) {
   const [drawing] = await drawingsFor([id]);
-  return faultsOf({ ...drawing, scene: { ...drawing.scene, ...change } }).join('\n');
+  return faultsOf({ ...drawing, scene: { ...drawing.scene, ...change } }, [{}]).join(
+    '\n'
+  );
 }
 
 const going = (pose) => ({

@@ -27,7 +27,7 @@ export function MovingFigure({
   base,
   seconds,
 }: Props): ReactElement {
-  const animation = useMemo(() => animationFor(scene, base), [scene, base]);
+  const animation = useMemo(() => animationFor(scene, { base }), [scene, base]);
   const step = useSignalInTransition(seconds, (now) => stepAt(timing, now).step);
   const viewBox = viewBoxOf(animation.box);
   return (

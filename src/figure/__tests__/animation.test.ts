@@ -99,8 +99,8 @@ test.each([0, 180])(
 test('a moved seat is there only while she sits', () => {
   const seat = { at: [0, -4], turn: 90 };
   const scene = sceneWith({ base: 'either', seat });
-  expect(animationFor(scene, 'chair').props.chair).toEqual(seat);
-  expect(animationFor(scene, 'standing').props.chair).toBeUndefined();
+  expect(animationFor(scene, { base: 'chair' }).props.chair).toEqual(seat);
+  expect(animationFor(scene, { base: 'standing' }).props.chair).toBeUndefined();
 });
 
 test('the drawn time moves at most 30 times a second, and not during a still step', () => {

@@ -11,7 +11,7 @@ import { drawLeg } from './leg';
 import type { Patch, Posed } from './patches';
 import { drawTorso } from './torso';
 
-const MOST_PATHS = 30;
+const MOST_PATHS = 40;
 
 export function drawFigure(posed: Posed, glow: Landmark[], mostCopies?: number): Shape[] {
   const { body, camera, views, guide, eyesOpen } = posed;
@@ -32,6 +32,12 @@ export function drawFigure(posed: Posed, glow: Landmark[], mostCopies?: number):
     const limb = draw(posed, name, lower < upper);
     layers[upper] = limb.upper;
     layers[lower] = limb.lower;
+  }
+
+  layers.push([]);
+  for (const { beneath = order, shapes } of posed.inserts ?? []) {
+    const index = Math.min(order.length, ...beneath.map((name) => order.indexOf(name)));
+    layers[index] = shapes.concat(layers[index]);
   }
 
   const patches = joined(layers).filter(({ d }) => d);

@@ -5,7 +5,15 @@ import type { Guide } from './guides';
 import { type Point, UNITS } from './path';
 import type { Views } from './views';
 import type { Shape } from '../../types/figure';
+import type { PartName } from '../body/bulk';
 import type { Skeleton } from '../body/skeleton';
+
+/** A prop that lies among the figure's parts, such as a pillow between the knees. */
+export interface Insert {
+  /** It is drawn just before the rearmost of these, or without them before every part. */
+  beneath?: PartName[];
+  shapes: Shape[];
+}
 
 export interface Posed {
   body: Skeleton;
@@ -15,6 +23,7 @@ export interface Posed {
   eyesOpen?: boolean;
   /** Her feet are near enough for fine lines. */
   showsToes?: boolean;
+  inserts?: Insert[];
 }
 
 /** A shape of her body. A glow may light it if it has a region. */

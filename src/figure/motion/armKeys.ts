@@ -54,7 +54,7 @@ function chairSurface(
     part === 'chairBack'
       ? pointOn(chair, clamp(x, -14, 14), CHAIR.top, CHAIR.backZ)
       : pointOn(chair, Math.sign(x) * CHAIR.half, CHAIR.seat + 1, clamp(z, -16, 16));
-  return { point, palm: DOWN, grip: 0.55 };
+  return { point, palm: DOWN, grip: props.support ? 0.05 : 0.55 };
 }
 
 function surfaceFor(arm: ArmPose, root: Bone, body: PartSkeleton, props: Props): Surface {

@@ -1,9 +1,10 @@
 /** Lays a scene's keys out along its written steps, and finds her place among them. */
-import type { Base, Props, Scene, Step, Waypoint } from '../../types/figure';
+import type { Base, Form, Props, Step, Waypoint } from '../../types/figure';
 import type { StepMoment } from '../beats';
 import type { Span } from './blend';
-import { changed, EMPTY_POSE } from './changes';
+import { changed, EMPTY_POSE, type WholePose } from './changes';
 import { type Key, keyFor } from './keys';
+import { shortened } from './range';
 import type { Build } from '../body/builds';
 
 /** The keys that one written step goes through. It has none if she stays still. */
@@ -19,31 +20,56 @@ export type Track = Passage[];
 /** The glow never goes out, so that she knows where to feel it from the start. */
 const RESTING_GLOW = 0.25;
 
-function waypointsOf(step: Step): { waypoints: Waypoint[]; laps: number } {
+function waypointsOf(
+  step: Step,
+  isAdjusted: boolean
+): { waypoints: Waypoint[]; laps: number } {
   if (Array.isArray(step)) {
     return { waypoints: step, laps: 0 };
   }
   if (step !== 'start' && 'circle' in step) {
     return { waypoints: step.circle, laps: step.laps ?? 1 };
   }
-  return { waypoints: Object.keys(step).length ? [step] : [], laps: 0 };
+  return { waypoints: isAdjusted || Object.keys(step).length ? [step] : [], laps: 0 };
 }
 
 export function trackFor(
-  scene: Pick<Scene, 'start' | 'steps' | 'keyStep'>,
+  form: Pick<Form, 'start' | 'steps' | 'keyStep' | 'adjust' | 'always' | 'range'>,
   base: Base,
   props: Props,
   build: Build
 ): Track {
-  const start = changed(changed(EMPTY_POSE, base.pose), scene.start ?? {});
+  const { adjust = {}, always = {}, range = 1 } = form;
+  const start = [base.pose, form.start ?? {}, adjust[1] ?? {}, always].reduce<WholePose>(
+    changed,
+    EMPTY_POSE
+  );
   const startKey = keyFor(start, RESTING_GLOW, props, build);
-  let pose = start;
-  const passages = scene.steps.map((step, index) => {
-    const { waypoints, laps } = waypointsOf(step);
-    const glow = laps || index + 2 >= scene.keyStep ? 1 : 0.6;
-    const lap = waypoints.map((waypoint) => {
-      pose = waypoint === 'start' ? start : changed(pose, waypoint);
-      return pose === start ? startKey : keyFor(pose, glow, props, build);
+  const isWholeRange = typeof range === 'number';
+  let written = start;
+  let reached = { pose: start, key: startKey };
+
+  const passages = form.steps.map((step, index) => {
+    const number = index + 2;
+    const { waypoints, laps } = waypointsOf(step, number in adjust);
+    const glow = laps || number >= form.keyStep ? 1 : 0.6;
+    const share = isWholeRange ? range : (range[number] ?? 1);
+    const from = isWholeRange ? { pose: start, key: startKey } : reached;
+    // A step after a shortened one carries on from where that one really ended.
+    written = isWholeRange ? written : reached.pose;
+    const lap = waypoints.map((waypoint, order) => {
+      const added = order === waypoints.length - 1 ? adjust[number] : undefined;
+      written =
+        waypoint === 'start' ? start : changed(changed(written, waypoint), always);
+      written = added ? changed(written, added) : written;
+      if (written === start) {
+        reached = { pose: start, key: startKey };
+      } else {
+        const pose =
+          share === 1 ? written : shortened(from.pose, from.key, written, share);
+        reached = { pose, key: keyFor(pose, glow, props, build) };
+      }
+      return reached.key;
     });
     return { keys: Array.from({ length: laps || 1 }, () => lap).flat(), laps };
   });

@@ -1,10 +1,16 @@
-/** Draws what stands still: the floor, the mat, the wall and the chair. */
-import { allBalls } from './bounds';
+/** Draws what stands still: the floor, mat or bed, the wall, and the furniture. */
+import compact from 'lodash-es/compact';
+
+import { bed } from './bed';
+import { allBalls, flattened } from './bounds';
+import { chair } from './chair';
 import { fingersOnRail } from './fingers';
-import type { RoomPoint, Props, Shape } from '../../types/figure';
+import { cornersOf, isScenery, type PlacedPadding } from './padding';
+import { polygon, type Scenery, slab } from './scenery';
+import { support } from './support';
+import type { Props } from '../../types/figure';
 import { ball, type Ball } from '../body/bulk';
-import { CHAIR, chairBone, pointOnWall, towardWall, type Wall } from '../body/furniture';
-import { unrotate } from '../body/rotation';
+import { pointOnWall, towardWall, type Wall } from '../body/furniture';
 import {
   ANKLE_HEIGHT,
   type Limb,
@@ -12,26 +18,12 @@ import {
   pointOn,
   type Skeleton,
 } from '../body/skeleton';
-import { add, between, clamp, dot, subtract, vector, type Vector } from '../body/vector';
+import { add, clamp, dot, subtract, vector, type Vector } from '../body/vector';
 import type { Camera } from '../drawing/camera';
-import { MAT, type Material, ROOM, WOOD } from '../drawing/colour';
+import { MAT, type Material, ROOM } from '../drawing/colour';
 import { boxAround, circle, disc, type Disc } from '../drawing/outlines';
-import { closed, type Point, straight, UNITS } from '../drawing/path';
+import { closed } from '../drawing/path';
 import { joined } from '../lists';
-
-export interface Scenery {
-  behind: Shape[];
-  inFront: Shape[];
-  /** What the picture must make room for. */
-  extent: Disc[];
-}
-
-/** A stroke in its own colour gives a flat piece its thickness and soft corners. */
-function slab(d: string, colour: string, thickness: number): Shape {
-  return { d, fill: colour, stroke: colour, strokeWidth: thickness * UNITS };
-}
-
-const polygon = (points: Point[]): string => `${straight(points)}z`;
 
 function shadow(camera: Camera, balls: Ball[], chairFeet: Disc[] = []): Scenery {
   const footprints = balls
@@ -111,93 +103,48 @@ function wallPanel(camera: Camera, wall: Wall, balls: Ball[]): Scenery {
   };
 }
 
-function chair(
-  camera: Camera,
-  props: Props,
-  balls: Ball[],
-  hips: Vector
-): Scenery & { feet: Disc[]; hidesHer: boolean } {
-  const bone = chairBone(props);
-  const { seat, top, backZ } = CHAIR;
-  const half = CHAIR.half - 2;
-  const at = (...places: RoomPoint[]): Vector[] =>
-    places.map((place) => camera.project(pointOn(bone, ...place)));
-  const sides = [half, -half];
-  const legs = sides.flatMap((x) =>
-    sides.map((z) => at([x * 1.05, 1, z * 1.12], [x * 0.94, seat - 3, z * 0.94]))
-  );
-  const posts = sides.map((x) =>
-    at([x * 0.94, seat - 2, -half], [x * 0.94, top - 4, backZ])
-  );
-  const board = at(
-    [half, seat - 2, half],
-    [-half, seat - 2, half],
-    [-half, seat - 2, -half],
-    [half, seat - 2, -half]
-  );
-  const rail = at(
-    [half, top - 2, backZ],
-    [-half, top - 2, backZ],
-    [-half, top - 12, backZ + 1.3],
-    [half, top - 12, backZ + 1.3]
-  );
-
-  const base = [
-    slab(legs.map(straight).join(''), WOOD.dark, 3),
-    slab(polygon(board), WOOD.light, 4),
-  ];
-  const back = [
-    slab(posts.map(straight).join(''), WOOD.dark, 2.75),
-    slab(polygon(rail), WOOD.light, 4),
-  ];
-  // The chair's back hides her only when it stands squarely between her and the viewer.
-  const isBehindChair = unrotate(bone.turn, subtract(hips, bone.at)).z < backZ;
-  const isHidden = unrotate(bone.turn, camera.near).z * (isBehindChair ? 1 : -1) > 0.55;
-  const inFront = isHidden ? [...back, ...(isBehindChair ? base : base.slice(0, 1))] : [];
-  const tuckedFoot = balls
-    .filter(({ y }) => y < seat / 2)
-    .find((one) => {
-      const { x, z } = unrotate(bone.turn, subtract(one, bone.at));
-      return Math.max(Math.abs(x), Math.abs(z)) < half;
-    });
-  if (tuckedFoot && !isHidden) {
-    // They stop short of the seat, where a hand may lie over them.
-    const nearLegs = legs
-      .filter(([foot]) => foot.z > camera.project(tuckedFoot).z)
-      .map(([foot, head]) => straight([foot, between(foot, head, 0.8)]));
-    inFront.push(slab(nearLegs.join(''), WOOD.dark, 3));
-  }
-  return {
-    behind: [...back, ...base].filter((shape) => !inFront.includes(shape)),
-    inFront,
-    extent: [...legs.flat(), ...rail].map((point) => disc(point, 2)),
-    hidesHer: isHidden,
-    feet: legs.map(([foot]) => disc(foot, 0)),
-  };
+interface Extras {
+  /** For fingers that show over the chair's rail. */
+  skin?: Material;
+  padding?: PlacedPadding[];
+  hasSparePillow?: boolean;
 }
 
 export function sceneryFor(
   props: Props,
   camera: Camera,
   bodies: Skeleton[],
-  skin?: Material
+  { skin, padding = [], hasSparePillow = false }: Extras = {}
 ): Scenery {
-  const balls = joined(bodies.map(allBalls));
-  const hips = bodies[0].pelvis.at;
-  const seat = props.chair && chair(camera, props, balls, hips);
-  const pieces = [
-    ...(props.wall ? [wallPanel(camera, props.wall, balls)] : []),
-    props.mat
-      ? mat(camera, balls, bodies[0], props.wall)
-      : shadow(camera, balls, seat?.feet),
-    ...(seat ? [seat] : []),
-  ];
+  const corners = joined(padding.map(cornersOf));
+  const balls = joined(bodies.map(allBalls)).concat(corners);
+  const [start] = bodies;
+  const seat =
+    props.chair && !props.support
+      ? chair(camera, props, balls, start.pelvis.at)
+      : undefined;
+  const furniture = props.support ? support(camera, props) : seat;
+  function ground(): Scenery {
+    if (props.bed) {
+      return bed(camera, balls, start, hasSparePillow);
+    }
+    return props.mat
+      ? mat(camera, balls, start, props.wall)
+      : shadow(camera, balls, furniture?.feet);
+  }
+  const pieces: Scenery[] = compact([
+    props.wall && wallPanel(camera, props.wall, balls),
+    ground(),
+    furniture,
+    {
+      behind: joined(padding.filter(isScenery).map(({ shapes }) => shapes)),
+      inFront: skin && seat?.hidesHer ? fingersOnRail(props, camera, bodies, skin) : [],
+      extent: flattened(camera, corners),
+    },
+  ]);
   return {
     behind: joined(pieces.map(({ behind }) => behind)),
-    inFront: [
-      ...joined(pieces.map(({ inFront }) => inFront)),
-      ...(skin && seat?.hidesHer ? fingersOnRail(props, camera, bodies, skin) : []),
-    ],
+    inFront: joined(pieces.map(({ inFront }) => inFront)),
     extent: joined(pieces.map(({ extent }) => extent)),
   };
 }

@@ -16,4 +16,14 @@ export const pointAndFlex: Scene = {
     { follow: 'leftToes', shift: [4, 14] },
     { follow: 'leftToes', steps: [3], shift: [17, -5] },
   ],
+  lying: {
+    base: 'backLyingLong',
+    camera: { turn: 78, tilt: 12, crop: 'legs' },
+    start: { leftLeg: { point: -15, toeBend: 15 }, rightLeg: { floor: [-10, 42] } },
+    steps: [{ leftLeg: { point: 56, toeBend: -14 } }, 'start'],
+    keyStep: 2,
+    glow: ['leftShin'],
+    arrows: [{ follow: 'leftToes' }, { follow: 'leftToes', steps: [3] }],
+    gentler: { range: 0.6 },
+  },
 };

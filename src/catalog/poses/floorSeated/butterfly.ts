@@ -43,4 +43,9 @@ export const butterfly: Scene = {
     { follow: 'leftKnee', steps: [2, 3] },
     { follow: 'rightKnee', steps: [2, 3] },
   ],
+  gentler: {
+    range: { 2: 0.6, 3: 0.3 },
+    always: { hips: { y: 17 }, arms: { on: 'leftShin', grip: 0.4, elbow: 'out back' } },
+    cushion: 'underHips',
+  },
 };

@@ -35,4 +35,5 @@ export const catCow: Scene = {
     { follow: 'midBack', toward: 'down', steps: [2] },
     { follow: 'midBack', toward: 'up' },
   ],
+  gentler: { range: 0.5, foldedTowel: 'underKnees', eyesOpen: true },
 };

@@ -16,4 +16,9 @@ export const clamshell: Scene = {
   keyStep: 2,
   glow: ['leftHip'],
   arrows: [{ follow: 'leftKnee' }, { follow: 'leftKnee', steps: [3] }],
+  gentler: {
+    range: 0.5,
+    pillow: 'betweenKnees',
+    adjust: { 1: { leftLeg: { at: [-2, 16, 56], knee: [-1, 0.12, 0], point: 15 } } },
+  },
 };

@@ -30,4 +30,15 @@ export const lyingHamstring: Scene = {
   keyStep: 3,
   glow: ['leftHamstring'],
   arrows: [{ follow: 'leftHeel', shift: [28, 1] }],
+  gentler: {
+    pillow: 'underHead',
+    strap: { round: 'leftHamstring', steps: [3, 4] },
+    steps: {
+      2: {
+        leftLeg: { raise: 75, bend: 95, point: 15 },
+        arms: { at: [17, 30, -20], palm: 'in', grip: 0.9, elbow: 'down' },
+      },
+      3: { leftLeg: { bend: 35, point: -8 } },
+    },
+  },
 };

@@ -23,4 +23,17 @@ export const chinTuck: Scene = {
     { follow: 'upperBack', toward: 'back', shift: [-12, 24] },
     { follow: 'upperBack', toward: 'forward', steps: [3], shift: [-12, 24] },
   ],
+  lying: {
+    base: 'backLying',
+    camera: { turn: 86, tilt: 10, crop: 'upper' },
+    start: { head: { glide: 3, bend: -4 } },
+    steps: [{ head: { glide: 0, bend: 12 } }, 'start'],
+    keyStep: 2,
+    glow: ['nape'],
+    arrows: [
+      { follow: 'chin', toward: 'down', shift: [0, 16] },
+      { follow: 'chin', toward: 'up', steps: [3], shift: [0, 16] },
+    ],
+    gentler: { range: 0.5 },
+  },
 };

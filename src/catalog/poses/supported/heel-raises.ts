@@ -13,4 +13,5 @@ export const heelRaises: Scene = {
     { follow: 'leftHeel', toward: 'up' },
     { follow: 'leftHeel', toward: 'down', steps: [3] },
   ],
+  gentler: { support: 'worktop', range: 0.5 },
 };

@@ -1,0 +1,140 @@
+/** Draws a cushion, a pillow, or a folded or rolled towel. Each is thinnest along its own y. */
+import { LINEN, ROSE, TOWEL } from './propColours';
+import { line, type Tones } from './scenery';
+import type { Padding, Shape } from '../../types/figure';
+import type { Bone } from '../body/skeleton';
+import type { Camera } from '../drawing/camera';
+import { type Disc, heading, hull } from '../drawing/outlines';
+import { closed, open, UNITS } from '../drawing/path';
+import { type BoneView, viewOf } from '../drawing/views';
+import { joined } from '../lists';
+
+export interface PaddingBox {
+  /** At its middle. */
+  bone: Bone;
+  thickness: number;
+  /** Its width and depth, as a share of the usual. */
+  size?: number;
+}
+
+interface Look {
+  halfWidth: number;
+  halfDepth: number;
+  tones: Tones;
+}
+
+interface Kind extends Look {
+  /** With nothing on it. */
+  thickness: number;
+  /** The least and the most that it can fill under the figure. */
+  fills: [least: number, most: number];
+  /** How far the figure sinks into it. */
+  give: number;
+}
+
+// prettier-ignore
+export const PADDING: Record<Padding['item'], Kind> = {
+  cushion: { halfWidth: 19, halfDepth: 18, thickness: 11, fills: [0, 36], give: 2.5, tones: ROSE },
+  pillow: { halfWidth: 28, halfDepth: 18, thickness: 12, fills: [0, 36], give: 4, tones: LINEN },
+  foldedTowel: { halfWidth: 23, halfDepth: 13, thickness: 4, fills: [0, 9], give: 1, tones: TOWEL },
+  rolledTowel: { halfWidth: 22, halfDepth: 5, thickness: 9, fills: [3, 18], give: 1.5, tones: TOWEL },
+};
+
+const SIDES = 28;
+const EDGE_WIDTH = 0.3 * UNITS;
+const CORNERS = [
+  [1, 1],
+  [1, -1],
+  [-1, -1],
+  [-1, 1],
+];
+
+function outline(view: BoneView, discs: Disc[], fill: string, stroke: string): Shape {
+  const along = heading(view.origin, view.at(1, 0, 0));
+  return { d: closed(hull(discs, along, SIDES)), fill, stroke, strokeWidth: EDGE_WIDTH };
+}
+
+/** `up` is half its thickness, with the sign of the face that the viewer sees. */
+function stuffed(view: BoneView, kind: Look, middle: number, up: number): Shape[] {
+  const { halfWidth, halfDepth, tones } = kind;
+  const ring = (across: number, along: number, y: number, radius: number): Disc[] =>
+    CORNERS.map((corner) =>
+      view.at(
+        corner[0] * across * halfWidth,
+        middle + y,
+        corner[1] * along * halfDepth,
+        radius
+      )
+    );
+  const plump = Math.abs(up);
+  return [
+    outline(
+      view,
+      ring(0.96, 0.95, 0, 1.4).concat(
+        ring(0.8, 0.74, 0, plump * 0.8),
+        ring(0.45, 0.4, 0, plump * 1.1)
+      ),
+      tones.dark,
+      tones.darker
+    ),
+    outline(
+      view,
+      ring(0.78, 0.7, up * 0.35, plump * 0.4).concat(
+        ring(0.45, 0.62, up * 0.3, plump * 0.62),
+        ring(0.45, 0.4, up * 0.4, plump * 0.62)
+      ),
+      tones.light,
+      tones.light
+    ),
+  ];
+}
+
+function folded(view: BoneView, kind: Look, middle: number, up: number): Shape[] {
+  const { halfWidth, halfDepth, tones } = kind;
+  const sheet = (y: number, radius: number): Disc[] =>
+    CORNERS.map((corner) =>
+      view.at(corner[0] * halfWidth, y, corner[1] * halfDepth, radius)
+    );
+  return [
+    outline(view, sheet(middle, Math.abs(up)), tones.dark, tones.darker),
+    outline(view, sheet(middle + up / 2, Math.abs(up) / 3), tones.light, tones.light),
+  ];
+}
+
+function rolled(view: BoneView, { halfWidth, tones }: Look, radius: number): Shape[] {
+  const nearEnd = view.near.x > 0 ? halfWidth : -halfWidth;
+  const coil = (x: number, count: number, shrink: number): Disc[] =>
+    Array.from({ length: count }, (_, index) => {
+      const reach = radius * (1 - (shrink * index) / count);
+      const angle = (index * Math.PI) / 8;
+      return view.at(x, -reach * Math.cos(angle), reach * Math.sin(angle));
+    });
+  const end = coil(nearEnd, 16, 0);
+  return [
+    outline(view, end.concat(coil(-nearEnd, 16, 0)), tones.dark, tones.darker),
+    outline(view, end, tones.light, tones.darker),
+    line(open(coil(nearEnd, 42, 0.95)), tones.darker, 0.4),
+  ];
+}
+
+/** One too thick for a single item is drawn as a pile. */
+export function paddingShapes(
+  item: Padding['item'],
+  camera: Camera,
+  { bone, thickness, size = 1 }: PaddingBox
+): Shape[] {
+  const { halfWidth, halfDepth, tones } = PADDING[item];
+  const kind = { halfWidth: halfWidth * size, halfDepth: halfDepth * size, tones };
+  const view = viewOf(camera, bone);
+  if (item === 'rolledTowel') {
+    return rolled(view, kind, thickness / 2);
+  }
+  const isTowel = item === 'foldedTowel';
+  const count = isTowel ? Math.ceil(thickness / 2.5) : Math.ceil(thickness / 18);
+  const each = (view.near.y < 0 ? -thickness : thickness) / count;
+  return joined(
+    Array.from({ length: count }, (_, index) =>
+      (isTowel ? folded : stuffed)(view, kind, each * (index + (1 - count) / 2), each / 2)
+    )
+  );
+}
