@@ -73,6 +73,10 @@ export function RootStack(): ReactElement {
         getComponent={() => require('../screens/RemindersScreen').RemindersScreen}
       />
       <Stack.Screen
+        name="Care"
+        getComponent={() => require('../screens/CareScreen').CareScreen}
+      />
+      <Stack.Screen
         name="LeftOut"
         getComponent={() => require('../screens/LeftOutScreen').LeftOutScreen}
       />

@@ -28,6 +28,7 @@ export type StackRoutes = {
   CheckinDetail: { checkinId: string };
   CompareCheckins: { checkinIds: [string, string] };
   Reminders: undefined;
+  Care: undefined;
   LeftOut: undefined;
   SignIn: undefined;
   About: { topic: 'wellness' | 'privacy' | 'terms' };

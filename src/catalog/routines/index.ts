@@ -10,7 +10,8 @@ import { posture } from './posture';
 import type { RoutineSheet } from './sheet';
 import { unwind } from './unwind';
 
-export interface CatalogRoutine extends BuiltinRoutine, Pick<RoutineSheet, 'place'> {
+export interface CatalogRoutine
+  extends BuiltinRoutine, Pick<RoutineSheet, 'place' | 'forConcern'> {
   /** The length it was written for. What she is shown follows her rests and changes. */
   plannedMinutes: Minutes;
   cover: string;
@@ -46,6 +47,7 @@ function readSheet(sheet: RoutineSheet, focus: Focus): CatalogRoutine {
     plannedMinutes: sheet.minutes,
     cover: sheet.cover,
     place: sheet.place,
+    forConcern: sheet.forConcern,
     areas: areasOf(items, itemsPerArea(sheet.minutes)),
     needsFloor: needsFloor(items),
     premium: sheet.premium ?? false,
@@ -59,5 +61,5 @@ export const builtinRoutines: CatalogRoutine[] = FOCUSES.flatMap((focus) =>
   SHEETS[focus].map((sheet) => readSheet(sheet, focus))
 );
 
-export const findBuiltin = (id: string): CatalogRoutine | undefined =>
+export const findBuiltin = (id: string | null): CatalogRoutine | undefined =>
   builtinRoutines.find((routine) => routine.id === id);

@@ -1,5 +1,6 @@
 /** The short form in which a built-in routine is written. */
 import type { routines } from '../../i18n/en/routines';
+import type { Concern } from '../../types/care';
 import type { Place } from '../../types/movement';
 import type { Minutes } from '../../types/records';
 
@@ -12,6 +13,8 @@ export interface RoutineSheet {
   premium?: true;
   /** The place that it is written for. Its words, pictures and swaps keep to it. */
   place?: Place;
+  /** The concern in its title. It is played as if she had chosen that concern. */
+  forConcern?: Concern;
   /** The movement whose picture stands for it. */
   cover: string;
   /** Movement ids in order. `id:20` sets a target other than the movement's own. */

@@ -9,9 +9,13 @@ import { LengthStep } from './LengthStep';
 import { useAnnouncement } from '../../hooks/device/useAnnouncement';
 import { useSystemBack } from '../../hooks/navigation/useSystemBack';
 import { useAppDispatch, useAppSelector } from '../../hooks/store/useStore';
+import { turnsNoFloorOn } from '../../services/care/question';
 import { type DraftAnswers, UNANSWERED } from '../../services/profile/answers';
+import { selectCareAnswer } from '../../store/selectors/care';
+import { answerCare } from '../../store/thunks/care';
 import { saveAnswers } from '../../store/thunks/profile';
 import { spacing } from '../../theme';
+import type { Concern } from '../../types/care';
 import { Text, StepBackButton, Button, Notice, Screen } from '../ui';
 
 const STEPS = [
@@ -39,6 +43,7 @@ export function Questions({ onSaved, onCancel }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const profile = useAppSelector((state) => state.profile);
   const [draft, setDraft] = useState<DraftAnswers>(profile ?? UNANSWERED);
+  const [concerns, setConcerns] = useState(useAppSelector(selectCareAnswer));
   const [index, setIndex] = useState(0);
   const [nudgedAt, setNudgedAt] = useState<number | null>(null);
 
@@ -48,7 +53,19 @@ export function Questions({ onSaved, onCancel }: Props): ReactElement {
   useAnnouncement(title);
   useSystemBack(index > 0, () => setIndex(index - 1));
 
+  const change = (changes: Partial<DraftAnswers>): void =>
+    setDraft({ ...draft, ...changes });
+  const changeConcerns = (chosen: Concern[]): void => {
+    setConcerns(chosen);
+    if (turnsNoFloorOn(concerns ?? [], chosen)) {
+      change({ noFloor: true });
+    }
+  };
   const finish = (): void => {
+    // First, so that her own word on the floor is the last.
+    if (concerns) {
+      dispatch(answerCare(concerns));
+    }
     dispatch(saveAnswers(draft));
     onSaved?.();
   };
@@ -84,7 +101,12 @@ export function Questions({ onSaved, onCancel }: Props): ReactElement {
         </>
       }
     >
-      <Step draft={draft} onChange={(changes) => setDraft({ ...draft, ...changes })} />
+      <Step
+        draft={draft}
+        onChange={change}
+        concerns={concerns}
+        onConcerns={changeConcerns}
+      />
     </Screen>
   );
 }

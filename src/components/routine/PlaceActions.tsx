@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PLACES } from '../../../contract/values';
+import { PlaceSheet } from './PlaceSheet';
 import { useAppDispatch, useAppSelector } from '../../hooks/store/useStore';
-import { isPlaceOffered, usesFloor } from '../../services/plan/limits';
+import { usesFloor } from '../../services/plan/limits';
 import { moveToPlace } from '../../store/thunks/adjustments';
 import type { Place } from '../../types/movement';
 import type { Plan, RoutineRef } from '../../types/plan';
-import { Button, Choice, Notice, Row, Sheet } from '../ui';
+import { Button, Notice, Row } from '../ui';
 
 interface Props {
   routine: RoutineRef;
@@ -24,7 +24,6 @@ export function PlaceActions({ routine, plan }: Props): ReactElement {
   const [impossible, setImpossible] = useState<Place | null>(null);
 
   const moveTo = (place: Place): void => {
-    setChoosing(false);
     setImpossible(dispatch(moveToPlace(routine, place)) ? null : place);
   };
 
@@ -57,19 +56,13 @@ export function PlaceActions({ routine, plan }: Props): ReactElement {
         />
       )}
       {choosing && (
-        <Sheet title={t('routine.place.question')} onClose={() => setChoosing(false)}>
-          <Choice
-            label={t('routine.place.question')}
-            options={PLACES.filter((place) => isPlaceOffered(place, concerns)).map(
-              (value) => ({
-                value,
-                label: t(`common.place.${value}`),
-              })
-            )}
-            value={plan.place}
-            onChange={moveTo}
-          />
-        </Sheet>
+        <PlaceSheet
+          title={t('routine.place.question')}
+          value={plan.place}
+          concerns={concerns}
+          onChange={moveTo}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </>
   );

@@ -7,7 +7,8 @@ import type { Place } from '../../types/movement';
 import type { Plan } from '../../types/plan';
 import { type IconName, Tag } from '../ui';
 
-const ICONS: Record<Exclude<Place, 'anywhere'>, IconName> = {
+export const PLACE_ICONS: Record<Place, IconName> = {
+  anywhere: 'meditation',
   no_floor: 'human-handsup',
   seated: 'seat-outline',
   standing: 'human',
@@ -21,6 +22,6 @@ export function PlaceTag({ plan }: { plan: Plan }): ReactElement {
   return usesFloor(plan) ? (
     <Tag icon="meditation" label={t('movement.floor')} />
   ) : (
-    <Tag icon={ICONS[place]} label={t(`common.place.${place}`)} />
+    <Tag icon={PLACE_ICONS[place]} label={t(`common.place.${place}`)} />
   );
 }

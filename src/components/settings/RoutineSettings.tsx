@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { describeReminder } from '../../services/reminders/words';
+import { selectCareAnswer } from '../../store/selectors/care';
 import { selectReminder } from '../../store/selectors/reminder';
 import { ActionRow, Section } from '../ui';
 
@@ -13,6 +14,7 @@ export function RoutineSettings(): ReactElement | null {
   const navigation = useAppNavigation();
   const profile = useAppSelector((state) => state.profile);
   const reminder = useAppSelector(selectReminder);
+  const concerns = useAppSelector(selectCareAnswer);
   return (
     profile && (
       <Section title={t('settings.routine')}>
@@ -21,6 +23,14 @@ export function RoutineSettings(): ReactElement | null {
           title={t('settings.changeFocus')}
           detail={t(`onboarding.focuses.${profile.focus}.title`)}
           onPress={() => navigation.navigate('ChangeFocus')}
+        />
+        <ActionRow
+          icon="hand-heart-outline"
+          title={t('care.title')}
+          detail={
+            concerns ? t('care.chosen', { count: concerns.length }) : t('care.unanswered')
+          }
+          onPress={() => navigation.navigate('Care')}
         />
         <ActionRow
           icon="eye-off-outline"

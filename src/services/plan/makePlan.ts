@@ -1,9 +1,11 @@
 /** The one function that decides what she may play. See docs/plans.md. */
+import union from 'lodash-es/union';
+
 import { adaptedFor, isPlayedGentler, objectionsTo, offeredPlace } from './limits';
 import { positionsOf, regrouped } from './positions';
 import type { PlanSource } from './sources';
 import { isCalm, substitutesFor } from './substitution';
-import { movementOf } from '../../catalog';
+import { findBuiltin, movementOf } from '../../catalog';
 import type { Movement, Place } from '../../types/movement';
 import type {
   Limits,
@@ -17,12 +19,21 @@ import type {
 import { type Access, isOriginLocked } from '../billing/locks';
 import { changedItem, swappedItem } from '../routine/targets';
 
-/** Her limits inside a routine. It has a place of its own, but her "no floor" holds in any. */
-export function limitsWithin({ place }: { place: Place }, limits: Limits): Limits {
+/**
+ * Her limits inside a routine. It has a place of its own, though her "no floor" holds in any,
+ * and one that is written for a concern keeps to that concern too.
+ */
+export function limitsWithin(
+  { place, origin }: Pick<StoredPlan, 'place' | 'origin'>,
+  limits: Limits
+): Limits {
+  const written = origin.kind === 'builtin' && findBuiltin(origin.routineId)?.forConcern;
+  const concerns = written ? union(limits.concerns, [written]) : limits.concerns;
   const isOffFloor = place === 'anywhere' && limits.place !== 'anywhere';
   return {
     ...limits,
-    place: isOffFloor ? 'no_floor' : offeredPlace(place, limits.concerns),
+    concerns,
+    place: isOffFloor ? 'no_floor' : offeredPlace(place, concerns),
   };
 }
 

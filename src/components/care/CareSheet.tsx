@@ -1,0 +1,39 @@
+/** Asks what to go easy on, over Today or the Player. Each choice counts at once. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConcernChoice } from './ConcernChoice';
+import { useAppDispatch, useAppSelector } from '../../hooks/store/useStore';
+import { selectCareAnswer } from '../../store/selectors/care';
+import { careDismissed } from '../../store/slices/careSlice';
+import { answerCare } from '../../store/thunks/care';
+import { Button, Sheet, Text } from '../ui';
+
+/** Keep it mounted until `onClose`: her first choice already counts as an answer. */
+export function CareSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const answer = useAppSelector(selectCareAnswer);
+  const finish = (): void => {
+    if (answer) {
+      dispatch(answerCare(answer));
+    } else {
+      dispatch(careDismissed());
+    }
+    onClose();
+  };
+  return (
+    <Sheet title={t('care.question')} onClose={onClose}>
+      <Text tone="textSecondary">{t('care.explanation')}</Text>
+      <ConcernChoice
+        value={answer}
+        onChange={(concerns) => dispatch(answerCare(concerns))}
+      />
+      <Button
+        variant={answer ? 'primary' : 'secondary'}
+        label={t(answer ? 'common.done' : 'care.notNow')}
+        onPress={finish}
+      />
+    </Sheet>
+  );
+}
