@@ -10,6 +10,23 @@ import { type Switches, SWITCHES_KEY } from '../../dev/standIns/switches';
 /** A Thursday morning. */
 const START = '2027-01-07T09:00:00Z';
 
+/**
+ * A test clicks faster than she could, or while its clock is paused, and the app would see
+ * double taps. So each click is stamped a second after the last, or `nextTapGap` ms after it.
+ */
+function spaceTapsOut() {
+  let at = 0;
+  addEventListener(
+    'click',
+    (event) => {
+      at += window.nextTapGap ?? 1000;
+      window.nextTapGap = undefined;
+      Object.defineProperty(event, 'timeStamp', { value: at });
+    },
+    { capture: true }
+  );
+}
+
 export class Phone {
   /** Console errors and uncaught exceptions. A test fails if any are left at its end. */
   errors = [];
@@ -39,6 +56,7 @@ export class Phone {
       },
       [ACTIVITY_EVENT, SWITCHES_KEY, JSON.stringify(switches)]
     );
+    await this.page.addInitScript(spaceTapsOut);
     await this.page.goto('/');
   }
 
@@ -66,6 +84,22 @@ export class Phone {
 
   async tap(...control: Parameters<Phone['control']>) {
     await this.control(...control).click();
+  }
+
+  /** Taps a control and, 120 ms later, whatever has come to be in its place. */
+  async doubleTap(control: Locator, pointer: 'mouse' | 'finger' = 'mouse') {
+    await control.click({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    const centre = [x + width / 2, y + height / 2];
+    const { mouse, touchscreen } = this.page;
+    const tap = () =>
+      pointer === 'mouse' ? mouse.click(...centre) : touchscreen.tap(...centre);
+    await tap();
+    await this.idle();
+    await this.page.evaluate(() => (window.nextTapGap = 120));
+    await tap();
+    await this.idle();
+    await this.page.evaluate(() => (window.nextTapGap = undefined));
   }
 
   async openTab(name: string) {

@@ -9,6 +9,8 @@ import {
 } from 'react-native';
 import Dialog from 'react-native-dialog';
 
+import { screenReader } from './system';
+import { singleTap } from '../services/taps/singleTap';
 import { MAX_TEXT_SCALE, radii, touch, typography } from '../theme';
 import { useColors } from '../theme/useTheme';
 import type { ConfirmDialogProps } from '../types/device';
@@ -33,6 +35,8 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   const colors = useColors();
   const { height } = useWindowDimensions();
+  const confirm = singleTap(onConfirm, screenReader);
+  const cancel = singleTap(onCancel, screenReader);
   // The library's fade-out would also close a question that is asked while it runs.
   if (!visible) {
     return null;
@@ -43,7 +47,7 @@ export function ConfirmDialog({
       useNativeDriver
       verticalButtons
       visible
-      onBackdropPress={onCancel}
+      onBackdropPress={cancel}
       onRequestClose={onCancel}
       contentStyle={{ ...styles.content, maxHeight: height * 0.9 }}
       headerStyle={styles.header}
@@ -62,7 +66,7 @@ export function ConfirmDialog({
         role="button"
         label={confirmLabel}
         color={destructive ? colors.danger : colors.primary}
-        onPress={onConfirm}
+        onPress={confirm}
         style={styles.button}
       />
       <Dialog.Button
@@ -71,7 +75,7 @@ export function ConfirmDialog({
         role="button"
         label={cancelLabel}
         color={colors.primary}
-        onPress={onCancel}
+        onPress={cancel}
         style={styles.button}
       />
     </Dialog.Container>

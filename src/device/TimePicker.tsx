@@ -5,7 +5,9 @@ import DateTimePicker, {
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 
+import { screenReader } from './system';
 import { formatTime } from '../i18n/format/dates';
+import { singleTap } from '../services/taps/singleTap';
 import { MAX_TEXT_SCALE, radii, spacing, touch, typography } from '../theme';
 import { useColors } from '../theme/useTheme';
 import type { TimePickerProps } from '../types/device';
@@ -20,6 +22,7 @@ export function TimePicker({ label, value, onChange }: TimePickerProps): ReactEl
     onValueChange: (_event: unknown, date: Date) =>
       onChange(date.toISOString().slice(11, 16)),
   } as const;
+  const open = singleTap(() => DateTimePickerAndroid.open(picker), screenReader);
 
   if (Platform.OS === 'ios') {
     return (
@@ -37,7 +40,7 @@ export function TimePicker({ label, value, onChange }: TimePickerProps): ReactEl
       aria-label={label}
       aria-valuetext={formatTime(value)}
       android_ripple={{ color: colors.outline }}
-      onPress={() => DateTimePickerAndroid.open(picker)}
+      onPress={open}
       style={[styles.button, { backgroundColor: colors.muted }]}
     >
       <Text

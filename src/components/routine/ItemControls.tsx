@@ -23,6 +23,7 @@ export function ItemControls({ item, onChange }: Props): ReactElement {
     <Row wrap gap="xs">
       {sided ? (
         <Touchable
+          repeatable
           aria-label={t('routine.sideOf', { name, side })}
           onPress={() => onChange({ side: nextSide })}
           style={styles.side}
@@ -52,6 +53,7 @@ export function ItemControls({ item, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  side: { justifyContent: 'center' },
+  // As wide for "Left" as for "Both sides", so that it stays under her finger.
+  side: { flexGrow: 1, justifyContent: 'center' },
   target: { marginLeft: 'auto' },
 });

@@ -20,14 +20,12 @@ export function ActionRow({
   title,
   detail,
   color,
-  onPress,
   trailing = <Icon name="chevron-right" color="textSecondary" />,
   ...rest
 }: Props): ReactElement {
   return (
     <Touchable
       aria-label={detail ? `${title}, ${detail}` : title}
-      onPress={() => onPress()}
       style={styles.row}
       {...rest}
     >

@@ -17,7 +17,6 @@ interface Props extends Pick<TouchableProps, 'style' | 'aria-label'> {
 export function Chip({
   label,
   checked,
-  onPress,
   role = 'checkbox',
   style,
   ...rest
@@ -28,7 +27,6 @@ export function Chip({
       role={role}
       aria-label={label}
       aria-checked={checked}
-      onPress={() => onPress()}
       style={[styles.chip, checked && styles.checked, style]}
       {...rest}
     >

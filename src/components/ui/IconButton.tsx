@@ -2,34 +2,31 @@
 import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 import { type ColorName, radii } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
-interface Props {
+interface Props extends Pick<TouchableProps, 'disabled' | 'repeatable'> {
   icon: IconName;
   label: string;
   onPress: () => void;
   color?: ColorName;
   filled?: boolean;
-  disabled?: boolean;
 }
 
 export function IconButton({
   icon,
   label,
-  onPress,
   color = 'primary',
   filled,
-  disabled,
+  ...rest
 }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
-      disabled={disabled}
       style={[styles.button, filled && styles.filled]}
+      {...rest}
     >
       <Icon name={icon} color={color} />
     </Touchable>

@@ -1,12 +1,13 @@
 /** A panel over the screen, for a short choice. Render it only while it is open. */
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useSingleTap } from '../../hooks/ui/useSingleTap';
 import { COLUMN_WIDTH, radii, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
@@ -20,6 +21,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const closeFromOutside = useSingleTap(onClose);
   return (
     <Modal
       transparent
@@ -31,10 +33,11 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       onRequestClose={onClose}
     >
       <View style={styles.scrim}>
-        <View
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
           style={styles.outside}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onPress={closeFromOutside}
         />
         <View
           style={[styles.panel, { paddingBottom: bottom }]}

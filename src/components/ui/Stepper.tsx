@@ -34,6 +34,7 @@ export function Stepper({
     <Row role="group" aria-label={label} gap="xs">
       <IconButton
         filled
+        repeatable
         icon="minus"
         label={t('common.less', { label })}
         disabled={value <= min}
@@ -44,6 +45,7 @@ export function Stepper({
       </Text>
       <IconButton
         filled
+        repeatable
         icon="plus"
         label={t('common.more', { label })}
         disabled={value >= max}

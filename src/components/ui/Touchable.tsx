@@ -8,10 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useMeantPress } from '../../hooks/ui/useMeantPress';
+import { useSingleTap } from '../../hooks/ui/useSingleTap';
 import { touch } from '../../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
+  /** Takes every quick tap. On any other control a double tap acts once. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,9 +22,10 @@ export function Touchable({
   style,
   disabled,
   onPress,
+  repeatable,
   ...rest
 }: TouchableProps): ReactElement {
-  const meant = useMeantPress(rest['aria-label'], onPress);
+  const press = useSingleTap(onPress, repeatable);
   return (
     <Pressable
       role="button"
@@ -32,7 +36,7 @@ export function Touchable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
-      {...meant}
+      onPress={press}
       {...rest}
     />
   );
