@@ -34,7 +34,9 @@ export function BrowseScreen(): ReactElement {
           icon="plus"
           label={t('browse.newRoutine')}
           onPress={() =>
-            navigation.navigate(isLocked('newRoutine') ? 'Paywall' : 'Builder')
+            isLocked('newRoutine')
+              ? navigation.navigate('Paywall', { wanted: 'newRoutine' })
+              : navigation.navigate('Builder')
           }
         />
       }

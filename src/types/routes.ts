@@ -23,7 +23,8 @@ export type StackRoutes = {
   Finish: { sessionId: string };
   SessionDetail: { sessionId: string };
   Builder: { routineId: string } | undefined;
-  Paywall: undefined;
+  /** `wanted` opens once she has premium. Without it she returns to where she was. */
+  Paywall: { wanted: RoutineRef | 'newRoutine' } | undefined;
   NewCheckin: undefined;
   CheckinDetail: { checkinId: string };
   CompareCheckins: { checkinIds: [string, string] };

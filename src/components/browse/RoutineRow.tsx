@@ -36,7 +36,7 @@ export const RoutineRow = memo(({ routine, locked }: Props): ReactElement => {
         aria-label={locked ? t('routine.locked', { label }) : label}
         onPress={() =>
           locked
-            ? navigation.navigate('Paywall')
+            ? navigation.navigate('Paywall', { wanted: { routineId } })
             : navigation.navigate('RoutineDetail', { routineId })
         }
         style={styles.row}
