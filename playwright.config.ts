@@ -16,6 +16,8 @@ export default defineConfig({
     baseURL,
     launchOptions,
     viewport: PHONE,
+    // Day before month, a 12-hour clock, and weeks from Monday.
+    locale: 'en-NZ',
     timezoneId: 'Europe/London',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

@@ -8,6 +8,7 @@ import { createBrowserClock } from './clock';
 import { chimes, haptics, keepAwake, speech } from './cues';
 import { createNotifications } from './notifications';
 import { photos } from './photos';
+import { region } from './region';
 import { storage, tokenStore } from './storage';
 import { flip, switches, watch } from './switches';
 import type { Device, Permissions } from '../../src/types/device';
@@ -36,6 +37,7 @@ export function createBrowserDevice(): Device {
 
   return {
     clock,
+    region,
     online,
     appActive: watch(
       () => document.visibilityState === 'visible' && !switches().background,

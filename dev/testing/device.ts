@@ -35,6 +35,7 @@ export function createTestDevice({ clock = createTestClock(), ...overrides } = {
   let token = null;
   return {
     clock,
+    region: createSignal({ monthFirst: false, uses24HourClock: false, firstWeekday: 1 }),
     appActive: createSignal(true),
     online: createSignal(true),
     reducedMotion: createSignal(false),

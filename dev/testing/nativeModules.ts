@@ -57,7 +57,13 @@ function notifee() {
 }
 
 const createModules = () => ({
-  LissomSystem: { utcOffsetAt: jest.fn(() => 0), lowerMusic: jest.fn() },
+  LissomSystem: {
+    utcOffsetAt: jest.fn(() => 0),
+    dayAndMonthPattern: jest.fn(() => 'd MMMM'),
+    firstWeekday: jest.fn(() => 1),
+    lowerMusic: jest.fn(),
+  },
+  RNLocalize: { uses24HourClock: jest.fn(() => true) },
   LissomBilling: {
     getProducts: resolving([]),
     purchase: resolving('cancelled'),

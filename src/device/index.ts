@@ -10,6 +10,7 @@ import { notifications } from './notifications';
 import { online } from './online';
 import { permissions } from './permissions';
 import { photos } from './photos';
+import { region } from './region';
 import { settings } from './settings';
 import { speech } from './speech';
 import { storage } from './storage';
@@ -27,6 +28,7 @@ import type { Device } from '../types/device';
 
 export const device: Device = {
   clock,
+  region,
   appActive,
   online,
   reducedMotion,

@@ -12,12 +12,15 @@ declare module 'i18next' {
   }
 }
 
+export const REGION_CHANGED = 'regionChanged';
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
+  react: { bindI18n: `languageChanged ${REGION_CHANGED}` },
   // Text is drawn by React Native, never parsed as HTML.
   interpolation: { escapeValue: false },
 });

@@ -13,3 +13,11 @@ export const shiftDay = (day: LocalDay, days: number): LocalDay =>
 export const weekdayOf = (day: LocalDay): number => getISODay(parseISO(day));
 
 export const mondayOf = (day: LocalDay): LocalDay => shiftDay(day, 1 - weekdayOf(day));
+
+/** The first day of the week that holds `day`. */
+export const weekStartOf = (day: LocalDay, firstWeekday: number): LocalDay =>
+  shiftDay(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
+
+/** The seven weekdays, in the order of her week. */
+export const weekdaysFrom = (firstWeekday: number): number[] =>
+  Array.from({ length: 7 }, (_, offset) => ((firstWeekday - 1 + offset) % 7) + 1);

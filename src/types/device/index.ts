@@ -11,6 +11,7 @@ import type {
   CrashReports,
   KeyValueStorage,
   Permissions,
+  Region,
   Signal,
   SystemLinks,
   TokenStore,
@@ -25,6 +26,7 @@ export type * from './views';
 
 export interface Device {
   clock: Clock;
+  region: Signal<Region>;
   /** False in the background, and also during a call or in the app switcher. */
   appActive: Signal<boolean>;
   online: Signal<boolean>;

@@ -27,6 +27,15 @@ export interface Clock {
   instantOf(local: LocalTime): number;
 }
 
+/** How her phone writes dates and times. The words stay English. */
+export interface Region {
+  /** "January 7", and not "7 January". */
+  monthFirst: boolean;
+  uses24HourClock: boolean;
+  /** The day on which her week starts: 1 for Monday to 7 for Sunday. */
+  firstWeekday: number;
+}
+
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
