@@ -2,7 +2,7 @@
 import { v4 as uuid } from 'uuid';
 
 import { builtinRoutines } from '../src/catalog';
-import { upsertSessions } from '../src/services/history/pages';
+import { upsertSessions } from '../src/services/history/sessions';
 import { REST_SECONDS } from '../src/services/player/rests';
 import { minutesOf } from '../src/services/routine/facts';
 import { shiftDay } from '../src/services/time/days';

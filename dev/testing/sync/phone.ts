@@ -1,7 +1,6 @@
 /** A phone for sync tests: the real store and thunks, with a clock and a disk of its own. */
 import { randomUUID } from 'node:crypto';
 
-import { listSessions } from '../../../src/services/history/pages';
 import { createAppStore } from '../../../src/store';
 import { answersSaved } from '../../../src/store/slices/profileSlice';
 import { routineDeleted, routineSaved } from '../../../src/store/slices/routinesSlice';
@@ -61,7 +60,7 @@ export class SyncPhone {
   }
 
   get sessions() {
-    return listSessions(this.state.sessions);
+    return this.state.sessions;
   }
 
   get routines() {

@@ -1,6 +1,12 @@
 /** The part of her data that sync works on, and one way to go through all of it. */
-import type { CustomRoutine, Deletion, Profile, Syncable } from '../../types/records';
-import { listSessions, upsertSessions, type History } from '../history/pages';
+import type {
+  CustomRoutine,
+  Deletion,
+  Profile,
+  Session,
+  Syncable,
+} from '../../types/records';
+import { upsertSessions } from '../history/sessions';
 
 /** Kept after it was sent: a server restored from a backup must be told again. */
 export interface KeptDeletion extends Deletion {
@@ -10,7 +16,7 @@ export interface KeptDeletion extends Deletion {
 export interface Library {
   profile: Profile | null;
   routines: Record<string, CustomRoutine>;
-  sessions: History;
+  sessions: Session[];
   deletions: KeptDeletion[];
   /** By account: the revision up to which this phone has everything. */
   cursors: Partial<Record<string, number>>;
@@ -33,7 +39,7 @@ export const allRecords = ({
 }: Pick<Library, 'profile' | 'routines' | 'sessions'>): Owned[] => [
   ...(profile ? [asOwned(profile)] : []),
   ...Object.values(routines),
-  ...listSessions(sessions),
+  ...sessions,
 ];
 
 /** Gives the matching records an owner, and marks them as not yet sent to it. */
@@ -60,7 +66,7 @@ export function reassign(
     ),
     sessions: upsertSessions(
       sessions,
-      listSessions(sessions)
+      sessions
         .filter((session) => matches(session.ownerId))
         .map((session) => ({ ...session, ownerId, syncedAt: null }))
     ),

@@ -4,7 +4,7 @@ import { claimOwnerless, isAnothers } from './ownership';
 import { isMarker, outranks, type Edit, type Marker } from '../../../contract/ranking';
 import type { Page } from '../../../contract/sync';
 import type { CustomRoutine, DateTime, Deletion } from '../../types/records';
-import { findSessions, removeSessions, upsertSessions } from '../history/pages';
+import { upsertSessions } from '../history/sessions';
 import { without } from '../lists/without';
 
 export interface Arrival {
@@ -63,14 +63,14 @@ function mergeSessions(library: Library, arrival: Arrival): Library {
   if (changes.length === 0) {
     return library;
   }
-  const local = findSessions(
-    library.sessions,
-    changes.map(({ id }) => id)
-  );
+  const local = new Map(library.sessions.map((session) => [session.id, session]));
   const { taken, goneIds, ...notes } = judge(library, arrival, 'session', changes, (id) =>
     local.get(id)
   );
-  const sessions = upsertSessions(removeSessions(library.sessions, goneIds), taken);
+  const sessions = upsertSessions(
+    library.sessions.filter(({ id }) => !goneIds.includes(id)),
+    taken
+  );
   return { ...library, ...notes, sessions };
 }
 

@@ -3,7 +3,6 @@ import { asOwned, type Library, type Owned } from './library';
 import { MAX_BODY_BYTES, MAX_PUSHED_CHANGES, type Kind } from '../../../contract/api';
 import type { Change, Marker } from '../../../contract/ranking';
 import type { ProfileEdit, RoutineEdit, SessionEdit } from '../../../contract/records';
-import { listSessions } from '../history/pages';
 
 const ROOM_IN_BODY = MAX_BODY_BYTES - JSON.stringify({ changes: [] }).length;
 
@@ -20,7 +19,7 @@ export function unsentChanges(library: Library, accountId: string, kind: Kind): 
     profile: (): ProfileEdit[] =>
       unsent(profile ? [asOwned(profile)] : []).map(({ userId, ...edit }) => edit),
     routine: (): RoutineEdit[] => unsent(Object.values(routines)),
-    session: (): SessionEdit[] => unsent(listSessions(sessions)),
+    session: (): SessionEdit[] => unsent(sessions),
   };
   const markers = deletions
     .filter((each) => each.kind === kind && each.ownerId === accountId && !each.sent)

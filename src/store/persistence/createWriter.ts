@@ -3,6 +3,7 @@
  * before. What changed goes under new keys, one write of the root switches over, and only
  * then are the old keys removed.
  */
+import groupBy from 'lodash-es/groupBy';
 import max from 'lodash-es/max';
 
 import {
@@ -16,7 +17,6 @@ import {
 } from './format';
 import type { LoadedData, Whereabouts } from './loadData';
 import { pageToText } from './sessionRows';
-import type { Page } from '../../services/history/pages';
 import type { KeyValueStorage } from '../../types/device';
 
 /** A slice this short sits in the root, so most saves are a single write. */
@@ -92,10 +92,8 @@ export function createWriter(storage: KeyValueStorage, loaded: LoadedData): Writ
     }
   }
 
-  async function store(content: Page | string): Promise<Parts> {
-    const parts = await writeParts(
-      typeof content === 'string' ? content : pageToText(content)
-    );
+  async function store(content: string): Promise<Parts> {
+    const parts = await writeParts(content);
     // Noted at once, so that trying a failed save again does not fill the disk further.
     whereabouts.set(content, parts);
     return parts;
@@ -104,7 +102,8 @@ export function createWriter(storage: KeyValueStorage, loaded: LoadedData): Writ
   return async (state) => {
     await noticeUnknownRoot();
     const inUse: Whereabouts = new Map();
-    for (const page of state.sessions) {
+    const months = groupBy(state.sessions, ({ localDay }) => localDay.slice(0, 7));
+    for (const page of Object.values(months).map(pageToText)) {
       inUse.set(page, whereabouts.get(page) ?? (await store(page)));
     }
 

@@ -16,7 +16,6 @@ import {
 } from './format';
 import { pageFromText } from './sessionRows';
 import { sliceChecks } from './shapes';
-import type { Page } from '../../services/history/pages';
 import type { KeyValueStorage } from '../../types/device';
 
 /** SQLite on older Android takes at most 999 values in one query. */
@@ -25,7 +24,7 @@ const KEYS_PER_READ = 200;
 export class NewerDataError extends Error {}
 
 /** Where each page of history, and each slice's JSON text, is already stored. */
-export type Whereabouts = Map<Page | string, Parts>;
+export type Whereabouts = Map<string, Parts>;
 
 export interface LoadedData {
   state: StoredState;
@@ -100,9 +99,9 @@ export async function loadData(storage: KeyValueStorage): Promise<LoadedData> {
   demand(slices.sessions, listOf(areParts), 'the list of pages');
   const pageParts = slices.sessions as Parts[];
   const pageTexts = await readTexts(storage, shelf.number, pageParts);
-  slices.sessions = pageTexts.map((text, index) => {
+  slices.sessions = pageTexts.flatMap((text, index) => {
     const page = pageFromText(text);
-    whereabouts.set(page, pageParts[index]);
+    whereabouts.set(text, pageParts[index]);
     return page;
   });
 

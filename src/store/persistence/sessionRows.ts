@@ -3,9 +3,12 @@
  * the first screen shows, so fields go by position, which halves the text to parse, and
  * the checks are written out. Add a new field at the end of a row; never move one.
  */
+import pick from 'lodash-es/pick';
+
 import { isDate, type Check } from './checks';
-import { toPage, type Page } from '../../services/history/pages';
 import type { Session } from '../../types/records';
+
+export type Page = Session[];
 
 const toRow = (session: Session) =>
   [
@@ -25,6 +28,7 @@ const toRow = (session: Session) =>
     session.editCount,
     session.updatedAt,
     session.syncedAt,
+    pick(session, 'origin', 'place', 'utcOffset', 'items', 'effort'),
   ] as const;
 
 const fromRow = (row: ReturnType<typeof toRow>): Session => ({
@@ -44,11 +48,12 @@ const fromRow = (row: ReturnType<typeof toRow>): Session => ({
   editCount: row[13],
   updatedAt: row[14],
   syncedAt: row[15],
+  ...row[16],
 });
 
 export const pageToText = (page: Page): string => JSON.stringify(page.map(toRow));
 
-export const pageFromText = (text: string): Page => toPage(JSON.parse(text).map(fromRow));
+export const pageFromText = (text: string): Page => JSON.parse(text).map(fromRow);
 
 const FEELINGS = [null, 1, 2, 3, 4, 5];
 
@@ -70,5 +75,4 @@ const isSession = (session: Session): boolean =>
   typeof session.updatedAt === 'string' &&
   (session.syncedAt === null || typeof session.syncedAt === 'string');
 
-export const isPage: Check = (page) =>
-  Array.isArray(page) && page.length > 0 && page.every(isSession);
+export const isPage: Check = (page) => Array.isArray(page) && page.every(isSession);

@@ -48,7 +48,7 @@ const isRoutine = withFields<CustomRoutine>({
 });
 
 const recordChecks: Partial<Record<keyof RootState, Check>> = {
-  sessions: listOf(isPage),
+  sessions: isPage,
   profile: orNull(
     withFields<Profile>({
       ...syncable,

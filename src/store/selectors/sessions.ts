@@ -3,44 +3,36 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { entriesByDate } from '../../services/history/byDate';
 import { streakOn, weeklyMinutes, weekMarks } from '../../services/history/days';
-import {
-  findNewest,
-  findSession,
-  listSessions,
-  sessionsBetween,
-  type History,
-} from '../../services/history/pages';
-import type { LocalDay } from '../../types/records';
+import { findSession, sessionsBetween } from '../../services/history/sessions';
+import type { LocalDay, Session } from '../../types/records';
 import type { RootState } from '../types';
 
 const CHART_WEEKS = 6;
 
-const selectHistory = (state: RootState): History => state.sessions;
+/** Newest first. */
+export const selectSessions = (state: RootState): Session[] => state.sessions;
 const givenDay = (_state: RootState, day: LocalDay): LocalDay => day;
 const givenId = (_state: RootState, id: string): string => id;
 
-export const selectSession = createSelector([selectHistory, givenId], findSession);
-
-/** Newest first. */
-export const selectSessions = createSelector([selectHistory], listSessions);
+export const selectSession = createSelector([selectSessions, givenId], findSession);
 
 export const selectHistoryEntries = createSelector([selectSessions], entriesByDate);
 
 export const selectSessionsOfDay = createSelector(
-  [selectHistory, givenDay],
+  [selectSessions, givenDay],
   (history, day) => sessionsBetween(history, day, day)
 );
 
-export const selectStreak = createSelector([selectHistory, givenDay], streakOn);
+export const selectStreak = createSelector([selectSessions, givenDay], streakOn);
 
-export const selectWeekMarks = createSelector([selectHistory, givenDay], weekMarks);
+export const selectWeekMarks = createSelector([selectSessions, givenDay], weekMarks);
 
 export const selectWeeklyMinutes = createSelector(
-  [selectHistory, givenDay],
+  [selectSessions, givenDay],
   (history, today) => weeklyMinutes(history, today, CHART_WEEKS)
 );
 
 export const selectLastFeeling = createSelector(
-  [selectHistory],
-  (history) => findNewest(history, ({ feeling }) => feeling !== null)?.feeling ?? null
+  [selectSessions],
+  (history) => history.find(({ feeling }) => feeling !== null)?.feeling ?? null
 );

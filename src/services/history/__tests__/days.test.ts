@@ -4,7 +4,7 @@ import { createTestClock } from '../../../../dev/testing/device';
 import { anySession, sessionOn } from '../../../../dev/testing/sessions';
 import { shiftDay } from '../../time/days';
 import { streakOn, weeklyMinutes, weekMarks } from '../days';
-import { upsertSessions, sessionsBetween } from '../pages';
+import { upsertSessions, sessionsBetween } from '../sessions';
 
 const historyOf = (...sessions) => upsertSessions([], sessions);
 const completedOn = (...days) => historyOf(...days.map((day) => sessionOn(day)));

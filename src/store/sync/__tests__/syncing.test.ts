@@ -4,7 +4,7 @@ import { listen, newAddress, serveApi } from '../../../../dev/testing/server/api
 import { itemOf, routineEdit } from '../../../../dev/testing/server/edits';
 import { sessionOn } from '../../../../dev/testing/sessions';
 import { SyncPhone } from '../../../../dev/testing/sync/phone';
-import { upsertSessions } from '../../../services/history/pages';
+import { upsertSessions } from '../../../services/history/sessions';
 import { deleteAccount } from '../account';
 import { catalogChecked } from '../reducer';
 import { selectHasUnsent, selectParkedCount } from '../selectors';
