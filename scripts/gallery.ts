@@ -103,7 +103,7 @@ function shownMoments({ movement }: Drawing, form: Form): StepMoment[] {
 
 /** A movement that suits either base starts and ends on the chair, so that both are seen. */
 function picturesOf({ drawing, variant }: Subject): string[] {
-  const guides = guidesFor([drawing.movement]).filter(
+  const guides = guidesFor([drawing.movement], variant.place).filter(
     (guide) => showsAllGuides || guide === options.guide
   );
   return guides.flatMap((guide) => {

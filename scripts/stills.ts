@@ -1,36 +1,21 @@
 /** `npm run stills [ids or groups]`: renews stale stills, and the lists that name them. */
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { rm, writeFile } from 'node:fs/promises';
 
 import { format, resolveConfig } from 'prettier';
 import sharp from 'sharp';
 
-import { BUDGET } from './figure/budget';
-import { type Drawing, drawingsFor } from './figure/drawings';
+import { drawingsFor } from './figure/drawings';
 import {
-  fingerprintOf,
+  fingerprintsOf,
   fingerprintsPath,
-  poseBytes,
   savedFingerprints,
-  stillOf,
+  type Still,
   stillPath,
+  stillsOf,
 } from './figure/still';
 
-/** The best that fits. Quality gives way first, and then size. */
-async function encode(svg: string, room: number): Promise<Buffer> {
-  for (const density of [72, 64, 56, 48]) {
-    for (const quality of [88, 80, 72, 62]) {
-      const webp = await sharp(Buffer.from(svg), { density })
-        .webp({ quality, alphaQuality: 60, effort: 5, smartSubsample: true })
-        .toBuffer();
-      if (webp.length <= room) {
-        return webp;
-      }
-    }
-  }
-  throw new Error(`The still does not fit in ${room} bytes`);
-}
+const QUALITY = { quality: 86, alphaQuality: 80, effort: 5, smartSubsample: true };
 
 async function writeFormatted(filepath: string, text: string): Promise<void> {
   await writeFile(
@@ -39,11 +24,10 @@ async function writeFormatted(filepath: string, text: string): Promise<void> {
   );
 }
 
-function listSource(group: string, drawings: Drawing[]): string {
-  const entries = drawings.map((drawing) => {
-    const { cutEdge } = stillOf(drawing.scene);
+function listSource(group: string, stills: Still[]): string {
+  const entries = stills.map(({ name, cutEdge }) => {
     const cut = cutEdge ? `, cutEdge: '${cutEdge}'` : '';
-    return `'${drawing.movement.id}': { source: require('../../../${stillPath(drawing)}')${cut} },`;
+    return `'${name}': { source: require('../../../${stillPath(name)}')${cut} },`;
   });
   return `/** Written by \`npm run stills\`. */
     import type { StillImage } from '../../types/figure';
@@ -52,27 +36,20 @@ function listSource(group: string, drawings: Drawing[]): string {
 }
 
 async function renewGroup(group: string): Promise<void> {
-  const drawings = await drawingsFor([group]);
+  const stills = (await drawingsFor([group])).flatMap(stillsOf);
   const saved = savedFingerprints(group);
-  const fingerprints: Record<string, string> = {};
-  await mkdir(dirname(fingerprintsPath(group)), { recursive: true });
-  for (const drawing of drawings) {
-    const { movement, scene } = drawing;
-    const { svg } = stillOf(scene);
-    fingerprints[movement.id] = fingerprintOf(svg);
-    if (
-      fingerprints[movement.id] !== saved[movement.id] ||
-      !existsSync(stillPath(drawing))
-    ) {
-      console.log(stillPath(drawing));
-      await writeFile(
-        stillPath(drawing),
-        await encode(svg, BUDGET.dataBytes - poseBytes(scene))
-      );
+  const fresh = fingerprintsOf(stills);
+  for (const { name, svg } of stills) {
+    if (fresh[name] !== saved[name] || !existsSync(stillPath(name))) {
+      console.log(stillPath(name));
+      await sharp(Buffer.from(svg)).webp(QUALITY).toFile(stillPath(name));
     }
   }
-  await writeFormatted(fingerprintsPath(group), JSON.stringify(fingerprints, null, 2));
-  await writeFormatted(`src/catalog/stills/${group}.ts`, listSource(group, drawings));
+  for (const gone of Object.keys(saved).filter((name) => !fresh[name])) {
+    await rm(stillPath(gone), { force: true });
+  }
+  await writeFormatted(fingerprintsPath(group), JSON.stringify(fresh, null, 2));
+  await writeFormatted(`src/catalog/stills/${group}.ts`, listSource(group, stills));
 }
 
 async function main(): Promise<void> {

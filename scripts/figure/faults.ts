@@ -101,7 +101,7 @@ function faultsIn(drawing: Drawing, showing: Showing): string[] {
     return [`"steps" needs ${movement.beats.length} entries, one for each beat`];
   }
   try {
-    const animations = guidesFor([movement]).map((guide) =>
+    const animations = guidesFor([movement], showing.place).map((guide) =>
       animationFor(scene, { ...showing, guide })
     );
     return [

@@ -1,20 +1,24 @@
-/** A movement's still: its picture, its file, and the fingerprint that shows it is fresh. */
+/** A movement's stills: their pictures, their files, and fingerprints that show they are fresh. */
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, statSync } from 'node:fs';
 
-import type { Drawing } from './drawings';
+import { type Drawing, variantsOf } from './drawings';
 import { pictureSvg } from './svg';
+import { movements } from '../../src/catalog/movements';
+import { stillName } from '../../src/catalog/stills/name';
 import {
+  type Animation,
   animationFor,
   isMirrored,
   keyMoment,
   skeletonAt,
 } from '../../src/figure/animation';
 import { stillFraming } from '../../src/figure/stage/crop';
-import type { CutEdge, Scene } from '../../src/types/figure';
+import { USUAL_GUIDES } from '../../src/services/movement/guides';
+import type { CutEdge } from '../../src/types/figure';
 
-/** Two and a half pixels to the point on the largest card. */
-const LARGEST = { width: 800, height: 500 };
+/** Three pixels to the point up to 150 points high. A larger picture is drawn by Figure. */
+const LARGEST = { width: 600, height: 450 };
 
 const FLIPPED: Record<CutEdge, CutEdge> = {
   top: 'top',
@@ -25,18 +29,23 @@ const FLIPPED: Record<CutEdge, CutEdge> = {
   'top right': 'top left',
 };
 
-export const stillPath = ({ movement }: Drawing): string =>
-  `assets/${movement.illustration}`;
+export interface Still {
+  name: string;
+  svg: string;
+  cutEdge?: CutEdge;
+}
+
+export const stillPath = (name: string): string => `assets/stills/${name}.webp`;
+export const stillBytes = (name: string): number => statSync(stillPath(name)).size;
 export const fingerprintsPath = (group: string): string =>
   `assets/stills/fingerprints/${group}.json`;
 
 /** The key pose, framed by itself. */
-export function stillOf(scene: Scene): { svg: string; cutEdge?: CutEdge } {
-  const animation = animationFor(scene);
-  const { track, camera, arrowExtents, scenery } = animation;
-  const moment = keyMoment(scene);
+function framedKeyPose(animation: Animation): Omit<Still, 'name'> {
+  const { form, track, camera, arrowExtents, scenery } = animation;
+  const moment = keyMoment(form);
   const { box, cutEdge } = stillFraming(
-    scene.camera.crop ?? 'whole',
+    form.camera.crop ?? 'whole',
     camera,
     skeletonAt(track, moment),
     arrowExtents[moment.step],
@@ -55,17 +64,25 @@ export function stillOf(scene: Scene): { svg: string; cutEdge?: CutEdge } {
   return { svg, cutEdge: isFlipped ? FLIPPED[cutEdge] : cutEdge };
 }
 
-export function fingerprintOf(svg: string): string {
-  return createHash('sha256').update(svg).digest('hex').slice(0, 16);
+/** One for each variant. The guides take the movements in turn, so that a list shows them all. */
+export function stillsOf(drawing: Drawing): Still[] {
+  const { movement, scene } = drawing;
+  const guide = USUAL_GUIDES[movements.indexOf(movement) % USUAL_GUIDES.length];
+  return variantsOf(drawing).map((variant) => ({
+    name: stillName(movement.id, variant),
+    ...framedKeyPose(animationFor(scene, { ...variant, guide })),
+  }));
 }
+
+export const fingerprintsOf = (stills: Still[]): Record<string, string> =>
+  Object.fromEntries(
+    stills.map(({ name, svg }) => [
+      name,
+      createHash('sha256').update(svg).digest('hex').slice(0, 16),
+    ])
+  );
 
 export function savedFingerprints(group: string): Record<string, string> {
   const path = fingerprintsPath(group);
   return existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : {};
-}
-
-export const poseBytes = (scene: Scene): number => JSON.stringify(scene).length;
-
-export function dataBytes(drawing: Drawing): number {
-  return statSync(stillPath(drawing)).size + poseBytes(drawing.scene);
 }

@@ -157,6 +157,14 @@ export function keyMoment({ keyStep, keyShare = 1 }: Form): StepMoment {
   return { step: keyStep - 1, progress: keyShare, round: 0 };
 }
 
+/** What a stage must show of the key pose alone. */
+export function keyBox({ form, track, camera, arrowExtents, scenery }: Animation): Box {
+  const moment = keyMoment(form);
+  const { crop = 'whole' } = form.camera;
+  const bodies = [skeletonAt(track, moment)];
+  return stageBox(crop, camera, bodies, arrowExtents[moment.step], scenery.extent);
+}
+
 export function frameAt(animation: Animation, moment: StepMoment): Shape[] {
   const { form, track, camera } = animation;
   const body = skeletonAt(track, moment);

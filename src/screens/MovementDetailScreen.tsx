@@ -1,32 +1,50 @@
-/** One movement: its demonstration, steps and advice, and its no-floor counterpart. */
+/** One movement in either form: its demonstration, steps, advice and cautions. */
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { movementById, wordsFor } from '../catalog';
-import { Still } from '../components/figure/Still';
+import { movementById, propFor, wordsFor } from '../catalog/movements';
+import { MovementCautions } from '../components/movement/MovementCautions';
 import { MovementDemonstration } from '../components/movement/MovementDemonstration';
 import { MovementTags } from '../components/movement/MovementTags';
 import { MovementTips } from '../components/movement/MovementTips';
-import { BackButton, Choice, PictureRow, Screen } from '../components/ui';
-import type { BodySide } from '../types/movement';
+import { WithoutFloorRow } from '../components/movement/WithoutFloorRow';
+import { BackButton, Choice, Screen } from '../components/ui';
+import { useAppSelector } from '../hooks/store/useStore';
+import { sortedCautions } from '../services/movement/cautions';
+import { isPlayedGentler } from '../services/plan/limits';
+import { selectLimits } from '../store/selectors/plans';
 import type { ScreenProps } from '../types/routes';
 
-const SIDES: BodySide[] = ['left', 'right'];
+const SIDES = ['left', 'right'] as const;
+const FORMS = ['full', 'gentler'] as const;
 
 export function MovementDetailScreen({
-  navigation,
-  route,
+  route: { params },
 }: ScreenProps<'MovementDetail'>): ReactElement {
   const { t } = useTranslation();
-  const [side, setSide] = useState<BodySide>('left');
-  const movement = movementById(route.params.movementId);
-  const words = wordsFor(movement.id, { side });
-  const { withoutFloor } = movement;
+  const movement = movementById(params.movementId);
+  const limits = useAppSelector(selectLimits);
+  const [side, setSide] = useState(params.side ?? 'left');
+  const [gentler, setGentler] = useState(
+    params.gentler ?? isPlayedGentler(movement, limits)
+  );
+  const variant = { side, gentler, place: params.place };
+  const words = wordsFor(movement.id, variant);
+  const gentlerWords = wordsFor(movement.id, { ...variant, gentler: true });
+  const { hers, others } = sortedCautions(movement, limits.concerns);
+  const herCautions = <MovementCautions whose="hers" words={gentlerWords} {...hers} />;
+  const shouldSkip = hers.avoid.length > 0;
 
   return (
     <Screen bar={<BackButton />}>
-      <MovementDemonstration movement={movement} side={side} steps={words.steps}>
-        <MovementTags movement={movement} />
+      <MovementDemonstration movement={movement} variant={variant} steps={words.steps}>
+        {shouldSkip && herCautions}
+        <Choice
+          label={t('movement.formChoice')}
+          options={FORMS.map((value) => ({ value, label: t(`movement.form.${value}`) }))}
+          value={gentler ? 'gentler' : 'full'}
+          onChange={(form) => setGentler(form === 'gentler')}
+        />
         {movement.sided && (
           <Choice
             label={t('movement.sideChoice')}
@@ -40,15 +58,17 @@ export function MovementDetailScreen({
         )}
       </MovementDemonstration>
 
-      <MovementTips words={words} prop={movement.prop} />
-      {withoutFloor !== undefined && (
-        <PictureRow
-          picture={<Still movementId={withoutFloor} />}
-          title={movementById(withoutFloor).name}
-          detail={t('movement.withoutFloor')}
-          onPress={() => navigation.push('MovementDetail', { movementId: withoutFloor })}
-        />
-      )}
+      {!shouldSkip && herCautions}
+      <MovementTags movement={movement} variant={variant} />
+      <MovementTips
+        words={words}
+        gentler={gentler}
+        needsSteadyChair={
+          propFor(movement, variant) === 'chair' && params.place !== 'desk'
+        }
+      />
+      <MovementCautions whose="others" words={gentlerWords} {...others} />
+      <WithoutFloorRow movement={movement} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountSettings } from '../components/account/AccountSettings';
+import { GuideRow } from '../components/guide/GuideRow';
 import { SubscriptionSettings } from '../components/paywall/SubscriptionSettings';
 import { PlayerSettings } from '../components/playerSettings/PlayerSettings';
 import { RoutineSettings } from '../components/settings/RoutineSettings';
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
     <Screen tab title={t('common.tabs.Settings')}>
       <RoutineSettings />
       <Section title={t('settings.player')}>
+        <GuideRow />
         <PlayerSettings />
       </Section>
       <AccountSettings />

@@ -8,6 +8,7 @@ import { checkinsSlice } from './slices/checkinsSlice';
 import { checkpointSlice } from './slices/checkpointSlice';
 import { deletionsSlice } from './slices/deletionsSlice';
 import { entitlementSlice } from './slices/entitlementSlice';
+import { guideSlice } from './slices/guideSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { profileSlice } from './slices/profileSlice';
 import { reminderSlice } from './slices/reminderSlice';
@@ -24,6 +25,7 @@ const slicesReducer = combineSlices(
   checkpointSlice,
   deletionsSlice,
   entitlementSlice,
+  guideSlice,
   preferencesSlice,
   profileSlice,
   reminderSlice,

@@ -1,20 +1,26 @@
-/** Shows how a movement is done: moving, or as its still when motion is unwanted. */
+/** Her guide shows a movement: moving, or in its key pose. */
 import { type ReactElement, useMemo } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { KeyPose } from './KeyPose';
 import { MovingFigure } from './MovingFigure';
 import { Still } from './Still';
 import { wordsFor } from '../../catalog/movements';
+import { specialPlace } from '../../catalog/movements/needs';
+import { animationFor, isMirrored } from '../../figure/animation';
 import { useDevice, useSignal } from '../../hooks/device/useDevice';
+import { useGuide } from '../../hooks/figure/useGuide';
 import { useScene } from '../../hooks/figure/useScene';
 import type { Signal } from '../../types/device';
-import type { EitherBase } from '../../types/figure';
+import type { EitherBase, GuideId } from '../../types/figure';
 import type { Movement, Variant } from '../../types/movement';
 
 interface Props extends Variant {
   movement: Movement;
   /** For a movement whose position is `either`. */
   base?: EitherBase;
+  /** The one who leads the whole session, from `useGuide`. Her chosen guide by default. */
+  guide?: GuideId;
   /** The time into the movement. 0 is the starting position. Without it, the key pose. */
   seconds?: Signal<number>;
   /** It fills its parent unless this sizes it. */
@@ -25,31 +31,45 @@ export function Figure({
   movement,
   side = 'left',
   gentler,
-  place,
   base,
   seconds,
   style = StyleSheet.absoluteFill,
+  ...wanted
 }: Props): ReactElement {
-  const { id } = movement;
   const reducedMotion = useSignal(useDevice().reducedMotion);
-  const { scene, isLoading } = useScene(id);
-  const description = useMemo(
-    () => wordsFor(id, { side, gentler, place }).description,
-    [id, side, gentler, place]
+  const place = specialPlace(movement, wanted.place);
+  const guide = useGuide([movement], place, wanted.guide);
+  const { scene, isLoading } = useScene(movement.id);
+  const animation = useMemo(
+    () => scene && animationFor(scene, { gentler, place, base, guide }),
+    [scene, gentler, place, base, guide]
   );
+  const variant = { side, gentler, place };
   return (
-    <View accessible role="img" aria-label={description} style={style}>
-      {scene && seconds && !reducedMotion ? (
-        <MovingFigure
-          scene={scene}
-          timing={movement}
-          side={side}
-          base={base}
-          seconds={seconds}
-        />
+    <View
+      accessible
+      role="img"
+      aria-label={wordsFor(movement.id, variant).description}
+      style={style}
+    >
+      {animation ? (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            isMirrored(animation, side) && styles.mirrored,
+          ]}
+        >
+          {seconds && !reducedMotion ? (
+            <MovingFigure animation={animation} timing={movement} seconds={seconds} />
+          ) : (
+            <KeyPose animation={animation} />
+          )}
+        </View>
       ) : (
-        (reducedMotion || !isLoading) && <Still movementId={id} side={side} />
+        !isLoading && <Still movementId={movement.id} {...variant} />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

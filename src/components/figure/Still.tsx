@@ -1,9 +1,9 @@
-/** A movement's key pose, for lists and for reduced motion. Its row or card names it. */
+/** A movement's key pose as an image, for lists. Its row or card names it. */
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { stills } from '../../catalog/stills';
+import { stillFor, stills } from '../../catalog/stills';
 import type { Variant } from '../../types/movement';
 
 interface Props extends Variant {
@@ -12,13 +12,20 @@ interface Props extends Variant {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Still({ movementId, side, style = styles.fill }: Props): ReactElement {
-  const { source, cutEdge } = stills[movementId];
+export function Still({
+  movementId,
+  side,
+  gentler,
+  place,
+  style = styles.fill,
+}: Props): ReactElement {
+  const name = stillFor(movementId, { gentler, place });
+  const { source, cutEdge } = stills[name];
   return (
     <View aria-hidden style={style}>
       <Image
         source={source}
-        recyclingKey={movementId}
+        recyclingKey={name}
         accessibilityLabel=""
         contentFit="contain"
         // A close-up keeps to the edge that cuts it, or she would end in mid air.

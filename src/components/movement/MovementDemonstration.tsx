@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDevice, useSignal } from '../../hooks/device/useDevice';
 import { useDemonstration } from '../../hooks/figure/useDemonstration';
 import { radii } from '../../theme';
-import type { BodySide, Movement } from '../../types/movement';
+import type { Movement, Variant } from '../../types/movement';
 import { Figure } from '../figure/Figure';
 import { Text, IconButton, Row, Stage, StepList } from '../ui';
 
@@ -15,14 +15,14 @@ const STAGE_SHARE = 0.34;
 
 interface Props {
   movement: Movement;
-  side: BodySide;
+  variant: Variant;
   steps: string[];
   children: ReactNode;
 }
 
 export function MovementDemonstration({
   movement,
-  side,
+  variant,
   steps,
   children,
 }: Props): ReactElement {
@@ -35,7 +35,7 @@ export function MovementDemonstration({
   return (
     <>
       <Stage style={[styles.stage, { height: Math.round(height * STAGE_SHARE) }]}>
-        <Figure movement={movement} side={side} seconds={seconds} />
+        <Figure movement={movement} {...variant} seconds={seconds} />
       </Stage>
       {/* The control is off the stage, where a reaching hand can be in any corner. */}
       <Row>

@@ -2,19 +2,47 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { aidsFor, propFor, specialPlace } from '../../catalog/movements/needs';
 import { areasLabel } from '../../i18n/format/areas';
-import type { Movement } from '../../types/movement';
-import { Row, Tag } from '../ui';
+import type { Aid, Movement, Variant } from '../../types/movement';
+import { type IconName, Row, Tag } from '../ui';
 import { NeedTags } from './NeedTags';
 
-export function MovementTags({ movement }: { movement: Movement }): ReactElement {
+const AID_ICONS: Record<Aid, IconName> = {
+  cushion: 'square-rounded-outline',
+  pillow: 'bed-single-outline',
+  towel: 'paper-roll-outline',
+};
+
+interface Props {
+  movement: Movement;
+  variant: Variant;
+}
+
+export function MovementTags({ movement, variant }: Props): ReactElement {
   const { t } = useTranslation();
-  const { areas, needsFloor, prop, isStrength, position } = movement;
+  const { areas, needsFloor, isStrength, position } = movement;
+  const prop = propFor(movement, variant);
+  const aids = Object.entries(aidsFor(movement, variant)) as [Aid, number][];
+  const isInBed = specialPlace(movement, variant.place) === 'bed';
   return (
     <Row wrap>
       <Tag icon="target" label={areasLabel(areas)} />
-      <NeedTags needsFloor={needsFloor} props={prop ? [prop] : []} />
-      {position === 'either' && <Tag icon="seat-outline" label={t('movement.either')} />}
+      {isInBed ? (
+        <Tag icon="bed-outline" label={t('movement.inBed')} />
+      ) : (
+        <NeedTags needsFloor={needsFloor} props={prop ? [prop] : []} />
+      )}
+      {aids.map(([aid, count]) => (
+        <Tag
+          key={aid}
+          icon={AID_ICONS[aid]}
+          label={t(`movement.aid.${aid}`, { count })}
+        />
+      ))}
+      {position === 'either' && !isInBed && !prop && (
+        <Tag icon="seat-outline" label={t('movement.either')} />
+      )}
       {isStrength && <Tag icon="arm-flex-outline" label={t('movement.strength')} />}
     </Row>
   );

@@ -1,10 +1,10 @@
-/** What a teacher adds to the steps. A caution comes first, on a card of its own. */
+/** What a teacher adds to the steps. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import type { MovementWords, Prop } from '../../types/movement';
+import type { MovementWords } from '../../types/movement';
 import { Card } from '../ui';
 import { Tip } from './Tip';
 
@@ -17,41 +17,32 @@ const TIPS = [
 
 interface Props {
   words: MovementWords;
-  prop?: Prop;
+  gentler: boolean;
+  needsSteadyChair: boolean;
 }
 
-export function MovementTips({ words, prop }: Props): ReactElement {
+export function MovementTips({ words, gentler, needsSteadyChair }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
-      {words.caution && (
-        <Card>
-          <Tip
-            icon="hand-heart-outline"
-            color="accent"
-            title={t('movement.tips.caution')}
-            text={words.caution.written}
-          />
-        </Card>
+    <Card style={styles.tips}>
+      {needsSteadyChair && (
+        <Tip
+          icon="seat-outline"
+          title={t('movement.tips.chair')}
+          text={t('movement.steadyChair')}
+        />
       )}
-      <Card style={styles.tips}>
-        {prop === 'chair' && (
-          <Tip
-            icon="seat-outline"
-            title={t('movement.tips.chair')}
-            text={t('movement.steadyChair')}
-          />
-        )}
-        {TIPS.map(({ field, icon }) => (
+      {TIPS.filter(({ field }) => !(gentler && field === 'easier')).map(
+        ({ field, icon }) => (
           <Tip
             key={field}
             icon={icon}
             title={t(`movement.tips.${field}`)}
             text={words[field]}
           />
-        ))}
-      </Card>
-    </>
+        )
+      )}
+    </Card>
   );
 }
 

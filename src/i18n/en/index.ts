@@ -5,6 +5,7 @@ import { browse } from './browse';
 import { builder } from './builder';
 import { care } from './care';
 import { common } from './common';
+import { guide } from './guide';
 import { history } from './history';
 import { movement } from './movement';
 import { onboarding } from './onboarding';
@@ -27,6 +28,7 @@ export const en = {
   builder,
   care,
   common,
+  guide,
   history,
   movement,
   onboarding,

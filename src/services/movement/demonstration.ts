@@ -1,4 +1,6 @@
 /** Shows a movement over and over, outside a session: the clock of Movement Detail. */
+import clamp from 'lodash-es/clamp';
+
 import { cycleSeconds, FRAMES_A_SECOND, stepAt, type Timing } from '../../figure/beats';
 import type { Clock, Signal, Unsubscribe } from '../../types/device';
 import { createSignal } from '../signal';
@@ -6,8 +8,7 @@ import { createSignal } from '../signal';
 const FRAME_MS = Math.ceil(1000 / FRAMES_A_SECOND);
 /** Time to read the first step before anything moves. */
 const OPENING_SECONDS = 2;
-const STAY_SECONDS = 2;
-const RELEASE_SECONDS = 3;
+const CLOSING_SECONDS = 1;
 
 interface Moment {
   /** Seconds into the movement, as the figure counts them. */
@@ -16,17 +17,12 @@ interface Moment {
   step: number;
 }
 
-/** A cycle repeats by itself. A hold is played backwards to its start, so it never jumps. */
+/** A cycle repeats by itself. A hold goes through its way out, rests, and begins again. */
 export function momentAt(movement: Timing, elapsed: number): Moment {
-  const held =
-    movement.rhythm === 'hold' ? cycleSeconds(movement) + STAY_SECONDS : Infinity;
-  const loop = OPENING_SECONDS + held + RELEASE_SECONDS;
-  const seconds = Math.max(0, (elapsed % loop) - OPENING_SECONDS);
-  if (seconds <= held) {
-    return { seconds, step: stepAt(movement, seconds).step };
-  }
-  const released = (seconds - held) / RELEASE_SECONDS;
-  return { seconds: held * (1 - released), step: 0 };
+  const length = movement.rhythm === 'hold' ? cycleSeconds(movement) : Infinity;
+  const loop = OPENING_SECONDS + length + CLOSING_SECONDS;
+  const seconds = clamp((elapsed % loop) - OPENING_SECONDS, 0, length);
+  return { seconds, step: stepAt(movement, seconds).step };
 }
 
 export interface Demonstration {

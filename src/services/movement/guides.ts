@@ -1,24 +1,24 @@
-/** Which guide shows a movement or leads a session. */
+/** Which guides may show a movement, or lead a session. */
 import type { GuideId } from '../../types/figure';
-import type { MovementFacts } from '../../types/movement';
+import type { MovementFacts, Place } from '../../types/movement';
 
-export const GUIDE_IDS = [
-  'average',
-  'full',
-  'older',
-  'slim',
-  'pregnant',
-] as const satisfies GuideId[];
-export const DEFAULT_GUIDE: GuideId = 'average';
+export const USUAL_GUIDES = ['average', 'full', 'older', 'slim'] as const;
+export const GUIDE_IDS: readonly GuideId[] = [...USUAL_GUIDES, 'pregnant'];
+export const DEFAULT_GUIDE = 'average';
 
-type Shown = readonly Pick<MovementFacts, 'avoid'>[];
+/** In bed, an upright movement is done flat on the back, which pregnancy rules out too. */
+const suitsPregnancy = (
+  { avoid, position, places }: MovementFacts,
+  place?: Place
+): boolean =>
+  !avoid.includes('pregnant') &&
+  !(place === 'bed' && places.includes('bed') && position !== 'side_lying');
 
-/** The pregnant guide never shows a movement that is avoided in pregnancy. */
-export function guidesFor(movements: Shown): GuideId[] {
-  const suitsPregnancy = movements.every(({ avoid }) => !avoid.includes('pregnant'));
-  return GUIDE_IDS.filter((id) => suitsPregnancy || id !== 'pregnant');
-}
-
-/** One guide for all of these movements: the chosen one, if she may show them. */
-export const guideFor = (chosen: GuideId, movements: Shown): GuideId =>
-  guidesFor(movements).includes(chosen) ? chosen : DEFAULT_GUIDE;
+/** The guides who may show every one of these movements. */
+export const guidesFor = (
+  movements: readonly MovementFacts[],
+  place?: Place
+): readonly GuideId[] =>
+  movements.every((movement) => suitsPregnancy(movement, place))
+    ? GUIDE_IDS
+    : USUAL_GUIDES;

@@ -1,4 +1,4 @@
-/** The woman alone, which is all that a frame renders, and only while she moves. */
+/** The figure alone, which is all that a frame renders, and only while it moves. */
 import type { ReactElement } from 'react';
 
 import { Shapes } from './Shapes';
@@ -7,13 +7,17 @@ import { stepAt, type Timing } from '../../figure/beats';
 import { useSignalInTransition } from '../../hooks/device/useSignalInTransition';
 import type { Signal } from '../../types/device';
 
-interface Props {
+export interface FigureFrameProps {
   animation: Animation;
   timing: Timing;
   seconds: Signal<number>;
 }
 
-export function Woman({ animation, timing, seconds }: Props): ReactElement {
+export function FigureFrame({
+  animation,
+  timing,
+  seconds,
+}: FigureFrameProps): ReactElement {
   const time = useSignalInTransition(seconds, (now) =>
     drawnSeconds(animation, timing, now)
   );

@@ -1,0 +1,35 @@
+/** Her choice of guide. It can hint at a pregnancy, so it is kept in the phone-only store. */
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { careAnswered } from './careSlice';
+import { DEFAULT_GUIDE } from '../../services/movement/guides';
+import type { GuideId } from '../../types/figure';
+
+export interface GuideChoice {
+  /** Remembered while the pregnant guide leads. */
+  usual: Exclude<GuideId, 'pregnant'>;
+  pregnant: boolean;
+}
+
+const initialState: GuideChoice = { usual: DEFAULT_GUIDE, pregnant: false };
+
+export const guideSlice = createSlice({
+  name: 'guide',
+  initialState,
+  reducers: {
+    guideChosen: ({ usual }, { payload: id }: PayloadAction<GuideId>) =>
+      id === 'pregnant' ? { usual, pregnant: true } : { usual: id, pregnant: false },
+  },
+  extraReducers(builder) {
+    // However a pregnancy ended, she should not have to find this setting afterwards.
+    builder.addCase(careAnswered, (choice, { payload }) => {
+      choice.pregnant &&= payload.concerns.includes('pregnant');
+    });
+  },
+  selectors: {
+    selectGuide: ({ usual, pregnant }): GuideId => (pregnant ? 'pregnant' : usual),
+  },
+});
+
+export const { guideChosen } = guideSlice.actions;
+export const { selectGuide } = guideSlice.selectors;
