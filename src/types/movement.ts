@@ -103,7 +103,7 @@ interface PlaceChanges extends WordChanges {
  * the place's gentler. docs/movement-words.md lists the placeholders.
  */
 export interface MovementText extends MovementWords {
-  gentler?: WordChanges;
+  gentler: WordChanges;
   desk?: PlaceChanges;
   bed?: PlaceChanges;
 }

@@ -67,7 +67,7 @@ export const neck: MovementFacts[] = [
     defaultTargetType: 'seconds',
     defaultTarget: 20,
     rhythm: 'hold',
-    beats: [3.5, 4, 4, 4],
+    beats: [3.5, 4, 4, 5],
     places: ['seated', 'desk'],
     avoid: [],
     adapt: ['bones', 'shoulders', 'balance', 'dizziness'],

@@ -15,6 +15,7 @@ export const standing: MovementFacts[] = [
     places: [],
     avoid: ['shoulders'],
     adapt: ['balance'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'standing-twist',
@@ -29,6 +30,7 @@ export const standing: MovementFacts[] = [
     places: [],
     avoid: ['bones', 'hip_replacement', 'dizziness'],
     adapt: ['pregnant', 'pelvic_pain', 'knees', 'balance'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'standing-back-arch',
@@ -51,6 +53,7 @@ export const standing: MovementFacts[] = [
       'shoulders',
       'balance',
     ],
+    gentlerProp: 'worktop',
   },
   {
     id: 'hip-circles',
@@ -65,6 +68,7 @@ export const standing: MovementFacts[] = [
     places: [],
     avoid: [],
     adapt: ['pelvic_pain', 'hip_replacement', 'balance', 'dizziness'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'hip-hinge',
@@ -79,5 +83,6 @@ export const standing: MovementFacts[] = [
     places: [],
     avoid: ['dizziness'],
     adapt: ['pregnant', 'pelvic_pain', 'bones', 'hip_replacement', 'balance'],
+    gentlerProp: 'worktop',
   },
 ];

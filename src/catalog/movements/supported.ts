@@ -16,6 +16,7 @@ export const supported: MovementFacts[] = [
     places: [],
     avoid: ['pelvic_pain'],
     adapt: ['pregnant', 'recent_birth', 'knees', 'hip_replacement', 'balance'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'leg-swings',
@@ -32,6 +33,7 @@ export const supported: MovementFacts[] = [
     places: [],
     avoid: ['pelvic_pain', 'balance'],
     adapt: ['bones', 'hip_replacement', 'dizziness'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'hip-abduction',
@@ -48,6 +50,7 @@ export const supported: MovementFacts[] = [
     places: [],
     avoid: ['pelvic_pain'],
     adapt: ['balance', 'dizziness'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'hip-extension',
@@ -63,6 +66,7 @@ export const supported: MovementFacts[] = [
     places: ['desk'],
     avoid: [],
     adapt: ['pelvic_pain', 'hip_replacement', 'balance'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'slow-march',
@@ -78,6 +82,7 @@ export const supported: MovementFacts[] = [
     places: [],
     avoid: [],
     adapt: ['pelvic_pain', 'hip_replacement', 'balance', 'dizziness'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'standing-quad',
@@ -94,6 +99,7 @@ export const supported: MovementFacts[] = [
     places: [],
     avoid: ['pelvic_pain', 'knees', 'hip_replacement', 'balance', 'dizziness'],
     adapt: ['pregnant', 'bones', 'wrists', 'shoulders'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'heel-raises',
@@ -109,6 +115,7 @@ export const supported: MovementFacts[] = [
     places: ['desk'],
     avoid: [],
     adapt: ['balance'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'mini-squat',
@@ -124,6 +131,7 @@ export const supported: MovementFacts[] = [
     places: [],
     avoid: [],
     adapt: ['pelvic_pain', 'knees', 'balance'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'heel-toe-rock',
@@ -139,6 +147,7 @@ export const supported: MovementFacts[] = [
     places: ['desk'],
     avoid: [],
     adapt: ['bones', 'balance', 'dizziness'],
+    gentlerProp: 'worktop',
   },
   {
     id: 'tandem-stand',
@@ -153,7 +162,15 @@ export const supported: MovementFacts[] = [
     beats: [4.5, 4, 4],
     places: [],
     avoid: [],
-    adapt: ['pelvic_pain', 'bones', 'balance', 'dizziness'],
+    adapt: [
+      'pregnant',
+      'pelvic_pain',
+      'bones',
+      'hip_replacement',
+      'balance',
+      'dizziness',
+    ],
+    gentlerProp: 'worktop',
   },
   {
     id: 'one-leg-balance',
@@ -170,5 +187,6 @@ export const supported: MovementFacts[] = [
     places: [],
     avoid: ['pelvic_pain'],
     adapt: ['pregnant', 'bones', 'shoulders', 'balance', 'dizziness'],
+    gentlerProp: 'worktop',
   },
 ];

@@ -1,6 +1,7 @@
 /** Resolves a movement's translation into the words of one variant. */
 import compact from 'lodash-es/compact';
 import memoize from 'lodash-es/memoize';
+import pick from 'lodash-es/pick';
 
 import { movementFacts } from './facts';
 import { propFor, specialPlace } from './needs';
@@ -17,7 +18,7 @@ i18n.addResourceBundle('en', 'movements', movementWords);
 
 const withChanges = (words: MovementWords, changes: WordChanges): MovementWords => ({
   ...words,
-  ...changes,
+  ...pick(changes, 'feel', 'breath', 'slip', 'easier', 'description'),
   steps: words.steps.map((step, index) => changes.steps?.[index + 1] ?? step),
 });
 
@@ -39,8 +40,12 @@ function resolveWords(id: string, variant: Variant = {}): MovementWords {
     prop: prop && i18n.t(`movement.placeholder.prop.${prop}`),
   }) as MovementText;
   const there = place && { desk, bed }[place];
-  const changes = variant.gentler ? [gentler, there, there?.gentler] : [there];
-  return compact(changes).reduce(withChanges, full);
+  if (variant.gentler) {
+    return compact([gentler, there, there?.gentler]).reduce(withChanges, full);
+  }
+  // Cautions are about the gentler form, so they must name that form's support.
+  const { cautions } = wordsFor(id, { ...variant, gentler: true });
+  return { ...withChanges(full, there ?? {}), cautions };
 }
 
 /** A movement's words for the variant being played. The result is shared: do not change it. */

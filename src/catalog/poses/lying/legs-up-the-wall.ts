@@ -1,19 +1,23 @@
-/** Her legs rest up a wall while her belly rises and falls. */
+/** The figure walks her feet up a wall, rests, and walks them down. */
 import type { Scene } from '../../../types/figure';
 
 export const legsUpTheWall: Scene = {
   base: 'backLying',
-  wall: { side: 'front', distance: 20 },
+  wall: { side: 'front', distance: 34 },
   camera: { turn: 106, tilt: 18 },
   start: {
-    legs: { at: [9, 88.2, 14], point: 20 },
+    legs: { at: [9, 55, 26], point: 8 },
     arms: { at: [45, 4, 3], palm: 'up', elbow: 'down', grip: 0.25 },
   },
-  steps: [{ breath: { belly: 1, ribs: 0.4 } }, 'start'],
+  steps: [
+    [
+      { leftLeg: { at: [9, 84, 27], point: 20 } },
+      { rightLeg: { at: [-9, 84, 27], point: 20 } },
+    ],
+    {},
+    'start',
+  ],
   keyStep: 2,
   glow: ['leftCalf', 'rightCalf'],
-  arrows: [
-    { follow: 'belly', toward: 'up', shift: [-6, 22] },
-    { follow: 'belly', toward: 'down', steps: [3], shift: [-6, 22] },
-  ],
+  arrows: [{ follow: 'leftKnee', toward: 'up' }],
 };

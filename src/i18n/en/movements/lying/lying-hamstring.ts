@@ -1,0 +1,35 @@
+import type { MovementText } from '../../../../types/movement';
+
+export const lyingHamstring: MovementText = {
+  name: 'Lying hamstring stretch',
+  steps: [
+    'Lie face up, with both feet standing on the {{surface}}.',
+    'Lift your {{side}} leg and hold behind the thigh.',
+    'Unfold the knee until you feel a mild pull.',
+    'Hold here. A bent knee is fine.',
+    'Bend the knee, let go and set your foot down.',
+  ],
+  feel: 'Feel it up the back of your {{side}} thigh.',
+  breath: 'Breathe in to soften the knee, and out to lengthen.',
+  slip: 'You pull the leg so close that it shakes. Let it move away until it is quiet.',
+  easier: 'Rest your thigh in a towel, keep it low and unfold the knee partway.',
+  description:
+    'Seen from the side, a woman lies on her back with her {{side}} leg raised, its knee still bent and her hands behind the thigh.',
+  gentler: {
+    steps: {
+      1: 'Lie back on your pillow, knees bent, holding a towel.',
+      2: 'Loop the towel behind your {{side}} thigh, holding loosely.',
+      3: 'Keeping that thigh low, unfold the knee partway.',
+      4: 'Stay here, letting the towel carry your leg.',
+      5: 'Bend the knee, lower your foot and slip the towel free.',
+    },
+    description:
+      'Seen from the side, a woman lies with her head on a pillow and her {{side}} leg partly raised, its thigh resting in a towel that she holds.',
+  },
+  cautions: {
+    pelvic_pain: 'Lift only a little, with your hips still.',
+    hip_replacement: 'Stop your thigh well short of upright.',
+    wrists: 'Hold the towel loosely, with your wrists straight.',
+    dizziness: 'Let your head rest while your leg lifts.',
+  },
+};
