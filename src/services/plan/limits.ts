@@ -34,6 +34,12 @@ export const usesFloor = ({
   items: readonly MovementTarget[];
 }): boolean => place !== 'bed' && needsFloor(items);
 
+/** What she has seen as no-floor stays so, though she allows the floor. */
+export const keptOffFloor = (limits: Limits, seen: readonly MovementTarget[]): Limits =>
+  limits.place === 'anywhere' && !needsFloor(seen)
+    ? { ...limits, place: 'no_floor' }
+    : limits;
+
 /** Pregnancy leaves too few movements that can be done in bed. */
 export const isPlaceOffered = (place: Place, concerns: readonly Concern[]): boolean =>
   place !== 'bed' || !concerns.includes('pregnant');

@@ -3,21 +3,20 @@ import union from 'lodash-es/union';
 
 import { adaptedFor, isPlayedGentler, objectionsTo, offeredPlace } from './limits';
 import { positionsOf, regrouped } from './positions';
+import { replaceRuledOut } from './replacements';
 import type { PlanSource } from './sources';
-import { isCalm, substitutesFor } from './substitution';
 import { findBuiltin, movementOf } from '../../catalog';
-import type { Movement, Place } from '../../types/movement';
+import type { Place } from '../../types/movement';
 import type {
   Limits,
   Plan,
   PlanItem,
   Refusal,
-  Replacement,
   SourceItem,
   StoredPlan,
 } from '../../types/plan';
 import { type Access, isOriginLocked } from '../billing/locks';
-import { changedItem, swappedItem } from '../routine/targets';
+import { changedItem } from '../routine/targets';
 
 /**
  * Her limits inside a routine. It has a place of its own, though her "no floor" holds in any,
@@ -35,44 +34,6 @@ export function limitsWithin(
     concerns,
     place: isOffFloor ? 'no_floor' : offeredPlace(place, concerns),
   };
-}
-
-/** Replaces each item that is ruled out, first to last, and drops those that nothing can replace. */
-function replaceRuledOut(
-  source: PlanSource,
-  limits: Limits
-): { items: SourceItem[]; replacements: Replacement[] } {
-  const isAccepted: PlanSource['accepts'] = (objection, item) =>
-    (objection !== 'place' || source.place === 'anywhere') &&
-    source.accepts(objection, item);
-  const ruledOut = source.items.flatMap((item) => {
-    const movement = movementOf(item);
-    const objections = objectionsTo(movement, limits);
-    const reason = objections.find((objection) => !isAccepted(objection, item));
-    const counterpart = objections.includes('place') ? movement.withoutFloor : undefined;
-    return reason
-      ? [{ item, reason, seen: source.substitutes?.[item.id], counterpart }]
-      : [];
-  });
-
-  const items = [...source.items];
-  const replacements = ruledOut.map(({ item, reason, seen, counterpart }, turn) => {
-    const index = items.indexOf(item);
-    const later = ruledOut.slice(turn + 1);
-    const options = substitutesFor(items, index, limits, source.areas).filter(
-      ({ id }) =>
-        !source.swappedAway?.includes(id) && !later.some((next) => next.seen === id)
-    );
-    const keepsEnding = (movement: Movement): boolean =>
-      index < items.length - 1 || isCalm(movement);
-    const chosen =
-      options.find(({ id }) => id === seen) ??
-      options.find((movement) => movement.id === counterpart && keepsEnding(movement)) ??
-      options.find(({ id }) => !later.some((next) => next.counterpart === id));
-    items.splice(index, 1, ...(chosen ? [swappedItem(item, chosen)] : []));
-    return { itemId: item.id, from: item.movementId, to: chosen?.id ?? null, reason };
-  });
-  return { items, replacements };
 }
 
 /** Gives items that she may do their form, position and cautions. */

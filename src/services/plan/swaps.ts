@@ -2,6 +2,7 @@
 import union from 'lodash-es/union';
 import without from 'lodash-es/without';
 
+import { keptOffFloor } from './limits';
 import { limitsWithin } from './makePlan';
 import type { PlanSource } from './sources';
 import { substitutesFor } from './substitution';
@@ -26,7 +27,12 @@ export function swapsFor(plan: Plan, seen: SeenItem, limits: Limits): Movement[]
   const index = indexIn(plan, seen);
   return index < 0
     ? []
-    : substitutesFor(plan.items, index, limitsWithin(plan, limits), areasOf(plan.items));
+    : substitutesFor(
+        plan.items,
+        index,
+        keptOffFloor(limitsWithin(plan, limits), plan.items),
+        areasOf(plan.items)
+      );
 }
 
 /** Undefined for a swap that she would not be offered now. */
