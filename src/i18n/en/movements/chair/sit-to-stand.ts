@@ -17,7 +17,7 @@ export const sitToStand: MovementText = {
   gentler: {
     steps: {
       1: 'Sit on a firm cushion on the chair, feet hip-width, hands beside you.',
-      2: 'Tip in slightly.',
+      2: 'Lean forwards slightly.',
       3: 'Push up, looking ahead.',
       4: 'Reach back, and sit slowly.',
     },

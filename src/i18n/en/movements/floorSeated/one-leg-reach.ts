@@ -18,7 +18,7 @@ export const oneLegReach: MovementText = {
   gentler: {
     steps: {
       1: 'Sit on a cushion, legs long and a little apart.',
-      2: 'Bend your {{other}} knee slightly, foot on the floor.',
+      2: 'Loosely bend your {{other}} knee, and soften your {{side}}.',
       3: 'Hands on your {{side}} thigh, tip forwards a little.',
       4: 'Hold here, with your head up, looking ahead.',
       5: 'Sit up slowly, and slide your bent leg out long.',

@@ -28,7 +28,7 @@ export const birdDog: MovementText = {
     pregnant: 'Keep your back level, without letting it sag.',
     recent_birth: 'Slide less far if your belly bulges.',
     pelvic_pain: 'Make the slide short, with both hips level.',
-    hip_replacement: 'Stop your knee before it passes your hip.',
+    hip_replacement: 'Never draw your knee in towards your chest.',
     shoulders: 'Leave both hands down, beneath your shoulders.',
     balance: 'Keep your hands and toes touching the floor.',
     dizziness: 'Hold your head still, with your eyes open.',

@@ -19,7 +19,7 @@ export const threadTheNeedle: MovementText = {
     steps: {
       1: 'Come onto all fours, knees hip-width apart on a cushion.',
       2: 'Slide your {{side}} hand just behind your {{other}} wrist.',
-      3: 'Rest on that forearm, keeping your head up.',
+      3: 'Lower onto that forearm, keeping your head up.',
     },
     breath: 'Breathe into that shoulder blade, without sliding further.',
     slip: 'Your hips drift to one side. Keep them level, and turn only your shoulders.',

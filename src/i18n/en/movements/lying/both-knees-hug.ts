@@ -31,6 +31,6 @@ export const bothKneesHug: MovementText = {
     pelvic_pain: 'Move each leg slowly, no wider than hip-width.',
     knees: 'Hold your thighs, and let your shins hang.',
     wrists: 'Hook your hands loosely, with straight wrists.',
-    dizziness: 'Stay still, without rocking from side to side.',
+    dizziness: 'Keep your head still, with no sideways rocking.',
   },
 };

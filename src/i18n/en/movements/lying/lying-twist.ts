@@ -24,7 +24,7 @@ export const lyingTwist: MovementText = {
       4: 'Rest here, with your knees together and supported.',
       5: 'Breathe out, and bring your knees slowly back to the middle.',
     },
-    feel: 'Feel a mild stretch in your {{side}} waist.',
+    feel: 'Feel a mild stretch along your {{side}} side.',
     slip: 'Your knees drop a long way. Fold the pillow, or draw it closer, so that it meets them early.',
     description:
       'A woman lies facing the ceiling with her head on a pillow and her arms low, her bent knees tipped a little to the {{other}} onto another pillow.',

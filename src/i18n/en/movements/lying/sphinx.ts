@@ -11,12 +11,12 @@ export const sphinx: MovementText = {
   feel: 'Feel a gentle curve along your back.',
   breath: 'Breathe until your belly presses softly on the {{surface}}.',
   slip: 'Your head sinks between your shoulders. Press your forearms down, and lengthen your neck.',
-  easier: 'Keep your elbows wide and lift your chest only a little.',
+  easier: 'Leave your elbows near your ribs, and lift your chest only a little.',
   description:
     'Seen from the side, a woman lies on her front with her legs long and her chest propped up on her forearms.',
   gentler: {
     steps: {
-      1: 'Lie on your front, toes pointing back, elbows wide and below your shoulders.',
+      1: 'Lie on your front, legs straight, forearms down and elbows near your ribs.',
       2: 'Press on your forearms, and lift your chest a little.',
       3: 'Stay low here, eyes open, looking down.',
       4: 'Lower your chest slowly, and let your arms relax.',

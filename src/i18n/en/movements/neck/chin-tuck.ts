@@ -14,7 +14,7 @@ export const chinTuck: MovementText = {
   description:
     'Seen from the side, a woman holds her fingertips at her chin and slides her head straight back from them, her eyes level.',
   gentler: {
-    steps: { 2: 'Glide back by just a finger’s width.' },
+    steps: { 2: 'Glide back from your fingers, just a little.' },
     description:
       'Seen from the side, a woman holds her fingertips at her chin and slides her head a very little way back from them.',
   },

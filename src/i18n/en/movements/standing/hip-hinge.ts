@@ -16,7 +16,7 @@ export const hipHinge: MovementText = {
   gentler: {
     steps: {
       1: 'Stand a step from {{support}}, holding it, feet hip-width and knees soft.',
-      2: 'Hips back, tip a little, back long.',
+      2: 'Keeping your back long, ease your hips back.',
     },
     description:
       'Seen from the side, a woman holds a {{prop}}, sends her hips back and tips her straight back a little way forwards.',

@@ -23,7 +23,7 @@ export const selfHug: MovementText = {
       4: 'Stay in this low hug, looking ahead.',
       5: 'Let go, and open your arms, keeping them low.',
     },
-    breath: 'Breathe in until your ribs swell beneath your hands.',
+    breath: 'Take easy breaths into your hands.',
     slip: 'You curl forwards into the hug. Keep your chest lifted, and hold more loosely.',
     description:
       'With her back tall and her head up, a woman crosses her arms low and holds the sides of her ribs.',

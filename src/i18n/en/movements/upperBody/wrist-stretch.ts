@@ -22,6 +22,7 @@ export const wristStretch: MovementText = {
       2: 'Tip your fingers up, as far as is easy.',
       3: 'Stay, with no help from your other hand.',
       4: 'Now let the hand sink, until your fingers slope down.',
+      6: 'Bring your hand level again.',
     },
     slip: 'You strain for the last little bit. Stop at a mild pull, and ease off if anything tingles.',
     description:

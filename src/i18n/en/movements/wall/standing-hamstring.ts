@@ -22,6 +22,7 @@ export const standingHamstring: MovementText = {
       4: 'Hold here, with your head up and eyes open.',
       5: 'Rise slowly, still touching the wall, and bring your feet level.',
     },
+    breath: 'Breathe evenly, without tipping any further.',
     description:
       'With one hand on a wall beside her, a woman has her {{side}} foot flat, a short step ahead, and tips her straight back slightly forwards.',
   },

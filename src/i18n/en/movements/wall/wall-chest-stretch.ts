@@ -17,7 +17,7 @@ export const wallChestStretch: MovementText = {
     'A woman stands beside a wall with her {{side}} palm on it, a little behind her at shoulder height, and turns her chest away.',
   gentler: {
     steps: {
-      2: 'Rest a loose {{side}} fist on it, at waist height.',
+      2: 'Rest your {{side}} fist on it, low and slightly behind.',
       3: 'Turn your chest a little to the {{other}}.',
       5: 'Face the front again, and let your hand leave the wall.',
     },
