@@ -1,4 +1,6 @@
 /** A bed in place of the mat. The top of its mattress is where the floor would be. */
+import range from 'lodash-es/range';
+
 import { PADDING, paddingShapes } from './paddingShapes';
 import { SHEET, TIMBER } from './propColours';
 import { painterFor, type Scenery, slab } from './scenery';
@@ -8,7 +10,7 @@ import { about } from '../body/rotation';
 import { pointOn, type Skeleton } from '../body/skeleton';
 import { vector } from '../body/vector';
 import type { Camera } from '../drawing/camera';
-import { boxAround, disc } from '../drawing/outlines';
+import { type Box, boxAround, disc } from '../drawing/outlines';
 import { straight } from '../drawing/path';
 
 const LEAST_HALF_WIDTH = 42;
@@ -25,11 +27,15 @@ export function bed(
   const way = start.head.at.z - start.pelvis.at.z > 20 ? -1 : 1;
   const bone = { at: vector(0, 0, 0), turn: about(0, way > 0 ? 0 : 180, 0) };
   const { at, block, near } = painterFor(camera, bone);
-  const plan = boxAround(
-    balls.map(({ x, z, radius }) => ({ x: x * way, y: z * way, radius: radius + 4 }))
-  );
-  const left = Math.min(plan.left, -LEAST_HALF_WIDTH);
-  const right = Math.max(plan.right, LEAST_HALF_WIDTH);
+  const planOf = (some: Ball[]): Box =>
+    boxAround(
+      some.map(({ x, z, radius }) => ({ x: x * way, y: z * way, radius: radius + 5 }))
+    );
+  const plan = planOf(balls);
+  // An arm that only sweeps past may overhang the side.
+  const resting = planOf(balls.filter(({ y, radius }) => y - radius < 5));
+  const left = Math.min(resting.left, -LEAST_HALF_WIDTH);
+  const right = Math.max(resting.right, LEAST_HALF_WIDTH);
   const head = plan.top - (hasSparePillow ? 32 : 0);
   const foot = Math.max(plan.bottom, head + 170);
 
@@ -71,6 +77,13 @@ export function bed(
         thickness,
       })
     : [];
+  // A close-up shows only one end, and must still take in the full width there.
+  const alongSides = [...range(head, foot, 20), foot].flatMap((z) =>
+    [left, right].flatMap((x): RoomPoint[] => [
+      [x, 0, z],
+      [x, HEIGHTS.frame, z],
+    ])
+  );
   return {
     behind: isFromHead
       ? [...base, ...pillow, ...headboard]
@@ -78,7 +91,7 @@ export function bed(
     inFront: [],
     extent: at(
       ...corners(HEIGHTS.floor, 5),
-      ...corners(0, 0),
+      ...alongSides,
       [left, height, head - 5],
       [right, height, head - 5]
     ).map((corner) => disc(corner, -2)),

@@ -49,43 +49,46 @@ const CORNERS = [
   [-1, 1],
 ];
 
-function outline(view: BoneView, discs: Disc[], fill: string, stroke: string): Shape {
+/** A quarter of a pillow. Each point is its share of the width, depth and height, and a radius. */
+// prettier-ignore
+const STUFFED = {
+  filling: [[0.72, 0.62, 0, 0.85], [0.2, 0.64, -0.1, 0.95], [0.3, 0.3, 0.1, 1.1]],
+  top: [[0.72, 0.6, 0.5, 0.36], [0.2, 0.62, 0.5, 0.36], [0.3, 0.3, 0.3, 0.88]],
+  seam: [[0.3, 1, 0, 0], [0.8, 0.9, 0, 0], [1, 1.04, 0, 0], [1.04, 0.98, 0, 0], [0.92, 0.72, 0, 0], [0.99, 0.25, 0, 0]],
+  crease: [[0.9, 0.84, 0.15, 0], [0.82, 0.76, 0.5, 0], [0.7, 0.64, 0.7, 0]],
+};
+
+function outline(view: BoneView, discs: Disc[], fill: string, stroke?: string): Shape {
   const along = heading(view.origin, view.at(1, 0, 0));
   return { d: closed(hull(discs, along, SIDES)), fill, stroke, strokeWidth: EDGE_WIDTH };
 }
 
 /** `up` is half its thickness, with the sign of the face that the viewer sees. */
-function stuffed(view: BoneView, kind: Look, middle: number, up: number): Shape[] {
-  const { halfWidth, halfDepth, tones } = kind;
-  const ring = (across: number, along: number, y: number, radius: number): Disc[] =>
-    CORNERS.map((corner) =>
-      view.at(
-        corner[0] * across * halfWidth,
-        middle + y,
-        corner[1] * along * halfDepth,
-        radius
+function stuffed(view: BoneView, look: Look, middle: number, up: number): Shape[] {
+  const { halfWidth, halfDepth, tones } = look;
+  // Every other quarter is reversed, so that the points run in order all the way round.
+  const quarters = (points: number[][]): Disc[][] =>
+    CORNERS.map((corner, index) =>
+      (index % 2 ? points.slice().reverse() : points).map((point) =>
+        view.at(
+          corner[0] * point[0] * halfWidth,
+          middle + point[2] * up,
+          corner[1] * point[1] * halfDepth,
+          point[3] * Math.abs(up)
+        )
       )
     );
-  const plump = Math.abs(up);
+  const filling = outline(
+    view,
+    joined(quarters(STUFFED.filling)),
+    tones.dark,
+    tones.darker
+  );
   return [
-    outline(
-      view,
-      ring(0.96, 0.95, 0, 1.4).concat(
-        ring(0.8, 0.74, 0, plump * 0.8),
-        ring(0.45, 0.4, 0, plump * 1.1)
-      ),
-      tones.dark,
-      tones.darker
-    ),
-    outline(
-      view,
-      ring(0.78, 0.7, up * 0.35, plump * 0.4).concat(
-        ring(0.45, 0.62, up * 0.3, plump * 0.62),
-        ring(0.45, 0.4, up * 0.4, plump * 0.62)
-      ),
-      tones.light,
-      tones.light
-    ),
+    filling,
+    { ...filling, d: closed(joined(quarters(STUFFED.seam))), fill: tones.light },
+    outline(view, joined(quarters(STUFFED.top)), tones.light),
+    line(quarters(STUFFED.crease).map(open).join(''), tones.dark, 0.6),
   ];
 }
 
