@@ -7,6 +7,7 @@ import { ConcernAdvice } from './ConcernAdvice';
 import { withConcernToggled } from '../../services/care/question';
 import { isUnsteady } from '../../services/plan/positions';
 import { type Concern, CONCERNS } from '../../types/care';
+import { PregnantGuideOffer } from '../guide/PregnantGuideOffer';
 import { Button, Chip, Notice, Row, Sheet, Text } from '../ui';
 
 interface Props {
@@ -50,6 +51,7 @@ export function ConcernChoice({ value, onChange }: Props): ReactElement {
       {advised && (
         <Sheet title={t(`care.concern.${advised}.name`)} onClose={closeAdvice}>
           <ConcernAdvice concern={advised} />
+          {advised === 'pregnant' && <PregnantGuideOffer />}
           {isUnsteady([advised]) && <Notice message={t('care.noFloorOn')} />}
           <Text preset="caption" tone="textSecondary">
             {t('care.generalOnly')}

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { PlaceTag } from './PlaceTag';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { areasLabel } from '../../i18n/format/areas';
+import { commaList } from '../../i18n/format/lists';
 import { listedAreas, minutesOf } from '../../services/routine/facts';
-import { needsLabel } from '../../services/routine/labels';
+import { aidNames, needsLabel } from '../../services/routine/labels';
 import type { Plan } from '../../types/plan';
 import { Row, Tag } from '../ui';
 
@@ -14,7 +15,9 @@ export function RoutineTags({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const restSeconds = useAppSelector((state) => state.preferences.restSeconds);
   const areas = listedAreas(plan.items, plan.origin.kind);
-  const needs = needsLabel(plan.items);
+  const needs = commaList(
+    [needsLabel(plan.items), ...aidNames(plan.items)].filter(Boolean)
+  );
   return (
     <Row wrap>
       <Tag

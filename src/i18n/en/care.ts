@@ -39,10 +39,10 @@ export const care = {
       stop: 'Leave out any movement that hurts, at the time or the next day.',
     },
     bones: {
-      name: 'Osteoporosis, osteopenia',
+      name: 'Osteoporosis',
       reason: 'your bones',
       advice:
-        'Keeping active is good for your bones. If you have had a spinal fracture, ask a physiotherapist first.',
+        'For osteopenia too. Keeping active is good for your bones. If you have had a spinal fracture, ask a physiotherapist first.',
       stop: 'Stop and see a doctor if you get sudden pain in your back or ribs.',
     },
     knees: {

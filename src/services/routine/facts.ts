@@ -10,8 +10,8 @@ import {
   movementOf,
   needsFloor,
 } from '../../catalog';
-import { propFor } from '../../catalog/movements';
-import type { Area, Movement, Prop } from '../../types/movement';
+import { aidsFor, propFor } from '../../catalog/movements';
+import type { Aid, Area, Movement, Prop } from '../../types/movement';
 import type { AnyItem, SourceItem } from '../../types/plan';
 import type { MovementTarget, Routine } from '../../types/records';
 import { routineSeconds } from '../player/timeline';
@@ -29,6 +29,19 @@ const propsOfItem = (item: AnyItem): (Prop | undefined)[] =>
 
 export const propsOf = (items: readonly AnyItem[]): Prop[] =>
   PROPS.filter((prop) => items.some((item) => propsOfItem(item).includes(prop)));
+
+const AIDS: Aid[] = ['cushion', 'pillow', 'towel'];
+
+/** Of each aid, the most that any one item needs. */
+export function aidsOf(items: readonly AnyItem[]): { aid: Aid; count: number }[] {
+  const needs = items.map((item) =>
+    aidsFor(movementOf(item), { gentler: item.gentler, place: item.place })
+  );
+  return AIDS.map((aid) => ({
+    aid,
+    count: Math.max(...needs.map((need) => need[aid] ?? 0)),
+  })).filter(({ count }) => count > 0);
+}
 
 export const wholeMinutes = (seconds: number): number =>
   Math.max(1, Math.round(seconds / 60));

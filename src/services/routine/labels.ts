@@ -1,5 +1,5 @@
 /** The short lines under a routine's or a movement's name. */
-import { minutesOf, propsOf } from './facts';
+import { aidsOf, minutesOf, propsOf } from './facts';
 import { defaultItem } from '../../catalog';
 import { i18n } from '../../i18n';
 import { areasLabel } from '../../i18n/format/areas';
@@ -14,6 +14,10 @@ export const needsLabel = (items: readonly AnyItem[], where?: string): string =>
     ...(where ? [where] : []),
     ...propsOf(items).map((prop) => i18n.t(`movement.prop.${prop}`)),
   ]);
+
+/** "Cushion", "2 pillows": what to fetch before she starts. */
+export const aidNames = (items: readonly AnyItem[]): string[] =>
+  aidsOf(items).map(({ aid, count }) => i18n.t(`movement.aid.${aid}`, { count }));
 
 function whereLabel(needsFloor: boolean, place?: Place): string | undefined {
   if (place === 'desk' || place === 'bed') {
