@@ -68,7 +68,7 @@ export function MovementDetailScreen({
         }
       />
       <MovementCautions whose="others" words={gentlerWords} {...others} />
-      <WithoutFloorRow movement={movement} />
+      {params.place !== 'bed' && <WithoutFloorRow movement={movement} />}
     </Screen>
   );
 }

@@ -33,9 +33,25 @@ test.each([
   ],
   [/needsFloor is false/, 'heel-raises', { base: 'tallKneeling' }],
   [/behind the wall/, 'wall-push-up', { camera: { turn: 40 } }],
+  [
+    /into the worktop/,
+    'heel-raises',
+    { support: 'worktop', ...going({ leftLeg: { raise: 50 } }) },
+  ],
+  [/has no cushion/, 'bridge', { cushion: 'underHead' }],
+  [/has a gap of/, 'bridge', { foldedTowel: 'underKnees' }],
   [/needs 2 entries/, 'bridge', { steps: [{}] }],
 ])('finds %s', async (fault, id, change) => {
   expect(await faultsWith(id, change)).toMatch(fault);
+});
+
+test('looks at the gentler form, and at each place', async () => {
+  const [drawing] = await drawingsFor(['bridge']);
+  const gentler = { adjust: { 2: { head: { turn: 120 } } } };
+  const labels = faultsOf({ ...drawing, scene: { ...drawing.scene, gentler } })
+    .filter((fault) => fault.includes('head turn'))
+    .map((fault) => fault.split(':')[0]);
+  expect(labels).toEqual(['bridge gentler', 'bridge gentler bed']);
 });
 
 test.each(Object.keys(BASES))('the base %s is a sound pose', async (base) => {

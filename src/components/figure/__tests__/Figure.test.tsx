@@ -2,26 +2,41 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
+import { Provider } from 'react-redux';
 
 import { movementById, wordsFor } from '../../../catalog';
+import { easeInSeconds } from '../../../figure/beats';
 import { DeviceContext } from '../../../hooks/device/useDevice';
 import { createSignal } from '../../../services/signal';
+import { createAppStore } from '../../../store';
 import { Figure } from '../Figure';
-import { MovingFigure } from '../MovingFigure';
-import { Still } from '../Still';
 
-async function show({ side = 'left', reducedMotion = false } = {}) {
+function wrapperWith(reducedMotion = false) {
+  const device = { reducedMotion: createSignal(reducedMotion) };
+  const store = createAppStore(device);
+  return ({ children }) => (
+    <DeviceContext value={device}>
+      <Provider store={store}>{children}</Provider>
+    </DeviceContext>
+  );
+}
+
+async function show({ id = 'side-reach', reducedMotion = false, ...props } = {}) {
   const seconds = createSignal(0);
   const onRender = jest.fn();
   render(
-    <DeviceContext value={{ reducedMotion: createSignal(reducedMotion) }}>
-      <Profiler id="figure" onRender={onRender}>
-        <Figure movement={movementById('side-reach')} side={side} seconds={seconds} />
-      </Profiler>
-    </DeviceContext>
+    <Profiler id="figure" onRender={onRender}>
+      <Figure movement={movementById(id)} seconds={seconds} {...props} />
+    </Profiler>,
+    { wrapper: wrapperWith(reducedMotion) }
   );
   await act(async () => {});
   return { goTo: (time) => act(() => seconds.set(time)), onRender };
+}
+
+async function drawn(props) {
+  await show(props);
+  return outlines();
 }
 
 const outlines = () => screen.UNSAFE_queryAllByType(Path).map(({ props }) => props.d);
@@ -29,42 +44,60 @@ const outlines = () => screen.UNSAFE_queryAllByType(Path).map(({ props }) => pro
 test('she moves with the clock, and is not redrawn while she holds', async () => {
   const { goTo, onRender } = await show();
   const atStart = outlines();
-  goTo(12);
+  const arrival = easeInSeconds(movementById('side-reach'));
+  goTo(arrival + 0.2);
   expect(outlines()).not.toEqual(atStart);
   onRender.mockClear();
-  goTo(18);
+  goTo(arrival + 1.5);
   expect(onRender).not.toHaveBeenCalled();
 });
 
 test('the right side is mirrored, and described as the right', async () => {
   await show({ side: 'right' });
   const name = wordsFor('side-reach', { side: 'right' }).description;
-  expect(screen.getByRole('img', { name })).toBeOnTheScreen();
-  const [sheet] = screen.UNSAFE_getByType(MovingFigure).children;
+  const [sheet] = screen.getByRole('img', { name }).children;
   expect(StyleSheet.flatten(sheet.props.style).transform).toEqual([{ scaleX: -1 }]);
 });
 
-test('reduced motion shows the still instead', async () => {
-  await show({ reducedMotion: true });
-  expect(screen.UNSAFE_getByType(Still).props.movementId).toBe('side-reach');
-  expect(outlines()).toEqual([]);
+test('reduced motion shows the key pose, as a figure with no clock does', async () => {
+  const keyPose = await drawn({ seconds: undefined });
+  expect(keyPose).not.toEqual(await drawn());
+  const { goTo } = await show({ reducedMotion: true });
+  goTo(3);
+  expect(outlines()).toEqual(keyPose);
+});
+
+test.each([{ gentler: true }, { place: 'bed' }, { guide: 'pregnant' }])(
+  '%j changes the picture',
+  async (props) => {
+    expect(await drawn({ id: 'clamshell', ...props })).not.toEqual(
+      await drawn({ id: 'clamshell' })
+    );
+  }
+);
+
+test('the pregnant guide is not drawn in a movement avoided in pregnancy', async () => {
+  expect(await drawn({ id: 'bridge', guide: 'pregnant' })).toEqual(
+    await drawn({ id: 'bridge' })
+  );
+});
+
+test('a movement with no bed version stays on the floor, as its words do', async () => {
+  expect(await drawn({ id: 'cat-cow', place: 'bed' })).toEqual(
+    await drawn({ id: 'cat-cow' })
+  );
 });
 
 test('a movement with fewer steps can take over while the clock is on a late one', async () => {
   const [long, short] = ['side-reach', 'blade-squeeze'].map(movementById);
   expect(long.steps.length).toBeGreaterThan(short.steps.length);
-  const device = { reducedMotion: createSignal(false) };
   const seconds = createSignal(13);
-  const figure = (movement) => (
-    <DeviceContext value={device}>
-      <Figure movement={movement} side="left" seconds={seconds} />
-    </DeviceContext>
-  );
-  render(figure(long));
+  const figure = (movement) => <Figure movement={movement} seconds={seconds} />;
+  render(figure(long), { wrapper: wrapperWith() });
   await act(async () => {});
 
   screen.rerender(figure(short));
   const takenOver = outlines();
-  render(figure(short));
+  render(figure(short), { wrapper: wrapperWith() });
   expect(takenOver).toEqual(outlines());
 });

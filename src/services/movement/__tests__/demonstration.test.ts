@@ -4,6 +4,7 @@ import range from 'lodash-es/range';
 
 import { createTestClock } from '../../../../dev/testing/device';
 import { movementById, movements } from '../../../catalog';
+import { cycleSeconds } from '../../../figure/beats';
 import { createDemonstration, momentAt } from '../demonstration';
 
 const stepsLit = (id: string, seconds: number) =>
@@ -12,15 +13,18 @@ const stepsLit = (id: string, seconds: number) =>
     .filter((step, index, steps) => step !== steps[index - 1]);
 
 describe('momentAt', () => {
-  it('replays a hold from its first step', () => {
-    expect(stepsLit('side-reach', 30)).toEqual([0, 1, 2, 3, 0, 1, 2, 3]);
+  it('takes every hold through its way out, and then begins again', () => {
+    for (const hold of movements.filter(({ rhythm }) => rhythm === 'hold')) {
+      const steps = range(hold.steps.length);
+      expect(stepsLit(hold.id, cycleSeconds(hold) + 5.5)).toEqual([...steps, 0, 1]);
+    }
   });
 
   it('shows the starting position of a cycle once, then repeats', () => {
     expect(stepsLit('bridge', 19)).toEqual([0, 1, 2, 1, 2, 1, 2]);
   });
 
-  it('never jumps, for any movement at any time', () => {
+  it('only runs forwards, and starts again only from the very end', () => {
     fc.assert(
       fc.property(fc.constantFrom(...movements), fc.nat(3600), (movement, from) => {
         const times = range(from, from + 25, 0.1).map(
@@ -28,8 +32,10 @@ describe('momentAt', () => {
         );
         const strides = times
           .slice(1)
-          .map((time, index) => Math.abs(time - times[index]));
-        expect(Math.max(...strides)).toBeLessThan(0.5);
+          .map((time, index) => time - times[index])
+          .filter((stride) => stride !== -cycleSeconds(movement));
+        expect(Math.min(...strides)).toBeGreaterThanOrEqual(0);
+        expect(Math.max(...strides)).toBeLessThan(0.11);
       }),
       { seed: 3 }
     );
