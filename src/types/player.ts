@@ -1,4 +1,5 @@
 /** A session while it is being played, and her choices for the Player. */
+import type { Position } from './movement';
 import type { StoredPlan } from './plan';
 import type { DateTime, LocalDay, Session, SessionItem } from './records';
 
@@ -6,12 +7,15 @@ export type SoundMode = 'voice' | 'chimes' | 'silent';
 
 export interface Preferences {
   sound: SoundMode;
-  /** Reps move on by themselves, with no tap on "Done". */
-  handsFree: boolean;
+  /** `brief` is only names, sides, her cautions and changes. */
+  voiceDetail: 'full' | 'brief';
+  /** After the last rep the Player waits for "Done". */
+  waitAfterReps: boolean;
   restSeconds: number;
-  /** Ids of movements whose caution has been spoken to her. */
-  cautionsMet: string[];
+  farView: boolean;
   wellnessNoticeSeen: boolean;
+  /** The id of a session that ended in bed, whose Finish screen waits for her next visit. */
+  finishWaiting: string | null;
 }
 
 /** What became of an item of the plan. */
@@ -21,17 +25,21 @@ export interface ItemResult extends SessionItem {
 
 /** Where she is in a timeline. Times are in milliseconds. */
 export interface Progress {
-  turnIndex: number;
-  /** The gap before the work: the timeline's own, or a lead-in after she stepped in. */
+  segmentIndex: number;
+  /** The timeline's own gap, a lead-in after Skip or Back, or one back into paused work. */
   gap: { kind: 'planned' | 'jump' | 'resume'; length: number; left: number };
+  /** For a hold, this runs through easing in, the hold and the way out. */
   worked: number;
-  /** What "10 more seconds" has added to this turn's work. */
+  /** What "+10 s" has added to this segment's target. */
   added: number;
   /** How long it has been waiting for "Done". */
   waited: number;
+  /** All the time that was neither paused nor spent waiting. */
   active: number;
-  /** Indexes of the turns that she has done. */
+  /** Indexes of the segments whose target she has reached. */
   done: number[];
+  /** Where her body last was, whatever has been shown since. Null until she begins. */
+  position: Position | null;
 }
 
 export interface Checkpoint {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
-import { currentPhase } from '../../services/player/display';
+import { phaseOf } from '../../services/player/progress';
 import { touch } from '../../theme';
 import { useTextScale } from '../../theme/useTheme';
 import { Text, Button, Icon, Row, Touchable } from '../ui';
@@ -20,7 +20,7 @@ export function Controls(): ReactElement {
   const { t } = useTranslation();
   const { send } = usePlayer();
   const main = usePlayerValue((state) => (state.paused ? 'resume' : 'pause'));
-  const waiting = usePlayerValue(currentPhase) === 'waiting';
+  const waiting = usePlayerValue(phaseOf) === 'waiting';
   const largeText = useTextScale() > 1.1;
 
   const [back, skip] = (['back', 'skip'] as const).map((command) => (

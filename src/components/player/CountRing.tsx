@@ -5,12 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 
 import { usePlayerValue } from '../../hooks/player/usePlayer';
-import {
-  countNow,
-  countTotal,
-  currentPhase,
-  isCountingReps,
-} from '../../services/player/display';
+import { countNow, countTotal, isCountingReps } from '../../services/player/display';
+import { phaseOf } from '../../services/player/progress';
 import { useColors } from '../../theme/useTheme';
 import { Text } from '../ui';
 
@@ -25,7 +21,7 @@ export function CountRing(): ReactElement {
   const count = usePlayerValue(countNow);
   const total = usePlayerValue(countTotal);
   const unit = usePlayerValue(isCountingReps) ? 'reps' : 'seconds';
-  const resting = usePlayerValue(currentPhase) === 'gap';
+  const resting = usePlayerValue(phaseOf) === 'gap';
   return (
     <View
       accessible

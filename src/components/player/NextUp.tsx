@@ -1,18 +1,18 @@
-/** What comes after this turn. */
+/** What comes after this segment. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePlayerValue } from '../../hooks/player/usePlayer';
-import { nextMovement } from '../../services/player/display';
+import { nextItemSegment } from '../../services/player/display';
 import { Still } from '../figure/Still';
 import { Text, Stage } from '../ui';
 
 export function NextUp({ narrow }: { narrow: boolean }): ReactElement {
   const { t } = useTranslation();
-  const movement = usePlayerValue(nextMovement);
+  const movement = usePlayerValue(nextItemSegment)?.movement;
   const first = usePlayerValue(({ timeline, progress }) =>
-    timeline[progress.turnIndex + 1]?.gap === 'switch' ? 'side' : 'item'
+    timeline[progress.segmentIndex + 1]?.gap === 'switch' ? 'side' : 'item'
   );
   return (
     <>

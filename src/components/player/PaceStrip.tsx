@@ -2,19 +2,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { currentPhase, isCountingReps } from '../../services/player/display';
-import { EXTRA_SECONDS } from '../../services/player/machine';
+import { EXTRA_SECONDS } from '../../services/player/commands';
 import { Row } from '../ui';
 import { NextUp } from './NextUp';
 import { Pill } from './Pill';
 import { SwapButton } from './SwapButton';
 import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
+import { isCountingReps } from '../../services/player/display';
+import { phaseOf } from '../../services/player/progress';
 
 export function PaceStrip({ narrow }: { narrow: boolean }): ReactElement {
   const { t } = useTranslation();
   const { send } = usePlayer();
   const paused = usePlayerValue((state) => state.paused);
-  const phase = usePlayerValue(currentPhase);
+  const phase = usePlayerValue(phaseOf);
   const reps = usePlayerValue(isCountingReps);
 
   const moreTime = (grow: boolean): ReactElement => (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { roughSecondsLeft } from '../../services/player/display';
-import { turnOf } from '../../services/player/machine';
+import { segmentOf } from '../../services/player/progress';
 import { placeText } from '../../services/player/wording';
 import { spacing } from '../../theme';
 import { Text, Button, Row } from '../ui';
@@ -15,7 +15,7 @@ export function PlayerHeader(): ReactElement {
   const { t } = useTranslation();
   const { send } = usePlayer();
   const timeline = usePlayerValue((state) => state.timeline);
-  const turn = usePlayerValue(turnOf);
+  const segment = usePlayerValue(segmentOf);
   const left = usePlayerValue(roughSecondsLeft);
   return (
     <Row gap="xs" style={styles.bar}>
@@ -26,7 +26,7 @@ export function PlayerHeader(): ReactElement {
         onPress={() => send('askToEnd')}
       />
       <Text preset="caption" tone="textSecondary" maxScale={1.1} style={styles.place}>
-        {placeText(timeline, turn, left)}
+        {placeText(timeline, segment, left)}
       </Text>
       <SoundButton />
     </Row>

@@ -3,8 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { currentPhase, isSwitching } from '../../services/player/display';
-import { type PlayerState, turnOf } from '../../services/player/machine';
+import { type PlayerState } from '../../services/player/machine';
+import { phaseOf } from '../../services/player/progress';
+import { isSwitching } from '../../services/player/progress';
+import { segmentOf } from '../../services/player/progress';
 import { radii, spacing } from '../../theme';
 import { Stage } from '../ui';
 import { Badge } from './Badge';
@@ -14,7 +16,7 @@ function badgeOf(state: PlayerState): 'paused' | 'switch' | 'getReady' | null {
   if (state.paused) {
     return 'paused';
   }
-  if (currentPhase(state) !== 'gap') {
+  if (phaseOf(state) !== 'gap') {
     return null;
   }
   return isSwitching(state) ? 'switch' : 'getReady';
@@ -22,7 +24,7 @@ function badgeOf(state: PlayerState): 'paused' | 'switch' | 'getReady' | null {
 
 export function PlayerStage({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const side = usePlayerValue((state) => turnOf(state).side);
+  const side = usePlayerValue((state) => segmentOf(state).side);
   const badge = usePlayerValue(badgeOf);
   return (
     <Stage style={styles.stage}>

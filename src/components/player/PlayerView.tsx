@@ -5,12 +5,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Controls } from './Controls';
 import { Guidance } from './Guidance';
+import { MovementHeading } from './MovementHeading';
 import { PaceStrip } from './PaceStrip';
 import { PlayerFigure } from './PlayerFigure';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerStage } from './PlayerStage';
 import { ProgressBar } from './ProgressBar';
-import { TurnHeading } from './TurnHeading';
 import { useEndQuestions } from '../../hooks/player/useEndQuestions';
 import { useWaysOut } from '../../hooks/player/useWaysOut';
 import { useWellnessNotice } from '../../hooks/player/useWellnessNotice';
@@ -72,7 +72,7 @@ export function PlayerView({ instead }: { instead?: PlanRef }): ReactElement {
           </PlayerStage>
         </View>
         <View style={[styles.part, styles.words, share.words]}>
-          <TurnHeading narrow={narrow} underStage={!landscape} />
+          <MovementHeading narrow={narrow} underStage={!landscape} />
           <Guidance tight={tight} withNotice={withNotice} />
           <View style={[styles.part, styles.footer]}>
             <PaceStrip narrow={narrow} />

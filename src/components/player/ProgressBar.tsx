@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { usePlayerValue } from '../../hooks/player/usePlayer';
 import { itemShare } from '../../services/player/display';
-import { turnOf } from '../../services/player/machine';
+import { segmentOf } from '../../services/player/progress';
 import { itemCount } from '../../services/player/timeline';
 import { radii } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
@@ -15,7 +15,9 @@ export function ProgressBar(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const total = usePlayerValue((state) => itemCount(state.timeline));
-  const reached = usePlayerValue((state) => turnOf(state).itemIndex + itemShare(state));
+  const reached = usePlayerValue(
+    (state) => segmentOf(state).itemIndex + itemShare(state)
+  );
   return (
     <View
       accessible

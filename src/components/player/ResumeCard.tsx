@@ -34,8 +34,8 @@ export function ResumeCard(): ReactElement | null {
         <Text preset="caption" tone="textSecondary">
           {placeText(
             timeline,
-            timeline[progress.turnIndex],
-            secondsLeft(progress, timeline)
+            timeline[progress.segmentIndex],
+            secondsLeft({ progress, timeline })
           )}
         </Text>
       </View>

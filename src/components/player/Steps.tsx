@@ -1,7 +1,7 @@
 /** The steps with the current one lit, or that one alone where there is no room for more. */
 import type { ReactElement } from 'react';
 
-import { usePlayerValue, useTurnWords } from '../../hooks/player/usePlayer';
+import { usePlayerValue, useSegmentWords } from '../../hooks/player/usePlayer';
 import { litStep } from '../../services/player/display';
 import { Text, StepList } from '../ui';
 
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function Steps({ currentOnly, most }: Props): ReactElement | null {
-  const { steps } = useTurnWords();
+  const { steps } = useSegmentWords();
   const current = usePlayerValue(litStep);
   if (!currentOnly) {
     return <StepList steps={steps.slice(0, most)} current={current} />;

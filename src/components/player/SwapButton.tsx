@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from './Pill';
 import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
 import { useAppDispatch } from '../../hooks/store/useStore';
-import { turnOf } from '../../services/player/machine';
+import { segmentOf } from '../../services/player/progress';
 import { leaveOut } from '../../store/thunks/adjustments';
 import { revisePlayer } from '../../store/thunks/revisePlayer';
 import { SwapSheet } from '../routine/SwapSheet';
@@ -13,7 +13,7 @@ import { SwapSheet } from '../routine/SwapSheet';
 export function SwapButton(): ReactElement {
   const { t } = useTranslation();
   const player = usePlayer();
-  const { item } = usePlayerValue(turnOf);
+  const { item } = usePlayerValue(segmentOf);
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
   return (

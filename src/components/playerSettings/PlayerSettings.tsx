@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { REST_SECONDS } from '../../services/player/rests';
 import { Text, Row, Stepper } from '../ui';
-import { HandsFreeSwitch } from './HandsFreeSwitch';
 import { SoundChoice } from './SoundChoice';
+import { WaitSwitch } from './WaitSwitch';
 import { usePreference } from '../../hooks/store/usePreference';
 
 export function PlayerSettings(): ReactElement {
@@ -16,7 +16,7 @@ export function PlayerSettings(): ReactElement {
     <>
       <Text preset="emphasis">{t('player.settings.sound')}</Text>
       <SoundChoice />
-      <HandsFreeSwitch />
+      <WaitSwitch />
       <Row wrap>
         <Text preset="emphasis" style={styles.label}>
           {t('player.settings.rest')}

@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlayer, usePlayerValue } from './usePlayer';
-import { activeSeconds, isLongEnoughToSave } from '../../services/player/progress';
+import { activeSeconds } from '../../services/player/session';
+import { isLongEnoughToSave } from '../../services/player/session';
 import { roughTime } from '../../services/player/wording';
 import { planFor } from '../../store/thunks/plans';
 import { startSession } from '../../store/thunks/startSession';

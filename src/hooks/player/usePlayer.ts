@@ -2,8 +2,9 @@
 import { createContext, useContext, useMemo } from 'react';
 
 import { wordsFor } from '../../catalog/movements';
-import { type PlayerState, turnOf } from '../../services/player/machine';
+import { type PlayerState } from '../../services/player/machine';
 import type { Player } from '../../services/player/player';
+import { segmentOf } from '../../services/player/progress';
 import type { MovementWords } from '../../types/movement';
 import { useSignalInTransition } from '../device/useSignalInTransition';
 
@@ -21,8 +22,8 @@ export function usePlayer(): Player {
 export const usePlayerValue = <Value>(read: (state: PlayerState) => Value): Value =>
   useSignalInTransition(usePlayer().state, read);
 
-export function useTurnWords(): MovementWords {
-  const { movement, side } = usePlayerValue(turnOf);
+export function useSegmentWords(): MovementWords {
+  const { movement, side } = usePlayerValue(segmentOf);
   return useMemo(
     () => wordsFor(movement.id, { side: side ?? undefined }),
     [movement, side]

@@ -1,57 +1,58 @@
-/** Delivers the planned cues as she reaches them: by voice or chime, and by touch. */
-import {
-  type Cue,
-  planCues,
-  secondsIntoPhase,
-  speakingSeconds,
-  withoutStale,
-} from './cues';
-import { currentPhase, isSwitching } from './display';
-import { type PlayerState, turnOf } from './machine';
-import { SECOND } from './progress';
-import type { Turn } from './timeline';
+/** Reaches her without the screen: by voice or chime, and by touch. */
+import { closingWords } from './cues';
+import { type PlayerState, withGapFor } from './machine';
+import { createNarrator, type VoiceSettings } from './narrator';
+import { isSwitching, phaseOf } from './progress';
 import { i18n } from '../../i18n';
 import type { ChangeKind, Device } from '../../types/device';
 import type { Preferences } from '../../types/player';
+
+const NIGHT_VOLUME = 0.5;
 
 export type CueDevice = Pick<
   Device,
   'clock' | 'speech' | 'chimes' | 'haptics' | 'screenReader'
 >;
 
-export interface Listener {
-  preferences(): Preferences;
-  cautionHeard(movementId: string): void;
+export interface PlayerSettings extends VoiceSettings {
+  preferences: Preferences;
 }
 
 type Voice = 'speech' | 'screenReader';
 
 interface Announcer {
-  /** To be called on every tick while the Player runs. Returns a cue that it has just begun. */
-  follow(state: PlayerState): Cue | undefined;
-  /** The phase has been made longer: what is still to come moves with its end. */
+  /** To be called on every tick. The state comes back with a gap long enough for what is said. */
+  follow(state: PlayerState): PlayerState;
   replan(state: PlayerState): void;
-  /** Falls silent and forgets the phase, so that the next one is introduced afresh. */
+  /** Falls silent, so that whatever comes next is introduced afresh. */
   hush(): void;
-  finish(): void;
+  /** For a pause that she did not ask for. */
+  sayPaused(): void;
+  finish(state: PlayerState): void;
 }
 
+/** A hold's rest is marked as its count ends, which is when she should come out. */
 function changeKindOf(state: PlayerState): ChangeKind {
-  if (currentPhase(state) === 'work') {
+  const phase = phaseOf(state);
+  if (phase === 'easeIn' || phase === 'counting') {
     return 'start';
   }
   return isSwitching(state) ? 'switch' : 'rest';
 }
 
-export function createAnnouncer(device: CueDevice, listener: Listener): Announcer {
+export function createAnnouncer(
+  device: CueDevice,
+  settings: () => PlayerSettings,
+  night: boolean
+): Announcer {
   const { clock, speech, chimes, haptics, screenReader } = device;
-  let place: string | null = null;
-  let coming: Cue[] | null = null;
-  let saying: { until: number; through: Voice; cue: Cue } | null = null;
-  const introductions: Turn[] = [];
+  const narrator = createNarrator(settings);
+  const volume = night ? NIGHT_VOLUME : 1;
+  let marked: ChangeKind | null = null;
+  let lastVoice: Voice | null = null;
 
   function voice(): Voice | null {
-    if (listener.preferences().sound !== 'voice') {
+    if (settings().preferences.sound !== 'voice') {
       return null;
     }
     // Her screen reader says the cues itself, so that there is only ever one voice.
@@ -61,90 +62,60 @@ export function createAnnouncer(device: CueDevice, listener: Listener): Announce
     return speech.available.get() ? 'speech' : null;
   }
 
-  function mark(kind: ChangeKind): void {
+  /** At night every change gets the rest's mark: one low note, and the lightest tap. */
+  function mark(change: ChangeKind): void {
+    const kind = night ? 'rest' : change;
     haptics.play(kind);
-    if (!voice() && listener.preferences().sound !== 'silent') {
-      chimes.play(kind);
+    if (!voice() && settings().preferences.sound !== 'silent') {
+      chimes.play(kind, volume);
     }
   }
 
-  function say(cue: Cue): void {
-    const { text } = cue;
-    const through = voice();
-    if (through === 'speech') {
-      speech.speak(text);
-    } else if (through === 'screenReader') {
+  function say(text: string): void {
+    if (voice() === 'speech') {
+      speech.speak(text, volume);
+    } else if (voice() === 'screenReader') {
       screenReader.announce(text);
     }
-    const until = clock.monotonic() + speakingSeconds(text) * SECOND;
-    saying = through && { until, through, cue };
   }
 
   function cutOff(): void {
     speech.stop();
-    saying = null;
+    narrator.reset();
   }
-
-  /** A cue counts as heard only once it has been said to its end. */
-  function settleVoice(): void {
-    if (saying && saying.through !== voice()) {
-      cutOff();
-    } else if (saying && saying.until <= clock.monotonic()) {
-      const { cautionOf, introduces } = saying.cue;
-      if (cautionOf) {
-        listener.cautionHeard(cautionOf);
-      }
-      if (introduces) {
-        introductions.push(introduces);
-      }
-      saying = null;
-    }
-  }
-
-  const plan = ({ timeline, progress }: PlayerState): Cue[] =>
-    planCues(timeline, progress, {
-      cautions: listener.preferences().cautionsMet,
-      introductions,
-    });
 
   return {
     follow(state) {
-      const { timeline, progress } = state;
-      const here = `${progress.turnIndex} ${currentPhase(state)}`;
-      if (here !== place) {
-        place = here;
-        coming = null;
-        mark(changeKindOf(state));
-        // Also after "Start now": she is in position, whatever she heard.
-        if (currentPhase(state) === 'work') {
-          introductions.push(turnOf(state));
-        }
+      if (changeKindOf(state) !== marked) {
+        marked = changeKindOf(state);
+        mark(marked);
       }
-      settleVoice();
-      if (saying || !voice()) {
-        return undefined;
+      if (lastVoice && lastVoice !== voice()) {
+        cutOff();
       }
-      // Planned only once the voice is free, so that the words fit the time really left.
-      const now = secondsIntoPhase(timeline, progress);
-      coming = withoutStale(coming ?? plan(state), now);
-      const due = coming[0]?.at <= now ? coming.shift() : undefined;
-      if (due) {
-        say(due);
+      lastVoice = voice();
+      const cue = lastVoice && narrator.cueAt(state, clock.monotonic());
+      if (!cue) {
+        return state;
       }
-      return due;
+      if (cue.interrupts) {
+        speech.stop();
+      }
+      say(cue.text);
+      return withGapFor(state, cue.needsSeconds ?? 0);
     },
-    replan(state) {
-      const now = secondsIntoPhase(state.timeline, state.progress);
-      coming &&= plan(state).filter((cue) => cue.at > now);
-    },
+    replan: narrator.replan,
     hush() {
-      place = null;
+      marked = null;
       cutOff();
     },
-    finish() {
-      place = null;
+    sayPaused() {
+      mark('rest');
+      say(i18n.t('voice.paused'));
+    },
+    finish(state) {
       mark('finish');
-      say({ at: 0, text: i18n.t('voice.finished') });
+      say(closingWords(state, settings()));
     },
   };
 }

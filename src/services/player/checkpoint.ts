@@ -1,9 +1,17 @@
 /** The checkpoint of a session: opening it, and noting what she has done and swapped. */
-import { completedItems, startOf } from './progress';
-import { timelineOf, type Turn } from './timeline';
+import {
+  completedItems,
+  hasDoneLastSegment,
+  type Playhead,
+  segmentOf,
+  startOf,
+} from './progress';
+import { timelineOf } from './timeline';
 import type { Clock } from '../../types/device';
 import type { Plan, PlanItem } from '../../types/plan';
-import type { Checkpoint, ItemResult, Progress } from '../../types/player';
+import type { Checkpoint, ItemResult } from '../../types/player';
+import { isConcern } from '../plan/limits';
+import { findItem } from '../plan/swaps';
 import { timestamp } from '../time/clock';
 
 export function openCheckpoint(
@@ -27,53 +35,48 @@ export function openCheckpoint(
   };
 }
 
-/** Adds a result for each of these items that she has not done already. */
-const withResults = (
+/** An item's slot keeps two results at most: the first movement swapped out, and how it ended. */
+function withResult(
   results: ItemResult[],
-  items: PlanItem[],
+  { id, movementId, targetType, target, side }: PlanItem,
   outcome: ItemResult['outcome']
-): ItemResult[] => [
-  ...results,
-  ...items
-    .filter(
-      ({ id }) => !results.some((result) => result.id === id && result.outcome === 'done')
-    )
-    .map(({ id, movementId, targetType, target, side }) => ({
-      id,
-      movementId,
-      targetType,
-      target,
-      side,
-      outcome,
-    })),
-];
+): ItemResult[] {
+  const noted = results.filter((result) => result.id === id);
+  if (noted.some((result) => result.outcome === 'done' || result.outcome === outcome)) {
+    return results;
+  }
+  return [
+    ...results.filter((result) => result.id !== id || result.outcome === 'swapped'),
+    { id, movementId, targetType, target, side, outcome },
+  ];
+}
 
-export function withProgress(
-  checkpoint: Checkpoint,
-  progress: Progress,
-  timeline: readonly Turn[]
-): Checkpoint {
-  const done = completedItems(progress, timeline).map(
-    (index) => checkpoint.plan.items[index]
-  );
+export function withProgress(checkpoint: Checkpoint, at: Playhead): Checkpoint {
+  const { items } = checkpoint.plan;
   return {
     ...checkpoint,
-    progress,
-    results: withResults(checkpoint.results, done, 'done'),
-    itemsPassed: timeline[progress.turnIndex].itemIndex,
+    progress: at.progress,
+    results: completedItems(at).reduce(
+      (results, index) => withResult(results, items[index], 'done'),
+      checkpoint.results
+    ),
+    itemsPassed: hasDoneLastSegment(at) ? items.length : segmentOf(at).itemIndex,
   };
 }
 
+/** A coming movement that goes for one of her concerns leaves no trace: a session syncs. */
 export function withPlan(checkpoint: Checkpoint, plan: Plan): Checkpoint {
-  const gone = checkpoint.plan.items.filter(
-    (old) =>
-      !plan.items.some(
-        ({ id, movementId }) => id === old.id && movementId === old.movementId
-      )
-  );
-  return {
-    ...checkpoint,
-    plan,
-    results: withResults(checkpoint.results, gone, 'swapped'),
-  };
+  const results = checkpoint.plan.items.reduce((noted, old, index) => {
+    if (findItem(plan, old)) {
+      return noted;
+    }
+    if (index < checkpoint.itemsPassed) {
+      return withResult(noted, old, 'skipped');
+    }
+    const isForCare = plan.replacements.some(
+      ({ itemId, reason }) => itemId === old.id && isConcern(reason)
+    );
+    return isForCare ? noted : withResult(noted, old, 'swapped');
+  }, checkpoint.results);
+  return { ...checkpoint, plan, results };
 }

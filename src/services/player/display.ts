@@ -1,84 +1,93 @@
 /** What the Player shows of its state. Nothing here changes more than once a second. */
+import clamp from 'lodash-es/clamp';
 import sumBy from 'lodash-es/sumBy';
 
-import { type PlayerState, turnOf } from './machine';
-import { type Phase, phaseOf, SECOND, secondsLeft, workLength } from './progress';
-import { type Turn, usesChair } from './timeline';
+import { workedSeconds } from './figureClock';
+import type { PlayerState } from './machine';
+import {
+  isReps,
+  isResting,
+  isSwitching,
+  marksOf,
+  phaseOf,
+  secondsLeft,
+  segmentOf,
+} from './progress';
+import { needsSteadyChair, type Segment } from './timeline';
 import { cycleSeconds, stepAt } from '../../figure/beats';
-import type { Movement } from '../../types/movement';
+import { SECOND } from '../time/units';
 
-export const currentPhase = ({ progress, timeline }: PlayerState): Phase =>
-  phaseOf(progress, timeline);
+export type Status =
+  'paused' | 'getReady' | 'rest' | 'switch' | 'easeIn' | 'wayOut' | 'waiting';
 
-/** In the timeline's own gap of this kind, not a lead-in that she caused. */
-const isIn = (state: PlayerState, kind: Turn['gap']): boolean =>
-  currentPhase(state) === 'gap' &&
-  state.progress.gap.kind === 'planned' &&
-  turnOf(state).gap === kind;
-
-export const isOpening = (state: PlayerState): boolean => isIn(state, 'ready');
-
-export const isSwitching = (state: PlayerState): boolean => isIn(state, 'switch');
-
-export const isCountingReps = (state: PlayerState): boolean =>
-  turnOf(state).item.targetType === 'reps' && currentPhase(state) !== 'gap';
-
-/** The seconds that the phase lasts, or the reps to do. */
-export function countTotal(state: PlayerState): number {
-  const { progress, timeline } = state;
-  if (isCountingReps(state)) {
-    return turnOf(state).item.target;
+/** What is going on, in a word. Null while her target is being counted. */
+export function statusOf(state: PlayerState): Status | null {
+  const phase = phaseOf(state);
+  if (state.paused) {
+    return 'paused';
   }
-  return (
-    (progress.gap.left > 0 ? progress.gap.length : workLength(progress, timeline)) /
-    SECOND
-  );
+  if (phase !== 'gap') {
+    return phase === 'counting' ? null : phase;
+  }
+  const { gap } = segmentOf(state);
+  return state.progress.gap.kind === 'planned' && gap !== 'ready' ? gap : 'getReady';
 }
 
-/** The seconds left of the phase, or the rep that she is on. */
+/** Until she begins her first movement. */
+export const isOpening = ({ progress }: PlayerState): boolean =>
+  progress.position === null;
+
+/** In a rest before a movement, as against one between its sides. */
+export const isBeforeMovement = (state: PlayerState): boolean =>
+  isResting(state) && !isSwitching(state);
+
+export const isCountingReps = (state: PlayerState): boolean =>
+  isReps(state) && phaseOf(state) !== 'gap';
+
+/** The seconds that the gap or the count lasts, or the reps to do. */
+export function countTotal(state: PlayerState): number {
+  const { gap, added } = state.progress;
+  return gap.left > 0
+    ? gap.length / SECOND
+    : segmentOf(state).item.target + added / SECOND;
+}
+
+/** The seconds left, or the rep that she is on. A hold's count waits until she has eased in. */
 export function countNow(state: PlayerState): number {
-  const { progress, timeline } = state;
-  if (isCountingReps(state)) {
-    const behind = Math.floor(
-      progress.worked / SECOND / cycleSeconds(turnOf(state).movement)
-    );
-    return Math.min(behind + 1, countTotal(state));
-  }
-  return Math.ceil(
-    (progress.gap.left || workLength(progress, timeline) - progress.worked) / SECOND
-  );
+  const { gap, worked } = state.progress;
+  const count = isCountingReps(state)
+    ? Math.floor(worked / SECOND / cycleSeconds(segmentOf(state).movement)) + 1
+    : Math.ceil((gap.left || Math.max(0, marksOf(state).countEnd - worked)) / SECOND);
+  return clamp(count, countTotal(state));
 }
 
 /** None once the last rep is over. */
 export const litStep = (state: PlayerState): number | undefined =>
-  currentPhase(state) === 'waiting'
+  phaseOf(state) === 'waiting'
     ? undefined
-    : stepAt(turnOf(state).movement, state.progress.worked / SECOND).step;
+    : stepAt(segmentOf(state).movement, workedSeconds(state)).step;
 
 /** In whole minutes until the last one. */
-export function roughSecondsLeft({ progress, timeline }: PlayerState): number {
-  const seconds = secondsLeft(progress, timeline);
+export function roughSecondsLeft(state: PlayerState): number {
+  const seconds = secondsLeft(state);
   return seconds < 60 ? seconds : Math.round(seconds / 60) * 60;
 }
 
 /** How much of the current item is behind her, all its sides together, from 0 to 1. */
 export function itemShare(state: PlayerState): number {
   const { progress, timeline } = state;
-  const turn = turnOf(state);
-  const sides = timeline.filter(({ itemIndex }) => itemIndex === turn.itemIndex);
+  const segment = segmentOf(state);
+  const sides = timeline.filter(({ itemIndex }) => itemIndex === segment.itemIndex);
   const behind =
-    sides.indexOf(turn) * turn.workSeconds + Math.floor(progress.worked / SECOND);
+    sides.indexOf(segment) * segment.workSeconds + Math.floor(progress.worked / SECOND);
   return behind / (sumBy(sides, 'workSeconds') + progress.added / SECOND);
 }
 
-export const isAtFirstReps = (state: PlayerState): boolean =>
-  turnOf(state).item ===
-  state.timeline.find(({ item }) => item.targetType === 'reps')?.item;
-
 /** The first that she does, which is not the routine's first if she skipped that. */
 export const isAtFirstChair = (state: PlayerState): boolean =>
-  usesChair(turnOf(state)) &&
-  !state.progress.done.some((index) => usesChair(state.timeline[index]));
+  needsSteadyChair(segmentOf(state)) &&
+  !state.progress.done.some((index) => needsSteadyChair(state.timeline[index]));
 
-export const nextMovement = (state: PlayerState): Movement | undefined =>
-  state.timeline.find(({ itemIndex }) => itemIndex > turnOf(state).itemIndex)?.movement;
+/** The first segment of the item after this one. */
+export const nextItemSegment = (state: PlayerState): Segment | undefined =>
+  state.timeline.find(({ itemIndex }) => itemIndex > segmentOf(state).itemIndex);

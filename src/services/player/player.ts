@@ -1,19 +1,19 @@
 /** Runs one session: feeds the machine from the clock, and keeps voice, screen and store in step. */
 import isEqual from 'lodash-es/isEqual';
 
-import { createAnnouncer, type CueDevice, type Listener } from './announcer';
+import { createAnnouncer, type CueDevice, type PlayerSettings } from './announcer';
 import { withPlan, withProgress } from './checkpoint';
-import { speakingSeconds } from './cues';
+import { type Command, obey } from './commands';
+import { figureSeconds } from './figureClock';
 import {
   advance,
-  type Command,
   isRunning,
-  obey,
   type PlayerState,
-  withGapFor,
+  playingFrom,
   withTimeline,
 } from './machine';
-import { SECOND } from './progress';
+import { elapsedOf, segmentOf } from './progress';
+import { isNight } from './session';
 import { timelineOf } from './timeline';
 import { FRAMES_A_SECOND } from '../../figure/beats';
 import type { Device, Signal, Unsubscribe } from '../../types/device';
@@ -21,15 +21,19 @@ import type { Plan, Refusal } from '../../types/plan';
 import type { Checkpoint, Outcome } from '../../types/player';
 import { createSignal } from '../signal';
 import { timestamp } from '../time/clock';
+import { MINUTE, SECOND } from '../time/units';
 
 /** One tick to each of the figure's frames. */
 const FRAME = SECOND / FRAMES_A_SECOND;
 /** Leaves room for a slow write within the 5 s that a kill may cost her. */
 const SAVE_EVERY = 3 * SECOND;
+/** After a call that rang out, she may still be in position. After longer, she may be anywhere. */
+const SHORT_INTERRUPTION = MINUTE;
 
 type PlayerDevice = CueDevice & Pick<Device, 'appActive' | 'keepAwake'>;
 
-export interface PlayerHost extends Listener {
+interface PlayerHost {
+  settings(): PlayerSettings;
   save(checkpoint: Checkpoint): void;
   /** Called once, straight after the last save. */
   close(outcome: Outcome): void;
@@ -39,7 +43,7 @@ export interface Player {
   sessionId: string;
   plan(): Plan;
   state: Signal<PlayerState>;
-  /** Seconds into the current turn's work, for the figure. */
+  /** The figure's clock. */
   seconds: Signal<number>;
   send(command: Command): void;
   /** Goes on with a revised plan. A refusal ends the session, as nothing of it is left. */
@@ -49,11 +53,12 @@ export interface Player {
 }
 
 /** The figure shows the nearest frame. A tick just as that changes may run late and lose none. */
-const untilNextFrame = ({ progress }: PlayerState): number =>
+const untilNextFrame = (state: PlayerState): number =>
   Math.ceil(
-    progress.gap.left > 0
-      ? Math.min(FRAME, progress.gap.left)
-      : FRAME - ((progress.worked + FRAME / 2) % FRAME)
+    Math.min(
+      FRAME - ((elapsedOf(state) + FRAME / 2) % FRAME),
+      state.progress.gap.left || FRAME
+    )
   );
 
 /** A new session plays at once. One that she comes back to opens paused. */
@@ -64,31 +69,27 @@ export function createPlayer(
   host: PlayerHost
 ): Player {
   const { clock, appActive } = device;
-  const announcer = createAnnouncer(device, host);
-  const state = createSignal(
-    withTimeline(
-      {
-        timeline: timelineOf(opened.plan.items, opened.restSeconds),
-        progress: opened.progress,
-        paused: opened.progress.active > 0 || !appActive.get(),
-        confirming: false,
-        outcome: null,
-      },
-      timelineOf(firstPlan.items, opened.restSeconds)
-    )
-  );
-  const seconds = createSignal(state.get().progress.worked / SECOND);
+  const announcer = createAnnouncer(device, host.settings, isNight(firstPlan));
+  const saved = playingFrom({
+    timeline: timelineOf(opened.plan.items, opened.restSeconds),
+    progress: opened.progress,
+  });
+  const state = createSignal({
+    ...withTimeline(saved, timelineOf(firstPlan.items, opened.restSeconds)),
+    paused: opened.progress.active > 0 || !appActive.get(),
+  });
+  const seconds = createSignal(figureSeconds(state.get()));
   let plan = firstPlan;
   let checkpoint = withPlan(opened, plan);
   let timer: ReturnType<typeof setTimeout> | null = null;
   let countedUntil = 0;
+  let interruptedAt = -Infinity;
   let attached = false;
 
   function save(): void {
-    const { progress, timeline } = state.get();
-    if (progress !== checkpoint.progress) {
+    if (state.get().progress !== checkpoint.progress) {
       checkpoint = {
-        ...withProgress(checkpoint, progress, timeline),
+        ...withProgress(checkpoint, state.get()),
         savedAt: timestamp(clock),
       };
       host.save(checkpoint);
@@ -108,28 +109,23 @@ export function createPlayer(
     }
   }
 
-  /** The work waits until she has heard what she needs for it. */
-  function announced(reached: PlayerState): PlayerState {
-    const cue = announcer.follow(reached);
-    return cue?.introduces ? withGapFor(reached, speakingSeconds(cue.text)) : reached;
-  }
-
   function moveTo(reached: PlayerState): void {
     const running = attached && isRunning(reached);
-    const next = running ? announced(reached) : reached;
+    const next = running ? announcer.follow(reached) : reached;
     const { progress, outcome } = next;
     state.set(next);
-    seconds.set(progress.worked / SECOND);
+    seconds.set(figureSeconds(next));
     setTicking(running);
     if (
       !running ||
-      progress.turnIndex !== checkpoint.progress.turnIndex ||
+      progress.segmentIndex !== checkpoint.progress.segmentIndex ||
+      progress.done.length !== checkpoint.progress.done.length ||
       progress.active - checkpoint.progress.active >= SAVE_EVERY
     ) {
       save();
     }
     if (outcome === 'completed') {
-      announcer.finish();
+      announcer.finish(next);
     }
     if (outcome) {
       host.close(outcome);
@@ -143,29 +139,58 @@ export function createPlayer(
     }
     const elapsed = Math.round(clock.monotonic()) - countedUntil;
     countedUntil += elapsed;
-    return advance(state.get(), elapsed, host.preferences().handsFree);
+    return advance(state.get(), elapsed, host.settings().preferences.waitAfterReps);
   }
 
   function tick(): void {
     moveTo(caughtUp());
     if (timer !== null) {
       timer = setTimeout(tick, untilNextFrame(state.get()));
+    } else if (state.get().paused) {
+      announcer.sayPaused();
     }
   }
 
-  function send(command: Command): void {
-    if (state.get().outcome) {
-      return;
+  /** Applies a tap or a revision at this very moment, unless the session has just ended. */
+  function apply(update: (before: PlayerState) => PlayerState): void {
+    if (!state.get().outcome) {
+      const before = caughtUp();
+      moveTo(before.outcome ? before : update(before));
+      save();
     }
-    const before = caughtUp();
-    const after = obey(before, command);
-    if (command === 'extend') {
-      announcer.replan(after);
-    } else if (after !== before) {
+  }
+
+  const send = (command: Command): void =>
+    apply((before) => {
+      const after = obey(before, command);
+      if (command === 'extend') {
+        announcer.replan(after);
+      } else if (after !== before) {
+        announcer.hush();
+      }
+      return after;
+    });
+
+  function withRevision(before: PlayerState, revised: Plan | Refusal): PlayerState {
+    if (revised.refused) {
+      return { ...before, outcome: 'ended_early' };
+    }
+    plan = revised;
+    checkpoint = withPlan(withProgress(checkpoint, before), plan);
+    const after = withTimeline(before, timelineOf(plan.items, checkpoint.restSeconds));
+    if (!isEqual(segmentOf(after).item, segmentOf(before).item)) {
       announcer.hush();
     }
-    moveTo(after);
-    save();
+    return after;
+  }
+
+  function followApp(): void {
+    if (!appActive.get()) {
+      interruptedAt = isRunning(state.get()) ? clock.now() : -Infinity;
+      send('pause');
+    } else if (clock.now() - interruptedAt < SHORT_INTERRUPTION) {
+      announcer.sayPaused();
+    }
   }
 
   return {
@@ -175,29 +200,18 @@ export function createPlayer(
     seconds,
     send,
     revise(revised) {
-      if (
-        state.get().outcome ||
-        (!revised.refused && isEqual(revised.items, plan.items))
-      ) {
-        return;
-      }
-      send('pause');
-      if (revised.refused) {
-        moveTo({ ...state.get(), outcome: 'ended_early' });
-      } else if (!state.get().outcome) {
-        plan = revised;
-        checkpoint = withPlan(checkpoint, plan);
-        moveTo(withTimeline(state.get(), timelineOf(plan.items, checkpoint.restSeconds)));
+      if (revised.refused || !isEqual(revised.items, plan.items)) {
+        apply((before) => withRevision(before, revised));
       }
     },
     attach() {
       attached = true;
+      // Her limits may have taken away all that was left of it.
+      if (state.get().outcome) {
+        moveTo(state.get());
+      }
       setTicking(isRunning(state.get()));
-      const unsubscribe = appActive.subscribe(() => {
-        if (!appActive.get()) {
-          send('pause');
-        }
-      });
+      const unsubscribe = appActive.subscribe(followApp);
       return () => {
         attached = false;
         unsubscribe();

@@ -1,9 +1,18 @@
 /** When a session is over, and what History keeps of it. Runs at launch, without the catalog. */
-import { activeSeconds, isLongEnoughToSave, SECOND } from './progress';
-import type { Checkpoint, Outcome } from '../../types/player';
+import type { Checkpoint, Outcome, Progress } from '../../types/player';
 import type { Session, SessionItem, Syncable } from '../../types/records';
+import { MINUTE, SECOND } from '../time/units';
 
-const LONGEST_BREAK = 3 * 60 * 60 * SECOND;
+const LONGEST_BREAK = 3 * 60 * MINUTE;
+
+export const activeSeconds = ({ active }: Progress): number =>
+  Math.floor(active / SECOND);
+
+/** Whether an early end is kept in History. */
+export const isLongEnoughToSave = ({ active }: Progress): boolean => active >= MINUTE;
+
+/** A session in bed is dark and quiet, whatever the hour. */
+export const isNight = ({ place }: Pick<Session, 'place'>): boolean => place === 'bed';
 
 export const isAbandoned = ({ savedAt }: Checkpoint, now: number): boolean =>
   now - Date.parse(savedAt) >= LONGEST_BREAK;
@@ -18,7 +27,8 @@ function itemsOf(
     const noted = results.filter(({ id }) => id === item.id);
     const outcome =
       status === 'completed' || index < itemsPassed ? 'skipped' : 'not_reached';
-    return noted.at(-1)?.outcome === 'done' ? noted : [...noted, { ...item, outcome }];
+    const isSettled = noted.some((result) => result.outcome !== 'swapped');
+    return isSettled ? noted : [...noted, { ...item, outcome }];
   });
   return [...dropped, ...planned].map(
     ({ movementId, targetType, target, side, outcome }) => ({
@@ -31,12 +41,16 @@ function itemsOf(
   );
 }
 
-/** Null for an early end that is too short to keep. */
+/** Null for an early end that is too short to keep. No end is early once the last item is done. */
 export function sessionOf(
   checkpoint: Checkpoint,
-  status: Outcome
+  ending: Outcome
 ): Omit<Session, keyof Syncable | 'ownerId'> | null {
   const { plan, startedAt, savedAt, localDay, utcOffset, progress } = checkpoint;
+  const isFinished =
+    checkpoint.itemsPassed === plan.items.length &&
+    checkpoint.results.some(({ outcome }) => outcome === 'done');
+  const status = isFinished ? 'completed' : ending;
   if (status === 'ended_early' && !isLongEnoughToSave(progress)) {
     return null;
   }

@@ -1,21 +1,27 @@
 /** Lays a routine's items out in time: what the Player does when she never touches it. */
 import { REST_SECONDS } from './rests';
-import { movementById } from '../../catalog/movements';
+import { movementById, propFor, wordsFor } from '../../catalog/movements';
 import { cycleSeconds, easeInSeconds, wayOutSeconds } from '../../figure/beats';
-import type { BodySide, Movement, Position } from '../../types/movement';
+import type {
+  BodySide,
+  Movement,
+  MovementWords,
+  Position,
+  Variant,
+} from '../../types/movement';
 import type { AnyItem, PlanItem } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
-import { positionsOf } from '../plan/positions';
+import { isDown, positionsOf } from '../plan/positions';
 
 const READY_SECONDS = 10;
-const FLOOR_CHANGE_SECONDS = 15;
+export const FLOOR_CHANGE_SECONDS = 15;
 /** Once a routine, to say what kind of chair is safe. */
 const CHAIR_SECONDS = 3;
 const SWITCH_SECONDS = 5;
 const TURNING_SWITCH_SECONDS = 10;
 
 /** One side of one item, with the gap that leads up to it. */
-export interface Turn<Item extends AnyItem = PlanItem> {
+export interface Segment<Item extends AnyItem = PlanItem> {
   itemIndex: number;
   item: Item;
   movement: Movement;
@@ -24,19 +30,37 @@ export interface Turn<Item extends AnyItem = PlanItem> {
   side: BodySide | null;
   gap: 'ready' | 'rest' | 'switch';
   gapSeconds: number;
-  /** For a hold: easing in, the hold itself and the way out. */
+  /** The part of the work that is counted: her seconds, or her reps at their pace. */
+  targetSeconds: number;
+  /** For a hold, this adds easing in and the way out. */
   workSeconds: number;
 }
 
-/** The time to get down to or up from the floor. She starts a routine off it. */
-export const floorChangeSeconds = (from: Movement | undefined, to: Movement): number =>
-  (from?.needsFloor ?? false) === to.needsFloor ? 0 : FLOOR_CHANGE_SECONDS;
+type Placed = Pick<Segment<AnyItem>, 'item' | 'movement' | 'position'>;
 
-export const usesChair = ({
-  position,
+/** The time to get down to or up from the floor. She starts off it, or already in bed. */
+export const floorChangeSeconds = (from: Position | null, to: Placed): number =>
+  (from ? isDown(from) : to.item.place === 'bed') === isDown(to.position)
+    ? 0
+    : FLOOR_CHANGE_SECONDS;
+
+/** At a desk she has the chair that she has, and the movements allow for its wheels. */
+export const needsSteadyChair = ({
+  item: { gentler, place },
   movement,
-}: Pick<Turn, 'position' | 'movement'>): boolean =>
-  position === 'chair' || movement.prop === 'chair';
+  position,
+}: Placed): boolean =>
+  place !== 'desk' &&
+  (position === 'chair' || propFor(movement, { gentler, place }) === 'chair');
+
+export const variantOf = ({ item, side }: Segment): Required<Variant> => ({
+  side: side ?? 'left',
+  gentler: item.gentler,
+  place: item.place,
+});
+
+export const wordsOf = (segment: Segment): MovementWords =>
+  wordsFor(segment.movement.id, variantOf(segment));
 
 function sidesOf(item: MovementTarget, movement: Movement): (BodySide | null)[] {
   if (!movement.sided) {
@@ -48,46 +72,50 @@ function sidesOf(item: MovementTarget, movement: Movement): (BodySide | null)[] 
 export function timelineOf<Item extends AnyItem>(
   items: readonly Item[],
   restSeconds: number = REST_SECONDS.default
-): Turn<Item>[] {
+): Segment<Item>[] {
   const positions = positionsOf(items);
-  const turns: Turn<Item>[] = [];
+  const segments: Segment<Item>[] = [];
   items.forEach((item, itemIndex) => {
     const movement = movementById(item.movementId);
+    const position = item.bodyPosition ?? positions[itemIndex];
     const opening = itemIndex === 0 ? 'ready' : 'rest';
     const openingSeconds =
       (itemIndex === 0 ? READY_SECONDS : restSeconds) +
-      floorChangeSeconds(turns.at(-1)?.movement, movement);
+      floorChangeSeconds(segments.at(-1)?.position ?? null, { item, movement, position });
     const switchSeconds = movement.turnsToSwitch
       ? TURNING_SWITCH_SECONDS
       : SWITCH_SECONDS;
+    const targetSeconds =
+      item.target * (item.targetType === 'reps' ? cycleSeconds(movement) : 1);
     sidesOf(item, movement).forEach((side, sideIndex) =>
-      turns.push({
+      segments.push({
         itemIndex,
         item,
         movement,
-        position: item.bodyPosition ?? positions[itemIndex],
+        position,
         side,
         gap: sideIndex === 0 ? opening : 'switch',
         gapSeconds: sideIndex === 0 ? openingSeconds : switchSeconds,
-        workSeconds:
-          easeInSeconds(movement) +
-          wayOutSeconds(movement) +
-          item.target * (item.targetType === 'reps' ? cycleSeconds(movement) : 1),
+        targetSeconds,
+        workSeconds: easeInSeconds(movement) + targetSeconds + wayOutSeconds(movement),
       })
     );
   });
-  const firstWithChair = turns.find(usesChair);
+  const firstWithChair = segments.find(needsSteadyChair);
   if (firstWithChair) {
     firstWithChair.gapSeconds += CHAIR_SECONDS;
   }
-  return turns;
+  return segments;
 }
 
-export const itemCount = (timeline: readonly Turn[]): number =>
+export const itemCount = (timeline: readonly Segment[]): number =>
   timeline[timeline.length - 1].itemIndex + 1;
 
-export const secondsOf = (turns: readonly Turn<AnyItem>[]): number =>
-  turns.reduce((total, turn) => total + turn.gapSeconds + turn.workSeconds, 0);
+export const secondsOf = (segments: readonly Segment<AnyItem>[]): number =>
+  segments.reduce(
+    (total, { gapSeconds, workSeconds }) => total + gapSeconds + workSeconds,
+    0
+  );
 
 /** A routine's length, wherever one is shown or compared. */
 export const routineSeconds = (items: readonly AnyItem[], restSeconds?: number): number =>

@@ -1,5 +1,5 @@
 /** Her place and her time in words, for the Player and the offer to resume. */
-import { itemCount, type Turn } from './timeline';
+import { itemCount, type Segment } from './timeline';
 import { i18n } from '../../i18n';
 
 export const roughTime = (seconds: number): string =>
@@ -9,12 +9,12 @@ export const roughTime = (seconds: number): string =>
 
 /** "2 of 9 · 8 min left" */
 export const placeText = (
-  timeline: readonly Turn[],
-  turn: Turn,
+  timeline: readonly Segment[],
+  segment: Segment,
   secondsLeft: number
 ): string =>
   i18n.t('player.place', {
-    number: turn.itemIndex + 1,
+    number: segment.itemIndex + 1,
     total: itemCount(timeline),
     left: roughTime(secondsLeft),
   });

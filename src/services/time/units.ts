@@ -1,3 +1,4 @@
 /** Lengths of time in milliseconds. For days on her calendar, see days.ts. */
-export const MINUTE = 60_000;
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
 export const DAY = 24 * 60 * MINUTE;

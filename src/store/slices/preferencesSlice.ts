@@ -1,4 +1,4 @@
-/** Her choices for the Player, and what it has already told her. */
+/** Her choices for the Player, and what it still has to show her. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { REST_SECONDS } from '../../services/player/rests';
@@ -6,10 +6,12 @@ import type { Preferences } from '../../types/player';
 
 const initialState: Preferences = {
   sound: 'voice',
-  handsFree: false,
+  voiceDetail: 'full',
+  waitAfterReps: false,
   restSeconds: REST_SECONDS.default,
-  cautionsMet: [],
+  farView: false,
   wellnessNoticeSeen: false,
+  finishWaiting: null,
 };
 
 export const preferencesSlice = createSlice({
@@ -19,12 +21,7 @@ export const preferencesSlice = createSlice({
     preferencesChanged(preferences, { payload }: PayloadAction<Partial<Preferences>>) {
       Object.assign(preferences, payload);
     },
-    cautionMet({ cautionsMet }, { payload: movementId }: PayloadAction<string>) {
-      if (!cautionsMet.includes(movementId)) {
-        cautionsMet.push(movementId);
-      }
-    },
   },
 });
 
-export const { preferencesChanged, cautionMet } = preferencesSlice.actions;
+export const { preferencesChanged } = preferencesSlice.actions;

@@ -3,7 +3,6 @@ import { planToResume } from './plans';
 import { closeSession } from './playing';
 import { createPlayer, type Player } from '../../services/player/player';
 import { checkpointSaved } from '../slices/checkpointSlice';
-import { cautionMet } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';
 
 /** Null when there is no session that she may resume. It changes nothing until it is attached. */
@@ -14,8 +13,7 @@ export const openPlayer = (): AppThunk<Player | null> => (dispatch, getState, de
     return null;
   }
   return createPlayer(checkpoint, plan, device, {
-    preferences: () => getState().preferences,
-    cautionHeard: (movementId) => dispatch(cautionMet(movementId)),
+    settings: getState,
     save: (saved) => dispatch(checkpointSaved(saved)),
     close(outcome) {
       if (getState().checkpoint?.sessionId === checkpoint.sessionId) {

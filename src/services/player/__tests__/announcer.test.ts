@@ -99,12 +99,14 @@ test('choosing silence stops the voice mid-sentence', () => {
 });
 
 test('a caution is spoken until she has once heard it out', () => {
-  const turn = item('neck-turn', { side: 'left', target: 1 });
-  const { spoken, player } = play([turn, turn, turn, turn], { handsFree: true });
+  const segment = item('neck-segment', { side: 'left', target: 1 });
+  const { spoken, player } = play([segment, segment, segment, segment], {
+    handsFree: true,
+  });
   wait(1);
   player.send('startNow');
   wait(60);
-  expect(timesOf(spoken, wordsFor('neck-turn').caution.spoken)).toEqual([0, 1]);
+  expect(timesOf(spoken, wordsFor('neck-segment').caution.spoken)).toEqual([0, 1]);
 });
 
 test('after a pause she hears where she is, and when to go on', () => {

@@ -8,21 +8,21 @@ import { gapOf, startOf } from '../progress';
 import { timelineOf } from '../timeline';
 import { hold, item } from './fixtures';
 
-/** Every turn with the cues of its gap and its work, for someone new to every caution. */
+/** Every segment with the cues of its gap and its work, for someone new to every caution. */
 function script(items, restSeconds?) {
   const timeline = timelineOf(items, restSeconds);
-  return timeline.map((turn, turnIndex) => {
+  return timeline.map((segment, segmentIndex) => {
     const plan = (gapSeconds, cautions) =>
       planCues(
         timeline,
-        { ...startOf(timeline), turnIndex, gap: gapOf('planned', gapSeconds) },
-        { cautions, introductions: timeline.slice(0, turnIndex) }
+        { ...startOf(timeline), segmentIndex, gap: gapOf('planned', gapSeconds) },
+        { cautions, introductions: timeline.slice(0, segmentIndex) }
       );
-    const words = wordsFor(turn.movement.id, { side: turn.side ?? undefined });
-    const met = [turn.movement.id];
-    const gap = plan(turn.gapSeconds, turn.gap === 'switch' ? met : []);
-    const defaultGapSeconds = timelineOf(items)[turnIndex].gapSeconds;
-    return { turn, defaultGapSeconds, words, gap, work: plan(0, met) };
+    const words = wordsFor(segment.movement.id, { side: segment.side ?? undefined });
+    const met = [segment.movement.id];
+    const gap = plan(segment.gapSeconds, segment.gap === 'switch' ? met : []);
+    const defaultGapSeconds = timelineOf(items)[segmentIndex].gapSeconds;
+    return { segment, defaultGapSeconds, words, gap, work: plan(0, met) };
   });
 }
 
@@ -31,15 +31,15 @@ const overruns = (cues, seconds) =>
     .filter((cue, index) => endOf(cue) > (cues[index + 1]?.at ?? seconds) + 1e-9)
     .map((cue) => `"${cue.text}" overruns`);
 
-function faultsOf({ turn, defaultGapSeconds, words, gap, work }) {
+function faultsOf({ segment, defaultGapSeconds, words, gap, work }) {
   const wanted = [
-    turn.gap === 'switch' ? 'switch' : words.name,
-    turn.side ? `${turn.side} side` : '',
+    segment.gap === 'switch' ? 'switch' : words.name,
+    segment.side ? `${segment.side} side` : '',
   ];
   return [
     // A rest that is shorter than the default may grow, but never beyond it.
-    ...overruns(gap, Math.max(turn.gapSeconds, defaultGapSeconds)),
-    ...overruns(work, turn.workSeconds),
+    ...overruns(gap, Math.max(segment.gapSeconds, defaultGapSeconds)),
+    ...overruns(work, segment.workSeconds),
     ...wanted
       .filter((part) => !gap[0].text.toLowerCase().includes(part.toLowerCase()))
       .map((part) => `"${gap[0].text}" lacks "${part}"`),
@@ -77,8 +77,10 @@ test('with any targets and any rest, cues fit and keep the name and the side', (
 
 test('a default rest has room to get her into any movement, caution included', () => {
   for (const { id } of movements) {
-    const turns = script([item(id), item(id)]).filter(({ turn }) => turn.itemIndex === 1);
-    const [{ words, gap }, second] = turns;
+    const segments = script([item(id), item(id)]).filter(
+      ({ segment }) => segment.itemIndex === 1
+    );
+    const [{ words, gap }, second] = segments;
     expect(gap[0].text).toContain(words.steps[0]);
     expect(gap[0].text).toContain(words.caution?.spoken ?? '');
     if (second && second.words.steps[0] !== words.steps[0]) {
@@ -88,19 +90,21 @@ test('a default rest has room to get her into any movement, caution included', (
 });
 
 test('every step is spoken at the moment that it lights up', () => {
-  for (const { turn, words, work } of movements.flatMap(({ id }) => script([item(id)]))) {
+  for (const { segment, words, work } of movements.flatMap(({ id }) =>
+    script([item(id)])
+  )) {
     const firstRound = work.slice(0, words.steps.length - 1);
     expect(texts(firstRound)).toEqual(words.steps.slice(1));
     firstRound.forEach(({ at }, index) => {
-      expect(stepAt(turn.movement, at - 0.01).step).toBe(index);
-      expect(stepAt(turn.movement, at + 0.01).step).toBe(index + 1);
+      expect(stepAt(segment.movement, at - 0.01).step).toBe(index);
+      expect(stepAt(segment.movement, at + 0.01).step).toBe(index + 1);
     });
   }
 });
 
 test('reps are talked through twice, then counted', () => {
-  const [{ turn, words, work }] = script([item('chin-tuck', { target: 5 })]);
-  const [beat] = turn.movement.beats;
+  const [{ segment, words, work }] = script([item('chin-tuck', { target: 5 })]);
+  const [beat] = segment.movement.beats;
   expect(work.filter(({ text }) => text !== words.feel)).toEqual([
     { at: 0, text: words.steps[1] },
     { at: beat, text: words.steps[2] },

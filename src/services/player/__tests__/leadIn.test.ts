@@ -57,7 +57,7 @@ test('a lead-in stays 3 s when she has nothing new to hear, or no voice', () => 
   spoken.player.send('startNow');
   wait(20);
   spoken.player.send('back');
-  const chimed = play([hold(30), item('neck-turn')], { sound: 'chimes' });
+  const chimed = play([hold(30), item('neck-segment')], { sound: 'chimes' });
   chimed.player.send('skip');
   for (const { player } of [spoken, chimed]) {
     expect(player.state.get().progress.gap.left).toBe(3000);

@@ -5,7 +5,7 @@ import { preferencesChanged } from '../../../store/slices/preferencesSlice';
 import { closeIfAbandoned } from '../../../store/thunks/playing';
 import { startSession } from '../../../store/thunks/startSession';
 import { countNow, currentPhase } from '../display';
-import { turnOf } from '../machine';
+import { segmentOf } from '../machine';
 import { activeSeconds } from '../progress';
 import { routineSeconds } from '../timeline';
 
@@ -15,7 +15,7 @@ const twoReps = item('chin-tuck', { target: 2 });
 /** "item side phase count" */
 function place(player) {
   const state = player.state.get();
-  const { itemIndex, side } = turnOf(state);
+  const { itemIndex, side } = segmentOf(state);
   return [itemIndex + 1, side, currentPhase(state), countNow(state)]
     .filter(Boolean)
     .join(' ');

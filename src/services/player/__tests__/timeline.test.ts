@@ -13,7 +13,7 @@ const gaps = (ids, rest?) =>
   timelineOf(
     ids.map((id) => item(id)),
     rest
-  ).map((turn) => turn.gapSeconds);
+  ).map((segment) => segment.gapSeconds);
 
 describe('the timeline', () => {
   test('a 45 s stretch on both sides is 45 s, a switch, then a full 45 s', () => {
@@ -61,15 +61,15 @@ describe('a movement that is done standing or on a chair', () => {
   test.each([
     [['chin-tuck'], ['standing']],
     [
-      ['chin-tuck', 'neck-turn', 'seated-twist'],
+      ['chin-tuck', 'neck-segment', 'seated-twist'],
       ['chair', 'chair', 'chair'],
     ],
     [
-      ['seated-twist', 'chin-tuck', 'standing-quad', 'neck-turn'],
+      ['seated-twist', 'chin-tuck', 'standing-quad', 'neck-segment'],
       ['chair', 'chair', 'standing', 'standing'],
     ],
     [
-      ['chin-tuck', 'bridge', 'neck-turn'],
+      ['chin-tuck', 'bridge', 'neck-segment'],
       ['standing', 'back_lying', 'standing'],
     ],
   ])('%j is done as %j', (ids, positions) => {

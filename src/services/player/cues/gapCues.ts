@@ -1,114 +1,157 @@
-/** What is said before a turn: what is coming, and how to get into it. */
-import compact from 'lodash-es/compact';
+/** What is said before a segment: what is coming, and how to get into it. */
+import pickBy from 'lodash-es/pickBy';
+import round from 'lodash-es/round';
 
-import { wordsFor } from '../../../catalog/movements';
 import { i18n } from '../../../i18n';
-import type { Progress } from '../../../types/player';
-import { SECOND } from '../progress';
-import { floorChangeSeconds, type Turn, usesChair } from '../timeline';
-import { type Cue, endOf, type Heard, speakingSeconds } from './cue';
+import { SECOND } from '../../time/units';
+import { movingAdvice } from '../advice';
+import { elapsedOf, isSwitching, type Playhead, segmentOf } from '../progress';
+import { needsSteadyChair, wordsOf } from '../timeline';
+import {
+  type Cue,
+  endOf,
+  type Heard,
+  type Listener,
+  sentences,
+  speakingSeconds,
+} from './cue';
+import { dueCaution, formName, hasChangedForm } from './news';
 
 /** After this long a silence, she is warned that the work is about to start. */
 const LONG_SILENCE = 5;
 const WARNING_SECONDS = 2;
+/** The silence in which she gets down or up, at least, and the time to settle afterwards. */
+const MOVING_SECONDS = 4;
+const SETTLING_SECONDS = 4;
 
 /** A caution comes before she is asked to move: the position itself may be the risk. */
-const SPOKEN_ORDER = [
+const BEFORE_MOVING = [
+  'invitation',
   'release',
+  'form',
   'heading',
   'target',
   'caution',
   'move',
-  'chair',
-  'setUp',
 ] as const;
+const AFTER_MOVING = ['seat', 'chair', 'startingPosition', 'backIn'] as const;
+const ALL_PARTS = [...BEFORE_MOVING, ...AFTER_MOVING];
+
+type Part = (typeof ALL_PARTS)[number];
+type Parts = Partial<Record<Part, string | false>>;
+
+const textOf = (parts: Parts, order: readonly Part[]): string =>
+  sentences(...order.map((part) => parts[part]));
+
+function headingOf(at: Playhead): string {
+  const { timeline, progress } = at;
+  const { movement, side, gap, itemIndex } = segmentOf(at);
+  if (side && isSwitching(at)) {
+    return i18n.t(`voice.switch.${side}`);
+  }
+  const isLast = itemIndex === timeline.at(-1)?.itemIndex;
+  const planned = gap === 'ready' ? 'first' : isLast ? 'last' : 'next';
+  return sentences(
+    i18n.t(`voice.${progress.gap.kind === 'planned' ? planned : 'name'}`, {
+      name: movement.name,
+    }),
+    side && i18n.t(`voice.side.${side}`)
+  );
+}
+
+/** What she must hear, however short the gap. */
+function neededParts(at: Playhead, heard: Heard, { care, detail }: Listener): Parts {
+  const { position, worked } = at.progress;
+  const segment = segmentOf(at);
+  const [startingPosition] = wordsOf(segment).steps;
+  const isFirstWords = !heard.segment && position === null;
+  const isGuided = detail !== 'brief';
+  return {
+    invitation:
+      isFirstWords &&
+      care.answeredAt === null &&
+      i18n.t(`voice.invitation.${care.dismissed ? 'inSettings' : 'onScreen'}`),
+    form: hasChangedForm(segment, heard) && formName(segment),
+    heading: headingOf(at),
+    move: movingAdvice(position, segment, care.concerns),
+    // Any other movement's first step names its position.
+    seat:
+      segment.movement.position === 'either' &&
+      segment.position !== position &&
+      (segment.position === 'chair' || segment.position === 'standing') &&
+      i18n.t(`voice.${segment.position}`),
+    chair:
+      isGuided &&
+      !heard.steadyChair &&
+      needsSteadyChair(segment) &&
+      i18n.t('movement.steadyChair'),
+    startingPosition:
+      isGuided && startingPosition !== heard.startingPosition && startingPosition,
+    backIn: worked > 0 && segment.movement.rhythm === 'hold' && i18n.t('voice.backIn'),
+  };
+}
+
 /** What is added as far as there is room, most wanted first. */
-const DETAILS = ['setUp', 'move', 'release', 'target'] as const;
-
-type Parts = Partial<Record<(typeof SPOKEN_ORDER)[number], string>>;
-
-const setUpOf = ({ movement, side }: Turn): string =>
-  wordsFor(movement.id, { side: side ?? undefined }).steps[0];
-
-function moveOf({ movement, position }: Turn, previous?: Turn): string | undefined {
-  if (floorChangeSeconds(previous?.movement, movement) > 0) {
-    return i18n.t(movement.needsFloor ? 'voice.toFloor' : 'voice.fromFloor');
-  }
-  // Any other movement's first step names its position.
-  return movement.position === 'either' && !previous
-    ? i18n.t(position === 'chair' ? 'voice.chair' : 'voice.standing')
-    : undefined;
+function extraParts(at: Playhead, { detail }: Listener): Parts[] {
+  const { gap, segmentIndex, worked } = at.progress;
+  const segment = segmentOf(at);
+  const { targetType, target } = segment.item;
+  const isNewItem = worked === 0 && !isSwitching(at);
+  // A hold has ended with its own way out.
+  const hasJustStopped =
+    gap.kind === 'planned' &&
+    elapsedOf(at) < SECOND &&
+    at.timeline[segmentIndex - 1]?.movement.rhythm === 'cycle';
+  return [
+    { startingPosition: detail === 'full' && isNewItem && wordsOf(segment).steps[0] },
+    { release: hasJustStopped && i18n.t('voice.release') },
+    {
+      target:
+        detail === 'full' &&
+        isNewItem &&
+        i18n.t(`voice.${targetType}`, { count: target }),
+    },
+  ];
 }
 
-function partsOf(timeline: readonly Turn[], { turnIndex, gap }: Progress): Parts {
-  const turn = timeline[turnIndex];
-  const previous: Turn | undefined = timeline[turnIndex - 1];
-  const { item, movement, side } = turn;
-  const setUp = setUpOf(turn);
-  const named = (key: 'ready' | 'rest' | 'last' | 'name'): Parts => ({
-    heading: compact([
-      i18n.t(`voice.${key}`, { name: movement.name }),
-      side && i18n.t(`voice.side.${side}`),
-    ]).join(' '),
-    target: i18n.t(`voice.${item.targetType}`, { count: item.target }),
-    setUp,
-  });
-  if (gap.kind === 'resume') {
-    return { ...named('name'), target: undefined };
-  }
-  if (gap.kind === 'jump') {
-    return named('name');
-  }
-  const release = previous && i18n.t(`voice.release.${previous.movement.rhythm}`);
-  if (turn.gap === 'switch') {
-    return {
-      release,
-      heading: i18n.t(`voice.switch.${side ?? 'right'}`),
-      setUp: setUp === setUpOf(previous) ? undefined : setUp,
-    };
-  }
-  const isLast = previous && turn.itemIndex === timeline.at(-1)?.itemIndex;
-  return { ...named(isLast ? 'last' : turn.gap), release, move: moveOf(turn, previous) };
-}
-
-/**
- * The cues for what is left of the gap. Less time drops detail, but never the name, the side,
- * or a caution, chair or starting position that is new to her: for those the gap grows.
- */
-export function gapCues(
-  timeline: readonly Turn[],
-  progress: Progress,
-  { introductions }: Heard,
-  caution?: string
-): Cue[] {
-  const { length, left } = progress.gap;
-  const turn = timeline[progress.turnIndex];
-  const parts = partsOf(timeline, progress);
-  const latest = introductions.at(-1);
-  const isFirstChair = usesChair(turn) && !introductions.some(usesChair);
-  const needed = {
-    heading: parts.heading,
-    caution,
-    chair: isFirstChair ? i18n.t('movement.steadyChair') : undefined,
-    setUp: latest && setUpOf(latest) === parts.setUp ? undefined : parts.setUp,
-  };
-  const textOf = (chosen: Parts): string =>
-    compact(SPOKEN_ORDER.map((part) => chosen[part])).join(' ');
+/** The cues for what is left of the gap. Less time drops detail, and for the rest the gap grows. */
+export function gapCues(at: Playhead, heard: Heard, listener: Listener): Cue[] {
+  const { length, left } = at.progress.gap;
+  const segment = segmentOf(at);
+  const [now, end] = [elapsedOf(at) / SECOND, length / SECOND];
+  const caution = dueCaution(segment, heard);
+  const needed = { ...neededParts(at, heard, listener), caution: caution?.text };
   // Rounded, so that the few milliseconds of a tick cost her no word.
-  const seconds = Math.round(left / SECOND);
-  const said = DETAILS.reduce<Parts>((chosen, part) => {
-    const fuller = { ...chosen, [part]: parts[part] };
-    return speakingSeconds(textOf(fuller)) <= seconds ? fuller : chosen;
+  const room = Math.round(left / SECOND) - (needed.move ? MOVING_SECONDS : 0);
+  const parts = extraParts(at, listener).reduce<Parts>((chosen, extra) => {
+    const fuller = { ...chosen, ...pickBy(extra) };
+    return speakingSeconds(textOf(fuller, ALL_PARTS)) <= room ? fuller : chosen;
   }, needed);
-  const intro = {
-    at: (length - left) / SECOND,
-    text: textOf(said),
-    cautionOf: caution && turn.movement.id,
-    introduces: turn,
+
+  const cautioned = { caution: caution ?? heard.caution };
+  const ready = {
+    startingPosition: wordsOf(segment).steps[0],
+    steadyChair: heard.steadyChair || Boolean(parts.chair),
   };
-  const warning = {
-    at: length / SECOND - WARNING_SECONDS,
-    text: i18n.t('voice.aboutToStart'),
-  };
-  return warning.at - endOf(intro) >= LONG_SILENCE ? [intro, warning] : [intro];
+  const [before, after] = [textOf(parts, BEFORE_MOVING), textOf(parts, AFTER_MOVING)];
+  const afterMoving = Math.max(
+    now + speakingSeconds(before) + MOVING_SECONDS,
+    end - SETTLING_SECONDS - speakingSeconds(after)
+  );
+  const cues: Cue[] =
+    parts.move && after
+      ? [
+          { at: now, text: before, tells: cautioned },
+          { at: afterMoving, text: after, tells: ready },
+        ]
+      : [{ at: now, text: sentences(before, after), tells: { ...cautioned, ...ready } }];
+
+  const saidBy = endOf(cues[cues.length - 1]);
+  const warning = { at: end - WARNING_SECONDS, text: i18n.t('voice.aboutToStart') };
+  return [
+    ...cues.map((cue) => ({ ...cue, needsSeconds: round(saidBy - cue.at, 1) })),
+    ...(listener.detail === 'full' && warning.at - saidBy >= LONG_SILENCE
+      ? [warning]
+      : []),
+  ];
 }

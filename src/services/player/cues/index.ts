@@ -1,71 +1,95 @@
 /** Plans what the voice says, from the timeline and her place in it. */
-import { wordsFor } from '../../../catalog/movements';
-import { i18n } from '../../../i18n';
-import type { Progress } from '../../../types/player';
-import { phaseOf, SECOND, workLength } from '../progress';
-import type { Turn } from '../timeline';
-import { type Cue, endOf, type Heard } from './cue';
-import { gapCues } from './gapCues';
-import { workCues } from './workCues';
+import difference from 'lodash-es/difference';
 
-export { type Cue, speakingSeconds } from './cue';
+import { i18n } from '../../../i18n';
+import { SECOND } from '../../time/units';
+import { gettingUpAdvice } from '../advice';
+import { elapsedOf, marksOf, phaseOf, type Playhead, segmentOf } from '../progress';
+import { isNight } from '../session';
+import { wordsOf } from '../timeline';
+import { type Cue, endOf, type Heard, type Listener, sentences } from './cue';
+import { gapCues } from './gapCues';
+import { dueCaution, formName, hasChangedForm } from './news';
+import { workCues } from './workCues';
 
 /** A cue that cannot be started within this many seconds of its time is dropped. */
 const STALE_AFTER = 1;
 
-/** Her place in the current phase, on the scale of its cues' `at`. */
-export function secondsIntoPhase(timeline: readonly Turn[], progress: Progress): number {
-  const { gap, worked, waited } = progress;
-  const elapsed = { gap: gap.length - gap.left, work: worked, waiting: waited };
-  return elapsed[phaseOf(progress, timeline)] / SECOND;
+export const withoutStale = (cues: Cue[], seconds: number): Cue[] =>
+  cues.filter(
+    (cue) => cue.needsSeconds || cue.interrupts || cue.at + STALE_AFTER >= seconds
+  );
+
+/** How to get from the form that she is in to the one that she has just chosen. */
+function formChange(at: Playhead, { segment: before }: Heard): string {
+  const segment = segmentOf(at);
+  const { easier, steps } = wordsOf(segment);
+  const [firstChange] = difference(
+    steps.slice(0, -1),
+    before ? wordsOf(before).steps : []
+  );
+  return sentences(formName(segment), segment.item.gentler ? easier : firstChange);
 }
 
-export const withoutStale = (cues: Cue[], seconds: number): Cue[] =>
-  cues.filter((cue) => cue.at + STALE_AFTER >= seconds);
-
 /**
- * For a caution that "Start now" cut off. A hold's steps are said only once, so they wait for
- * it. A cycle's come round again, and would be out of time with the figure.
+ * A hold's steps are said only once, so they wait for the news. A cycle's come round again, and
+ * would be out of time with the figure.
  */
-function openingWith(first: Cue, cues: Cue[], { movement }: Turn): Cue[] {
-  const said = [first];
+function afterNews(news: Cue, cues: Cue[], at: Playhead): Cue[] {
+  const isHold = segmentOf(at).movement.rhythm === 'hold';
+  const said = [news];
   for (const cue of cues) {
-    const at = Math.max(cue.at, endOf(said[said.length - 1]));
-    if (at === cue.at || movement.rhythm === 'hold') {
-      said.push({ ...cue, at });
+    const late = { ...cue, at: Math.max(cue.at, endOf(said[said.length - 1])) };
+    if (late.at === cue.at || cue.interrupts) {
+      said.push(cue);
+    } else if (isHold && endOf(late) <= marksOf(at).countEnd / SECOND) {
+      said.push(late);
     }
   }
   return said;
 }
 
-/** The cues from here to the end of the phase that she is in. */
-export function planCues(
-  timeline: readonly Turn[],
-  progress: Progress,
-  heard: Heard
-): Cue[] {
-  const turn = timeline[progress.turnIndex];
-  const now = secondsIntoPhase(timeline, progress);
-  const caution = heard.cautions.includes(turn.movement.id)
-    ? undefined
-    : wordsFor(turn.movement.id, { side: turn.side ?? undefined }).caution?.spoken;
-  switch (phaseOf(progress, timeline)) {
-    case 'gap':
-      return gapCues(timeline, progress, heard, caution);
-    case 'waiting':
-      return [{ at: now, text: i18n.t('voice.tapDone') }];
-    case 'work': {
-      const seconds = workLength(progress, timeline) / SECOND;
-      const cues = withoutStale(workCues(turn, seconds), now);
-      if (caution) {
-        const first = { at: now, text: caution, cautionOf: turn.movement.id };
-        return openingWith(first, cues, turn).filter((cue) => endOf(cue) <= seconds);
-      }
-      // After a pause no step may be due, and she still needs to hear when to go on.
-      const carryOn = { at: now, text: i18n.t(`voice.carryOn.${turn.movement.rhythm}`) };
-      const isWanted =
-        progress.gap.kind === 'resume' && endOf(carryOn) <= (cues[0]?.at ?? seconds);
-      return isWanted ? [carryOn, ...cues] : cues;
-    }
+function cuesFromHere(at: Playhead, heard: Heard, listener: Listener): Cue[] {
+  const segment = segmentOf(at);
+  const [now, countEnd] = [elapsedOf(at) / SECOND, marksOf(at).countEnd / SECOND];
+  const cues = withoutStale(workCues(segment, countEnd, listener), now);
+  if (phaseOf(at) === 'wayOut') {
+    return cues;
   }
+  // A caution is still due here when "Start now" cut it off.
+  const caution = dueCaution(segment, heard);
+  const news = sentences(
+    hasChangedForm(segment, heard) && formChange(at, heard),
+    caution?.text
+  );
+  if (news) {
+    return afterNews({ at: now, text: news, tells: caution && { caution } }, cues, at);
+  }
+  // After a pause no step may be due, and she still needs to hear when to go on.
+  const carryOn = { at: now, text: i18n.t(`voice.carryOn.${segment.movement.rhythm}`) };
+  const isWanted =
+    at.progress.gap.kind === 'resume' && endOf(carryOn) <= (cues[0]?.at ?? countEnd);
+  return isWanted ? [carryOn, ...cues] : cues;
+}
+
+/** The cues from here to the end of the gap, or of the work. */
+export function planCues(at: Playhead, heard: Heard, listener: Listener): Cue[] {
+  switch (phaseOf(at)) {
+    case 'gap':
+      return gapCues(at, heard, listener);
+    case 'waiting':
+      return [{ at: elapsedOf(at) / SECOND, text: i18n.t('voice.tapDone') }];
+    default:
+      return cuesFromHere(at, heard, listener);
+  }
+}
+
+export function closingWords(at: Playhead, { care }: Pick<Listener, 'care'>): string {
+  const { position } = at.progress;
+  return isNight(segmentOf(at).item)
+    ? i18n.t('voice.finishedInBed')
+    : sentences(
+        i18n.t('voice.finished'),
+        position && gettingUpAdvice(position, care.concerns)
+      );
 }

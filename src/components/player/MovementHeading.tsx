@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CountRing } from './CountRing';
-import { usePlayerValue, useTurnWords } from '../../hooks/player/usePlayer';
-import { currentPhase } from '../../services/player/display';
-import { turnOf } from '../../services/player/machine';
+import { usePlayerValue, useSegmentWords } from '../../hooks/player/usePlayer';
+import { phaseOf } from '../../services/player/progress';
+import { segmentOf } from '../../services/player/progress';
 import { radii } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 import { Text, Row } from '../ui';
@@ -19,16 +19,18 @@ interface Props {
   underStage: boolean;
 }
 
-export function TurnHeading({ narrow, underStage }: Props): ReactElement {
+export function MovementHeading({ narrow, underStage }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { item, side } = usePlayerValue(turnOf);
-  const phase = usePlayerValue(currentPhase);
-  const { name, feel } = useTurnWords();
+  const { item, side } = usePlayerValue(segmentOf);
+  const phase = usePlayerValue(phaseOf);
+  const { name, feel } = useSegmentWords();
   const target = t(`player.target.${item.targetType}`, { count: item.target });
   const lines = {
     gap: side && item.side === 'both' ? t('player.eachSide', { target }) : target,
-    work: narrow ? null : feel,
+    easeIn: null,
+    wayOut: null,
+    counting: narrow ? null : feel,
     waiting: t('player.tapDone'),
   };
   return (
