@@ -80,7 +80,6 @@ export interface MovementWords {
   slip: string;
   /** The gentler form in one line. */
   easier: string;
-  caution?: { written: string; spoken: string };
   /** One for each concern in `adapt`, said before the gentler form. None names the concern. */
   cautions?: Partial<Record<Concern, string>>;
   /** The picture, for screen readers. */

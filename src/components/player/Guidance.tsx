@@ -9,7 +9,7 @@ import { Tip } from './Tip';
 import { WellnessNotice } from './WellnessNotice';
 import { usePlayerValue, useSegmentWords } from '../../hooks/player/usePlayer';
 import { isAtFirstChair } from '../../services/player/display';
-import { phaseOf } from '../../services/player/progress';
+import { phaseOf, segmentOf } from '../../services/player/progress';
 import { spacing } from '../../theme';
 
 /** In a rest, a caution takes the place of later steps and not of the figure. */
@@ -22,7 +22,8 @@ interface Props {
 
 export function Guidance({ tight, withNotice }: Props): ReactElement {
   const { t } = useTranslation();
-  const { caution, easier, slip } = useSegmentWords();
+  const { cautions, easier, slip } = useSegmentWords();
+  const concern = usePlayerValue((state) => segmentOf(state).item.cautions.at(0));
   const paused = usePlayerValue((state) => state.paused);
   const phase = usePlayerValue(phaseOf);
   const segmentIndex = usePlayerValue((state) => state.progress.segmentIndex);
@@ -37,7 +38,7 @@ export function Guidance({ tight, withNotice }: Props): ReactElement {
   // With little room a caution is short and comes first, so that it needs no scrolling.
   const brief = (tight || withNotice) && !paused;
   const care = compact([
-    brief ? caution?.spoken : caution?.written,
+    concern && cautions?.[concern],
     atFirstChair && t('movement.steadyChair'),
   ]).join(' ');
   const warning = care !== '' && (paused || phase === 'gap') && (

@@ -1,5 +1,4 @@
 /** Movements on a chair. */
-import type { MovementText } from '../../../../types/movement';
 import { ankleCircles } from './ankle-circles';
 import { pelvicFloorLift } from './pelvic-floor-lift';
 import { pointAndFlex } from './point-and-flex';
@@ -18,6 +17,7 @@ import { seatedTwist } from './seated-twist';
 import { sitToStand } from './sit-to-stand';
 import { toeLifts } from './toe-lifts';
 import { topOfFootStretch } from './top-of-foot-stretch';
+import type { MovementText } from '../../../../types/movement';
 
 export const chair: Record<string, MovementText> = {
   'ankle-circles': ankleCircles,

@@ -1,5 +1,4 @@
 /** Movements lying on the side, front or back. */
-import type { MovementText } from '../../../../types/movement';
 import { bothKneesHug } from './both-knees-hug';
 import { bridge } from './bridge';
 import { clamshell } from './clamshell';
@@ -18,6 +17,7 @@ import { sideLyingQuad } from './side-lying-quad';
 import { sideLyingRest } from './side-lying-rest';
 import { sphinx } from './sphinx';
 import { wLift } from './w-lift';
+import type { MovementText } from '../../../../types/movement';
 
 export const lying: Record<string, MovementText> = {
   'both-knees-hug': bothKneesHug,

@@ -1,5 +1,4 @@
 /** Neck movements, done standing or on a chair. */
-import type { MovementText } from '../../../../types/movement';
 import { chinToChest } from './chin-to-chest';
 import { chinTuck } from './chin-tuck';
 import { diagonalNeckStretch } from './diagonal-neck-stretch';
@@ -8,6 +7,7 @@ import { frontNeckStretch } from './front-neck-stretch';
 import { neckHalfCircles } from './neck-half-circles';
 import { neckTurn } from './neck-turn';
 import { sideNeckPress } from './side-neck-press';
+import type { MovementText } from '../../../../types/movement';
 
 export const neck: Record<string, MovementText> = {
   'chin-to-chest': chinToChest,

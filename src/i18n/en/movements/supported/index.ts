@@ -1,5 +1,4 @@
 /** Standing movements with a chair for support. */
-import type { MovementText } from '../../../../types/movement';
 import { heelRaises } from './heel-raises';
 import { heelToeRock } from './heel-toe-rock';
 import { hipAbduction } from './hip-abduction';
@@ -11,6 +10,7 @@ import { sideLungeStretch } from './side-lunge-stretch';
 import { slowMarch } from './slow-march';
 import { standingQuad } from './standing-quad';
 import { tandemStand } from './tandem-stand';
+import type { MovementText } from '../../../../types/movement';
 
 export const supported: Record<string, MovementText> = {
   'heel-raises': heelRaises,

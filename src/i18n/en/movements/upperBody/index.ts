@@ -1,5 +1,4 @@
 /** Shoulder, back and breathing movements, done standing or on a chair. */
-import type { MovementText } from '../../../../types/movement';
 import { bellyBreathing } from './belly-breathing';
 import { bladeSqueeze } from './blade-squeeze';
 import { chestOpener } from './chest-opener';
@@ -15,6 +14,7 @@ import { shrugAndRelease } from './shrug-and-release';
 import { sideReach } from './side-reach';
 import { sweepingBreath } from './sweeping-breath';
 import { wristStretch } from './wrist-stretch';
+import type { MovementText } from '../../../../types/movement';
 
 export const upperBody: Record<string, MovementText> = {
   'belly-breathing': bellyBreathing,

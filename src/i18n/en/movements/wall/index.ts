@@ -1,5 +1,4 @@
 /** Standing movements at a wall. */
-import type { MovementText } from '../../../../types/movement';
 import { bentKneeCalf } from './bent-knee-calf';
 import { longBackStretch } from './long-back-stretch';
 import { outerHipStretch } from './outer-hip-stretch';
@@ -11,6 +10,7 @@ import { wallChestStretch } from './wall-chest-stretch';
 import { wallPelvicTilt } from './wall-pelvic-tilt';
 import { wallPushUp } from './wall-push-up';
 import { wallSoleStretch } from './wall-sole-stretch';
+import type { MovementText } from '../../../../types/movement';
 
 export const wall: Record<string, MovementText> = {
   'bent-knee-calf': bentKneeCalf,
