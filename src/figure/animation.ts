@@ -58,8 +58,6 @@ const ARROW_SIZE: Record<Crop, number> = {
   feet: 0.55,
 };
 
-const TOE_CROPS: Crop[] = ['legs', 'feet'];
-
 export function skeletonAt(track: Track, moment: StepMoment): Skeleton {
   return skeletonIn(spanAt(track, moment));
 }
@@ -176,7 +174,7 @@ export function frameAt(animation: Animation, moment: StepMoment): Shape[] {
       camera,
       guide: GUIDES[animation.guide],
       eyesOpen: form.eyesOpen,
-      showsToes: TOE_CROPS.includes(form.camera.crop ?? 'whole'),
+      props: animation.props,
       inserts: insertsAt(animation, body, moment.step),
     },
     form.glow

@@ -55,7 +55,7 @@ export function bodyMapShapes(facing: Facing, areas: readonly Area[]): Shape[] {
   return [
     ...sceneryFor({}, camera, [body]).behind,
     ...drawFigure(
-      { body, camera, views: viewsOf(camera, body), guide: GUIDES.average },
+      { body, camera, views: viewsOf(camera, body), guide: GUIDES.average, props: {} },
       glow,
       Infinity
     ),

@@ -40,10 +40,12 @@ export interface Skeleton extends Spine, Record<LimbName, Limb> {
   belly: number;
   ribs: number;
   glow: number;
+  /** From 0 to 1, as the fingers of the two hands weave together. */
+  interlace: number;
 }
 
 /** A skeleton whose limbs are still being placed. */
-export type PartSkeleton = Spine & Partial<Skeleton>;
+export type PartSkeleton = Spine & Pick<Skeleton, 'build'> & Partial<Skeleton>;
 
 export interface LimbKind {
   isArm: boolean;

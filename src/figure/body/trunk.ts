@@ -22,13 +22,14 @@ export type Trunk = Record<
   | 'glide'
   | 'belly'
   | 'ribs'
+  | 'interlace'
   | 'glow',
   number
 >;
 
 /** The left shoulder joint at rest, on the chest bone. */
-export const SHOULDER = vector(14.2, 18.5, -1);
-const LENGTHS = { pelvis: 10, waist: 15, chest: 25, neck: 9 };
+export const SHOULDER = vector(13.8, 18.5, -1);
+const LENGTHS = { pelvis: 10, waist: 15, chest: 25, neck: 8 };
 /** The neck slants by this many degrees for each centimetre that the head glides. */
 const GLIDE_SLANT = 6.5;
 
@@ -74,7 +75,7 @@ export function shifted({ pelvis, waist, chest, neck, head }: Spine, by: Vector)
 /** Every field is there from the start, since adding one to an object is slow. */
 export function limbless(
   { pelvis, waist, chest, neck, head }: Spine,
-  { belly, ribs, glow }: Trunk,
+  { belly, ribs, glow, interlace }: Trunk,
   build: Build
 ): PartSkeleton {
   return {
@@ -87,6 +88,7 @@ export function limbless(
     belly,
     ribs,
     glow,
+    interlace,
     leftLeg: undefined,
     rightLeg: undefined,
     leftArm: undefined,

@@ -1,96 +1,90 @@
 /** Draws an arm: its sleeve, its skin and its hand. */
-import { tone } from './colour';
-import { disc, hull, strand } from './outlines';
-import { edged, type LimbPatches, merged, type Posed } from './patches';
-import { closed, open } from './path';
-import { courseOf, girthOf, type Profile, segment, shadeOf } from './segments';
+import { belowJoint, rootCap, shaded, type Shaded, tube } from './contours';
+import type { Guide } from './guides';
+import { drawHand } from './hand';
+import { circle } from './outlines';
+import { filled, type LimbPatches, outline, type Posed, shading } from './patches';
+import { closed } from './path';
+import { courseOf, discsOf, farness, type Profile } from './profiles';
 import { type BoneView, keptWhileStill } from './views';
+import type { Build } from '../body/builds';
 import { LIMB_PARTS } from '../body/bulk';
 import { type LimbName, LIMBS } from '../body/skeleton';
-import { RADIANS, type Sign } from '../body/vector';
 
-export const SHOULDER_RADIUS = 4.3;
+/** How far down the arm the sleeve's round top is centred. */
+export const SLEEVE_ROOT = 2.2;
+const SHOULDER: Profile[number] = [SLEEVE_ROOT, 4.25, 0, 0.85];
+
+export const sleeveRadius = ({ arms }: Build): number => SHOULDER[1] + arms * SHOULDER[3];
+
+/** A hem that bows towards the shoulder by less than this still lies over the arm. */
+const LEAST_BOW = 0.15;
 
 // prettier-ignore
-const PROFILES = {
-  sleeve: [[0, SHOULDER_RADIUS - 0.06, 0], [5, 4.35, 0], [11, 4.1, 0]],
-  upper: [[7, 3.6, 0], [14, 3.85, 0], [24, 3.05, 0], [28, 2.9, 0]],
-  lower: [[0, 2.85, 0], [6, 3.35, 0], [16, 2.2, 0], [23.4, 1.8, 0]],
-} satisfies Record<string, Profile>;
-
-/** Across the hand from the first finger, with each one's knuckle and length. */
-const FINGERS = [
-  { across: 2.3, knuckle: 8.4, length: 7 },
-  { across: 0.75, knuckle: 8.7, length: 7.7 },
-  { across: -0.8, knuckle: 8.5, length: 7.2 },
-  { across: -2.25, knuckle: 8, length: 5.8 },
+const UPPER_ARM: Record<Guide['sleeves'], Record<'sleeve' | 'skin', Profile>> = {
+  short: {
+    sleeve: [SHOULDER, [6, 4.25, 0, 0.95], [11, 4, 0, 1]],
+    skin: [[11, 3.8, 0, 1], [17, 3.6, -0.1, 0.95], [25, 2.9, 0, 0.6], [28, 2.85, 0, 0.55]],
+  },
+  elbow: {
+    sleeve: [SHOULDER, [6, 4.25, 0, 0.95], [12, 4.1, 0, 1.05], [19, 3.75, 0, 0.9]],
+    skin: [[19, 3.45, 0, 0.9], [25, 2.9, 0, 0.6], [28, 2.85, 0, 0.55]],
+  },
+};
+// prettier-ignore
+const FOREARM: Profile = [
+  [0, 2.85, 0, 0.55], [2.5, 2.87, 0, 0.55], [7, 3.15, 0.1, 0.6], [16, 2.15, 0, 0.35], [21.5, 1.85, 0, 0.14], [24, 1.85, 0, 0.08],
 ];
-const FINGER_SPREAD = 1.16;
 
-const hand = keptWhileStill((view: BoneView, curl: number, side: Sign): string => {
-  const bend = curl * RADIANS;
-  const palm = [
-    disc(view.origin, 1.95),
-    view.at(0, -7.8, 1.9, 1.35),
-    view.at(0, -7.4, -1.85, 1.3),
-  ];
-  // How far in and down a finger's middle joint and its tip lie, as shares of its length.
-  const jointIn = (-side * Math.sin(bend)) / 2;
-  const jointDown = Math.cos(bend) / 2;
-  const tipIn = jointIn - (side * Math.sin(2 * bend)) / 2;
-  const tipDown = jointDown + Math.cos(2 * bend) / 2;
-  let path = closed(hull(palm, courseOf(view), 8));
-  for (const { across, knuckle, length } of FINGERS) {
-    path += open(
-      strand([
-        view.at(0, 1 - knuckle, across, 0.95),
-        view.at(jointIn * length, -knuckle - jointDown * length, across * 1.08, 0.82),
-        view.at(
-          tipIn * length,
-          -knuckle - tipDown * length,
-          across * FINGER_SPREAD,
-          0.66
-        ),
-      ])
-    );
-  }
-  const thumb = [
-    view.at(-0.3 * side, -1.8, 0.7, 1.5),
-    view.at(-side, -5.6, 3.9, 1.15),
-    view.at(-(1.1 + bend * 1.8) * side, -9, 5.2 - bend * 2, 0.8),
-  ];
-  return path + open(strand(thumb));
+const upperArm = keptWhileStill((view: BoneView, { build, sleeves }: Guide) => {
+  const along = courseOf(view);
+  const cloth = discsOf(view, UPPER_ARM[sleeves].sleeve, build.arms);
+  const flesh = discsOf(view, UPPER_ARM[sleeves].skin, build.arms);
+  const pointsAtViewer = view.near.y < -LEAST_BOW;
+  const hem = pointsAtViewer ? -view.near.y : view.near.y;
+  const sleeve = shaded(tube(cloth, along, { left: 0, right: 0, hem }));
+  const bare = tube(flesh, along, { left: 1, right: 1 });
+  const root = rootCap(bare, flesh[0], along, pointsAtViewer ? hem : 2 * LEAST_BOW);
+  const skin = shaded(bare);
+  return {
+    skin: skin.fill + root,
+    sleeve: sleeve.fill + closed(circle(cloth[0])),
+    shade: skin.shade + sleeve.shade,
+    pointsAtViewer,
+  };
 });
 
-const upperArm = keptWhileStill((view: BoneView, girth: number) => ({
-  skin: open(segment(view, PROFILES.upper, girth, 'open-round')),
-  cloth: open(segment(view, PROFILES.sleeve, girth, 'open-hem')),
-}));
+const forearm = keptWhileStill(
+  (view: BoneView, above: BoneView, build: Build): Shaded => {
+    const along = courseOf(view);
+    const ends = belowJoint(above.origin, view.origin, along);
+    const contour = tube(discsOf(view, FOREARM, build.arms), along, ends);
+    // The shade dies away at the wrist, so that no line crosses it.
+    const wrist = FOREARM.length - 1;
+    for (let index = wrist; index < contour.edge.length - wrist; index++) {
+      contour.inner[index] = contour.edge[index];
+    }
+    return shaded(contour);
+  }
+);
 
-/** `isBehind` if the forearm lies behind the upper arm. */
-export function drawArm(
-  { body, views, guide }: Posed,
-  name: LimbName,
-  isBehind: boolean
-): LimbPatches {
+export function drawArm({ body, views, guide }: Posed, name: LimbName): LimbPatches {
   const { upper, lower, end } = views[name];
   const { side } = LIMBS[name];
   const regions = LIMB_PARTS[name];
-  const shade = shadeOf(views[name], side > 0 ? views.rightArm : views.leftArm);
-  const girth = girthOf(guide);
-
-  const { skin, cloth } = upperArm(upper, girth);
-  const sleeve = edged(cloth, guide.top, shade, regions.upper);
-  // The sleeve needs its line only from the side, where it lies over her top.
-  const sideOn = Math.min(Math.abs(views.chest.near.x) * 1.6, 1);
-  sleeve.stroke = sideOn > 0.1 ? tone(guide.top, sideOn) : undefined;
-
-  const ends = isBehind ? 'round-round' : 'open-round';
-  const forearm =
-    open(segment(lower, PROFILES.lower, girth, ends, upper.origin)) +
-    hand(end, body[name].curl, side);
+  const far = farness(views[name], side > 0 ? views.rightArm : views.leftArm);
+  const above = upperArm(upper, guide);
+  const below = forearm(lower, upper, guide.build);
+  const hand = drawHand(end, body[name].curl, side, body.interlace);
+  const skin = filled(above.skin, guide.skin, far, regions.upper);
+  const sleeve = filled(above.sleeve, guide.top, far, regions.upper);
+  const shade = shading(above.shade, guide.skin);
   return {
-    upper: [edged(skin, guide.skin, shade, regions.upper), sleeve],
-    lower: merged(forearm, guide.skin, shade, regions.lower),
+    upper: above.pointsAtViewer ? [sleeve, skin, shade] : [skin, sleeve, shade],
+    lower: [
+      outline(hand.fill, guide.skin),
+      filled(below.fill + hand.fill, guide.skin, far, regions.lower),
+      shading(below.shade + hand.shade, guide.skin),
+    ],
   };
 }

@@ -1,6 +1,7 @@
 /** The picture's own colours. Each reads on both the light and the dark stage. */
 
 export const GLOW = { heart: '#FFD666', rim: '#F9AE4E' };
+export const SHADOW = '#16221F';
 export const ARROW = '#D2713C';
 export const WOOD = { light: '#DDBE94', dark: '#BF9B6C' };
 export const MAT = { top: '#B7D3C7', edge: '#94B8AA' };
@@ -30,17 +31,30 @@ export function mix(from: string, to: string, share: number): string {
   return mixed;
 }
 
-/** A cloth or skin: its tones from lit to shaded, and the fine line that edges it. */
+/** A cloth, skin or hair. */
 export interface Material {
+  /** From the near side of the figure to the far. */
   tones: string[];
+  /** Laid over it thinly, this shades it. */
+  wash: string;
   line: string;
 }
 
+export const WASH_OPACITY = 0.2;
 const TONES = 12;
+/** How much of the wash is in the farthest tone. */
+const FARTHEST = 0.14;
 
-export function material(lit: string, shaded: string, line: string): Material {
+export function material(
+  lit: string,
+  wash: string,
+  line = mix(lit, wash, 0.3)
+): Material {
   return {
-    tones: Array.from({ length: TONES + 1 }, (_, tone) => mix(lit, shaded, tone / TONES)),
+    tones: Array.from({ length: TONES + 1 }, (_, tone) =>
+      mix(lit, wash, (tone / TONES) * FARTHEST)
+    ),
+    wash,
     line,
   };
 }

@@ -1,4 +1,4 @@
-/** Draws the whole guide, from the back of the picture to the front. */
+/** Draws the whole figure, from the back of the picture to the front. */
 import type { Landmark, Shape } from '../../types/figure';
 import { LIMB_PARTS } from '../body/bulk';
 import { LIMB_NAMES, LIMBS } from '../body/skeleton';
@@ -9,11 +9,17 @@ import { drawHead } from './head';
 import { layerOrder } from './layers';
 import { drawLeg } from './leg';
 import type { Patch, Posed } from './patches';
+import { drawShadow } from './shadow';
 import { drawTorso } from './torso';
 
 const MOST_PATHS = 40;
 
-export function drawFigure(posed: Posed, glow: Landmark[], mostCopies?: number): Shape[] {
+/** Details are left out, from the back, if there would be more than `mostPaths` shapes. */
+export function drawFigure(
+  posed: Posed,
+  glow: Landmark[],
+  mostPaths = MOST_PATHS
+): Shape[] {
   const { body, camera, views, guide, eyesOpen } = posed;
   const order = layerOrder(body, camera);
   const layers = new Array<Patch[]>(order.length);
@@ -29,7 +35,7 @@ export function drawFigure(posed: Posed, glow: Landmark[], mostCopies?: number):
     const upper = order.indexOf(LIMB_PARTS[name].upper);
     const lower = order.indexOf(LIMB_PARTS[name].lower);
     const draw = LIMBS[name].isArm ? drawArm : drawLeg;
-    const limb = draw(posed, name, lower < upper);
+    const limb = draw(posed, name);
     layers[upper] = limb.upper;
     layers[lower] = limb.lower;
   }
@@ -40,7 +46,12 @@ export function drawFigure(posed: Posed, glow: Landmark[], mostCopies?: number):
     layers[index] = shapes.concat(layers[index]);
   }
 
-  const patches = joined(layers).filter(({ d }) => d);
-  const shapes = withGlow(patches, posed, glow, mostCopies);
-  return shapes.length > MOST_PATHS ? shapes.filter(({ isDetail }) => !isDetail) : shapes;
+  const patches = drawShadow(posed)
+    .concat(joined(layers))
+    .filter(({ d }) => d);
+  const shapes = withGlow(patches, posed, glow);
+  let excess = shapes.length - mostPaths;
+  return excess > 0
+    ? shapes.filter(({ isDetail }) => !isDetail || excess-- <= 0)
+    : shapes;
 }

@@ -1,98 +1,100 @@
-/** Lights where to feel it. The glow is a shape's own fill, so it never spills off her. */
+/**
+ * Lights the muscle that is stretched or worked. The glow is the fill of the part that it is
+ * on, so it never spills off that part, and whatever is drawn in front hides it.
+ */
 import { lruMemoize } from '@reduxjs/toolkit';
 import memoize from 'lodash-es/memoize';
-import minBy from 'lodash-es/minBy';
 
-import type { Patch, Posed } from './patches';
-import type { Gradient, Landmark } from '../../types/figure';
-import { LIMB_PARTS } from '../body/bulk';
-import { landmarkAt, landmarkFacing, SITES } from '../body/landmarks';
-import { add } from '../body/vector';
-import { joined } from '../lists';
 import { GLOW, mix } from './colour';
+import type { Patch, Posed } from './patches';
 import { UNITS } from './path';
+import type { BoneView, LimbViews, Views } from './views';
+import type { Gradient, Landmark } from '../../types/figure';
+import type { Build } from '../body/builds';
+import { placeOf, type Site, SITES } from '../body/landmarks';
+import { MUSCLES } from '../body/muscles';
+import type { SpineBone } from '../body/skeleton';
+import { clamp, dot, fromPlace, unit, type Vector } from '../body/vector';
 
-interface Light {
-  x: number;
-  y: number;
-  radius: number;
+/** A muscle on its bone. */
+interface Source {
+  site: Site;
+  centre: Vector;
+  facing: Vector;
+  run: Vector;
+  halfWidth: number;
   regions: string[];
 }
 
-/** How far under her skin a glow is centred. */
-const DEPTH = 2;
-/** Shading takes only this share of a glow, so that her shoulder blades still show. */
-const ON_SHADE = 0.35;
-
-/** One of a lit pair keeps to its own side, and so does the front of a hip. */
-function thighsLitBy(landmark: Landmark, lit: Landmark[]): string[] {
-  const part = landmark.replace(/^(left|right)/, '');
-  const isPair = lit.some((other) => other !== landmark && other.endsWith(part));
-  return isPair || part === 'HipFront'
-    ? [landmark.replace(part, 'Leg.upper')]
-    : ['leftLeg.upper', 'rightLeg.upper'];
+interface Light {
+  matrix: Gradient['matrix'];
+  strength: number;
+  regions: string[];
 }
 
-/** A glow carries on into the neighbours of the part that it is on. */
-function regionsOf(landmark: Landmark, lit: Landmark[]): string[] {
-  const { limb, bone } = SITES[landmark];
-  if (limb) {
-    const { upper, lower } = LIMB_PARTS[limb];
-    const joinedTo = limb.endsWith('Arm') ? 'top' : 'hips';
-    return bone === 'upper' ? [upper, lower, joinedTo] : [upper, lower];
-  }
-  if (bone === 'pelvis' || bone === 'waist') {
-    return ['top', 'hips', ...thighsLitBy(landmark, lit)];
-  }
-  if (bone === 'chest' && SITES[landmark].at[1] < 10) {
-    return ['top', 'hips'];
-  }
-  return bone === 'chest'
-    ? ['top', 'neck', 'leftArm.upper', 'rightArm.upper']
-    : ['top', 'neck'];
-}
-
-/** The same in every frame of a scene. */
-const sourcesOf = lruMemoize((lit: Landmark[]) =>
-  lit.map((landmark) => ({ landmark, regions: regionsOf(landmark, lit) }))
+const sourcesOf = lruMemoize((lit: Landmark[], build: Build) =>
+  lit.map((landmark): Source => {
+    const site = SITES[landmark];
+    const [run, halfWidth, parts] = MUSCLES[site.name];
+    const sides = site.side ? [site.side] : ['left', 'right'];
+    return {
+      site,
+      centre: placeOf(site, build),
+      facing: unit(fromPlace(site.facing)),
+      run: fromPlace([site.side === 'right' ? -run[0] : run[0], run[1], run[2]]),
+      // A fuller build has a wider muscle.
+      halfWidth: halfWidth * (1 + build.legs / 14),
+      regions: parts.flatMap((part) =>
+        part.includes('.') ? sides.map((side) => side + part) : part
+      ),
+    };
+  })
 );
 
-/** Lights that fall almost together, as a pair does from the side, become one. */
-function lightsFor({ body, camera }: Posed, landmarks: Landmark[]): Light[] {
-  const lights: Light[] = [];
-  for (const { landmark, regions } of sourcesOf(landmarks)) {
-    const centre = camera.project(
-      add(landmarkAt(body, landmark), landmarkFacing(body, landmark), -DEPTH)
-    );
-    const x = Math.round(centre.x * UNITS);
-    const y = Math.round(centre.y * UNITS);
-    const radius = SITES[landmark].glowRadius * UNITS;
-    const twin = lights.find(
-      (light) => Math.hypot(light.x - x, light.y - y) < radius * 0.55
-    );
-    if (twin) {
-      twin.x = (twin.x + x) / 2;
-      twin.y = (twin.y + y) / 2;
-      twin.regions = twin.regions.concat(regions);
-    } else {
-      lights.push({ x, y, radius, regions });
-    }
-  }
-  return lights;
+function viewUnder({ limb, bone }: Site, views: Views): BoneView {
+  return limb ? views[limb][bone as keyof LimbViews] : views[bone as SpineBone];
 }
 
-function lightsOn({ region = '', centre }: Patch, lights: Light[]): Light[] {
-  const reaching = lights.filter(({ regions }) => regions.includes(region));
-  const nearest =
-    centre &&
-    minBy(reaching, ({ x, y }) => Math.hypot(x / UNITS - centre.x, y / UNITS - centre.y));
-  return nearest ? [nearest] : reaching;
+/** A muscle that has turned away shows only along the edge nearest to it, and then not at all. */
+function lightOf(
+  { site, centre, facing, run, halfWidth, regions }: Source,
+  views: Views
+): Light {
+  const view = viewUnder(site, views);
+  const { right, down, near } = view;
+  const away = Math.max(0, -dot(facing, near));
+  const sideways = Math.sqrt(1 - away * away) + 0.01;
+  const toEdge =
+    (Math.hypot(centre.x, centre.z) * (1 - sideways)) / sideways -
+    halfWidth * 0.22 * (1 - away);
+  const { x, y } = view.at(centre.x, centre.y, centre.z);
+  const runX = dot(run, right);
+  const runY = dot(run, down);
+  const seen = Math.hypot(runX, runY) + 1e-6;
+  const long = (Math.max(seen, halfWidth * 1.3) / seen) * UNITS;
+  const wide = (halfWidth / seen) * UNITS;
+  const { round } = Math;
+  return {
+    matrix: [
+      round((runX + 1e-6) * long),
+      round(runY * long),
+      round(-runY * wide),
+      round((runX + 1e-6) * wide),
+      round((x + dot(facing, right) * toEdge) * UNITS),
+      round((y + dot(facing, down) * toEdge) * UNITS),
+    ],
+    strength: clamp((0.97 - away) * 6, 0, 1),
+    regions,
+  };
 }
+
+/** Too fine to see as steps, yet most frames can keep the last one's stops. */
+const GLOW_LEVELS = 20;
 
 const FALLOFF = [
-  { offset: 0.15, colour: GLOW.heart, strength: 0.95 },
-  { offset: 0.48, colour: GLOW.rim, strength: 0.68 },
-  { offset: 0.78, colour: GLOW.rim, strength: 0.18 },
+  { offset: 0.25, colour: GLOW.heart, strength: 0.97 },
+  { offset: 0.58, colour: GLOW.rim, strength: 0.8 },
+  { offset: 0.82, colour: GLOW.rim, strength: 0.24 },
   { offset: 1, colour: GLOW.rim, strength: 0 },
 ];
 
@@ -111,40 +113,27 @@ const stopsOf = memoize(
   (glow, ground) => `${glow} ${ground}`
 );
 
-function gradientOf({ x, y, radius }: Light, glow: number, ground?: string): Gradient {
-  return { matrix: [radius, 0, 0, radius, x, y], stops: stopsOf(glow, ground) };
-}
-
-/** Too fine to see as steps, yet most frames can keep the last one's stops. */
-const GLOW_LEVELS = 20;
-
-/** Each copy costs a path, so a moving picture can afford only these few. */
-const MOST_COPIES = 2;
-
 /** A shape's first light becomes its fill. A further one takes a copy laid over it. */
 export function withGlow(
   patches: Patch[],
-  posed: Posed,
-  landmarks: Landmark[],
-  mostCopies = MOST_COPIES
+  { body, views }: Posed,
+  landmarks: Landmark[]
 ): Patch[] {
-  const lights = lightsFor(posed, landmarks);
-  const glow = Math.round(posed.body.glow * GLOW_LEVELS) / GLOW_LEVELS;
+  const lights = sourcesOf(landmarks, body.build).map((source) => lightOf(source, views));
   const shapes: Patch[] = [];
-  let copies = 0;
-  const litRegions = joined(lights.map(({ regions }) => regions));
   for (let index = 0; index < patches.length; index++) {
     const patch = patches[index];
+    const { d, fill, region } = patch;
     shapes.push(patch);
-    if (!patch.region || !litRegions.includes(patch.region)) {
-      continue;
-    }
-    const { d, fill } = patch;
-    for (const light of lightsOn(patch, lights)) {
-      if (!patch.gradient) {
-        patch.gradient = gradientOf(light, patch.opacity ? glow * ON_SHADE : glow, fill);
-      } else if (copies++ < mostCopies) {
-        shapes.push({ d, fill, gradient: gradientOf(light, glow) });
+    for (let which = 0; region && which < lights.length; which++) {
+      const { matrix, strength, regions } = lights[which];
+      if (strength && regions.includes(region)) {
+        const level = Math.round(body.glow * strength * GLOW_LEVELS) / GLOW_LEVELS;
+        if (patch.gradient) {
+          shapes.push({ d, fill, gradient: { matrix, stops: stopsOf(level) } });
+        } else {
+          patch.gradient = { matrix, stops: stopsOf(level, fill) };
+        }
       }
     }
   }

@@ -7,6 +7,7 @@ import { type Build, BUILDS } from '../body/builds';
 export interface Guide {
   skin: Material;
   top: Material;
+  sleeves: 'short' | 'elbow';
   leggings: Material;
   hair: Material;
   hairstyle: Hairstyle;
@@ -16,54 +17,59 @@ export interface Guide {
 }
 
 export const GUIDES: Record<GuideId, Guide> = {
-  average: {
-    skin: material('#E4AC86', '#CF916B', '#B97A56'),
-    top: material('#35907F', '#2A7A6C', '#226A5D'),
-    leggings: material('#566494', '#444F7B', '#39436B'),
-    hair: material('#43281F', '#2F1B16', '#6B4535'),
-    hairstyle: HAIRSTYLES.topknot,
-    lashes: '#3A211A',
-    lips: '#C4625A',
-    build: BUILDS.average,
-  },
-  full: {
-    skin: material('#A2694A', '#8A553A', '#70412B'),
-    top: material('#E2846A', '#CE6F57', '#B65B45'),
-    leggings: material('#357478', '#295E62', '#204E52'),
-    hair: material('#261A19', '#191111', '#4D3833'),
-    hairstyle: HAIRSTYLES.curls,
-    lashes: '#221412',
-    lips: '#8C3A3C',
-    build: BUILDS.full,
-  },
-  older: {
-    skin: material('#F2C6AA', '#E0AB8D', '#C98F72'),
-    top: material('#A05F86', '#8A4D72', '#743F5F'),
-    leggings: material('#64788C', '#506275', '#435364'),
-    hair: material('#C6C3C4', '#A9A5A9', '#989499'),
-    hairstyle: HAIRSTYLES.silver,
-    lashes: '#5C4741',
-    lips: '#CE7270',
-    build: BUILDS.older,
-  },
   slim: {
-    skin: material('#EEBF98', '#DBA57C', '#C48B63'),
-    top: material('#5E8FBF', '#4C7AA8', '#3F6892'),
-    leggings: material('#7D5873', '#66455E', '#55384E'),
-    hair: material('#25212A', '#18151C', '#4E4857'),
+    build: BUILDS.slim,
+    skin: material('#F0C29D', '#74263A'),
+    top: material('#6497C8', '#1F2F5C'),
+    sleeves: 'short',
+    leggings: material('#7F5A76', '#24101F'),
+    hair: material('#2B2630', '#000000', '#4E4857'),
     hairstyle: HAIRSTYLES.ponytail,
     lashes: '#2A2026',
     lips: '#CF6B62',
-    build: BUILDS.slim,
+  },
+  average: {
+    build: BUILDS.average,
+    skin: material('#E4AC86', '#58202E'),
+    top: material('#3A9886', '#0F3438'),
+    sleeves: 'short',
+    leggings: material('#5A689A', '#1B122B'),
+    hair: material('#4A2C21', '#000000', '#74503D'),
+    hairstyle: HAIRSTYLES.topknot,
+    lashes: '#3A211A',
+    lips: '#C4625A',
+  },
+  full: {
+    build: BUILDS.full,
+    skin: material('#A56C4B', '#451616'),
+    top: material('#E8896D', '#6B2226'),
+    sleeves: 'short',
+    leggings: material('#37787C', '#121820'),
+    hair: material('#2A1D1B', '#000000', '#4D3833'),
+    hairstyle: HAIRSTYLES.curls,
+    lashes: '#221412',
+    lips: '#8C3A3C',
+  },
+  older: {
+    build: BUILDS.older,
+    skin: material('#F2C6AA', '#6E2E34'),
+    top: material('#B06A93', '#3F1636'),
+    sleeves: 'elbow',
+    leggings: material('#677C91', '#1D1826'),
+    hair: material('#CFCCCE', '#55505A', '#A5A0A7'),
+    hairstyle: HAIRSTYLES.silver,
+    lashes: '#5C4741',
+    lips: '#C96F70',
   },
   pregnant: {
-    skin: material('#C98F66', '#B27751', '#98603F'),
-    top: material('#8E7CC3', '#7967AE', '#655496'),
-    leggings: material('#4F6272', '#3F505F', '#344350'),
-    hair: material('#33211C', '#231613', '#5C4034'),
+    build: BUILDS.pregnant,
+    skin: material('#CD9369', '#521E28'),
+    top: material('#9C8ACF', '#2F2160'),
+    sleeves: 'short',
+    leggings: material('#56697B', '#161320'),
+    hair: material('#38241E', '#000000', '#604437'),
     hairstyle: HAIRSTYLES.silver,
     lashes: '#2A1A16',
     lips: '#AD5450',
-    build: BUILDS.pregnant,
   },
 };

@@ -1,98 +1,79 @@
-/** Draws a leg: her leggings, and her bare ankle and foot. */
-import { footPaths } from './foot';
-import { beside, partWay } from './outlines';
-import { edged, fineLines, type LimbPatches, merged, type Posed } from './patches';
-import { open, type Point } from './path';
-import { courseOf, girthOf, type Profile, segment, shadeOf } from './segments';
-import { type BoneView, keptWhileStill } from './views';
+/** Draws a leg: its legging, and its bare ankle and foot. */
+import { belowJoint, rootCap, shaded, type Shaded, tube } from './contours';
+import { drawFoot } from './foot';
+import { circle, type Disc } from './outlines';
+import { filled, type LimbPatches, outline, type Posed, shading } from './patches';
+import { closed } from './path';
+import { courseOf, discsOf, farness, type Profile } from './profiles';
+import { alignment, type BoneView, keptWhileStill } from './views';
+import type { Build } from '../body/builds';
 import { LIMB_PARTS } from '../body/bulk';
-import type { LimbName } from '../body/skeleton';
+import { type LimbName, LIMBS } from '../body/skeleton';
 import { clamp, type Sign } from '../body/vector';
 
-export const THIGH_ROOT = { radius: 8.9, forward: -1.2 };
-
 // prettier-ignore
-const PROFILES = {
-  thigh: [[0, THIGH_ROOT.radius, THIGH_ROOT.forward], [7, 8.8, -0.8], [22, 7.1, 0.2], [38, 4.9, 0], [41, 4.8, 0]],
-  shin: [[0, 4.8, 0], [4, 4.7, 0], [12, 5.4, -0.7], [23, 3.8, -0.3], [30, 3.15, 0]],
-} satisfies Record<string, Profile>;
+const THIGH: Profile = [
+  [1, 8.8, -1.5, 1], [8, 8.9, -1.2, 1.05], [20, 7.2, 0.2, 0.92], [35, 4.95, 0.1, 0.48], [41, 4.65, 0, 0.36],
+];
+// prettier-ignore
+const SHIN: Profile = [
+  [0, 4.65, 0, 0.36], [4, 4.45, -0.1, 0.34], [12, 5.3, -0.9, 0.48], [23, 3.6, -0.4, 0.28], [31, 2.85, 0, 0.14],
+];
 
-/** In radians: how far a raised thigh's edge curls round her hip. */
-const MOST_CURL = 1;
-
-/**
- * Where one edge of a thigh begins. It curls round the hip if it faces her waist, so as
- * to leave no corner on her top, and begins lower if it faces her seat.
- */
-function edgeStart(
-  root: Point,
-  next: Point,
-  along: Point,
-  { right, down }: BoneView,
-  radius: number,
-  side: Sign
-): Point[] {
-  const toWaist = (along.y * right.y - along.x * down.y) * side;
-  const toSeat = (along.x * down.z - along.y * right.z) * side;
-  const start = partWay(root, next, clamp(toSeat - Math.abs(toWaist), 0, 0.9));
-  const raised = along.x * right.y + along.y * down.y;
-  const curl = clamp(toWaist * 4 + raised * 2.4 - 2.8, 0, 1) * MOST_CURL;
-  return curl
-    ? [
-        beside(
-          start,
-          along,
-          -radius * Math.sin(curl),
-          radius * (Math.cos(curl) - 1) * side
-        ),
-        beside(start, along, -radius * Math.tan(curl / 2), 0),
-      ]
-    : [start];
-}
+/** The top of a thigh, which the hips wrap. */
+export const thighRoot = (view: BoneView, { hips, legs }: Build, side: Sign): Disc =>
+  view.at((hips - legs) * side, -THIGH[0][0], THIGH[0][2], THIGH[0][1] + legs);
 
 const thigh = keptWhileStill(
-  (view: BoneView, pelvis: BoneView, girth: number): string => {
+  (view: BoneView, pelvis: BoneView, build: Build, side: Sign): Shaded => {
     const along = courseOf(view);
-    const radius = THIGH_ROOT.radius * girth;
-    const flesh = segment(view, PROFILES.thigh, girth, 'open-round');
-    const last = flesh.length - 1;
-    const left = edgeStart(flesh[0], flesh[1], along, pelvis, radius, 1);
-    const right = edgeStart(flesh[last], flesh[last - 1], along, pelvis, radius, -1);
-    return open(left.concat(flesh.slice(1, last), right.reverse()));
+    const discs = discsOf(view, THIGH, build.legs, (build.hips - build.legs) * side);
+    const contour = tube(discs, along, { left: 0, right: 0 });
+    // A raised thigh is round where it lies over the top. A straight one stops short of the hem.
+    const roundness = 1.3 - alignment(view, pelvis) - Math.max(0, pelvis.near.z) * 0.9;
+    const cap = rootCap(contour, discs[0], along, clamp(roundness, 0.3, 0.95));
+    const { fill, shade } = shaded(contour);
+    return { fill: fill + cap, shade };
   }
 );
 
-const shin = keptWhileStill(
-  (view: BoneView, above: BoneView, girth: number, isBehind: boolean): string => {
-    const ends = isBehind ? 'round-hem' : 'open-hem';
-    return open(segment(view, PROFILES.shin, girth, ends, above.origin));
-  }
-);
+const shin = keptWhileStill((view: BoneView, above: BoneView, build: Build): Shaded => {
+  const along = courseOf(view);
+  const discs = discsOf(view, SHIN, build.legs);
+  const ends = belowJoint(above.origin, view.origin, along, view.near.y);
+  const { fill, shade } = shaded(tube(discs, along, ends));
+  const isEndOn = Math.abs(view.near.y) > 0.85;
+  const calf = isEndOn
+    ? closed(circle(view.at(0, -12, -0.7, discs[2].radius - 0.4)))
+    : '';
+  return { fill: fill + calf, shade };
+});
 
-/** `isBehind` if the shin lies behind the thigh. */
-export function drawLeg(posed: Posed, name: LimbName, isBehind: boolean): LimbPatches {
+export function drawLeg(posed: Posed, name: LimbName): LimbPatches {
   const { views, guide } = posed;
+  const { skin, leggings, build } = guide;
   const { upper, lower } = views[name];
+  const { side } = LIMBS[name];
   const regions = LIMB_PARTS[name];
-  const shade = shadeOf(views[name], name === 'leftLeg' ? views.rightLeg : views.leftLeg);
-  const girth = girthOf(guide);
-
-  const foot = footPaths(posed, name);
-  const skin = merged(foot.outline, guide.skin, shade, regions.lower);
-  if (foot.lines) {
-    skin.push(fineLines(foot.lines, guide.skin));
-  }
-  const cloth = edged(
-    shin(lower, upper, girth, isBehind),
-    guide.leggings,
-    shade,
-    regions.lower
-  );
+  const far = farness(views[name], side > 0 ? views.rightLeg : views.leftLeg);
+  const above = thigh(upper, views.pelvis, build, side);
+  const below = shin(lower, upper, build);
+  const foot = drawFoot(posed, name);
+  const bare = [
+    outline(foot.fill, skin),
+    filled(foot.fill, skin, far, regions.lower),
+    shading(foot.shade, skin, true),
+  ];
+  const cloth = [
+    filled(below.fill, leggings, far, regions.lower),
+    shading(below.shade, leggings),
+  ];
   const pointsAtViewer = lower.near.y < -0.75;
   return {
     upper: [
-      edged(thigh(upper, views.pelvis, girth), guide.leggings, shade, regions.upper),
+      filled(above.fill, leggings, far, regions.upper),
+      shading(above.shade, leggings),
     ],
-    lower: pointsAtViewer ? [cloth, ...skin] : [...skin, cloth],
+    lower: pointsAtViewer ? cloth.concat(bare) : bare.concat(cloth),
   };
 }

@@ -29,15 +29,15 @@ export function boxAround(discs: Disc[]): Box {
   return { left, top, right, bottom };
 }
 
-/** A spline through the corners of an octagon touches its sides. */
-const OCTAGON = Math.tan(Math.PI / 8);
-
 export function heading(from: Point, to: Point): Point {
   const x = to.x - from.x;
   const y = to.y - from.y;
   const length = Math.sqrt(x * x + y * y);
   return length ? { x: x / length, y: y / length } : { x: 0, y: 1 };
 }
+
+export const gap = (from: Point, to: Point): number =>
+  Math.hypot(to.x - from.x, to.y - from.y);
 
 export function partWay(from: Point, to: Point, share: number): Point {
   return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
@@ -58,37 +58,60 @@ export function asideOf(from: Point, along: Point, { x, y }: Point): number {
   return (x - from.x) * along.y - (y - from.y) * along.x;
 }
 
-/** Half a circle round the end of something that runs `along`. A radius below 0 caps its start. */
-export function cap({ x, y }: Point, along: Point, radius: number): Point[] {
-  const farX = along.x * radius;
-  const farY = along.y * radius;
-  const nearX = farX * OCTAGON;
-  const nearY = farY * OCTAGON;
+/** Part of a circle, from `sweep` radians left of `along` to as far right of it. */
+function arc(centre: Disc, along: Point, sweep: number): Point[] {
+  const { radius } = centre;
+  const reach = radius / Math.cos(sweep / 4);
+  const endAhead = Math.cos(sweep * 1.25) * reach;
+  const endAside = Math.sin(sweep * 1.25) * reach;
+  const outerAhead = Math.cos(sweep * 0.75) * reach;
+  const outerAside = Math.sin(sweep * 0.75) * reach;
+  const innerAside = Math.sin(sweep / 4) * reach;
   return [
-    { x: x + nearX + farY, y: y + nearY - farX },
-    { x: x + farX + nearY, y: y + farY - nearX },
-    { x: x + farX - nearY, y: y + farY + nearX },
-    { x: x + nearX - farY, y: y + nearY + farX },
+    beside(centre, along, endAhead, endAside),
+    beside(centre, along, outerAhead, outerAside),
+    beside(centre, along, radius, innerAside),
+    beside(centre, along, radius, -innerAside),
+    beside(centre, along, outerAhead, -outerAside),
+    beside(centre, along, endAhead, -endAside),
   ];
 }
 
+/** Two discs and the lines that touch both. */
 export function capsule(from: Disc, to: Disc): Point[] {
+  const slope = (from.radius - to.radius) / (gap(from, to) + 1e-6);
+  if (Math.abs(slope) >= 1) {
+    return circle(slope > 0 ? from : to);
+  }
   const along = heading(from, to);
-  return cap(to, along, to.radius).concat(cap(from, along, -from.radius));
+  const sweep = Math.acos(slope);
+  return arc(to, along, sweep).concat(
+    arc(from, { x: -along.x, y: -along.y }, Math.PI - sweep)
+  );
 }
 
-/** A finger, a toe or a lock of hair: open at the first disc and round at the last. */
+/**
+ * A finger, a toe or a lock of hair: open at the first disc and round at the last. The last
+ * given twice makes a blunter end.
+ */
 export function strand(discs: Disc[]): Point[] {
   const last = discs.length - 1;
   const points: Point[] = new Array(2 * discs.length);
+  let alongX = 0;
+  let alongY = 1;
   for (let index = 0; index <= last; index++) {
     const centre = discs[index];
-    const along = heading(
-      discs[index && index - 1],
-      index < last ? discs[index + 1] : centre
-    );
-    const reachX = along.x * centre.radius;
-    const reachY = along.y * centre.radius;
+    const before = discs[index && index - 1];
+    const after = index < last ? discs[index + 1] : centre;
+    const byX = after.x - before.x;
+    const byY = after.y - before.y;
+    const length = Math.sqrt(byX * byX + byY * byY);
+    if (length) {
+      alongX = byX / length;
+      alongY = byY / length;
+    }
+    const reachX = alongX * centre.radius;
+    const reachY = alongY * centre.radius;
     const x = index < last ? centre.x : centre.x + reachX;
     const y = index < last ? centre.y : centre.y + reachY;
     points[index] = { x: x + reachY, y: y - reachX };

@@ -1,10 +1,10 @@
 /** What every part of the drawing works from, and what it hands back. */
 import type { Camera } from './camera';
-import { type Material, tone } from './colour';
+import { type Material, tone, WASH_OPACITY } from './colour';
 import type { Guide } from './guides';
-import { type Point, UNITS } from './path';
+import { UNITS } from './path';
 import type { Views } from './views';
-import type { Shape } from '../../types/figure';
+import type { Props, Shape } from '../../types/figure';
 import type { PartName } from '../body/bulk';
 import type { Skeleton } from '../body/skeleton';
 
@@ -21,23 +21,20 @@ export interface Posed {
   views: Views;
   guide: Guide;
   eyesOpen?: boolean;
-  /** Her feet are near enough for fine lines. */
-  showsToes?: boolean;
+  props: Props;
   inserts?: Insert[];
 }
 
-/** A shape of her body. A glow may light it if it has a region. */
+/** A shape of the figure. A glow may light it if it has a region. */
 export interface Patch extends Shape {
   region?: string;
-  /** A small shape gives its middle, and takes only the light nearest to that. */
-  centre?: Point;
   /** It is left out of a frame that has no path to spare. */
   isDetail?: boolean;
 }
 
 export type LimbPatches = Record<'upper' | 'lower', Patch[]>;
 
-export const LINE_WIDTH = 0.25 * UNITS;
+export const LINE_WIDTH = 0.2 * UNITS;
 
 /** A single outline, edged with a fine line that tells it from what lies behind it. */
 export function edged(
@@ -55,25 +52,22 @@ export function edged(
   };
 }
 
-/** Several outlines, with the line beneath them so that it shows only round the whole. */
-export function merged(
+/** `far` darkens a limb on the far side, from 0 to 1. */
+export function filled(
   d: string,
   material: Material,
-  shade: number,
-  region: string
-): Patch[] {
-  return [
-    { d, fill: 'none', stroke: material.line, strokeWidth: 1.75 * LINE_WIDTH },
-    { d, fill: tone(material, shade), region },
-  ];
+  far: number,
+  region?: string
+): Patch {
+  return { d, fill: tone(material, far), region };
 }
 
-export function fineLines(d: string, { line }: Material): Patch {
-  return {
-    d,
-    fill: 'none',
-    stroke: line,
-    strokeWidth: LINE_WIDTH * 0.75,
-    isDetail: true,
-  };
+/** Goes beneath a shape of several pieces, so that the line shows only round the whole. */
+export function outline(d: string, { line }: Material): Patch {
+  return { d, fill: 'none', stroke: line, strokeWidth: 1.6 * LINE_WIDTH };
+}
+
+/** A thin wash, through which the colours and the glow beneath it show. */
+export function shading(d: string, { wash }: Material, isDetail?: boolean): Patch {
+  return { d, fill: wash, opacity: WASH_OPACITY, isDetail };
 }

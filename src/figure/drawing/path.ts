@@ -9,7 +9,7 @@ export interface Point {
 }
 
 /** Path units in a centimetre. */
-export const UNITS = 24;
+export const UNITS = 48;
 
 /**
  * Controls are rounded to even units, so the midpoints between them are whole. Each then
@@ -26,7 +26,7 @@ function textOf(units: number): string {
   return (TEXTS[units + FURTHEST] ??= units < 0 ? `${units}` : ` ${units}`);
 }
 
-function spline(points: Point[], isClosed: boolean): string {
+function spline(points: Point[], isClosed: boolean, start = 'M'): string {
   const { round } = Math;
   const count = points.length;
   const last = isClosed ? count + 1 : count - 1;
@@ -39,7 +39,7 @@ function spline(points: Point[], isClosed: boolean): string {
     beforeX += beforeX - controlX;
     beforeY += beforeY - controlY;
   }
-  let path = `M${textOf(beforeX + controlX)}${textOf(beforeY + controlY)}`;
+  let path = `${start}${textOf(beforeX + controlX)}${textOf(beforeY + controlY)}`;
   path += `q${textOf(controlX - beforeX)}${textOf(controlY - beforeY)}`;
   for (let index = 2; index <= last; index++) {
     const point = points[index % count];
@@ -67,6 +67,9 @@ export const closed = (points: Point[]): string => `${spline(points, true)}z`;
 
 /** Fills like a closed path, but leaves no stroke across the gap: a seamless join. */
 export const open = (points: Point[]): string => spline(points, false);
+
+/** Carries an open path on through more points, so that the two enclose what lies between. */
+export const continued = (points: Point[]): string => spline(points, false, 'L');
 
 export function straight(points: Point[]): string {
   let path = '';

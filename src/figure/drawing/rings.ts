@@ -1,25 +1,19 @@
-/** Her trunk and neck are stacks of oval rings. This finds their outline. */
-import { asideOf, beside, heading } from './outlines';
+/** The trunk and the neck are stacks of oval rings. This finds their outline. */
 import type { Point } from './path';
 import type { BoneView } from './views';
 import type { Sign, Vector } from '../body/vector';
 
-/** As projected: its centre, and its half axes to her left and her front. */
+/** As projected: its centre, and its half axes to the figure's left, front and back. */
 export interface Ring {
   centre: Point;
   side: Vector;
   front: Vector;
-  /** The way that the stack runs. */
-  up: Point;
-  /** How far its front hangs down, as a neckline does. */
-  sag: number;
+  back: Point;
   /** Where it meets the outline's left edge, in shares of `side` (x) and `front` (y). */
   rim: Point;
 }
 
-const CENTRE = { x: 0, y: 0 };
-
-/** `back` and `front` are z on the bone. The front edge lies `dip` lower than the centre. */
+/** `back` and `front` are z on the bone. The front half slopes down by `dip`, as a neckline does. */
 export function ring(
   view: BoneView,
   y: number,
@@ -27,37 +21,39 @@ export function ring(
   back: number,
   front: number,
   dip = 0,
-  sag = 0
+  widestAt = (back + front) / 2
 ): Ring {
   const { right, down, near } = view;
-  const depth = (front - back) / 2;
-  const up = { x: right.y, y: down.y };
-  // The outline lies where her skin turns away from the viewer.
-  const rim = heading(CENTRE, { x: near.z * halfWidth, y: -near.x * depth });
+  const ahead = front - widestAt;
+  const behind = back - widestAt;
+  // The outline lies where the skin turns away from the viewer.
+  const rimX = near.z * halfWidth;
+  const rimY = (near.x * (back - front)) / 2;
+  const size = Math.sqrt(rimX * rimX + rimY * rimY) || 1;
   return {
-    centre: view.at(0, y, back + depth),
+    centre: view.at(0, y, widestAt),
     side: { x: right.x * halfWidth, y: down.x * halfWidth, z: near.x * halfWidth },
     front: {
-      x: right.z * depth - up.x * dip,
-      y: down.z * depth - up.y * dip,
-      z: near.z * depth - near.y * dip,
+      x: right.z * ahead - right.y * dip,
+      y: down.z * ahead - down.y * dip,
+      z: near.z * ahead,
     },
-    up,
-    sag,
-    rim,
+    back: { x: right.z * behind, y: down.z * behind },
+    rim: { x: rimX / size, y: rimY / size },
   };
 }
 
-function onRing(
-  { centre, side, front, up, sag }: Ring,
+export function onRing(
+  { centre, side, front, back }: Ring,
   ofSide: number,
   ofFront: number
 ): Point {
-  const x = centre.x + side.x * ofSide + front.x * ofFront;
-  const y = centre.y + side.y * ofSide + front.y * ofFront;
-  return sag && ofFront > 0
-    ? beside({ x, y }, up, -sag * ofFront * ofFront, 0)
-    : { x, y };
+  const axis = ofFront > 0 ? front : back;
+  const share = ofFront > 0 ? ofFront : -ofFront;
+  return {
+    x: centre.x + side.x * ofSide + axis.x * share,
+    y: centre.y + side.y * ofSide + axis.y * share,
+  };
 }
 
 /** On the left edge of the outline (1), or on its right (-1). */
@@ -90,20 +86,6 @@ export function nearHalf(one: Ring): Point[] {
   const { x, y } = one.rim;
   const way = one.side.z * y > one.front.z * x ? 1 : -1;
   return [corner(one, -1)].concat(half(one, -x, -y, way), [corner(one, 1)]);
-}
-
-const LEAST_SCOOP = 1.8;
-
-/** The near half as a neckline, which dips between its corners from every side. */
-export function scoop(one: Ring): Point[] {
-  const points = nearHalf(one);
-  const right = points[0];
-  const across = heading(right, points[points.length - 1]);
-  for (let index = 1; index < points.length - 1; index++) {
-    const lacking = LEAST_SCOOP - asideOf(right, across, points[index]);
-    points[index] = beside(points[index], across, 0, Math.max(0, lacking));
-  }
-  return points;
 }
 
 /** The whole ring, which is the outline when the stack is seen from its end. */

@@ -1,174 +1,215 @@
-/** Draws her hips, her top and her neck. */
+/** Draws the trunk: the hips, the top and the neck. */
 import type { Camera } from './camera';
-import { tone } from './colour';
-import { THIGH_ROOT } from './leg';
-import { beside, disc, heading, hull, partWay } from './outlines';
-import type { Patch, Posed } from './patches';
-import { closed, open, type Point, straight } from './path';
-import { corner, edge, nearHalf, ring, type Ring, scoop, whole } from './rings';
-import { girthOf } from './segments';
-import { blades, shoulder } from './shoulders';
+import { emptyContour, extend, shaded, type Shaded } from './contours';
+import { drawHips } from './hips';
+import { drawNeck, necklineOf } from './neck';
+import { capsule, gap, heading, partWay } from './outlines';
+import { filled, type Patch, type Posed, shading } from './patches';
+import { closed, open, type Point } from './path';
+import { corner, edge, nearHalf, ring, type Ring, whole } from './rings';
+import { blade, shoulder } from './shoulders';
 import { type BoneView, viewOf } from './views';
 import { turnBetween } from '../body/rotation';
 import type { Bone } from '../body/skeleton';
-import { clamp } from '../body/vector';
+import { clamp, type Sign } from '../body/vector';
 
 /** A ring at a joint lies half way between the two bones, which keeps a bend smooth. */
 function jointView(camera: Camera, below: Bone, above: Bone): BoneView {
   return viewOf(camera, { at: above.at, turn: turnBetween(below.turn, above.turn, 0.5) });
 }
 
-/** One skin from her waistband round the tops of both thighs and her seat. */
-function hips({ views, guide }: Posed, waistband: Ring): string {
-  const view = views.pelvis;
-  const girth = girthOf(guide);
-  const left = corner(waistband, 1);
-  const right = corner(waistband, -1);
-  const { forward, radius } = THIGH_ROOT;
-  const discs = [
-    disc(left, 0),
-    disc(right, 0),
-    view.at(6.5, -1, -3.6, 8.7 * girth),
-    view.at(-6.5, -1, -3.6, 8.7 * girth),
-    views.leftLeg.upper.at(0, 0, forward, radius * girth + 0.1),
-    views.rightLeg.upper.at(0, 0, forward, radius * girth + 0.1),
-  ];
-  const { centre, up } = waistband;
-  const down = heading(centre, view.origin);
-  // The hull rounds the waistband's corners off, so a panel squares them again.
-  const panel = [
-    left,
-    beside(partWay(left, centre, 0.14), up, 4.5, 0),
-    beside(partWay(right, centre, 0.14), up, 4.5, 0),
-    right,
-    beside(right, down, 6, 0),
-    beside(left, down, 6, 0),
-  ];
-  return closed(hull(discs, down, 16)) + straight(panel) + closed(whole(waistband));
-}
-
-/**
- * A sweep of shade down one side of her waist gives her body its roundness.
- * `outer` runs from her bust to her waistband.
- */
-function waistShade(outer: Point[], waist: Ring, ribs: Ring): string {
-  const start = partWay(outer[0], outer[1], 0.5);
-  return open([
-    start,
-    outer[1],
-    outer[2],
-    outer[3],
-    outer[3],
-    partWay(outer[2], waist.centre, 0.3),
-    partWay(outer[1], ribs.centre, 0.5),
-    start,
-  ]);
-}
-
-function neck({ views, guide }: Posed, neckline: Ring): Patch[] {
-  const view = views.neck;
-  const radius = 3.7 + guide.build.limbs * 0.5;
-  const middle = ring(view, 6.5, radius, -radius, radius, 0.8);
-  const top = ring(views.head, 3, radius + 0.3, -radius - 0.8, radius);
-  const rings = [
-    neckline,
-    ring(view, 1.8, radius + 0.4, -radius - 0.2, radius + 0.2, 1.6),
-    middle,
-    top,
-  ];
-  const underChin = ring(
-    view,
-    6,
-    radius,
-    -radius,
-    radius,
-    2.8 * clamp(view.near.z + 1, 0, 1)
-  );
-  const shaded = [underChin, middle, top];
+/** From the hem up: the belly, the waist, the lowest ribs, the bust and the upper chest. */
+function ringsOf({ body, camera, views, guide: { build } }: Posed): Ring[] {
+  const { belly: breath, ribs: swell } = body;
+  const { hips, waist, ribs, bust, back, isPregnant } = build;
+  // The rest of a pregnant belly is a ball of its own.
+  const belly = isPregnant ? 5 : build.belly;
+  const lowBack = jointView(camera, body.pelvis, body.waist);
+  const midBack = jointView(camera, body.waist, body.chest);
   return [
-    {
-      d: closed(edge(rings, 1).concat(edge(rings, -1), scoop(neckline))),
-      fill: tone(guide.skin),
-      region: 'neck',
-    },
-    {
-      d: closed(edge(shaded, 1).concat(edge(shaded, -1), nearHalf(underChin))),
-      fill: guide.skin.line,
-      opacity: 0.38 * clamp(view.near.z + 0.8, 0, 1),
-    },
-  ];
-}
-
-export function drawTorso(posed: Posed): { clothes: Patch[]; neck: Patch[] } {
-  const { body, camera, views, guide } = posed;
-  const { belly, ribs } = body;
-  const more = guide.build.limbs * 2.2;
-  const { chest } = views;
-  const waistband = ring(
-    jointView(camera, body.pelvis, body.waist),
-    1,
-    13.2 + more,
-    -8.2 - more / 2,
-    7.8 + more + belly * 2.4
-  );
-  const bust = ring(
-    chest,
-    9,
-    13.2 + more * 0.7 + ribs * 1.2,
-    -9.2 - more / 3,
-    12.6 + more + ribs * 1.6
-  );
-  const neckline = ring(chest, 24.3, 7.6, -5.8, 6.6 + more / 3, 2.6, 2.8);
-  const rings = [
-    waistband,
+    ring(
+      lowBack,
+      -0.5,
+      14.3 + (hips + waist) / 2,
+      -9.1 - back - build.seat * 0.3,
+      8.2 + belly * 0.85 + breath * 2.4,
+      isPregnant ? 8.5 : 1 + belly * 0.3
+    ),
     ring(
       views.waist,
-      8.5,
-      10.6 + more + belly + ribs * 0.6,
-      -6.6 - more / 2,
-      7.4 + more + belly * 5
+      4,
+      12.2 + waist * 1.05 + breath * 0.5,
+      -7.3 - back * 1.2,
+      8 + belly * 1.1 + breath * 4.4
     ),
     ring(
-      jointView(camera, body.waist, body.chest),
-      2.5,
-      12 + more + ribs * 2.2,
-      -8.2 - more / 2,
-      8 + more + belly + ribs * 1.8
+      views.waist,
+      9.5,
+      10.7 + waist * 0.85 + breath + swell * 0.6,
+      -6.6 - back,
+      7.5 + belly * 0.9 + breath * 4
     ),
-    bust,
-    ring(chest, 17.5, 12.6, -9, 9.4 + more / 2 + ribs, 2.4),
-    neckline,
+    ring(
+      midBack,
+      2.5,
+      11.8 + ribs * 1.15 + swell * 2.2,
+      -8.1 - back,
+      8.7 + (build.belly + bust) * 0.42 + breath + swell * 1.8,
+      bust * 0.2
+    ),
+    ring(
+      views.chest,
+      7,
+      12.5 + ribs + swell * 1.5,
+      -9 - back,
+      11.7 + bust + swell * 1.6,
+      0.6 + bust * 0.3
+    ),
+    ring(
+      views.chest,
+      11.5,
+      12.7 + ribs + swell,
+      -9.4 - back,
+      11.5 + bust + swell * 1.4,
+      0.4
+    ),
+    ring(
+      views.chest,
+      19,
+      11.8 + ribs / 2,
+      -8.8 - back * 0.8,
+      8 + bust * 0.5 + swell,
+      2.4
+    ),
   ];
-  const underNeck = views.neck.at(0, 2.5, 0);
-  // Seen from its edge, this ring would only leave a seam across her chest.
-  const endOn =
-    Math.abs(chest.near.y) > 0.15
-      ? closed(whole(ring(chest, 10, 12.4 + more * 0.7, -8.6, 10.6 + more)))
-      : '';
-  const rightEdge = edge(rings, -1);
-  const top =
-    closed(
+}
+
+/** Down one side of the top, fading out under the arm. */
+function sideShade(rings: Ring[], hem: Point[], which: Sign, weight: number): string {
+  const contour = emptyContour();
+  const points = edge(rings, which);
+  const last = points.length - 1;
+  for (let index = 0; index <= last; index++) {
+    const { x, y } = heading(
+      points[index && index - 1],
+      points[index < last ? index + 1 : last]
+    );
+    const fromTop = which > 0 ? last - index : index;
+    const share = fromTop < 2 ? fromTop * 0.5 : fromTop > 2 ? weight : 1;
+    extend(contour, points[index], y, -x, 9, share);
+  }
+  // The band ends on the curve of the hem.
+  const end = which > 0 ? 0 : last;
+  const from = points[end];
+  const control = hem[which > 0 ? 3 : 1];
+  const to = partWay(control, hem[2], 0.5);
+  const share = Math.sqrt(gap(from, contour.inner[end]) / gap(control, to));
+  contour.inner[end] = partWay(
+    partWay(from, control, share),
+    partWay(control, to, share),
+    share
+  );
+  return shaded(contour).shade;
+}
+
+/** A pregnant belly. From behind it draws up, so that it never lies over the hips. */
+function bump({ body, views }: Posed): Shaded {
+  const { waist, chest } = views;
+  const hidden = clamp((-waist.near.z - 0.25) * 2, 0, 1);
+  const ball = waist.at(0, 4 + hidden * 6, 8.2 + body.belly * 2, 12.6 - hidden * 2);
+  const contour = emptyContour();
+  const { right, down, near } = waist;
+  for (let step = 0; step <= 12; step++) {
+    const x = -Math.cos(((step + 1) * Math.PI) / 6);
+    const y = -Math.sin(((step + 1) * Math.PI) / 6);
+    const forward = x * right.z + y * down.z;
+    const below = -x * right.y - y * down.y;
+    const weight = clamp(
+      forward * 2.5 + Math.min(below, 0) * 2 + Math.max(near.z, 0) * (below + 0.3),
+      0,
+      1
+    );
+    const reach = ball.radius * 1.035;
+    extend(
+      contour,
+      { x: ball.x + x * reach, y: ball.y + y * reach },
+      x,
+      y,
+      8,
+      weight * (1 - hidden)
+    );
+  }
+  contour.edge.pop();
+  contour.inner.pop();
+  const round = closed(contour.edge);
+  const slope = capsule(chest.at(0, 1, 5, 9.5), {
+    x: ball.x,
+    y: ball.y,
+    radius: ball.radius - 0.1,
+  });
+  return { fill: round + closed(slope), shade: round + closed(contour.inner.reverse()) };
+}
+
+function top(posed: Posed, rings: Ring[], neckline: Ring): Shaded {
+  const { views, guide } = posed;
+  const { build } = guide;
+  const left = corner(neckline, 1);
+  const right = corner(neckline, -1);
+  const underNeck = views.neck.at(0, 1, 0);
+  const hem = nearHalf(rings[0]);
+  let fill =
+    open(
       edge(rings, 1).concat(
-        [corner(neckline, 1), underNeck, underNeck, corner(neckline, -1)],
-        rightEdge,
-        nearHalf(waistband)
+        [left, left, underNeck, underNeck, right, right],
+        edge(rings, -1),
+        hem
       )
     ) +
-    endOn +
     shoulder(posed, 1) +
     shoulder(posed, -1);
+  // Seen from its end, a stack's outline is its widest rings.
+  if (Math.abs(views.chest.near.y) > 0.3) {
+    fill += closed(
+      whole(ring(views.chest, 10, 12.2 + build.ribs, -8.9 - build.back, 11 + build.bust))
+    );
+    fill += closed(
+      whole(
+        ring(views.chest, 1, 11 + build.ribs, -7.4 - build.back, 7.4 + build.bust * 0.7)
+      )
+    );
+  }
+  // The belly has its own shade, on whichever side it stands out.
+  const frontIsLeft = build.isPregnant ? rings[1].rim.y * 4 : 0;
+  let shade =
+    sideShade(rings, hem, 1, clamp(1 - frontIsLeft, 0, 1)) +
+    sideShade(rings, hem, -1, clamp(1 + frontIsLeft, 0, 1)) +
+    blade(views, 1) +
+    blade(views, -1);
+  if (build.isPregnant) {
+    const belly = bump(posed);
+    fill += belly.fill;
+    shade += belly.shade;
+  }
+  return { fill, shade };
+}
+
+/** Hair that hangs behind the neck goes between `clothes` and `neck`. */
+export function drawTorso(posed: Posed): { clothes: Patch[]; neck: Patch[] } {
+  const { guide } = posed;
+  const rings = ringsOf(posed);
+  const neckline = necklineOf(posed);
+  const hips = drawHips(posed, rings[0]);
+  const cloth = top(posed, rings, neckline);
+  const neck = drawNeck(posed, neckline);
   return {
     clothes: [
-      { d: hips(posed, waistband), fill: tone(guide.leggings), region: 'hips' },
-      { d: top, fill: tone(guide.top), region: 'top' },
-      {
-        d: waistShade(rightEdge.slice(2), rings[1], rings[2]) + blades(views),
-        fill: guide.top.line,
-        opacity: 0.28,
-        region: 'top',
-        centre: corner(rings[2], -1),
-      },
+      filled(hips.fill, guide.leggings, 0, 'hips'),
+      shading(hips.shade, guide.leggings, true),
+      filled(cloth.fill, guide.top, 0, 'top'),
     ],
-    neck: neck(posed, neckline),
+    neck: [
+      filled(neck.fill, guide.skin, 0, 'neck'),
+      shading(cloth.shade + neck.shade, guide.skin),
+    ],
   };
 }

@@ -1,4 +1,4 @@
-/** How the camera sees each bone, and so which parts of her need drawing again. */
+/** How the camera sees each bone, and so which parts of the figure need drawing again. */
 import { lruMemoize } from '@reduxjs/toolkit';
 
 import type { Camera } from './camera';
@@ -51,6 +51,13 @@ export function viewOf(camera: Camera, bone: Bone): BoneView {
       };
     },
   };
+}
+
+/** The cosine of the angle between two bones. */
+export function alignment(one: BoneView, other: BoneView): number {
+  return (
+    one.right.y * other.right.y + one.down.y * other.down.y + one.near.y * other.near.y
+  );
 }
 
 /** A bone that keeps still differs from frame to frame by rounding alone. */

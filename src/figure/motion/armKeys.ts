@@ -1,11 +1,13 @@
 /** Reads a written arm, and chooses what it leaves out. */
+import { gripOn, GRIPS, handTurn, withEasyWrist } from './hands';
 import type { Hold } from './holds';
 import { tiedTo, withOffset, writtenAngles } from './limbKeys';
 import type { ArmPose, Landmark, Props } from '../../types/figure';
+import type { Build } from '../body/builds';
 import { CHAIR, chairBone, pointOnWall, towardWall } from '../body/furniture';
 import { landmarkAt, landmarkFacing } from '../body/landmarks';
 import { type Angles, poleOf, reach, swing } from '../body/limbs';
-import { fromAxes, relative, rotate, type Rotation, unrotate } from '../body/rotation';
+import { relative, rotate, unrotate } from '../body/rotation';
 import {
   type Bone,
   type LimbKind,
@@ -16,31 +18,31 @@ import {
 import {
   add,
   clamp,
+  dot,
   fromDirection,
   fromPlace,
   scale,
   type Sign,
   squareTo,
   subtract,
+  unit,
   vector,
   type Vector,
 } from '../body/vector';
 
 const FIST_DEGREES = 90;
-const RELAXED_GRIP = 0.15;
+/** From the middle of interlaced fingers to the middle of each palm. */
+const LACED_PALM = 5.6;
 const DOWN = vector(0, -1, 0);
 
 /** What a palm rests on, and how a hand lies there unless told otherwise. */
 interface Surface {
   point: Vector;
-  grip: number;
+  /** On a landmark, this depends on how the hand lies. */
+  grip?: number;
   palm?: Vector;
   fingers?: Vector;
   anchor?: Landmark;
-}
-
-function handTurn(fingers: Vector, palm: Vector, side: Sign): Rotation {
-  return fromAxes(scale(squareTo(palm, fingers), -side), scale(fingers, -1));
 }
 
 function chairSurface(
@@ -64,7 +66,7 @@ function surfaceFor(arm: ArmPose, root: Bone, body: PartSkeleton, props: Props):
   }
   if (on) {
     const palm = scale(landmarkFacing(body, on), -1);
-    return { point: landmarkAt(body, on), palm, grip: RELAXED_GRIP, anchor: on };
+    return { point: landmarkAt(body, on), palm, anchor: on };
   }
   if (wall) {
     if (!props.wall) {
@@ -80,7 +82,30 @@ function surfaceFor(arm: ArmPose, root: Bone, body: PartSkeleton, props: Props):
         fingers: vector(0, 0, 1),
         grip: 0,
       }
-    : { point: fromPlace(at), grip: RELAXED_GRIP };
+    : { point: fromPlace(at), grip: GRIPS.relaxed };
+}
+
+/** Where the palm goes, with what the pose says laid over what the surface suggests. */
+function aimOf(arm: ArmPose, surface: Surface, root: Bone, side: Sign): Surface {
+  const point = withOffset(surface.point, arm);
+  const palm = arm.palm ? fromDirection(arm.palm, side) : surface.palm;
+  const fingers = arm.fingers ? fromDirection(arm.fingers, side) : surface.fingers;
+  if (!arm.interlace) {
+    return { point, palm, fingers, grip: arm.grip ?? surface.grip };
+  }
+  const outwards = rotate(root.turn, side, 0, 0);
+  if (!palm || arm.palm === 'in') {
+    return { point, palm: scale(outwards, -1), fingers, grip: GRIPS.clasped };
+  }
+  const aside = squareTo(outwards, palm);
+  const onwards = squareTo(squareTo(subtract(point, root.at), aside), palm);
+  const slant = dot(onwards, unit(subtract(point, root.at))) * 0.5;
+  return {
+    point: add(point, aside, LACED_PALM),
+    palm,
+    fingers: unit(subtract(scale(onwards, slant), aside)),
+    grip: GRIPS.interlaced,
+  };
 }
 
 export function armHold(
@@ -92,9 +117,11 @@ export function armHold(
 ): Hold {
   const { side } = kind;
   const surface = surfaceFor(arm, root, body, props);
-  const point = withOffset(surface.point, arm);
-  const palm = arm.palm ? fromDirection(arm.palm, side) : surface.palm;
-  const fingers = arm.fingers ? fromDirection(arm.fingers, side) : surface.fingers;
+  const { anchor } = surface;
+  const { point, palm, fingers, grip } = aimOf(arm, surface, root, side);
+  // A hand that is offset far from its landmark is in the air, and only moves with it.
+  const restsOn =
+    !arm.interlace && Math.hypot(...(arm.offset ?? [0])) < 9 ? anchor : undefined;
   const pole = arm.elbow
     ? fromDirection(arm.elbow, side)
     : rotate(root.turn, 0.45 * side, -0.65, -0.6);
@@ -102,29 +129,38 @@ export function armHold(
   // The hand follows the forearm, which depends on where the hand puts the wrist.
   let limb = reach(kind, root.at, point, pole);
   let turn = limb.lower.turn;
-  const passes = palm && fingers ? 1 : 4;
+  const passes = palm && fingers && !restsOn ? 1 : 4;
   for (let pass = 0; pass < passes; pass++) {
     const forearm = rotate(limb.lower.turn, 0, -1, 0);
     const eased = add(forearm, rotate(turn, 0, -1, 0));
     turn = palm
       ? handTurn(squareTo(fingers ?? eased, palm), palm, side)
       : handTurn(fingers ?? forearm, rotate(limb.lower.turn, -side, 0, 0), side);
+    turn = restsOn ? withEasyWrist(turn, forearm, side) : turn;
     limb = reach(kind, root.at, subtract(point, palmOffset(turn, side)), pole);
   }
   return {
-    ...tiedTo(surface.anchor, subtract(point, palmOffset(turn, side)), body),
+    ...tiedTo(anchor, subtract(point, palmOffset(turn, side)), body),
     turn,
     pole: poleOf(kind, limb),
     rock: 0,
-    curl: (arm.grip ?? surface.grip) * FIST_DEGREES,
+    curl:
+      (grip ?? (restsOn ? gripOn(restsOn, body, turn) : GRIPS.relaxed)) * FIST_DEGREES,
     isOnFloor: 'floor' in arm,
     slides: arm.slide,
   };
 }
 
-export function armAngles(arm: ArmPose, kind: LimbKind, root: Bone): Angles {
+export function armAngles(
+  arm: ArmPose,
+  kind: LimbKind,
+  root: Bone,
+  build: Build
+): Angles {
   const { side } = kind;
   const angles = writtenAngles(arm);
+  // A hanging arm stands further out over wider hips.
+  angles.out += build.hips * 1.2 * clamp(2 - (arm.raise ?? 0) / 20, 0, 1);
   const forearm = swing(kind, root, angles).lower.turn;
   const fingers = arm.fingers
     ? fromDirection(arm.fingers, side)
@@ -135,6 +171,6 @@ export function armAngles(arm: ArmPose, kind: LimbKind, root: Bone): Angles {
   return {
     ...angles,
     ...relative(forearm, handTurn(fingers, palm, side)),
-    curl: (arm.grip ?? RELAXED_GRIP) * FIST_DEGREES,
+    curl: (arm.grip ?? GRIPS.relaxed) * FIST_DEGREES,
   };
 }

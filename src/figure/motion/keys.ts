@@ -47,11 +47,12 @@ function trunkOf(pose: WholePose, glow: number): Trunk {
     glide: head.glide ?? 0,
     belly: breath.belly ?? 0,
     ribs: breath.ribs ?? 0,
+    interlace: pose.leftArm.interlace ? 1 : 0,
     glow,
   };
 }
 
-function settledSpine(pose: WholePose, trunk: Trunk): Spine {
+function settledSpine(pose: WholePose, trunk: Trunk, build: Build): Spine {
   const spine = spineOf(trunk);
   if (pose.neckAt) {
     return shifted(spine, subtract(fromPlace(pose.neckAt), spine.neck.at));
@@ -62,7 +63,12 @@ function settledSpine(pose: WholePose, trunk: Trunk): Spine {
   const holds: Holds = {};
   for (const name of ['leftLeg', 'rightLeg'] as const) {
     if (pose[name].floor || pose[name].kneel) {
-      holds[name] = legHold(pose[name], LIMBS[name], rootOf(name, spine, trunk), spine);
+      holds[name] = legHold(
+        pose[name],
+        LIMBS[name],
+        rootOf(name, spine, trunk),
+        limbless(spine, trunk, build)
+      );
     }
   }
   const rise = headroom(spine, trunk, holds);
@@ -92,7 +98,7 @@ function placeLimb(
     body[name] = limb;
   } else {
     angles[name] = kind.isArm
-      ? armAngles(written as ArmPose, kind, root)
+      ? armAngles(written as ArmPose, kind, root, body.build)
       : legAngles(written as LegPose, kind, root);
     body[name] = clearOfFloor(kind, swing(kind, root, angles[name]));
   }
@@ -105,7 +111,7 @@ function naturalLift({ forward, out }: Angles): number {
 
 export function keyFor(pose: WholePose, glow: number, props: Props, build: Build): Key {
   const trunk = trunkOf(pose, glow);
-  const body = limbless(settledSpine(pose, trunk), trunk, build);
+  const body = limbless(settledSpine(pose, trunk, build), trunk, build);
   const key: Key = {
     build,
     trunk: Object.assign(trunk, body.pelvis.at),

@@ -1,0 +1,78 @@
+/** The muscle that glows under each landmark. */
+import type { CentralLandmark, PairedLandmark, RoomPoint } from '../../types/figure';
+
+/** A limb's part is the one on the landmark's side, or both for a central landmark. */
+export type GlowPart =
+  'neck' | 'top' | 'hips' | 'Arm.upper' | 'Arm.lower' | 'Leg.upper' | 'Leg.lower';
+
+export type Muscle = [
+  /** From its middle to one end, on the landmark's bone. Written for the left. */
+  run: RoomPoint,
+  halfWidth: number,
+  /** The glow lights these parts and no others. */
+  parts: GlowPart[],
+];
+
+const along = (length: number): RoomPoint => [0, length, 0];
+
+const NECK: GlowPart[] = ['neck', 'top'];
+const TOP: GlowPart[] = ['top'];
+const WAIST: GlowPart[] = ['top', 'hips'];
+const SHOULDER: GlowPart[] = ['top', 'Arm.upper'];
+const HIP: GlowPart[] = ['hips', 'Leg.upper'];
+const FOREARM: GlowPart[] = ['Arm.lower'];
+const SHIN: GlowPart[] = ['Leg.lower'];
+/** The face never glows. */
+const NONE: Muscle = [along(1), 1, []];
+
+export const MUSCLES: Record<CentralLandmark | PairedLandmark, Muscle> = {
+  crown: NONE,
+  forehead: NONE,
+  chin: NONE,
+  backOfHead: NONE,
+  Temple: NONE,
+  throat: [[0, 9, -1.5], 4.2, ['neck']],
+  nape: [[0, 9.5, 1.5], 4.8, NECK],
+  Neck: [[-5.5, 8.5, 1], 3.8, NECK],
+  BackOfNeck: [[-3.5, 10, 2], 4, NECK],
+  ShoulderTop: [[10.5, -4, 0], 4.2, ['neck', 'top', 'Arm.upper']],
+  chest: [[18, 0, 0], 6.5, ['neck', 'top', 'Arm.upper']],
+  Chest: [[11, 2.5, -4], 5.8, ['neck', 'top', 'Arm.upper']],
+  belly: [along(13), 9, TOP],
+  upperBack: [along(15), 8, TOP],
+  midBack: [along(22), 7, TOP],
+  lowerBack: [along(17), 7.5, WAIST],
+  LowerBack: [along(15), 6, WAIST],
+  Blade: [[3, 12, 0], 7, SHOULDER],
+  Ribs: [[1.5, 20, 0], 6.5, TOP],
+  LowRibs: [[0, 11, -3], 8, TOP],
+  Waist: [along(18), 6.5, WAIST],
+  tailbone: [along(12), 7, ['hips']],
+  pelvicFloor: [[13, 0, 0], 6, HIP],
+  Hip: [[-2.5, 15, 0], 7, HIP],
+  OuterHip: [[-1.5, 13, 0], 7.5, HIP],
+  HipFront: [[-1, 16, 0], 6, HIP],
+  Buttock: [[-3, 14, -3], 8.5, HIP],
+  Shoulder: [along(10), 5.5, SHOULDER],
+  ShoulderFront: [[7, -5, -2], 5, SHOULDER],
+  ShoulderBack: [[8, -3, 2], 5.5, SHOULDER],
+  UpperArm: [along(14), 4.4, ['Arm.upper']],
+  Elbow: [along(8), 4, ['Arm.upper', 'Arm.lower']],
+  Forearm: [along(13), 3.8, FOREARM],
+  InnerForearm: [along(13), 3.8, FOREARM],
+  Wrist: [along(7.5), 3.8, FOREARM],
+  Hand: [along(8), 4, FOREARM],
+  Thigh: [[0, 21, 1.5], 6.4, HIP],
+  InnerThigh: [[-1.5, 20, 0], 6, HIP],
+  OuterThigh: [[1.5, 23, 0], 6, HIP],
+  Hamstring: [[0, 21, -2.5], 6.4, HIP],
+  Knee: [along(9), 5.5, ['Leg.upper', 'Leg.lower']],
+  Shin: [[0, 17, 1], 4, SHIN],
+  Calf: [[0, 15, -1], 5, SHIN],
+  LowCalf: [[0, 13, -2], 4.2, SHIN],
+  Ankle: [along(8), 5, SHIN],
+  Heel: [along(8), 4, SHIN],
+  Instep: [[0, -4.5, 10], 3.8, SHIN],
+  Sole: [[0, 0, 12], 4, SHIN],
+  Toes: [[0, 0, 7], 5, SHIN],
+};

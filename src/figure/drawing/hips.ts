@@ -1,0 +1,56 @@
+/** Draws the leggings from the hem of the top, round the seat, to the tops of the thighs. */
+import { emptyContour, extend, type Shaded } from './contours';
+import { thighRoot } from './leg';
+import { disc, heading, hull, partWay } from './outlines';
+import type { Posed } from './patches';
+import { closed } from './path';
+import { courseOf } from './profiles';
+import { corner, type Ring } from './rings';
+import { clamp } from '../body/vector';
+
+const SIDES = 18;
+const STEP = (2 * Math.PI) / SIDES;
+/** Which way each corner of the hull faces, from the way that the hull starts. */
+const TURNS = Array.from({ length: SIDES }, (_, index) => ({
+  cos: Math.cos((index + 0.5) * STEP),
+  sin: Math.sin((index + 0.5) * STEP),
+}));
+
+export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded {
+  const view = views.pelvis;
+  const seat = 8.4 + build.seat * 0.7;
+  const seatX = 6.3 + build.hips * 0.45;
+  const seatY = -0.8 + build.seat * 0.2;
+  const seatZ = -3.5 - build.seat * 0.3;
+  const crest = 7.2 + (build.hips + build.waist) / 2;
+  // From the side, the seat runs on down into the backs of the thighs.
+  const below = -11 * view.near.x * view.near.x;
+  const discs = [
+    views.leftLeg.upper.at(0, below, -4.4, 4.5 + build.legs),
+    views.rightLeg.upper.at(0, below, -4.4, 4.5 + build.legs),
+    disc(partWay(corner(hem, 1), hem.centre, 0.1), 0.4),
+    disc(partWay(corner(hem, -1), hem.centre, 0.1), 0.4),
+    view.at(0, 12, 0, 7),
+    view.at(crest, 5, -1, 8),
+    view.at(-crest, 5, -1, 8),
+    view.at(0, 7.5, 1 + build.waist * 0.8, 6.6),
+    view.at(seatX, seatY, seatZ, seat),
+    view.at(-seatX, seatY, seatZ, seat),
+    thighRoot(views.leftLeg.upper, build, 1),
+    thighRoot(views.rightLeg.upper, build, -1),
+  ];
+  const down = heading(hem.centre, view.origin);
+  const left = courseOf(views.leftLeg.upper);
+  const right = courseOf(views.rightLeg.upper);
+  const contour = emptyContour();
+  hull(discs, down, SIDES).forEach((point, index) => {
+    const { cos, sin } = TURNS[index];
+    const x = down.x * cos - down.y * sin;
+    const y = down.x * sin + down.y * cos;
+    // No shade crosses a thigh where it leaves the hips.
+    const toThigh = Math.max(x * left.x + y * left.y, x * right.x + y * right.y);
+    extend(contour, point, x, y, seat, clamp(1 - toThigh * 2.2, 0, 1));
+  });
+  const fill = closed(contour.edge);
+  return { fill, shade: fill + closed(contour.inner.reverse()) };
+}

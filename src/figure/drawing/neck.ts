@@ -1,0 +1,106 @@
+/** Draws the neck, and the skin inside the neckline. */
+import { type Shaded, stroke } from './contours';
+import type { Posed } from './patches';
+import { open, type Point } from './path';
+import { edge, nearHalf, onRing, ring, type Ring } from './rings';
+import { liftOf } from './shoulders';
+import { clamp } from '../body/vector';
+
+/** How far the neckline rides up with the shoulders. */
+function riseOf({ views }: Posed): number {
+  return Math.max(0, liftOf(views, 1) + liftOf(views, -1)) * 0.27;
+}
+
+export function necklineOf(posed: Posed): Ring {
+  const { neck, back, bust } = posed.guide.build;
+  const rise = riseOf(posed);
+  const front = 6.8 + bust * 0.35 - rise / 2;
+  return ring(
+    posed.views.chest,
+    25.8 + neck * 0.8 + rise,
+    7.4 + neck,
+    -6.3 - back / 2,
+    front,
+    6.4 + neck,
+    -1.2
+  );
+}
+
+const QUARTER = Math.PI / 2;
+const NECKLINE_CONTROLS = 5;
+
+/**
+ * The angle from the front at which the neckline goes out of sight. The chest slopes, so the
+ * front shows right up to the far shoulder until the figure is nearly side on.
+ */
+function lastSeen(angle: number): number {
+  const fromFront = Math.atan2(Math.sin(angle), Math.cos(angle));
+  const size = Math.abs(fromFront);
+  const share = size < QUARTER ? clamp((size - 0.2) * 1.8, 0, 1) : 0;
+  return angle + Math.sign(fromFront) * (QUARTER - size) * share;
+}
+
+/** The part that can be seen, from the outline's right edge to its left. */
+function visibleNeckline({ views: { chest } }: Posed, neckline: Ring): Point[] {
+  const facing = Math.atan2(chest.near.x, chest.near.z);
+  const from = lastSeen(facing - QUARTER);
+  const to = lastSeen(facing + QUARTER);
+  const step = (to - from) / NECKLINE_CONTROLS;
+  const reach = 1 / Math.cos(step / 2);
+  const points = [onRing(neckline, Math.sin(from), Math.cos(from))];
+  for (let index = 0.5; index < NECKLINE_CONTROLS; index++) {
+    const angle = from + step * index;
+    points.push(onRing(neckline, Math.sin(angle) * reach, Math.cos(angle) * reach));
+  }
+  points.push(onRing(neckline, Math.sin(to), Math.cos(to)));
+  return points;
+}
+
+function collarbones(posed: Posed): string {
+  const { chest } = posed.views;
+  const y = 23.2 + riseOf(posed) + posed.guide.build.neck / 2;
+  let path = '';
+  for (let side = -1; side <= 1; side += 2) {
+    const facing = chest.near.z + chest.near.x * side * 0.4 + chest.near.y * 0.5 - 0.65;
+    if (facing > 0) {
+      path += stroke(
+        [
+          chest.at(1.1 * side, y - 0.4, 3.6),
+          chest.at(2.4 * side, y + 0.5, 3),
+          chest.at(5.6 * side, y + 0.8, 1.2),
+        ],
+        Math.min(facing, 0.22)
+      );
+    }
+  }
+  return path;
+}
+
+export function drawNeck(posed: Posed, neckline: Ring): Shaded {
+  const { views, guide } = posed;
+  const view = views.neck;
+  const radius = 3.9 + guide.build.neck;
+  const base = ring(
+    view,
+    2.7 + riseOf(posed) / 2,
+    radius + 0.1,
+    -radius - 0.2,
+    radius,
+    2.4
+  );
+  const top = ring(views.head, 3, radius, -radius - 0.4, radius - 0.2);
+  const rings = [base, ring(view, 8, radius, -radius, radius - 0.2, 1), top];
+  const scoop = visibleNeckline(posed, neckline);
+  const skin = scoop.slice(-1).concat(edge(rings, 1), edge(rings, -1), scoop[0], scoop);
+
+  // The chin's shadow falls on the throat, and none on the nape.
+  const underChin = ring(view, 7.4, radius - 0.05, -radius, radius - 0.15, 4);
+  const shadow = edge([underChin, top], 1).concat(
+    edge([underChin, top], -1),
+    nearHalf(underChin)
+  );
+  return {
+    fill: open(skin),
+    shade: (view.near.z > -0.45 ? open(shadow) : '') + collarbones(posed),
+  };
+}

@@ -1,0 +1,39 @@
+/** The flesh along one bone of an arm or leg. */
+import { type Disc, heading } from './outlines';
+import type { Point } from './path';
+import type { BoneView, LimbViews } from './views';
+import { clamp, distance } from '../body/vector';
+
+/**
+ * How far down the bone, the slim build's radius there, how far forward the muscle sits, and
+ * the share that it takes of what another build adds.
+ */
+export type Profile = [down: number, radius: number, forward: number, gain: number][];
+
+/** `added` thickens the limb all round, and `outward` moves the top of it along the bone's x. */
+export function discsOf(
+  view: BoneView,
+  profile: Profile,
+  added: number,
+  outward = 0
+): Disc[] {
+  return profile.map((row) =>
+    view.at(
+      outward * Math.max(0, 1 - row[0] / 32),
+      -row[0],
+      row[2],
+      row[1] + added * row[3]
+    )
+  );
+}
+
+/** The limb on the far side is darker, the more so as the figure turns side on. */
+export function farness(limb: LimbViews, twin: LimbViews): number {
+  const { origin } = limb.upper;
+  const across = twin.upper.origin;
+  return clamp(((across.z - origin.z) / distance(across, origin)) * 9 - 7.8, 0, 1);
+}
+
+/** The way that a limb's bone runs in the picture. */
+export const courseOf = (view: BoneView): Point =>
+  heading(view.origin, view.at(0, -1, 0));
