@@ -90,7 +90,7 @@ function frameFaults({ movement }: Drawing, animations: Animation[]): string[] {
     }
   });
   return [...worst.values()].map(({ step, progress, message, guides }) => {
-    const who = guides.size < animations.length ? ` (${[...guides].join(', ')})` : '';
+    const who = guides.has(animations[0].guide) ? '' : ` (${[...guides].join(', ')})`;
     return `step ${step + 1} at ${Math.round(progress * 100)}%: ${message}${who}`;
   });
 }

@@ -8,15 +8,15 @@ import { MovementDemonstration } from '../components/movement/MovementDemonstrat
 import { MovementTags } from '../components/movement/MovementTags';
 import { MovementTips } from '../components/movement/MovementTips';
 import { WithoutFloorRow } from '../components/movement/WithoutFloorRow';
-import { BackButton, Choice, Screen } from '../components/ui';
+import { BackButton, Choice, Screen, SwitchRow } from '../components/ui';
 import { useAppSelector } from '../hooks/store/useStore';
 import { sortedCautions } from '../services/movement/cautions';
 import { isPlayedGentler } from '../services/plan/limits';
+import { positionOf } from '../services/plan/positions';
 import { selectLimits } from '../store/selectors/plans';
 import type { ScreenProps } from '../types/routes';
 
 const SIDES = ['left', 'right'] as const;
-const FORMS = ['full', 'gentler'] as const;
 
 export function MovementDetailScreen({
   route: { params },
@@ -33,17 +33,23 @@ export function MovementDetailScreen({
   const gentlerWords = wordsFor(movement.id, { ...variant, gentler: true });
   const { hers, others } = sortedCautions(movement, limits.concerns);
   const herCautions = <MovementCautions whose="hers" words={gentlerWords} {...hers} />;
+  const position = positionOf(movement, { ...limits, place: params.place ?? 'anywhere' });
   const shouldSkip = hers.avoid.length > 0;
 
   return (
     <Screen bar={<BackButton />}>
-      <MovementDemonstration movement={movement} variant={variant} steps={words.steps}>
+      <MovementDemonstration
+        movement={movement}
+        variant={variant}
+        base={position === 'chair' ? 'chair' : 'standing'}
+        steps={words.steps}
+      >
         {shouldSkip && herCautions}
-        <Choice
-          label={t('movement.formChoice')}
-          options={FORMS.map((value) => ({ value, label: t(`movement.form.${value}`) }))}
-          value={gentler ? 'gentler' : 'full'}
-          onChange={(form) => setGentler(form === 'gentler')}
+        <SwitchRow
+          icon="feather"
+          title={t('movement.gentlerForm')}
+          value={gentler}
+          onChange={setGentler}
         />
         {movement.sided && (
           <Choice

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Tip } from './Tip';
-import { sentenceList } from '../../i18n/format/lists';
 import type { Cautions } from '../../services/movement/cautions';
 import type { MovementWords } from '../../types/movement';
 import { Card, Text } from '../ui';
@@ -24,7 +23,11 @@ export function MovementCautions({
   if (!avoid.length && !adapt.length) {
     return null;
   }
-  const concerns = sentenceList(avoid.map((one) => t(`movement.cautions.having.${one}`)));
+  const names = avoid.map((one) => t(`movement.cautions.having.${one}`));
+  const last = names.pop();
+  const concerns = names.length
+    ? t('movement.cautions.anyOf', { others: names.join(', '), last })
+    : last;
   const sentences = [
     ...(avoid.length ? [t(`movement.cautions.${whose}.skip`, { concerns })] : []),
     ...(adapt.length ? [t(`movement.cautions.${whose}.adapt`)] : []),

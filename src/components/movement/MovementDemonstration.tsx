@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDevice, useSignal } from '../../hooks/device/useDevice';
 import { useDemonstration } from '../../hooks/figure/useDemonstration';
 import { radii } from '../../theme';
+import type { EitherBase } from '../../types/figure';
 import type { Movement, Variant } from '../../types/movement';
 import { Figure } from '../figure/Figure';
 import { Text, IconButton, Row, Stage, StepList } from '../ui';
@@ -16,6 +17,7 @@ const STAGE_SHARE = 0.34;
 interface Props {
   movement: Movement;
   variant: Variant;
+  base: EitherBase;
   steps: string[];
   children: ReactNode;
 }
@@ -23,6 +25,7 @@ interface Props {
 export function MovementDemonstration({
   movement,
   variant,
+  base,
   steps,
   children,
 }: Props): ReactElement {
@@ -35,7 +38,7 @@ export function MovementDemonstration({
   return (
     <>
       <Stage style={[styles.stage, { height: Math.round(height * STAGE_SHARE) }]}>
-        <Figure movement={movement} {...variant} seconds={seconds} />
+        <Figure movement={movement} {...variant} base={base} seconds={seconds} />
       </Stage>
       {/* The control is off the stage, where a reaching hand can be in any corner. */}
       <Row>

@@ -1,4 +1,5 @@
 /** The chair. Its back and its near legs go in front of the figure where they would hide her. */
+import { TIMBER } from './propColours';
 import { painterFor, polygon, type Scenery, slab } from './scenery';
 import type { Props } from '../../types/figure';
 import type { Ball } from '../body/bulk';
@@ -6,7 +7,6 @@ import { CHAIR, chairBone } from '../body/furniture';
 import { unrotate } from '../body/rotation';
 import { between, subtract, type Vector } from '../body/vector';
 import type { Camera } from '../drawing/camera';
-import { WOOD } from '../drawing/colour';
 import { disc, type Disc } from '../drawing/outlines';
 import { straight } from '../drawing/path';
 
@@ -41,12 +41,12 @@ export function chair(
   );
 
   const base = [
-    slab(legs.map(straight).join(''), WOOD.dark, 3),
-    slab(polygon(board), WOOD.light, 4),
+    slab(legs.map(straight).join(''), TIMBER.darker, 3),
+    slab(polygon(board), TIMBER.light, 4),
   ];
   const back = [
-    slab(posts.map(straight).join(''), WOOD.dark, 2.75),
-    slab(polygon(rail), WOOD.light, 4),
+    slab(posts.map(straight).join(''), TIMBER.darker, 2.75),
+    slab(polygon(rail), TIMBER.light, 4),
   ];
   // The chair's back hides her only when it stands squarely between her and the viewer.
   const isBehindChair = unrotate(bone.turn, subtract(hips, bone.at)).z < backZ;
@@ -63,7 +63,7 @@ export function chair(
     const nearLegs = legs
       .filter(([foot]) => foot.z > camera.project(tuckedFoot).z)
       .map(([foot, head]) => straight([foot, between(foot, head, 0.8)]));
-    inFront.push(slab(nearLegs.join(''), WOOD.dark, 3));
+    inFront.push(slab(nearLegs.join(''), TIMBER.darker, 3));
   }
   return {
     behind: [...back, ...base].filter((shape) => !inFront.includes(shape)),

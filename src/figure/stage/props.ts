@@ -134,6 +134,7 @@ export function sceneryFor(
   }
   const pieces: Scenery[] = compact([
     props.wall && wallPanel(camera, props.wall, balls),
+    props.mat && furniture && shadow(camera, [], furniture.feet),
     ground(),
     furniture,
     {

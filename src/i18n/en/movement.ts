@@ -2,8 +2,7 @@
 export const movement = {
   pause: 'Pause the demonstration',
   play: 'Play the demonstration',
-  formChoice: 'Form to show',
-  form: { full: 'Full form', gentler: 'Gentler' },
+  gentlerForm: 'Gentler form',
   sideChoice: 'Side to show',
   side: { left: 'Left side', right: 'Right side' },
   floor: 'Floor',
@@ -47,14 +46,15 @@ export const movement = {
     others: {
       title: 'Who should take care',
       skip: 'Best skipped with {{concerns}}.',
-      adapt: 'Choose the gentler form for any of these.',
+      adapt: 'Choose the gentler form for:',
     },
+    anyOf: '{{others}} or {{last}}',
     having: {
       pregnant: 'pregnancy',
       recent_birth: 'a recent birth',
       pelvic_pain: 'pelvic girdle pain',
       bones: 'osteoporosis',
-      knees: 'a sore or replaced knee',
+      knees: 'knee trouble',
       hip_replacement: 'a hip replacement',
       wrists: 'sore wrists',
       shoulders: 'a sore shoulder',

@@ -94,12 +94,12 @@ it('opens on the side, form and place that it is given, and switches form', asyn
   const variant = { side: 'right', gentler: true, place: 'bed' };
   await open('lying-hamstring', variant);
   expect(chosen('Right side')).toBeOnTheScreen();
-  expect(chosen('Gentler')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Gentler form' })).toBeChecked();
   expectShown('lying-hamstring', variant);
   expect(screen.getByText('In bed')).toBeOnTheScreen();
   expect(screen.queryByText(/floor/i)).toBeNull();
 
-  await press('Full form', 'radio');
+  await press('Gentler form', 'switch');
   expectShown('lying-hamstring', { ...variant, gentler: false });
 });
 
@@ -110,7 +110,7 @@ it('does not ask for a chair without wheels at a desk', async () => {
 
 it('gives every caution, hers first, and opens on the form that she needs', async () => {
   await open('bridge', { concerns: ['knees'] });
-  expect(chosen('Gentler')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Gentler form' })).toBeChecked();
   expect(screen.getByText(/Best skipped with pregnancy/)).toBeOnTheScreen();
   const names = /^(For you|Who should take care|Knees|Recent birth)$/;
   expect(textsMatching(names)).toEqual([
