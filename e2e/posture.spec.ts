@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { expect, test } from './support';
-import { frontPicture } from './support/pictures';
+import { frontPicture, sidePicture } from './support/pictures';
 import {
   addCheckin,
   beginCheckin,
@@ -10,6 +10,7 @@ import {
   dragDot,
   expectStance,
   keptPhotos,
+  markPhoto,
   measurePictures,
   openPosture,
   PORTRAIT,
@@ -38,6 +39,8 @@ test('Acceptance 9: Posture', async ({ phone, page, context }) => {
   await phone.tap('Nudge down');
   await phone.expectAccessible();
   await phone.tap('Confirm');
+  await expect(phone.text('Are the hip dots in place?')).toBeVisible();
+  await phone.answer('They are');
   await takePhoto(phone);
   await phone.tap('Right');
   await phone.tap('Confirm');
@@ -124,6 +127,7 @@ test('bad files and dots get a message, and leaving asks first', async ({
   });
   await expect(page.getByRole('alert')).toContainText('couldn’t be opened as a photo');
   await chooseFile(phone, frontPicture({ width: 1200, height: 900 }, STANCE));
+  await phone.tap('Next');
 
   const stage = await phone.control('Dots', 'radiogroup').boundingBox();
   await dragDot(phone, 'Right hip', { x: -50, y: stage.y + stage.height / 2 });
@@ -144,6 +148,52 @@ test('bad files and dots get a message, and leaving asks first', async ({
   expect(await keptPhotos(phone)).toEqual([]);
 });
 
+test('a mirrored library photo reads true once she flips it, and stays flipped', async ({
+  phone,
+}) => {
+  await openPosture(phone);
+  await beginCheckin(phone);
+  const file = await frontPicture(PORTRAIT, STANCE);
+  await chooseFile(phone, {
+    ...file,
+    buffer: await sharp(file.buffer).flop().toBuffer(),
+  });
+  await expect(phone.text('Is it mirrored?')).toBeVisible();
+  await phone.expectAccessible();
+  await phone.tap('Flip it');
+  await phone.tap('Next');
+  await markPhoto(phone, ['Right hip', 'Left hip', 'Right shoulder', 'Left shoulder']);
+  await chooseFile(phone, sidePicture(PORTRAIT, STANCE));
+  await phone.tap(STANCE.facing);
+  await markPhoto(phone, ['Shoulder', 'Ear']);
+  await phone.tap('Save check-in');
+  await expect(phone.control(CHECKIN)).toBeVisible();
+
+  await phone.reopen();
+  await phone.openTab('Posture');
+  await phone.tap(CHECKIN);
+  await expectStance(phone);
+  const flipped = (name) =>
+    phone
+      .control(name, 'img')
+      .locator('*')
+      .evaluateAll((parts) =>
+        parts.some((part) => getComputedStyle(part).transform.startsWith('matrix(-1'))
+      );
+  await expect.poll(() => flipped('Front photo')).toBe(true);
+  expect(await flipped('Side photo')).toBe(false);
+});
+
+test('on the smallest phone with the largest text, the whole viewfinder shows', async ({
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPosture(phone, { textScale: 1.6 });
+  await beginCheckin(phone);
+  await expect(page.locator('video')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('comparing two check-ins needs premium', async ({ phone }) => {
   await openPosture(phone);
   await addCheckin(phone);
@@ -161,6 +211,9 @@ test('comparing two check-ins needs premium', async ({ phone }) => {
   await expect(phone.text(DISCLAIMER)).toBeVisible();
   await phone.tap('Side', 'radio');
   await expect(phone.control(/^Side photo/, 'img')).toHaveCount(2);
+  await expect(phone.page.getByRole('group').first()).toHaveAccessibleName(
+    'Head forward'
+  );
   await phone.expectAccessible();
 });
 

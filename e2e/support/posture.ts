@@ -50,7 +50,7 @@ export async function dragDot(phone, dot, to) {
   await mouse.up();
 }
 
-async function markPhoto(phone, dots) {
+export async function markPhoto(phone, dots) {
   await phone
     .control('Dots', 'radiogroup')
     .locator('img')
@@ -65,6 +65,7 @@ async function markPhoto(phone, dots) {
 /** From the first photo to the measures, with each dot dragged to the spot she sees. */
 export async function measurePictures(phone, shape = PORTRAIT, stance = STANCE) {
   await chooseFile(phone, frontPicture(shape, stance));
+  await phone.tap('Next');
   await markPhoto(phone, ['Right hip', 'Left hip', 'Right shoulder', 'Left shoulder']);
   await chooseFile(phone, sidePicture(shape, stance));
   await phone.tap(stance.facing);

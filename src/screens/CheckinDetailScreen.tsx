@@ -55,7 +55,7 @@ export function CheckinDetailScreen({
     >
       <ReadingView
         reading={checkin}
-        renderPhoto={(view) => <KeptImage name={checkin[`${view}PhotoPath`]} />}
+        renderPhoto={(view) => <KeptImage checkin={checkin} view={view} />}
       />
       {deletion === 'failed' && <Notice error message={t('posture.failed.remove')} />}
       <Button

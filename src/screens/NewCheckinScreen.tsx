@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DotsStep } from '../components/posture/steps/DotsStep';
 import { FacingStep } from '../components/posture/steps/FacingStep';
 import { GuideStep } from '../components/posture/steps/GuideStep';
+import { MirrorStep } from '../components/posture/steps/MirrorStep';
 import { PhotoStep } from '../components/posture/steps/PhotoStep';
 import { ReviewStep } from '../components/posture/steps/ReviewStep';
 import { StepBar } from '../components/posture/steps/StepBar';
@@ -62,8 +63,20 @@ export function NewCheckinScreen(): ReactElement {
         access={access}
         lens={lens}
         onLens={setLens}
-        onPhoto={(taken) => send({ type: 'photo', view, photo: taken })}
+        onPhoto={(taken, origin) => send({ type: 'photo', view, photo: taken, origin })}
         onKeep={photo && next}
+      />
+    );
+  }
+  const mirrored = view === 'front' && draft.frontMirrored === true;
+  if (step.kind === 'mirror') {
+    return (
+      <MirrorStep
+        bar={bar}
+        photo={photo}
+        mirrored={mirrored}
+        onFlip={() => send({ type: 'flip' })}
+        onNext={next}
       />
     );
   }
@@ -78,6 +91,7 @@ export function NewCheckinScreen(): ReactElement {
       bar={bar}
       view={view}
       photo={photo}
+      mirrored={mirrored}
       landmarks={draft.landmarks}
       onMove={(dot, to) => send({ type: 'move', dot, to })}
       onRetake={() => send({ type: 'retake', view })}

@@ -40,6 +40,8 @@ export interface Reading extends Measures {
   photoSizes: Record<PostureView, Size>;
   landmarks: Landmarks;
   facing: Facing;
+  /** The front photo's file is a mirror image, so it is always shown flipped. */
+  frontMirrored?: boolean;
 }
 
 export interface PostureCheckin extends Reading {

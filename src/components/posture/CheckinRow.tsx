@@ -15,7 +15,7 @@ interface Props {
 export function CheckinRow({ checkin, checked, onPress }: Props): ReactElement {
   return (
     <PictureRow
-      picture={<KeptImage thumbnail name={checkin.frontPhotoPath} />}
+      picture={<KeptImage thumbnail checkin={checkin} view="front" />}
       title={formatDay(checkin.localTime.day, 'dated')}
       detail={formatTime(checkin.localTime.time)}
       onPress={onPress}

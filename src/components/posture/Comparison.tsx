@@ -37,7 +37,7 @@ export function Comparison({ earlier, later }: Props): ReactElement {
             reading={checkin}
             label={`${t(`posture.${view}.photo`)}, ${formatDay(checkin.localTime.day, 'dated')}`}
           >
-            <KeptImage name={checkin[`${view}PhotoPath`]} key={view} />
+            <KeptImage checkin={checkin} view={view} key={view} />
           </MeasuredPhoto>
         ))}
       </Row>
@@ -46,7 +46,7 @@ export function Comparison({ earlier, later }: Props): ReactElement {
           <RowText key={id} title={formatDay(day, 'dated')} detail={formatTime(time)} />
         ))}
       </Row>
-      <MeasuresCard>
+      <MeasuresCard leadingView={view}>
         {(measure) => (
           <ChangeRow
             measure={measure}

@@ -5,17 +5,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDevice } from '../../hooks/device/useDevice';
 import { spacing } from '../../theme';
+import type { PostureCheckin, PostureView } from '../../types/posture';
 import { Text, Icon } from '../ui';
 import { PrivateImage } from './PrivateImage';
 
 interface Props {
-  name: string;
+  checkin: PostureCheckin;
+  view: PostureView;
   thumbnail?: boolean;
 }
 
-export function KeptImage({ name, thumbnail }: Props): ReactElement | null {
+export function KeptImage({ checkin, view, thumbnail }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { files } = useDevice().photos;
+  const name = checkin[`${view}PhotoPath`];
   const [opened, setOpened] = useState<{ name: string; uri?: string }>();
 
   useEffect(() => {
@@ -33,6 +36,7 @@ export function KeptImage({ name, thumbnail }: Props): ReactElement | null {
       <PrivateImage
         uri={opened.uri}
         cropped={thumbnail}
+        mirrored={view === 'front' && checkin.frontMirrored}
         onError={() => setOpened({ name })}
       />
     );

@@ -15,6 +15,8 @@ import { ink } from './ink';
 import { PhotoStage } from './PhotoStage';
 
 const LABEL_HEIGHT = 22;
+/** A label such as "12.5°", with its margin. */
+const LABEL_ROOM = 52;
 
 interface Props {
   view: PostureView;
@@ -40,18 +42,26 @@ export function MeasuredPhoto({ view, reading, label, children }: Props): ReactE
             const [from, to] = ENDS_OF[measure].map((dot) =>
               pointInBox(reading.landmarks[dot], placement)
             );
+            const room = {
+              left: Math.min(from.x, to.x),
+              right: stage.width - Math.max(from.x, to.x),
+            };
+            const side =
+              room.right < LABEL_ROOM && room.left >= LABEL_ROOM ? 'left' : 'right';
+            // When she fills the photo, a label beside the line would cover its dot.
             const top = clamp(
-              (from.y + to.y - LABEL_HEIGHT) / 2,
+              room[side] < LABEL_ROOM
+                ? Math.max(from.y, to.y) + spacing.sm
+                : (from.y + to.y - LABEL_HEIGHT) / 2,
               0,
               stage.height - LABEL_HEIGHT
             );
-            const roomierSide = to.x > stage.width * 0.75 ? 'left' : 'right';
             return (
               <View key={measure} style={StyleSheet.absoluteFill}>
                 <Svg {...stage}>
                   <AngleMark view={view} from={from} to={to} />
                 </Svg>
-                <View style={[styles.label, { top, [roomierSide]: spacing.xs }]}>
+                <View style={[styles.label, { top, [side]: spacing.xs }]}>
                   <Text preset="small" maxScale={1} style={styles.angle}>
                     {formatAngle(reading[measure])}
                   </Text>

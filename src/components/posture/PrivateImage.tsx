@@ -7,10 +7,12 @@ interface Props {
   uri: string;
   /** Crops the photo to the space, where by default all of it shows. */
   cropped?: boolean;
+  /** The file is a mirror image, so it is shown flipped. */
+  mirrored?: boolean;
   onError?: () => void;
 }
 
-export function PrivateImage({ uri, cropped, onError }: Props): ReactElement {
+export function PrivateImage({ uri, cropped, mirrored, onError }: Props): ReactElement {
   return (
     <Image
       source={{ uri }}
@@ -21,7 +23,9 @@ export function PrivateImage({ uri, cropped, onError }: Props): ReactElement {
       draggable={false}
       accessibilityLabel=""
       onError={onError}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, mirrored && styles.flipped]}
     />
   );
 }
+
+const styles = StyleSheet.create({ flipped: { transform: [{ scaleX: -1 }] } });

@@ -33,7 +33,7 @@ export const posture = {
     name: 'Front',
     photo: 'Front photo',
     stand: 'Face the phone, arms by your sides.',
-    choose: 'Choose one in which you face the camera. It should not be mirrored.',
+    choose: 'Choose one in which you face the camera.',
     mark: 'Drag each label until its dot is on your shoulder tip or hip bone.',
   },
   side: {
@@ -55,6 +55,14 @@ export const posture = {
   library: 'Choose from library',
   retake: 'Retake',
   keepPhoto: 'Keep the photo I had',
+  mirror: {
+    title: 'Is it mirrored?',
+    hint: 'Selfies often are, which swaps left and right. If so, flip it.',
+    left: 'Your left',
+    right: 'Your right',
+    flip: 'Flip it',
+    flipBack: 'Flip back',
+  },
   facing: {
     title: 'Which way do you face?',
     hint: 'Choose the edge of the photo that your nose points to.',
@@ -66,11 +74,16 @@ export const posture = {
     group: 'Dots',
     confirm: 'Confirm',
     untouched: {
-      title: 'Are the dots in place?',
-      message:
-        'You haven’t moved any. The angles are only right when each dot sits on its spot.',
-      confirmLabel: 'They are',
-      cancelLabel: 'Move them',
+      all: 'Are the dots in place?',
+      shoulderTiltDeg: 'Are the shoulder dots in place?',
+      hipTiltDeg: 'Are the hip dots in place?',
+      headForwardDeg: 'Are both dots in place?',
+      question: {
+        message:
+          'You haven’t moved them. An angle is only right when each dot sits on its spot.',
+        confirmLabel: 'They are',
+        cancelLabel: 'Move them',
+      },
     },
     names: {
       leftShoulder: 'Left shoulder',

@@ -22,11 +22,24 @@ const LIBRARY = 'Choose from library';
 
 test('abandoning a check-in leaves no photo behind, a retaken one included', async () => {
   const { photos } = await begin();
-  await pressEach(LIBRARY, 'Retake', LIBRARY, 'Close');
+  await pressEach(LIBRARY, 'Next', 'Retake', LIBRARY, 'Close');
   expect(photos.temporary.size).toBe(2);
   await press('Leave');
   await waitFor(() => expect(photos.temporary.size).toBe(0));
   expect(photos.kept.size).toBe(0);
+});
+
+test('moving only a shoulder dot brings a question about the hips', async () => {
+  await begin();
+  await pressEach(LIBRARY, 'Next', 'Nudge down', 'Confirm');
+  expect(await screen.findByText('Are the hip dots in place?')).toBeOnTheScreen();
+});
+
+test('the screen stays on for as long as the viewfinder shows', async () => {
+  const { keepAwake } = await begin();
+  await waitFor(() => expect(keepAwake).toHaveBeenLastCalledWith(true));
+  await pressEach(LIBRARY, 'Next');
+  expect(keepAwake).toHaveBeenLastCalledWith(false);
 });
 
 test('a full phone gets a message, and the same check-in saves once there is room', async () => {
@@ -34,6 +47,7 @@ test('a full phone gets a message, and the same check-in saves once there is roo
   jest.spyOn(photos.files, 'keep').mockRejectedValueOnce(new NoSpaceError());
   await pressEach(
     LIBRARY,
+    'Next',
     'Confirm',
     'They are',
     LIBRARY,

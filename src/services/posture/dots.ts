@@ -44,15 +44,32 @@ export function nudge(from: Point, steps: Point, photo: Size): Point {
   return moveOnPhoto(from, { x: steps.x * step, y: steps.y * step }, photo);
 }
 
-export function areUntouched(
+/** The measures whose dots are both where they started. They read 0°, which is no measure of her. */
+export function untouchedMeasures(
   view: PostureView,
   landmarks: Landmarks,
   photo: Size
-): boolean {
-  const start = startingDots(view, photo);
-  return dotsOf(view).every(
-    (dot) => landmarks[dot].x === start[dot]?.x && landmarks[dot].y === start[dot]?.y
-  );
+): Measure[] {
+  const start = { ...landmarks, ...startingDots(view, photo) };
+  // Flipping a photo can leave a rounding error.
+  const isUntouched = (dot: Landmark): boolean =>
+    Math.hypot(landmarks[dot].x - start[dot].x, landmarks[dot].y - start[dot].y) < 1e-6;
+  return MEASURES_OF[view].filter((measure) => ENDS_OF[measure].every(isUntouched));
+}
+
+/** The dots of a front photo that is flipped: each stays on its spot, and left and right swap. */
+export function flipFrontDots(landmarks: Landmarks, { width }: Size): Landmarks {
+  const flipped = (dot: Landmark): Point => ({
+    x: width - landmarks[dot].x,
+    y: landmarks[dot].y,
+  });
+  return {
+    ...landmarks,
+    leftShoulder: flipped('rightShoulder'),
+    rightShoulder: flipped('leftShoulder'),
+    leftHip: flipped('rightHip'),
+    rightHip: flipped('leftHip'),
+  };
 }
 
 export interface DotProblem {

@@ -1,5 +1,5 @@
 /** A check-in being made: its steps, and what she has given so far. It is never stored. */
-import { findDotProblem, OUTLINE_LANDMARKS, startingDots } from './dots';
+import { findDotProblem, flipFrontDots, OUTLINE_LANDMARKS, startingDots } from './dots';
 import { measuresOf } from './measures';
 import type { Photo } from '../../types/device';
 import type {
@@ -13,11 +13,13 @@ import type {
 } from '../../types/posture';
 
 type Step =
-  { kind: 'guide' | 'review' } | { kind: 'photo' | 'facing' | 'dots'; view: PostureView };
+  | { kind: 'guide' | 'review' }
+  | { kind: 'photo' | 'mirror' | 'facing' | 'dots'; view: PostureView };
 
 export const STEPS: Step[] = [
   { kind: 'guide' },
   { kind: 'photo', view: 'front' },
+  { kind: 'mirror', view: 'front' },
   { kind: 'dots', view: 'front' },
   { kind: 'photo', view: 'side' },
   { kind: 'facing', view: 'side' },
@@ -25,12 +27,20 @@ export const STEPS: Step[] = [
   { kind: 'review' },
 ];
 
+/** As she is shown it. The guide is not counted, nor the question that only a library photo gets. */
+export const stepNumber = (step: number): number =>
+  STEPS.slice(1, step + 1).filter(({ kind }) => kind !== 'mirror').length;
+
+export type PhotoOrigin = 'camera' | 'library';
+
 export interface Draft {
   /** An index into STEPS. */
   step: number;
   photos: Partial<Record<PostureView, Photo>>;
   landmarks: Landmarks;
   facing: Facing | null;
+  /** Null for a photo from our own camera, which never mirrors. */
+  frontMirrored: boolean | null;
 }
 
 export const NEW_DRAFT: Draft = {
@@ -38,12 +48,13 @@ export const NEW_DRAFT: Draft = {
   photos: {},
   landmarks: OUTLINE_LANDMARKS,
   facing: null,
+  frontMirrored: null,
 };
 
 export type DraftEvent =
-  | { type: 'next' | 'back' }
+  | { type: 'next' | 'back' | 'flip' }
   | { type: 'retake'; view: PostureView }
-  | { type: 'photo'; view: PostureView; photo: Photo }
+  | { type: 'photo'; view: PostureView; photo: Photo; origin: PhotoOrigin }
   | { type: 'facing'; facing: Facing }
   | { type: 'move'; dot: Landmark; to: Point };
 
@@ -51,6 +62,7 @@ function isStepDone({ step, photos, landmarks, facing }: Draft): boolean {
   const current = STEPS[step];
   switch (current.kind) {
     case 'guide':
+    case 'mirror':
       return true;
     case 'photo':
       return current.view in photos;
@@ -65,8 +77,13 @@ function isStepDone({ step, photos, landmarks, facing }: Draft): boolean {
   }
 }
 
-const advance = (draft: Draft): Draft =>
-  isStepDone(draft) ? { ...draft, step: draft.step + 1 } : draft;
+function stepBy(draft: Draft, by: 1 | -1): Draft {
+  const step = Math.max(draft.step + by, 0);
+  const isSkipped = STEPS[step].kind === 'mirror' && draft.frontMirrored === null;
+  return { ...draft, step: isSkipped ? step + by : step };
+}
+
+const advance = (draft: Draft): Draft => (isStepDone(draft) ? stepBy(draft, 1) : draft);
 
 const photoStep = (view: PostureView): number =>
   STEPS.findIndex((step) => step.kind === 'photo' && step.view === view);
@@ -76,17 +93,28 @@ export function updateDraft(draft: Draft, event: DraftEvent): Draft {
     case 'next':
       return advance(draft);
     case 'back':
-      return { ...draft, step: Math.max(draft.step - 1, 0) };
+      return stepBy(draft, -1);
     // The old photo stays until there is a new one, in case she changes her mind.
     case 'retake':
       return { ...draft, step: photoStep(event.view) };
     case 'photo':
-      return {
-        step: photoStep(event.view) + 1,
+      return advance({
+        ...draft,
+        step: photoStep(event.view),
         photos: { ...draft.photos, [event.view]: event.photo },
         landmarks: { ...draft.landmarks, ...startingDots(event.view, event.photo) },
-        facing: event.view === 'side' ? null : draft.facing,
-      };
+        ...(event.view === 'side'
+          ? { facing: null }
+          : { frontMirrored: event.origin === 'library' ? false : null }),
+      });
+    case 'flip':
+      return draft.photos.front
+        ? {
+            ...draft,
+            frontMirrored: !draft.frontMirrored,
+            landmarks: flipFrontDots(draft.landmarks, draft.photos.front),
+          }
+        : draft;
     case 'facing':
       return advance({ ...draft, facing: event.facing });
     case 'move':
@@ -114,6 +142,7 @@ export function confirmedDraft(draft: Draft): ConfirmedDraft | null {
       photoSizes: { front: sizeOf(front), side: sizeOf(side) },
       landmarks,
       facing,
+      frontMirrored: draft.frontMirrored ?? false,
       ...measuresOf(landmarks, facing),
     },
   };

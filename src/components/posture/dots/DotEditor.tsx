@@ -1,24 +1,28 @@
 /** A photo with dots to drag or nudge, and a close-up of the chosen one above her hand. */
-import { Fragment, type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { DotHandle } from './DotHandle';
+import { DotLine } from './DotLine';
+import { Loupe } from './Loupe';
+import { DIRECTIONS, NudgeButton } from './NudgeButton';
 import { dotsOf, nudge } from '../../../services/posture/dots';
+import { pointInBox } from '../../../services/posture/geometry';
+import { labelSides } from '../../../services/posture/labels';
 import { ENDS_OF, MEASURES_OF } from '../../../services/posture/measures';
 import type { Photo } from '../../../types/device';
 import type { Landmark, Landmarks, Point, PostureView } from '../../../types/posture';
 import { Text, Row } from '../../ui';
 import { PhotoStage } from '../PhotoStage';
 import { PrivateImage } from '../PrivateImage';
-import { DotHandle } from './DotHandle';
-import { DotLine } from './DotLine';
-import { Loupe } from './Loupe';
-import { DIRECTIONS, NudgeButton } from './NudgeButton';
+import { StepHeading } from '../steps/StepHeading';
 
 export interface DotEditorProps {
   view: PostureView;
   photo: Photo;
+  mirrored: boolean;
   landmarks: Landmarks;
   onMove: (dot: Landmark, to: Point) => void;
 }
@@ -26,58 +30,59 @@ export interface DotEditorProps {
 export function DotEditor({
   view,
   photo,
+  mirrored,
   landmarks,
   onMove,
 }: DotEditorProps): ReactElement {
   const { t } = useTranslation();
-  const [chosen, setChosen] = useState(dotsOf(view)[0]);
+  const dots = dotsOf(view);
+  const [chosen, setChosen] = useState(dots[0]);
   // A drag moves this copy on the UI thread. React hears of it only when she lets go.
   const live = useSharedValue(landmarks);
   useEffect(() => live.set(landmarks), [live, landmarks]);
 
   return (
     <>
-      <Row gap="md">
-        <View style={styles.text}>
-          <Text role="heading" preset="heading" maxScale={1.1}>
-            {t('posture.dots.title')}
-          </Text>
-          <Text preset="caption" tone="textSecondary" maxScale={1.25}>
-            {t(`posture.${view}.mark`)}
-          </Text>
-        </View>
-        <Loupe photo={photo} live={live} dot={chosen} />
-      </Row>
+      <StepHeading title={t('posture.dots.title')} hint={t(`posture.${view}.mark`)}>
+        <Loupe photo={photo} mirrored={mirrored} live={live} dot={chosen} />
+      </StepHeading>
       <PhotoStage role="radiogroup" aria-label={t('posture.dots.group')} picture={photo}>
-        {(placement, stage) => (
-          <>
-            <PrivateImage uri={photo.uri} />
-            {MEASURES_OF[view].map((measure) => {
-              const [first, second] = ENDS_OF[measure];
-              const leftmost = landmarks[first].x <= landmarks[second].x ? first : second;
-              return (
-                <Fragment key={measure}>
-                  <DotLine from={first} to={second} live={live} placement={placement} />
-                  {[first, second].map((dot) => (
-                    <DotHandle
-                      key={dot}
-                      dot={dot}
-                      restsAt={landmarks[dot]}
-                      outward={dot === leftmost ? 'left' : 'right'}
-                      chosen={dot === chosen}
-                      live={live}
-                      photo={photo}
-                      placement={placement}
-                      stage={stage}
-                      onChoose={setChosen}
-                      onMove={onMove}
-                    />
-                  ))}
-                </Fragment>
-              );
-            })}
-          </>
-        )}
+        {(placement, stage) => {
+          const sides = labelSides(
+            dots.map((dot) => pointInBox(landmarks[dot], placement)),
+            stage
+          );
+          return (
+            <>
+              <PrivateImage uri={photo.uri} mirrored={mirrored} />
+              {MEASURES_OF[view].map((measure) => {
+                const [from, to] = ENDS_OF[measure];
+                return (
+                  <DotLine
+                    key={measure}
+                    from={from}
+                    to={to}
+                    live={live}
+                    placement={placement}
+                  />
+                );
+              })}
+              {dots.map((dot, index) => (
+                <DotHandle
+                  key={dot}
+                  dot={dot}
+                  labelSide={sides[index]}
+                  chosen={dot === chosen}
+                  live={live}
+                  photo={photo}
+                  placement={placement}
+                  onChoose={setChosen}
+                  onMove={onMove}
+                />
+              ))}
+            </>
+          );
+        }}
       </PhotoStage>
       <Row gap="xs">
         <Text preset="label" maxScale={1} style={styles.text}>

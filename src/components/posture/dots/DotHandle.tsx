@@ -15,50 +15,60 @@ import {
   type Placement,
   pointInBox,
 } from '../../../services/posture/geometry';
+import {
+  DOT_SIZE,
+  LABEL_SIZE,
+  type LabelSide,
+  STALK_LENGTH,
+} from '../../../services/posture/labels';
 import { radii, touch } from '../../../theme';
 import type { Landmark, Landmarks, Point, Size } from '../../../types/posture';
 import { Text, Touchable } from '../../ui';
 import { ink } from '../ink';
 
-const RING = 18;
-const STALK = 16;
-const LABEL = 76;
-/** From the middle of the dot to the far end of its label. */
-const REACH = RING / 2 + STALK + LABEL;
+/** From the middle of the dot to the near edge of its label. */
+const GAP = DOT_SIZE / 2 + STALK_LENGTH;
+
+/** Each puts the middle of the dot at the handle's origin. */
+const LAYOUTS = {
+  left: { direction: 'row-reverse', top: -touch.min / 2, left: -GAP - LABEL_SIZE.width },
+  right: { direction: 'row', top: -touch.min / 2, left: -DOT_SIZE / 2 },
+  above: {
+    direction: 'column-reverse',
+    top: -GAP - LABEL_SIZE.height,
+    left: -LABEL_SIZE.width / 2,
+  },
+  below: { direction: 'column', top: -DOT_SIZE / 2, left: -LABEL_SIZE.width / 2 },
+} as const;
 
 interface Props {
   dot: Landmark;
-  restsAt: Point;
-  /** Away from its partner. The label goes there unless it would leave the stage. */
-  outward: 'left' | 'right';
+  labelSide: LabelSide;
   chosen: boolean;
   live: SharedValue<Landmarks>;
   photo: Size;
   placement: Placement;
-  stage: Size;
   onChoose: (dot: Landmark) => void;
   onMove: (dot: Landmark, to: Point) => void;
 }
 
 export function DotHandle({
   dot,
-  restsAt,
-  outward,
+  labelSide,
   chosen,
   live,
   photo,
   placement,
-  stage,
   onChoose,
   onMove,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const name = t(`posture.dots.names.${dot}`);
-  const restX = pointInBox(restsAt, placement).x;
-  const onLeft = outward === 'left' ? restX >= REACH : restX > stage.width - REACH;
+  const { direction, top, left } = LAYOUTS[labelSide];
+  const isUpright = labelSide === 'above' || labelSide === 'below';
 
   // Measured from the first touch: a pan's own translation leaves out its first stretch.
-  const grip = useSharedValue({ finger: restsAt, dot: restsAt });
+  const grip = useSharedValue({ finger: { x: 0, y: 0 }, dot: { x: 0, y: 0 } });
   const drag = Gesture.Pan()
     .minDistance(0)
     .onBegin(({ absoluteX, absoluteY }) => {
@@ -84,22 +94,23 @@ export function DotHandle({
   return (
     <GestureDetector gesture={drag}>
       <Animated.View
-        style={[
-          styles.handle,
-          onLeft && styles.leftOfDot,
-          chosen && styles.onTop,
-          position,
-        ]}
+        style={[styles.handle, { top, left }, chosen && styles.onTop, position]}
       >
         <Touchable
           role="radio"
           aria-label={name}
           aria-checked={chosen}
           onPress={() => onChoose(dot)}
-          style={[styles.parts, onLeft && styles.reversed]}
+          style={[styles.parts, { flexDirection: direction }]}
         >
           <View style={[styles.ring, { borderColor: color }]} />
-          <View style={[styles.stalk, { backgroundColor: color }]} />
+          <View
+            style={[
+              styles.stalk,
+              isUpright && styles.uprightStalk,
+              { backgroundColor: color },
+            ]}
+          />
           <View style={[styles.label, chosen && styles.chosenLabel]}>
             <Text
               preset="small"
@@ -119,22 +130,20 @@ export function DotHandle({
 const EDGE = `0 0 0 1px ${ink.edge}`;
 
 const styles = StyleSheet.create({
-  handle: { position: 'absolute', top: -touch.min / 2, left: -RING / 2 },
-  leftOfDot: { left: -REACH },
+  handle: { position: 'absolute' },
   onTop: { zIndex: 1 },
-  parts: { flexDirection: 'row', alignItems: 'center' },
-  reversed: { flexDirection: 'row-reverse' },
+  parts: { alignItems: 'center' },
   ring: {
-    width: RING,
-    height: RING,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
     borderWidth: 3,
     borderRadius: radii.pill,
     boxShadow: `${EDGE}, inset ${EDGE}`,
   },
-  stalk: { width: STALK, height: 2, boxShadow: EDGE },
+  stalk: { width: STALK_LENGTH, height: 2, boxShadow: EDGE },
+  uprightStalk: { width: 2, height: STALK_LENGTH },
   label: {
-    width: LABEL,
-    minHeight: 32,
+    ...LABEL_SIZE,
     justifyContent: 'center',
     padding: 2,
     borderRadius: radii.sm,

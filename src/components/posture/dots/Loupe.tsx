@@ -16,11 +16,12 @@ const ENLARGED = { width: 1200, height: 1200 };
 
 interface Props {
   photo: Photo;
+  mirrored: boolean;
   live: SharedValue<Landmarks>;
   dot: Landmark;
 }
 
-export function Loupe({ photo, live, dot }: Props): ReactElement {
+export function Loupe({ photo, mirrored, live, dot }: Props): ReactElement {
   const { width, height, scale } = placeWithin(photo, ENLARGED);
   const centred = useAnimatedStyle(() => {
     const { x, y } = live.get()[dot];
@@ -34,7 +35,7 @@ export function Loupe({ photo, live, dot }: Props): ReactElement {
   return (
     <View aria-hidden style={styles.loupe}>
       <Animated.View style={[styles.photo, { width, height }, centred]}>
-        <PrivateImage uri={photo.uri} />
+        <PrivateImage uri={photo.uri} mirrored={mirrored} />
       </Animated.View>
       <View style={styles.rim}>
         <View style={styles.spot} />

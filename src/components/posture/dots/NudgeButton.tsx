@@ -38,6 +38,7 @@ export function NudgeButton({ direction, onNudge }: Props): ReactElement {
 
   return (
     <Touchable
+      repeatable
       aria-label={t(`posture.dots.nudge.${direction}`)}
       onPress={() => onNudge({ x, y })}
       onLongPress={() => setHeld(true)}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useConfirm } from '../../../hooks/ui/useConfirm';
-import { areUntouched, findDotProblem } from '../../../services/posture/dots';
+import { findDotProblem, untouchedMeasures } from '../../../services/posture/dots';
 import { Button, Notice, Row, Screen } from '../../ui';
 import { DotEditor, type DotEditorProps } from '../dots/DotEditor';
 
@@ -26,9 +26,13 @@ export function DotsStep({ bar, onRetake, onConfirm, ...editor }: Props): ReactE
   }
 
   const confirm = async (): Promise<void> => {
-    // Where they start they read 0°, which is no measure of her.
-    const untouched = areUntouched(editor.view, editor.landmarks, editor.photo);
-    if (!untouched || (await ask(t('posture.dots.untouched', { returnObjects: true })))) {
+    const untouched = untouchedMeasures(editor.view, editor.landmarks, editor.photo);
+    const subject = untouched.length === 1 ? untouched[0] : 'all';
+    const question = {
+      title: t(`posture.dots.untouched.${subject}`),
+      ...t('posture.dots.untouched.question', { returnObjects: true }),
+    };
+    if (untouched.length === 0 || (await ask(question))) {
       onConfirm();
     }
   };

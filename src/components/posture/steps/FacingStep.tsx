@@ -8,6 +8,7 @@ import type { Facing } from '../../../types/posture';
 import { Button, Row, Screen } from '../../ui';
 import { PhotoStage } from '../PhotoStage';
 import { PrivateImage } from '../PrivateImage';
+import { StepHeading } from './StepHeading';
 
 const FACINGS: Facing[] = ['left', 'right'];
 
@@ -22,8 +23,6 @@ export function FacingStep({ bar, photo, onAnswer }: Props): ReactElement {
   return (
     <Screen
       bar={bar}
-      title={t('posture.facing.title')}
-      subtitle={t('posture.facing.hint')}
       footer={
         <Row wrap>
           {FACINGS.map((facing) => (
@@ -39,6 +38,7 @@ export function FacingStep({ bar, photo, onAnswer }: Props): ReactElement {
         </Row>
       }
     >
+      <StepHeading title={t('posture.facing.title')} hint={t('posture.facing.hint')} />
       <PhotoStage picture={photo}>{() => <PrivateImage uri={photo.uri} />}</PhotoStage>
     </Screen>
   );

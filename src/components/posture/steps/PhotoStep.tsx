@@ -1,15 +1,19 @@
 /** Gets one photo: from the camera on a timer, or from her library. */
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { StepHeading } from './StepHeading';
 import { useDevice } from '../../../hooks/device/useDevice';
 import type { CameraAccess } from '../../../hooks/posture/useCameraAccess';
 import { usePhotoSource } from '../../../hooks/posture/usePhotoSource';
 import { TIMER_SECONDS, useSelfTimer } from '../../../hooks/posture/useSelfTimer';
 import { OUTLINE_FRAME } from '../../../services/posture/dots';
+import type { PhotoOrigin } from '../../../services/posture/draft';
+import { useIsCramped } from '../../../theme/useTheme';
 import type { CameraHandle, Lens, Photo } from '../../../types/device';
 import type { PostureView } from '../../../types/posture';
-import { Button, IconButton, Notice, Screen } from '../../ui';
+import { Button, IconButton, Notice, Row, Screen } from '../../ui';
 import { BodyOutline } from '../BodyOutline';
 import { PhotoStage } from '../PhotoStage';
 import { CameraNotice } from './CameraNotice';
@@ -21,7 +25,7 @@ interface Props {
   access: CameraAccess;
   lens: Lens;
   onLens: (lens: Lens) => void;
-  onPhoto: (photo: Photo) => void;
+  onPhoto: (photo: Photo, origin: PhotoOrigin) => void;
   /** Given when she has a photo already and came back to retake it. */
   onKeep?: () => void;
 }
@@ -37,6 +41,7 @@ export function PhotoStep({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { chimes, photos } = useDevice();
+  const cramped = useIsCramped();
   const camera = useRef<CameraHandle>(null);
   const [lensFailed, setLensFailed] = useState(false);
   const { waitingFor, failure, obtain } = usePhotoSource(onPhoto);
@@ -67,46 +72,56 @@ export function PhotoStep({
       }}
     />
   );
+  const library = {
+    icon: 'image-outline',
+    label: t('posture.library'),
+    disabled: counting || waitingFor !== null,
+    onPress: () => obtain('library', photos.pick),
+  } as const;
+  const shutter = live && (
+    <Button
+      variant={counting ? 'secondary' : 'primary'}
+      icon={cramped || counting ? undefined : 'camera-timer'}
+      label={t(`posture.camera.${counting ? 'stop' : 'start'}`, {
+        seconds: TIMER_SECONDS,
+      })}
+      busy={waitingFor === 'camera'}
+      disabled={waitingFor === 'library'}
+      onPress={counting ? timer.cancel : timer.start}
+      style={cramped && styles.fill}
+    />
+  );
   const footer = (
     <>
       {failure && <Notice error message={t(`posture.failed.${failure}`)} />}
-      {live && (
-        <Button
-          variant={counting ? 'secondary' : 'primary'}
-          icon={counting ? 'close' : 'camera-timer'}
-          label={
-            counting
-              ? t('posture.camera.stop')
-              : t('posture.camera.start', { seconds: TIMER_SECONDS })
-          }
-          busy={waitingFor === 'camera'}
-          disabled={waitingFor === 'library'}
-          onPress={counting ? timer.cancel : timer.start}
-        />
+      {live && cramped ? (
+        // Two rows of large text would hide the viewfinder.
+        <Row gap="xs">
+          {shutter}
+          <IconButton {...library} />
+        </Row>
+      ) : (
+        <>
+          {shutter}
+          <Button
+            {...library}
+            variant={refusal ? 'primary' : 'text'}
+            busy={waitingFor === 'library'}
+          />
+        </>
       )}
-      <Button
-        variant={refusal ? 'primary' : 'text'}
-        icon="image-outline"
-        label={t('posture.library')}
-        busy={waitingFor === 'library'}
-        disabled={counting || waitingFor === 'camera'}
-        onPress={() => obtain('library', photos.pick)}
-      />
     </>
   );
 
   return (
-    <Screen
-      bar={bar}
-      title={t(`posture.${view}.photo`)}
-      subtitle={t(`posture.${view}.${refusal ? 'choose' : 'stand'}`)}
-      action={access.granted && lensSwitch}
-      footer={footer}
-    >
+    <Screen bar={bar} footer={footer}>
+      <StepHeading
+        title={t(`posture.${view}.photo`)}
+        hint={t(`posture.${view}.${refusal ? 'choose' : 'stand'}`)}
+      >
+        {access.granted && lensSwitch}
+      </StepHeading>
       {refusal && <CameraNotice refusal={refusal} />}
-      {onKeep && (
-        <Button variant="text" label={t('posture.keepPhoto')} onPress={onKeep} />
-      )}
       {live ? (
         <Viewfinder
           ref={camera}
@@ -123,6 +138,11 @@ export function PhotoStep({
           {() => <BodyOutline view={view} />}
         </PhotoStage>
       )}
+      {onKeep && (
+        <Button variant="text" label={t('posture.keepPhoto')} onPress={onKeep} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -46,7 +46,12 @@ export function ReviewStep({ bar, draft, onSaved }: Props): ReactElement {
     >
       <ReadingView
         reading={draft.reading}
-        renderPhoto={(view) => <PrivateImage uri={draft.photos[view].uri} />}
+        renderPhoto={(view) => (
+          <PrivateImage
+            uri={draft.photos[view].uri}
+            mirrored={view === 'front' && draft.reading.frontMirrored}
+          />
+        )}
       />
     </Screen>
   );

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../../hooks/navigation/useAppNavigation';
-import { STEPS } from '../../../services/posture/draft';
+import { stepNumber, STEPS } from '../../../services/posture/draft';
 import { Text, StepBackButton, IconButton } from '../../ui';
 
 interface Props {
-  /** An index into STEPS. The guide before the first photo is not counted. */
+  /** An index into STEPS. */
   step: number;
   onBack: () => void;
 }
@@ -19,7 +19,10 @@ export function StepBar({ step, onBack }: Props): ReactElement {
     <>
       <StepBackButton onPress={onBack} />
       <Text preset="caption" tone="textSecondary" maxScale={1.2}>
-        {t('posture.step', { step, total: STEPS.length - 1 })}
+        {t('posture.step', {
+          step: stepNumber(step),
+          total: stepNumber(STEPS.length - 1),
+        })}
       </Text>
       <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
     </>

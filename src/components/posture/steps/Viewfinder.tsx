@@ -1,5 +1,5 @@
 /** The live picture, under the outline to stand in and a count that reads from afar. */
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/device/useAnnouncement';
@@ -19,9 +19,14 @@ interface Props extends CameraViewProps {
 }
 
 export function Viewfinder({ view, secondsLeft, ...camera }: Props): ReactElement {
-  const { appActive, photos } = useDevice();
+  const { appActive, keepAwake, photos } = useDevice();
   const active = useSignal(appActive);
   useAnnouncement(secondsLeft?.toString());
+  // She frames herself from two metres away, and touches nothing meanwhile.
+  useEffect(() => {
+    keepAwake(true);
+    return () => keepAwake(false);
+  }, [keepAwake]);
   return (
     <PhotoStage picture={OUTLINE_FRAME}>
       {({ left, top, width, height }) => (

@@ -3,6 +3,7 @@ import { confirmedDraft, NEW_DRAFT, STEPS, updateDraft } from '../draft';
 const photo = (view, uri = view) => ({
   type: 'photo',
   view,
+  origin: 'camera',
   photo: { uri, width: 300, height: 400 },
 });
 const move = (dot, x, y) => ({ type: 'move', dot, to: { x, y } });
@@ -58,5 +59,28 @@ test('a new front photo keeps her work on the side photo', () => {
   ).toMatchObject({
     photos: { front: { uri: 'new' }, side: { uri: 'side' } },
     reading: { headForwardDeg: 45 },
+  });
+});
+
+describe('a front photo from her library', () => {
+  const CHOSEN = [NEXT, { ...photo('front'), origin: 'library' }];
+  const BACK = { type: 'back' };
+  const kindAfter = (events) => STEPS[after(events).step].kind;
+
+  test('is asked about, while one from the camera is not', () => {
+    expect(kindAfter(CHOSEN)).toBe('mirror');
+    expect(kindAfter([NEXT, photo('front')])).toBe('dots');
+    expect(kindAfter([NEXT, photo('front'), BACK])).toBe('photo');
+  });
+
+  test('swaps the higher side when flipped, and a new photo starts unflipped', () => {
+    const marked = [...CHOSEN, NEXT, move('leftShoulder', 190, 90), BACK];
+    const readingAfter = (...events) =>
+      confirmedDraft(after([...marked, ...events, NEXT, ...WHOLE.slice(2)])).reading;
+    const flipped = readingAfter({ type: 'flip' });
+    expect(readingAfter().shoulderTiltDeg).toBeGreaterThan(5);
+    expect(flipped.shoulderTiltDeg).toBeCloseTo(-readingAfter().shoulderTiltDeg);
+    expect(flipped.frontMirrored).toBe(true);
+    expect(readingAfter({ type: 'flip' }, CHOSEN[1]).frontMirrored).toBe(false);
   });
 });
