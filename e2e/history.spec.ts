@@ -78,3 +78,44 @@ test('a long history draws only the rows in view, and returns to a new session',
   await phone.tap('Save');
   await expect(phone.control(/, 9:0\d am, \d min, Ended early$/)).toBeInViewport();
 });
+
+test('Back from the 19th of 30 sessions returns to the same place', async ({
+  phone,
+  page,
+}) => {
+  await openHistory(phone, 30);
+  await rowsOf(phone).first().hover();
+  await page.mouse.wheel(0, 3000);
+  await phone.idle();
+  const rowInTheMiddle = () =>
+    page.evaluate(() =>
+      [420, 490]
+        .map((y) => ({
+          y,
+          name: document.elementFromPoint(195, y).closest('button')?.ariaLabel,
+        }))
+        .find(({ name }) => name)
+    );
+  await expect(phone.control('Yesterday', 'heading')).toBeHidden();
+  const row = await rowInTheMiddle();
+  await page.mouse.click(195, row.y);
+  await phone.idle();
+  await phone.tap('Back');
+  await phone.idle();
+  await expect.poll(rowInTheMiddle).toEqual(row);
+});
+
+for (const [locale, heading, time, weekOf] of [
+  ['en-US', 'Tuesday, January 5', '9:05 pm', 'Dec 27'],
+  ['fr-FR', 'Tuesday 5 January', '21:05', '28 Dec'],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test('dates, times and weeks follow her region', async ({ phone }) => {
+      await openHistory(phone, 2);
+      await expect(phone.control(heading, 'heading')).toBeVisible();
+      await expect(phone.text(time)).toBeVisible();
+      await expect(phone.control(new RegExp(`^Week of ${weekOf}`), 'img')).toBeVisible();
+    });
+  });
+}

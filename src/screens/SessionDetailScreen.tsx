@@ -1,12 +1,21 @@
-/** One session of her history, which she can delete. */
+/** One session of her history. She can do it again, change what she said of it, or delete it. */
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SessionFacts } from '../components/history/SessionFacts';
 import { dayText, startText } from '../components/history/sessionLook';
-import { BackButton, Button, EmptyState, Screen } from '../components/ui';
+import { SessionMovements } from '../components/history/SessionMovements';
+import {
+  BackButton,
+  Button,
+  EmptyState,
+  IconButton,
+  Notice,
+  Screen,
+} from '../components/ui';
 import { useToday } from '../hooks/device/useClock';
 import { useDevice } from '../hooks/device/useDevice';
+import { useDoAgain } from '../hooks/history/useDoAgain';
 import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
 import { useConfirm } from '../hooks/ui/useConfirm';
 import { selectSession } from '../store/selectors/sessions';
@@ -27,6 +36,7 @@ export function SessionDetailScreen({
   // Keeps the screen as it was while it slides away.
   const [deleted, setDeleted] = useState<Session>();
   const session = useAppSelector((state) => selectSession(state, sessionId)) ?? deleted;
+  const again = useDoAgain(sessionId);
 
   async function askToDelete(): Promise<void> {
     const confirmed = await confirm({
@@ -53,22 +63,36 @@ export function SessionDetailScreen({
       </Screen>
     );
   }
+  const day = dayText(session.localDay, today);
+  const time = startText(session, clock);
   return (
     <Screen
-      bar={<BackButton />}
+      bar={
+        <>
+          <BackButton />
+          <IconButton
+            icon="trash-can-outline"
+            color="danger"
+            label={t('history.detail.delete')}
+            onPress={askToDelete}
+          />
+        </>
+      }
       title={session.routineTitle}
-      subtitle={t('history.detail.when', {
-        day: dayText(session.localDay, today),
-        time: startText(session, clock),
-      })}
+      subtitle={time ? t('history.detail.when', { day, time }) : day}
+      footer={
+        again.start && (
+          <Button
+            icon={again.locked ? 'lock-outline' : 'play'}
+            label={t('history.again.action')}
+            onPress={again.start}
+          />
+        )
+      }
     >
       <SessionFacts session={session} />
-      <Button
-        variant="danger"
-        icon="trash-can-outline"
-        label={t('history.detail.delete')}
-        onPress={askToDelete}
-      />
+      {again.note ? <Notice message={again.note} /> : null}
+      {session.items && <SessionMovements items={session.items} place={session.place} />}
     </Screen>
   );
 }

@@ -16,7 +16,9 @@ export function SessionRow({ session }: { session: Session }): ReactElement {
   const { clock } = useDevice();
   const navigation = useAppNavigation();
   const { id, routineTitle, feeling } = session;
-  const when = [startText(session, clock), roughTime(session.activeSeconds)];
+  const when = [startText(session, clock), roughTime(session.activeSeconds)].filter(
+    Boolean
+  );
   const tags = [
     { icon: STATUS_ICONS[session.status], label: t(`history.status.${session.status}`) },
     ...(feeling ? [{ icon: FEELING_ICONS[feeling], label: feelingText(feeling) }] : []),

@@ -1,4 +1,4 @@
-/** One week of the chart: its minutes, its bar and its Monday. */
+/** One week of the chart: its minutes, its bar and its first day. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,14 +24,14 @@ interface Props {
 }
 
 export function WeekBar({
-  week: { monday, minutes },
+  week: { firstDay, minutes },
   scale,
   current,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const filled = minutes === 0 ? 0 : Math.max(RADIUS, (HEIGHT * minutes) / scale);
-  const date = formatDay(monday, 'short');
+  const date = formatDay(firstDay, 'short');
   const name = current
     ? t('history.chart.thisWeek')
     : t('history.chart.weekOf', { date });

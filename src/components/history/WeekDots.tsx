@@ -1,10 +1,12 @@
-/** Monday to Sunday, with a tick on each day that has a completed session. */
+/** This week, with a tick on each day that has a completed session. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useFirstWeekday } from '../../hooks/device/useFirstWeekday';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { formatDay } from '../../i18n/format/dates';
+import { weekStartOf } from '../../services/time/days';
 import { selectWeekMarks } from '../../store/selectors/sessions';
 import { radii, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
@@ -14,7 +16,8 @@ import { Text, Icon, Row } from '../ui';
 export function WeekDots({ today }: { today: LocalDay }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const marks = useAppSelector((state) => selectWeekMarks(state, today));
+  const weekStart = weekStartOf(today, useFirstWeekday());
+  const marks = useAppSelector((state) => selectWeekMarks(state, weekStart));
   const days = marks
     .filter(({ completed }) => completed)
     .map(({ day }) => formatDay(day, 'weekday'))

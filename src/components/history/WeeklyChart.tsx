@@ -3,18 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { WeekBar } from './WeekBar';
+import { useFirstWeekday } from '../../hooks/device/useFirstWeekday';
 import { useAppSelector } from '../../hooks/store/useStore';
+import { weekStartOf } from '../../services/time/days';
 import { selectWeeklyMinutes } from '../../store/selectors/sessions';
 import type { LocalDay } from '../../types/records';
 import { Text, Card, Row } from '../ui';
-import { WeekBar } from './WeekBar';
 
 /** So that a first five minutes does not fill the chart. */
 const LEAST_SCALE_MINUTES = 30;
 
 export function WeeklyChart({ today }: { today: LocalDay }): ReactElement {
   const { t } = useTranslation();
-  const weeks = useAppSelector((state) => selectWeeklyMinutes(state, today));
+  const weekStart = weekStartOf(today, useFirstWeekday());
+  const weeks = useAppSelector((state) => selectWeeklyMinutes(state, weekStart));
   const scale = Math.max(LEAST_SCALE_MINUTES, ...weeks.map(({ minutes }) => minutes));
   return (
     <Card>
@@ -24,7 +27,7 @@ export function WeeklyChart({ today }: { today: LocalDay }): ReactElement {
       <Row style={styles.bars}>
         {weeks.map((week, index) => (
           <WeekBar
-            key={week.monday}
+            key={week.firstDay}
             week={week}
             scale={scale}
             current={index === weeks.length - 1}

@@ -1,4 +1,5 @@
-/** The day on which her week starts: 1 for Monday to 7 for Sunday. */
+/** When her week starts. */
 import { useDevice, useSignal } from './useDevice';
 
+/** 1 for Monday to 7 for Sunday. */
 export const useFirstWeekday = (): number => useSignal(useDevice().region).firstWeekday;

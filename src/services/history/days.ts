@@ -4,7 +4,7 @@ import sumBy from 'lodash-es/sumBy';
 
 import { sessionsBetween } from './sessions';
 import type { LocalDay, Session } from '../../types/records';
-import { mondayOf, shiftDay } from '../time/days';
+import { shiftDay } from '../time/days';
 import { DAY } from '../time/units';
 
 export interface DayMark {
@@ -13,7 +13,7 @@ export interface DayMark {
 }
 
 export interface WeekTotal {
-  monday: LocalDay;
+  firstDay: LocalDay;
   minutes: number;
 }
 
@@ -44,22 +44,22 @@ export function streakOn(history: Session[], today: LocalDay): number {
   return streak;
 }
 
-/** Monday to Sunday of the week that holds `today`. */
-export const weekMarks = (history: Session[], today: LocalDay): DayMark[] =>
+/** The seven days from `weekStart`. */
+export const weekMarks = (history: Session[], weekStart: LocalDay): DayMark[] =>
   range(7).map((offset) => {
-    const day = shiftDay(mondayOf(today), offset);
+    const day = shiftDay(weekStart, offset);
     return { day, completed: sessionsBetween(history, day, day).some(isCompleted) };
   });
 
-/** Oldest first, ending with this week. Early ends count too. */
+/** Oldest first, ending with the week from `weekStart`. Early ends count too. */
 export const weeklyMinutes = (
   history: Session[],
-  today: LocalDay,
+  weekStart: LocalDay,
   weeks: number
 ): WeekTotal[] =>
   range(1 - weeks, 1).map((offset) => {
-    const monday = shiftDay(mondayOf(today), 7 * offset);
-    const sessions = sessionsBetween(history, monday, shiftDay(monday, 6));
+    const firstDay = shiftDay(weekStart, 7 * offset);
+    const sessions = sessionsBetween(history, firstDay, shiftDay(firstDay, 6));
     const seconds = sumBy(sessions, (session) => session.activeSeconds);
-    return { monday, minutes: Math.round(seconds / 60) };
+    return { firstDay, minutes: Math.round(seconds / 60) };
   });

@@ -29,7 +29,7 @@ export const selectWeekMarks = createSelector([selectSessions, givenDay], weekMa
 
 export const selectWeeklyMinutes = createSelector(
   [selectSessions, givenDay],
-  (history, today) => weeklyMinutes(history, today, CHART_WEEKS)
+  (history, weekStart) => weeklyMinutes(history, weekStart, CHART_WEEKS)
 );
 
 export const selectLastFeeling = createSelector(

@@ -32,7 +32,7 @@ describe('the streak', () => {
       })
     );
     expect(streakOn(history, '2027-01-05')).toBe(1);
-    expect(weekMarks(history, '2027-01-05').filter((mark) => mark.completed)).toEqual([
+    expect(weekMarks(history, '2027-01-04').filter((mark) => mark.completed)).toEqual([
       { day: '2027-01-04', completed: true },
     ]);
   });
@@ -79,7 +79,7 @@ describe('the streak', () => {
   });
 });
 
-test('weeks start on Monday, and early ends count for minutes alone', () => {
+test('weeks start on her first weekday, and early ends count for minutes alone', () => {
   const history = historyOf(
     sessionOn('2026-12-28'),
     sessionOn('2027-01-03', { activeSeconds: 300 }),
@@ -87,9 +87,12 @@ test('weeks start on Monday, and early ends count for minutes alone', () => {
     sessionOn('2027-01-04', { status: 'ended_early', activeSeconds: 80 })
   );
   expect(weeklyMinutes(history, '2027-01-04', 3)).toEqual([
-    { monday: '2026-12-21', minutes: 0 },
-    { monday: '2026-12-28', minutes: 15 },
-    { monday: '2027-01-04', minutes: 3 },
+    { firstDay: '2026-12-21', minutes: 0 },
+    { firstDay: '2026-12-28', minutes: 15 },
+    { firstDay: '2027-01-04', minutes: 3 },
+  ]);
+  expect(weeklyMinutes(history, '2027-01-03', 2).map(({ minutes }) => minutes)).toEqual([
+    10, 8,
   ]);
   expect(streakOn(history, '2027-01-04')).toBe(1);
   expect(weekMarks(history, '2027-01-04').some((mark) => mark.completed)).toBe(false);

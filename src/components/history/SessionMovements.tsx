@@ -1,0 +1,64 @@
+/** The movements of a past session, and what became of each. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { knownItems, movementOf } from '../../catalog';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { dottedLine } from '../../i18n/format/lists';
+import { spacing } from '../../theme';
+import type { Place } from '../../types/movement';
+import type { SessionItem } from '../../types/records';
+import { Still } from '../figure/Still';
+import { PictureRow, Text } from '../ui';
+
+interface Props {
+  items: SessionItem[];
+  place?: Place;
+}
+
+export function SessionMovements({ items, place }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const known = knownItems(items);
+  const unknownCount = items.length - known.length;
+  return (
+    <View style={styles.movements}>
+      <Text role="heading" preset="heading" maxScale={1.25}>
+        {t('history.detail.items')}
+      </Text>
+      {known.map((item, index) => {
+        const { movementId, side, target, targetType, outcome } = item;
+        const { name, sided } = movementOf(item);
+        return (
+          <PictureRow
+            key={index}
+            picture={<Still movementId={movementId} place={place} />}
+            pictureSize={60}
+            title={name}
+            detail={
+              outcome === 'done'
+                ? dottedLine([
+                    t(targetType === 'reps' ? 'routine.reps' : 'common.seconds', {
+                      count: target,
+                    }),
+                    sided && t(`routine.side.${side}`),
+                  ])
+                : t(`history.detail.outcome.${outcome}`)
+            }
+            onPress={() => navigation.navigate('MovementDetail', { movementId, place })}
+          />
+        );
+      })}
+      {unknownCount > 0 && (
+        <Text preset="caption" tone="textSecondary">
+          {t('history.detail.unknownItems', { count: unknownCount })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  movements: { gap: spacing.sm, marginTop: spacing.sm },
+});
