@@ -57,6 +57,32 @@ test('when notifications are denied, a link opens system settings', async ({ pho
   await expect(phone.text('Next reminder')).toBeVisible();
 });
 
+for (const [fault, mended, words] of [
+  [
+    { notifications: 'blocked' },
+    { notifications: 'granted' },
+    'Notifications are turned off',
+  ],
+  [
+    { schedulingWorks: false },
+    { schedulingWorks: true },
+    'Your phone couldn’t update them',
+  ],
+]) {
+  test(`Settings says "${words}" until it is mended`, async ({ phone }) => {
+    await switchOn(phone, fault);
+    await phone.tap('Back');
+    await expect(phone.control(`Reminders, ${words}`)).toBeVisible();
+    await phone.reopen();
+    await phone.openTab('Settings');
+    await expect(phone.control(`Reminders, ${words}`)).toBeVisible();
+
+    await phone.flip({ background: true });
+    await phone.flip({ background: false, ...mended });
+    await expect(phone.control('Reminders, Every day at 8:00 am')).toBeVisible();
+  });
+}
+
 test('without exact alarms she is told that reminders may be late', async ({ phone }) => {
   await switchOn(phone, { exactAlarms: false });
   await phone.tap('Allow alarms');

@@ -84,6 +84,7 @@ function Workbench(): ReactElement {
           <Switch name="camera" label="Camera" options={ANSWERS} />
           <Switch name="notifications" label="Notifications" options={ANSWERS} />
           <Switch name="exactAlarms" label="Exact alarms" />
+          <Switch name="schedulingWorks" label="Scheduling works" />
         </fieldset>
         <fieldset>
           <legend>Store</legend>

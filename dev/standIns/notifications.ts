@@ -12,11 +12,13 @@ const writePending = (planned: PlannedNotification[]): void =>
 
 export function createNotifications(clock: Clock): Notifications {
   const listeners = new Set<() => void>();
+  let removeDelivered: (() => void) | undefined;
 
   function show({ title, body }: PlannedNotification): void {
+    removeDelivered?.();
     const banner = document.createElement('button');
     const tap = (): void => {
-      banner.remove();
+      removeDelivered?.();
       listeners.forEach((listener) => listener());
     };
     document.body.append(
@@ -27,9 +29,14 @@ export function createNotifications(clock: Clock): Notifications {
         onclick: tap,
       })
     );
-    if (Notification.permission === 'granted') {
-      new Notification(title, { body }).onclick = tap;
-    }
+    const inBrowser =
+      Notification.permission === 'granted'
+        ? Object.assign(new Notification(title, { body }), { onclick: tap })
+        : null;
+    removeDelivered = () => {
+      banner.remove();
+      inBrowser?.close();
+    };
   }
 
   setInterval(() => {
@@ -42,7 +49,13 @@ export function createNotifications(clock: Clock): Notifications {
   }, 1000);
 
   return {
-    replaceAll: async (planned) => writePending(planned),
+    async replaceAll(planned) {
+      if (!switches().schedulingWorks) {
+        throw new Error('Scheduling is switched off');
+      }
+      writePending(planned);
+    },
+    clearDelivered: () => removeDelivered?.(),
     arePunctual: async () => switches().exactAlarms,
     openAlarmSettings: () => note('link', 'alarm settings'),
     onTap(listener) {

@@ -16,6 +16,7 @@ const DEFAULTS = {
   camera: 'askable' as PermissionAnswer,
   notifications: 'askable' as PermissionAnswer,
   exactAlarms: true,
+  schedulingWorks: true,
   store: 'succeed' as StoreBehaviour,
   /** What her store account has paid for. It outlives the app's own data. */
   subscription: 'none' as PlanId | 'none',

@@ -59,6 +59,7 @@ export function createTestDevice({ clock = createTestClock(), ...overrides } = {
     keepAwake: jest.fn(),
     notifications: {
       replaceAll: jest.fn(async () => {}),
+      clearDelivered: jest.fn(),
       arePunctual: jest.fn(async () => true),
       openAlarmSettings: jest.fn(),
       onTap: jest.fn(() => jest.fn()),

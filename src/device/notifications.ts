@@ -10,6 +10,7 @@ import notifee, {
 import { Platform } from 'react-native';
 
 import { i18n } from '../i18n';
+import { MINUTE } from '../services/time/units';
 import { palettes } from '../theme';
 import { clock } from './clock';
 import { crashReports } from './crashReports';
@@ -18,6 +19,8 @@ import type { Notifications, PlannedNotification } from '../types/device';
 const CHANNEL_ID = 'reminders';
 /** notifee throws on a time that has passed by the moment it looks. */
 const LEAST_NOTICE_MS = 100;
+/** Android removes an unread reminder after this long, before the next one comes. */
+const SHOWN_FOR_MS = 20 * 60 * MINUTE;
 
 const tapListeners = new Set<() => void>();
 let tapHeld = false;
@@ -62,6 +65,7 @@ function schedule(
         channelId: CHANNEL_ID,
         smallIcon: 'ic_notification',
         color: palettes.light.primary,
+        timeoutAfter: SHOWN_FOR_MS,
         // Without one, a tap does nothing.
         pressAction: { id: 'default' },
       },
@@ -111,6 +115,9 @@ export const notifications: Notifications = {
     const change = lastChange.then(() => replace(planned));
     lastChange = Promise.allSettled([change]);
     return change;
+  },
+  clearDelivered() {
+    notifee.cancelDisplayedNotifications().catch(crashReports.report);
   },
   arePunctual,
   openAlarmSettings() {

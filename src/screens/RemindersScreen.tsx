@@ -14,13 +14,18 @@ import {
 } from '../components/ui';
 import { useClockValue } from '../hooks/device/useClock';
 import { useDevice } from '../hooks/device/useDevice';
-import { useReminder } from '../hooks/reminders/useReminder';
+import { useReminderObstacle } from '../hooks/reminders/useReminderObstacle';
+import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
 import { describeNextReminder } from '../services/reminders/words';
+import { selectReminderSchedule } from '../store/selectors/reminder';
+import { changeReminder, topUpReminders } from '../store/thunks/reminders';
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const { links, notifications } = useDevice();
-  const { reminder, obstacle, change } = useReminder();
+  const dispatch = useAppDispatch();
+  const reminder = useAppSelector(selectReminderSchedule);
+  const obstacle = useReminderObstacle();
   const next = useClockValue((clock) => describeNextReminder(reminder, clock));
 
   return (
@@ -34,7 +39,7 @@ export function RemindersScreen(): ReactElement {
           icon="bell-outline"
           title={t('reminders.toggle')}
           value={reminder.enabled}
-          onChange={(enabled) => change({ enabled })}
+          onChange={(enabled) => dispatch(changeReminder({ enabled }))}
         />
       </Card>
       {obstacle === 'denied' && (
@@ -51,7 +56,7 @@ export function RemindersScreen(): ReactElement {
           <Button
             variant="text"
             label={t('common.tryAgain')}
-            onPress={() => change({})}
+            onPress={() => dispatch(topUpReminders())}
           />
         </Notice>
       )}
@@ -64,7 +69,12 @@ export function RemindersScreen(): ReactElement {
           />
         </Notice>
       )}
-      {reminder.enabled && <ReminderTimes reminder={reminder} onChange={change} />}
+      {reminder.enabled && (
+        <ReminderTimes
+          reminder={reminder}
+          onChange={(changes) => dispatch(changeReminder(changes))}
+        />
+      )}
       {next !== '' && (obstacle === null || obstacle === 'late') && (
         <Text preset="caption" tone="textSecondary" align="center">
           {next}

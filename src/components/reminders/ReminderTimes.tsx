@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDevice } from '../../hooks/device/useDevice';
+import { useFirstWeekday } from '../../hooks/device/useFirstWeekday';
 import { toggle } from '../../services/lists/toggle';
 import { WEEKDAYS } from '../../services/reminders/plan';
 import { weekdayName } from '../../services/reminders/words';
+import { weekdaysFrom } from '../../services/time/days';
 import type { ReminderChoices } from '../../types/reminder';
 import { Text, Card, Chip, Notice, Row } from '../ui';
 
@@ -21,6 +23,7 @@ export function ReminderTimes({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { TimePicker } = useDevice();
+  const week = weekdaysFrom(useFirstWeekday());
   return (
     <Card>
       <Row spread wrap>
@@ -33,7 +36,7 @@ export function ReminderTimes({
       </Row>
       <Text preset="emphasis">{t('reminders.days')}</Text>
       <Row role="group" aria-label={t('reminders.days')} wrap>
-        {WEEKDAYS.map((weekday) => (
+        {week.map((weekday) => (
           <Chip
             key={weekday}
             label={weekdayName(weekday, 'shortWeekday')}

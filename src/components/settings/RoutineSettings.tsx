@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useAppSelector } from '../../hooks/store/useStore';
-import { describeReminder } from '../../services/reminders/words';
 import { selectCareAnswer } from '../../store/selectors/care';
-import { selectReminder } from '../../store/selectors/reminder';
+import { ReminderRow } from '../reminders/ReminderRow';
 import { ActionRow, Section } from '../ui';
 
 export function RoutineSettings(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const profile = useAppSelector((state) => state.profile);
-  const reminder = useAppSelector(selectReminder);
   const concerns = useAppSelector(selectCareAnswer);
   return (
     profile && (
@@ -38,12 +36,7 @@ export function RoutineSettings(): ReactElement | null {
           detail={t('settings.leftOutCount', { count: profile.leftOut.length })}
           onPress={() => navigation.navigate('LeftOut')}
         />
-        <ActionRow
-          icon="bell-outline"
-          title={t('reminders.title')}
-          detail={describeReminder(reminder)}
-          onPress={() => navigation.navigate('Reminders')}
-        />
+        <ReminderRow />
       </Section>
     )
   );

@@ -15,6 +15,11 @@ export const reminders = {
   late: 'Your phone may deliver reminders up to an hour late unless you allow alarms for Lissom.',
   allowAlarms: 'Allow alarms',
   failed: 'Your phone couldn’t update the reminders.',
+  row: {
+    denied: 'Notifications are turned off',
+    failed: 'Your phone couldn’t update them',
+    late: '{{summary}}, but may be late',
+  },
   notification: {
     title: 'Time for a stretch',
     body: 'Today’s routine is ready when you are.',

@@ -8,7 +8,12 @@ export const reminderSlice = createSlice({
   initialState: null as Reminder | null,
   reducers: {
     reminderSet: (_previous, { payload }: PayloadAction<Reminder>) => payload,
+    schedulingEnded(reminder, { payload }: PayloadAction<{ failed: boolean }>) {
+      if (reminder) {
+        reminder.schedulingFailed = payload.failed;
+      }
+    },
   },
 });
 
-export const { reminderSet } = reminderSlice.actions;
+export const { reminderSet, schedulingEnded } = reminderSlice.actions;

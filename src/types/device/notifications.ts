@@ -12,6 +12,8 @@ export interface PlannedNotification {
 export interface Notifications {
   /** Leaves exactly these pending. An empty list cancels them all. */
   replaceAll(planned: PlannedNotification[]): Promise<void>;
+  /** Takes those already delivered out of the phone's list of notifications. */
+  clearDelivered(): void;
   /** False when the system may deliver them late until she allows exact alarms. */
   arePunctual(): Promise<boolean>;
   openAlarmSettings(): void;

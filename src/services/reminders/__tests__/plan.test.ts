@@ -99,5 +99,10 @@ test.each([
   [true, [], 'Off'],
   [false, WEEKDAYS, 'Off'],
 ])('enabled %s on %j reads "%s"', (enabled, weekdays, words) => {
-  expect(describeReminder({ enabled, time: '19:05', weekdays })).toBe(words);
+  expect(describeReminder({ enabled, time: '19:05', weekdays }, 1)).toBe(words);
+});
+
+test('her days are named in the order of her week', () => {
+  const reminder = { enabled: true, time: '19:05', weekdays: [1, 7] };
+  expect(describeReminder(reminder, 7)).toBe('Sun, Mon at 7:05 pm');
 });
