@@ -12,7 +12,8 @@ async function openPaywall(phone, switches = {}) {
 }
 
 async function expectUnlocked(phone) {
-  await phone.tap(new RegExp(`^${title},`));
+  await expect(phone.text(/Premium is unlocked/)).toBeVisible();
+  await expect(phone.control(title, 'heading')).toBeVisible();
   await expect(phone.control('Start')).toBeVisible();
 }
 
@@ -26,8 +27,10 @@ test('Acceptance 12: Restore', async ({ phone }) => {
   await expectUnlocked(phone);
 });
 
-test('a purchase returns her to where she was, unlocked', async ({ phone }) => {
+test('a purchase thanks her and opens the routine that she wanted', async ({ phone }) => {
   await openPaywall(phone);
+  await expect(phone.text(title)).toBeVisible();
+  await expect(phone.text('74% less than weekly')).toBeVisible();
   await phone.tap('$2.99 a week, Weekly', 'radio');
   await expect(phone.text('billed $2.99 a week. It renews automatically')).toBeVisible();
   await phone.expectAccessible();
@@ -48,8 +51,8 @@ test('a purchase that does not go through says why and changes nothing', async (
   for (const [store, words] of Object.entries({
     cancelled: 'was cancelled',
     refused: 'refused the purchase',
-    pending: 'waiting for approval',
     fail: 'couldn’t reach the store',
+    pending: 'waiting for approval',
   })) {
     await phone.flip({ store });
     await phone.tap(/^Subscribe for/);
@@ -59,7 +62,9 @@ test('a purchase that does not go through says why and changes nothing', async (
   await expect(phone.control(lockedRow)).toBeVisible();
 });
 
-test('a slow store says so, and its late answer still counts', async ({ phone }) => {
+test('a slow store allows no second purchase, and its late answer still counts', async ({
+  phone,
+}) => {
   await openPaywall(phone, { store: 'fail' });
   await expect(phone.text('couldn’t reach the store')).toBeVisible();
   await phone.flip({ store: 'succeed' });
@@ -69,8 +74,65 @@ test('a slow store says so, and its late answer still counts', async ({ phone })
   await phone.flip({ store: 'stall' });
   await phone.tap(/^Subscribe for/);
   await phone.page.clock.fastForward(10_000);
-  await expect(phone.text('slow to answer')).toBeVisible();
+  await expect(phone.text('Still waiting for the store')).toBeVisible();
+  await expect(phone.control(/a week/, 'radio')).toBeDisabled();
+  await phone.tap('Close');
+  await phone.tap(lockedRow);
+  await expect(phone.text('Still waiting for the store')).toBeVisible();
+  await expect(phone.control('Restore purchases')).toBeDisabled();
   await phone.flip({ store: 'succeed' });
+  await expectUnlocked(phone);
+});
+
+test('a pending purchase unlocks when it is approved', async ({ phone }) => {
+  await openPaywall(phone, { store: 'pending' });
+  await phone.tap(/^Subscribe for/);
+  await expect(phone.text('waiting for approval')).toBeVisible();
+  await phone.flip({ subscription: 'yearly' });
+  await expectUnlocked(phone);
+});
+
+test('Settings keeps no word that has stopped being true', async ({ phone }) => {
+  await phone.openToday({ store: 'cancelled' });
+  await phone.openTab('Settings');
+  await phone.tap('Restore purchases');
+  await expect(phone.text('Sign-in was cancelled')).toBeVisible();
+
+  await phone.flip({ store: 'succeed', offline: true });
+  await phone.tap('Restore purchases');
+  await expect(phone.text('couldn’t reach the store')).toBeVisible();
+  await phone.flip({ offline: false });
+  await expect(phone.text('couldn’t reach the store')).toBeHidden();
+
+  await phone.tap('Restore purchases');
+  await expect(phone.text('no Lissom subscription')).toBeVisible();
+  await phone.tap(/^Free plan/);
+  await phone.tap(/^Subscribe for/);
+  await expect(phone.text('Paid until')).toBeVisible();
+  await expect(phone.text('no Lissom subscription')).toBeHidden();
+
+  await phone.flip({ store: 'grace period', background: true });
+  await phone.flip({ background: false });
+  await expect(phone.text('renewal hasn’t gone through')).toBeVisible();
+  await expect(phone.text('Paid until')).toBeHidden();
+});
+
+test('prices that could not load appear when she is back online', async ({ phone }) => {
+  await openPaywall(phone, { offline: true });
+  await expect(phone.text('couldn’t reach the store')).toBeVisible();
+  await phone.flip({ offline: false });
+  await expect(phone.control(/^Subscribe for/)).toBeVisible();
+  await expect(phone.text('couldn’t reach the store')).toBeHidden();
+});
+
+test('after 8 days offline a subscriber is not sold Premium again', async ({ phone }) => {
+  await phone.openToday({ subscription: 'yearly' });
+  await phone.flip({ offline: true });
+  await phone.page.clock.fastForward(8 * 86_400_000);
+  await openRoutine(phone, title);
+  await expect(phone.control('Premium is on hold', 'heading')).toBeVisible();
+  await expect(phone.control(/^Subscribe/)).toBeHidden();
+  await phone.flip({ offline: false });
   await expectUnlocked(phone);
 });
 

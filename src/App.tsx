@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ConfirmProvider } from './components/app/ConfirmProvider';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { ThemeProvider } from './components/app/ThemeProvider';
+import { ToastProvider } from './components/app/ToastProvider';
 import { StoreProvider } from './components/storage/StoreProvider';
 import { DeviceContext, useSignal } from './hooks/device/useDevice';
 import { i18n } from './i18n';
@@ -24,7 +25,9 @@ export function App({ device }: { device: Device }): ReactElement {
             <ConfirmProvider>
               <StoreProvider>
                 <ErrorBoundary onError={(error) => device.crashReports.report(error)}>
-                  <Root />
+                  <ToastProvider>
+                    <Root />
+                  </ToastProvider>
                 </ErrorBoundary>
               </StoreProvider>
             </ConfirmProvider>

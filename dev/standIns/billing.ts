@@ -1,12 +1,14 @@
 /** A fake app store with fixed prices. It runs in the browser, on a phone and in tests. */
+import { createSignal } from '../../src/services/signal';
 import type { BillingService, Entitlement, PlanId } from '../../src/types/billing';
-import type { Clock } from '../../src/types/device';
+import type { Clock, Unsubscribe } from '../../src/types/device';
 
 export const STORE_BEHAVIOURS = [
   'succeed',
   'cancelled',
   'refused',
   'pending',
+  'grace period',
   'stall',
   'fail',
 ] as const;
@@ -20,6 +22,7 @@ export interface StoreState {
 export interface StoreControls {
   read(): StoreState;
   write(changes: Partial<StoreState>): void;
+  onSubscriptionChange(listener: () => void): Unsubscribe;
 }
 
 const DAY = 24 * 60 * 60_000;
@@ -27,12 +30,17 @@ const PERIODS: Record<PlanId, number> = { weekly: 7 * DAY, yearly: 365 * DAY };
 
 export function controlsInMemory(): StoreControls {
   const state: StoreState = { store: 'succeed', subscription: 'none' };
-  return { read: () => state, write: (changes) => Object.assign(state, changes) };
+  const subscription = createSignal(state.subscription);
+  return {
+    read: () => state,
+    write: (changes) => subscription.set(Object.assign(state, changes).subscription),
+    onSubscriptionChange: subscription.subscribe,
+  };
 }
 
 export function createFakeStore(
   clock: Clock,
-  { read, write }: StoreControls = controlsInMemory()
+  { read, write, onSubscriptionChange }: StoreControls = controlsInMemory()
 ): BillingService {
   async function connect(): Promise<void> {
     while (read().store === 'stall') {
@@ -45,24 +53,26 @@ export function createFakeStore(
 
   async function getEntitlement(): Promise<Entitlement> {
     await connect();
-    const { subscription } = read();
+    const { store, subscription } = read();
     const plan = subscription === 'none' ? null : subscription;
+    const paidFor = plan && store !== 'grace period' ? PERIODS[plan] : -2 * DAY;
     return {
       premium: plan !== null,
       plan,
-      expiresAt: plan && new Date(clock.now() + PERIODS[plan]).toISOString(),
+      expiresAt: plan && new Date(clock.now() + paidFor).toISOString(),
       checkedAt: new Date(clock.now()).toISOString(),
     };
   }
 
   return {
     getEntitlement,
-    restore: getEntitlement,
+    restore: async () => (read().store === 'cancelled' ? null : getEntitlement()),
+    onChange: onSubscriptionChange,
     async getProducts() {
       await connect();
       return [
-        { planId: 'weekly', price: '$2.99' },
-        { planId: 'yearly', price: '$39.99' },
+        { planId: 'weekly', price: '$2.99', amount: 2.99 },
+        { planId: 'yearly', price: '$39.99', amount: 39.99 },
       ];
     },
     async purchase(planId) {

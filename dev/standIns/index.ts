@@ -66,6 +66,7 @@ export function createBrowserDevice(): Device {
     billing: createFakeStore(clock, {
       read: () => (online.get() ? switches() : { ...switches(), store: 'fail' }),
       write: flip,
+      onSubscriptionChange: watch(() => switches().subscription).subscribe,
     }),
     crashReports: {
       screenShown(routeName) {

@@ -32,7 +32,7 @@ export const billing: BillingService = {
     const products = await NativeBilling.getProducts(PLANS.map(productIdOf));
     const onSale = PLANS.flatMap((planId) => {
       const product = entryFor(planId, products);
-      return product ? [{ planId, price: product.price }] : [];
+      return product ? [{ planId, price: product.price, amount: product.amount }] : [];
     });
     if (onSale.length === 0) {
       throw new Error('The store offers neither plan');
@@ -49,6 +49,13 @@ export const billing: BillingService = {
     const listed = await NativeBilling.getSubscriptions().catch(() => []);
     return { outcome, entitlement: entitlementOf([...listed, { productId }]) };
   },
-  restore: async () => entitlementOf(await NativeBilling.restore()),
+  async restore() {
+    const subscriptions = await NativeBilling.restore();
+    return subscriptions ? entitlementOf(subscriptions) : null;
+  },
+  onChange(listener) {
+    const subscription = NativeBilling.onChange(listener);
+    return () => subscription.remove();
+  },
   getEntitlement: async () => entitlementOf(await NativeBilling.getSubscriptions()),
 };

@@ -7,6 +7,8 @@ export interface Product {
   planId: PlanId;
   /** As the store formats it, in her currency. */
   price: string;
+  /** The same price as a number, to compare the plans. */
+  amount: number;
 }
 
 export interface Entitlement {
@@ -24,6 +26,9 @@ export type PurchaseResult =
 export interface BillingService {
   getProducts(): Promise<Product[]>;
   purchase(planId: PlanId): Promise<PurchaseResult>;
-  restore(): Promise<Entitlement>;
+  /** Null when she cancels the store's sign-in. */
+  restore(): Promise<Entitlement | null>;
   getEntitlement(): Promise<Entitlement>;
+  /** The store has news outside any call: an approval, a renewal or a refund. */
+  onChange(listener: () => void): () => void;
 }

@@ -1,37 +1,56 @@
-/** What Premium adds. */
+/** What Premium adds: routines that suit her, by name, and the rest. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { useAppSelector } from '../../hooks/store/useStore';
+import { premiumRoutinesFor } from '../../services/billing/offer';
+import { coverOf } from '../../services/routine/facts';
+import { routineLine } from '../../services/routine/labels';
+import { selectLimits } from '../../store/selectors/plans';
+import { selectAllRoutines } from '../../store/selectors/routines';
+import { useIsCramped } from '../../theme/useTheme';
 import { Still } from '../figure/Still';
-import { Text, Card, Icon, Row, Stage } from '../ui';
+import { Text, Card, Icon, Row, RowText, Stage } from '../ui';
 
-const BENEFITS = ['routines', 'builder', 'posture'] as const;
-const PICTURES = ['low-lunge', 'hip-abduction', 'butterfly'];
+const NAMED_ROUTINES = 3;
 
-export function Benefits(): ReactElement {
+export function Benefits({ wantedId }: { wantedId?: string }): ReactElement {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
+  const routines = useAppSelector(selectAllRoutines);
+  const profile = useAppSelector((state) => state.profile);
+  const { place } = useAppSelector(selectLimits);
+  const restSeconds = useAppSelector((state) => state.preferences.restSeconds);
+  const suited = profile
+    ? premiumRoutinesFor(routines, { ...profile, place, wantedId })
+    : [];
+  const others = suited.length - NAMED_ROUTINES;
+  const benefits = [
+    ...(others > 0 ? [t('paywall.benefits.routines', { count: others })] : []),
+    t('paywall.benefits.builder'),
+    t('paywall.benefits.posture'),
+  ];
   return (
     <Card>
-      <Stage aria-hidden style={styles.stage}>
-        {PICTURES.map((movementId) => (
-          <View key={movementId} style={styles.fill}>
-            <Still movementId={movementId} />
-          </View>
-        ))}
-      </Stage>
-      {BENEFITS.map((benefit) => (
+      {suited.slice(0, NAMED_ROUTINES).map((routine) => (
+        <Row key={routine.id} gap="md">
+          {!cramped && (
+            <Stage aria-hidden size={60}>
+              <Still movementId={coverOf(routine)} />
+            </Stage>
+          )}
+          <RowText title={routine.title} detail={routineLine(routine, restSeconds)} />
+        </Row>
+      ))}
+      {benefits.map((benefit) => (
         <Row key={benefit}>
           <Icon name="check" color="primary" />
-          <Text style={styles.fill}>{t(`paywall.benefits.${benefit}`)}</Text>
+          <Text style={styles.fill}>{benefit}</Text>
         </Row>
       ))}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  stage: { flexDirection: 'row', height: 124, padding: spacing.sm },
-  fill: { flex: 1 },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -2,28 +2,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { dottedLine } from '../../i18n/format/lists';
 import type { Product } from '../../types/billing';
 import { PictureRow } from '../ui';
 
 interface Props {
   product: Product;
+  /** In percent, against the weekly plan. */
+  saving: number | null;
   checked: boolean;
+  disabled: boolean;
   onPress: () => void;
 }
 
 export function PlanOption({
   product: { planId, price },
-  checked,
-  onPress,
+  saving,
+  ...choice
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <PictureRow
       role="radio"
       title={t(`paywall.price.${planId}`, { price })}
-      detail={t(`paywall.plan.${planId}`)}
-      checked={checked}
-      onPress={onPress}
+      detail={dottedLine([
+        t(`paywall.plan.${planId}`),
+        saving !== null && t('paywall.saving', { percent: saving }),
+      ])}
+      {...choice}
     />
   );
 }

@@ -7,14 +7,14 @@ import { useDevice } from '../../hooks/device/useDevice';
 import { useAppDispatch } from '../../hooks/store/useStore';
 import { restorePurchases } from '../../store/thunks/billing';
 import { Icon, ActionRow, Section } from '../ui';
-import { StoreNotice } from './StoreNotice';
+import { BillingNotice } from './BillingNotice';
 import { SubscriptionStatus } from './SubscriptionStatus';
 
 export function SubscriptionSettings(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { links } = useDevice();
-  const [status, run] = useBillingRequest();
+  const { status, busy, run } = useBillingRequest();
   return (
     <Section title={t('paywall.subscription.title')}>
       <SubscriptionStatus />
@@ -28,10 +28,10 @@ export function SubscriptionSettings(): ReactElement {
         icon="restore"
         title={t('paywall.restore')}
         trailing={null}
-        disabled={status === 'waiting'}
+        disabled={busy}
         onPress={() => run(() => dispatch(restorePurchases()))}
       />
-      <StoreNotice status={status} />
+      <BillingNotice status={status} />
     </Section>
   );
 }

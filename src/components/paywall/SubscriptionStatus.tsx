@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePremium } from '../../hooks/billing/usePremium';
+import { useClockValue } from '../../hooks/device/useClock';
 import { useDevice } from '../../hooks/device/useDevice';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { formatDay } from '../../i18n/format/dates';
+import { paymentStatus } from '../../services/billing/entitlement';
 import { Icon, ActionRow, Row, RowText } from '../ui';
 
 export function SubscriptionStatus(): ReactElement {
@@ -15,6 +17,9 @@ export function SubscriptionStatus(): ReactElement {
   const { clock } = useDevice();
   const entitlement = useAppSelector((state) => state.entitlement);
   const trusted = usePremium();
+  const payment = useClockValue(() =>
+    entitlement ? paymentStatus(entitlement, clock.now()) : 'unknown'
+  );
 
   if (!entitlement?.premium) {
     return (
@@ -39,7 +44,11 @@ export function SubscriptionStatus(): ReactElement {
               ? t('paywall.subscription.active', { plan: t(`paywall.plan.${plan}`) })
               : t('common.premium')
           }
-          detail={day ? t('paywall.subscription.paidUntil', { day }) : undefined}
+          detail={
+            payment === 'unknown'
+              ? undefined
+              : t(`paywall.subscription.${payment}`, { day })
+          }
         />
       ) : (
         <RowText

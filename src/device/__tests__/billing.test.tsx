@@ -14,12 +14,12 @@ beforeEach(() => {
 
 test("plans carry the store's own prices, weekly first", async () => {
   store.getProducts.mockResolvedValue([
-    { productId: YEARLY, price: '39,99 €' },
-    { productId: WEEKLY, price: '2,99 €' },
+    { productId: YEARLY, price: '39,99 €', amount: 39.99 },
+    { productId: WEEKLY, price: '2,99 €', amount: 2.99 },
   ]);
   expect(await billing.getProducts()).toEqual([
-    { planId: 'weekly', price: '2,99 €' },
-    { planId: 'yearly', price: '39,99 €' },
+    { planId: 'weekly', price: '2,99 €', amount: 2.99 },
+    { planId: 'yearly', price: '39,99 €', amount: 39.99 },
   ]);
   expect(store.getProducts).toHaveBeenCalledWith([WEEKLY, YEARLY]);
 });
@@ -55,6 +55,20 @@ test.each([
 test('restoring asks the store afresh', async () => {
   store.restore.mockResolvedValue([{ productId: YEARLY }]);
   expect(await billing.restore()).toEqual({ ...FREE, premium: true, plan: 'yearly' });
+});
+
+test('a cancelled sign-in restores nothing, and is no error', async () => {
+  store.restore.mockResolvedValue(null);
+  expect(await billing.restore()).toBeNull();
+});
+
+test("the store's news reaches a listener until it unsubscribes", () => {
+  const listener = jest.fn();
+  const unsubscribe = billing.onChange(listener);
+  store.onChange.mock.lastCall[0]();
+  expect(listener).toHaveBeenCalledTimes(1);
+  unsubscribe();
+  expect(store.onChange.mock.results[0].value.remove).toHaveBeenCalled();
 });
 
 test.each(['cancelled', 'pending', 'refused'])(

@@ -2,9 +2,9 @@
  * Our own bridge to StoreKit 2 and Play Billing. Codegen makes its native interfaces from
  * this file. Every call rejects when the store cannot be reached.
  */
-import { type TurboModule, TurboModuleRegistry } from 'react-native';
+import { type CodegenTypes, type TurboModule, TurboModuleRegistry } from 'react-native';
 
-type StoreProduct = { productId: string; price: string };
+type StoreProduct = { productId: string; price: string; amount: number };
 
 export type StoreSubscription = {
   productId: string;
@@ -18,8 +18,10 @@ export interface Spec extends TurboModule {
   purchase(productId: string): Promise<'purchased' | 'cancelled' | 'pending' | 'refused'>;
   /** Those that are paid for and have not ended. Offline, the store's cache answers. */
   getSubscriptions(): Promise<StoreSubscription[]>;
-  /** The same, after asking the store afresh. On iOS she may have to sign in. */
-  restore(): Promise<StoreSubscription[]>;
+  /** The same, after asking the store afresh. On iOS she may have to sign in: null if she cancels. */
+  restore(): Promise<StoreSubscription[] | null>;
+  /** A transaction has arrived, perhaps outside any purchase call. */
+  readonly onChange: CodegenTypes.EventEmitter<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('LissomBilling');

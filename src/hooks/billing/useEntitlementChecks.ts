@@ -1,4 +1,4 @@
-/** Checks her subscription at launch, on return and on reconnecting. */
+/** Checks her subscription at launch, on return, on reconnecting and when the store has news. */
 import { useEffect } from 'react';
 
 import { refreshEntitlement } from '../../store/thunks/billing';
@@ -8,10 +8,14 @@ import { useAppDispatch } from '../store/useStore';
 
 export function useEntitlementChecks(): void {
   const dispatch = useAppDispatch();
-  const { online } = useDevice();
+  const { billing, online } = useDevice();
   useOnActive(() => void dispatch(refreshEntitlement()));
   useEffect(
     () => online.subscribe(() => online.get() && dispatch(refreshEntitlement())),
     [online, dispatch]
+  );
+  useEffect(
+    () => billing.onChange(() => void dispatch(refreshEntitlement())),
+    [billing, dispatch]
   );
 }

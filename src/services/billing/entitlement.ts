@@ -15,3 +15,20 @@ export function isPremium(entitlement: Entitlement | null, now: number): boolean
   const age = now - Date.parse(entitlement.checkedAt);
   return age >= -DAY && age <= TRUSTED_FOR;
 }
+
+/**
+ * `overdue`: the store still said yes after the paid time had ended, which is its grace period.
+ * `unknown`: the store gives no date, or has not been asked since that date.
+ */
+export function paymentStatus(
+  { expiresAt, checkedAt }: Entitlement,
+  now: number
+): 'paid' | 'overdue' | 'unknown' {
+  if (expiresAt === null) {
+    return 'unknown';
+  }
+  if (Date.parse(expiresAt) > now) {
+    return 'paid';
+  }
+  return expiresAt < checkedAt ? 'overdue' : 'unknown';
+}

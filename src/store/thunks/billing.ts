@@ -4,10 +4,17 @@ import { entitlementChecked } from '../slices/entitlementSlice';
 import type { AppThunk } from '../types';
 
 export type BillingOutcome =
-  'unlocked' | 'cancelled' | 'refused' | 'pending' | 'nothingToRestore' | 'unreachable';
+  | 'unlocked'
+  | 'cancelled'
+  | 'refused'
+  | 'pending'
+  | 'restoreCancelled'
+  | 'nothingToRestore'
+  | 'unreachable';
 
+/** Resolves with false when no answer came that can be believed. */
 export const refreshEntitlement =
-  (): AppThunk<Promise<void>> =>
+  (): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { billing, online }) => {
     const before = getState().entitlement;
     const askedOnline = online.get();
@@ -15,9 +22,11 @@ export const refreshEntitlement =
     const answer = await billing.getEntitlement().catch(() => null);
     // A "no" may come from the store's offline cache, or predate a purchase made meanwhile.
     const current = askedOnline && online.get() && getState().entitlement === before;
-    if (answer && (answer.premium || current)) {
+    const believed = answer !== null && (answer.premium || current);
+    if (believed) {
       dispatch(entitlementChecked(answer));
     }
+    return believed;
   };
 
 export const purchasePlan =
@@ -34,7 +43,10 @@ export const purchasePlan =
 export const restorePurchases =
   (): AppThunk<Promise<BillingOutcome>> =>
   async (dispatch, _getState, { billing, online }) => {
-    const answer = await billing.restore().catch(() => null);
+    const answer = await billing.restore().catch(() => undefined);
+    if (answer === null) {
+      return 'restoreCancelled';
+    }
     if (!answer || (!answer.premium && !online.get())) {
       return 'unreachable';
     }

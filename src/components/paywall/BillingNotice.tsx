@@ -6,9 +6,13 @@ import type { BillingStatus } from '../../hooks/billing/useBillingRequest';
 import { useAnnouncement } from '../../hooks/device/useAnnouncement';
 import { Notice } from '../ui';
 
-const FAULTS: BillingStatus[] = ['refused', 'slow', 'unreachable'];
+const FAULTS: BillingStatus[] = ['refused', 'unreachable'];
 
-export function StoreNotice({ status }: { status: BillingStatus }): ReactElement | null {
+export function BillingNotice({
+  status,
+}: {
+  status: BillingStatus;
+}): ReactElement | null {
   const { t } = useTranslation();
   const message =
     status === 'idle' || status === 'waiting' ? undefined : t(`paywall.status.${status}`);
