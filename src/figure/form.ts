@@ -63,6 +63,14 @@ function paddingOf(form: Form, isInBed: boolean): Padding[] {
 
 export const isUnderHead = ({ placement }: Padding): boolean => placement === 'underHead';
 
+/** A cushion or pillow under the knees lifts them whenever the figure kneels. */
+function withPaddedKnees({ always }: Form, padding: Padding[]): Form['always'] {
+  const isPadded = padding.some(
+    ({ item, placement }) => placement === 'underKnees' && item !== 'foldedTowel'
+  );
+  return isPadded ? { ...always, legs: { ...always?.legs, padded: true } } : always;
+}
+
 export const sceneIn = (scene: Scene, place: Showing['place']): Scene =>
   (place === 'bed' && scene.lying) || scene;
 
@@ -80,7 +88,11 @@ export function setupFor(scene: Scene, showing: Showing): Setup {
   const padding = paddingOf(form, bed);
   const liftsHead = ON_BACK.includes(form.base) && padding.some(isUnderHead);
   return {
-    form: support ? { ...form, camera: onHerSide(form.camera, chair?.turn) } : form,
+    form: {
+      ...form,
+      camera: support ? onHerSide(form.camera, chair?.turn) : form.camera,
+      always: withPaddedKnees(form, padding),
+    },
     base: liftsHead ? { pose: { ...base.pose, head: HEAD_ON_PILLOW } } : base,
     props: { chair, support, wall: form.wall ?? base.wall, mat, bed },
     padding,

@@ -67,6 +67,8 @@ export interface LegPose extends LimbPose {
   /** The knee is on this spot, with the shin behind it. */
   kneel?: FloorSpot;
   tucked?: boolean;
+  /** Lifts a kneeling knee on to a cushion. */
+  padded?: boolean;
   knee?: Direction;
   /** These three are for a foot on the `floor`. */
   turnOut?: number;

@@ -37,13 +37,13 @@ function upperArm({ upper, lower }: Limb, ballAt: BallMaker): Ball[] {
   ];
 }
 
-function forearm({ lower, end }: Limb, ballAt: BallMaker): Ball[] {
+function forearm({ lower, end, curl }: Limb, ballAt: BallMaker): Ball[] {
   return [
     ballAt(between(lower.at, end.at, 0.3), 3.3),
     ballAt(between(lower.at, end.at, 0.65), 2.7),
     ballAt(end.at, 2),
     ballAt(pointAlong(end, -7), 1.9),
-    ballAt(pointAlong(end, -14), 1.5),
+    ballAt(pointAlong(end, curl / 15 - 14), 1.5),
   ];
 }
 

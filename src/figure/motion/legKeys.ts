@@ -34,6 +34,7 @@ import {
 } from '../body/vector';
 
 const ANKLE_RADIUS = 3;
+const PRESSED_CUSHION = 5;
 const USUAL_TURN_OUT = 7;
 const KNEELING_FOOT = {
   flat: { height: 4.6, pitch: 153, curl: 0 },
@@ -58,12 +59,13 @@ function kneePole(leg: LegPose, root: Bone, ankle: Vector, side: Sign): Vector {
 
 function kneelingHold(spot: FloorSpot, leg: LegPose, kind: LimbKind): Hold {
   const { height, pitch, curl } = KNEELING_FOOT[leg.tucked ? 'tucked' : 'flat'];
-  const behind = Math.sqrt(kind.lower ** 2 - (height - KNEE_RADIUS) ** 2);
+  const kneeHeight = KNEE_RADIUS + (leg.padded ? PRESSED_CUSHION : 0);
+  const behind = Math.sqrt(kind.lower ** 2 - (height - kneeHeight) ** 2);
   return {
     at: vector(spot[0], height, spot[1] - behind),
     turn: about(pitch, 0, 0),
     pole: vector(0, -1, 1),
-    knee: vector(spot[0], KNEE_RADIUS, spot[1]),
+    knee: vector(spot[0], kneeHeight, spot[1]),
     rock: 0,
     curl,
     isOnFloor: true,

@@ -133,7 +133,7 @@ export function paddingShapes(
     return rolled(view, kind, thickness / 2);
   }
   const isTowel = item === 'foldedTowel';
-  const count = isTowel ? Math.ceil(thickness / 2.5) : Math.ceil(thickness / 18);
+  const count = Math.ceil(thickness / (isTowel ? 2.5 : kind.halfDepth));
   const each = (view.near.y < 0 ? -thickness : thickness) / count;
   return joined(
     Array.from({ length: count }, (_, index) =>

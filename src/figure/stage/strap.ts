@@ -5,7 +5,7 @@ import { LIMB_PARTS } from '../body/bulk';
 import { boneUnder, landmarkAt, landmarkFacing, SITES } from '../body/landmarks';
 import { rotate } from '../body/rotation';
 import type { Skeleton } from '../body/skeleton';
-import { add, between, dot, type Vector } from '../body/vector';
+import { add, between, clamp, dot, type Vector } from '../body/vector';
 import type { Camera } from '../drawing/camera';
 import { strand } from '../drawing/outlines';
 import type { Insert } from '../drawing/patches';
@@ -19,10 +19,10 @@ const ENDS = [
 ] as const;
 
 /** The end that hangs from a hand, as the picture is seen. */
-function looseEnd({ x, y }: Vector): string {
+function looseEnd({ x, y }: Vector, length: number): string {
   const hem = [
-    { x: x + 3, y: y + 12 },
-    { x: x - 2.4, y: y + 13 },
+    { x: x + 3, y: y + length - 1 },
+    { x: x - 2.4, y: y + length },
   ];
   return closed([{ x: x - 1, y }, { x: x + 1, y }, hem[0], hem[0], hem[1], hem[1]]);
 }
@@ -49,7 +49,7 @@ export function strapInserts(
       const { limb, bone } = SITES[round];
       const girth = GIRTH[bone] ?? 12;
       const out = rotate(boneUnder(body, round).turn, end.side, 0, 0);
-      const skin = add(landmarkAt(body, round), landmarkFacing(body, round), 0.8);
+      const skin = add(landmarkAt(body, round), landmarkFacing(body, round), 1.8);
       path = [skin, add(between(skin, palm, 0.12), out, girth)];
       isFar = dot(out, camera.near) < -0.3;
       if (isFar && limb) {
@@ -66,7 +66,7 @@ export function strapInserts(
       beneath,
       shapes: [
         {
-          d: looseEnd(camera.project(palm)) + open(band),
+          d: looseEnd(camera.project(palm), clamp(palm.y, 2, 13)) + open(band),
           fill: isFar ? TOWEL.dark : TOWEL.light,
           stroke: TOWEL.darker,
           strokeWidth: 0.3 * UNITS,

@@ -33,14 +33,14 @@ export const ankleCircles: Scene = {
     { follow: 'leftToes', steps: [3], shift: [-17, 11] },
   ],
   lying: {
-    base: 'backLyingLong',
+    base: 'backLying',
     camera: { turn: 52, tilt: 16, crop: 'legs' },
-    start: { leftLeg: { point: 42 }, rightLeg: { floor: [-10, 42] } },
+    start: { leftLeg: { raise: 52, bend: 55, point: 42 } },
     steps: EACH_WAY,
     keyStep: 2,
     keyShare: 0.7,
     glow: ['leftAnkle'],
     arrows: [{ follow: 'leftToes' }, { follow: 'leftToes', steps: [3] }],
-    gentler: { range: 0.6 },
+    gentler: { range: 0.6, start: { leftLeg: { at: [10, 6.5, 79.8], point: 42 } } },
   },
 };

@@ -17,13 +17,13 @@ export const pointAndFlex: Scene = {
     { follow: 'leftToes', steps: [3], shift: [17, -5] },
   ],
   lying: {
-    base: 'backLyingLong',
+    base: 'backLying',
     camera: { turn: 78, tilt: 12, crop: 'legs' },
-    start: { leftLeg: { point: -15, toeBend: 15 }, rightLeg: { floor: [-10, 42] } },
+    start: { leftLeg: { raise: 52, bend: 48, point: -15, toeBend: 15 } },
     steps: [{ leftLeg: { point: 56, toeBend: -14 } }, 'start'],
     keyStep: 2,
     glow: ['leftShin'],
     arrows: [{ follow: 'leftToes' }, { follow: 'leftToes', steps: [3] }],
-    gentler: { range: 0.6 },
+    gentler: { range: 0.5, start: { leftLeg: { at: [10, 6.5, 79.8] } } },
   },
 };

@@ -10,5 +10,5 @@ export const seatedLegStraighten: Scene = {
   keyStep: 2,
   glow: ['leftThigh'],
   arrows: [{ follow: 'leftToes' }],
-  gentler: { range: 0.6, chair: { at: [0, 3] }, cushion: 'behindBack' },
+  gentler: { range: 0.5 },
 };

@@ -44,8 +44,24 @@ export const butterfly: Scene = {
     { follow: 'rightKnee', steps: [2, 3] },
   ],
   gentler: {
-    range: { 2: 0.6, 3: 0.3 },
-    always: { hips: { y: 17 }, arms: { on: 'leftShin', grip: 0.4, elbow: 'out back' } },
     cushion: 'underHips',
+    pillow: [
+      { under: 'leftKnee', step: 2, turn: 70, size: 0.7 },
+      { under: 'rightKnee', step: 2, turn: -70, size: 0.7 },
+    ],
+    start: {
+      hips: { y: 17 },
+      legs: { at: [7, 6.5, 50], knee: [0.6, 1, 0], toes: 'forward', sole: [-0.4, -1, 0] },
+      arms: {
+        on: 'leftInnerThigh',
+        offset: [3, 3, -4],
+        palm: 'down',
+        elbow: [0.4, 0, -1],
+      },
+    },
+    steps: {
+      2: { legs: { knee: [1, 0.3, 0], sole: [-1, -0.6, 0] } },
+      3: { chest: { bend: -4 } },
+    },
   },
 };

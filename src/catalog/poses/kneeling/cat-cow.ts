@@ -35,5 +35,16 @@ export const catCow: Scene = {
     { follow: 'midBack', toward: 'down', steps: [2] },
     { follow: 'midBack', toward: 'up' },
   ],
-  gentler: { range: 0.5, foldedTowel: 'underKnees', eyesOpen: true },
+  gentler: {
+    range: 0.4,
+    cushion: 'underKnees',
+    eyesOpen: true,
+    adjust: {
+      1: {
+        hips: { z: 3 },
+        pelvis: { bend: 77 },
+        arms: { at: [15, 4.5, 48], fingers: 'down', palm: 'in', grip: 1, elbow: 'back' },
+      },
+    },
+  },
 };

@@ -29,4 +29,18 @@ export const childsPose: Scene = {
   keyStep: 3,
   glow: ['lowerBack'],
   arrows: [{ follow: 'tailbone', steps: [2, 3] }],
+  gentler: {
+    chair: { at: [0, 40], turn: 180 },
+    cushion: { against: ['leftCalf', 'rightCalf'], along: -12, height: 13, size: 0.75 },
+    start: {
+      hips: { z: -8 },
+      pelvis: { bend: 52 },
+      head: { bend: 0 },
+      arms: { at: [11, 41.5, 47], palm: 'down', elbow: [0.9, -1, 0] },
+    },
+    steps: {
+      2: { hips: { z: -29 }, pelvis: { bend: 42 }, waist: { bend: 8 } },
+      3: { chest: { bend: 4 }, head: { bend: 22 } },
+    },
+  },
 };

@@ -32,7 +32,7 @@ export const lyingHamstring: Scene = {
   arrows: [{ follow: 'leftHeel', shift: [28, 1] }],
   gentler: {
     pillow: 'underHead',
-    strap: { round: 'leftHamstring', steps: [3, 4] },
+    strap: { round: 'leftHamstring' },
     steps: {
       2: {
         leftLeg: { raise: 75, bend: 95, point: 15 },

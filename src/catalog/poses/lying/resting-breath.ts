@@ -16,9 +16,7 @@ export const restingBreath: Scene = {
     { follow: 'belly', toward: 'down', steps: [3], shift: [-4, 30] },
   ],
   gentler: {
-    base: 'backLyingLong',
-    always: { legs: { at: [10, 6.5, 76], point: 25 } },
-    pillow: 'underHead',
-    rolledTowel: { under: ['leftKnee', 'rightKnee'], offset: [0, 0, 4] },
+    adjust: { 1: { legs: { at: [10, 6.5, 76], point: 25 } } },
+    pillow: ['underHead', 'underKnees'],
   },
 };
