@@ -11,6 +11,8 @@ export type Muscle = [
   halfWidth: number,
   /** The glow lights these parts and no others. */
   parts: GlowPart[],
+  /** Its middle lies this share of `run` from the landmark. */
+  shift?: number,
 ];
 
 const along = (length: number): RoomPoint => [0, length, 0];
@@ -36,7 +38,7 @@ export const MUSCLES: Record<CentralLandmark | PairedLandmark, Muscle> = {
   Neck: [[-5.5, 8.5, 1], 3.8, NECK],
   BackOfNeck: [[-3.5, 10, 2], 4, NECK],
   ShoulderTop: [[10.5, -4, 0], 4.2, ['neck', 'top', 'Arm.upper']],
-  chest: [[18, 0, 0], 6.5, ['neck', 'top', 'Arm.upper']],
+  chest: [[18, 0, 0], 5.6, ['neck', 'top', 'Arm.upper']],
   Chest: [[11, 2.5, -4], 5.8, ['neck', 'top', 'Arm.upper']],
   belly: [along(13), 9, TOP],
   upperBack: [along(15), 8, TOP],
@@ -49,9 +51,9 @@ export const MUSCLES: Record<CentralLandmark | PairedLandmark, Muscle> = {
   Waist: [along(18), 6.5, WAIST],
   tailbone: [along(12), 7, ['hips']],
   pelvicFloor: [[13, 0, 0], 6, HIP],
-  Hip: [[-2.5, 15, 0], 7, HIP],
+  Hip: [[-2.5, 14, 0], 7, HIP, -0.5],
   OuterHip: [[-1.5, 13, 0], 7.5, HIP],
-  HipFront: [[-1, 16, 0], 6, HIP],
+  HipFront: [[-1, 16, 0], 6.5, HIP, -0.25],
   Buttock: [[-3, 14, -3], 8.5, HIP],
   Shoulder: [along(10), 5.5, SHOULDER],
   ShoulderFront: [[7, -5, -2], 5, SHOULDER],
@@ -67,7 +69,7 @@ export const MUSCLES: Record<CentralLandmark | PairedLandmark, Muscle> = {
   OuterThigh: [[1.5, 23, 0], 6, HIP],
   Hamstring: [[0, 21, -2.5], 6.4, HIP],
   Knee: [along(9), 5.5, ['Leg.upper', 'Leg.lower']],
-  Shin: [[0, 17, 1], 4, SHIN],
+  Shin: [[0, 16, 1.5], 4.2, SHIN, -0.45],
   Calf: [[0, 15, -1], 5, SHIN],
   LowCalf: [[0, 13, -2], 4.2, SHIN],
   Ankle: [along(8), 5, SHIN],

@@ -2,20 +2,32 @@
 import { belowJoint, rootCap, shaded, type Shaded, tube } from './contours';
 import type { Guide } from './guides';
 import { drawHand } from './hand';
-import { circle } from './outlines';
+import { circle, type Disc } from './outlines';
 import { filled, type LimbPatches, outline, type Posed, shading } from './patches';
 import { closed } from './path';
 import { courseOf, discsOf, farness, type Profile } from './profiles';
-import { type BoneView, keptWhileStill } from './views';
+import { alignment, type BoneView, keptWhileStill } from './views';
 import type { Build } from '../body/builds';
 import { LIMB_PARTS } from '../body/bulk';
 import { type LimbName, LIMBS } from '../body/skeleton';
+import type { Sign } from '../body/vector';
 
-/** How far down the arm the sleeve's round top is centred. */
-export const SLEEVE_ROOT = 2.2;
-const SHOULDER: Profile[number] = [SLEEVE_ROOT, 4.25, 0, 0.85];
-
-export const sleeveRadius = ({ arms }: Build): number => SHOULDER[1] + arms * SHOULDER[3];
+/** The round top of a sleeve. It draws in towards the neck as the arm goes overhead. */
+export function sleeveRoot(
+  arm: BoneView,
+  chest: BoneView,
+  { arms }: Build,
+  side: Sign
+): Disc {
+  const overhead = Math.max(0, -alignment(arm, chest));
+  const { x, y } = arm.at(0, -1.5, 0);
+  const inward = (0.15 + overhead * 1.3) * side;
+  return {
+    x: x - chest.right.x * inward,
+    y: y - chest.down.x * inward,
+    radius: 4.25 + arms * 0.85 - overhead * 0.3,
+  };
+}
 
 /** A hem that bows towards the shoulder by less than this still lies over the arm. */
 const LEAST_BOW = 0.15;
@@ -23,11 +35,11 @@ const LEAST_BOW = 0.15;
 // prettier-ignore
 const UPPER_ARM: Record<Guide['sleeves'], Record<'sleeve' | 'skin', Profile>> = {
   short: {
-    sleeve: [SHOULDER, [6, 4.25, 0, 0.95], [11, 4, 0, 1]],
+    sleeve: [[7, 4.2, 0, 0.95], [11, 4, 0, 1]],
     skin: [[11, 3.8, 0, 1], [17, 3.6, -0.1, 0.95], [25, 2.9, 0, 0.6], [28, 2.85, 0, 0.55]],
   },
   elbow: {
-    sleeve: [SHOULDER, [6, 4.25, 0, 0.95], [12, 4.1, 0, 1.05], [19, 3.75, 0, 0.9]],
+    sleeve: [[7, 4.2, 0, 0.95], [12, 4.1, 0, 1.05], [19, 3.75, 0, 0.9]],
     skin: [[19, 3.45, 0, 0.9], [25, 2.9, 0, 0.6], [28, 2.85, 0, 0.55]],
   },
 };
@@ -36,23 +48,32 @@ const FOREARM: Profile = [
   [0, 2.85, 0, 0.55], [2.5, 2.87, 0, 0.55], [7, 3.15, 0.1, 0.6], [16, 2.15, 0, 0.35], [21.5, 1.85, 0, 0.14], [24, 1.85, 0, 0.08],
 ];
 
-const upperArm = keptWhileStill((view: BoneView, { build, sleeves }: Guide) => {
-  const along = courseOf(view);
-  const cloth = discsOf(view, UPPER_ARM[sleeves].sleeve, build.arms);
-  const flesh = discsOf(view, UPPER_ARM[sleeves].skin, build.arms);
-  const pointsAtViewer = view.near.y < -LEAST_BOW;
-  const hem = pointsAtViewer ? -view.near.y : view.near.y;
-  const sleeve = shaded(tube(cloth, along, { left: 0, right: 0, hem }));
-  const bare = tube(flesh, along, { left: 1, right: 1 });
-  const root = rootCap(bare, flesh[0], along, pointsAtViewer ? hem : 2 * LEAST_BOW);
-  const skin = shaded(bare);
-  return {
-    skin: skin.fill + root,
-    sleeve: sleeve.fill + closed(circle(cloth[0])),
-    shade: skin.shade + sleeve.shade,
-    pointsAtViewer,
-  };
-});
+const upperArm = keptWhileStill(
+  (view: BoneView, chest: BoneView, { build, sleeves }: Guide, side: Sign) => {
+    const along = courseOf(view);
+    const cloth = [sleeveRoot(view, chest, build, side)].concat(
+      discsOf(view, UPPER_ARM[sleeves].sleeve, build.arms)
+    );
+    const flesh = discsOf(view, UPPER_ARM[sleeves].skin, build.arms);
+    const pointsAtViewer = view.near.y < -LEAST_BOW;
+    const hem = pointsAtViewer ? 0 : view.near.y;
+    const sleeve = shaded(tube(cloth, along, { left: 0, right: 0, hem }));
+    const bare = tube(flesh, along, { left: 1, right: 1 });
+    const root = rootCap(
+      bare,
+      flesh[0],
+      along,
+      pointsAtViewer ? -view.near.y : 2 * LEAST_BOW
+    );
+    const skin = shaded(bare);
+    return {
+      skin: skin.fill + root,
+      sleeve: sleeve.fill + closed(circle(cloth[0])),
+      shade: skin.shade + sleeve.shade,
+      pointsAtViewer,
+    };
+  }
+);
 
 const forearm = keptWhileStill(
   (view: BoneView, above: BoneView, build: Build): Shaded => {
@@ -73,7 +94,7 @@ export function drawArm({ body, views, guide }: Posed, name: LimbName): LimbPatc
   const { side } = LIMBS[name];
   const regions = LIMB_PARTS[name];
   const far = farness(views[name], side > 0 ? views.rightArm : views.leftArm);
-  const above = upperArm(upper, guide);
+  const above = upperArm(upper, views.chest, guide, side);
   const below = forearm(lower, upper, guide.build);
   const hand = drawHand(end, body[name].curl, side, body.interlace);
   const skin = filled(above.skin, guide.skin, far, regions.upper);

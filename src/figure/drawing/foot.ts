@@ -74,11 +74,20 @@ const forefoot = keptWhileStill(
   (foot: BoneView, curl: number, side: Sign, camera: Camera): Shaded => {
     const view = viewOf(camera, toesOf({ end: foot.bone, curl }));
     const body = [
-      foot.at(0, -3.9, -0.8, 2.7),
+      foot.at(0, -3.6, 4, 2.5),
       foot.at(-2 * side, BALL.y - 0.1, BALL.z - 0.7, 1.9),
       foot.at(2.6 * side, BALL.y - 0.65, BALL.z - 2, 1.35),
     ];
-    let fill = closed(hull(body, heading(body[0], body[1]), 14));
+    let fill =
+      closed(hull(body, heading(body[0], body[1]), 14)) +
+      open(
+        strand([
+          foot.at(0, HEEL.y - 0.4, HEEL.z + 0.6, 2.7),
+          foot.at(0, -4.3, 0.5, 2.7),
+          foot.at(0, -3.8, 5, 2.4),
+          foot.at(0, BALL.y, 10.5, 1.9),
+        ])
+      );
     let shade = '';
     const toes = TOES.map(({ out, length, radius }) => [
       view.at(
@@ -105,10 +114,10 @@ const forefoot = keptWhileStill(
         );
         const to = partWay(toe[2], before[2], share);
         shade +=
-          apart > 0.3
+          apart > 0.5
             ? stroke(
                 [from, partWay(from, to, 0.8), partWay(from, to, 1.2)],
-                Math.min(apart - 0.25, 0.26)
+                Math.min(apart - 0.42, 0.24)
               )
             : '';
       }

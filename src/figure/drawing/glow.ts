@@ -14,7 +14,7 @@ import type { Build } from '../body/builds';
 import { placeOf, type Site, SITES } from '../body/landmarks';
 import { MUSCLES } from '../body/muscles';
 import type { SpineBone } from '../body/skeleton';
-import { clamp, dot, fromPlace, unit, type Vector } from '../body/vector';
+import { add, clamp, dot, fromPlace, unit, vector, type Vector } from '../body/vector';
 
 /** A muscle on its bone. */
 interface Source {
@@ -35,13 +35,14 @@ interface Light {
 const sourcesOf = lruMemoize((lit: Landmark[], build: Build) =>
   lit.map((landmark): Source => {
     const site = SITES[landmark];
-    const [run, halfWidth, parts] = MUSCLES[site.name];
+    const [[x, y, z], halfWidth, parts, shift = 0] = MUSCLES[site.name];
+    const run = vector(site.side === 'right' ? -x : x, y, z);
     const sides = site.side ? [site.side] : ['left', 'right'];
     return {
       site,
-      centre: placeOf(site, build),
+      centre: add(placeOf(site, build), run, shift),
       facing: unit(fromPlace(site.facing)),
-      run: fromPlace([site.side === 'right' ? -run[0] : run[0], run[1], run[2]]),
+      run,
       // A fuller build has a wider muscle.
       halfWidth: halfWidth * (1 + build.legs / 14),
       regions: parts.flatMap((part) =>

@@ -11,6 +11,7 @@ export interface Guide {
   leggings: Material;
   hair: Material;
   hairstyle: Hairstyle;
+  hasLaughLines?: boolean;
   lashes: string;
   lips: string;
   build: Build;
@@ -56,8 +57,9 @@ export const GUIDES: Record<GuideId, Guide> = {
     top: material('#B06A93', '#3F1636'),
     sleeves: 'elbow',
     leggings: material('#677C91', '#1D1826'),
-    hair: material('#CFCCCE', '#55505A', '#A5A0A7'),
-    hairstyle: HAIRSTYLES.silver,
+    hair: material('#B9B6BD', '#55505A', '#E4E2E6'),
+    hairstyle: HAIRSTYLES.bob,
+    hasLaughLines: true,
     lashes: '#5C4741',
     lips: '#C96F70',
   },
@@ -68,7 +70,7 @@ export const GUIDES: Record<GuideId, Guide> = {
     sleeves: 'short',
     leggings: material('#56697B', '#161320'),
     hair: material('#38241E', '#000000', '#604437'),
-    hairstyle: HAIRSTYLES.silver,
+    hairstyle: HAIRSTYLES.chignon,
     lashes: '#2A1A16',
     lips: '#AD5450',
   },

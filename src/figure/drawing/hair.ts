@@ -1,14 +1,17 @@
-/** Draws her hair: what lies behind her face, and what lies over it. */
+/** Draws the hair: what lies behind the face, and what lies over it. */
 import type { Camera } from './camera';
+import { stroke } from './contours';
 import type { Hairstyle } from './hairstyles';
-import { circle, disc, strand } from './outlines';
+import { beside, circle, disc, type Disc, gap, heading, hull, strand } from './outlines';
 import { closed, open, type Point } from './path';
 import type { BoneView } from './views';
+import type { Ball } from '../body/bulk';
 import { rotate } from '../body/rotation';
 import { type Bone, pointOn } from '../body/skeleton';
 import { add, clamp, dot, scale, type Vector } from '../body/vector';
 
 const FULL_TURN = 2 * Math.PI;
+const STRAND_WIDTH = 0.36;
 const RIM_STEP = Math.PI / 6;
 
 /** A stretch of hairline that can be seen, and where it meets the rim of the ball. */
@@ -105,21 +108,29 @@ function scalp(view: BoneView, style: Hairstyle): string {
   return path;
 }
 
-/** Each line runs clockwise, or it would cut a hole in the hair that it lies on. */
 function combing(view: BoneView, style: Hairstyle): string {
   const shows = sightOf(view);
   let path = '';
   for (const line of style.combing) {
     const points = line
       .filter(shows)
-      .map((point) => onBall(view, point, style.radius - 0.3));
-    if (points.length > 2) {
-      const [a, b, c] = points;
-      const isClockwise = (b.x - a.x) * (c.y - a.y) > (b.y - a.y) * (c.x - a.x);
-      path += open(isClockwise ? points : points.reverse());
-    }
+      .map((point) => onBall(view, point, style.radius - 0.5));
+    path += points.length > 2 ? stroke(points, STRAND_WIDTH) : '';
   }
   return path;
+}
+
+/** A curl, or the twist of a bun. */
+function swirl(centre: Disc, along: Point): string {
+  const size = centre.radius * 0.62;
+  return stroke(
+    [
+      beside(centre, along, 0, size),
+      beside(centre, along, size * 1.3, size * 0.5),
+      beside(centre, along, size * 0.6, -size * 0.8),
+    ],
+    STRAND_WIDTH
+  );
 }
 
 /** How far out from the tie, to one side and down each part lies, and how thick it is. */
@@ -131,7 +142,7 @@ const PONYTAIL = [
   { out: 1.9, sway: 10.5, fall: 27, radius: 0.2 },
 ];
 
-/** It hangs straight down until it meets the floor, or lies along her neck if she bows. */
+/** It hangs straight down until it meets the floor, or lies along the neck if the head bows. */
 function ponytail(camera: Camera, skull: Bone, tie: Vector): string {
   const bowed = clamp(-3 * rotate(skull.turn, 0, 0, 1).y, 0, 0.7);
   const discs = PONYTAIL.map(({ out, sway, fall: length, radius }) => {
@@ -144,27 +155,35 @@ function ponytail(camera: Camera, skull: Bone, tie: Vector): string {
   return open(strand(discs));
 }
 
-/** `view` is from the centre of her skull. */
+/** `view` is from the centre of the hair's ball. */
 export function hairPaths(
   camera: Camera,
   view: BoneView,
   style: Hairstyle
-): { behind: string; over: string } {
-  // In profile the far side of her hair must not show beyond her nose.
-  const inset = Math.hypot(view.right.z, view.down.z) ** 6;
-  let behind = closed(circle(view.at(0, 0, -inset, style.radius - inset)));
-  let over = scalp(view, style) + combing(view, style);
-  for (const tuft of style.tufts) {
-    const centre = view.at(tuft.x, tuft.y, tuft.z, tuft.radius);
+): Record<'behind' | 'over' | 'strands', string> {
+  const { radius, tufts, ends, tie } = style;
+  // In profile the far side of the hair must not show beyond the nose.
+  const inset = Math.hypot(view.right.z, view.down.z) ** 10;
+  const ball = view.at(0, 0, -inset, radius - inset);
+  const place = ({ x, y, z, radius: size }: Ball): Disc => view.at(x, y, z, size);
+  const down = heading(view.origin, view.at(0, -1, 0));
+  let behind = closed(ends ? hull(ends.map(place).concat(ball), down, 14) : circle(ball));
+  let over = scalp(view, style);
+  let strands = combing(view, style);
+  tufts.forEach((tuft, index) => {
+    const centre = place(tuft);
     const outline = closed(circle(centre, tuft.radius > 4 ? 'fine' : 'rough'));
-    const isBunInView = style.tufts.length === 1 && dot(tuft, view.near) > 3;
-    over += isBunInView ? outline : '';
-    behind += isBunInView ? '' : outline;
+    const isInFront = dot(tuft, view.near) > 0;
+    over += isInFront ? outline : '';
+    behind += isInFront ? '' : outline;
+    if (index % 2 === 0 && (isInFront || gap(view.origin, centre) > radius)) {
+      strands += swirl(centre, heading(view.origin, centre));
+    }
+  });
+  if (tie && view.near.z < -0.3) {
+    over += ponytail(camera, view.bone, tie);
+  } else if (tie) {
+    behind += ponytail(camera, view.bone, tie);
   }
-  if (style.tie && view.near.z < -0.3) {
-    over += ponytail(camera, view.bone, style.tie);
-  } else if (style.tie) {
-    behind += ponytail(camera, view.bone, style.tie);
-  }
-  return { behind, over };
+  return { behind, over, strands };
 }

@@ -59,21 +59,19 @@ export function drawLeg(posed: Posed, name: LimbName): LimbPatches {
   const above = thigh(upper, views.pelvis, build, side);
   const below = shin(lower, upper, build);
   const foot = drawFoot(posed, name);
-  const bare = [
-    outline(foot.fill, skin),
-    filled(foot.fill, skin, far, regions.lower),
-    shading(foot.shade, skin, true),
-  ];
-  const cloth = [
-    filled(below.fill, leggings, far, regions.lower),
-    shading(below.shade, leggings),
-  ];
+  const bare = [outline(foot.fill, skin), filled(foot.fill, skin, far, regions.lower)];
+  const cloth = filled(below.fill, leggings, far, regions.lower);
   const pointsAtViewer = lower.near.y < -0.75;
   return {
     upper: [
       filled(above.fill, leggings, far, regions.upper),
       shading(above.shade, leggings),
     ],
-    lower: pointsAtViewer ? cloth.concat(bare) : bare.concat(cloth),
+    lower: pointsAtViewer
+      ? [cloth, shading(below.shade, leggings)].concat(
+          bare,
+          shading(foot.shade, leggings, true)
+        )
+      : bare.concat(cloth, shading(below.shade + foot.shade, leggings)),
   };
 }

@@ -8,7 +8,7 @@ import { clamp } from '../body/vector';
 
 /** How far the neckline rides up with the shoulders. */
 function riseOf({ views }: Posed): number {
-  return Math.max(0, liftOf(views, 1) + liftOf(views, -1)) * 0.27;
+  return Math.max(0, liftOf(views, 1) + liftOf(views, -1)) * 0.18;
 }
 
 export function necklineOf(posed: Posed): Ring {
@@ -18,7 +18,7 @@ export function necklineOf(posed: Posed): Ring {
   return ring(
     posed.views.chest,
     25.8 + neck * 0.8 + rise,
-    7.4 + neck,
+    7.4 + neck - rise * 0.5,
     -6.3 - back / 2,
     front,
     6.4 + neck,
@@ -47,12 +47,21 @@ function visibleNeckline({ views: { chest } }: Posed, neckline: Ring): Point[] {
   const to = lastSeen(facing + QUARTER);
   const step = (to - from) / NECKLINE_CONTROLS;
   const reach = 1 / Math.cos(step / 2);
-  const points = [onRing(neckline, Math.sin(from), Math.cos(from))];
+  // It narrows towards the front.
+  const at = (angle: number, size: number): Point => {
+    const front = Math.cos(angle);
+    return onRing(
+      neckline,
+      Math.sin(angle) * size * (front > 0 ? 1 - 0.22 * front : 1),
+      front * size
+    );
+  };
+  const points = [at(from, 1)];
   for (let index = 0.5; index < NECKLINE_CONTROLS; index++) {
     const angle = from + step * index;
-    points.push(onRing(neckline, Math.sin(angle) * reach, Math.cos(angle) * reach));
+    points.push(at(angle, reach));
   }
-  points.push(onRing(neckline, Math.sin(to), Math.cos(to)));
+  points.push(at(to, 1));
   return points;
 }
 
@@ -82,11 +91,11 @@ export function drawNeck(posed: Posed, neckline: Ring): Shaded {
   const radius = 3.9 + guide.build.neck;
   const base = ring(
     view,
-    2.7 + riseOf(posed) / 2,
+    2.6 + riseOf(posed) / 2,
     radius + 0.1,
     -radius - 0.2,
     radius,
-    2.4
+    2.4 * view.near.x ** 4
   );
   const top = ring(views.head, 3, radius, -radius - 0.4, radius - 0.2);
   const rings = [base, ring(view, 8, radius, -radius, radius - 0.2, 1), top];

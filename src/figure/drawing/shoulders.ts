@@ -1,7 +1,16 @@
 /** Draws the parts of the top that move with the shoulders. */
-import { SLEEVE_ROOT, sleeveRadius } from './arm';
+import { sleeveRoot } from './arm';
 import { stroke } from './contours';
-import { asideOf, beside, capsule, type Disc, heading } from './outlines';
+import {
+  asideOf,
+  beside,
+  capsule,
+  disc,
+  type Disc,
+  gap,
+  heading,
+  partWay,
+} from './outlines';
 import type { Posed } from './patches';
 import { closed, open, type Point } from './path';
 import { courseOf } from './profiles';
@@ -29,43 +38,44 @@ export function liftOf(views: Views, side: Sign): number {
 const ROUNDING = 3.8;
 
 /** It touches the sleeve's outer edge from inside, so the two share one long curve. */
-function shoulderBall(chest: BoneView, arm: BoneView, radius: number, side: Sign): Disc {
-  const out =
-    -side *
-    (arm.right.y * chest.right.x + arm.down.y * chest.down.x + arm.near.y * chest.near.x);
-  const level = Math.sqrt(Math.max(0, 1 - out * out));
+function shoulderBall(chest: BoneView, arm: BoneView, root: Disc, side: Sign): Disc {
+  const { right, down, near } = chest;
+  const out = -side * (arm.right.y * right.x + arm.down.y * down.x + arm.near.y * near.x);
   const hanging = alignment(arm, chest);
-  const faceOn = Math.hypot(chest.right.x, chest.down.x);
-  const extra = ROUNDING * level * clamp(1 + hanging * 2, 0, 1) * clamp(1 + out, 0, 1);
-  const onArm = arm.at(0, -SLEEVE_ROOT - extra * faceOn * 0.35, 0);
-  const drop = Math.max(0, out) + level - Math.max(0, hanging);
-  const inset = chest.at(-extra * level * side, -extra * faceOn * Math.min(drop, 1), 0);
+  const extra =
+    ROUNDING * clamp(1.3 - Math.abs(out) * 1.7, 0, 1) * clamp(0.6 + hanging, 0, 1);
+  const seen = extra * Math.hypot(right.x, down.x);
+  const drop = seen * clamp(out + 0.7 * (1 - hanging), 0, 1);
   return {
-    x: onArm.x + inset.x - chest.origin.x,
-    y: onArm.y + inset.y - chest.origin.y,
-    radius: radius + extra * faceOn,
+    x: root.x - right.x * extra * side - right.y * drop,
+    y: root.y - down.x * extra * side - down.y * drop,
+    radius: root.radius + seen,
   };
 }
 
-/** Fills the corner between the trunk at `from` and one edge of a raised sleeve. */
+/** One edge of a sleeve: 1 is its left as it runs in the picture. */
+interface SleeveEdge {
+  root: Disc;
+  hem: Disc;
+  edge: number;
+}
+
+/** Rounds the corner between the trunk at `from` and a sleeve, which meet `ahead` of its root. */
 function hollow(
+  inside: Point,
   from: Point,
-  arm: BoneView,
-  radius: number,
-  edge: number,
-  length: number
+  { root, hem, edge }: SleeveEdge,
+  ahead: number
 ): string {
-  const along = courseOf(arm);
-  const root = arm.at(0, -SLEEVE_ROOT, 0);
-  const corner = beside(root, along, 0, radius * edge);
+  const along = heading(root, hem);
+  const corner = beside(root, along, ahead, root.radius * edge);
   const { x, y } = heading(from, corner);
-  const openness = clamp((x * along.x + y * along.y) * 2 + 1.2, 0, 1);
-  if (!openness || asideOf(corner, along, from) * edge < 0) {
+  const openness = clamp((x * along.x + y * along.y) * 1.4 + 1, 0, 1);
+  if (!openness || ahead > gap(root, hem) || asideOf(corner, along, from) * edge < 0) {
     return '';
   }
-  const end = arm.at(0, -SLEEVE_ROOT - length * openness, 0);
-  const onSleeve = beside(end, along, 0, radius * edge);
-  const points = [from, corner, onSleeve, onSleeve, end, root];
+  const to = partWay(corner, beside(hem, along, 0, hem.radius * edge), openness);
+  const points = [from, corner, to, to, root, root, inside, inside];
   return open(edge > 0 ? points : points.reverse());
 }
 
@@ -73,24 +83,34 @@ function hollow(
 export function shoulder({ views, guide: { build } }: Posed, side: Sign): string {
   const { chest } = views;
   const arm = armOn(views, side);
-  const radius = sleeveRadius(build);
-  const rise = liftOf(views, side) * 0.5 + build.neck * 0.8;
-  const neck = chest.at((4.4 + build.neck) * side, 22.7 + rise, -2.2 - build.back / 2, 4);
-  const ribs = chest.at((7 + build.ribs) * side, 6, -1, 5.2);
+  const root = sleeveRoot(arm, chest, build, side);
+  const rise = liftOf(views, side) * 0.36 + build.neck * 0.8;
+  const neck = chest.at((5.2 + build.neck) * side, 22.2 + rise, -1.9 - build.back / 2, 4);
+  const ribs = chest.at((7.2 + build.ribs) * side, 7.5, -0.5, 5.2);
+  const armpit = disc(
+    partWay(arm.origin, root, clamp(-alignment(arm, chest), 0, 1)),
+    root.radius
+  );
+  const raised = clamp(0.35 - alignment(arm, chest), 0.35, 1);
   const path =
-    closed(capsule(neck, shoulderBall(chest, arm, radius, side))) +
-    closed(capsule(ribs, arm.at(0, -SLEEVE_ROOT, 0, radius - 0.1)));
-  const faceOn = Math.abs(chest.near.z) - 0.35;
+    closed(capsule(neck, shoulderBall(chest, arm, root, side))) +
+    closed(capsule(ribs, disc(armpit, armpit.radius * raised)));
+  const faceOn = Math.abs(chest.near.z) - 0.4;
   if (faceOn < 0) {
     return path;
   }
   const up = heading(chest.origin, views.neck.origin);
-  const upperEdge = Math.sign(chest.near.z) * -side;
-  const length = Math.min(faceOn * 25, 8);
+  const edge = Math.sign(chest.near.z) * -side;
+  const hem = arm.at(0, -2 - Math.min(faceOn * 25, 7), 0, 4 + build.arms);
   return (
     path +
-    hollow(beside(neck, up, 3.7, -1.5 * upperEdge), arm, radius, upperEdge, length) +
-    hollow(beside(ribs, up, 0, -ribs.radius * upperEdge), arm, radius, -upperEdge, length)
+    hollow(neck, beside(neck, up, 3.8, -edge), { root, hem, edge }, raised * 2.2) +
+    hollow(
+      ribs,
+      beside(ribs, up, 0, -ribs.radius * edge),
+      { root, hem, edge: -edge },
+      -1.5
+    )
   );
 }
 
