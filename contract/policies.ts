@@ -40,7 +40,7 @@ const privacy: Article = {
     },
     {
       heading: 'How long data is kept',
-      text: `Your account and all that is in it are kept until you delete them. A sign-in code lasts ${CODE_MINUTES} minutes, and a phone that hasn’t synced for ${TOKEN_IDLE_DAYS} days is signed out. To stop guessing, we count sign-in attempts for about a day, under a scrambled form of your email and network addresses. Sentry keeps a crash report for up to 90 days.`,
+      text: `Your account and all that is in it are kept until you delete them. A sign-in code lasts ${CODE_MINUTES} minutes from its latest email, and a phone that hasn’t synced for ${TOKEN_IDLE_DAYS} days is signed out. To stop guessing, we count sign-in attempts for about a day, under a scrambled form of your email and network addresses. Sentry keeps a crash report for up to 90 days.`,
     },
     {
       heading: 'Deleting',

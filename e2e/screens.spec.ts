@@ -122,7 +122,7 @@ const TOURS = {
     await phone.tap(/^Left-out/);
     await see('left-out', 'Back');
     await phone.tap('Back');
-    await phone.tap('Privacy');
+    await phone.tap('Privacy policy');
     await see('privacy', 'Back');
     await phone.tap('Back');
     await phone.tap(/^Sign in,/);

@@ -1,91 +1,114 @@
-/** The rules of codes, tokens and accounts. */
-import { createHmac, randomBytes, randomInt } from 'node:crypto';
+/** The rules of signing in, tokens and accounts. */
+import { randomBytes } from 'node:crypto';
+import { domainToASCII } from 'node:url';
 
-import { countOrRefuse, LIMITS } from './limits';
-import type { Mailer } from './mail';
+import type { Logger } from 'pino';
+
+import { createCodes, type CodeOptions } from './codes';
+import { keyedHash } from './hash';
+import { createCounters, type Counters } from './limits';
+import type { CodePurpose } from './mail';
 import { Refusal, unauthorised } from './refusal';
 import type { Account, Store } from './store';
-import { CODE_DIGITS, CODE_MINUTES } from '../contract/api';
+import { TOKEN_IDLE_DAYS } from '../contract/api';
 import type { Credentials } from '../contract/auth';
 
-const MAX_TRIES = 5;
 const TOKEN_BYTES = 32;
+const HOUR_MS = 3_600_000;
+const TOKEN_IDLE_MS = TOKEN_IDLE_DAYS * 24 * HOUR_MS;
 
-export interface AuthOptions {
+export interface AuthOptions extends CodeOptions {
   store: Store;
-  mailer: Mailer;
   secret: string;
-  now?: () => number;
+  log?: Logger;
 }
 
 export interface Auth {
-  requestCode(email: string, client: string): Promise<void>;
+  requestCode(email: string, client: string, purpose?: CodePurpose): Promise<void>;
   verify(email: string, code: string, client: string): Promise<Credentials>;
   accountOf(token: string): Promise<Account>;
   signOut(token: string): Promise<void>;
-  deleteAccount(account: Account): Promise<void>;
+  signOutOthers(account: Account, token: string): Promise<void>;
+  deleteAccount(account: Pick<Account, 'email'>): Promise<void>;
+  /** Resolves with whether the address had an account. */
+  deleteAccountByCode(email: string, code: string, client: string): Promise<boolean>;
 }
 
-export function createAuth({ store, mailer, secret, now = Date.now }: AuthOptions): Auth {
-  const codesToAddress = store.createLimiter(LIMITS.codesToAddress);
-  const codesForClient = store.createLimiter(LIMITS.codesForClient);
-  const triesByClient = store.createLimiter(LIMITS.triesByClient);
+/** `müller.example` and `xn--mller-kva.example` are one domain, and so one account. */
+function withAsciiDomain(email: string): string {
+  const [mailbox, domain] = email.split('@');
+  const ascii = domainToASCII(domain);
+  if (!ascii) {
+    throw new Refusal('undeliverable', 'No domain can have that name.');
+  }
+  return `${mailbox}@${ascii}`;
+}
 
-  // Keyed, or a copy of the database would give a code away in a million guesses.
-  const hash = (...parts: string[]): string =>
-    createHmac('sha256', secret).update(JSON.stringify(parts)).digest('base64url');
+export function createAuth(
+  options: AuthOptions,
+  counters: Counters = createCounters(options.store)
+): Auth {
+  const { store, secret, log, now = Date.now } = options;
+  const hash = keyedHash(secret);
+  const codes = createCodes(store.codes, counters, hash, options);
+
+  // The account goes last: after a failure her token still works, and she can try again.
+  async function erase(email: string): Promise<boolean> {
+    const addressHash = hash('address', email);
+    await store.codes.remove(addressHash);
+    await store.removeCounts(addressHash);
+    const accountId = await store.accounts.remove(email);
+    if (accountId) {
+      // Whoever restores a backup deletes these again: see docs/server.md.
+      log?.info({ accountId }, 'account deleted');
+      await counters.pushedRecords(accountId).reset();
+    }
+    return accountId !== undefined;
+  }
 
   return {
-    // Accounts are not looked at here, so neither reply nor timing can betray one.
-    async requestCode(email, client) {
-      const addressHash = hash('address', email);
-      await countOrRefuse(codesForClient, hash('client', client));
-      await countOrRefuse(codesToAddress, addressHash);
+    requestCode: async (email, client, purpose = 'signIn') =>
+      codes.send(withAsciiDomain(email), client, purpose),
 
-      const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-      await store.codes.removeExpired(new Date(now()));
-      await store.codes.save(addressHash, {
-        hash: hash('code', email, code),
-        expiresAt: new Date(now() + CODE_MINUTES * 60_000),
-        tries: 0,
-      });
-      await mailer.sendCode(email, code);
-    },
-
-    async verify(email, code, client) {
-      const addressHash = hash('address', email);
-      await countOrRefuse(triesByClient, hash('client', client));
-
-      // The try is counted before it is judged, so parallel guesses get no extra ones.
-      const stored = await store.codes.countTry(addressHash);
-      if (!stored || stored.tries > MAX_TRIES || stored.expiresAt.getTime() <= now()) {
-        throw new Refusal('expired_code', 'The code no longer works. Ask for a new one.');
-      }
-      if (!(await store.codes.spend(addressHash, hash('code', email, code)))) {
-        throw new Refusal('wrong_code', 'The code does not match.');
-      }
-
+    async verify(typed, code, client) {
+      const email = withAsciiDomain(typed);
+      await codes.spend(email, code, client);
       const token = randomBytes(TOKEN_BYTES).toString('base64url');
-      const accountId = await store.accounts.addToken(email, hash('token', token));
+      const accountId = await store.accounts.addToken(
+        email,
+        hash('token', token),
+        new Date(now())
+      );
       return { accountId, token };
     },
 
     async accountOf(token) {
-      const account = await store.accounts.findByToken(hash('token', token));
-      if (!account) {
+      const tokenHash = hash('token', token);
+      const found = await store.accounts.findByToken(tokenHash);
+      const idleMs = now() - (found?.usedAt.getTime() ?? 0);
+      if (!found || idleMs >= TOKEN_IDLE_MS) {
         throw unauthorised();
       }
-      return account;
+      // Noting every use would add a write to each pull.
+      if (idleMs >= HOUR_MS) {
+        await store.accounts.markTokenUsed(tokenHash, new Date(now()));
+      }
+      return found.account;
     },
 
     signOut: (token) => store.accounts.removeToken(hash('token', token)),
 
-    // The account goes last: after a failure her token still works, and she can try again.
-    async deleteAccount({ id, email }) {
-      const addressHash = hash('address', email);
-      await store.codes.remove(addressHash);
-      await codesToAddress.delete(addressHash);
-      await store.accounts.remove(id);
+    signOutOthers: ({ id }, token) =>
+      store.accounts.removeOtherTokens(id, hash('token', token)),
+
+    async deleteAccount({ email }) {
+      await erase(email);
+    },
+
+    async deleteAccountByCode(typed, code, client) {
+      const email = withAsciiDomain(typed);
+      await codes.spend(email, code, client);
+      return erase(email);
     },
   };
 }

@@ -9,7 +9,7 @@ export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: { retryAfterSeconds?: number; cause?: unknown } = {}
+    readonly details: { retryAfterSeconds?: number } = {}
   ) {
     super(message);
   }
@@ -17,6 +17,9 @@ export class Refusal extends Error {
 
 export const unauthorised = (): Refusal =>
   new Refusal('unauthorised', 'The token is missing or no longer valid. Sign in again.');
+
+export const databaseUnavailable = (): Refusal =>
+  new Refusal('unavailable', 'The database does not answer.');
 
 /** Names the first field at fault. */
 export function explain({ issues: [{ path, message }] }: z.core.$ZodError): string {

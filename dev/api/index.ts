@@ -16,7 +16,7 @@ import {
   type Letter,
 } from './switches';
 import { createApp } from '../../server/http/app';
-import { replyToErrors } from '../../server/http/errors';
+import { createRefusalFor, replyToErrors } from '../../server/http/errors';
 import { createLog } from '../../server/log';
 import { openPostgresStore } from '../../server/postgres';
 import { Refusal, unauthorised } from '../../server/refusal';
@@ -52,12 +52,14 @@ export async function createDevApi(): Promise<Express> {
   const { DATABASE_URL } = process.env;
   let outbox: Letter[] = [];
 
+  const store = DATABASE_URL
+    ? await openPostgresStore(DATABASE_URL, log)
+    : createMemoryStore();
   const api = createApp({
-    store: DATABASE_URL
-      ? await openPostgresStore(DATABASE_URL, log)
-      : createMemoryStore(),
+    store,
+    operator: { name: 'Lissom', contact: 'hello@example.com' },
     mailer: {
-      // Only an address's latest code works, so only that one is shown.
+      // An address has one code at a time, so only its latest letter is shown.
       async sendCode(to, code) {
         outbox = [{ to, code }, ...outbox.filter((letter) => letter.to !== to)];
       },
@@ -71,6 +73,6 @@ export async function createDevApi(): Promise<Express> {
   app.get(OUTBOX_PATH, (_request, response) => {
     response.json(outbox);
   });
-  app.use(nameProfile, obeySwitches, api, replyToErrors(log));
+  app.use(nameProfile, obeySwitches, api, replyToErrors(createRefusalFor(store, log)));
   return app;
 }

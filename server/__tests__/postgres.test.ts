@@ -40,6 +40,10 @@ test('deleting the account leaves no row of hers', async () => {
 
   await her.http.delete('/account').expect(204);
   expect(await rows()).toEqual(before);
+  // For whoever restores a backup.
+  expect(api.logLines.join()).toContain(
+    `"accountId":"${her.accountId}","msg":"account deleted"`
+  );
 });
 
 test('copies that start together on an empty database migrate it once', async () => {
@@ -51,6 +55,7 @@ test('copies that start together on an empty database migrate it once', async ()
     await Promise.all(copies.map(async (copy) => (await copy).close()));
     expect(await database.query('select name from kysely_migration')).toEqual([
       { name: '001_accounts_and_records' },
+      { name: '002_token_use_and_quota' },
     ]);
   } finally {
     await database.drop();

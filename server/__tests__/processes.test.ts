@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 
-import { newAddress } from '../../dev/testing/server/api';
+import { newAddress, times } from '../../dev/testing/server/api';
 import { createScratchDatabase } from '../../dev/testing/server/database';
+import { startDatabaseProxy } from '../../dev/testing/server/databaseProxy';
 import { sessionEdit } from '../../dev/testing/server/edits';
 import { startInbox } from '../../dev/testing/server/inbox';
 import {
@@ -16,8 +17,11 @@ jest.setTimeout(180_000);
 
 let database, inbox, servers;
 
-async function start(changes = {}) {
-  const server = await startServer({ ...settingsFor(database, inbox), ...changes });
+async function start(changes = {}, command) {
+  const server = await startServer(
+    { ...settingsFor(database, inbox), ...changes },
+    command
+  );
   servers.push(server);
   return server;
 }
@@ -53,11 +57,75 @@ test('it outlives its database, and says so at /health', async () => {
   expect((await call(url, 'GET /health')).status).toBe(200);
   await database.drop();
   expect((await call(url, 'GET /health')).status).toBe(503);
-  expect((await call(url, 'GET /health')).status).toBe(503);
+  expect((await call(url, 'GET /sync/changes')).status).toBe(503);
 });
 
-test('on SIGTERM it answers the request under way, then exits with 0', async () => {
-  const server = await start();
+test('by default it names the sender as its operator, and outwaits a proxy’s keep-alive', async () => {
+  const reply = await call((await start()).url, 'GET /operator');
+  expect(await reply.json()).toEqual({ name: 'Lissom', contact: 'hello@example.com' });
+  expect(reply.headers.get('Keep-Alive')).toBe('timeout=620');
+});
+
+test('it names DATABASE_URL when nothing listens at its port', async () => {
+  const proxy = await startDatabaseProxy(database.url);
+  proxy.close();
+  await expect(start({ DATABASE_URL: proxy.url })).rejects.toThrow(
+    /Exit code 1.*DATABASE_URL.*ECONNREFUSED/
+  );
+});
+
+test('it will not start with a wrong SMTP password', async () => {
+  await expect(
+    start({ SMTP_URL: inbox.url.replace('//', '//lissom:wrong@') })
+  ).rejects.toThrow(/Exit code 1.*password in SMTP_URL/);
+});
+
+test('with the relay down it starts, names SMTP_URL, and syncs', async () => {
+  const { token } = await signInAt((await start()).url, inbox, newAddress());
+  await inbox.close();
+  const { url, logged } = await start();
+  await logged(/host, port and scheme in SMTP_URL/);
+  const push = await call(url, 'PUT /sync/sessions', {
+    token,
+    body: { changes: [sessionEdit()] },
+  });
+  const ask = await call(url, 'POST /auth/request-code', {
+    body: { email: newAddress() },
+  });
+  expect([push.status, ask.status]).toEqual([200, 503]);
+});
+
+test('when database connections go silent it answers 503, recovers, and stops cleanly', async () => {
+  const proxy = await startDatabaseProxy(database.url);
+  try {
+    const { url, stop } = await start({ DATABASE_URL: proxy.url });
+    const { token } = await signInAt(url, inbox, newAddress());
+    const requests = [
+      ['GET /health'],
+      ['GET /sync/changes', { token }],
+      ['PUT /sync/sessions', { token, body: { changes: [sessionEdit()] } }],
+    ];
+    // More than the pool has connections.
+    const statuses = async () =>
+      new Set(await times(15, async (n) => (await call(url, ...requests[n % 3])).status));
+    expect(await statuses()).toEqual(new Set([200]));
+
+    proxy.goSilent();
+    const silentAt = performance.now();
+    expect(await statuses()).toEqual(new Set([503]));
+    expect(performance.now() - silentAt).toBeLessThan(10_000);
+
+    proxy.recover();
+    expect(await statuses()).toEqual(new Set([200]));
+    proxy.goSilent();
+    expect(await stop()).toBe(0);
+  } finally {
+    proxy.close();
+  }
+});
+
+test('on SIGTERM, `npm run server` answers the request under way, then exits with 0', async () => {
+  const server = await start({}, ['npm', 'run', 'server']);
   const { token } = await signInAt(server.url, inbox, newAddress());
   const push = request(`${server.url}/sync/sessions`, {
     method: 'PUT',

@@ -1,11 +1,18 @@
 /** The API's routes. They read the request and leave the rules to auth.ts and sync.ts. */
 import { json, Router, type Request, type RequestHandler } from 'express';
+import type { Logger } from 'pino';
 
 import { KINDS, MAX_BODY_BYTES, PUSH_PATHS } from '../../contract/api';
-import { codeRequestSchema, verifyRequestSchema } from '../../contract/auth';
+import {
+  codeRequestSchema,
+  verifyRequestSchema,
+  type Operator,
+} from '../../contract/auth';
 import { pullRequestSchema, pushRequestSchema } from '../../contract/sync';
 import type { Auth } from '../auth';
-import { parseOrRefuse, Refusal, unauthorised } from '../refusal';
+import type { Counters } from '../limits';
+import { countPush } from '../quota';
+import { databaseUnavailable, parseOrRefuse, unauthorised } from '../refusal';
 import type { Account, Store } from '../store';
 import { pull, push } from '../sync';
 
@@ -24,11 +31,23 @@ function tokenOf(request: Request): string {
   return token;
 }
 
-export function createRoutes(
-  store: Store,
-  auth: Auth,
-  clientOf: (request: Request) => string
-): Router {
+interface RouteOptions {
+  store: Store;
+  auth: Auth;
+  counters: Counters;
+  operator: Operator;
+  clientOf(request: Request): string;
+  log: Logger;
+}
+
+export function createRoutes({
+  store,
+  auth,
+  counters,
+  operator,
+  clientOf,
+  log,
+}: RouteOptions): Router {
   const routes = Router();
   const body = json({ limit: MAX_BODY_BYTES });
   const signedIn: RequestHandler = async (request, response, next) => {
@@ -37,10 +56,15 @@ export function createRoutes(
   };
 
   routes.get('/health', async (_request, response) => {
-    await store.ping().catch((cause: unknown) => {
-      throw new Refusal('unavailable', 'The database does not answer.', { cause });
+    await store.ping().catch((err: unknown) => {
+      log.error({ err }, 'unavailable');
+      throw databaseUnavailable();
     });
     response.json({ status: 'ok' });
+  });
+
+  routes.get('/operator', (_request, response) => {
+    response.json(operator);
   });
 
   routes.post('/auth/request-code', body, async (request, response) => {
@@ -59,6 +83,11 @@ export function createRoutes(
     response.status(204).end();
   });
 
+  routes.post('/auth/sign-out-others', signedIn, async (request, response) => {
+    await auth.signOutOthers(response.locals.account, tokenOf(request));
+    response.status(204).end();
+  });
+
   routes.delete('/account', signedIn, async (_request, response) => {
     await auth.deleteAccount(response.locals.account);
     response.status(204).end();
@@ -67,7 +96,9 @@ export function createRoutes(
   for (const kind of KINDS) {
     routes.put(PUSH_PATHS[kind], signedIn, body, async (request, response) => {
       const { changes } = parseOrRefuse(pushRequestSchema, request.body);
-      response.json(await push(store.records, response.locals.account, kind, changes));
+      const { account } = response.locals;
+      await countPush(counters.pushedRecords(account.id), changes.length);
+      response.json(await push(store.records, account, kind, changes));
     });
   }
 

@@ -1,24 +1,36 @@
 /** Sign-in codes in PostgreSQL. */
+import { sql } from 'kysely';
+
 import type { CodeStore } from '../store';
 import type { Database } from './tables';
 
 export const codesIn = (db: Database): CodeStore => ({
-  async save(addressHash, { hash, expiresAt, tries }) {
-    const code = { hash, expires_at: expiresAt, tries };
-    await db
+  async saveOrExtend(addressHash, { seed, hash, expiresAt }) {
+    const saved = await db
       .insertInto('codes')
-      .values({ address_hash: addressHash, ...code })
-      .onConflict((conflict) => conflict.column('address_hash').doUpdateSet(code))
-      .execute();
+      .values({ address_hash: addressHash, seed, hash, expires_at: expiresAt })
+      .onConflict((conflict) =>
+        conflict.column('address_hash').doUpdateSet({
+          expires_at: expiresAt,
+          // A code from schema 001 has no seed, so it cannot be sent again and is replaced.
+          seed: sql`coalesce(codes.seed, excluded.seed)`,
+          hash: sql`case when codes.seed is null then excluded.hash else codes.hash end`,
+        })
+      )
+      .returning('seed')
+      .executeTakeFirstOrThrow();
+    return saved.seed ?? seed;
   },
 
-  countTry: (addressHash) =>
-    db
-      .updateTable('codes')
-      .set((row) => ({ tries: row('tries', '+', 1) }))
+  async isLive(addressHash, now) {
+    const found = await db
+      .selectFrom('codes')
+      .select('expires_at')
       .where('address_hash', '=', addressHash)
-      .returning(['hash', 'expires_at as expiresAt', 'tries'])
-      .executeTakeFirst(),
+      .where('expires_at', '>', now)
+      .executeTakeFirst();
+    return found !== undefined;
+  },
 
   async spend(addressHash, hash) {
     const { numDeletedRows } = await db

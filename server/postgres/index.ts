@@ -1,12 +1,12 @@
 /** The Store on a PostgreSQL server. */
 import { Kysely, PostgresDialect } from 'kysely';
-import { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 import type { Store } from '../store';
 import { accountsIn } from './accounts';
 import { codesIn } from './codes';
+import { createPool, endSilentConnections, isOutage } from './connections';
 import { migrate } from './migrations';
 import { recordsIn } from './records';
 import type { Database } from './tables';
@@ -20,18 +20,11 @@ export async function openPostgresStore(
   url: string,
   log: Logger
 ): Promise<PostgresStore> {
-  const pool = new Pool({
-    connectionString: url,
-    connectionTimeoutMillis: 8000,
-    // A copy that hangs in mid-push must not keep her account locked.
-    idle_in_transaction_session_timeout: 30_000,
-  });
-  // Unheard, a dropped connection would end the process, whether idle or in use.
-  const noteLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
-  pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
-
+  const pool = createPool(url, log);
   const db: Database = new Kysely({ dialect: new PostgresDialect({ pool }) });
   await migrate(db);
+  // Only now, as a migration may take long.
+  endSilentConnections(pool);
 
   return {
     codes: codesIn(db),
@@ -45,9 +38,13 @@ export async function openPostgresStore(
         tableName: 'rate_limits',
         tableCreated: true,
       }),
+    async removeCounts(keyPart) {
+      await pool.query('delete from rate_limits where strpos(key, $1) > 0', [keyPart]);
+    },
     async ping() {
       await pool.query('select 1');
     },
+    isOutage,
     close: () => db.destroy(),
   };
 }

@@ -86,6 +86,33 @@ const migrations: Record<string, Migration> = {
         .execute();
     },
   },
+
+  '002_token_use_and_quota': {
+    async up(db) {
+      // Nothing says when an existing token was last used, so its idle time starts now.
+      await db.schema
+        .alterTable('tokens')
+        .addColumn('used_at', 'timestamptz', stamped)
+        .execute();
+
+      // Tries are counted for each client, in rate_limits.
+      await db.schema
+        .alterTable('codes')
+        .addColumn('seed', 'text')
+        .dropColumn('tries')
+        .execute();
+
+      await db.schema
+        .alterTable('accounts')
+        .addColumn('stored_bytes', 'bigint', fromZero)
+        .execute();
+      await sql`
+        update accounts set stored_bytes = (
+          select coalesce(sum(octet_length(change::text)), 0)
+          from records where account_id = accounts.id
+        )`.execute(db);
+    },
+  },
 };
 
 /** Kysely holds a lock meanwhile, so copies that start together take turns. */

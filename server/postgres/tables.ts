@@ -5,18 +5,23 @@ import type { Kind } from '../../contract/api';
 import type { Change } from '../../contract/ranking';
 
 /** pg reads a bigint as text. Ours all fit in a number. */
-type Revision<Inserted = number> = ColumnType<string | number, Inserted, number>;
+type BigNumber<Inserted = number> = ColumnType<string | number, Inserted, number>;
 
 export type Database = Kysely<{
-  accounts: { id: Generated<string>; email: string; revision: Revision<never> };
-  tokens: { hash: string; account_id: string };
-  codes: { address_hash: string; hash: string; expires_at: Date; tries: number };
-  revisions: { account_id: string; revision: Revision };
+  accounts: {
+    id: Generated<string>;
+    email: string;
+    revision: BigNumber<never>;
+    stored_bytes: BigNumber<never>;
+  };
+  tokens: { hash: string; account_id: string; used_at: Date };
+  codes: { address_hash: string; hash: string; expires_at: Date; seed: string | null };
+  revisions: { account_id: string; revision: BigNumber };
   records: {
     account_id: string;
     kind: Kind;
     key: string;
-    revision: Revision;
+    revision: BigNumber;
     change: ColumnType<Change, string, string>;
   };
 }>;

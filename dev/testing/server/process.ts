@@ -30,27 +30,36 @@ export const settingsFor = (
   PORT: '0',
 });
 
+export const withTsx = (entry: string): string[] => [
+  process.execPath,
+  '--import',
+  'tsx',
+  entry,
+];
+
 /** Rejects with what it printed if it ends before it listens. */
 export async function startServer(
   env: NodeJS.ProcessEnv,
-  entry = 'server/main.ts'
+  [command, ...args] = withTsx('server/main.ts')
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', entry], { cwd: ROOT, env });
+  const child = spawn(command, args, { cwd: ROOT, env });
   const exited = once(child, 'close').then(([code]) => code);
   let complaint = '';
   child.stderr.on('data', (chunk) => (complaint += chunk));
 
-  const logged = (pattern: RegExp): Promise<RegExpExecArray> =>
-    new Promise((resolve, reject) => {
-      child.stdout.on('data', function look(chunk) {
-        const match = pattern.exec(String(chunk));
-        if (match) {
-          child.stdout.off('data', look).resume();
-          resolve(match);
-        }
-      });
-      void exited.then((code) => reject(new Error(`Exit code ${code}: ${complaint}`)));
-    });
+  let output = '';
+  child.stdout.on('data', (chunk) => (output += chunk));
+
+  async function logged(pattern: RegExp): Promise<RegExpExecArray> {
+    const ended = exited.then((code) => new Error(`Exit code ${code}: ${complaint}`));
+    while (!pattern.test(output)) {
+      const event = await Promise.race([once(child.stdout, 'data'), ended]);
+      if (event instanceof Error) {
+        throw event;
+      }
+    }
+    return pattern.exec(output)!;
+  }
 
   const [, port] = await logged(/"port":(\d+)/);
   return {
