@@ -61,7 +61,8 @@ function shortenedLimb(
     const { x, y, z } = between(way(from), way(to), share);
     limb[field] = [x, y, z];
   }
-  return isPlaced(to) ? limb : { ...limb, ...freeLimb(key.angles[name], to, share) };
+  const angles = isPlaced(from) ? key.angles[name] : writtenAngles(from);
+  return isPlaced(to) ? limb : { ...limb, ...freeLimb(angles, to, share) };
 }
 
 /** `key` is `from`, worked out. A hand that goes `on` something new still gets there. */

@@ -7,7 +7,7 @@ export const guide = {
     full: { title: 'Dark curls', detail: 'In coral' },
     older: { title: 'Silver hair', detail: 'In plum' },
     slim: { title: 'Black ponytail', detail: 'In sky blue' },
-    pregnant: { title: 'Low bun', detail: 'Expecting, in lilac' },
+    pregnant: { title: 'Soft bun', detail: 'Expecting, in lilac' },
   },
   pregnantNote:
     'She shows only movements that Lissom offers in pregnancy. Your usual guide leads any other routine. A guide doesn’t change which movements you get.',
