@@ -1,6 +1,11 @@
 /** The content that ships with the app. */
 export { movementById, movements, wordsFor } from './movements';
-export { builtinRoutines, findBuiltin, type CatalogRoutine } from './routines';
+export {
+  builtinRoutines,
+  findBuiltin,
+  isForOccasion,
+  type CatalogRoutine,
+} from './routines';
 export {
   areasOf,
   defaultItem,

@@ -1,17 +1,14 @@
 /** The built-in routines: their sheets, written out in full and joined with their words. */
-import { FOCUSES } from '../../../contract/values';
 import { i18n } from '../../i18n';
-import type { BuiltinRoutine, Focus, MovementTarget, Minutes } from '../../types/records';
+import type { BuiltinRoutine, MovementTarget, Minutes } from '../../types/records';
 import { movementById } from '../movements';
-import { easeStiffness } from './easeStiffness';
 import { areasOf, defaultItem, itemsPerArea, needsFloor, numberedItems } from './items';
-import { moveFreely } from './moveFreely';
-import { posture } from './posture';
 import type { RoutineSheet } from './sheet';
-import { unwind } from './unwind';
+import { sheets } from './sheets';
+import { EVERYDAY_AIMS } from './situations';
 
 export interface CatalogRoutine
-  extends BuiltinRoutine, Pick<RoutineSheet, 'place' | 'forConcern'> {
+  extends BuiltinRoutine, Pick<RoutineSheet, 'situations' | 'place' | 'forConcern'> {
   /** The length it was written for. What she is shown follows her rests and changes. */
   plannedMinutes: Minutes;
   cover: string;
@@ -19,20 +16,13 @@ export interface CatalogRoutine
 
 const UPDATED_AT = '2027-01-07T00:00:00.000Z';
 
-const SHEETS: Record<Focus, RoutineSheet[]> = {
-  ease_stiffness: easeStiffness,
-  posture,
-  move_freely: moveFreely,
-  unwind,
-};
-
 function readItem(word: string): MovementTarget {
   const [movementId, target] = word.split(':');
-  const plan = defaultItem(movementById(movementId));
-  return target ? { ...plan, target: Number(target) } : plan;
+  const item = defaultItem(movementById(movementId));
+  return target ? { ...item, target: Number(target) } : item;
 }
 
-function readSheet(sheet: RoutineSheet, focus: Focus): CatalogRoutine {
+function readSheet(sheet: RoutineSheet): CatalogRoutine {
   const items = numberedItems(sheet.id, sheet.sequence.split(/\s+/).map(readItem));
   return {
     id: sheet.id,
@@ -43,7 +33,8 @@ function readSheet(sheet: RoutineSheet, focus: Focus): CatalogRoutine {
       return i18n.t(`routines.${sheet.name}.blurb`);
     },
     kind: 'builtin',
-    focus,
+    focus: sheet.focus,
+    situations: sheet.situations,
     plannedMinutes: sheet.minutes,
     cover: sheet.cover,
     place: sheet.place,
@@ -53,13 +44,19 @@ function readSheet(sheet: RoutineSheet, focus: Focus): CatalogRoutine {
     premium: sheet.premium ?? false,
     ownerId: null,
     updatedAt: UPDATED_AT,
-    items,
+    items: sheet.gentler ? items.map((item) => ({ ...item, gentler: true })) : items,
   };
 }
 
-export const builtinRoutines: CatalogRoutine[] = FOCUSES.flatMap((focus) =>
-  SHEETS[focus].map((sheet) => readSheet(sheet, focus))
+export const builtinRoutines: CatalogRoutine[] = sheets.map(readSheet);
+
+const byId = new Map<string | null, CatalogRoutine>(
+  builtinRoutines.map((routine) => [routine.id, routine])
 );
 
 export const findBuiltin = (id: string | null): CatalogRoutine | undefined =>
-  builtinRoutines.find((routine) => routine.id === id);
+  byId.get(id);
+
+/** Whether its title speaks of a time, an activity or a state of health. */
+export const isForOccasion = ({ situations }: CatalogRoutine): boolean =>
+  !EVERYDAY_AIMS.some((aim) => aim === situations[0]);

@@ -1,0 +1,24 @@
+/** Titles and blurbs of the built-in routines. */
+import { easeStiffness } from './easeStiffness';
+import { exercise } from './exercise';
+import { longDay } from './longDay';
+import { morningAndNight } from './morningAndNight';
+import { moveFreely } from './moveFreely';
+import { posture } from './posture';
+import { strength } from './strength';
+import { unwind } from './unwind';
+import { womensHealth } from './womensHealth';
+import { work } from './work';
+
+export const routines = {
+  ...easeStiffness,
+  ...posture,
+  ...moveFreely,
+  ...unwind,
+  ...work,
+  ...morningAndNight,
+  ...longDay,
+  ...womensHealth,
+  ...strength,
+  ...exercise,
+};
