@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { movementById } from '../catalog';
 import { isKnownMovement } from '../catalog/movements/facts';
-import { EmptiedAreasNotice } from '../components/today/EmptiedAreasNotice';
 import { LeftOutRow } from '../components/today/LeftOutRow';
+import { UnservedAreasNotice } from '../components/today/UnservedAreasNotice';
 import { BackButton, EmptyState, Screen } from '../components/ui';
 import { useAppSelector } from '../hooks/store/useStore';
 import { selectLimits } from '../store/selectors/plans';
@@ -20,7 +20,7 @@ export function LeftOutScreen(): ReactElement {
       title={t('today.leftOut.title')}
       subtitle={ids.length > 0 ? t('today.leftOut.subtitle') : undefined}
     >
-      <EmptiedAreasNotice />
+      <UnservedAreasNotice isReviewing />
       {ids.map((id) => (
         <LeftOutRow key={id} movement={movementById(id)} />
       ))}

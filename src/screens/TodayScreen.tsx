@@ -2,11 +2,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CareOffer } from '../components/care/CareOffer';
 import { StreakCard } from '../components/history/StreakCard';
 import { ResumeCard } from '../components/player/ResumeCard';
 import { DoneCard } from '../components/today/DoneCard';
-import { EmptiedAreasNotice } from '../components/today/EmptiedAreasNotice';
+import { LastNote } from '../components/today/LastNote';
 import { SuggestionCard } from '../components/today/SuggestionCard';
+import { UnservedAreasNotice } from '../components/today/UnservedAreasNotice';
 import { Button, Screen } from '../components/ui';
 import { useClockValue, useToday } from '../hooks/device/useClock';
 import { useAppNavigation } from '../hooks/navigation/useAppNavigation';
@@ -28,16 +30,17 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen tab title={t(`today.greeting.${part}`)} subtitle={formatDay(today, 'long')}>
       <ResumeCard />
+      <CareOffer />
       {done && <DoneCard sessions={sessions} />}
       <SuggestionCard done={done} />
-      <EmptiedAreasNotice>
-        <Button
-          variant="text"
-          label={t('today.leftOut.review')}
-          onPress={() => navigation.navigate('LeftOut')}
-        />
-      </EmptiedAreasNotice>
+      <UnservedAreasNotice />
       <StreakCard />
+      <LastNote />
+      <Button
+        variant="text"
+        label={t('today.changeFocus')}
+        onPress={() => navigation.navigate('ChangeFocus')}
+      />
     </Screen>
   );
 }

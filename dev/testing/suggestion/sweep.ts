@@ -1,22 +1,17 @@
-/** Runs the suggestion for many profiles over many days, and counts the promises kept. */
-import { judge, PROMISES, topScorers, type PromiseName } from './promises';
-import { firstWeek, type Week } from './variety';
+/** Lives many women's days through the diary, and counts the promises kept. */
+import { judge, type PromiseName, PROMISES } from './promises';
 import { AREAS, FOCUSES, LENGTHS } from '../../../contract/values';
-import { NO_LIMITS } from '../../../src/services/plan/limits';
-import { REST_SECONDS } from '../../../src/services/player/rests';
-import { suggest } from '../../../src/services/suggestion/suggest';
-import type { Suggestion, Wishes } from '../../../src/services/suggestion/types';
-import { shiftDay } from '../../../src/services/time/days';
+import { CONCERNS } from '../../../src/types/care';
 import type { Area } from '../../../src/types/movement';
-import type { Routine } from '../../../src/types/records';
+import { type Life, liveDays } from '../../diary/live';
 
 const areaChoices = AREAS.reduce<Area[][]>(
   (choices, area) => [...choices, ...choices.map((chosen) => [...chosen, area])],
   [[]]
 ).slice(1);
 
-/** Every way to answer onboarding. */
-export const ALL_PROFILES: Wishes[] = FOCUSES.flatMap((focus) =>
+/** Every way to answer onboarding, each with a fortnight to live. */
+export const ALL_PROFILES: Life[] = FOCUSES.flatMap((focus) =>
   areaChoices.flatMap((areas) =>
     LENGTHS.flatMap((preferredMinutes) =>
       [false, true].map((noFloor) => ({
@@ -24,59 +19,69 @@ export const ALL_PROFILES: Wishes[] = FOCUSES.flatMap((focus) =>
         areas,
         preferredMinutes,
         noFloor,
-        ...NO_LIMITS,
-        restSeconds: REST_SECONDS.default,
+        start: '2026-12-25',
+        days: 14,
       }))
     )
   )
 );
 
-interface Outcome {
+/** Every concern alone, every pair, and all ten. */
+export const CARE_CHOICES = [
+  ...CONCERNS.flatMap((first, at) => [
+    [first],
+    ...CONCERNS.slice(at + 1).map((second) => [first, second]),
+  ]),
+  [...CONCERNS],
+];
+
+export const PLACE_CHOICES = [undefined, 'seated', 'standing', 'desk', 'bed'] as const;
+
+/** The step is a prime that shares no factor with the numbers of choices, so each choice is met. */
+export const sampleOf = (profiles: Life[], count: number, seed = 0): Life[] =>
+  Array.from(
+    { length: count },
+    (_, at) => profiles[((seed * count + at) * 1_201) % profiles.length]
+  );
+
+export interface Outcome {
   name: PromiseName;
   percent: number;
-  /** The first suggestion that broke the promise. */
+  /** The first day that broke the promise. */
   example?: string;
 }
 
-export function sweep(
-  profiles: Wishes[],
-  { days = 14, premium = false, attempt = 0 } = {}
-): { outcomes: Outcome[]; weeks: Week[] } {
-  const calendar = Array.from({ length: days }, (_, at) => shiftDay('2026-12-25', at));
+/** Promises that applied to none of these days are left out. */
+export function sweep(lives: Life[]): Outcome[] {
   const tallies = (Object.keys(PROMISES) as PromiseName[]).map((name) => ({
     name,
     kept: 0,
-    broken: 0,
+    judged: 0,
     example: undefined as string | undefined,
   }));
-  const weeks: Week[] = [];
-  for (const her of profiles) {
-    const { restSeconds } = her;
-    const top = topScorers(her, premium);
-    const routines: Routine[] = [];
-    let yesterday: Suggestion | undefined;
-    for (const day of calendar) {
-      const suggestion = suggest({ answers: her, day, premium, restSeconds, attempt });
-      const verdicts = judge(suggestion, her, { premium, top, yesterday });
-      for (const tally of tallies) {
+  for (const her of lives) {
+    const lived = liveDays(her);
+    const applying = tallies.filter(
+      ({ name }) => !PROMISES[name].few || her.areas.length <= 3
+    );
+    judge(her, lived).forEach((verdicts, at) => {
+      for (const tally of applying.filter(({ name }) => verdicts[name] !== undefined)) {
+        tally.judged++;
         if (verdicts[tally.name]) {
           tally.kept++;
-        } else if (verdicts[tally.name] === false) {
-          const { title, items } = suggestion.routine;
-          const sequence = items.map((item) => item.movementId).join(' ');
-          tally.broken++;
-          tally.example ??= `${day} ${JSON.stringify(her)} ${title}: ${sequence}`;
+        } else {
+          const { day, plan } = lived[at];
+          const sequence = plan.items.map((item) => `${item.movementId}:${item.target}`);
+          tally.example ??= `${JSON.stringify(her)} ${day} ${sequence.join(' ')}`;
         }
       }
-      yesterday = suggestion;
-      routines.push(suggestion.routine);
-    }
-    weeks.push(firstWeek(her, routines));
+    });
   }
-  const outcomes = tallies.map(({ name, kept, broken, example }) => ({
-    name,
-    percent: (100 * kept) / (kept + broken),
-    example,
-  }));
-  return { outcomes, weeks };
+  return tallies
+    .filter(({ judged }) => judged > 0)
+    .map(({ name, kept, judged, example }) => ({
+      name,
+      percent: (100 * kept) / judged,
+      example,
+    }));
 }

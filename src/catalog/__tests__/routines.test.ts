@@ -11,7 +11,7 @@ import { routineSource } from '../../services/plan/sources';
 import { minutesOf } from '../../services/routine/facts';
 import { changedItem } from '../../services/routine/targets';
 import { shareOn } from '../../services/suggestion/coverage';
-import { doseOf } from '../../services/suggestion/length';
+import { doseOf } from '../../services/suggestion/dose';
 import { stills } from '../stills';
 
 const free = builtinRoutines.filter(({ premium }) => !premium);

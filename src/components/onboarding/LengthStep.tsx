@@ -55,7 +55,7 @@ export function LengthStep({
         {t('care.question')}
       </Text>
       <ConcernChoice value={concerns} onChange={onConcerns} />
-      <SuggestionPreview answers={withDefaults(draft)} />
+      <SuggestionPreview answers={withDefaults(draft)} concerns={concerns} />
       {choosingPlace && (
         <PlaceSheet
           title={t('onboarding.length.placeQuestion')}

@@ -10,11 +10,15 @@ import { Card, Icon, RowText } from '../ui';
 
 export function DoneCard({ sessions }: { sessions: Session[] }): ReactElement {
   const { t } = useTranslation();
-  const count = wholeMinutes(sumBy(sessions, 'activeSeconds'));
+  const seconds = sumBy(sessions, 'activeSeconds');
+  const detail =
+    seconds < 60
+      ? t('today.done.moment')
+      : t('today.done.detail', { count: wholeMinutes(seconds) });
   return (
     <Card style={useStyles().card}>
       <Icon name="check-circle" size={40} color="primary" />
-      <RowText title={t('today.done.title')} detail={t('today.done.detail', { count })} />
+      <RowText title={t('today.done.title')} detail={detail} />
     </Card>
   );
 }

@@ -1,69 +1,90 @@
-/** Start and Preview, and beneath them the two ways to get a different routine. */
-import type { ReactElement } from 'react';
+/** Start, and beneath it the quiet ways to look at the routine or get a different one. */
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDevice } from '../../hooks/device/useDevice';
+import { JustTodaySheet } from './JustTodaySheet';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useStartRoutine } from '../../hooks/routine/useStartRoutine';
-import { useAppStore } from '../../hooks/store/useStore';
-import { tryAnother } from '../../store/thunks/suggestion';
+import { useAppSelector } from '../../hooks/store/useStore';
+import { useChangeSuggestion } from '../../hooks/today/useChangeSuggestion';
+import { backToFirst, tryAnother } from '../../store/thunks/suggestion';
 import { spacing } from '../../theme';
 import type { Plan } from '../../types/plan';
-import { Button, Row } from '../ui';
+import { Button, Icon, type IconName, Row, Text, Touchable } from '../ui';
+
+interface QuietActionProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+function QuietAction({ icon, label, onPress }: QuietActionProps): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
+      <Icon name={icon} size={22} color="primary" />
+      <Text preset="small" tone="primary" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function SuggestionActions({ plan: { routineId } }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
-  const { screenReader } = useDevice();
   const navigation = useAppNavigation();
-  const store = useAppStore();
   const start = useStartRoutine();
-
-  const showAnother = (): void => {
-    store.dispatch(tryAnother());
-    const title = store.getState().suggestion?.routine.title;
-    screenReader.announce(t('today.nowSuggested', { title }));
-  };
-
+  const change = useChangeSuggestion();
+  const hasTried = useAppSelector((state) =>
+    Boolean(state.suggestion?.passedOver.length)
+  );
+  const [isChoosing, setChoosing] = useState(false);
   return (
     <View style={styles.actions}>
-      <Row style={styles.startOnTop}>
-        <Button
-          variant="secondary"
+      <Button
+        icon="play"
+        label={t('common.start')}
+        onPress={() => start({ routineId })}
+      />
+      <Row wrap gap="xs" style={styles.quiet}>
+        <QuietAction
+          icon="format-list-bulleted"
           label={t('today.preview')}
           onPress={() => navigation.navigate('RoutineDetail', { routineId })}
-          style={styles.grow}
         />
-        <Button
-          icon="play"
-          label={t('common.start')}
-          onPress={() => start({ routineId })}
-          style={styles.start}
-        />
-      </Row>
-      <Row wrap gap="xs" style={styles.quiet}>
-        <Button
-          variant="text"
+        <QuietAction
+          icon="shuffle-variant"
           label={t('today.tryAnother')}
-          onPress={showAnother}
-          style={styles.grow}
+          onPress={() => change(tryAnother())}
         />
-        <Button
-          variant="text"
-          label={t('today.changeFocus')}
-          onPress={() => navigation.navigate('ChangeFocus')}
-          style={styles.grow}
+        <QuietAction
+          icon="tune-variant"
+          label={t('today.justToday.title')}
+          onPress={() => setChoosing(true)}
         />
       </Row>
+      {hasTried && (
+        <Button
+          variant="text"
+          icon="undo-variant"
+          label={t('today.backToFirst')}
+          onPress={() => change(backToFirst())}
+        />
+      )}
+      {isChoosing && <JustTodaySheet onClose={() => setChoosing(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.xs },
-  startOnTop: { flexWrap: 'wrap-reverse' },
-  grow: { flexGrow: 1 },
-  start: { flexGrow: 3 },
-  // Text buttons bring their own padding, which would double the card's.
-  quiet: { marginHorizontal: -spacing.sm, marginBottom: -spacing.sm },
+  // These bring their own padding, which would double the card's.
+  actions: { gap: spacing.sm, marginBottom: -spacing.sm },
+  quiet: { marginHorizontal: -spacing.sm },
+  action: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

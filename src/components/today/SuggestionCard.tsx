@@ -1,45 +1,59 @@
-/** Today's routine: what it is, why it was chosen, and what she can do with it. */
+/** Today's routine: what it is, why it is so, and what she can do with it. */
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { JustTodayLine } from './JustTodayLine';
 import { SuggestionActions } from './SuggestionActions';
+import { SuggestionFacts } from './SuggestionFacts';
 import { SuggestionHeading } from './SuggestionHeading';
+import { useToday } from '../../hooks/device/useClock';
 import { usePlan } from '../../hooks/routine/usePlan';
 import { useAppSelector } from '../../hooks/store/useStore';
-import { reasonText } from '../../services/suggestion/reason';
+import { useWishes } from '../../hooks/today/useWishes';
 import { SUGGESTED_ROUTINE_ID } from '../../services/suggestion/suggest';
-import { selectReason } from '../../store/selectors/suggestion';
+import { learntText, purposeText } from '../../services/suggestion/wording';
+import { selectLearnt } from '../../store/selectors/suggestion';
 import { spacing } from '../../theme';
 import { useTextScale } from '../../theme/useTheme';
-import { RoutineTags } from '../routine/RoutineTags';
-import { Text, Card } from '../ui';
+import { Card, Text } from '../ui';
 
 /** Below this height, at her text size, a large picture would push Start off the screen. */
 const ROOM_FOR_PICTURE = 660;
-/** The picture gives way to longer words, so "Try another" stays under her thumb. */
-const SHARE_ABOVE_ACTIONS = 0.42;
+/** The picture gives way to longer words, so Start and "Try another" stay under her thumb. */
+const SHARE_ABOVE_ACTIONS = 0.47;
 
 /** Once she is `done` for the day, the routine steps back into a quieter offer. */
-export function SuggestionCard({ done }: { done: boolean }): ReactElement | null {
+export function SuggestionCard({ done }: { done: boolean }): ReactElement {
+  const today = useToday();
   const plan = usePlan({ routineId: SUGGESTED_ROUTINE_ID });
-  const reason = useAppSelector(selectReason);
+  const wishes = useWishes();
+  const learnt = useAppSelector((state) => selectLearnt(state, today));
   const { height } = useWindowDimensions();
   const large = height / useTextScale() >= ROOM_FOR_PICTURE && !done;
-  if (plan.refused || !reason) {
-    return null;
+  if (plan.refused || !wishes) {
+    return <JustTodayLine />;
   }
+  const change = learntText(plan.items, wishes, learnt, today);
   return (
     <Card>
       <View
         style={[styles.summary, large && { minHeight: height * SHARE_ABOVE_ACTIONS }]}
       >
-        <SuggestionHeading plan={plan} done={done} large={large} />
-        <RoutineTags plan={plan} />
-        <Text tone="textSecondary">{reasonText(reason)}</Text>
+        <SuggestionHeading plan={plan} areas={wishes.areas} done={done} large={large} />
+        <SuggestionFacts plan={plan} restSeconds={wishes.restSeconds} />
+        <Text preset="caption" tone="textSecondary">
+          {purposeText(plan.items, wishes)}
+        </Text>
+        {change !== '' && !done && (
+          <Text preset="caption" tone="primary">
+            {change}
+          </Text>
+        )}
+        <JustTodayLine />
       </View>
       <SuggestionActions plan={plan} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: spacing.md } });
+const styles = StyleSheet.create({ summary: { gap: spacing.sm } });

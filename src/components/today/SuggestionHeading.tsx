@@ -3,29 +3,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { movementOf } from '../../catalog';
+import { useGuide } from '../../hooks/figure/useGuide';
 import { useAppSelector } from '../../hooks/store/useStore';
-import { coverOf } from '../../services/routine/facts';
+import { coverFor } from '../../services/suggestion/heading';
+import type { Area } from '../../types/movement';
 import type { Plan } from '../../types/plan';
+import { Figure } from '../figure/Figure';
 import { Still } from '../figure/Still';
-import { Text, Row, Stage } from '../ui';
+import { Row, Stage, Text } from '../ui';
 
 interface Props {
   plan: Plan;
+  areas: Area[];
   done: boolean;
   /** The picture fills the height that is left. Otherwise it is a thumbnail. */
   large: boolean;
 }
 
-export function SuggestionHeading({ plan, done, large }: Props): ReactElement {
+export function SuggestionHeading({ plan, areas, done, large }: Props): ReactElement {
   const { t } = useTranslation();
-  const cover = coverOf(
-    { id: plan.routineId, items: plan.items },
-    {
-      chosen: useAppSelector((state) => state.suggestion?.cover),
-      areas: useAppSelector((state) => state.profile?.areas),
-    }
-  );
-  const picture = <Still movementId={cover} style={StyleSheet.absoluteFill} />;
+  const guide = useGuide(plan.items.map(movementOf), plan.place);
+  const chosen = useAppSelector((state) => state.suggestion?.cover);
+  const cover = coverFor(plan.items, areas, { chosen });
+  const item = plan.items.find(({ movementId }) => movementId === cover) ?? plan.items[0];
+  const variant = { gentler: item.gentler, place: item.place };
   const title = (
     <Text role="heading" preset="heading" maxScale={1.3}>
       {plan.title}
@@ -33,12 +35,21 @@ export function SuggestionHeading({ plan, done, large }: Props): ReactElement {
   );
   return large ? (
     <>
-      <Stage style={styles.stage}>{picture}</Stage>
+      <Stage aria-hidden style={styles.stage}>
+        <Figure
+          movement={movementOf(item)}
+          base={item.bodyPosition === 'chair' ? 'chair' : 'standing'}
+          guide={guide}
+          {...variant}
+        />
+      </Stage>
       {title}
     </>
   ) : (
     <Row gap="md">
-      <Stage size={72}>{picture}</Stage>
+      <Stage size={72}>
+        <Still movementId={item.movementId} {...variant} />
+      </Stage>
       <View style={styles.words}>
         {done && (
           <Text preset="caption" tone="textSecondary">
@@ -52,6 +63,6 @@ export function SuggestionHeading({ plan, done, large }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, minHeight: 120 },
+  stage: { flexGrow: 1, minHeight: 120, marginBottom: 4 },
   words: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-/** Renews the suggestion when the day turns, her profile changes or premium ends. */
+/** Renews or refits the suggestion when anything that it was made for changes. */
 import { useLayoutEffect } from 'react';
 
 import { refreshSuggestion } from '../../store/thunks/suggestion';
@@ -11,8 +11,11 @@ export function useFreshSuggestion(): void {
   const day = useToday();
   const premium = usePremium();
   const profile = useAppSelector((state) => state.profile);
+  const concerns = useAppSelector((state) => state.care.concerns);
+  const sessions = useAppSelector((state) => state.sessions);
+  const restSeconds = useAppSelector((state) => state.preferences.restSeconds);
   // Before the paint, so that she never glimpses yesterday's routine.
   useLayoutEffect(() => {
     dispatch(refreshSuggestion({ day, premium }));
-  }, [dispatch, day, premium, profile]);
+  }, [dispatch, day, premium, profile, concerns, sessions, restSeconds]);
 }

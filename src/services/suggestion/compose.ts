@@ -1,113 +1,92 @@
-/** Composes a routine from movements, for exactly her areas and minutes. */
-import countBy from 'lodash-es/countBy';
-import maxBy from 'lodash-es/maxBy';
-import partition from 'lodash-es/partition';
+/** Composes today's items: drafts a routine along each route, until one has no fault. */
+import sum from 'lodash-es/sum';
+import sumBy from 'lodash-es/sumBy';
+import uniq from 'lodash-es/uniq';
 
-import { areasMissed, withNeighbours, worksAny } from './coverage';
-import { frameFor, inTeachingOrder, type Frame } from './frame';
-import { secondsToFill, SLACK_SECONDS } from './length';
-import { luckOf } from './luck';
-import type { Wishes } from './types';
-import { MAX_ROUTINE_ITEMS } from '../../../contract/values';
-import { defaultItem, itemsPerArea } from '../../catalog';
-import type { Area, Movement, MovementKind } from '../../types/movement';
-import type { Focus, MovementTarget } from '../../types/records';
-import { allowedMovements } from '../plan/limits';
+import { wantsStrength } from './appeal';
+import { type Background, candidatesFor } from './candidates';
+import { chooseAlong } from './choose';
+import { secondsOwed, worksAny } from './coverage';
+import { fitLength, SLACK_SECONDS, timelineFor } from './length';
+import { type Placed, routesFor } from './routes';
+import type { SuggestedItem, Wishes } from './types';
+import { areasOf, itemsPerArea } from '../../catalog';
+import { isCalm } from '../plan/substitution';
+import { secondsOf } from '../player/timeline';
 
-/** The blend that each focus aims for. A kind that is not named is a last resort. */
-const BLENDS: Record<Focus, Partial<Record<MovementKind, number>>> = {
-  ease_stiffness: { mobility: 0.35, stretch: 0.65 },
-  posture: { mobility: 0.3, strength: 0.35, stretch: 0.35 },
-  move_freely: { mobility: 0.6, strength: 0.05, stretch: 0.35 },
-  unwind: { mobility: 0.25, stretch: 0.65, breathing: 0.1 },
-};
+/** The weight of a draft's faults. Zero for one that keeps every promise. */
+function faultsOf(
+  chosen: readonly Placed[],
+  items: readonly SuggestedItem[],
+  wishes: Wishes,
+  { recent, keptIds }: Background
+): number {
+  const { areas, focus, minutes, limits } = wishes;
+  const played = chosen.map(({ movement }) => movement);
+  const ids = uniq(played.map(({ id }) => id));
+  const ending = played[played.length - 1];
+  const segments = timelineFor(items, wishes);
+  const onHerAreas = segments.filter(({ movement }) => worksAny(movement, areas));
+  const secondsOff = Math.abs(secondsOf(segments) - minutes * 60);
+  const [touched, worked] = [areasOf(items), areasOf(items, itemsPerArea(minutes))];
+  const onFloor = played.filter(({ needsFloor }) => needsFloor).length;
+  const sharedWith = (others: string[]): number =>
+    ids.filter((id) => others.includes(id)).length;
 
-/** What counts for and against a movement, where luck adds up to 1. */
-const WEIGHTS = {
-  eachMissedArea: 4,
-  kindShortOfBlend: 3,
-  mainlyHerArea: 1,
-  /** If she is getting down to the mat at all, it should be worth her while. */
-  fillsTheMat: 1.5,
-  areaAlreadyServed: -2,
-  newPosition: -1,
-  standingToUnwind: -1.5,
-};
-
-/** Rates movements as the next to join those already chosen. */
-function appealAfter(
-  chosen: Movement[],
-  missed: Area[],
-  { areas, focus }: Wishes
-): (movement: Movement) => number {
-  const kinds = countBy(chosen, ({ kind }) => kind);
-  const mainAreas = countBy(chosen, (movement) => movement.areas[0]);
-  const positions = ['either', ...chosen.map(({ position }) => position)];
-  const shareOf = (count = 0): number => count / chosen.length;
-  const wantsMat = shareOf(chosen.filter(({ needsFloor }) => needsFloor).length) < 0.5;
-  return ({ kind, position, needsFloor, areas: worked }) =>
-    WEIGHTS.eachMissedArea * worked.filter((area) => missed.includes(area)).length +
-    WEIGHTS.kindShortOfBlend * ((BLENDS[focus][kind] ?? -1) - shareOf(kinds[kind])) +
-    WEIGHTS.areaAlreadyServed * shareOf(mainAreas[worked[0]]) +
-    (areas.includes(worked[0]) ? WEIGHTS.mainlyHerArea : 0) +
-    (needsFloor && wantsMat ? WEIGHTS.fillsTheMat : 0) +
-    (positions.includes(position) ? 0 : WEIGHTS.newPosition) +
-    (focus === 'unwind' && position === 'standing' ? WEIGHTS.standingToUnwind : 0);
-}
-
-/** Unwinding has no strength work, unless an area of hers has nothing else left. */
-function suitableMovements(wishes: Wishes): Movement[] {
-  const allowed = allowedMovements(wishes);
-  const gentle = allowed.filter(({ isStrength }) => !isStrength);
-  const isEnough = wishes.areas.every((area) =>
-    gentle.some(({ areas }) => areas.includes(area))
-  );
-  return wishes.focus === 'unwind' && isEnough ? gentle : allowed;
-}
-
-/** Her areas, their neighbours, a second round of both, and only then the rest of her. */
-function suppliesFor(suitable: Movement[], frame: Frame, areas: Area[]): Movement[][] {
-  const onRoute = suitable.filter(
-    ({ position }) => position === 'either' || frame.route.includes(position)
-  );
-  const near = withNeighbours(areas);
-  const [hers, others] = partition(onRoute, (movement) => worksAny(movement, areas));
-  const [neighbours, rest] = partition(others, (movement) => worksAny(movement, near));
-  const unused = (supply: Movement[]): Movement[] =>
-    supply.filter((movement) => movement !== frame.opening && movement !== frame.ending);
-  return [unused(hers), unused(neighbours), hers, neighbours, unused(rest)];
+  const faults: [weight: number, count: number | boolean][] = [
+    [40, secondsOff > 60],
+    [20, areas.filter((area) => !touched.includes(area)).length / (minutes < 5 ? 20 : 1)],
+    [10, !isCalm(ending) || (focus === 'unwind' && ending.kind !== 'breathing')],
+    [10, played[0].kind !== 'mobility'],
+    [8, areas.filter((area) => touched.includes(area) && !worked.includes(area)).length],
+    [6, keptIds.filter((id) => !ids.includes(id)).length],
+    [4, chosen.filter(({ distance }) => distance > 1).length],
+    [
+      4,
+      sumBy(onHerAreas, 'workSeconds') <
+        secondsOwed(sumBy(segments, 'workSeconds'), areas),
+    ],
+    [
+      4,
+      recent.filter(
+        ({ daysAgo, movementIds }) =>
+          daysAgo <= 1 && 2 * sharedWith(movementIds) > ids.length
+      ).length,
+    ],
+    [
+      4,
+      recent.some(
+        ({ movementIds }) =>
+          movementIds.length === items.length && sharedWith(movementIds) === ids.length
+      ),
+    ],
+    [2, items.length - ids.length],
+    [2, secondsOff > SLACK_SECONDS],
+    [2, limits.place !== 'bed' && onFloor > 0 && 3 * onFloor < items.length + 1],
+    [1, wantsStrength(wishes) && !played.some(({ isStrength }) => isStrength)],
+  ];
+  return sum(faults.map(([weight, count]) => weight * Number(count)));
 }
 
 /** Empty only when she has left out every movement that she could do. */
-export function compose(wishes: Wishes, turn: number): MovementTarget[] {
-  const suitable = suitableMovements(wishes);
-  if (suitable.length === 0) {
-    return [];
-  }
-  const frame = frameFor(suitable, wishes, turn);
-  const supplies = suppliesFor(suitable, frame, wishes.areas);
-  const middle: Movement[] = [];
-  while (middle.length + 2 < MAX_ROUTINE_ITEMS) {
-    // Floor items last, as they will be played, since getting down takes time too.
-    const [down, up] = partition(middle, ({ needsFloor }) => needsFloor);
-    const chosen = [frame.opening, ...up, ...down, frame.ending];
-    const items = chosen.map(defaultItem);
-    const missed = areasMissed(
-      items,
-      wishes.areas,
-      itemsPerArea(wishes.preferredMinutes)
+export function compose(wishes: Wishes, background: Background): SuggestedItem[] {
+  const { recent, seed } = background;
+  const lastIds = new Set(
+    recent.find(({ daysAgo, movementIds }) => daysAgo <= 1 && movementIds.length > 0)
+      ?.movementIds
+  );
+  let best = { items: [] as SuggestedItem[], faults: Infinity };
+  for (const route of routesFor(candidatesFor(wishes, background), wishes, seed)) {
+    const chosen = chooseAlong(route, wishes, lastIds);
+    const items = fitLength(
+      chosen.map(({ item }) => item),
+      wishes
     );
-    const isFull = secondsToFill(items, wishes) <= SLACK_SECONDS;
-    const supply = supplies.find(({ length }) => length > 0) ?? [];
-    const appealOf = appealAfter(chosen, missed, wishes);
-    const next = maxBy(
-      isFull ? supply.filter((movement) => worksAny(movement, missed)) : supply,
-      (movement) => appealOf(movement) + luckOf(movement, turn)
-    );
-    if (!next) {
-      break;
+    const faults = faultsOf(chosen, items, wishes, background);
+    if (faults === 0) {
+      return items;
     }
-    middle.push(...supply.splice(supply.indexOf(next), 1));
+    best = faults < best.faults ? { items, faults } : best;
   }
-  return inTeachingOrder(frame, middle).map(defaultItem);
+  return best.items;
 }

@@ -1,47 +1,39 @@
 /** How well a routine serves the areas that she chose. */
+import sumBy from 'lodash-es/sumBy';
+
 import { AREAS } from '../../../contract/values';
-import { areasOf } from '../../catalog';
+import { workedAreas } from '../../catalog';
 import type { Area, Movement } from '../../types/movement';
+import type { Limits } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
+import { allowedMovements } from '../plan/limits';
 import { timelineOf } from '../player/timeline';
 
 export const worksAny = (movement: Movement, areas: readonly Area[]): boolean =>
-  movement.areas.some((area) => areas.includes(area));
-
-/** The seconds that she spends moving: in all, and on these areas. */
-export function movingTime(
-  items: readonly MovementTarget[],
-  areas: readonly Area[]
-): { total: number; onAreas: number } {
-  const time = { total: 0, onAreas: 0 };
-  for (const { movement, workSeconds } of timelineOf(items)) {
-    time.total += workSeconds;
-    time.onAreas += worksAny(movement, areas) ? workSeconds : 0;
-  }
-  return time;
-}
+  workedAreas(movement).some((area) => areas.includes(area));
 
 /** The part of its moving time that goes to these areas, from 0 to 1. */
 export function shareOn(
   items: readonly MovementTarget[],
   areas: readonly Area[]
 ): number {
-  const { total, onAreas } = movingTime(items, areas);
-  return onAreas / total;
-}
-
-/** Those of these areas that fewer than so many items work. */
-export function areasMissed(
-  items: readonly MovementTarget[],
-  areas: readonly Area[],
-  leastItems = 1
-): Area[] {
-  const worked = areasOf(items, leastItems);
-  return areas.filter((area) => !worked.includes(area));
-}
-
-/** These areas, and those next to them on the body. */
-export const withNeighbours = (areas: readonly Area[]): Area[] =>
-  AREAS.filter((area, at) =>
-    [AREAS[at - 1], area, AREAS[at + 1]].some((near) => areas.includes(near))
+  const moving = timelineOf(items).filter(
+    ({ movement }) => movement.kind !== 'breathing'
   );
+  const onAreas = moving.filter(({ movement }) => worksAny(movement, areas));
+  return sumBy(onAreas, 'workSeconds') / Math.max(1, sumBy(moving, 'workSeconds'));
+}
+
+/** Her areas are owed 80% of the work, or 4 minutes each: more stretching than that adds nothing. */
+export const secondsOwed = (workSeconds: number, areas: readonly Area[]): number =>
+  Math.min(0.8 * workSeconds, 240 * areas.length);
+
+/** Steps along the body to the nearest of these areas: 0 for one of them, 1 for a neighbour. */
+export const distanceFrom = (areas: readonly Area[], area: Area): number =>
+  Math.min(...areas.map((near) => Math.abs(AREAS.indexOf(near) - AREAS.indexOf(area))));
+
+/** Those of these areas that her limits leave no movement for. */
+export function areasUnserved(areas: readonly Area[], limits: Limits): Area[] {
+  const served = allowedMovements(limits).flatMap(workedAreas);
+  return areas.filter((area) => !served.includes(area));
+}

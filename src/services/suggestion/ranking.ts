@@ -1,46 +1,50 @@
-/** Which built-in routines suit her best. */
-import memoize from 'lodash-es/memoize';
+/** The built-in routine that a suggestion starts from. */
+import groupBy from 'lodash-es/groupBy';
+import sortBy from 'lodash-es/sortBy';
 
 import { shareOn } from './coverage';
-import { isNearHerLength } from './length';
-import type { Wishes } from './types';
+import { routinesSince } from './recent';
+import type { RecentRoutine, Wishes } from './types';
 import { builtinRoutines, type CatalogRoutine } from '../../catalog';
+import { routineSeconds } from '../player/timeline';
 
 const POINTS_PER_AREA = 2;
 const POINTS_FOR_FOCUS = 3;
-
-const inWindow = memoize(
-  (wishes: Wishes) =>
-    builtinRoutines.filter(({ items }) => isNearHerLength(items, wishes)),
-  ({ preferredMinutes, restSeconds }) => `${preferredMinutes} ${restSeconds}`
-);
+const WINDOW_SECONDS = 5 * 60;
 
 function scoreOf(routine: CatalogRoutine, { areas, focus }: Wishes): number {
   const shared = routine.areas.filter((area) => areas.includes(area)).length;
   return shared * POINTS_PER_AREA + (routine.focus === focus ? POINTS_FOR_FOCUS : 0);
 }
 
-function allBest(
-  routines: CatalogRoutine[],
-  measure: (routine: CatalogRoutine) => number
-): CatalogRoutine[] {
-  const measures = routines.map(measure);
-  const best = Math.max(...measures);
-  return routines.filter((_, index) => measures[index] === best);
-}
-
-/** The routines that take turns as her suggestion. Empty when none qualifies. */
-export function bestRoutines(wishes: Wishes, premium: boolean): CatalogRoutine[] {
-  const candidates = inWindow(wishes).filter(
+/**
+ * Undefined when none qualifies. Her concerns play no part, because a session names its source,
+ * and sessions sync.
+ */
+export function bestSource(
+  wishes: Wishes,
+  premium: boolean,
+  recent: readonly RecentRoutine[]
+): CatalogRoutine | undefined {
+  const open = builtinRoutines.filter(
     (routine) =>
       (premium || !routine.premium) &&
-      (wishes.place === 'anywhere' || !routine.needsFloor)
+      (wishes.limits.place === 'anywhere' || !routine.needsFloor)
   );
-  const topScorers = allBest(candidates, (routine) => scoreOf(routine, wishes));
-  const herLength = allBest(
-    topScorers,
-    ({ plannedMinutes }) => -Math.abs(plannedMinutes - wishes.preferredMinutes)
-  );
-  // All that give half their time to her areas are equal. Below that, the closest wins.
-  return allBest(herLength, ({ items }) => Math.min(0.5, shareOn(items, wishes.areas)));
+  const byScore = groupBy(open, (routine) => scoreOf(routine, wishes));
+  // Timing a routine costs more than scoring it, so only the best scorers are timed.
+  for (const score of sortBy(Object.keys(byScore), (points) => -points)) {
+    const inWindow = byScore[score].filter(
+      ({ items }) =>
+        Math.abs(routineSeconds(items, wishes.restSeconds) - wishes.minutes * 60) <=
+        WINDOW_SECONDS
+    );
+    if (inWindow.length > 0) {
+      return sortBy(inWindow, [
+        ({ items }) => -shareOn(items, wishes.areas),
+        ({ id }) => -routinesSince(recent, ({ sourceId }) => sourceId === id),
+      ])[0];
+    }
+  }
+  return undefined;
 }

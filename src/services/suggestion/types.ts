@@ -1,25 +1,43 @@
 /** What a suggestion is made from, and what it holds. */
 import type { Area, Place } from '../../types/movement';
-import type { Limits } from '../../types/plan';
-import type { Answers, Focus, Routine } from '../../types/records';
+import type { ItemChange, Limits, SourceItem } from '../../types/plan';
+import type { Focus, LocalDay, Routine } from '../../types/records';
 
-/** All that she has asked of a routine. */
-export interface Wishes extends Omit<Answers, 'place'>, Limits {
-  restSeconds: number;
-}
-
-/** Only what is true of the routine. `reasonText` puts it into words. */
-export interface Reason {
-  /** Those of her areas that it works. */
+/** All that today's routine should be. */
+export interface Wishes {
+  focus: Focus;
+  /** Head to toe. */
   areas: Area[];
-  /** Null when it was written for another focus than hers. */
-  focus: Focus | null;
+  minutes: number;
+  restSeconds: number;
+  limits: Limits;
+  /** See services/learning/level.ts. */
+  level: number;
+  /** Ids of movements to do without, unless an area has no others. */
+  rested: readonly string[];
+  /** By movement id: the targets and sides that she has set herself. */
+  ownTargets: Readonly<Record<string, ItemChange>>;
 }
+
+/** A routine that she was given or did, which the next ones should differ from. */
+export interface PastRoutine {
+  day: LocalDay;
+  title: string;
+  sourceId: string | null;
+  cover?: string;
+  movementIds: string[];
+}
+
+export interface RecentRoutine extends PastRoutine {
+  daysAgo: number;
+}
+
+export type SuggestedItem = Omit<SourceItem, 'id'>;
 
 export interface Suggestion {
   /** Has no items only when she has left out every movement that she could do. */
   routine: Routine;
-  /** The built-in routine that it was copied from. Null when it was composed. */
+  /** The built-in routine that it started from. Null when none qualified. */
   sourceId: string | null;
   place: Place;
   /** The movement whose picture stands for it. */

@@ -4,10 +4,15 @@ import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 
+import { DAY } from './units';
 import type { LocalDay } from '../../types/records';
 
 export const shiftDay = (day: LocalDay, days: number): LocalDay =>
   formatISO(addDays(parseISO(day), days), { representation: 'date' });
+
+/** Negative when `to` comes first. */
+export const daysBetween = (from: LocalDay, to: LocalDay): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY;
 
 /** 1 for Monday to 7 for Sunday. */
 export const weekdayOf = (day: LocalDay): number => getISODay(parseISO(day));

@@ -40,7 +40,7 @@ export const selectAccess = createSelector(
 const selectSuggestionSource = createSelector(
   [
     (state: RootState) => state.suggestion,
-    (state: RootState) => state.profile?.areas,
+    ({ suggestion, profile }: RootState) => suggestion?.justToday.areas ?? profile?.areas,
     ({ suggestion, adjustments }: RootState) =>
       suggestion && adjustments.routines[suggestion.routine.id],
     (state: RootState) => state.adjustments.movements,

@@ -1,17 +1,30 @@
 /** Today's suggested routine, kept so that it stays all day and across restarts. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Suggestion } from '../../services/suggestion/types';
+import type { JustToday } from '../../services/suggestion/justToday';
+import type { PastRoutine, Suggestion } from '../../services/suggestion/types';
 import type { LocalDay } from '../../types/records';
 
-export interface KeptSuggestion extends Suggestion {
+export interface Offer extends Suggestion {
+  /** What it was made for. The first two are JSON, only ever compared. */
+  basis: {
+    answers: string;
+    concerns: string;
+    sessionsDone: number;
+    restSeconds: number;
+    level: number;
+  };
+}
+
+export interface KeptSuggestion extends Offer {
   day: LocalDay;
-  /** Whether she had premium when it was made. */
-  premium: boolean;
-  /** Which edit of her profile it was made for. */
-  profileVersion: string;
-  /** How many times she has tapped "Try another". */
-  attempt: number;
+  justToday: JustToday;
+  /** What she had before she changed anything just for today. */
+  usual: Offer | null;
+  /** What "Try another" has set aside, the first one first. */
+  passedOver: Offer[];
+  /** Her earlier suggestions of the last fortnight, newest first. */
+  given: PastRoutine[];
 }
 
 export const suggestionSlice = createSlice({

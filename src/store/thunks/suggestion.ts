@@ -1,60 +1,77 @@
 /** Keeps today's suggestion in step with the day, her profile and her wishes. */
-import { withDefaults } from '../../services/profile/answers';
-import { suggest } from '../../services/suggestion/suggest';
-import { selectLimits, selectPlan } from '../selectors/plans';
-import { suggestionMade, type KeptSuggestion } from '../slices/suggestionSlice';
+import isEmpty from 'lodash-es/isEmpty';
+import isEqual from 'lodash-es/isEqual';
+
+import { hasPremium } from './plans';
+import {
+  differences,
+  type JustToday,
+  usualChoices,
+} from '../../services/suggestion/justToday';
+import {
+  asShown,
+  dueSuggestion,
+  newSuggestion,
+  type Occasion,
+} from '../selectors/suggestion';
+import { type KeptSuggestion, suggestionMade } from '../slices/suggestionSlice';
 import type { AppThunk, RootState } from '../types';
 
-type Occasion = Pick<KeptSuggestion, 'day' | 'premium'>;
-
-/** Leaving a movement out is no part of it: the plan replaces just that item. */
-const versionOf = ({ profile, care }: RootState): string =>
-  JSON.stringify([profile && withDefaults(profile), care.concerns]);
-
-const makeSuggestion =
-  ({ day, premium }: Occasion, attempt: number): AppThunk =>
-  (dispatch, getState) => {
-    const { profile, preferences } = getState();
-    if (profile) {
-      const { restSeconds } = preferences;
-      dispatch(
-        suggestionMade({
-          ...suggest({
-            answers: profile,
-            limits: selectLimits(getState()),
-            day,
-            premium,
-            restSeconds,
-            attempt,
-          }),
-          day,
-          premium,
-          attempt,
-          profileVersion: versionOf(getState()),
-        })
-      );
-    }
-  };
-
-/** Makes a new one on a new day, for a changed profile, and when premium has ended. */
 export const refreshSuggestion =
   (now: Occasion): AppThunk =>
   (dispatch, getState) => {
-    const { profile, suggestion } = getState();
-    const isFresh =
-      profile &&
-      suggestion?.day === now.day &&
-      suggestion.profileVersion === versionOf(getState()) &&
-      selectPlan(getState(), { routineId: suggestion.routine.id }, now.premium)
-        .refused !== 'locked';
-    if (!isFresh) {
-      dispatch(makeSuggestion(now, 0));
+    const due = dueSuggestion(getState(), now);
+    if (due && due !== getState().suggestion) {
+      dispatch(suggestionMade(due));
     }
   };
 
-export const tryAnother = (): AppThunk => (dispatch, getState) => {
-  const { suggestion } = getState();
-  if (suggestion) {
-    dispatch(makeSuggestion(suggestion, suggestion.attempt + 1));
-  }
-};
+type Revision = (
+  kept: KeptSuggestion,
+  state: RootState,
+  now: Occasion
+) => KeptSuggestion | null;
+
+const revise =
+  (revised: Revision): AppThunk =>
+  (dispatch, getState) => {
+    const kept = getState().suggestion;
+    if (!kept) {
+      return;
+    }
+    const now = { day: kept.day, premium: dispatch(hasPremium()) };
+    const next = revised(kept, getState(), now);
+    if (next) {
+      dispatch(suggestionMade(next));
+      // One that she gets back may be from before her rests changed, or premium ended.
+      dispatch(refreshSuggestion(now));
+    }
+  };
+
+export const tryAnother = (): AppThunk =>
+  revise((kept, state, now) =>
+    newSuggestion(state, now, {
+      ...kept,
+      passedOver: [...kept.passedOver, asShown(state, kept)],
+    })
+  );
+
+export const backToFirst = (): AppThunk =>
+  revise((kept) => ({ ...kept, ...kept.passedOver[0], passedOver: [] }));
+
+/** With no changes, she gets back the routine that she had. */
+export const changeJustToday = (wanted: JustToday): AppThunk =>
+  revise((kept, state, now) => {
+    const justToday = state.profile
+      ? differences(wanted, usualChoices(state.profile, kept.basis.sessionsDone > 0))
+      : {};
+    if (isEqual(justToday, kept.justToday)) {
+      return null;
+    }
+    const changed = { ...kept, justToday, passedOver: [] };
+    if (isEmpty(justToday) && kept.usual) {
+      return { ...changed, ...kept.usual, usual: null };
+    }
+    const usual = isEmpty(kept.justToday) ? asShown(state, kept) : kept.usual;
+    return newSuggestion(state, now, { ...changed, usual });
+  });

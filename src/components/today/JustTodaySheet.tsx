@@ -1,0 +1,68 @@
+/** Her length, areas and place for today alone. Each tap takes effect at once. */
+import xor from 'lodash-es/xor';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AREAS, PLACES } from '../../../contract/values';
+import { useAppSelector } from '../../hooks/store/useStore';
+import { useChangeSuggestion } from '../../hooks/today/useChangeSuggestion';
+import { useWishes } from '../../hooks/today/useWishes';
+import { isPlaceOffered } from '../../services/plan/limits';
+import { type JustToday, TODAYS_LENGTHS } from '../../services/suggestion/justToday';
+import { changeJustToday } from '../../store/thunks/suggestion';
+import { Button, Chip, Choice, Row, Sheet, Text } from '../ui';
+
+export function JustTodaySheet({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const change = useChangeSuggestion();
+  const wishes = useWishes();
+  const justToday = useAppSelector((state) => state.suggestion?.justToday);
+  if (!wishes) {
+    return null;
+  }
+  const stiff = justToday?.areas ?? [];
+  const choose = (choice: JustToday): void =>
+    change(changeJustToday({ ...justToday, ...choice }));
+  return (
+    <Sheet title={t('today.justToday.title')} onClose={onClose}>
+      <Text preset="emphasis">{t('today.justToday.length')}</Text>
+      <Choice
+        label={t('today.justToday.length')}
+        options={TODAYS_LENGTHS.map((count) => ({
+          value: count,
+          label: t('common.minutes', { count }),
+        }))}
+        value={wishes.minutes}
+        onChange={(minutes) => choose({ minutes })}
+      />
+      <Text preset="emphasis">{t('today.justToday.areas')}</Text>
+      <Row role="group" aria-label={t('today.justToday.areas')} wrap>
+        {AREAS.map((area) => (
+          <Chip
+            key={area}
+            label={t(`common.area.${area}`)}
+            checked={stiff.includes(area)}
+            onPress={() => choose({ areas: xor(stiff, [area]) })}
+          />
+        ))}
+      </Row>
+      <Text preset="emphasis">{t('today.justToday.place')}</Text>
+      <Choice
+        label={t('today.justToday.place')}
+        options={PLACES.filter((place) =>
+          isPlaceOffered(place, wishes.limits.concerns)
+        ).map((place) => ({ value: place, label: t(`common.place.${place}`) }))}
+        value={wishes.limits.place}
+        onChange={(place) => choose({ place })}
+      />
+      <Text preset="caption" tone="textSecondary">
+        {t('today.justToday.detail')}
+      </Text>
+      <Button label={t('common.done')} onPress={onClose} />
+    </Sheet>
+  );
+}

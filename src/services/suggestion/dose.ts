@@ -1,0 +1,79 @@
+/** The targets that the suggestion sets. */
+import clamp from 'lodash-es/clamp';
+
+import type { SuggestedItem, Wishes } from './types';
+import { TARGET_LIMITS } from '../../../contract/values';
+import { defaultItem } from '../../catalog';
+import type { Movement } from '../../types/movement';
+import { LEVELS } from '../learning/level';
+import { isPlayedGentler } from '../plan/limits';
+
+type Dosing = Pick<Wishes, 'level' | 'minutes' | 'limits' | 'ownTargets'>;
+
+/** In seconds. It leaves a short routine most of its time for her areas. */
+const BREATHING_A_MINUTE = 8;
+
+interface Range {
+  min: number;
+  max: number;
+}
+
+/** The targets that the app may set unasked. She can go further herself. */
+export function doseOf({
+  defaultTarget: usual,
+  defaultTargetType,
+  kind,
+}: Movement): Range {
+  if (defaultTargetType === 'reps') {
+    return { min: Math.ceil(usual * 0.6), max: Math.min(15, Math.round(usual * 1.5)) };
+  }
+  if (kind === 'breathing') {
+    return { min: 30, max: 120 };
+  }
+  if (kind === 'mobility') {
+    return { min: 20, max: usual + 15 };
+  }
+  return { min: usual > 30 ? 25 : 15, max: Math.min(60, Math.ceil(usual * 0.3) * 5) };
+}
+
+/** Stretches and strength follow her level. Easy movement and breathing fill the time. */
+export const followsLevel = ({ kind }: Movement): boolean =>
+  kind === 'stretch' || kind === 'strength';
+
+/** Her own target wins, and a movement in its gentler form never rises unasked. */
+export function rangeFor(
+  movement: Movement,
+  { level, limits, ownTargets }: Dosing
+): Range {
+  const own = ownTargets[movement.id]?.target;
+  if (own !== undefined) {
+    return { min: own, max: own };
+  }
+  const { min, max } = doseOf(movement);
+  const mayRise =
+    !isPlayedGentler(movement, limits) &&
+    (level >= LEVELS.usual || movement.kind === 'breathing');
+  return { min, max: mayRise ? max : movement.defaultTarget };
+}
+
+function wantedTarget(movement: Movement, { level, minutes }: Dosing): number {
+  const usual = movement.defaultTarget;
+  if (movement.kind === 'breathing') {
+    return Math.min(usual, BREATHING_A_MINUTE * minutes);
+  }
+  return (
+    (usual * (10 + (followsLevel(movement) ? level : Math.min(level, LEVELS.usual)))) / 10
+  );
+}
+
+export function dosedItem(movement: Movement, dosing: Dosing): SuggestedItem {
+  const { step } = TARGET_LIMITS[movement.defaultTargetType];
+  const { min, max } = rangeFor(movement, dosing);
+  const wanted = wantedTarget(movement, dosing);
+  return {
+    ...defaultItem(movement),
+    target: clamp(Math.round(wanted / step) * step, min, max),
+    side: dosing.ownTargets[movement.id]?.side ?? 'both',
+    gentler: dosing.level === LEVELS.lowest,
+  };
+}
