@@ -20,11 +20,15 @@ const privacy: Article = {
     },
     {
       heading: 'Your phone’s own backup',
-      text: 'Everything else, such as your focus, routines, history and settings, is kept on your phone too. It is part of your phone’s own backup with Apple or Google, if you use one, and of a transfer to a new phone. We can’t see that backup.',
+      text: 'Everything else, such as your focus, routines, history and settings, is kept on your phone too. It is part of your phone’s own backup with Apple or Google, if you use one, and of a transfer to a new phone. We can’t see that backup, and it doesn’t sign anyone in.',
     },
     {
       heading: 'If you sign in',
-      text: 'Our server keeps your email address, your focus and stiff areas, your choices of length and floor, the movements you leave out, your own routines and your sessions. A session says when you stretched, the movements you did, how hard it felt, how you felt afterwards and your note. We keep all this so that you can have it on another phone, and use it for nothing else.',
+      text: 'Our server keeps your email address, your focus and stiff areas, how long and where you like to stretch, the movements you leave out, your own routines and your sessions. We keep them so that you can have them on another phone, and use them for nothing else.',
+    },
+    {
+      heading: 'What a session holds',
+      text: 'The routine’s name, the time and your time zone, the kind of place you chose, the movements you did or skipped, how hard it felt, how you felt afterwards and your note. Like a note, the name of a routine you choose can say something about your health.',
     },
     {
       heading: 'Sign-in emails',

@@ -7,8 +7,8 @@ import { Refusal } from './refusal';
 import { MAX_PUSHED_CHANGES } from '../contract/api';
 import type { Change } from '../contract/ranking';
 
-/** Some 30,000 sessions: three a day for over 25 years. */
-export const QUOTA_BYTES = 30_000_000;
+/** Some 30,000 sessions of a dozen movements: three a day for over 25 years. */
+export const QUOTA_BYTES = 50_000_000;
 
 /** Even a push of one record costs a transaction. */
 const LEAST_RECORDS_COUNTED = 10;

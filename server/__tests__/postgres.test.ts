@@ -40,10 +40,34 @@ test('deleting the account leaves no row of hers', async () => {
 
   await her.http.delete('/account').expect(204);
   expect(await rows()).toEqual(before);
-  // For whoever restores a backup.
-  expect(api.logLines.join()).toContain(
-    `"accountId":"${her.accountId}","msg":"account deleted"`
+});
+
+test('after a restore, the documented step ends what the backup revived', async () => {
+  const [leaver, lost] = [await api.signIn(), await api.signIn()];
+  const session = sessionEdit();
+  await Promise.all([leaver, lost].map((her) => her.push('sessions', [session])));
+  const eachTable = (sql) =>
+    api.database.query(['accounts', 'tokens', 'revisions', 'records'].map(sql).join(';'));
+  await api.database.query('create schema backup');
+  await eachTable((name) => `create table backup.${name} as table ${name}`);
+
+  await leaver.http.delete('/account').expect(204);
+  await lost.http.post('/auth/sign-out').expect(204);
+  await eachTable(
+    (name) => `insert into ${name} table backup.${name} on conflict do nothing`
   );
+  await Promise.all([leaver.pull(), lost.pull()]);
+
+  const ids = api.logLines
+    .map((line) => JSON.parse(line))
+    .filter(({ msg }) => msg === 'account deleted')
+    .map(({ accountId }) => `'${accountId}'`);
+  await api.database.query(
+    `delete from tokens; delete from accounts where id in (${ids})`
+  );
+  await lost.http.get('/sync/changes').expect(401);
+  expect((await (await api.signIn(leaver.email)).pull()).sessions).toEqual([]);
+  expect((await (await api.signIn(lost.email)).pull()).sessions).toEqual([session]);
 });
 
 test('copies that start together on an empty database migrate it once', async () => {

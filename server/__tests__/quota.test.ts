@@ -52,7 +52,7 @@ describe('in the database', () => {
       .put('/sync/sessions')
       .send({ changes: [third] })
       .expect(413);
-    expect(body.message).toMatch('at most 30 MB');
+    expect(body.message).toMatch('at most 50 MB');
     expect((await her.pull()).sessions).toHaveLength(2);
 
     await her.push(

@@ -11,7 +11,7 @@ import { POLICIES, policyOf, type PolicyName } from '../../contract/policies';
 import type { Auth } from '../auth';
 import type { RefusalFor } from '../http/errors';
 
-const ASSETS = path.join(__dirname, '../../assets');
+const FONTS = path.join(__dirname, '../../assets/fonts');
 
 interface PageOptions {
   auth: Auth;
@@ -51,6 +51,11 @@ export function createPages({
   for (const name of [...Object.keys(POLICIES), 'delete-account']) {
     pages.get(`/${name}/`, (_request, response) => response.redirect(301, `../${name}`));
   }
-  pages.use('/fonts', express.static(path.join(ASSETS, 'fonts')));
+  pages.use(
+    '/fonts',
+    express.static(FONTS, {
+      setHeaders: (response) => response.set('Cache-Control', 'max-age=86400'),
+    })
+  );
   return pages;
 }
