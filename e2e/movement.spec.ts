@@ -1,14 +1,18 @@
 /** Movement Detail, opened from a routine's row. */
 import { expect, test } from './support';
+import { builtinRoutines } from '../src/catalog';
+import { openRoutine } from './support/routines';
+
+const withBridge = builtinRoutines.find(
+  ({ premium, items }) => !premium && items.some((item) => item.movementId === 'bridge')
+);
 
 test('a movement row opens its moving picture and its no-floor counterpart', async ({
   phone,
   page,
 }) => {
   await phone.openToday();
-  await phone.openTab('Browse');
-  await phone.control('Search routines', 'searchbox').fill('a supported back');
-  await phone.tap(/^A supported back/);
+  await openRoutine(phone, withBridge.title);
   await phone.tap('Bridge');
 
   const picture = phone.control(/lifts her hips/, 'img');

@@ -121,6 +121,7 @@ describe('the collection', () => {
     [/steady/i, 'balance'],
     [/wrists/i, 'wrists'],
     [/easy on the knees/i, 'knees'],
+    [/replaced hip/i, 'hip_replacement'],
     [/easy on the shoulders/i, 'shoulders'],
   ])(
     'plays a title with %s as for %s, though she has chosen no concern',

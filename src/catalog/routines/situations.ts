@@ -22,7 +22,7 @@ export const SITUATION_GROUPS = {
     'pelvic_floor',
     'menopause',
   ],
-  strength: ['strength', 'bones', 'balance', 'knees'],
+  strength: ['strength', 'bones', 'balance', 'knees', 'hip_replacement'],
   exercise: [
     'warm_up',
     'cool_down',

@@ -47,6 +47,17 @@ export const strength: RoutineSheet[] = [
       heel-raises hip-abduction wall-calf-stretch`,
   },
   {
+    id: '4e66837e-1a2a-4b7f-b26f-4380f68b7900',
+    name: 'easyOnHips',
+    focus: 'posture',
+    minutes: 10,
+    situations: ['hip_replacement'],
+    forConcern: 'hip_replacement',
+    cover: 'slow-march',
+    sequence: `ankle-circles seated-leg-straighten sit-to-stand slow-march heel-raises
+      hip-abduction:6 hip-extension:6 wall-calf-stretch:25`,
+  },
+  {
     id: '5c7906a5-dfb9-4403-96d9-ebed0b437f00',
     name: 'steadyBase',
     focus: 'posture',

@@ -17,6 +17,11 @@ export const strength = {
     title: 'Easy on the knees',
     blurb: 'Work the muscles around your knees, with no kneeling and no deep bends.',
   },
+  easyOnHips: {
+    title: 'Easy on a replaced hip',
+    blurb:
+      'Supported work with no deep bends or crossed legs, for after early recovery. Ask your surgeon first.',
+  },
   steadyBase: {
     title: 'Quick leg strength',
     blurb: 'Wake up the feet and hips that you stand on.',
