@@ -8,16 +8,6 @@ export const CODE_MINUTES = 10;
 /** A token that goes unused for this long ends. */
 export const TOKEN_IDLE_DAYS = 180;
 
-/** Each kind of record that is synced, and where it is pushed. */
-export const PUSH_PATHS = {
-  profile: '/sync/profile',
-  routine: '/sync/routines',
-  session: '/sync/sessions',
-} as const;
-
-export type Kind = keyof typeof PUSH_PATHS;
-export const KINDS = Object.keys(PUSH_PATHS) as Kind[];
-
 /** Every `error` that a reply can name, with its HTTP status. */
 export const ERROR_STATUSES = {
   bad_request: 400,

@@ -1,17 +1,26 @@
-/** Sorts changes of mixed kinds into the fields of a page. */
-import type { Kind } from './api';
-import type { Change } from './ranking';
-import type { Page } from './sync';
+/** A page of changes has a field for each kind. These sort changes into it, and list them again. */
+import { KINDS, SYNCED, type Kind } from './records';
+import type { Page, UncheckedChange } from './sync';
 
-type PageContent = Pick<Page, 'profile' | 'routines' | 'sessions'>;
+type PageContent = Pick<Page, (typeof SYNCED)[Kind]['name']>;
 
-/** The changes must be ones that the server has accepted under their kind. */
-export function pageContent(entries: { kind: Kind; change: Change }[]): PageContent {
-  const ofKind = (wanted: Kind): Change[] =>
-    entries.filter(({ kind }) => kind === wanted).map(({ change }) => change);
-  return {
-    profile: ofKind('profile')[0] ?? null,
-    routines: ofKind('routine'),
-    sessions: ofKind('session'),
-  } as PageContent;
+export interface Entry {
+  kind: Kind;
+  change: UncheckedChange;
 }
+
+export const pageContent = (entries: Entry[]): PageContent =>
+  Object.fromEntries(
+    KINDS.map((kind) => {
+      const { name, single } = SYNCED[kind];
+      const changes = entries
+        .filter((entry) => entry.kind === kind)
+        .map(({ change }) => change);
+      return [name, single ? (changes[0] ?? null) : changes];
+    })
+  ) as PageContent;
+
+export const entriesOf = (page: PageContent): Entry[] =>
+  KINDS.flatMap((kind) =>
+    [page[SYNCED[kind].name] ?? []].flat().map((change) => ({ kind, change }))
+  );

@@ -1,17 +1,10 @@
 /** Which of two versions of one record stands. The app and the server decide alike. */
+import type * as z from 'zod/mini';
 
-export interface Edit {
-  id: string;
-  editCount: number;
-  updatedAt: string;
-}
+import type { editSchema, markerSchema } from './records/fields';
 
-/** All that is left of a deleted record. */
-export interface Marker {
-  id: string;
-  deleted: true;
-}
-
+export type Edit = z.infer<typeof editSchema>;
+export type Marker = z.infer<typeof markerSchema>;
 export type Change = Edit | Marker;
 
 export const isMarker = (change: Change): change is Marker => 'deleted' in change;

@@ -1,8 +1,6 @@
 /** The requests and replies of pushing and pulling. */
 import * as z from 'zod/mini';
 
-import { markerSchema, profileSchema, routineSchema, sessionSchema } from './records';
-
 const revision = z.int().check(z.nonnegative());
 
 /** Changes are checked one by one, so that a bad one does not hold up the others. */
@@ -24,14 +22,30 @@ export const pullRequestSchema = z.object({
     z._default(z.string().check(z.regex(/^\d*$/, 'must be a revision number')), ''),
     z.pipe(z.transform(Number), revision)
   ),
+  /** Asks for pages of about this size, which may end inside a revision. */
+  maxBytes: z.optional(z.coerce.number().check(z.positive())),
+  after: z.optional(z.string()),
 });
+export type PullRequest = z.infer<typeof pullRequestSchema>;
 
-export const pageSchema = z.object({
-  profile: z.nullable(profileSchema),
-  routines: z.array(z.union([routineSchema, markerSchema])),
-  sessions: z.array(z.union([sessionSchema, markerSchema])),
+export const cursorSchema = z.object({
   /** The next `since`. */
   revision,
+  /** The next `after`: the last id so far, when a page ended inside its revision. */
+  after: z.optional(z.string()),
+});
+export type Cursor = z.infer<typeof cursorSchema>;
+
+/** The app checks them one by one, so that one from a newer version does not hold up the others. */
+export const uncheckedChangeSchema: z.ZodMiniType<UncheckedChange, UncheckedChange> =
+  z.looseObject({ id: z.string() });
+export type UncheckedChange = { id: string };
+
+export const pageSchema = z.object({
+  profile: z.nullable(uncheckedChangeSchema),
+  routines: z.array(uncheckedChangeSchema),
+  sessions: z.array(uncheckedChangeSchema),
+  ...cursorSchema.shape,
   more: z.boolean(),
 });
 export type Page = z.infer<typeof pageSchema>;

@@ -49,7 +49,6 @@ export function sampleSessions(clock: Clock, count: number): Session[] {
     const endedAt = new Date(start + 1000 * activeSeconds).toISOString();
     return {
       id: uuid(),
-      ownerId: null,
       routineId: routine.id,
       routineTitle: routine.title,
       startedAt: new Date(start).toISOString(),

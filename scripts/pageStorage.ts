@@ -3,15 +3,19 @@ import { expect, type Page } from '@playwright/test';
 
 import { addSampleHistory } from '../dev/sampleHistory';
 import { createClock } from '../src/services/time/clock';
-import { keyOf } from '../src/store/persistence/format';
-import type { Clock, KeyValueStorage } from '../src/types/device';
+import { loadData } from '../src/store/persistence/loadData';
+import type { Clock, KeyValueStorage, Stores } from '../src/types/device';
 
 type Method = 'get' | 'put' | 'delete' | 'getAllKeys';
 
-/** Runs in the page, on the database of dev/standIns/storage.ts. */
-const callInPage = ([method, args]: [Method, string[]]): Promise<unknown> =>
+/** Runs in the page, on a database of dev/standIns/storage.ts. */
+const callInPage = ([database, method, args]: [
+  string,
+  Method,
+  string[],
+]): Promise<unknown> =>
   new Promise((resolve, reject) => {
-    const opening = indexedDB.open('lissom');
+    const opening = indexedDB.open(database);
     opening.onerror = reject;
     opening.onsuccess = () => {
       const transaction = opening.result.transaction('values', 'readwrite');
@@ -23,20 +27,34 @@ const callInPage = ([method, args]: [Method, string[]]): Promise<unknown> =>
     };
   });
 
-export function storageOf(page: Page): KeyValueStorage {
+function databaseOf(page: Page, name: string): KeyValueStorage {
   const call = <Result>(method: Method, ...args: string[]): Promise<Result> =>
-    page.evaluate(callInPage, [method, args] as [Method, string[]]) as Promise<Result>;
+    page.evaluate(callInPage, [name, method, args] as [
+      string,
+      Method,
+      string[],
+    ]) as Promise<Result>;
   return {
-    getItem: (key) => call('get', key),
     getMany: async (keys) =>
       Object.fromEntries(
         await Promise.all(keys.map(async (key) => [key, await call('get', key)]))
       ),
     getAllKeys: () => call('getAllKeys'),
-    setItem: (key, value) => call('put', value, key),
-    removeItem: (key) => call('delete', key),
+    async setMany(entries) {
+      await Promise.all(
+        Object.entries(entries).map(([key, value]) => call('put', value, key))
+      );
+    },
+    async removeMany(keys) {
+      await Promise.all(keys.map((key) => call('delete', key)));
+    },
   };
 }
+
+export const storageOf = (page: Page): Stores => ({
+  backedUp: databaseOf(page, 'lissom-records'),
+  phoneOnly: databaseOf(page, 'lissom'),
+});
 
 export const utcClockAt = (now: number): Clock =>
   createClock({ now: () => now, monotonic: () => 0, utcOffsetAt: () => 0 });
@@ -47,8 +65,8 @@ export async function reopenWithHistory(page: Page, count: number): Promise<void
   const app = page.url();
   const clock = utcClockAt(await page.evaluate(() => Date.now()));
   await expect
-    .poll(() => storage.getItem(keyOf(1, 'root')), { timeout: 30_000 })
-    .toContain('preferredMinutes');
+    .poll(async () => (await loadData(storage)).state.profile, { timeout: 30_000 })
+    .not.toBeNull();
   await page.route(
     '**/closed',
     (route) =>

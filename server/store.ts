@@ -1,8 +1,8 @@
 /** What the rules need of a database. Each call is atomic, across all copies of the server. */
 import type { RateLimiterAbstract } from 'rate-limiter-flexible';
 
-import type { Kind } from '../contract/api';
 import type { Change } from '../contract/ranking';
+import type { Kind } from '../contract/records';
 
 /** How many of an account's latest revisions are remembered. */
 export const KEPT_REVISIONS = 1000;

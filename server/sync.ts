@@ -2,20 +2,17 @@
 import { randomInt } from 'node:crypto';
 
 import isEqual from 'lodash-es/isEqual';
+import sortBy from 'lodash-es/sortBy';
+import takeWhile from 'lodash-es/takeWhile';
 import type * as z from 'zod/mini';
 
 import { explain, Refusal, unauthorised } from './refusal';
-import type { Account, RecordStore } from './store';
-import { MAX_PUSHED_CHANGES, type Kind } from '../contract/api';
+import type { Account, RecordStore, Row } from './store';
+import { MAX_PUSHED_CHANGES } from '../contract/api';
 import { pageContent } from '../contract/pages';
-import { outranks, type Change } from '../contract/ranking';
-import {
-  markerSchema,
-  profileSchema,
-  routineSchema,
-  sessionSchema,
-} from '../contract/records';
-import type { Page, Receipt } from '../contract/sync';
+import type { Change } from '../contract/ranking';
+import { markerSchema, mergeChanges, SYNCED, type Kind } from '../contract/records';
+import type { Cursor, Page, PullRequest, Receipt } from '../contract/sync';
 
 /** A page holds whole pushes. With room for two, it is always over half full. */
 const PAGE_SIZE = 2 * MAX_PUSHED_CHANGES;
@@ -26,16 +23,10 @@ const PAGE_SIZE = 2 * MAX_PUSHED_CHANGES;
  */
 const revisionAfter = (revision: number): number => revision + randomInt(1, 2 ** 28);
 
-const EDIT_SCHEMAS = {
-  profile: profileSchema,
-  routine: routineSchema,
-  session: sessionSchema,
-};
-
 const schemaFor = (kind: Kind, input: unknown): z.ZodMiniType<Change> =>
-  kind !== 'profile' && Object(input).deleted === true
+  !SYNCED[kind].single && Object(input).deleted === true
     ? markerSchema
-    : EDIT_SCHEMAS[kind];
+    : SYNCED[kind].schema;
 
 function check(
   kind: Kind,
@@ -53,6 +44,12 @@ function check(
   };
 }
 
+/** Two good records can add up to one over the limits, which no phone would then take. */
+function merged(kind: Kind, holder: Change, challenger: Change): Change {
+  const result = mergeChanges(kind, holder, challenger);
+  return schemaFor(kind, result).safeParse(result).success ? result : holder;
+}
+
 /** Every record named gets the new revision, so the next pull shows what became of it. */
 export async function push(
   records: RecordStore,
@@ -66,8 +63,7 @@ export async function push(
     return { previous: revision, revision, outranked: [], rejected };
   }
 
-  // Each phone makes its own id for the profile, but an account has only one.
-  const keyOf = ({ id }: Change): string => (kind === 'profile' ? account.id : id);
+  const keyOf = ({ id }: Change): string => (SYNCED[kind].single ? account.id : id);
 
   const outcome = await records.commit(
     { accountId: account.id, kind, keys: accepted.map(keyOf) },
@@ -75,9 +71,7 @@ export async function push(
       const changes = new Map(stored.changes);
       for (const change of accepted) {
         const holder = changes.get(keyOf(change));
-        if (!holder || outranks(change, holder)) {
-          changes.set(keyOf(change), change);
-        }
+        changes.set(keyOf(change), holder ? merged(kind, holder, change) : change);
       }
       const previous = stored.revision;
       // A push that only repeats what is stored keeps the revision, and nothing is written.
@@ -102,12 +96,57 @@ export async function push(
   return { previous, revision, outranked, rejected };
 }
 
+/** A page that ends when it is full, so that a slow connection always gets further. */
+async function pageOfSize(
+  records: RecordStore,
+  accountId: string,
+  { revision: since, after }: Cursor,
+  maxBytes: number
+): Promise<Page> {
+  const { rows, more } = await wholePushes(
+    records,
+    accountId,
+    after ? since - 1 : since,
+    MAX_PUSHED_CHANGES
+  );
+  const due = sortBy(rows, 'revision', 'change.id').filter(
+    ({ revision, change }) => revision > since || change.id > (after ?? '')
+  );
+  let room = maxBytes;
+  const taken = takeWhile(due, ({ change }, index) => {
+    room -= Buffer.byteLength(JSON.stringify(change));
+    return room >= 0 || index === 0;
+  });
+  const [last, next] = [taken.at(-1), due.at(taken.length)];
+  return {
+    ...pageContent(taken),
+    revision: last?.revision ?? since,
+    after: next?.revision === last?.revision ? last?.change.id : undefined,
+    more: more || next !== undefined,
+  };
+}
+
+async function wholePushes(
+  records: RecordStore,
+  accountId: string,
+  since: number,
+  limit: number
+): Promise<{ rows: Row[]; more: boolean }> {
+  const found = await records.after(accountId, since, limit + 1);
+  const more = found.length > limit;
+  return {
+    rows: more ? found.filter(({ revision }) => revision < found[limit].revision) : found,
+    more,
+  };
+}
+
 export async function pull(
   records: RecordStore,
   account: Account,
-  since: number
+  since: number,
+  { after, maxBytes }: Omit<PullRequest, 'since'> = {}
 ): Promise<Page> {
-  if (since === account.revision) {
+  if (since === account.revision && !after) {
     return { ...pageContent([]), revision: since, more: false };
   }
   if (since !== 0 && !(await records.hasRevision(account.id, since))) {
@@ -117,10 +156,14 @@ export async function pull(
     );
   }
 
-  const found = await records.after(account.id, since, PAGE_SIZE + 1);
-  const more = found.length > PAGE_SIZE;
-  const rows = more
-    ? found.filter(({ revision }) => revision < found[PAGE_SIZE].revision)
-    : found;
+  if (maxBytes || after) {
+    return pageOfSize(
+      records,
+      account.id,
+      { revision: since, after },
+      maxBytes ?? Infinity
+    );
+  }
+  const { rows, more } = await wholePushes(records, account.id, since, PAGE_SIZE);
   return { ...pageContent(rows), revision: rows.at(-1)?.revision ?? since, more };
 }

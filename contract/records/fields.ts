@@ -6,6 +6,8 @@ import { AREAS, SIDES } from '../values';
 
 /** Outer spaces do not count as characters, so they need a bound of their own. */
 const MAX_CODE_UNITS = 5000;
+const MAX_STAMPS = 600;
+export const MAX_VERSIONS = 200;
 
 export const typedText = (min: number, max: number): z.ZodMiniString<string> =>
   z.string().check(
@@ -32,8 +34,30 @@ export const editSchema = z.object({
   updatedAt: instant,
 });
 
-/** All that is left of a deleted record. */
-export const markerSchema = z.object({ id, deleted: z.literal(true) });
+/** By field: the count and the time, in milliseconds, of the edit that last changed it. */
+export const stampsSchema = z.optional(
+  z
+    .record(z.string().check(z.maxLength(100)), z.tuple([count, z.int()]))
+    .check(
+      z.refine(
+        (stamps) => Object.keys(stamps).length <= MAX_STAMPS,
+        'has too many fields'
+      )
+    )
+);
+export type Stamps = NonNullable<z.infer<typeof stampsSchema>>;
+
+/** An id for each edit that led to this version, oldest first. */
+export const versionsSchema = z.optional(
+  z.array(reference).check(z.minLength(1), z.maxLength(MAX_VERSIONS))
+);
+
+/** All that is left of a deleted record. `versions` are those that she saw before deleting it. */
+export const markerSchema = z.object({
+  id,
+  deleted: z.literal(true),
+  versions: versionsSchema,
+});
 
 /** A movement with its target: all that is needed to play it. */
 export const movementTargetSchema = z.object({

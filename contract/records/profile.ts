@@ -1,8 +1,8 @@
 /** Her answers and left-out movements. A new field must be optional. */
 import * as z from 'zod/mini';
 
-import { FOCUSES, LENGTHS, PLACES } from '../values';
-import { areas, editSchema, instant, reference } from './fields';
+import { AREAS, FOCUSES, LENGTHS, PLACES } from '../values';
+import { areas, editSchema, instant, reference, stampsSchema } from './fields';
 
 /** Leaves room for the catalog to grow. */
 const MAX_LEFT_OUT = 500;
@@ -24,6 +24,20 @@ export const profileSchema = z.object({
   leftOut: z.array(reference).check(z.maxLength(MAX_LEFT_OUT)),
   /** Suggestions learn nothing from sessions that started before this. */
   learningResetAt: z.optional(instant),
+  stamps: stampsSchema,
 });
 
 export type ProfileEdit = z.infer<typeof profileSchema>;
+
+/** What she gets by skipping onboarding. */
+export const DEFAULT_ANSWERS: z.infer<typeof answersSchema> = {
+  focus: 'move_freely',
+  areas: [...AREAS],
+  preferredMinutes: 10,
+  noFloor: false,
+};
+
+export const PROFILE_FIELDS = {
+  defaults: { ...DEFAULT_ANSWERS, leftOut: [] },
+  sets: ['leftOut'],
+};

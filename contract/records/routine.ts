@@ -10,6 +10,7 @@ import {
   movementTargetSchema,
   reference,
   typedText,
+  versionsSchema,
 } from './fields';
 
 export const routineItemSchema = z
@@ -36,6 +37,9 @@ export const routineSchema = z.object({
   areas,
   needsFloor: z.boolean(),
   items: z.array(routineItemSchema).check(z.minLength(1), z.maxLength(MAX_ROUTINE_ITEMS)),
+  versions: versionsSchema,
+  /** The routine that this is a kept version of, after two phones changed it. */
+  copyOf: z.optional(reference),
 });
 
 export type RoutineEdit = z.infer<typeof routineSchema>;

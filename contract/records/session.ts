@@ -8,6 +8,7 @@ import {
   instant,
   movementTargetSchema,
   reference,
+  stampsSchema,
   typedText,
 } from './fields';
 
@@ -52,6 +53,9 @@ export const sessionSchema = z.object({
   items: z.optional(z.array(sessionItemSchema).check(z.maxLength(MAX_SESSION_ITEMS))),
   /** How hard she found it. */
   effort: z.optional(z.nullable(z.enum(['easy', 'right', 'much']))),
+  stamps: stampsSchema,
 });
 
 export type SessionEdit = z.infer<typeof sessionSchema>;
+
+export const SESSION_FIELDS = { defaults: { feeling: null, note: null }, sets: [] };

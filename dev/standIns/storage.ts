@@ -1,10 +1,9 @@
 /** The app's storage and its keychain, on IndexedDB. */
-import { createStore, del, get, getMany, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 
 import { type Switches, switches } from './switches';
-import type { KeyValueStorage, TokenStore } from '../../src/types/device';
+import type { KeyValueStorage, Stores, TokenStore } from '../../src/types/device';
 
-const values = createStore('lissom', 'values');
 const secrets = createStore('lissom-keychain', 'secrets');
 
 function unless<Result>(
@@ -16,17 +15,26 @@ function unless<Result>(
     : work();
 }
 
-export const storage: KeyValueStorage = {
-  getItem: (key) =>
-    unless('reads fail', async () => (await get<string>(key, values)) ?? null),
-  getMany: (wanted) =>
-    unless('reads fail', async () => {
-      const found = await getMany<string | undefined>(wanted, values);
-      return Object.fromEntries(wanted.map((key, index) => [key, found[index] ?? null]));
-    }),
-  getAllKeys: () => unless('reads fail', () => keys<string>(values)),
-  setItem: (key, value) => unless('writes fail', () => set(key, value, values)),
-  removeItem: (key) => unless('writes fail', () => del(key, values)),
+function database(name: string): KeyValueStorage {
+  const values = createStore(name, 'values');
+  return {
+    getMany: (wanted) =>
+      unless('reads fail', async () => {
+        const found = await getMany<string | undefined>(wanted, values);
+        return Object.fromEntries(
+          wanted.map((key, index) => [key, found[index] ?? null])
+        );
+      }),
+    getAllKeys: () => unless('reads fail', () => keys<string>(values)),
+    setMany: (entries) =>
+      unless('writes fail', () => setMany(Object.entries(entries), values)),
+    removeMany: (unwanted) => unless('writes fail', () => delMany(unwanted, values)),
+  };
+}
+
+export const storage: Stores = {
+  backedUp: database('lissom-records'),
+  phoneOnly: database('lissom'),
 };
 
 export const tokenStore: TokenStore = {

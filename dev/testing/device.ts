@@ -9,15 +9,14 @@ import { controlsInMemory, createFakeStore } from '../standIns/billing';
 export function createMemoryStorage(values = new Map()) {
   return {
     values,
-    getItem: async (key) => values.get(key) ?? null,
     getMany: async (keys) =>
       Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
     getAllKeys: async () => [...values.keys()],
-    async setItem(key, value) {
-      values.set(key, value);
+    async setMany(entries) {
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value));
     },
-    async removeItem(key) {
-      values.delete(key);
+    async removeMany(keys) {
+      keys.forEach((key) => values.delete(key));
     },
   };
 }
@@ -43,7 +42,7 @@ export function createTestDevice({ clock = createTestClock(), ...overrides } = {
     backButton: { subscribe: jest.fn(() => jest.fn()) },
     screenReader: { on: createSignal(false), announce: jest.fn() },
     links: { openAppSettings: jest.fn(), openSubscriptions: jest.fn() },
-    storage: createMemoryStorage(),
+    storage: { backedUp: createMemoryStorage(), phoneOnly: createMemoryStorage() },
     tokenStore: {
       read: async () => token,
       async write(value) {

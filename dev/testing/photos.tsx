@@ -44,7 +44,6 @@ export function createTestPhotos(): TestPhotos {
         }
         return `file:///kept/${name}`;
       },
-      list: async () => [...kept],
       async remove(name) {
         kept.delete(name);
       },
@@ -52,9 +51,9 @@ export function createTestPhotos(): TestPhotos {
         temporary.delete(photo.uri);
       },
       sweepTemporary: async () => temporary.clear(),
-      async setAside() {
-        kept.forEach((name) => aside.add(name));
-        kept.clear();
+      async gatherSetAside() {
+        aside.forEach((name) => kept.add(name));
+        aside.clear();
       },
       wipe: async () => [kept, aside, temporary].forEach((folder) => folder.clear()),
     },

@@ -7,7 +7,6 @@ import type { LocalDay, Session } from '../../src/types/records';
 
 export const sessionOn = (day: LocalDay, fields: Partial<Session> = {}): Session => ({
   id: uuid(),
-  ownerId: null,
   routineId: uuid(),
   routineTitle: 'Stand taller',
   startedAt: `${day}T08:00:00.000Z`,

@@ -2,12 +2,13 @@
 import { json, Router, type Request, type RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
-import { KINDS, MAX_BODY_BYTES, PUSH_PATHS } from '../../contract/api';
+import { MAX_BODY_BYTES } from '../../contract/api';
 import {
   codeRequestSchema,
   verifyRequestSchema,
   type Operator,
 } from '../../contract/auth';
+import { KINDS, pushPath } from '../../contract/records';
 import { pullRequestSchema, pushRequestSchema } from '../../contract/sync';
 import type { Auth } from '../auth';
 import type { Counters } from '../limits';
@@ -94,7 +95,7 @@ export function createRoutes({
   });
 
   for (const kind of KINDS) {
-    routes.put(PUSH_PATHS[kind], signedIn, body, async (request, response) => {
+    routes.put(pushPath(kind), signedIn, body, async (request, response) => {
       const { changes } = parseOrRefuse(pushRequestSchema, request.body);
       const { account } = response.locals;
       await countPush(counters.pushedRecords(account.id), changes.length);
@@ -103,8 +104,8 @@ export function createRoutes({
   }
 
   routes.get('/sync/changes', signedIn, async (request, response) => {
-    const { since } = parseOrRefuse(pullRequestSchema, request.query);
-    response.json(await pull(store.records, response.locals.account, since));
+    const { since, ...paging } = parseOrRefuse(pullRequestSchema, request.query);
+    response.json(await pull(store.records, response.locals.account, since, paging));
   });
 
   return routes;

@@ -1,8 +1,8 @@
 /** The tables as migrations.ts leaves them, for Kysely's types. */
 import type { ColumnType, Generated, Kysely } from 'kysely';
 
-import type { Kind } from '../../contract/api';
 import type { Change } from '../../contract/ranking';
+import type { Kind } from '../../contract/records';
 
 /** pg reads a bigint as text. Ours all fit in a number. */
 type BigNumber<Inserted = number> = ColumnType<string | number, Inserted, number>;

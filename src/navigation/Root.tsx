@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { AppNavigation } from './AppNavigation';
+import { useSync } from '../hooks/account/useSync';
 import { useEntitlementChecks } from '../hooks/billing/useEntitlementChecks';
 import { useAppSelector } from '../hooks/store/useStore';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
@@ -9,5 +10,6 @@ import { OnboardingScreen } from '../screens/OnboardingScreen';
 export function Root(): ReactElement {
   const onboarded = useAppSelector((state) => state.profile !== null);
   useEntitlementChecks();
+  useSync();
   return onboarded ? <AppNavigation /> : <OnboardingScreen />;
 }

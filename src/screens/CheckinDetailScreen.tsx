@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CheckinGone } from '../components/posture/CheckinGone';
 import { KeptImage } from '../components/posture/KeptImage';
 import { ReadingView } from '../components/posture/ReadingView';
-import { BackButton, Button, Notice, Screen } from '../components/ui';
+import { BackButton, Button, Screen } from '../components/ui';
 import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
 import { useConfirm } from '../hooks/ui/useConfirm';
 import { formatDay, formatTime } from '../i18n/format/dates';
@@ -24,7 +24,7 @@ export function CheckinDetailScreen({
   const [checkin] = useState(
     useAppSelector((state) => selectCheckin(state, route.params.checkinId))
   );
-  const [deletion, setDeletion] = useState<'running' | 'failed' | null>(null);
+  const [deleting, setDeleting] = useState(false);
   if (!checkin) {
     return <CheckinGone />;
   }
@@ -39,10 +39,9 @@ export function CheckinDetailScreen({
     if (!sure) {
       return;
     }
-    setDeletion('running');
-    if (!(await dispatch(deleteCheckin(checkin)))) {
-      setDeletion('failed');
-    } else if (navigation.isFocused()) {
+    setDeleting(true);
+    await dispatch(deleteCheckin(checkin));
+    if (navigation.isFocused()) {
       navigation.goBack();
     }
   };
@@ -57,12 +56,11 @@ export function CheckinDetailScreen({
         reading={checkin}
         renderPhoto={(view) => <KeptImage checkin={checkin} view={view} />}
       />
-      {deletion === 'failed' && <Notice error message={t('posture.failed.remove')} />}
       <Button
         variant="danger"
         icon="trash-can-outline"
         label={t('posture.remove.action')}
-        busy={deletion === 'running'}
+        busy={deleting}
         onPress={askToDelete}
       />
     </Screen>

@@ -8,6 +8,7 @@ import { SubscriptionSettings } from '../components/paywall/SubscriptionSettings
 import { PlayerSettings } from '../components/playerSettings/PlayerSettings';
 import { RoutineSettings } from '../components/settings/RoutineSettings';
 import { DeleteAllDataRow } from '../components/storage/DeleteAllDataRow';
+import { SetAsideRow } from '../components/storage/SetAsideRow';
 import { Text, ActionRow, Screen, Section } from '../components/ui';
 import { useDevice } from '../hooks/device/useDevice';
 import { useAppNavigation } from '../hooks/navigation/useAppNavigation';
@@ -50,6 +51,7 @@ export function SettingsScreen(): ReactElement {
             {t('settings.nothingIsBackedUp')}
           </Text>
         )}
+        <SetAsideRow />
         <DeleteAllDataRow />
       </Section>
     </Screen>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CareOffer } from '../components/care/CareOffer';
 import { StreakCard } from '../components/history/StreakCard';
 import { ResumeCard } from '../components/player/ResumeCard';
+import { DataNotices } from '../components/storage/DataNotices';
 import { DoneCard } from '../components/today/DoneCard';
 import { LastNote } from '../components/today/LastNote';
 import { SuggestionCard } from '../components/today/SuggestionCard';
@@ -29,6 +30,7 @@ export function TodayScreen(): ReactElement {
 
   return (
     <Screen tab title={t(`today.greeting.${part}`)} subtitle={formatDay(today, 'long')}>
+      <DataNotices />
       <ResumeCard />
       <CareOffer />
       {done && <DoneCard sessions={sessions} />}

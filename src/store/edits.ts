@@ -1,4 +1,5 @@
-/** How an edit marks a record, so that sync sends it and can rank it against others. */
+/** How an edit marks a record, so that sync sends it and can merge it with others. */
+import { stampEdit, type FieldRules } from '../../contract/merging/fieldByField';
 import type { DateTime, Syncable } from '../types/records';
 
 export const editMarks = (
@@ -9,3 +10,16 @@ export const editMarks = (
   updatedAt: at,
   syncedAt: null,
 });
+
+/** For a record that merges field by field. */
+export const editFields = <Kept extends Syncable>(
+  record: Kept,
+  changes: Partial<Kept>,
+  at: DateTime,
+  rules: FieldRules
+): Kept =>
+  stampEdit(
+    { ...record, syncedAt: null },
+    { ...record, ...changes, ...editMarks(record, at) },
+    rules
+  );

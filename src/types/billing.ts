@@ -1,7 +1,7 @@
 /** Subscriptions: what the app asks of the phone's store. */
-import type { DateTime } from './records';
+import * as z from 'zod/mini';
 
-export type PlanId = 'weekly' | 'yearly';
+export type PlanId = NonNullable<Entitlement['plan']>;
 
 export interface Product {
   planId: PlanId;
@@ -11,12 +11,14 @@ export interface Product {
   amount: number;
 }
 
-export interface Entitlement {
-  premium: boolean;
-  plan: PlanId | null;
-  expiresAt: DateTime | null;
-  checkedAt: DateTime;
-}
+export const entitlementSchema = z.object({
+  premium: z.boolean(),
+  plan: z.nullable(z.enum(['weekly', 'yearly'])),
+  expiresAt: z.nullable(z.string()),
+  checkedAt: z.string(),
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export type PurchaseResult =
   | { outcome: 'purchased'; entitlement: Entitlement }

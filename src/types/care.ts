@@ -1,5 +1,5 @@
 /** What she has asked Lissom to go easy on. This is health data: it never leaves the phone. */
-import type { DateTime } from './records';
+import * as z from 'zod/mini';
 
 export const CONCERNS = [
   'pregnant',
@@ -16,10 +16,12 @@ export const CONCERNS = [
 
 export type Concern = (typeof CONCERNS)[number];
 
-export interface Care {
-  concerns: Concern[];
+export const careSchema = z.object({
+  concerns: z.array(z.enum(CONCERNS)),
   /** When she last gave or confirmed them, "Nothing" included. Null until she has. */
-  answeredAt: DateTime | null;
+  answeredAt: z.nullable(z.iso.datetime()),
   /** She has put the question away without answering it. */
-  dismissed: boolean;
-}
+  dismissed: z.boolean(),
+});
+
+export type Care = z.infer<typeof careSchema>;

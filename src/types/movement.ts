@@ -13,14 +13,16 @@ export type Aid = 'cushion' | 'pillow' | 'towel';
 export type AidCounts = Partial<Record<Aid, number>>;
 export type MovementKind = 'stretch' | 'mobility' | 'strength' | 'breathing';
 
-export type Position =
-  | 'standing'
-  | 'chair'
-  | 'kneeling'
-  | 'floor_seated'
-  | 'side_lying'
-  | 'front_lying'
-  | 'back_lying';
+export const POSITIONS = [
+  'standing',
+  'chair',
+  'kneeling',
+  'floor_seated',
+  'side_lying',
+  'front_lying',
+  'back_lying',
+] as const;
+export type Position = (typeof POSITIONS)[number];
 
 export interface MovementFacts {
   id: string;

@@ -1,61 +1,70 @@
 /** A session while it is being played, and her choices for the Player. */
-import type { Position } from './movement';
-import type { StoredPlan } from './plan';
-import type { DateTime, LocalDay, Session, SessionItem } from './records';
+import * as z from 'zod/mini';
 
-export type SoundMode = 'voice' | 'chimes' | 'silent';
+import { POSITIONS } from './movement';
+import { storedPlanSchema } from './plan';
+import type { Session } from './records';
+import { sessionItemSchema } from '../../contract/records/session';
 
-export interface Preferences {
-  sound: SoundMode;
+export type SoundMode = Preferences['sound'];
+
+export const preferencesSchema = z.object({
+  sound: z.enum(['voice', 'chimes', 'silent']),
   /** `brief` is only names, sides, her cautions and changes. */
-  voiceDetail: 'full' | 'brief';
+  voiceDetail: z.enum(['full', 'brief']),
   /** After the last rep the Player waits for "Done". */
-  waitAfterReps: boolean;
-  restSeconds: number;
-  farView: boolean;
-  wellnessNoticeSeen: boolean;
+  waitAfterReps: z.boolean(),
+  restSeconds: z.number(),
+  farView: z.boolean(),
+  wellnessNoticeSeen: z.boolean(),
   /** The id of a session that ended in bed, whose Finish screen waits for her next visit. */
-  finishWaiting: string | null;
-}
+  finishWaiting: z.nullable(z.string()),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
 
 /** What became of an item of the plan. */
-export interface ItemResult extends SessionItem {
-  id: string;
-}
+const itemResultSchema = z.extend(sessionItemSchema, { id: z.string() });
+export type ItemResult = z.infer<typeof itemResultSchema>;
 
 /** Where she is in a timeline. Times are in milliseconds. */
-export interface Progress {
-  segmentIndex: number;
+const progressSchema = z.object({
+  segmentIndex: z.number(),
   /** The timeline's own gap, a lead-in after Skip or Back, or one back into paused work. */
-  gap: { kind: 'planned' | 'jump' | 'resume'; length: number; left: number };
+  gap: z.object({
+    kind: z.enum(['planned', 'jump', 'resume']),
+    length: z.number(),
+    left: z.number(),
+  }),
   /** For a hold, this runs through easing in, the hold and the way out. */
-  worked: number;
+  worked: z.number(),
   /** What "+10 s" has added to this segment's target. */
-  added: number;
+  added: z.number(),
   /** How long it has been waiting for "Done". */
-  waited: number;
+  waited: z.number(),
   /** All the time that was neither paused nor spent waiting. */
-  active: number;
+  active: z.number(),
   /** Indexes of the segments whose target she has reached. */
-  done: number[];
+  done: z.array(z.number()),
   /** Where her body last was, whatever has been shown since. Null until she begins. */
-  position: Position | null;
-}
+  position: z.nullable(z.enum(POSITIONS)),
+});
+export type Progress = z.infer<typeof progressSchema>;
 
-export interface Checkpoint {
-  sessionId: string;
+export const checkpointSchema = z.object({
+  sessionId: z.string(),
   /** The session's own copy: later changes to the routine do not reach it. */
-  plan: StoredPlan;
-  restSeconds: number;
-  startedAt: DateTime;
-  localDay: LocalDay;
-  utcOffset?: number;
+  plan: storedPlanSchema,
+  restSeconds: z.number(),
+  startedAt: z.iso.datetime(),
+  localDay: z.iso.date(),
+  utcOffset: z.optional(z.number()),
   /** When the progress last changed, which is when a break began. */
-  savedAt: DateTime;
-  progress: Progress;
+  savedAt: z.iso.datetime(),
+  progress: progressSchema,
   /** These two are noted when saving, so that closing a session needs no timeline. */
-  results: ItemResult[];
-  itemsPassed: number;
-}
+  results: z.array(itemResultSchema),
+  itemsPassed: z.number(),
+});
+export type Checkpoint = z.infer<typeof checkpointSchema>;
 
 export type Outcome = Session['status'];

@@ -1,55 +1,52 @@
 /** Posture check-ins: two photos, the dots she placed on them, and three angles. */
-import type { LocalTime } from './device';
-import type { DateTime } from './records';
+import * as z from 'zod/mini';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+const point = z.object({ x: z.number(), y: z.number() });
+const size = z.object({ width: z.number(), height: z.number() });
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export type PostureView = 'front' | 'side';
-
-/** The edge of the side photo that she looks towards. */
-export type Facing = 'left' | 'right';
-
-/** Left and right are her own. `ear` and `shoulder` are on the side photo. */
-export type Landmark =
-  'leftShoulder' | 'rightShoulder' | 'leftHip' | 'rightHip' | 'ear' | 'shoulder';
-
-/** In pixels of the upright, unmirrored photo, from its top left corner. */
-export type Landmarks = Record<Landmark, Point>;
-
-export interface Measures {
+const measures = z.object({
   /** Positive when her left shoulder is the higher one. */
-  shoulderTiltDeg: number;
+  shoulderTiltDeg: z.number(),
   /** Positive when her left hip is the higher one. */
-  hipTiltDeg: number;
+  hipTiltDeg: z.number(),
   /** Positive when her ear is ahead of her shoulder. */
-  headForwardDeg: number;
-}
+  headForwardDeg: z.number(),
+});
 
-export type Measure = keyof Measures;
-
-/** All that is needed to draw the angles over the photos. */
-export interface Reading extends Measures {
-  photoSizes: Record<PostureView, Size>;
-  landmarks: Landmarks;
-  facing: Facing;
+const reading = z.extend(measures, {
+  photoSizes: z.object({ front: size, side: size }),
+  /**
+   * In pixels of the upright, unmirrored photo, from its top left corner. Left and right are
+   * her own. `ear` and `shoulder` are on the side photo.
+   */
+  landmarks: z.record(
+    z.enum(['leftShoulder', 'rightShoulder', 'leftHip', 'rightHip', 'ear', 'shoulder']),
+    point
+  ),
+  /** The edge of the side photo that she looks towards. */
+  facing: z.enum(['left', 'right']),
   /** The front photo's file is a mirror image, so it is always shown flipped. */
-  frontMirrored?: boolean;
-}
+  frontMirrored: z.optional(z.boolean()),
+});
 
-export interface PostureCheckin extends Reading {
-  id: string;
-  takenAt: DateTime;
+export const checkinSchema = z.extend(reading, {
+  id: z.string(),
+  takenAt: z.iso.datetime(),
   /** Her own date and time then, wherever she travels later. */
-  localTime: LocalTime;
+  localTime: z.object({ day: z.iso.date(), time: z.iso.time() }),
   /** Relative to the private photo folder, which can move. */
-  frontPhotoPath: string;
-  sidePhotoPath: string;
-}
+  frontPhotoPath: z.string(),
+  sidePhotoPath: z.string(),
+});
+
+export type Point = z.infer<typeof point>;
+export type Size = z.infer<typeof size>;
+export type Measures = z.infer<typeof measures>;
+export type Measure = keyof Measures;
+/** All that is needed to draw the angles over the photos. */
+export type Reading = z.infer<typeof reading>;
+export type PostureView = keyof Reading['photoSizes'];
+export type Facing = Reading['facing'];
+export type Landmarks = Reading['landmarks'];
+export type Landmark = keyof Landmarks;
+export type PostureCheckin = z.infer<typeof checkinSchema>;

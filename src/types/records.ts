@@ -1,5 +1,5 @@
 /** What she makes and keeps: her profile, routines and sessions. */
-import type * as z from 'zod/mini';
+import * as z from 'zod/mini';
 
 import type { editSchema, movementTargetSchema } from '../../contract/records/fields';
 import type { answersSchema, ProfileEdit } from '../../contract/records/profile';
@@ -21,11 +21,15 @@ export type Minutes = Answers['preferredMinutes'];
 export type Side = (typeof SIDES)[number];
 export type Feeling = NonNullable<Session['feeling']>;
 
+export const sentMarksSchema = z.object({
+  /** Null while her last edit has not reached the server. */
+  syncedAt: z.nullable(z.string()),
+  /** The server may lack it all the same: it was restored, or this is another account. */
+  resend: z.optional(z.boolean()),
+});
+
 /** What every record that can be backed up to an account carries. */
-export interface Syncable extends z.infer<typeof editSchema> {
-  /** Null while this version has not reached the server. */
-  syncedAt: DateTime | null;
-}
+export type Syncable = z.infer<typeof editSchema> & z.infer<typeof sentMarksSchema>;
 
 export type Answers = z.infer<typeof answersSchema>;
 
@@ -68,13 +72,4 @@ export type SessionItem = z.infer<typeof sessionItemSchema>;
 export type Effort = NonNullable<Session['effort']>;
 
 /** A session in History. One still being played lives in the Player's checkpoint. */
-export interface Session extends SessionEdit, Syncable {
-  ownerId: string | null;
-}
-
-/** The mark of a deleted record. It is kept, so that a restored server cannot bring it back. */
-export interface Deletion {
-  kind: 'session' | 'routine';
-  id: string;
-  ownerId: string;
-}
+export type Session = SessionEdit & Syncable;

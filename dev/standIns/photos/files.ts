@@ -1,5 +1,5 @@
 /** The private photo folder, in IndexedDB. */
-import { clear, createStore, del, entries, get, keys, set, setMany } from 'idb-keyval';
+import { clear, createStore, del, entries, get, set, setMany } from 'idb-keyval';
 
 import { removeTemporary, temporaryFiles } from './temporary';
 import { NoSpaceError } from '../../../src/services/posture/photoLimits';
@@ -40,16 +40,15 @@ export const files: PhotoFiles = {
     opened.set(name, uri);
     return uri;
   },
-  list: () => keys<string>(kept),
   async remove(name) {
     await del(name, kept);
     close(name);
   },
   discard: async (photo) => removeTemporary(photo.uri),
   sweepTemporary: async () => [...temporaryFiles.keys()].forEach(removeTemporary),
-  async setAside() {
-    await setMany(await entries(kept), aside);
-    await emptyFolder();
+  async gatherSetAside() {
+    await setMany(await entries(aside), kept);
+    await clear(aside);
   },
   async wipe() {
     await Promise.all([emptyFolder(), clear(aside), files.sweepTemporary()]);

@@ -7,7 +7,7 @@ import { sessionOn } from '../sessions';
 const AT = '2027-01-07T08:00:00.000Z';
 
 export function sessionEdit(fields: Partial<SessionEdit> = {}): SessionEdit {
-  const { ownerId, syncedAt, ...edit } = sessionOn('2027-01-07', fields);
+  const { syncedAt, ...edit } = sessionOn('2027-01-07', fields);
   return edit;
 }
 

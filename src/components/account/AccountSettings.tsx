@@ -14,7 +14,7 @@ export function AccountSettings(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { apiUrl } = useDevice();
-  const { email, lapsed } = useAppSelector((state) => state.account);
+  const { email, lapsed, deletionUnconfirmed } = useAppSelector((state) => state.account);
   // Kept here, because its outcome is shown after the signed-in rows have gone.
   const deletion = useAccountCall(t('account.remove.done'));
 
@@ -40,6 +40,9 @@ export function AccountSettings(): ReactElement | null {
           deleting={deletion.busy}
           onDelete={() => deletion.run(deleteAccount())}
         />
+      )}
+      {deletionUnconfirmed && !deletion.busy && (
+        <Notice message={t('account.remove.unconfirmed')} />
       )}
       {deletion.notice && <Notice {...deletion.notice} />}
       <Text preset="caption" tone="textSecondary">

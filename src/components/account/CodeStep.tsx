@@ -1,24 +1,23 @@
-/** Takes the emailed code and signs her in, or has it sent again. */
+/** Takes the emailed code, or has it sent again. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CODE_MINUTES } from '../../../contract/api';
 import { codeSchema } from '../../../contract/auth';
 import { useAccountCall } from '../../hooks/account/useAccountCall';
-import { useAppDispatch } from '../../hooks/store/useStore';
-import { requestCode, signIn } from '../../store/sync/account';
+import { requestCode } from '../../store/sync/account';
 import { Button, Notice } from '../ui';
 import { SignInStep } from './SignInStep';
 
 interface Props {
   email: string;
-  onSignedIn(): void;
+  onCode(code: string): Promise<void>;
+  onBack(): void;
   onChangeEmail(): void;
 }
 
-export function CodeStep({ email, onSignedIn, onChangeEmail }: Props): ReactElement {
+export function CodeStep({ email, onCode, onBack, onChangeEmail }: Props): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const resend = useAccountCall(t('account.code.resent'));
   return (
     <SignInStep
@@ -37,10 +36,8 @@ export function CodeStep({ email, onSignedIn, onChangeEmail }: Props): ReactElem
       schema={codeSchema}
       invalidMessage={t('account.code.invalid')}
       action={t('account.signIn')}
-      onSubmit={async (code) => {
-        await dispatch(signIn(email, code));
-        onSignedIn();
-      }}
+      onSubmit={onCode}
+      onBack={onBack}
     >
       {resend.notice && <Notice {...resend.notice} />}
       <Button

@@ -11,9 +11,10 @@ import { SignInStep } from './SignInStep';
 interface Props {
   email: string;
   onCodeSent(email: string): void;
+  onBack(): void;
 }
 
-export function EmailStep({ email, onCodeSent }: Props): ReactElement {
+export function EmailStep({ email, onCodeSent, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
@@ -27,6 +28,7 @@ export function EmailStep({ email, onCodeSent }: Props): ReactElement {
         autoComplete: 'email',
         enterKeyHint: 'send',
       }}
+      onBack={onBack}
       initialText={email}
       schema={emailSchema}
       invalidMessage={t('account.email.invalid')}

@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import type { ZodMiniType } from 'zod/mini';
 
 import { failureMessage } from '../../services/sync/failureMessage';
-import { BackButton, Button, Screen, TextField } from '../ui';
+import { Button, Screen, StepBackButton, TextField } from '../ui';
 
 interface Props {
   title: string;
@@ -18,6 +18,7 @@ interface Props {
   onSubmit(value: string): Promise<void>;
   /** A second way on with the same checked value, which sends nothing. */
   shortcut?: { label: string; onPress(value: string): void };
+  onBack(): void;
   children: ReactNode;
 }
 
@@ -31,6 +32,7 @@ export function SignInStep({
   action,
   onSubmit,
   shortcut,
+  onBack,
   children,
 }: Props): ReactElement {
   const { control, handleSubmit, setError, formState } = useForm({
@@ -52,7 +54,7 @@ export function SignInStep({
     <Screen
       title={title}
       subtitle={subtitle}
-      bar={<BackButton />}
+      bar={<StepBackButton onPress={onBack} />}
       footer={<Button label={action} busy={busy} onPress={submit} />}
     >
       <TextField

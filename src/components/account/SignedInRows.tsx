@@ -3,12 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignOutOthersRow } from './SignOutOthersRow';
+import { SignOutRow } from './SignOutRow';
 import { SyncRow } from './SyncRow';
-import { useAdoptionOffer } from '../../hooks/account/useAdoptionOffer';
-import { useAppSelector, useAppStore } from '../../hooks/store/useStore';
 import { useConfirm } from '../../hooks/ui/useConfirm';
-import { signOut } from '../../store/sync/account';
-import { selectHasUnsent, selectHoldsOthers } from '../../store/sync/selectors';
 import { Icon, ActionRow, Row, RowText } from '../ui';
 
 interface Props {
@@ -19,22 +16,7 @@ interface Props {
 
 export function SignedInRows({ email, deleting, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
-  const store = useAppStore();
   const confirm = useConfirm();
-  const offerAdoption = useAdoptionOffer();
-  const holdsOthers = useAppSelector(selectHoldsOthers);
-
-  async function askToSignOut(): Promise<void> {
-    const unsent = selectHasUnsent(store.getState());
-    const confirmed = await confirm({
-      title: t('account.signOut.title'),
-      message: t(unsent ? 'account.signOut.unsent' : 'account.signOut.message'),
-      confirmLabel: t('account.signOut.action'),
-    });
-    if (confirmed) {
-      await store.dispatch(signOut());
-    }
-  }
 
   async function askToDelete(): Promise<void> {
     const confirmed = await confirm({
@@ -55,22 +37,7 @@ export function SignedInRows({ email, deleting, onDelete }: Props): ReactElement
         <RowText title={t('account.signedIn')} detail={email} />
       </Row>
       <SyncRow />
-      {holdsOthers && (
-        <ActionRow
-          icon="account-plus-outline"
-          title={t('account.adopt.row')}
-          detail={t('account.adopt.detail')}
-          trailing={null}
-          onPress={offerAdoption}
-        />
-      )}
-      <ActionRow
-        icon="logout"
-        title={t('account.signOut.action')}
-        disabled={deleting}
-        trailing={null}
-        onPress={askToSignOut}
-      />
+      <SignOutRow disabled={deleting} />
       <SignOutOthersRow disabled={deleting} />
       <ActionRow
         icon="account-remove-outline"

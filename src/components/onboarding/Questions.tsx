@@ -1,5 +1,5 @@
 /** The three questions, filled in from her profile if she has one. They need no navigator. */
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -36,9 +36,11 @@ interface Props {
   onSaved?: () => void;
   /** Without it she can skip the rest of the questions instead. */
   onCancel?: () => void;
+  /** Shown under the first question. */
+  children?: ReactNode;
 }
 
-export function Questions({ onSaved, onCancel }: Props): ReactElement {
+export function Questions({ onSaved, onCancel, children }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const profile = useAppSelector((state) => state.profile);
@@ -107,6 +109,7 @@ export function Questions({ onSaved, onCancel }: Props): ReactElement {
         concerns={concerns}
         onConcerns={changeConcerns}
       />
+      {index === 0 && children}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../hooks/device/useDevice';
-import { useKeeper } from '../../hooks/store/useKeeper';
+import { useStorageManager } from '../../hooks/store/useStorageManager';
 import { useAppStore } from '../../hooks/store/useStore';
 import { useConfirm } from '../../hooks/ui/useConfirm';
 import { signOut } from '../../store/sync/account';
@@ -14,28 +14,28 @@ export function DeleteAllDataRow(): ReactElement {
   const { t } = useTranslation();
   const { apiUrl } = useDevice();
   const store = useAppStore();
-  const keeper = useKeeper();
+  const storage = useStorageManager();
   const confirm = useConfirm();
 
   async function askToDelete(): Promise<void> {
+    const setAside = await storage.listSetAside().catch(() => []);
     const state = store.getState();
-    const aboutAccount = [
+    const warnings = [
+      setAside.length > 0 && t('storage.deleteAll.setAside'),
       selectHasUnsent(state) && t('storage.deleteAll.unsent'),
       selectAccountId(state) !== null && t('storage.deleteAll.signedIn'),
       apiUrl !== null && t('storage.deleteAll.accountStays'),
     ];
     const confirmed = await confirm({
       title: t('storage.deleteAll.title'),
-      message: [t('storage.deleteAll.message'), ...aboutAccount.filter(Boolean)].join(
-        ' '
-      ),
+      message: [t('storage.deleteAll.message'), ...warnings.filter(Boolean)].join(' '),
       confirmLabel: t('storage.deleteAll.confirm'),
       destructive: true,
     });
     if (confirmed) {
       // Tells the server to forget her token, without waiting for its answer.
       void store.dispatch(signOut());
-      await keeper.clear('wipe');
+      await storage.erase();
     }
   }
 

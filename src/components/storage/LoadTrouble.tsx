@@ -1,24 +1,25 @@
 /** Shown in place of the app when her data has not loaded. */
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/device/useAnnouncement';
-import { useKeeper } from '../../hooks/store/useKeeper';
+import { useStorageManager } from '../../hooks/store/useStorageManager';
 import { useConfirm } from '../../hooks/ui/useConfirm';
-import type { Trouble } from '../../store/persistence/createKeeper';
-import { Button, EmptyState, type IconName, Screen } from '../ui';
+import type { Trouble } from '../../store/persistence/storageManager';
+import { Button, EmptyState, type IconName, Notice, Screen } from '../ui';
 
 const ICONS: Record<Trouble, IconName> = {
   slow: 'timer-sand',
   unreadable: 'folder-alert-outline',
   newer: 'update',
-  notCleared: 'alert-circle-outline',
+  notErased: 'alert-circle-outline',
 };
 
 export function LoadTrouble({ trouble }: { trouble: Trouble }): ReactElement {
   const { t } = useTranslation();
-  const keeper = useKeeper();
+  const storage = useStorageManager();
   const confirm = useConfirm();
+  const [refused, setRefused] = useState(false);
   const title = t(`storage.trouble.${trouble}.title`);
   useAnnouncement(title);
 
@@ -27,10 +28,9 @@ export function LoadTrouble({ trouble }: { trouble: Trouble }): ReactElement {
       title: t('storage.afresh.title'),
       message: t('storage.afresh.message'),
       confirmLabel: t('storage.afresh.action'),
-      destructive: true,
     });
     if (confirmed) {
-      await keeper.clear('setAside');
+      await storage.switchTo().catch(() => setRefused(true));
     }
   }
 
@@ -38,8 +38,9 @@ export function LoadTrouble({ trouble }: { trouble: Trouble }): ReactElement {
     <Screen
       footer={
         <>
-          <Button label={t('common.tryAgain')} onPress={keeper.open} />
-          {(trouble === 'unreadable' || trouble === 'newer') && (
+          {refused && <Notice error message={t('account.failure.notSaved')} />}
+          <Button label={t('common.tryAgain')} onPress={storage.open} />
+          {trouble === 'unreadable' && (
             <Button
               variant="text"
               label={t('storage.afresh.action')}

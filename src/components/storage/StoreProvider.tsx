@@ -1,4 +1,4 @@
-/** Shows the app only once her data has loaded, and afresh after it has been cleared. */
+/** Shows the app only once her data has loaded, and afresh whenever the store is replaced. */
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,38 +7,38 @@ import { Provider } from 'react-redux';
 import { LoadTrouble } from './LoadTrouble';
 import { SaveWarning } from './SaveWarning';
 import { useDevice, useSignal } from '../../hooks/device/useDevice';
-import { KeeperContext } from '../../hooks/store/useKeeper';
-import { createKeeper } from '../../store/persistence/createKeeper';
+import { StorageManagerContext } from '../../hooks/store/useStorageManager';
+import { createStorageManager } from '../../store/persistence/storageManager';
 import { themedStyles } from '../../theme/useTheme';
 import { Loading } from '../ui';
 
 export function StoreProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const device = useDevice();
-  const [keeper] = useState(() => createKeeper(device));
-  const phase = useSignal(keeper.phase);
+  const [storage] = useState(() => createStorageManager(device));
+  const phase = useSignal(storage.phase);
 
   useEffect(() => {
-    void keeper.open();
+    void storage.open();
     return () => {
-      void keeper.close();
+      void storage.close();
     };
-  }, [keeper]);
+  }, [storage]);
 
   return (
-    <KeeperContext value={keeper}>
+    <StorageManagerContext value={storage}>
       <View style={styles.app}>
         {phase.name === 'busy' && <Loading />}
         {phase.name === 'trouble' && <LoadTrouble trouble={phase.trouble} />}
         {phase.name === 'ready' && (
-          <Provider store={phase.opened.store}>
+          <Provider key={phase.opened.setId} store={phase.opened.store}>
             <SaveWarning failing={phase.opened.saveFailing} />
             {/* Under the warning, screens need no room for the status bar. */}
             <SafeAreaProvider>{children}</SafeAreaProvider>
           </Provider>
         )}
       </View>
-    </KeeperContext>
+    </StorageManagerContext>
   );
 }
 

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { freshNativeModules } from '../../../dev/testing/nativeModules';
 
 let native, storage, tokenStore;
@@ -8,22 +10,45 @@ beforeEach(() => {
 });
 
 test('values are kept, listed and removed', async () => {
-  await storage.setItem('profile', '{}');
-  await storage.setItem('reminder', '[]');
-  await storage.removeItem('reminder');
-  expect(await storage.getAllKeys()).toEqual(['profile']);
-  expect(await storage.getMany(['profile', 'reminder'])).toEqual({
+  const { backedUp, phoneOnly } = storage;
+  await backedUp.setMany({ profile: '{}', reminder: '[]' });
+  await backedUp.removeMany(['reminder']);
+  expect(await backedUp.getAllKeys()).toEqual(['profile']);
+  expect(await backedUp.getMany(['profile', 'reminder'])).toEqual({
     profile: '{}',
     reminder: null,
   });
-  expect(native.RNAsyncStorage.getKeys).toHaveBeenCalledWith('lissom');
+  await phoneOnly.getAllKeys();
+  expect(native.RNAsyncStorage.getKeys.mock.calls).toEqual([
+    ['lissom-records'],
+    ['lissom'],
+  ]);
+});
+
+test('both platforms let only the backed-up database into backups and transfers', () => {
+  const android = (file) => readFileSync(`android/app/src/main/${file}.xml`, 'utf8');
+  const rule =
+    '<include domain="database" path="async-storage/databases/lissom-records" />';
+  expect(android('res/xml/data_extraction_rules').match(/<include .*/g)).toEqual([
+    rule,
+    rule,
+  ]);
+  expect(android('res/xml/backup_rules').match(/<include .*/g)).toEqual([rule]);
+  expect(android('AndroidManifest')).toMatch(
+    /allowBackup="true"[^>]*@xml\/backup_rules[^>]*@xml\/data_extraction_rules/
+  );
+  expect(readFileSync('ios/Lissom/AppDelegate.swift', 'utf8')).toMatch(
+    /"lissom"\), true\)[^]*"lissom-records"\), false\)[^]*\(support, false\)/
+  );
 });
 
 test('a failed read or write rejects, and never passes for an empty phone', async () => {
   native.RNAsyncStorage.getValues.mockRejectedValue(new Error('disk I/O error'));
   native.RNAsyncStorage.setValues.mockRejectedValue(new Error('disk is full'));
-  await expect(storage.getItem('profile')).rejects.toThrow('disk I/O error');
-  await expect(storage.setItem('profile', '{}')).rejects.toThrow('disk is full');
+  await expect(storage.backedUp.getMany(['profile'])).rejects.toThrow('disk I/O error');
+  await expect(storage.backedUp.setMany({ profile: '{}' })).rejects.toThrow(
+    'disk is full'
+  );
 });
 
 test('the token is kept on this phone alone, until it is cleared', async () => {

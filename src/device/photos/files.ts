@@ -10,7 +10,6 @@ import {
   TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import { v4 as uuid } from 'uuid';
 
 import { requireSpace } from './space';
 import type { PhotoFiles } from '../../types/device';
@@ -44,7 +43,6 @@ export const files: PhotoFiles = {
     }
     return `file://${pathOf(name)}`;
   },
-  list: async () => ((await exists(KEPT)) ? readdir(KEPT) : []),
   remove: (name) => removeIfPresent(pathOf(name)),
   discard: (photo) => removeIfPresent(photo.uri),
   async sweepTemporary() {
@@ -55,9 +53,14 @@ export const files: PhotoFiles = {
         .map(({ path }) => removeIfPresent(path))
     );
   },
-  async setAside() {
-    if (await exists(KEPT)) {
-      await moveFile(KEPT, `${ROOT}/aside-${uuid()}`);
+  async gatherSetAside() {
+    const folders = (await exists(ROOT)) ? await readdir(ROOT) : [];
+    for (const folder of folders.filter((name) => name.startsWith('aside-'))) {
+      await mkdir(KEPT);
+      for (const name of await readdir(`${ROOT}/${folder}`)) {
+        await moveFile(`${ROOT}/${folder}/${name}`, pathOf(name));
+      }
+      await unlink(`${ROOT}/${folder}`);
     }
   },
   async wipe() {

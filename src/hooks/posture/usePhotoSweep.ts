@@ -5,7 +5,6 @@ import { sweepPhotos } from '../../store/thunks/checkins';
 import { useDevice } from '../device/useDevice';
 import { useAppDispatch } from '../store/useStore';
 
-/** Mount it only once her data has loaded: to an empty store every photo is a stray. */
 export function usePhotoSweep(): void {
   const dispatch = useAppDispatch();
   const { crashReports } = useDevice();

@@ -1,7 +1,6 @@
 /** The work that runs behind the screens for as long as her data is open. */
 import { useAppDispatch } from './useStore';
 import { closeIfAbandoned } from '../../store/thunks/playing';
-import { useSync } from '../account/useSync';
 import { useOnActive } from '../device/useOnActive';
 import { usePhotoSweep } from '../posture/usePhotoSweep';
 import { useReminderUpkeep } from '../reminders/useReminderUpkeep';
@@ -9,7 +8,6 @@ import { useReminderUpkeep } from '../reminders/useReminderUpkeep';
 export function useBackgroundWork(): void {
   const dispatch = useAppDispatch();
   usePhotoSweep();
-  useSync();
   useReminderUpkeep();
   useOnActive(() => dispatch(closeIfAbandoned()));
 }

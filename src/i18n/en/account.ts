@@ -6,7 +6,15 @@ export const account = {
   lapsed:
     'You were signed out. Everything is still on this phone. Sign in again to carry on backing it up.',
   phoneOnly:
-    'Check-ins, settings and changes to ready-made routines live on this phone only. Signing in backs up the rest.',
+    'Your account keeps your history, routines and focus. Check-ins and what you go easy on never leave this phone.',
+  returning: {
+    action: 'I already have an account',
+    fetching: 'Fetching your records…',
+    fetchingDetail: 'This can take a moment on a slow connection.',
+    notFetched:
+      'You’re signed in. Your records will appear as soon as we can reach them.',
+    nothingYet: 'You’re signed in as {{email}}. Let’s find your first routine.',
+  },
   email: {
     subtitle: 'No password: we email you a code.',
     label: 'Email address',
@@ -35,7 +43,8 @@ export const account = {
     too_many_requests_other:
       'That’s a lot of tries. Please try again in {{count}} minutes.',
     tooManyToday: 'That’s a lot of tries. Please try again in {{hours}} hours.',
-    unauthorised: 'We couldn’t confirm that. Sign in again to check.',
+    unauthorised: 'You had already been signed out, so nothing was changed.',
+    notSaved: 'Your phone couldn’t save that. Free up some space, then try again.',
     unreachable: 'We couldn’t reach Lissom. Check your connection and try again.',
     other: 'Something went wrong on our side. Please try again in a moment.',
   },
@@ -51,25 +60,50 @@ export const account = {
     rejected_one: 'One change couldn’t be backed up. It is safe on this phone.',
     rejected_other:
       '{{count}} changes couldn’t be backed up. They are safe on this phone.',
-    parked_one: 'One of your routines needs a newer Lissom. Update the app to see it.',
+    parked_one:
+      'Something in your account needs a newer Lissom. Update the app to see it.',
     parked_other:
-      '{{count}} of your routines need a newer Lissom. Update the app to see them.',
+      '{{count}} things in your account need a newer Lissom. Update the app to see them.',
   },
-  adopt: {
-    row: 'Add to this account',
-    detail: 'Some of what is on this phone belongs to another account',
-    title: 'Add to this account?',
-    message:
-      'This phone holds history, routines or a focus from another account. Copy them to {{email}}? They stay on this phone either way.',
-    confirm: 'Copy',
-    cancel: 'Keep separate',
+  question: {
+    whose: {
+      title: 'Are these records yours?',
+      subtitle:
+        'You’re signing in as {{email}}, and this phone has been used with another account.',
+      detail:
+        'If they’re yours, they join your account. If not, they’re set aside untouched until their owner returns.',
+      keep: 'Yes, they’re mine',
+      setAside: 'No, set them aside',
+    },
+    again: {
+      title: 'Back these up again?',
+      subtitle:
+        'The earlier account for {{email}} was deleted. Its records are still on this phone.',
+      detail:
+        'Or set them aside and start your new account empty. You can bring them back in Settings.',
+      keep: 'Back them up',
+      setAside: 'Set them aside',
+    },
+  },
+  records: {
+    title: 'On this phone',
+    answers: 'Answers and settings',
+    sessions_one: '1 session, on {{day}}',
+    sessions_other: '{{count}} sessions, the last on {{day}}',
+    routines_one: '1 saved routine',
+    routines_other: '{{count}} saved routines',
+    checkins_one: '1 posture check-in',
+    checkins_other: '{{count}} posture check-ins',
   },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Everything stays on this phone, but it is no longer backed up.',
+    message: 'Everything stays on this phone, but no longer reaches your account.',
     unsent:
       'Some changes haven’t been backed up yet. They stay on this phone, and are sent when you sign in again.',
+    hide: 'Sign out and hide my records',
+    hidden: 'You’re signed out, and your records are hidden.',
+    hideDetail: 'Sharing this phone? Hidden records come back when you sign in again.',
   },
   signOutOthers: {
     action: 'Sign out other phones',
@@ -86,6 +120,8 @@ export const account = {
     title: 'Delete your account?',
     message:
       'Your account and its backup are deleted for good. What is on this phone stays. This does not cancel a subscription: you can do that in your phone’s store.',
+    unconfirmed:
+      'We don’t know yet whether your account was deleted. Tap “Delete account” again to be sure.',
     done: 'Your account has been deleted. What is on this phone is still here.',
   },
 };

@@ -118,7 +118,6 @@ export const posture = {
     library: 'That file couldn’t be opened as a photo. Please choose another.',
     noSpace: 'Your phone is out of space. Free some up, then try again. Nothing is lost.',
     save: 'The photos couldn’t be saved. They are still here, so please try again.',
-    remove: 'This check-in couldn’t be deleted. Free up some space, then try again.',
   },
 
   compare: {

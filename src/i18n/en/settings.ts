@@ -11,5 +11,6 @@ export const settings = {
   wellness:
     'Lissom is for general wellness only. Stop if you feel sharp pain, chest pain, dizziness or breathlessness.',
   data: 'Your data',
-  nothingIsBackedUp: 'Everything you save lives on this phone only.',
+  nothingIsBackedUp:
+    'Your history and routines are part of your phone’s own backup. Check-ins and what you go easy on never leave this phone.',
 };

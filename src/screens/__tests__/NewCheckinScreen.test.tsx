@@ -78,17 +78,20 @@ test('after a no, the camera appears once she has allowed it in settings', async
   expect(device.permissions.request).toHaveBeenCalledTimes(1);
 });
 
-test('nothing is swept until her data has loaded', async () => {
+test('nothing is swept until her data has loaded, and no kept photo because it is empty', async () => {
   const device = createTestDevice();
   const { kept, temporary } = device.photos;
   kept.add('stray.jpg');
   await device.photos.pick();
-  const reads = jest.spyOn(device.storage, 'getItem').mockRejectedValue(new Error('I/O'));
+  const reads = jest
+    .spyOn(device.storage.phoneOnly, 'getMany')
+    .mockRejectedValue(new Error('I/O'));
   renderApp(device);
   await screen.findByRole('button', { name: 'Try again' });
   expect(kept.size + temporary.size).toBe(2);
 
   reads.mockRestore();
   await pressEach('Try again', 'Skip');
-  await waitFor(() => expect(kept.size + temporary.size).toBe(0));
+  await waitFor(() => expect(temporary.size).toBe(0));
+  expect(kept.size).toBe(1);
 });

@@ -7,7 +7,7 @@ export type Lockable =
 
 export interface Access {
   premium: boolean;
-  customRoutines: Pick<CustomRoutine, 'id' | 'createdAt'>[];
+  customRoutines: Pick<CustomRoutine, 'id' | 'createdAt' | 'copyOf'>[];
 }
 
 export const FULL_ACCESS: Access = { premium: true, customRoutines: [] };
@@ -25,11 +25,18 @@ export function isLocked(thing: Lockable, { premium, customRoutines }: Access): 
   if (thing.kind !== 'custom') {
     return thing.premium;
   }
+  // A version that sync has kept is open with its original, and takes no other's place.
+  const id =
+    customRoutines.find((routine) => routine.id === thing.id)?.copyOf ?? thing.id;
+  const originals = customRoutines.filter(({ copyOf }) => !copyOf);
+  if (id !== thing.id && !originals.some((routine) => routine.id === id)) {
+    return false;
+  }
   // Her oldest stays open. The id breaks a tie the same way on each of her phones.
-  const [oldest] = [...customRoutines].sort(
+  const [oldest] = originals.sort(
     (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1)
   );
-  return thing.id !== oldest?.id;
+  return id !== oldest?.id;
 }
 
 /** Whatever comes from a locked routine is locked. A routine that she has deleted locks nothing. */

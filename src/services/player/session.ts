@@ -45,7 +45,7 @@ function itemsOf(
 export function sessionOf(
   checkpoint: Checkpoint,
   ending: Outcome
-): Omit<Session, keyof Syncable | 'ownerId'> | null {
+): Omit<Session, keyof Syncable> | null {
   const { plan, startedAt, savedAt, localDay, utcOffset, progress } = checkpoint;
   const isFinished =
     checkpoint.itemsPassed === plan.items.length &&

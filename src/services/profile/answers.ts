@@ -1,5 +1,5 @@
 /** Her onboarding answers while she is still giving them. */
-import { AREAS } from '../../../contract/values';
+import { DEFAULT_ANSWERS } from '../../../contract/records/profile';
 import type { Answers, Focus } from '../../types/records';
 
 export interface DraftAnswers extends Omit<Answers, 'focus'> {
@@ -7,10 +7,9 @@ export interface DraftAnswers extends Omit<Answers, 'focus'> {
 }
 
 export const UNANSWERED: DraftAnswers = {
+  ...DEFAULT_ANSWERS,
   focus: null,
   areas: [],
-  preferredMinutes: 10,
-  noFloor: false,
 };
 
 /** Fills only what she has not answered. */
@@ -21,8 +20,8 @@ export const withDefaults = ({
   noFloor,
   place,
 }: DraftAnswers): Answers => ({
-  focus: focus ?? 'move_freely',
-  areas: areas.length > 0 ? areas : [...AREAS],
+  focus: focus ?? DEFAULT_ANSWERS.focus,
+  areas: areas.length > 0 ? areas : DEFAULT_ANSWERS.areas,
   preferredMinutes,
   noFloor,
   place,

@@ -1,9 +1,10 @@
-/** Calls to the server. It brings axios and zod along, so load it with `import()`. */
+/** Calls to the server. It brings axios along, so load it with `import()`. */
 import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
 import type { ZodMiniType } from 'zod/mini';
 
-import { ApiFailure, type FailureCode } from './failure';
-import { ERROR_STATUSES, PUSH_PATHS, type Kind } from '../../../contract/api';
+import { ApiFailure } from './failure';
+import { BYTES_A_REQUEST } from './unsent';
+import { ERROR_STATUSES, type ErrorCode } from '../../../contract/api';
 import {
   credentialsSchema,
   operatorSchema,
@@ -11,9 +12,11 @@ import {
   type Operator,
 } from '../../../contract/auth';
 import type { Change } from '../../../contract/ranking';
+import { pushPath, type Kind } from '../../../contract/records';
 import {
   pageSchema,
   receiptSchema,
+  type Cursor,
   type Page,
   type Receipt,
 } from '../../../contract/sync';
@@ -30,12 +33,13 @@ export interface Api {
   operator(): Promise<Operator>;
   deleteAccount(): Promise<void>;
   push(kind: Kind, changes: Change[]): Promise<Receipt>;
-  pull(since: number): Promise<Page>;
+  pull(cursor: Cursor): Promise<Page>;
 }
 
-function failureOf({ response }: AxiosError<{ error?: string } | null>): ApiFailure {
-  const named = response?.status === 401 ? 'unauthorised' : response?.data?.error;
-  const code = named && named in ERROR_STATUSES ? (named as FailureCode) : 'unreachable';
+function failureOf({ response }: AxiosError<{ error?: ErrorCode } | null>): ApiFailure {
+  const named = response?.data?.error;
+  // A status alone proves nothing: a hotel's Wi-Fi page can answer 401 too.
+  const code = named && ERROR_STATUSES[named] === response.status ? named : 'unreachable';
   return new ApiFailure(code, 1000 * (Number(response?.headers['retry-after']) || 0));
 }
 
@@ -80,7 +84,11 @@ export function createApi(baseURL: string, token?: string, signal?: AbortSignal)
     operator: () => ask(operatorSchema, { url: '/operator' }),
     deleteAccount: () => tell({ method: 'DELETE', url: '/account' }),
     push: (kind, changes) =>
-      ask(receiptSchema, { method: 'PUT', url: PUSH_PATHS[kind], data: { changes } }),
-    pull: (since) => ask(pageSchema, { url: '/sync/changes', params: { since } }),
+      ask(receiptSchema, { method: 'PUT', url: pushPath(kind), data: { changes } }),
+    pull: ({ revision: since, after }) =>
+      ask(pageSchema, {
+        url: '/sync/changes',
+        params: { since, after, maxBytes: BYTES_A_REQUEST },
+      }),
   };
 }

@@ -1,16 +1,17 @@
 /** One round of sync: pull what is new, then push what is unsent. Safe to cut off anywhere. */
 import type { Api } from './api';
 import { failedWith } from './failure';
-import { KINDS, type Kind } from '../../../contract/api';
-import { pageContent } from '../../../contract/pages';
+import { intoBatches } from './unsent';
+import { entriesOf, type Entry } from '../../../contract/pages';
 import type { Change } from '../../../contract/ranking';
-import type { Page } from '../../../contract/sync';
+import { KINDS, type Kind } from '../../../contract/records';
+import type { Cursor } from '../../../contract/sync';
 
 /** The phone's side of the exchange, for the account that is signed in. */
 export interface Local {
-  cursor(): number;
-  unsentBatches(kind: Kind): Promise<Change[][]>;
-  take(page: Page): void;
+  cursor(): Cursor;
+  unsent(kind: Kind): Change[];
+  take(entries: Entry[], cursor: Cursor): void;
   startOver(): void;
 }
 
@@ -19,10 +20,10 @@ async function pullAll(api: Api, local: Local): Promise<void> {
     const since = local.cursor();
     try {
       const page = await api.pull(since);
-      local.take(page);
+      local.take(entriesOf(page), { revision: page.revision, after: page.after });
       more = page.more;
     } catch (error) {
-      if (since === 0 || !failedWith(error, 'unknown_revision')) {
+      if (since.revision === 0 || !failedWith(error, 'unknown_revision')) {
         throw error;
       }
       local.startOver();
@@ -41,12 +42,12 @@ async function push(
   batch: Change[]
 ): Promise<number> {
   const { previous, revision, outranked, rejected } = await api.push(kind, batch);
-  if (previous === local.cursor() && outranked.length === 0) {
+  if (previous === local.cursor().revision && outranked.length === 0) {
     // A pull would bring back only what was just pushed.
     const accepted = batch
       .filter((_change, position) => !rejected.some(({ index }) => index === position))
       .map((change) => ({ kind, change }));
-    local.take({ ...pageContent(accepted), revision, more: false });
+    local.take(accepted, { revision });
   } else {
     await pullAll(api, local);
   }
@@ -58,7 +59,7 @@ export async function exchange(api: Api, local: Local): Promise<number> {
   await pullAll(api, local);
   let rejected = 0;
   for (const kind of KINDS) {
-    for (const batch of await local.unsentBatches(kind)) {
+    for (const batch of intoBatches(local.unsent(kind))) {
       rejected += await push(api, local, kind, batch).catch((error) =>
         // A record too large for any push is alone in its batch.
         failedWith(error, 'too_large') ? batch.length : Promise.reject(error)

@@ -1,4 +1,4 @@
-/** A call to the API that did not succeed. */
+/** A call about her account that did not succeed. */
 import type { ErrorCode } from '../../../contract/api';
 
 /** `unreachable` also covers a timeout, and an answer that is not our server's. */
@@ -13,6 +13,9 @@ export class ApiFailure extends Error {
     super(`The API call failed: ${code}`);
   }
 }
+
+/** Storage refused a write that had to come first. */
+export class NotSavedError extends Error {}
 
 export const failedWith = (error: unknown, code: FailureCode): boolean =>
   error instanceof ApiFailure && error.code === code;

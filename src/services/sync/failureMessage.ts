@@ -1,5 +1,5 @@
 /** Says what went wrong with a call to the API, and what she can do about it. */
-import { ApiFailure } from './failure';
+import { ApiFailure, NotSavedError } from './failure';
 import { i18n } from '../../i18n';
 
 export function failureMessage(error: unknown): string {
@@ -18,6 +18,10 @@ export function failureMessage(error: unknown): string {
     case 'unreachable':
       return i18n.t(`account.failure.${failure.code}`);
     default:
-      return i18n.t('account.failure.other');
+      return i18n.t(
+        error instanceof NotSavedError
+          ? 'account.failure.notSaved'
+          : 'account.failure.other'
+      );
   }
 }

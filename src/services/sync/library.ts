@@ -1,74 +1,80 @@
-/** The part of her data that sync works on, and one way to go through all of it. */
-import type {
-  CustomRoutine,
-  Deletion,
-  Profile,
-  Session,
-  Syncable,
-} from '../../types/records';
-import { upsertSessions } from '../history/sessions';
+/** The part of her data that sync works on, and one way to reach each kind of record in it. */
+import keyBy from 'lodash-es/keyBy';
+import * as z from 'zod/mini';
+
+import { withCurrentLeftOut } from './retired';
+import { KINDS, type Kind } from '../../../contract/records';
+import { versionsSchema } from '../../../contract/records/fields';
+import { uncheckedChangeSchema } from '../../../contract/sync';
+import { isKnownMovement } from '../../catalog/movements/facts';
+import { withCurrentMovement } from '../../catalog/movements/retired';
+import type { CustomRoutine, Profile, Session, Syncable } from '../../types/records';
+import { newestFirst } from '../history/sessions';
 
 /** Kept after it was sent: a server restored from a backup must be told again. */
-export interface KeptDeletion extends Deletion {
-  sent: boolean;
-}
+export const deletionSchema = z.object({
+  kind: z.enum(KINDS),
+  id: z.string(),
+  versions: versionsSchema,
+  sent: z.boolean(),
+});
+export type Deletion = z.infer<typeof deletionSchema>;
+
+/** A record from the server that this version cannot use, kept as it came until one can. */
+export const parkedSchema = z.object({
+  kind: z.enum(KINDS),
+  change: uncheckedChangeSchema,
+});
+export type Parked = z.infer<typeof parkedSchema>;
 
 export interface Library {
   profile: Profile | null;
   routines: Record<string, CustomRoutine>;
   sessions: Session[];
-  deletions: KeptDeletion[];
-  /** By account: the revision up to which this phone has everything. */
-  cursors: Partial<Record<string, number>>;
+  deletions: Deletion[];
+  parked: Parked[];
 }
 
-export interface Owned extends Syncable {
-  ownerId: string | null;
+interface LocalKind<Kept extends Syncable> {
+  list(library: Library): Kept[];
+  slice(records: Kept[]): Partial<Library>;
+  /** What the phone keeps of a record from this account. Null if it cannot use it. */
+  fromServer(record: Kept, accountId: string): Kept | null;
 }
 
-/** A profile calls its owner `userId`. */
-export const asOwned = (profile: Profile): Profile & Owned => ({
-  ...profile,
-  ownerId: profile.userId,
-});
+const profile: LocalKind<Profile> = {
+  list: (library) => (library.profile ? [library.profile] : []),
+  slice: ([only]) => ({ profile: only ?? null }),
+  fromServer: (record, userId) => ({ ...withCurrentLeftOut(record), userId }),
+};
 
-export const allRecords = ({
-  profile,
-  routines,
-  sessions,
-}: Pick<Library, 'profile' | 'routines' | 'sessions'>): Owned[] => [
-  ...(profile ? [asOwned(profile)] : []),
-  ...Object.values(routines),
-  ...sessions,
-];
+const routine: LocalKind<CustomRoutine> = {
+  list: ({ routines }) => Object.values(routines),
+  slice: (records) => ({ routines: keyBy(records, 'id') }),
+  fromServer(record, ownerId) {
+    const items = record.items.map(withCurrentMovement);
+    return items.every(({ movementId }) => isKnownMovement(movementId))
+      ? { ...record, items, ownerId, kind: 'custom', premium: false }
+      : null;
+  },
+};
 
-/** Gives the matching records an owner, and marks them as not yet sent to it. */
-export function reassign(
-  library: Library,
-  matches: (ownerId: string | null) => boolean,
-  ownerId: string | null
-): Library {
-  if (!allRecords(library).some((record) => matches(record.ownerId))) {
-    return library;
-  }
-  const { profile, routines, sessions } = library;
-  return {
-    ...library,
-    profile:
-      profile && matches(profile.userId)
-        ? { ...profile, userId: ownerId, syncedAt: null }
-        : profile,
-    routines: Object.fromEntries(
-      Object.entries(routines).map(([id, routine]) => [
-        id,
-        matches(routine.ownerId) ? { ...routine, ownerId, syncedAt: null } : routine,
-      ])
-    ),
-    sessions: upsertSessions(
-      sessions,
-      sessions
-        .filter((session) => matches(session.ownerId))
-        .map((session) => ({ ...session, ownerId, syncedAt: null }))
-    ),
-  };
-}
+const session: LocalKind<Session> = {
+  list: ({ sessions }) => sessions,
+  slice: (records) => ({ sessions: [...records].sort(newestFirst) }),
+  fromServer: (record) => record,
+};
+
+export const LOCAL: Record<Kind, LocalKind<Syncable>> = { profile, routine, session };
+
+/** Assumes that the server has nothing. The pull from 0 then shows what it does have. */
+export const toBeResent = (library: Library): Library =>
+  Object.assign(
+    {
+      deletions: library.deletions.map((deletion) => ({ ...deletion, sent: false })),
+      parked: [],
+    },
+    ...Object.values(LOCAL).map(({ list, slice }) =>
+      slice(list(library).map((record) => ({ ...record, resend: true })))
+    )
+  );

@@ -1,119 +1,144 @@
-/** Takes a page of the server's changes into her library. Only this marks anything as sent. */
-import type { Library, Owned } from './library';
-import { claimOwnerless, isAnothers } from './ownership';
-import { isMarker, outranks, type Edit, type Marker } from '../../../contract/ranking';
-import type { Page } from '../../../contract/sync';
-import type { CustomRoutine, DateTime, Deletion } from '../../types/records';
-import { upsertSessions } from '../history/sessions';
-import { without } from '../lists/without';
+/** Takes the server's changes into her library. Only this marks anything as sent. */
+import * as z from 'zod/mini';
+
+import { keptCopy, wouldBeLost } from './keptCopy';
+import { LOCAL, type Library } from './library';
+import { isUnsent, toEdit } from './unsent';
+import { stampsOf, type Stamped } from '../../../contract/merging/fieldByField';
+import type { Entry } from '../../../contract/pages';
+import { isMarker, type Marker } from '../../../contract/ranking';
+import { KINDS, markerSchema, SYNCED, type Kind } from '../../../contract/records';
+import { PROFILE_FIELDS } from '../../../contract/records/profile';
+import type { CustomRoutine, DateTime, Syncable } from '../../types/records';
 
 export interface Arrival {
   accountId: string;
-  page: Page;
+  entries: Entry[];
   at: DateTime;
 }
 
-interface Verdict<Taken> extends Pick<Library, 'deletions' | 'cursors'> {
-  taken: (Taken & Owned)[];
-  goneIds: string[];
+/** A routine that was kept as a copy, and what her other phone had done to it. */
+export interface Rescue {
+  title: string;
+  otherPhone: 'changed' | 'deleted';
 }
 
-/** Decides what becomes of each change of one kind. */
-function judge<Taken extends Edit>(
-  { deletions, cursors }: Library,
-  { accountId, at }: Arrival,
-  kind: Deletion['kind'],
-  changes: (Taken | Marker)[],
-  localOf: (id: string) => Owned | undefined
-): Verdict<Taken> {
-  const isOurs = (deletion: Deletion): boolean =>
-    deletion.ownerId === accountId && deletion.kind === kind;
-  const deletedHere = new Set(deletions.filter(isOurs).map(({ id }) => id));
-  const deletedThere = new Set(changes.filter(isMarker).map(({ id }) => id));
-  // Once she has copied records between accounts, both know them by the same ids.
-  const otherOwnerOf = (id: string): string | null => {
-    const ownerId = localOf(id)?.ownerId ?? null;
-    return isAnothers(ownerId, accountId) ? ownerId : null;
-  };
-
-  const taken = changes.filter((change): change is Taken => {
-    const local = localOf(change.id);
-    const localStands =
-      local && (otherOwnerOf(local.id) ? !local.syncedAt : outranks(local, change));
-    return !isMarker(change) && !deletedHere.has(change.id) && !localStands;
-  });
-
-  return {
-    taken: taken.map((edit) => ({ ...edit, ownerId: accountId, syncedAt: at })),
-    goneIds: [...deletedThere].filter((id) => !otherOwnerOf(id)),
-    deletions: [
-      ...deletions.filter((each) => !(isOurs(each) && deletedThere.has(each.id))),
-      ...[...deletedThere].map((id) => ({ kind, id, ownerId: accountId, sent: true })),
-    ],
-    // An account whose copy gave way has to fetch it again.
-    cursors: without(
-      cursors,
-      taken.map(({ id }) => otherOwnerOf(id))
-    ),
-  };
+interface Merged {
+  library: Library;
+  rescues: Rescue[];
 }
 
-function mergeSessions(library: Library, arrival: Arrival): Library {
-  const changes = arrival.page.sessions;
+const keyOf = (kind: Kind, { id }: { id: string }): string =>
+  SYNCED[kind].single ? kind : `${kind} ${id}`;
+
+/** Two profiles that were made apart have no order of edits, so they merge by field even without stamps. */
+function asChallenger(local: Syncable, holder: Syncable): Stamped {
+  const edit = toEdit(local);
+  return local.id === holder.id
+    ? edit
+    : { ...edit, stamps: stampsOf(edit, PROFILE_FIELDS) };
+}
+
+/** Merges changes of one kind, which this version can use, with what the phone has. */
+export function mergeRecords(
+  library: Library,
+  kind: Kind,
+  changes: (Syncable | Marker)[]
+): Merged {
   if (changes.length === 0) {
-    return library;
+    return { library, rescues: [] };
   }
-  const local = new Map(library.sessions.map((session) => [session.id, session]));
-  const { taken, goneIds, ...notes } = judge(library, arrival, 'session', changes, (id) =>
-    local.get(id)
+  const records = new Map(
+    LOCAL[kind].list(library).map((record) => [keyOf(kind, record), record])
   );
-  const sessions = upsertSessions(
-    library.sessions.filter(({ id }) => !goneIds.includes(id)),
-    taken
+  const deletions = new Map(
+    library.deletions.map((each) => [keyOf(each.kind, each), each])
   );
-  return { ...library, ...notes, sessions };
-}
+  const replaced: [Syncable, Syncable | Marker][] = [];
 
-function mergeRoutines(library: Library, arrival: Arrival): Library {
-  const changes = arrival.page.routines;
-  if (changes.length === 0) {
-    return library;
+  for (const change of changes) {
+    const key = keyOf(kind, change);
+    const local = records.get(key);
+    if (isMarker(change)) {
+      records.delete(key);
+      deletions.set(key, { kind, id: change.id, versions: change.versions, sent: true });
+    } else if (!deletions.has(key)) {
+      const merged =
+        local && isUnsent(local)
+          ? SYNCED[kind].merge(change, asChallenger(local, change))
+          : change;
+      if (local && merged !== change) {
+        records.set(key, { ...merged, syncedAt: local.syncedAt, resend: local.resend });
+        continue;
+      }
+      records.set(key, change);
+    }
+    if (local) {
+      replaced.push([local, change]);
+    }
   }
-  const localOf = (id: string): CustomRoutine | undefined => library.routines[id];
-  const { taken, goneIds, ...notes } = judge(
-    library,
-    arrival,
-    'routine',
-    changes,
-    localOf
-  );
-  const routines = without(library.routines, goneIds);
-  for (const routine of taken) {
-    routines[routine.id] = { ...routine, kind: 'custom', premium: false };
-  }
-  return { ...library, ...notes, routines };
-}
 
-/** The account's profile wins outright over one that does not belong to it yet. */
-function mergeProfile(library: Library, { accountId, page, at }: Arrival): Library {
-  const { profile, cursors } = library;
-  const isOurs = profile?.userId === accountId;
-  if (!page.profile || (isOurs && outranks(profile, page.profile))) {
-    return library;
+  const rescues: Rescue[] = [];
+  if (kind === 'routine') {
+    for (const [hers, winner] of replaced as [CustomRoutine, CustomRoutine | Marker][]) {
+      const copy =
+        wouldBeLost(hers, winner) &&
+        keptCopy(hers, [...records.values()] as CustomRoutine[]);
+      if (copy && !records.has(keyOf(kind, copy)) && !deletions.has(keyOf(kind, copy))) {
+        records.set(keyOf(kind, copy), copy);
+        rescues.push({
+          title: copy.title,
+          otherPhone: isMarker(winner) ? 'deleted' : 'changed',
+        });
+      }
+    }
   }
   return {
-    ...library,
-    profile: { ...page.profile, userId: accountId, syncedAt: at },
-    cursors: isOurs ? cursors : without(cursors, [profile?.userId]),
+    library: {
+      ...library,
+      ...LOCAL[kind].slice([...records.values()]),
+      deletions: changes.some(isMarker) ? [...deletions.values()] : library.deletions,
+    },
+    rescues,
   };
 }
 
-export function mergePage(library: Library, arrival: Arrival): Library {
-  const { accountId, page } = arrival;
-  const merged = [mergeProfile, mergeRoutines, mergeSessions].reduce(
-    (soFar, merge) => merge(soFar, arrival),
-    { ...library, cursors: { ...library.cursors, [accountId]: page.revision } }
+/** Null for a record with a value that this version does not know. Unknown fields stay in it. */
+function usable(
+  { kind, change }: Entry,
+  { accountId, at }: Arrival
+): Syncable | Marker | null {
+  if (z.validate(markerSchema, change)) {
+    return change;
+  }
+  return z.validate(SYNCED[kind].schema, change)
+    ? LOCAL[kind].fromServer({ ...change, syncedAt: at }, accountId)
+    : null;
+}
+
+export function mergeArrival(library: Library, arrival: Arrival): Merged {
+  const parked = new Map(
+    library.parked.map((entry) => [keyOf(entry.kind, entry.change), entry])
   );
-  // Not before the last page, which could still bring the account's own profile.
-  return page.more ? merged : claimOwnerless(merged, accountId);
+  const result: Merged = { library, rescues: [] };
+  for (const kind of KINDS) {
+    const changes = arrival.entries
+      .filter((entry) => entry.kind === kind)
+      .flatMap((entry) => {
+        const change = usable(entry, arrival);
+        if (change) {
+          parked.delete(keyOf(kind, change));
+        } else {
+          parked.set(keyOf(kind, entry.change), entry);
+        }
+        return change ?? [];
+      });
+    const merged = mergeRecords(result.library, kind, changes);
+    result.library = merged.library;
+    result.rescues.push(...merged.rescues);
+  }
+  if (parked.size + library.parked.length > 0) {
+    result.library = { ...result.library, parked: [...parked.values()] };
+  }
+  return result;
 }

@@ -1,34 +1,40 @@
-/** Which account each record on the phone belongs to. */
-import { reassign, type Library } from './library';
-import { without } from '../lists/without';
+/** Whose records a phone holds, and what someone who signs in must be asked. */
+import * as z from 'zod/mini';
 
-export const isAnothers = (ownerId: string | null, accountId: string): boolean =>
-  ownerId !== null && ownerId !== accountId;
+export interface Identity {
+  id: string;
+  email: string;
+}
 
-export const claimOwnerless = (library: Library, accountId: string): Library =>
-  reassign(library, (ownerId) => ownerId === null, accountId);
-
-/**
- * Only ever at her word. The other accounts keep their own copies, and with their
- * cursors gone they fetch them again if she goes back.
- */
-export const adoptOthers = (library: Library, accountId: string): Library => ({
-  ...reassign(library, (ownerId) => isAnothers(ownerId, accountId), accountId),
-  cursors: { [accountId]: library.cursors[accountId] },
+/** The first release did not keep every address, and damage can take both fields. */
+export const ownerSchema = z.object({
+  id: z.nullable(z.string()),
+  email: z.nullable(z.string()),
+  deleted: z.optional(z.boolean()),
 });
+export type Owner = z.infer<typeof ownerSchema>;
 
-/** A deleted account's records stay on the phone, with no owner. */
-export const release = (library: Library, accountId: string): Library => ({
-  ...reassign(library, (ownerId) => ownerId === accountId, null),
-  deletions: library.deletions.filter(({ ownerId }) => ownerId !== accountId),
-  cursors: without(library.cursors, [accountId]),
-});
+export const UNKNOWN_OWNER: Owner = { id: null, email: null };
 
-/** Assumes that the server has nothing. The pull from 0 then shows what it does have. */
-export const startOver = (library: Library, accountId: string): Library => ({
-  ...reassign(library, (ownerId) => ownerId === accountId, accountId),
-  deletions: library.deletions.map((deletion) =>
-    deletion.ownerId === accountId ? { ...deletion, sent: false } : deletion
-  ),
-  cursors: { ...library.cursors, [accountId]: 0 },
-});
+/** `whose`: are these records hers? `again`: may a deleted account's records go up again? */
+export type SignInQuestion = 'whose' | 'again';
+
+/** `owner` is that of the records on show, and `others` are those of the records set aside. */
+export function signInQuestion(
+  { id, email }: Identity,
+  owner: Owner | null,
+  others: (Owner | null)[]
+): SignInQuestion | null {
+  if (owner === null) {
+    return others.some((other) => other !== null) ? 'whose' : null;
+  }
+  if (owner.id === id) {
+    return null;
+  }
+  // Her address has a new id only if its account was deleted, on whichever phone.
+  return owner.email === email ? 'again' : 'whose';
+}
+
+/** Records with an owner come back only for her. */
+export const mayBringBack = (owner: Owner | null, { id, email }: Owner): boolean =>
+  !owner?.id || (id !== null && (owner.id === id || owner.email === email));

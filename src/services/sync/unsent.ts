@@ -1,30 +1,39 @@
-/** What an account has not been sent yet, packed into pushes that the server will take. */
-import { asOwned, type Library, type Owned } from './library';
-import { MAX_BODY_BYTES, MAX_PUSHED_CHANGES, type Kind } from '../../../contract/api';
-import type { Change, Marker } from '../../../contract/ranking';
-import type { ProfileEdit, RoutineEdit, SessionEdit } from '../../../contract/records';
+/** What her account has not been sent yet, packed into pushes. */
+import { LOCAL, type Library } from './library';
+import { MAX_PUSHED_CHANGES } from '../../../contract/api';
+import type { Change, Edit, Marker } from '../../../contract/ranking';
+import { KINDS, SYNCED, type Kind } from '../../../contract/records';
+import type { CustomRoutine, Profile, Syncable } from '../../types/records';
 
-const ROOM_IN_BODY = MAX_BODY_BYTES - JSON.stringify({ changes: [] }).length;
+/** Takes under 4 seconds at 256 kbit/s, so a slow link stays inside the timeout. */
+export const BYTES_A_REQUEST = 120_000;
 
-export function unsentChanges(library: Library, accountId: string, kind: Kind): Change[] {
-  const { profile, routines, sessions, deletions } = library;
-  const unsent = <Kept extends Owned>(
-    records: Kept[]
-  ): Omit<Kept, 'ownerId' | 'syncedAt'>[] =>
-    records
-      .filter(({ ownerId, syncedAt }) => ownerId === accountId && syncedAt === null)
-      .map(({ ownerId, syncedAt, ...edit }) => edit);
+export const isUnsent = ({ syncedAt, resend }: Syncable): boolean =>
+  syncedAt === null || resend === true;
 
-  const edits = {
-    profile: (): ProfileEdit[] =>
-      unsent(profile ? [asOwned(profile)] : []).map(({ userId, ...edit }) => edit),
-    routine: (): RoutineEdit[] => unsent(Object.values(routines)),
-    session: (): SessionEdit[] => unsent(sessions),
-  };
-  const markers = deletions
-    .filter((each) => each.kind === kind && each.ownerId === accountId && !each.sent)
-    .map(({ id }): Marker => ({ id, deleted: true }));
-  return [...markers, ...edits[kind]()];
+export const hasUnsent = (library: Library): boolean =>
+  library.deletions.some(({ sent }) => !sent) ||
+  KINDS.some((kind) => LOCAL[kind].list(library).some(isUnsent));
+
+/** Drops only the phone's own fields, so that those of a newer version go back as they came. */
+export function toEdit(record: Syncable & Partial<Profile & CustomRoutine>): Edit {
+  const { syncedAt, resend, userId, ownerId, kind, premium, ...edit } = record;
+  return edit;
+}
+
+/** Her edit of a record whose newer version is parked waits until the two can be merged. */
+export function unsentChanges(library: Library, kind: Kind): Change[] {
+  const isParked = ({ id }: Syncable): boolean =>
+    library.parked.some(
+      (each) => each.kind === kind && (SYNCED[kind].single || each.change.id === id)
+    );
+  const markers = library.deletions
+    .filter((each) => each.kind === kind && !each.sent)
+    .map(({ id, versions }): Marker => ({ id, deleted: true, versions }));
+  const records = LOCAL[kind]
+    .list(library)
+    .filter((record) => isUnsent(record) && !isParked(record));
+  return [...markers, ...records.map(toEdit)];
 }
 
 export function intoBatches(changes: Change[]): Change[][] {
@@ -37,7 +46,7 @@ export function intoBatches(changes: Change[]): Change[][] {
     if (bytes > room || batch.length === MAX_PUSHED_CHANGES) {
       batch = [];
       batches.push(batch);
-      room = ROOM_IN_BODY;
+      room = BYTES_A_REQUEST;
     }
     batch.push(change);
     room -= bytes;

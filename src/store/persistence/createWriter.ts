@@ -1,123 +1,63 @@
-/**
- * Writes a state so that a kill at any moment leaves either all of it or all of the state
- * before. What changed goes under new keys, one write of the root switches over, and only
- * then are the old keys removed.
- */
-import groupBy from 'lodash-es/groupBy';
-import max from 'lodash-es/max';
-
-import {
-  EMPTY_ROOT,
-  findShelf,
-  FORMAT_VERSION,
-  keyOf,
-  type Parts,
-  type Root,
-  type StoredState,
-} from './format';
-import type { LoadedData, Whereabouts } from './loadData';
-import { pageToText } from './sessionRows';
-import type { KeyValueStorage } from '../../types/device';
-
-/** A slice this short sits in the root, so most saves are a single write. */
-const MAX_INLINE_LENGTH = 4_000;
-/** At most 300 KB in UTF-8. Android cannot read back a value of about 2 MB. */
-const MAX_PART_LENGTH = 100_000;
-
-/** Never between the halves of an emoji, which would not survive UTF-8. */
-function cut(text: string): string[] {
-  const pieces: string[] = [];
-  for (let start = 0; start < text.length;) {
-    const limit = start + MAX_PART_LENGTH;
-    const end = (text.codePointAt(limit - 1) ?? 0) > 0xffff ? limit - 1 : limit;
-    pieces.push(text.slice(start, end));
-    start = end;
-  }
-  return pieces;
-}
+/** Writes the pages that changed, in one atomic call to each store. An unchanged slice costs nothing. */
+import { encodePage } from './encoding';
+import { FORMAT_KEY, pageKey, STORE_NAMES, writeAll } from './keys';
+import type { LoadedData } from './loadData';
+import { SLICE_NAMES, SLICES, type SliceName } from './slices';
+import type { StoreName, Stores } from '../../types/device';
+import type { RootState } from '../types';
 
 /** Calls must not overlap. */
-export type Write = (state: StoredState) => Promise<void>;
+export type Write = (state: RootState) => Promise<void>;
 
-export function createWriter(storage: KeyValueStorage, loaded: LoadedData): Write {
-  let { rootText, whereabouts } = loaded;
-  let partsInStorage = new Set(loaded.shelf.parts);
-  let lastPart = max(loaded.shelf.parts) ?? 0;
-  const key = (name: 'root' | number): string => keyOf(loaded.shelf.number, name);
+interface ChangedPage {
+  slice: SliceName;
+  page: string;
+  records: unknown[];
+}
 
-  async function writeRoot(text: string): Promise<void> {
-    if (text !== rootText) {
-      await storage.setItem(key('root'), text);
-      rootText = text;
-    }
+const areSame = (records: unknown[], stored: unknown[] | null | undefined): boolean =>
+  records.length === stored?.length &&
+  records.every((record, index) => record === stored[index]);
+
+/** It keeps `loaded` up to date with what it has written. */
+export function createWriter(
+  stores: Stores,
+  { setId, stored, pages, due }: LoadedData
+): Write {
+  function changedPages(slice: SliceName, value: unknown): ChangedPage[] {
+    const wanted = SLICES[slice].split(value);
+    return [...new Set([...Object.keys(wanted), ...pages[slice].keys()])]
+      .map((page) => ({ slice, page, records: wanted[page] ?? [] }))
+      .filter(({ page, records }) => !areSame(records, pages[slice].get(page)));
   }
 
-  async function writeParts(text: string): Promise<Parts> {
-    // Parts with no root would look like data whose root was lost.
-    await writeRoot(rootText ?? EMPTY_ROOT);
-    const parts: Parts = [];
-    for (const piece of cut(text)) {
-      lastPart += 1;
-      parts.push(lastPart);
-      partsInStorage.add(lastPart);
-      await storage.setItem(key(lastPart), piece);
-    }
-    return parts;
-  }
-
-  /** A part that will not go is harmless, and the next save tries it again. */
-  async function removeUnusedParts(): Promise<void> {
-    const used = new Set([...whereabouts.values()].flat());
-    const unused = [...partsInStorage].filter((part) => !used.has(part));
-    await Promise.allSettled(
-      unused.map(async (part) => {
-        await storage.removeItem(key(part));
-        partsInStorage.delete(part);
-      })
+  async function writeStore(store: StoreName, state: RootState): Promise<void> {
+    const slices = SLICE_NAMES.filter(
+      (name) => SLICES[name].store === store && state[name] !== stored[name]
     );
-  }
-
-  /**
-   * A write that reported failure may have happened, or another store may have written.
-   * Nothing is then known to be stored, so the next root relies on no earlier part.
-   */
-  async function noticeUnknownRoot(): Promise<void> {
-    const found = await storage.getItem(key('root'));
-    if (found !== rootText) {
-      const { parts } = await findShelf(storage);
-      partsInStorage = new Set(parts);
-      lastPart = Math.max(lastPart, max(parts) ?? 0);
-      whereabouts = new Map();
-      rootText = found;
+    const changed = slices.flatMap((name) => changedPages(name, state[name]));
+    const entries = { ...due[store] };
+    // A write that reports failure may still have happened, so nothing is known until it succeeds.
+    slices.forEach((name) => delete stored[name]);
+    for (const { slice, page, records } of changed) {
+      entries[pageKey(setId, slice, page)] = encodePage(records);
+      pages[slice].set(page, null);
     }
-  }
 
-  async function store(content: string): Promise<Parts> {
-    const parts = await writeParts(content);
-    // Noted at once, so that trying a failed save again does not fill the disk further.
-    whereabouts.set(content, parts);
-    return parts;
+    await writeAll(stores[store], entries);
+
+    due[store] = {};
+    slices.forEach((name) => Object.assign(stored, { [name]: state[name] }));
+    changed.forEach(({ slice, page, records }) => pages[slice].set(page, records));
   }
 
   return async (state) => {
-    await noticeUnknownRoot();
-    const inUse: Whereabouts = new Map();
-    const months = groupBy(state.sessions, ({ localDay }) => localDay.slice(0, 7));
-    for (const page of Object.values(months).map(pageToText)) {
-      inUse.set(page, whereabouts.get(page) ?? (await store(page)));
+    // Backed-up data beside an empty phone-only store would pass for a restored phone.
+    if (due.phoneOnly[FORMAT_KEY] && due.backedUp[FORMAT_KEY]) {
+      await writeAll(stores.phoneOnly, due.phoneOnly);
     }
-
-    const root: Root = { version: FORMAT_VERSION, slices: {} };
-    const slices = { ...state, sessions: [...inUse.values()] };
-    for (const [name, slice] of Object.entries(slices)) {
-      const text = JSON.stringify(slice);
-      if (text.length > MAX_INLINE_LENGTH) {
-        inUse.set(text, whereabouts.get(text) ?? (await store(text)));
-      }
-      root.slices[name] = inUse.get(text) ?? text;
+    for (const store of STORE_NAMES) {
+      await writeStore(store, state);
     }
-    await writeRoot(JSON.stringify(root));
-    whereabouts = inUse;
-    await removeUnusedParts();
   };
 }

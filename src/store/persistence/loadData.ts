@@ -1,121 +1,114 @@
-/** Reads all her data, or rejects. It never writes, and never gives back a part of it. */
-import chunk from 'lodash-es/chunk';
-import { createMigrate } from 'redux-persist';
+/** Reads all that can be read of one data set. It never writes, and rejects when a read fails. */
+import { v4 as uuid } from 'uuid';
 
-import { isNumber, isText, listOf, recordOf, withFields, type Check } from './checks';
+import { currentSetId } from './dataSets';
+import { decodePage } from './encoding';
 import {
-  EMPTY_ROOT,
-  findShelf,
+  FORMAT_KEY,
   FORMAT_VERSION,
-  keyOf,
-  migrations,
-  type Parts,
-  type Root,
-  type Shelf,
-  type StoredState,
-} from './format';
-import { pageFromText } from './sessionRows';
-import { sliceChecks } from './shapes';
-import type { KeyValueStorage } from '../../types/device';
-
-/** SQLite on older Android takes at most 999 values in one query. */
-const KEYS_PER_READ = 200;
+  listKeys,
+  pageKey,
+  parseKey,
+  readAll,
+  STORE_NAMES,
+  type StoredKeys,
+} from './keys';
+import { repair, type Losses } from './repair';
+import { SLICE_NAMES, SLICES, type SliceName } from './slices';
+import type { StoreName, Stores } from '../../types/device';
+import { rootReducer } from '../rootReducer';
+import type { RootState } from '../types';
 
 export class NewerDataError extends Error {}
 
-/** Where each page of history, and each slice's JSON text, is already stored. */
-export type Whereabouts = Map<string, Parts>;
+/** By page: the records that storage is known to hold, or null if the page must be written again. */
+export type StoredPages = Map<string, unknown[] | null>;
 
 export interface LoadedData {
-  state: StoredState;
-  shelf: Shelf;
-  /** Null before the first save. */
-  rootText: string | null;
-  whereabouts: Whereabouts;
+  setId: string;
+  state: RootState;
+  /** The slices that storage holds exactly. */
+  stored: Partial<RootState>;
+  pages: Record<SliceName, StoredPages>;
+  /** What the first save must write as well: the format, and copies of damaged pages. */
+  due: Record<StoreName, Record<string, string>>;
 }
 
-const areParts = listOf(isNumber);
-const hasVersion = withFields<Root>({
-  version: (version) => Number.isInteger(version) && Number(version) >= 1,
-});
-const areSlices = recordOf((slice) => isText(slice) || areParts(slice));
+export function emptyData(setId: string): LoadedData {
+  const state = rootReducer(undefined, { type: 'storage/defaults' });
+  return {
+    setId,
+    state,
+    stored: { ...state },
+    pages: Object.fromEntries(
+      SLICE_NAMES.map((name) => [name, new Map()])
+    ) as LoadedData['pages'],
+    due: { backedUp: {}, phoneOnly: {} },
+  };
+}
 
-function demand(value: unknown, check: Check, what: string): void {
-  if (!check(value)) {
-    throw new Error(`Stored data is unreadable: ${what}`);
+/** Lists the keys, once it is sure that this version may use them. */
+export async function checkedKeys(stores: Stores): Promise<StoredKeys> {
+  const [keys, ...formats] = await Promise.all([
+    listKeys(stores),
+    ...STORE_NAMES.map(
+      async (name) => (await stores[name].getMany([FORMAT_KEY]))[FORMAT_KEY]
+    ),
+  ]);
+  if (formats.some((format) => Number(format) > FORMAT_VERSION)) {
+    throw new NewerDataError('Stored data has a newer format');
   }
-}
-
-async function readTexts(
-  storage: KeyValueStorage,
-  shelf: number,
-  places: (string | Parts)[]
-): Promise<string[]> {
-  const keysOf = (parts: Parts): string[] => parts.map((part) => keyOf(shelf, part));
-  const keys = places.filter((place) => typeof place !== 'string').flatMap(keysOf);
-  const batches = chunk(keys, KEYS_PER_READ).map((batch) => storage.getMany(batch));
-  const values: Record<string, string> = Object.assign(
-    {},
-    ...(await Promise.all(batches))
-  );
-  keys.forEach((key) => demand(values[key], isText, 'a part is missing'));
-  return places.map((place) =>
-    typeof place === 'string'
-      ? place
-      : keysOf(place)
-          .map((key) => values[key])
-          .join('')
-  );
-}
-
-function parseRoot(text: string): Root {
-  const root: Root = JSON.parse(text);
-  demand(root, hasVersion, 'the version');
-  if (root.version > FORMAT_VERSION) {
-    throw new NewerDataError(`Stored data has format ${root.version}`);
+  if (
+    STORE_NAMES.some((name, index) => formats[index] !== null && keys[name].length === 0)
+  ) {
+    throw new Error('Storage has values but listed no keys');
   }
-  demand(root.slices, areSlices, 'the root');
-  return root;
+  return keys;
 }
 
-export async function loadData(storage: KeyValueStorage): Promise<LoadedData> {
-  const shelf = await findShelf(storage);
-  const rootText = await storage.getItem(keyOf(shelf.number, 'root'));
-  if (shelf.parts.length > 0) {
-    demand(rootText, isText, 'the root is missing');
-  }
-  const { version, slices: places } = parseRoot(rootText ?? EMPTY_ROOT);
+/** By default, the data set on show. */
+export async function loadData(stores: Stores, wantedId?: string): Promise<LoadedData> {
+  const keys = await checkedKeys(stores);
+  const data = emptyData(wantedId ?? (await currentSetId(stores, keys)));
+  const { setId, stored, pages, due } = data;
+  const losses: Losses = {};
 
-  const whereabouts: Whereabouts = new Map();
-  const slices: Record<string, unknown> = {};
-  const sliceTexts = await readTexts(storage, shelf.number, Object.values(places));
-  Object.entries(places).forEach(([name, place], index) => {
-    slices[name] = JSON.parse(sliceTexts[index]);
-    if (typeof place !== 'string') {
-      whereabouts.set(sliceTexts[index], place);
+  async function readStore(store: StoreName): Promise<void> {
+    const found = keys[store].flatMap((key) => {
+      const place = parseKey(key);
+      const slice = place?.slice as SliceName;
+      return place?.setId === setId && SLICES[slice]?.store === store
+        ? { key, slice, page: place.page }
+        : [];
+    });
+    const texts = await readAll(
+      stores[store],
+      found.map(({ key }) => key)
+    );
+    for (const { key, slice, page } of found) {
+      const { records, intact, lost } = decodePage(texts[key], SLICES[slice].isRecord);
+      pages[slice].set(page, intact ? records : null);
+      read[slice].push(...records);
+      if (!intact) {
+        due[store][pageKey(setId, 'damaged', `${slice}/${uuid()}`)] = texts[key];
+        losses[slice] = (losses[slice] ?? 0) + lost;
+      }
     }
-  });
-
-  demand(slices.sessions, listOf(areParts), 'the list of pages');
-  const pageParts = slices.sessions as Parts[];
-  const pageTexts = await readTexts(storage, shelf.number, pageParts);
-  slices.sessions = pageTexts.flatMap((text, index) => {
-    const page = pageFromText(text);
-    whereabouts.set(text, pageParts[index]);
-    return page;
-  });
-
-  const stored = { ...slices, _persist: { version, rehydrated: false } };
-  const migrated = await createMigrate(migrations)(stored, FORMAT_VERSION);
-  const state = Object.fromEntries(
-    Object.entries<unknown>(migrated ?? {}).filter(([name]) => name in sliceChecks)
-  ) as StoredState;
-  demand(state.sessions, Array.isArray, 'a migration lost the history');
-  for (const [name, slice] of Object.entries(state)) {
-    demand(slice, sliceChecks[name], name);
+    if (!keys[store].includes(FORMAT_KEY)) {
+      due[store][FORMAT_KEY] = String(FORMAT_VERSION);
+    }
   }
-  if (version < FORMAT_VERSION) {
-    whereabouts.clear();
+  const read: Record<string, unknown[]> = Object.fromEntries(
+    SLICE_NAMES.map((name) => [name, []])
+  );
+  await Promise.all(STORE_NAMES.map(readStore));
+
+  for (const name of SLICE_NAMES.filter((slice) => read[slice].length > 0)) {
+    // Frozen, so that Immer does not walk through it.
+    Object.assign(stored, { [name]: Object.freeze(SLICES[name].join(read[name])) });
   }
-  return { state, shelf, rootText, whereabouts };
+  const restored = stored.profile !== null && keys.phoneOnly.length === 0;
+  const state = repair({ ...data.state, ...stored }, losses, restored);
+  Object.keys(losses).forEach((name) => delete stored[name as SliceName]);
+  return { ...data, state };
 }

@@ -8,18 +8,18 @@ import {
   type PersistedState,
   type Storage,
 } from 'redux-persist';
-import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { createAppStore } from '..';
 import type { Device, Signal } from '../../types/device';
 import { rootReducer } from '../rootReducer';
 import type { AppStore, RootState } from '../types';
-import { createSaver } from './createSaver';
 import { createWriter } from './createWriter';
-import { FORMAT_VERSION } from './format';
+import { FORMAT_VERSION } from './keys';
 import type { LoadedData } from './loadData';
+import { createWriteQueue } from './writeQueue';
 
 export interface OpenStore {
+  setId: string;
   store: AppStore;
   saveFailing: Signal<boolean>;
   /** Saves what is pending. Whatever is dispatched afterwards never reaches storage. */
@@ -27,12 +27,12 @@ export interface OpenStore {
 }
 
 export async function openStore(device: Device, loaded: LoadedData): Promise<OpenStore> {
-  const saver = createSaver(createWriter(device.storage, loaded));
+  const writes = createWriteQueue(createWriter(device.storage, loaded));
 
   // With `getStoredState` given and `purge` unused, redux-persist only ever writes.
   const engine: Pick<Storage, 'setItem'> = {
     setItem: (_key, { _persist, ...state }: RootState & PersistedState) =>
-      saver.offer(state),
+      writes.offer(state),
   };
   const reducer = persistReducer<RootState>(
     {
@@ -43,8 +43,6 @@ export async function openStore(device: Device, loaded: LoadedData): Promise<Ope
         ...loaded.state,
         _persist: { version: FORMAT_VERSION, rehydrated: false },
       }),
-      // Gives a slice's new fields their defaults.
-      stateReconciler: autoMergeLevel2,
       serialize: false,
       timeout: 0,
     },
@@ -56,7 +54,7 @@ export async function openStore(device: Device, loaded: LoadedData): Promise<Ope
 
   function save(): Promise<boolean> {
     void persistor.flush();
-    return saver.flush();
+    return writes.flush();
   }
 
   // Left alone, redux-persist writes from a timer, and Android stops timers in the
@@ -77,13 +75,14 @@ export async function openStore(device: Device, loaded: LoadedData): Promise<Ope
   ];
 
   return {
+    setId: loaded.setId,
     store,
-    saveFailing: saver.failing,
+    saveFailing: writes.failing,
     close() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       void save();
       persistor.pause();
-      return saver.close();
+      return writes.close();
     },
   };
 }

@@ -1,18 +1,25 @@
 /** Her changes to routines and movements. They are not synced. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as z from 'zod/mini';
 
 import { routineDeleted } from './routinesSlice';
 import { suggestionMade } from './suggestionSlice';
-import type { ItemChange, RoutineChanges } from '../../types/plan';
+import {
+  itemChangeSchema,
+  routineChangesSchema,
+  type ItemChange,
+  type RoutineChanges,
+} from '../../types/plan';
 
-export interface Adjustments {
+export const adjustmentsSchema = z.object({
   /** By routine id. */
-  routines: Record<string, RoutineChanges>;
+  routines: z.record(z.string(), routineChangesSchema),
   /** By movement id: the target or side that she wants whenever it is suggested. */
-  movements: Record<string, ItemChange>;
+  movements: z.record(z.string(), itemChangeSchema),
   /** By movement id: whether she has chosen its gentler form, or its full one. */
-  gentler: Record<string, boolean>;
-}
+  gentler: z.record(z.string(), z.boolean()),
+});
+export type Adjustments = z.infer<typeof adjustmentsSchema>;
 
 /** What a reset takes away. */
 export type ResetChanges = Pick<Adjustments, 'routines' | 'movements'>;

@@ -1,25 +1,26 @@
-/** Records that were deleted under an account. One with no owner leaves nothing behind. */
+/** The ids of the sessions and routines that she has deleted. */
 import { createSlice } from '@reduxjs/toolkit';
 
 import { routineDeleted } from './routinesSlice';
 import { sessionDeleted } from './sessionsSlice';
-import type { KeptDeletion, Owned } from '../../services/sync/library';
-import type { Deletion } from '../../types/records';
-
-const noteDeletion =
-  (kind: Deletion['kind']) =>
-  (deletions: KeptDeletion[], { payload: { id, ownerId } }: { payload: Owned }): void => {
-    if (ownerId !== null) {
-      deletions.push({ kind, id, ownerId, sent: false });
-    }
-  };
+import { versionsOf } from '../../../contract/merging/versions';
+import type { Deletion } from '../../services/sync/library';
 
 export const deletionsSlice = createSlice({
   name: 'deletions',
-  initialState: [] as KeptDeletion[],
+  initialState: [] as Deletion[],
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(sessionDeleted, noteDeletion('session'))
-      .addCase(routineDeleted, noteDeletion('routine')),
+      .addCase(sessionDeleted, (deletions, { payload: { id } }) => {
+        deletions.push({ kind: 'session', id, sent: false });
+      })
+      .addCase(routineDeleted, (deletions, { payload }) => {
+        deletions.push({
+          kind: 'routine',
+          id: payload.id,
+          versions: versionsOf(payload),
+          sent: false,
+        });
+      }),
 });

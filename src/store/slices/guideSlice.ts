@@ -1,15 +1,17 @@
 /** Her choice of guide. It can hint at a pregnancy, so it is kept in the phone-only store. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as z from 'zod/mini';
 
 import { careAnswered } from './careSlice';
-import { DEFAULT_GUIDE } from '../../services/movement/guides';
+import { DEFAULT_GUIDE, USUAL_GUIDES } from '../../services/movement/guides';
 import type { GuideId } from '../../types/figure';
 
-export interface GuideChoice {
+export const guideSchema = z.object({
   /** Remembered while the pregnant guide leads. */
-  usual: Exclude<GuideId, 'pregnant'>;
-  pregnant: boolean;
-}
+  usual: z.enum(USUAL_GUIDES),
+  pregnant: z.boolean(),
+});
+export type GuideChoice = z.infer<typeof guideSchema>;
 
 const initialState: GuideChoice = { usual: DEFAULT_GUIDE, pregnant: false };
 

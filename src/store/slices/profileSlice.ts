@@ -1,8 +1,22 @@
 /** Her onboarding answers and left-out movements. Null until onboarding is over. */
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
+import { PROFILE_FIELDS, type ProfileEdit } from '../../../contract/records/profile';
 import type { Answers, DateTime, Profile } from '../../types/records';
-import { editMarks } from '../edits';
+import { editFields } from '../edits';
+
+const edited = (profile: Profile, changes: Partial<ProfileEdit>, at: DateTime): Profile =>
+  editFields<Profile>(profile, changes, at, PROFILE_FIELDS);
+
+const untouched = (id: string, at: DateTime): Profile => ({
+  ...PROFILE_FIELDS.defaults,
+  id,
+  userId: null,
+  createdAt: at,
+  editCount: 0,
+  updatedAt: at,
+  syncedAt: null,
+});
 
 export const profileSlice = createSlice({
   name: 'profile',
@@ -11,27 +25,21 @@ export const profileSlice = createSlice({
     /** `newId` is used only when she has no profile yet. */
     answersSaved: (
       profile,
-      { payload }: PayloadAction<{ answers: Answers; newId: string; at: DateTime }>
-    ) => ({
-      ...(profile ?? {
-        id: payload.newId,
-        userId: null,
-        leftOut: [],
-        createdAt: payload.at,
-      }),
-      ...payload.answers,
-      ...editMarks(profile, payload.at),
-    }),
+      {
+        payload: { answers, newId, at },
+      }: PayloadAction<{ answers: Answers; newId: string; at: DateTime }>
+    ) => edited(profile ? current(profile) : untouched(newId, at), answers, at),
     leftOutChanged: (
       profile,
-      { payload }: PayloadAction<{ leftOut: string[]; at: DateTime }>
-    ) =>
-      profile && {
-        ...profile,
-        leftOut: payload.leftOut,
-        ...editMarks(profile, payload.at),
-      },
+      { payload: { leftOut, at } }: PayloadAction<{ leftOut: string[]; at: DateTime }>
+    ) => profile && edited(current(profile), { leftOut }, at),
+    profileChanged: (
+      profile,
+      {
+        payload: { changes, at },
+      }: PayloadAction<{ changes: Partial<ProfileEdit>; at: DateTime }>
+    ) => profile && edited(current(profile), changes, at),
   },
 });
 
-export const { answersSaved, leftOutChanged } = profileSlice.actions;
+export const { answersSaved, leftOutChanged, profileChanged } = profileSlice.actions;

@@ -1,9 +1,10 @@
 /** Her history, newest first. */
 import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 
+import { SESSION_FIELDS } from '../../../contract/records/session';
 import { findSession, upsertSessions } from '../../services/history/sessions';
 import type { DateTime, Session } from '../../types/records';
-import { editMarks } from '../edits';
+import { editFields } from '../edits';
 
 export type Rating = Partial<Pick<Session, 'feeling' | 'note' | 'effort'>>;
 
@@ -25,7 +26,7 @@ export const sessionsSlice = createSlice({
       (history, { id, at, ...rating }: Rating & { id: string; at: DateTime }) =>
         history.map((session) =>
           session.id === id
-            ? { ...session, ...rating, ...editMarks(session, at) }
+            ? editFields<Session>(session, rating, at, SESSION_FIELDS)
             : session
         )
     ),

@@ -1,19 +1,19 @@
-/** Signing in and out, and deleting the account. They reject with an ApiFailure. */
+/** Calls about her account, such as signing out and deleting it. They reject with an ApiFailure. */
 import type { Operator } from '../../../contract/auth';
 import type { Api } from '../../services/sync/api';
 import { ApiFailure, failedWith } from '../../services/sync/failure';
-import { keepToken, readToken } from '../../services/sync/token';
+import { readToken } from '../../services/sync/token';
 import type { Device } from '../../types/device';
 import { saveNow } from '../persistence/saveNow';
 import {
   accountDeleted,
-  signedIn,
+  deletionAwaited,
   signedOut,
   signInLapsed,
 } from '../slices/accountSlice';
 import type { AppThunk } from '../types';
 
-async function connect(
+export async function connect(
   { apiUrl }: Device,
   token?: string,
   signal?: AbortSignal
@@ -30,7 +30,13 @@ async function connect(
 export const discardToken = ({ tokenStore, crashReports }: Device): Promise<void> =>
   tokenStore.clear().catch((error) => crashReports.report(error));
 
-interface Visit {
+/** If the server cannot be told, it keeps the hash of a token that nobody has. */
+export const revokeToken = (device: Device, token: string): Promise<void> =>
+  connect(device, token)
+    .then((api) => api.signOut())
+    .catch(() => undefined);
+
+interface AccountAccess {
   api: Api;
   accountId: string;
   /** False once she has signed out or the work was called off. Replies are then ignored. */
@@ -40,7 +46,7 @@ interface Visit {
 /** Does `work` with her token, if she is signed in. A 401 signs her out. */
 export const withAccount =
   (
-    work: (visit: Visit) => Promise<void>,
+    work: (access: AccountAccess) => Promise<void>,
     signal?: AbortSignal
   ): AppThunk<Promise<void>> =>
   async (dispatch, getState, device) => {
@@ -52,15 +58,19 @@ export const withAccount =
       const { account } = getState();
       return !signal?.aborted && account.id !== null && account.signIns === signIns;
     };
+    const token = await readToken(device.tokenStore, accountId);
     try {
-      const token = await readToken(device.tokenStore, accountId);
       if (!token) {
         throw new ApiFailure('unauthorised');
       }
       await work({ api: await connect(device, token, signal), accountId, isCurrent });
     } catch (error) {
       if (failedWith(error, 'unauthorised') && isCurrent()) {
-        dispatch(signInLapsed());
+        dispatch(
+          getState().account.deletionUnconfirmed && token
+            ? accountDeleted()
+            : signInLapsed()
+        );
         await discardToken(device);
       }
       throw error;
@@ -71,20 +81,6 @@ export const requestCode =
   (email: string): AppThunk<Promise<void>> =>
   async (_dispatch, _getState, device) =>
     (await connect(device)).requestCode(email);
-
-export const signIn =
-  (email: string, code: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState, device) => {
-    const credentials = await (await connect(device)).verify(email, code);
-    await keepToken(device.tokenStore, credentials);
-    const { lapsed } = getState().account;
-    // Her address has a new id, so the old account was deleted from another phone.
-    if (lapsed?.email === email && lapsed.id !== credentials.accountId) {
-      dispatch(accountDeleted(lapsed.id));
-    }
-    dispatch(signedIn({ id: credentials.accountId, email }));
-    await dispatch(saveNow());
-  };
 
 /** Takes effect at once, offline too, and never rejects. */
 export const signOut =
@@ -97,10 +93,7 @@ export const signOut =
     const token = await readToken(device.tokenStore, id).catch(() => undefined);
     await discardToken(device);
     if (token) {
-      // If the server cannot be told, it keeps the hash of a token that nobody has.
-      await connect(device, token)
-        .then((api) => api.signOut())
-        .catch(() => undefined);
+      await revokeToken(device, token);
     }
   };
 
@@ -111,13 +104,25 @@ export const fetchOperator =
   (): AppThunk<Promise<Operator>> => async (_dispatch, _getState, device) =>
     (await connect(device)).operator();
 
+/** If the answer is lost, the next refusal of her token shows that the account did go. */
 export const deleteAccount =
-  (): AppThunk<Promise<void>> => (dispatch, _getState, device) =>
-    dispatch(
-      withAccount(async ({ api, accountId }) => {
-        await api.deleteAccount();
-        dispatch(accountDeleted(accountId));
+  (): AppThunk<Promise<void>> => async (dispatch, getState, device) => {
+    const isRepeat = getState().account.deletionUnconfirmed;
+    dispatch(deletionAwaited(true));
+    await dispatch(saveNow());
+    await dispatch(
+      withAccount(async ({ api }) => {
+        await api.deleteAccount().catch((error) => {
+          if (!isRepeat && failedWith(error, 'unauthorised')) {
+            dispatch(deletionAwaited(false));
+          }
+          throw error;
+        });
+        dispatch(accountDeleted());
         await dispatch(saveNow());
         await discardToken(device);
       })
+    ).catch((error) =>
+      getState().account.owner?.deleted ? undefined : Promise.reject(error)
     );
+  };

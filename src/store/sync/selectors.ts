@@ -1,37 +1,21 @@
 /** Questions about her account and what it has been sent. */
-import { createSelector } from '@reduxjs/toolkit';
-
-import { allRecords } from '../../services/sync/library';
-import { isAnothers } from '../../services/sync/ownership';
+import { hasUnsent } from '../../services/sync/unsent';
 import type { RootState } from '../types';
 
 export const selectAccountId = (state: RootState): string | null => state.account.id;
 
-const selectRecords = createSelector(
-  [
-    (state: RootState) => state.profile,
-    (state: RootState) => state.routines,
-    (state: RootState) => state.account.parkedRoutines,
-    (state: RootState) => state.sessions,
-  ],
-  (profile, routines, parked, sessions) =>
-    allRecords({ profile, routines: { ...parked, ...routines }, sessions })
-);
+/** Whether she has an account, signed in or not, that lacks some of what is on the phone. */
+export function selectHasUnsent(state: RootState): boolean {
+  const { owner } = state.account;
+  return owner !== null && !owner.deleted && hasUnsent(state);
+}
 
-/** Whether the phone has changes that are meant for an account and have not reached it. */
-export const selectHasUnsent = createSelector(
-  [selectRecords, (state: RootState) => state.deletions, selectAccountId],
-  (records, deletions, accountId) =>
-    deletions.some(({ sent }) => !sent) ||
-    records.some(({ ownerId, syncedAt }) => !syncedAt && (ownerId ?? accountId) !== null)
-);
+export const selectParkedCount = (state: RootState): number => state.parked.length;
 
-/** Whether the phone holds records of an account other than the one signed in. */
-export const selectHoldsOthers = createSelector(
-  [selectRecords, selectAccountId],
-  (records, accountId) =>
-    accountId !== null && records.some(({ ownerId }) => isAnothers(ownerId, accountId))
-);
-
-export const selectParkedCount = (state: RootState): number =>
-  Object.keys(state.account.parkedRoutines).length;
+/** False until she has answered, done or fetched something. */
+export const selectHasRecords = (state: RootState): boolean =>
+  state.profile !== null ||
+  state.care.answeredAt !== null ||
+  [state.sessions, state.checkins, Object.keys(state.routines)].some(
+    ({ length }) => length > 0
+  );

@@ -3,13 +3,12 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { exchange } from '../../services/sync/exchange';
 import { ApiFailure } from '../../services/sync/failure';
-import { intoBatches, unsentChanges } from '../../services/sync/unsent';
+import { unsentChanges } from '../../services/sync/unsent';
 import { timestamp } from '../../services/time/clock';
-import { saveNow } from '../persistence/saveNow';
-import { syncFinished } from '../slices/accountSlice';
+import { deletionAwaited, syncFinished } from '../slices/accountSlice';
 import type { AppThunk } from '../types';
 import { withAccount } from './account';
-import { cursorRefused, libraryOf, pageArrived } from './reducer';
+import { changesArrived, cursorRefused } from './reducer';
 
 /** Rounds of one sign-in must not overlap: watchSync.ts sees to that. */
 export const syncOnce =
@@ -24,20 +23,32 @@ export const syncOnce =
           dispatch(action);
         }
 
-        const { asks } = getState().account;
+        const { asks, deletionUnconfirmed } = getState().account;
         const rejected = await exchange(api, {
-          cursor: () => getState().account.cursors[accountId] ?? 0,
-          take: (page) => apply(pageArrived({ accountId, page, at: timestamp(clock) })),
-          startOver: () => apply(cursorRefused(accountId)),
-          async unsentBatches(kind) {
-            const changes = unsentChanges(libraryOf(getState()), accountId, kind);
-            if (changes.length > 0) {
-              // After a kill, what the account was sent must not look ownerless again.
-              await dispatch(saveNow());
-            }
-            return intoBatches(changes);
-          },
+          cursor: () => getState().account.cursor,
+          take: (entries, cursor) =>
+            apply(changesArrived({ accountId, entries, cursor, at: timestamp(clock) })),
+          startOver: () => apply(cursorRefused()),
+          unsent: (kind) => unsentChanges(getState(), kind),
         });
         apply(syncFinished({ at: timestamp(clock), rejected, asks }));
+        if (deletionUnconfirmed) {
+          apply(deletionAwaited(false));
+        }
       }, signal)
     );
+
+/** Tries the parked records again, as the app may have been updated since they came. */
+export const retryParked =
+  (): AppThunk =>
+  (dispatch, getState, { clock }) => {
+    const {
+      parked: entries,
+      account: { owner, cursor },
+    } = getState();
+    if (owner?.id && entries.length > 0) {
+      dispatch(
+        changesArrived({ accountId: owner.id, entries, cursor, at: timestamp(clock) })
+      );
+    }
+  };

@@ -4,10 +4,9 @@ import { createScheduler } from '../../services/sync/scheduler';
 import type { Device, Signal, Unsubscribe } from '../../types/device';
 import { syncFailed } from '../slices/accountSlice';
 import type { AppStore, RootState } from '../types';
-import { discardToken } from './account';
-import { catalogChecked } from './reducer';
-import { selectAccountId, selectHasUnsent, selectParkedCount } from './selectors';
-import { syncOnce } from './syncOnce';
+import { discardToken, withAccount } from './account';
+import { selectAccountId, selectHasUnsent } from './selectors';
+import { retryParked, syncOnce } from './syncOnce';
 
 const SYNCED_SLICES = ['profile', 'routines', 'sessions', 'deletions'] as const;
 
@@ -16,6 +15,11 @@ const isHerEdit = (before: RootState, after: RootState): boolean =>
   after.account === before.account &&
   SYNCED_SLICES.some((slice) => after[slice] !== before[slice]);
 
+/** The copy of a routine that sync has kept is new to the server. */
+const keptACopy = (before: RootState, after: RootState): boolean =>
+  after.dataNotices.length > before.dataNotices.length &&
+  after.routines !== before.routines;
+
 export function watchSync(store: AppStore, device: Device): Unsubscribe {
   const calledOff = new AbortController();
   let state = store.getState();
@@ -23,10 +27,11 @@ export function watchSync(store: AppStore, device: Device): Unsubscribe {
   // The iOS keychain outlives the app, so a new install can find an old token.
   if (selectAccountId(state) === null) {
     void discardToken(device);
+  } else if (!device.online.get()) {
+    // A restored phone has no token, and can say so without a connection.
+    store.dispatch(withAccount(async () => {})).catch(() => undefined);
   }
-  if (selectParkedCount(state) > 0) {
-    store.dispatch(catalogChecked());
-  }
+  store.dispatch(retryParked());
 
   async function round(): Promise<void> {
     try {
@@ -56,7 +61,7 @@ export function watchSync(store: AppStore, device: Device): Unsubscribe {
     state = store.getState();
     if (state.account.asks !== before.account.asks) {
       scheduler.now();
-    } else if (isHerEdit(before, state)) {
+    } else if (isHerEdit(before, state) || keptACopy(before, state)) {
       scheduler.soon();
     }
   }

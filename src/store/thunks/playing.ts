@@ -14,7 +14,7 @@ import type { AppThunk } from '../types';
 export const closeSession =
   (outcome: Outcome): AppThunk =>
   (dispatch, getState, { clock }) => {
-    const { checkpoint, account } = getState();
+    const { checkpoint } = getState();
     if (!checkpoint) {
       return;
     }
@@ -24,7 +24,6 @@ export const closeSession =
         sessionStored({
           ...session,
           id: checkpoint.sessionId,
-          ownerId: account.id,
           ...editMarks(null, timestamp(clock)),
         })
       );

@@ -1,4 +1,6 @@
 /** Saves a routine of her own. */
+import { v4 as uuid } from 'uuid';
+
 import { areasOf, movementOf, needsFloor } from '../../catalog';
 import { tidyTitle } from '../../services/builder/draft';
 import { timestamp } from '../../services/time/clock';
@@ -7,11 +9,23 @@ import { routineSaved } from '../slices/routinesSlice';
 import type { AppThunk } from '../types';
 
 export const saveRoutine =
-  ({ id, title, items }: { id: string; title: string; items: SourceItem[] }): AppThunk =>
+  ({
+    id: draftId,
+    title,
+    items,
+  }: {
+    id: string;
+    title: string;
+    items: SourceItem[];
+  }): AppThunk =>
   (dispatch, getState, { clock }) => {
+    // Her other phone may have deleted it meanwhile, and a deleted id never comes back.
+    const isDeleted = getState().deletions.some((deletion) => deletion.id === draftId);
+    const id = isDeleted ? uuid() : draftId;
     const worked = areasOf(items);
     const content = {
       id,
+      ...(isDeleted && { copyOf: draftId }),
       title: tidyTitle(title),
       // A record needs an area, also when it holds nothing but breathing.
       areas: worked.length > 0 ? worked : movementOf(items[0]).areas,

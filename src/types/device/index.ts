@@ -9,10 +9,10 @@ import type {
   BackButton,
   Clock,
   CrashReports,
-  KeyValueStorage,
   Permissions,
   Region,
   Signal,
+  Stores,
   SystemLinks,
   TokenStore,
 } from './system';
@@ -36,7 +36,7 @@ export interface Device {
   backButton: BackButton;
   screenReader: ScreenReader;
   links: SystemLinks;
-  storage: KeyValueStorage;
+  storage: Stores;
   tokenStore: TokenStore;
   speech: Speech;
   chimes: Chimes;

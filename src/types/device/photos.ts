@@ -31,15 +31,14 @@ export interface PhotoFiles {
   keep(photo: Photo, name: string): Promise<void>;
   /** Rejects when there is no such photo. */
   uriOf(name: string): Promise<string>;
-  list(): Promise<string[]>;
   /** Does nothing when there is no such photo. */
   remove(name: string): Promise<void>;
   /** Deletes one temporary file. */
   discard(photo: Photo): Promise<void>;
   /** Deletes every temporary file, those that a library never told us about included. */
   sweepTemporary(): Promise<void>;
-  /** Moves every photo out of the app's way without deleting it. */
-  setAside(): Promise<void>;
+  /** Moves the photos that the first release set aside back among the others. */
+  gatherSetAside(): Promise<void>;
   /** Deletes every photo: kept, temporary and set aside. */
   wipe(): Promise<void>;
 }

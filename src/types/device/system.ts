@@ -36,13 +36,17 @@ export interface Region {
   firstWeekday: number;
 }
 
+/** Each call is atomic. */
 export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
 }
+
+/** The system copies the first to its backups and to her next phone, and never the second. */
+export type StoreName = 'backedUp' | 'phoneOnly';
+export type Stores = Record<StoreName, KeyValueStorage>;
 
 export interface TokenStore {
   read(): Promise<string | null>;

@@ -43,6 +43,12 @@ function launch(container) {
   };
 }
 
+/** As "Start afresh" did in the first release. */
+function setAside(id) {
+  const root = `${sandbox}/app/Documents/posture`;
+  fs.renameSync(`${root}/kept`, `${root}/aside-${id}`);
+}
+
 const everyFile = () =>
   fs
     .readdirSync(sandbox, { recursive: true, withFileTypes: true })
@@ -73,16 +79,17 @@ test("old photos still open and can be deleted after the app's folder moves", as
   expect(everyName()).toEqual([]);
 });
 
-test('kept and set-aside photos all lie in a folder that backups leave out', async () => {
+test('set-aside photos come back, and all lie in a folder that backups leave out', async () => {
   const { files, temporary } = launch('app');
   for (const name of ['a.jpg', 'b.jpg']) {
     await files.keep(temporary(), name);
-    await files.setAside();
+    setAside(name);
   }
   await files.keep(temporary(), 'c.jpg');
   await files.discard(temporary());
 
-  expect(await files.list()).toEqual(['c.jpg']);
+  await files.gatherSetAside();
+  expect(await files.uriOf('a.jpg')).toMatch(/kept\/a.jpg$/);
   expect(everyName()).toEqual(['a.jpg', 'b.jpg', 'c.jpg']);
   everyFile().forEach((file) =>
     expect(file.parentPath).toContain(`${excludedFromBackup}/`)
@@ -92,7 +99,7 @@ test('kept and set-aside photos all lie in a folder that backups leave out', asy
 test('a wipe deletes kept, set-aside and temporary photos', async () => {
   const { files, temporary } = launch('app');
   await files.keep(temporary(), 'a.jpg');
-  await files.setAside();
+  setAside('1');
   await files.keep(temporary(), 'b.jpg');
   await files.wipe();
   expect(everyName()).toEqual([]);
@@ -114,9 +121,9 @@ test("a sweep takes the camera's and the picker's files, and no one else's", asy
 test('before the first photo there is no folder, and only opening one fails', async () => {
   const { files } = launch('app');
   await files.remove('a.jpg');
-  await files.setAside();
+  await files.gatherSetAside();
   await files.wipe();
-  expect(await files.list()).toEqual([]);
+  expect(everyName()).toEqual([]);
   await expect(files.uriOf('a.jpg')).rejects.toThrow('missing');
 });
 
@@ -127,5 +134,5 @@ test('a full phone refuses a photo, and takes it once there is room', async () =
   await expect(files.keep(photo, 'a.jpg')).rejects.toThrow('no space');
   freeSpace = 1e9;
   await files.keep(photo, 'a.jpg');
-  expect(await files.list()).toEqual(['a.jpg']);
+  expect(everyName()).toEqual(['a.jpg']);
 });

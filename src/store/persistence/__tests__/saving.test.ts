@@ -1,8 +1,20 @@
 import fc from 'fast-check';
-import times from 'lodash-es/times';
+import pickBy from 'lodash-es/pickBy';
+import sortBy from 'lodash-es/sortBy';
 
 import { addSampleHistory } from '../../../../dev/sampleHistory';
-import { deviceWith, launch, stateIn } from '../../../../dev/testing/launch';
+import {
+  fillEverySlice,
+  HEALTH_DATA,
+  playTwoMinutes,
+} from '../../../../dev/testing/herData';
+import {
+  deviceWith,
+  diskOf,
+  launch,
+  stateIn,
+  textOf,
+} from '../../../../dev/testing/launch';
 import { anySession, sessionOn } from '../../../../dev/testing/sessions';
 import { builtinRoutines } from '../../../catalog';
 import { selectSessions } from '../../selectors/sessions';
@@ -10,7 +22,8 @@ import { checkpointSaved } from '../../slices/checkpointSlice';
 import { routineSaved } from '../../slices/routinesSlice';
 import { sessionDeleted, sessionRated, sessionStored } from '../../slices/sessionsSlice';
 import { closeSession } from '../../thunks/playing';
-import { startSession } from '../../thunks/startSession';
+import { STORE_NAMES } from '../keys';
+import { SLICES } from '../slices';
 
 const AT = '2027-01-07T09:00:00.000Z';
 const [routine] = builtinRoutines;
@@ -23,22 +36,11 @@ const saveRoutine = (id, title = 'Mine') =>
     at: AT,
   });
 
-const playTwoMinutes = (dispatch, getState) => {
-  dispatch(startSession(routine));
-  const { checkpoint } = getState();
-  dispatch(
-    checkpointSaved({
-      ...checkpoint,
-      progress: { ...checkpoint.progress, active: 120_000 },
-    })
-  );
-};
-
-const sessionsIn = async ({ storage }) => selectSessions(await stateIn(storage.values));
+const sessionsIn = async (device) => selectSessions(await stateIn(diskOf(device)));
 
 const anyAction = fc.oneof(
   { weight: 6, arbitrary: anySession.map(sessionStored) },
-  anySession.map((one) => sessionDeleted({ ...one, ownerId: 'her' })),
+  anySession.map(sessionDeleted),
   anySession.map(({ id, note }) => sessionRated({ id, note, feeling: 4, at: AT })),
   fc.nat(5).map((id) => saveRoutine(String(id))),
   fc.constantFrom(playTwoMinutes, closeSession('ended_early'))
@@ -48,26 +50,26 @@ const anySaves = fc.array(fc.array(anyAction, { minLength: 1 }), {
   maxLength: 6,
 });
 
+/** Its pages keep no order among themselves. */
+const settled = (state) => ({ ...state, deletions: sortBy(state.deletions, 'id') });
+const inStore = (store, state) =>
+  pickBy(settled(state), (_slice, name) => SLICES[name]?.store === store);
+
+/** Each store holds its part of one of these states. */
+async function expectOneOf(states, disk) {
+  const found = await stateIn(disk);
+  for (const store of STORE_NAMES) {
+    // A closed session's checkpoint is dropped on loading.
+    const possible = states.flatMap((state) => [state, { ...state, checkpoint: null }]);
+    expect(possible.map((state) => inStore(store, state))).toContainEqual(
+      inStore(store, found)
+    );
+  }
+}
+
 beforeEach(() => jest.useFakeTimers());
 
-test('a kill after any one write leaves all of a save or none of it', () =>
-  fc.assert(
-    fc.asyncProperty(anySaves, async (saves) => {
-      const device = deviceWith();
-      const app = await launch(device);
-      for (const actions of saves) {
-        const before = app.state();
-        expect(await app.save(...actions)).toBe(true);
-        for (const moment of device.moments.splice(0)) {
-          expect([before, app.state()]).toContainEqual(await stateIn(moment));
-        }
-        expect(await stateIn(device.storage.values)).toEqual(app.state());
-      }
-    }),
-    { seed: 3, numRuns: 40 }
-  ));
-
-test('whichever writes fail, a save is reported truly and nothing is lost', () =>
+test('whichever writes fail and wherever it is killed, a save is whole and truly reported', () =>
   fc.assert(
     fc.asyncProperty(
       anySaves,
@@ -78,9 +80,9 @@ test('whichever writes fail, a save is reported truly and nothing is lost', () =
       async (saves, plannedFates) => {
         const fates = [...plannedFates];
         const device = deviceWith();
-        for (const name of ['setItem', 'removeItem']) {
-          const write = device.storage[name];
-          device.storage[name] = async (...args) => {
+        for (const store of Object.values(device.storage)) {
+          const write = store.setMany;
+          store.setMany = async (...args) => {
             const fate = fates.shift() ?? 'works';
             if (fate !== 'fails') {
               await write(...args);
@@ -96,15 +98,15 @@ test('whichever writes fail, a save is reported truly and nothing is lost', () =
           const saved = await app.save(...actions);
           possible.push(app.state());
           for (const moment of device.moments.splice(0)) {
-            expect(possible).toContainEqual(await stateIn(moment));
+            await expectOneOf(possible, moment);
           }
           possible = saved ? [app.state()] : possible;
-          expect(possible).toContainEqual(await stateIn(device.storage.values));
+          await expectOneOf(possible, diskOf(device));
           expect(app.opened().saveFailing.get()).toBe(!saved);
         }
         fates.length = 0;
         expect(await app.save()).toBe(true);
-        expect(await stateIn(device.storage.values)).toEqual(app.state());
+        expect(settled(await stateIn(diskOf(device)))).toEqual(settled(app.state()));
       }
     ),
     { seed: 4, numRuns: 40 }
@@ -114,7 +116,7 @@ test('a session that is ending is in the checkpoint or in history, never both or
   const device = deviceWith();
   const app = await launch(device);
   await app.save(playTwoMinutes);
-  device.moments.length = 0;
+  device.moments.splice(0, Infinity, diskOf(device));
   await app.save(closeSession('ended_early'));
 
   const states = await Promise.all(device.moments.map(stateIn));
@@ -123,6 +125,7 @@ test('a session that is ending is in the checkpoint or in history, never both or
   ).toEqual([
     [true, 0],
     [false, 1],
+    [false, 1],
   ]);
 });
 
@@ -130,7 +133,7 @@ test('a change is saved unasked, and a failed write is shown until a retry works
   const device = deviceWith();
   const { store, saveFailing } = (await launch(device)).opened();
   const setItem = jest
-    .spyOn(device.storage, 'setItem')
+    .spyOn(device.storage.backedUp, 'setMany')
     .mockRejectedValue(new Error('Full'));
   store.dispatch(sessionStored(session));
   await jest.advanceTimersByTimeAsync(120_000);
@@ -146,7 +149,7 @@ test('with no timers, leaving the app retries a write and later changes are save
   jest.useFakeTimers({ doNotFake: ['setImmediate'] });
   const device = deviceWith();
   const { store } = (await launch(device)).opened();
-  jest.spyOn(device.storage, 'setItem').mockRejectedValueOnce(new Error('Full'));
+  jest.spyOn(device.storage.backedUp, 'setMany').mockRejectedValueOnce(new Error('Full'));
   store.dispatch(sessionStored(session));
   await new Promise(setImmediate);
   expect(await sessionsIn(device)).toEqual([]);
@@ -160,59 +163,65 @@ test('with no timers, leaving the app retries a write and later changes are save
   expect(await sessionsIn(device)).toEqual([]);
 });
 
-test('a deleted note leaves storage, at the next launch if the app was killed first', async () => {
+test('a write that hangs is shown, and holds up no one who waits for it', async () => {
+  const device = deviceWith();
+  const app = await launch(device);
+  await app.save();
+  let finish;
+  jest
+    .spyOn(device.storage.backedUp, 'setMany')
+    .mockReturnValueOnce(new Promise((resolve) => (finish = resolve)));
+  const saving = app.save(sessionStored(session));
+  await jest.advanceTimersByTimeAsync(5_000);
+  expect([await saving, app.opened().saveFailing.get()]).toEqual([false, true]);
+
+  finish();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(app.opened().saveFailing.get()).toBe(false);
+});
+
+test('a deleted note leaves storage', async () => {
   const device = deviceWith();
   const app = await launch(device);
   await app.save(sessionStored({ ...session, note: 'Private' }));
   await app.save(sessionDeleted(session));
-  expect([...device.storage.values.values()].join()).not.toContain('Private');
-
-  const killed = deviceWith(device.moments.at(-2));
-  expect([...killed.storage.values.values()].join()).toContain('Private');
-  await (await launch(killed)).save();
-  expect([...killed.storage.values.values()].join()).not.toContain('Private');
+  expect(textOf(diskOf(device).backedUp)).not.toContain('Private');
 });
 
-test('with 5,000 sessions a launch writes nothing, and one more at most 64 KB', async () => {
+test('no concern or dot is ever in the backed-up store', async () => {
   const device = deviceWith();
-  await addSampleHistory(device, 5000);
-  await (await launch(device)).keeper.close();
-  const setItem = jest.spyOn(device.storage, 'setItem');
+  const app = await launch(device);
+  await app.opened().store.dispatch(fillEverySlice);
+  await app.save(closeSession('completed'));
+  expect(textOf(diskOf(device).phoneOnly)).toMatch(HEALTH_DATA);
+  device.moments.forEach(({ backedUp }) =>
+    expect(textOf(backedUp)).not.toMatch(HEALTH_DATA)
+  );
+});
+
+test('with ten years of history a launch writes nothing, and a save serialises only what changed', async () => {
+  const device = deviceWith();
+  await addSampleHistory(device, 3650);
+  device.moments.length = 0;
   const app = await launch(device);
   await app.save();
-  expect(setItem).not.toHaveBeenCalled();
+  expect(device.moments).toEqual([]);
 
-  await app.save(sessionStored(session));
-  expect(Buffer.byteLength(setItem.mock.calls.flat().join(''))).toBeLessThan(64_000);
-  expect(await sessionsIn(device)).toHaveLength(5001);
-});
-
-test.each(['', 'x'])(
-  'a very large slice is cut into values that survive UTF-8 (%#)',
-  async (shift) => {
-    const device = deviceWith();
-    const app = await launch(device);
-    await app.save(
-      ...times(4, (id) => saveRoutine(String(id), shift + '🌿'.repeat(150_000)))
-    );
-    const bytes = [...device.storage.values].map(([key, text]) => [
-      key,
-      Buffer.from(text),
-    ]);
-    expect(Math.max(...bytes.map(([, value]) => value.length))).toBeLessThanOrEqual(
-      300_000
-    );
-    expect(await stateIn(bytes.map(([key, value]) => [key, value.toString()]))).toEqual(
-      app.state()
-    );
+  await app.save(
+    playTwoMinutes,
+    ...app.state().sessions.slice(0, 200).map(sessionDeleted)
+  );
+  async function serialisedBy(action) {
+    const stringify = jest.spyOn(JSON, 'stringify');
+    await app.save(action);
+    const { length } = stringify.mock.results.map(({ value }) => value).join('');
+    stringify.mockRestore();
+    return length;
   }
-);
-
-test('a store that another has written over still leaves readable data', async () => {
-  const device = deviceWith();
-  const first = await launch(device);
-  await first.save(sessionStored(session));
-  await (await launch(device)).save(sessionStored(sessionOn('2027-01-08')));
-  await first.save(saveRoutine('1'));
-  expect(await stateIn(device.storage.values)).toEqual(first.state());
+  const checkpoint = { ...app.state().checkpoint, savedAt: AT };
+  expect(await serialisedBy(checkpointSaved(checkpoint))).toBe(
+    1 + JSON.stringify(checkpoint).length
+  );
+  expect(await serialisedBy(closeSession('completed'))).toBeLessThan(64_000);
+  expect(await sessionsIn(device)).toHaveLength(3451);
 });

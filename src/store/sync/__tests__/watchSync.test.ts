@@ -16,8 +16,7 @@ const RECEIPT = { previous: 0, revision: 0, outranked: [], rejected: [] };
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 let api, device, store, stop;
 
-const logSession = () =>
-  store.dispatch(sessionStored(sessionOn('2027-01-07', { ownerId: 'hers' })));
+const logSession = () => store.dispatch(sessionStored(sessionOn('2027-01-07')));
 
 async function launchSignedIn() {
   store.dispatch(signedIn({ id: 'hers', email: 'her@example.com' }));

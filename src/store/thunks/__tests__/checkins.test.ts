@@ -1,15 +1,7 @@
-import { deviceWith, launch } from '../../../../dev/testing/launch';
-import { OUTLINE_FRAME, OUTLINE_LANDMARKS } from '../../../services/posture/dots';
-import { measuresOf } from '../../../services/posture/measures';
+import { READING } from '../../../../dev/testing/herData';
+import { deviceWith, diskOf, launch } from '../../../../dev/testing/launch';
 import { NoSpaceError } from '../../../services/posture/photoLimits';
 import { deleteCheckin, saveCheckin, sweepPhotos } from '../checkins';
-
-const reading = {
-  photoSizes: { front: OUTLINE_FRAME, side: OUTLINE_FRAME },
-  landmarks: OUTLINE_LANDMARKS,
-  facing: 'left',
-  ...measuresOf(OUTLINE_LANDMARKS, 'left'),
-};
 
 async function open(device = deviceWith()) {
   const app = await launch(device);
@@ -20,7 +12,7 @@ async function open(device = deviceWith()) {
     dispatch: app.opened().store.dispatch,
     newDraft: async () => ({
       photos: { front: await photos.pick(), side: await photos.pick() },
-      reading,
+      reading: READING,
     }),
     /** The number of check-ins, once it is sure that they and the photos match. */
     countWhole() {
@@ -39,22 +31,23 @@ async function openWithOne() {
 }
 
 const failWrites = (device) =>
-  jest.spyOn(device.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  jest
+    .spyOn(device.storage.phoneOnly, 'setMany')
+    .mockRejectedValue(new Error('Disk full'));
 
 test('a kill after any write leaves whole check-ins and no other photo', async () => {
   const app = await openWithOne();
   const { storage, photos } = app.device;
   const moments = [];
   for (const [owner, name] of [
-    [storage, 'setItem'],
-    [storage, 'removeItem'],
+    [storage.phoneOnly, 'setMany'],
     [photos.files, 'keep'],
     [photos.files, 'remove'],
   ]) {
     const write = owner[name];
     owner[name] = async (...args) => {
       await write(...args);
-      moments.push([new Map(storage.values), [...photos.kept], [...photos.temporary]]);
+      moments.push([diskOf(app.device), [...photos.kept], [...photos.temporary]]);
     };
   }
   await app.dispatch(saveCheckin(await app.newDraft()));
@@ -101,17 +94,21 @@ test('a check-in that storage refuses keeps its photos while the write is retrie
   expect(app.countWhole()).toBe(2);
 });
 
-test('a deletion that storage refuses leaves the check-in whole', async () => {
+test('on a full disk, deleting a check-in makes the room to save that', async () => {
   const app = await openWithOne();
-  failWrites(app.device);
-  expect(await app.dispatch(deleteCheckin(app.state().checkins[0]))).toBe(false);
-  expect(app.countWhole()).toBe(1);
+  const { storage, photos } = app.device;
+  const { setMany } = storage.phoneOnly;
+  storage.phoneOnly.setMany = (entries) =>
+    photos.kept.size > 0 ? Promise.reject(new Error('Disk full')) : setMany(entries);
+  await app.dispatch(deleteCheckin(app.state().checkins[0]));
+  expect([app.countWhole(), app.opened().saveFailing.get()]).toEqual([0, false]);
+  expect((await open(deviceWith(diskOf(app.device)))).countWhole()).toBe(0);
 });
 
 test('a photo that could not be deleted goes at the next sweep', async () => {
   const app = await openWithOne();
   jest.spyOn(app.device.photos.files, 'remove').mockRejectedValueOnce(new Error('Busy'));
-  expect(await app.dispatch(deleteCheckin(app.state().checkins[0]))).toBe(true);
+  await app.dispatch(deleteCheckin(app.state().checkins[0]));
   expect(app.device.photos.kept.size).toBe(1);
   await app.dispatch(sweepPhotos());
   expect(app.countWhole()).toBe(0);

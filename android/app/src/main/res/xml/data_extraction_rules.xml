@@ -1,21 +1,13 @@
 <?xml version="1.0" encoding="utf-8"?>
 <!--
-  Photos and landmarks never leave the phone. From Android 12, allowBackup="false" alone
-  does not keep them out of a transfer to another one.
+  From Android 12. Only what is included is copied, so photos, the phone-only store and the
+  token stay behind. backup_rules.xml says the same for earlier versions.
 -->
 <data-extraction-rules>
     <cloud-backup>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
-        <exclude domain="external" path="." />
+        <include domain="database" path="async-storage/databases/lissom-records" />
     </cloud-backup>
     <device-transfer>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
-        <exclude domain="external" path="." />
+        <include domain="database" path="async-storage/databases/lissom-records" />
     </device-transfer>
 </data-extraction-rules>

@@ -7,9 +7,10 @@ import type { Save } from './saveNow';
 
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 15_000;
+const HANGING_AFTER_MS = 5_000;
 
-interface Saver {
-  /** True from a failed write until the next good one. */
+interface WriteQueue {
+  /** True from a failed or hanging write until the next good one. */
   failing: Signal<boolean>;
   offer(state: RootState): Promise<boolean>;
   flush: Save;
@@ -17,7 +18,7 @@ interface Saver {
   close(): Promise<void>;
 }
 
-export function createSaver(write: Write): Saver {
+export function createWriteQueue(write: Write): WriteQueue {
   const failing = createSignal(false);
   let unsaved: RootState | null = null;
   let queue = Promise.resolve(true);
@@ -53,7 +54,16 @@ export function createSaver(write: Write): Saver {
       return false;
     }
     queue = queue.then(attempt);
-    return queue;
+    return new Promise((resolve) => {
+      const hanging = setTimeout(() => {
+        failing.set(true);
+        resolve(false);
+      }, HANGING_AFTER_MS);
+      void queue.then((saved) => {
+        clearTimeout(hanging);
+        resolve(saved);
+      });
+    });
   }
 
   return {
