@@ -18,7 +18,7 @@ for (const pointer of ['finger', 'mouse']) {
       'Chin tuck',
       'Ear to shoulder',
       'Shoulder rolls',
-      'Self-hug',
+      'Bridge',
     ]);
 
     await doubleTap(/^Remove/);

@@ -29,7 +29,7 @@ test('she reads a session, and deleting it changes her streak and minutes', asyn
   const newest = rowsOf(phone).first();
   await expect(phone.text('4 days in a row').last()).toBeVisible();
   await expect(phone.control('Yesterday', 'heading')).toBeVisible();
-  await expect(newest).toHaveAccessibleName(/7:10 am, \d+ min, Completed, Good, 4 of 5/);
+  await expect(newest).toHaveAccessibleName(/7:10 am · \d+ min, Completed, Good, 4 of 5/);
   const minutesLeft = (await minutesOf(thisWeek)) - (await minutesOf(newest));
   await phone.expectAccessible();
 
@@ -76,7 +76,7 @@ test('a long history draws only the rows in view, and returns to a new session',
   await phone.tap('End');
   await phone.answer('End session');
   await phone.tap('Save');
-  await expect(phone.control(/, 9:0\d am, \d min, Ended early$/)).toBeInViewport();
+  await expect(phone.control(/, 9:0\d am · \d min, Ended early$/)).toBeInViewport();
 });
 
 test('Back from the 19th of 30 sessions returns to the same place', async ({

@@ -25,6 +25,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone, or its list would lose its place. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
 
       .banner {
         position: fixed;

@@ -42,6 +42,8 @@ export function createFakeStore(
   clock: Clock,
   { read, write, onSubscriptionChange }: StoreControls = controlsInMemory()
 ): BillingService {
+  let awaitsApproval = false;
+
   async function connect(): Promise<void> {
     while (read().store === 'stall') {
       await new Promise((resolve) => setTimeout(resolve, 500));
@@ -67,7 +69,8 @@ export function createFakeStore(
   return {
     getEntitlement,
     restore: async () => (read().store === 'cancelled' ? null : getEntitlement()),
-    onChange: onSubscriptionChange,
+    // Giving her store account a subscription approves a pending purchase.
+    onChange: (listener) => onSubscriptionChange(() => awaitsApproval && listener()),
     async getProducts() {
       await connect();
       return [
@@ -78,6 +81,7 @@ export function createFakeStore(
     async purchase(planId) {
       await connect();
       const { store } = read();
+      awaitsApproval = store === 'pending';
       if (store === 'cancelled' || store === 'refused' || store === 'pending') {
         return { outcome: store };
       }

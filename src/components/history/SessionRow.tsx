@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useDevice } from '../../hooks/device/useDevice';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { dottedLine } from '../../i18n/format/lists';
 import { roughTime } from '../../services/player/wording';
 import { spacing } from '../../theme';
 import type { Session } from '../../types/records';
@@ -16,22 +17,23 @@ export function SessionRow({ session }: { session: Session }): ReactElement {
   const { clock } = useDevice();
   const navigation = useAppNavigation();
   const { id, routineTitle, feeling } = session;
-  const when = [startText(session, clock), roughTime(session.activeSeconds)].filter(
-    Boolean
-  );
+  const when = dottedLine([
+    startText(session, clock) ?? '',
+    roughTime(session.activeSeconds),
+  ]);
   const tags = [
     { icon: STATUS_ICONS[session.status], label: t(`history.status.${session.status}`) },
     ...(feeling ? [{ icon: FEELING_ICONS[feeling], label: feelingText(feeling) }] : []),
   ];
   return (
     <Touchable
-      aria-label={[routineTitle, ...when, ...tags.map(({ label }) => label)].join(', ')}
+      aria-label={[routineTitle, when, ...tags.map(({ label }) => label)].join(', ')}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: id })}
       style={styles.row}
     >
       <Card style={styles.card}>
         <Row>
-          <RowText title={routineTitle} detail={when.join(' · ')} />
+          <RowText title={routineTitle} detail={when} />
           {session.note ? (
             <Icon name="note-text-outline" size={20} color="textSecondary" />
           ) : null}

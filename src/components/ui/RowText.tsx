@@ -11,15 +11,16 @@ export interface RowTextProps {
   color?: ColorName;
 }
 
+/** Each line ends in a space, so that a row read as one text does not run its words together. */
 export function RowText({ title, detail, color }: RowTextProps): ReactElement {
   return (
     <View style={styles.text}>
       <Text preset="emphasis" tone={color}>
-        {title}
+        {`${title} `}
       </Text>
       {detail ? (
         <Text preset="caption" tone="textSecondary">
-          {detail}
+          {`${detail} `}
         </Text>
       ) : null}
     </View>

@@ -17,8 +17,6 @@ export const daysBetween = (from: LocalDay, to: LocalDay): number =>
 /** 1 for Monday to 7 for Sunday. */
 export const weekdayOf = (day: LocalDay): number => getISODay(parseISO(day));
 
-export const mondayOf = (day: LocalDay): LocalDay => shiftDay(day, 1 - weekdayOf(day));
-
 /** The first day of the week that holds `day`. */
 export const weekStartOf = (day: LocalDay, firstWeekday: number): LocalDay =>
   shiftDay(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
