@@ -40,7 +40,7 @@ export function AppNavigation(): ReactElement {
   return (
     <NavigationContainer
       ref={navigation}
-      theme={THEMES[useScheme()]}
+      theme={useScheme() === 'light' ? THEMES.light : THEMES.dark}
       documentTitle={{ enabled: false }}
       onReady={noteScreen}
       onStateChange={noteScreen}

@@ -7,7 +7,10 @@ import { type ReactElement, useEffect } from 'react';
 
 import { TabBar } from './TabBar';
 import { useDevice } from '../hooks/device/useDevice';
+import { useOnActive } from '../hooks/device/useOnActive';
+import { useAppDispatch } from '../hooks/store/useStore';
 import { TodayScreen } from '../screens/TodayScreen';
+import { takeWaitingFinish } from '../store/thunks/finish';
 import type { ScreenProps, TabRoutes } from '../types/routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -23,6 +26,15 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
       ),
     [notifications, navigation]
   );
+
+  const dispatch = useAppDispatch();
+  useOnActive(() => {
+    const sessionId = dispatch(takeWaitingFinish());
+    if (sessionId) {
+      navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+      navigation.navigate('Finish', { sessionId });
+    }
+  });
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

@@ -1,18 +1,19 @@
-/** After a session, which is already in History: its summary, her feeling and her note. */
+/** After a session, which is already in History: its summary, and her answers, kept as she gives them. */
 import { type ReactElement, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
+import { MAX_NOTE_LENGTH } from '../../contract/values';
+import { EffortChoice } from '../components/finish/EffortChoice';
 import { FeelingScale } from '../components/finish/FeelingScale';
 import { FinishSummary } from '../components/finish/FinishSummary';
 import { NoteField, type NoteForm } from '../components/finish/NoteField';
 import { Text, Button, Screen } from '../components/ui';
 import { useLeaveGuard } from '../hooks/navigation/useLeaveGuard';
-import { useOnLeaving } from '../hooks/navigation/useOnLeaving';
 import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
 import { selectSession } from '../store/selectors/sessions';
-import { keepNote, rateSession } from '../store/thunks/playing';
+import { keepNote, rateSession } from '../store/thunks/finish';
 import type { ScreenProps } from '../types/routes';
 
 export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): ReactElement {
@@ -21,28 +22,19 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
   const dispatch = useAppDispatch();
   const session = useAppSelector((state) => selectSession(state, sessionId));
   const scroll = useRef<ScrollView>(null);
-  const { control, handleSubmit, getValues, formState } = useForm<NoteForm>({
+  const { control, handleSubmit, formState } = useForm<NoteForm>({
     defaultValues: { note: '' },
     mode: 'onChange',
   });
   const tooLong = formState.errors.note !== undefined;
   useLeaveGuard(tooLong, {
     title: t('player.finish.leave.title'),
-    message: t('player.finish.leave.message'),
+    message: t('player.finish.leave.message', { max: MAX_NOTE_LENGTH }),
     confirmLabel: t('player.finish.leave.confirm'),
     destructive: true,
   });
 
-  useOnLeaving(() => {
-    if (!tooLong) {
-      dispatch(keepNote(sessionId, getValues('note')));
-    }
-  });
-
-  const save = handleSubmit(({ note }) => {
-    dispatch(keepNote(sessionId, note));
-    navigation.popTo('Tabs', { screen: 'History' });
-  });
+  const save = handleSubmit(() => navigation.popTo('Tabs', { screen: 'History' }));
 
   return (
     <Screen
@@ -57,7 +49,18 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
         value={session?.feeling ?? null}
         onChange={(feeling) => dispatch(rateSession(sessionId, { feeling }))}
       />
-      <NoteField control={control} onKeyboard={() => scroll.current?.scrollToEnd()} />
+      <Text role="heading" preset="heading" maxScale={1.25}>
+        {t('player.finish.effort.question')}
+      </Text>
+      <EffortChoice
+        value={session?.effort ?? null}
+        onChange={(effort) => dispatch(rateSession(sessionId, { effort }))}
+      />
+      <NoteField
+        control={control}
+        onType={(note) => dispatch(keepNote(sessionId, note))}
+        onKeyboard={() => scroll.current?.scrollToEnd()}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 /** Guides her through the session that the store's checkpoint holds. */
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { NightTheme } from '../components/player/NightTheme';
 import { PlayerView } from '../components/player/PlayerView';
 import { PlayerContext } from '../hooks/player/usePlayer';
 import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
@@ -24,10 +25,11 @@ export function PlayerScreen({
     }
   }, [dispatch, limits, player]);
 
+  const view = <PlayerView instead={route.params?.instead} />;
   return (
     player && (
       <PlayerContext value={player}>
-        <PlayerView instead={route.params?.instead} />
+        {player.night ? <NightTheme>{view}</NightTheme> : view}
       </PlayerContext>
     )
   );

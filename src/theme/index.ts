@@ -46,7 +46,26 @@ const dark: Colors = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-export const palettes = { light, dark };
+/** The Player in bed, whatever the system's scheme: near black, dim and with little blue. */
+const night: Colors = {
+  primary: '#A8875F',
+  primarySoft: '#1C150E',
+  accent: '#B07C5C',
+  danger: '#C4756B',
+  dangerSoft: '#20100E',
+  onFill: '#050403',
+  ground: '#050403',
+  surface: '#100D0A',
+  stage: '#14110E',
+  muted: '#211B15',
+  divider: '#211B15',
+  outline: '#6E6358',
+  text: '#B3A696',
+  textSecondary: '#928677',
+  scrim: 'rgba(0, 0, 0, 0.5)',
+};
+
+export const palettes = { light, dark, night };
 export type Scheme = keyof typeof palettes;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
@@ -80,6 +99,8 @@ export const fonts = {
 } as const;
 
 export const typography = {
+  /** The Player's count in its far view, read across a room. */
+  farCount: { fontFamily: fonts.bold, fontSize: 144, lineHeight: 144 },
   /** The Player's count, read from two metres. */
   count: { fontFamily: fonts.bold, fontSize: 48, lineHeight: 52 },
   /** A tab's title. */

@@ -31,7 +31,7 @@ export function FinishSummary({ session }: { session: Session }): ReactElement {
   return (
     <>
       <View style={styles.top}>
-        <Stage aria-hidden size={Math.round(height / 6)} style={styles.picture}>
+        <Stage aria-hidden size={Math.round(height / 9)} style={styles.picture}>
           <Still movementId={PICTURE} />
         </Stage>
         <Text role="heading" preset="display" maxScale={1.25} align="center">

@@ -1,4 +1,4 @@
-/** Her note on a session. Text over the limit is kept, so that she can choose what to cut. */
+/** Her note on a session. Text over the limit stays in the field, so that she can choose what to cut. */
 import { type ReactElement, useEffect } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,11 +14,12 @@ export interface NoteForm {
 
 interface Props {
   control: Control<NoteForm>;
+  onType: (note: string) => void;
   /** The keyboard has opened, and may be covering the field. */
   onKeyboard: () => void;
 }
 
-export function NoteField({ control, onKeyboard }: Props): ReactElement {
+export function NoteField({ control, onType, onKeyboard }: Props): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({
     control,
@@ -45,7 +46,10 @@ export function NoteField({ control, onKeyboard }: Props): ReactElement {
       hint={t('player.finish.noteLength', { length: visibleLength(field.value), max })}
       error={fieldState.error?.message}
       value={field.value}
-      onChangeText={field.onChange}
+      onChangeText={(note) => {
+        field.onChange(note);
+        onType(note);
+      }}
       onBlur={field.onBlur}
     />
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, radii, spacing } from '../../theme';
-import { useColors } from '../../theme/useTheme';
+import { useColors, useScheme } from '../../theme/useTheme';
 import { Text } from '../ui';
 
 export function Badge({
@@ -14,14 +14,15 @@ export function Badge({
   color: ColorName;
 }): ReactElement {
   const colors = useColors();
+  const dim = useScheme() === 'night';
   return (
     <View
       style={[
         styles.badge,
-        { backgroundColor: colors[color], borderColor: colors.stage },
+        { backgroundColor: colors[dim ? 'ground' : color], borderColor: colors.stage },
       ]}
     >
-      <Text preset="emphasis" tone="onFill" maxScale={1.1}>
+      <Text preset="emphasis" tone={dim ? color : 'onFill'} maxScale={1}>
         {label}
       </Text>
     </View>

@@ -1,63 +1,80 @@
-/** Back, Pause or Resume, and Skip. */
+/** The one row of controls: Back, Easier, Pause or Resume, more time, and Skip. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import type { PlayerAction } from './Pill';
+import { useEasierSwitch } from '../../hooks/player/useEasierSwitch';
 import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
-import { phaseOf } from '../../services/player/progress';
-import { touch } from '../../theme';
-import { useTextScale } from '../../theme/useTheme';
-import { Text, Button, Icon, Row, Touchable } from '../ui';
+import { EXTRA_SECONDS, isInReps } from '../../services/player/commands';
+import { radii, spacing, touch } from '../../theme';
+import { themedStyles } from '../../theme/useTheme';
+import { Icon, Row, Text, Touchable } from '../ui';
 
-const LOOKS = {
-  back: { icon: 'skip-previous', label: 'common.back' },
-  skip: { icon: 'skip-next', label: 'player.skip' },
-  pause: { icon: 'pause', label: 'player.pause' },
-  resume: { icon: 'play', label: 'player.resume' },
-} as const;
+function Control({ icon, label, ...touchable }: PlayerAction): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      style={[styles.control, touchable['aria-checked'] && styles.on]}
+      {...touchable}
+    >
+      <Icon name={icon} size={28} color="primary" />
+      <Text preset="small" tone="primary" maxScale={1.15}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function Controls(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { send } = usePlayer();
   const main = usePlayerValue((state) => (state.paused ? 'resume' : 'pause'));
-  const waiting = usePlayerValue(phaseOf) === 'waiting';
-  const largeText = useTextScale() > 1.1;
-
-  const [back, skip] = (['back', 'skip'] as const).map((command) => (
-    <Touchable
-      aria-label={t(LOOKS[command].label)}
-      onPress={() => send(command)}
-      style={styles.side}
-    >
-      <Icon name={LOOKS[command].icon} size={32} color="primary" />
-      <Text preset="small" tone="primary" maxScale={1.3}>
-        {t(LOOKS[command].label)}
-      </Text>
-    </Touchable>
-  ));
-
+  const inReps = usePlayerValue(isInReps);
+  const easier = useEasierSwitch();
+  const extra = t('common.seconds', { count: EXTRA_SECONDS });
   return (
-    <Row>
-      {back}
-      <Button
-        variant={waiting && main === 'pause' ? 'secondary' : 'primary'}
-        icon={largeText ? undefined : LOOKS[main].icon}
-        label={t(LOOKS[main].label)}
-        onPress={() => send(main)}
-        style={styles.main}
+    <Row gap="xs" style={styles.row}>
+      <Control
+        icon="skip-previous"
+        label={t('common.back')}
+        onPress={() => send('back')}
       />
-      {skip}
+      <Control {...easier} />
+      <Touchable
+        aria-label={t(`player.${main}`)}
+        onPress={() => send(main)}
+        style={[styles.control, styles.main]}
+      >
+        <Icon name={main === 'pause' ? 'pause' : 'play'} size={36} color="onFill" />
+      </Touchable>
+      <Control
+        icon="plus"
+        label={extra}
+        aria-label={t('player.moreTime', { time: extra })}
+        disabled={inReps}
+        onPress={() => send('extend')}
+      />
+      <Control icon="skip-next" label={t('player.skip')} onPress={() => send('skip')} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  side: {
-    flexGrow: 1,
-    flexBasis: touch.min,
+const useStyles = themedStyles((colors) => ({
+  row: { marginHorizontal: -spacing.sm },
+  control: {
+    flex: 1,
     minHeight: touch.main,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: radii.md,
   },
-  main: { flexGrow: 1.5, flexBasis: 150 },
-});
+  on: { backgroundColor: colors.primarySoft },
+  main: {
+    flex: 1.5,
+    marginHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+}));

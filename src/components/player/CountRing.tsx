@@ -1,40 +1,39 @@
 /** The countdown or the rep counter, in its ring. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 
+import { useCount } from '../../hooks/player/useCount';
 import { usePlayerValue } from '../../hooks/player/usePlayer';
-import { countNow, countTotal, isCountingReps } from '../../services/player/display';
-import { phaseOf } from '../../services/player/progress';
+import { type Phase, phaseOf } from '../../services/player/progress';
+import type { ColorName } from '../../theme';
 import { useColors } from '../../theme/useTheme';
 import { Text } from '../ui';
 
-/** The shorter side of the smallest phones, which have no room for the full ring. */
-const SMALL_PHONE = 340;
+/** Grey while the count stands still. */
+const TINTS: Record<Phase, ColorName> = {
+  gap: 'accent',
+  easeIn: 'outline',
+  counting: 'primary',
+  wayOut: 'outline',
+  waiting: 'primary',
+};
 
-export function CountRing(): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const small = Math.min(width, height) <= SMALL_PHONE;
+export function CountRing({ small }: { small: boolean }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const count = usePlayerValue(countNow);
-  const total = usePlayerValue(countTotal);
-  const unit = usePlayerValue(isCountingReps) ? 'reps' : 'seconds';
-  const resting = usePlayerValue(phaseOf) === 'gap';
+  const { count, total, unit, label } = useCount();
+  const phase = usePlayerValue(phaseOf);
   return (
-    <View
-      accessible
-      role="timer"
-      aria-label={t(`player.ring.${unit}Label`, { count, total })}
-    >
+    <View accessible role="timer" aria-label={label}>
       <CircularProgress
         size={small ? 88 : 112}
         width={small ? 7 : 9}
         fill={(100 * count) / total}
         rotation={0}
         lineCap="round"
-        tintColor={resting ? colors.accent : colors.primary}
+        tintColor={colors[TINTS[phase]]}
         backgroundColor={colors.muted}
       >
         {() => (

@@ -1,71 +1,68 @@
-/** What there is to read: the steps, the caution in a rest, and more help when paused. */
-import compact from 'lodash-es/compact';
-import { type ReactElement, useEffect, useRef } from 'react';
+/** What there is to read: advice in a rest, the steps, and more help when paused. */
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
+import { CareOffer } from './CareOffer';
+import { HintedScroll } from './HintedScroll';
+import { PausedTips } from './PausedTips';
 import { Steps } from './Steps';
-import { Tip } from './Tip';
-import { WellnessNotice } from './WellnessNotice';
-import { usePlayerValue, useSegmentWords } from '../../hooks/player/usePlayer';
-import { isAtFirstChair } from '../../services/player/display';
-import { phaseOf, segmentOf } from '../../services/player/progress';
-import { spacing } from '../../theme';
-
-/** In a rest, a caution takes the place of later steps and not of the figure. */
-const STEPS_BESIDE_A_CAUTION = 3;
+import { SwapButton } from './SwapButton';
+import { usePlayerValue } from '../../hooks/player/usePlayer';
+import { useRestAdvice } from '../../hooks/player/useRestAdvice';
+import { useWellnessNotice } from '../../hooks/player/useWellnessNotice';
+import { sentences } from '../../i18n/format/lists';
+import { isAtFirstChair, isBeforeMovement } from '../../services/player/display';
+import { Text } from '../ui';
 
 interface Props {
-  tight: boolean;
-  withNotice: boolean;
+  /** How many steps there is room for while she plays. */
+  steps: number;
+  /** The stage, where the swap is usually offered, is hidden. */
+  withSwap: boolean;
+  onAskCare?: () => void;
 }
 
-export function Guidance({ tight, withNotice }: Props): ReactElement {
+export function Guidance({ steps, withSwap, onAskCare }: Props): ReactElement {
   const { t } = useTranslation();
-  const { cautions, easier, slip } = useSegmentWords();
-  const concern = usePlayerValue((state) => segmentOf(state).item.cautions.at(0));
   const paused = usePlayerValue((state) => state.paused);
-  const phase = usePlayerValue(phaseOf);
+  const resting = usePlayerValue(isBeforeMovement);
   const segmentIndex = usePlayerValue((state) => state.progress.segmentIndex);
   const atFirstChair = usePlayerValue(isAtFirstChair);
-  const scroll = useRef<ScrollView>(null);
-
-  // Back to the top whenever there is something new to read.
-  useEffect(() => {
-    scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [segmentIndex, paused]);
-
-  // With little room a caution is short and comes first, so that it needs no scrolling.
-  const brief = (tight || withNotice) && !paused;
-  const care = compact([
-    concern && cautions?.[concern],
-    atFirstChair && t('movement.steadyChair'),
-  ]).join(' ');
-  const warning = care !== '' && (paused || phase === 'gap') && (
-    <Tip
-      label={t('player.help.caution')}
-      text={care}
-      color="accent"
-      maxScale={brief ? 1.1 : undefined}
-    />
+  const advice = useRestAdvice();
+  const withNotice = useWellnessNotice();
+  // What keeps her safe must fit without scrolling. Paused, it is at her full text size.
+  const maxScale = steps === 1 && !paused ? 1 : undefined;
+  const notes = resting && (
+    <>
+      {advice !== '' && (
+        <Text preset="label" tone="accent" maxScale={maxScale}>
+          {advice}
+        </Text>
+      )}
+      {(withNotice || atFirstChair) && (
+        <Text preset="caption" tone="textSecondary" maxScale={maxScale}>
+          {sentences(
+            withNotice && t('settings.wellness'),
+            atFirstChair && t('movement.steadyChair')
+          )}
+        </Text>
+      )}
+    </>
   );
+  const notesFirst = steps < 3 && !paused;
+  // The key takes her back to the top whenever there is something new to read.
   return (
-    <ScrollView ref={scroll} tabIndex={0} contentContainerStyle={styles.content}>
-      {brief && warning}
-      {withNotice && <WellnessNotice tight={tight} />}
+    <HintedScroll key={`${segmentIndex} ${paused} ${resting}`}>
+      {notesFirst && notes}
+      <Steps most={paused ? Infinity : resting ? 1 : steps} compact={paused} />
+      {!notesFirst && notes}
       {paused && (
         <>
-          <Tip label={t('player.help.easier')} text={easier} />
-          <Tip label={t('player.help.slip')} text={slip} />
+          <PausedTips />
+          {withSwap && <SwapButton />}
+          {onAskCare && <CareOffer onPress={onAskCare} />}
         </>
       )}
-      <Steps
-        currentOnly={brief}
-        most={warning && !paused ? STEPS_BESIDE_A_CAUTION : undefined}
-      />
-      {!brief && warning}
-    </ScrollView>
+    </HintedScroll>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: spacing.sm } });

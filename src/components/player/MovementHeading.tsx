@@ -1,17 +1,19 @@
-/** The movement's name, one line for the moment, and the count. */
+/** The movement's name, its target, and the count. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CountRing } from './CountRing';
-import { usePlayerValue, useSegmentWords } from '../../hooks/player/usePlayer';
-import { phaseOf } from '../../services/player/progress';
-import { segmentOf } from '../../services/player/progress';
+import { usePlayerValue } from '../../hooks/player/usePlayer';
+import { dottedLine } from '../../i18n/format/lists';
+import { phaseOf, segmentOf } from '../../services/player/progress';
 import { radii } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
-import { Text, Row } from '../ui';
+import { Row, Text } from '../ui';
 
 const RIM = 6;
+/** A longer name would take two lines of the larger type. */
+const SHORT_NAME = 16;
 
 interface Props {
   narrow: boolean;
@@ -22,31 +24,27 @@ interface Props {
 export function MovementHeading({ narrow, underStage }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { item, side } = usePlayerValue(segmentOf);
-  const phase = usePlayerValue(phaseOf);
-  const { name, feel } = useSegmentWords();
+  const { item, side, movement } = usePlayerValue(segmentOf);
+  const waiting = usePlayerValue((state) => phaseOf(state) === 'waiting');
   const target = t(`player.target.${item.targetType}`, { count: item.target });
-  const lines = {
-    gap: side && item.side === 'both' ? t('player.eachSide', { target }) : target,
-    easeIn: null,
-    wayOut: null,
-    counting: narrow ? null : feel,
-    waiting: t('player.tapDone'),
-  };
+  const fits = !narrow && movement.name.length <= SHORT_NAME;
   return (
     <Row>
       <View style={styles.words}>
-        <Text role="heading" preset={narrow ? 'heading' : 'title'} maxScale={1.2}>
-          {name}
+        <Text role="heading" preset={fits ? 'title' : 'heading'} maxScale={1.1}>
+          {movement.name}
         </Text>
-        {lines[phase] && (
-          <Text preset="caption" tone="textSecondary" maxScale={1.2}>
-            {lines[phase]}
-          </Text>
-        )}
+        <Text preset="caption" tone="textSecondary" maxScale={1.1}>
+          {waiting
+            ? t('player.tapDone')
+            : dottedLine([
+                side && item.side === 'both' ? t('player.eachSide', { target }) : target,
+                item.gentler && !narrow && t('player.gentler'),
+              ])}
+        </Text>
       </View>
       <View style={underStage && styles.raised}>
-        <CountRing />
+        <CountRing small={narrow || !underStage} />
       </View>
     </Row>
   );
@@ -56,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
   words: { flex: 1 },
   raised: {
     alignSelf: 'flex-start',
-    marginTop: -48,
+    marginTop: -60,
     marginRight: -RIM,
     marginBottom: -RIM,
     padding: RIM,

@@ -3,22 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SegmentFigure } from './SegmentFigure';
 import { usePlayerValue } from '../../hooks/player/usePlayer';
 import { nextItemSegment } from '../../services/player/display';
-import { Still } from '../figure/Still';
 import { Text, Stage } from '../ui';
 
 export function NextUp({ narrow }: { narrow: boolean }): ReactElement {
   const { t } = useTranslation();
-  const movement = usePlayerValue(nextItemSegment)?.movement;
+  const next = usePlayerValue(nextItemSegment);
   const first = usePlayerValue(({ timeline, progress }) =>
     timeline[progress.segmentIndex + 1]?.gap === 'switch' ? 'side' : 'item'
   );
   return (
     <>
-      {movement && !narrow && (
+      {next && !narrow && (
         <Stage aria-hidden size={48}>
-          <Still movementId={movement.id} />
+          <SegmentFigure segment={next} />
         </Stage>
       )}
       <Text
@@ -28,8 +28,8 @@ export function NextUp({ narrow }: { narrow: boolean }): ReactElement {
         numberOfLines={2}
         style={styles.text}
       >
-        {t(`player.next.${first}.${movement ? 'more' : 'last'}`, {
-          name: movement?.name,
+        {t(`player.next.${first}.${next ? 'more' : 'last'}`, {
+          name: next?.movement.name,
         })}
       </Text>
     </>

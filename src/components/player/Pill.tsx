@@ -1,40 +1,38 @@
-/** An action for the moment, in the strip above the Player's controls. */
+/** An action for the moment, on the stage or above the Player's controls. */
 import type { ReactElement } from 'react';
 
 import { radii, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
-import { Text, Icon, type IconName, Touchable } from '../ui';
+import { Icon, type IconName, Text, Touchable } from '../ui';
+import type { TouchableProps } from '../ui/Touchable';
 
-interface Props {
+export interface PlayerAction extends Omit<TouchableProps, 'style' | 'children'> {
   icon: IconName;
   label: string;
-  /** Shown in place of the label where room is short. */
-  shortLabel?: string;
-  onPress: () => void;
-  grow?: boolean;
+}
+
+interface Props extends PlayerAction {
   /** It is the one thing to do now. */
   main?: boolean;
 }
 
-export function Pill({
-  icon,
-  label,
-  shortLabel,
-  onPress,
-  grow,
-  main,
-}: Props): ReactElement {
+export function Pill({ icon, label, main, ...touchable }: Props): ReactElement {
   const styles = useStyles();
   const ink = main ? 'onFill' : 'primary';
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
-      style={[styles.pill, grow && styles.grow, main && styles.main]}
+      style={[styles.pill, main && styles.main]}
+      {...touchable}
     >
-      <Icon name={icon} size={main ? 24 : 20} color={ink} />
-      <Text preset={main ? 'action' : 'label'} tone={ink} maxScale={1.2}>
-        {shortLabel ?? label}
+      <Icon name={icon} size={20} color={ink} />
+      <Text
+        preset={main ? 'action' : 'label'}
+        tone={ink}
+        maxScale={1.1}
+        style={styles.label}
+      >
+        {label}
       </Text>
     </Touchable>
   );
@@ -42,14 +40,15 @@ export function Pill({
 
 const useStyles = themedStyles((colors) => ({
   pill: {
+    flexShrink: 1,
     flexDirection: 'row',
     justifyContent: 'center',
     alignItems: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     gap: spacing.xs,
     borderRadius: radii.md,
     backgroundColor: colors.primarySoft,
   },
-  grow: { flexGrow: 1 },
-  main: { backgroundColor: colors.primary },
+  main: { flexGrow: 1, backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
 }));

@@ -2,28 +2,21 @@
 import noop from 'lodash-es/noop';
 import { type ReactElement, useEffect } from 'react';
 
+import { SegmentFigure } from './SegmentFigure';
 import { loadScene } from '../../catalog/poses';
 import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
 import { nextItemSegment } from '../../services/player/display';
 import { segmentOf } from '../../services/player/progress';
-import { Figure } from '../figure/Figure';
 
 export function PlayerFigure(): ReactElement {
   const { seconds } = usePlayer();
-  const { movement, side, position } = usePlayerValue(segmentOf);
-  const next = usePlayerValue(nextItemSegment)?.movement;
+  const segment = usePlayerValue(segmentOf);
+  const nextId = usePlayerValue(nextItemSegment)?.movement.id;
   // Loaded ahead, so that the stage is never empty between items. Figure retries a failure.
   useEffect(() => {
-    if (next) {
-      loadScene(next.id).catch(noop);
+    if (nextId) {
+      loadScene(nextId).catch(noop);
     }
-  }, [next]);
-  return (
-    <Figure
-      movement={movement}
-      side={side ?? 'left'}
-      base={position === 'chair' ? 'chair' : 'standing'}
-      seconds={seconds}
-    />
-  );
+  }, [nextId]);
+  return <SegmentFigure segment={segment} seconds={seconds} />;
 }

@@ -1,47 +1,49 @@
-/** The figure's stage, with the side and what is going on. */
-import type { ReactElement, ReactNode } from 'react';
+/** The figure's stage, with the side, what is going on, and one action for the moment. */
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type PlayerState } from '../../services/player/machine';
-import { phaseOf } from '../../services/player/progress';
-import { isSwitching } from '../../services/player/progress';
-import { segmentOf } from '../../services/player/progress';
-import { radii, spacing } from '../../theme';
-import { Stage } from '../ui';
 import { Badge } from './Badge';
-import { usePlayerValue } from '../../hooks/player/usePlayer';
+import { Pill } from './Pill';
+import { PlayerFigure } from './PlayerFigure';
+import { SwapButton } from './SwapButton';
+import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
+import { statusOf } from '../../services/player/display';
+import { isResting, segmentOf } from '../../services/player/progress';
+import { radii, spacing } from '../../theme';
+import { Row, Stage } from '../ui';
 
-function badgeOf(state: PlayerState): 'paused' | 'switch' | 'getReady' | null {
-  if (state.paused) {
-    return 'paused';
-  }
-  if (phaseOf(state) !== 'gap') {
-    return null;
-  }
-  return isSwitching(state) ? 'switch' : 'getReady';
-}
-
-export function PlayerStage({ children }: { children?: ReactNode }): ReactElement {
+export function PlayerStage({ hidden }: { hidden: boolean }): ReactElement {
   const { t } = useTranslation();
+  const { send } = usePlayer();
   const side = usePlayerValue((state) => segmentOf(state).side);
-  const badge = usePlayerValue(badgeOf);
+  const status = usePlayerValue(statusOf);
+  const resting = usePlayerValue(isResting);
   return (
-    <Stage style={styles.stage}>
-      {children}
-      <View style={styles.badges}>
-        {badge && <Badge label={t(`player.badge.${badge}`)} color="accent" />}
-        {side && <Badge label={t(`player.side.${side}`)} color="primary" />}
-      </View>
+    <Stage style={[styles.stage, hidden && styles.hidden]}>
+      <PlayerFigure />
+      <Row spread style={styles.top}>
+        <View style={styles.badges}>
+          {side && <Badge label={t(`player.side.${side}`)} color="primary" />}
+          {status && <Badge label={t(`player.status.${status}`)} color="accent" />}
+        </View>
+        {status === 'paused'
+          ? !hidden && <SwapButton />
+          : resting && (
+              <Pill
+                icon="play"
+                label={t('player.startNow')}
+                onPress={() => send('startNow')}
+              />
+            )}
+      </Row>
     </Stage>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1, borderRadius: radii.lg },
-  badges: {
-    position: 'absolute',
-    alignItems: 'flex-start',
-    padding: spacing.sm,
-  },
+  hidden: { display: 'none' },
+  top: { alignItems: 'flex-start', padding: spacing.sm },
+  badges: { alignItems: 'flex-start' },
 });

@@ -1,11 +1,13 @@
-/** Shows the sound mode, and opens the choice of it without stopping the routine. */
+/** Shows the sound mode, and opens her choices without stopping the routine. */
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlayerValue } from '../../hooks/player/usePlayer';
 import { usePreference } from '../../hooks/store/usePreference';
+import { isEnding } from '../../services/player/display';
 import type { SoundMode } from '../../types/player';
 import { SoundChoice } from '../playerSettings/SoundChoice';
+import { WaitSwitch } from '../playerSettings/WaitSwitch';
 import { IconButton, type IconName, Sheet } from '../ui';
 
 const ICONS: Record<SoundMode, IconName> = {
@@ -18,8 +20,7 @@ export function SoundButton(): ReactElement {
   const { t } = useTranslation();
   const [sound] = usePreference('sound');
   const [open, setOpen] = useState(false);
-  // iOS shows neither a dialog nor the next screen over a sheet.
-  const ending = usePlayerValue((state) => state.confirming || state.outcome !== null);
+  const ending = usePlayerValue(isEnding);
   return (
     <>
       <IconButton
@@ -30,8 +31,9 @@ export function SoundButton(): ReactElement {
         onPress={() => setOpen(true)}
       />
       {open && !ending && (
-        <Sheet title={t('player.settings.sound')} onClose={() => setOpen(false)}>
+        <Sheet title={t('player.settings.title')} onClose={() => setOpen(false)}>
           <SoundChoice />
+          <WaitSwitch />
         </Sheet>
       )}
     </>

@@ -21,6 +21,7 @@ export function SwapButton(): ReactElement {
       <Pill
         icon="swap-horizontal"
         label={t('player.help.swap')}
+        aria-label={t('player.help.swapLabel')}
         onPress={() => setOpen(true)}
       />
       {open && (

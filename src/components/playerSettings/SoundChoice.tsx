@@ -1,4 +1,4 @@
-/** Voice, chimes or silence. */
+/** Voice, chimes or silence, and how much the voice says. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +7,12 @@ import { usePreference } from '../../hooks/store/usePreference';
 import { Text, Choice } from '../ui';
 
 const MODES = ['voice', 'chimes', 'silent'] as const;
+const DETAILS = ['full', 'brief'] as const;
 
 export function SoundChoice(): ReactElement {
   const { t } = useTranslation();
   const [sound, setSound] = usePreference('sound');
+  const [detail, setDetail] = usePreference('voiceDetail');
   const canSpeak = useSignal(useDevice().speech.available);
   return (
     <>
@@ -23,10 +25,22 @@ export function SoundChoice(): ReactElement {
         value={sound}
         onChange={setSound}
       />
-      {sound === 'voice' && !canSpeak && (
-        <Text preset="caption" tone="textSecondary">
-          {t('player.settings.noVoice')}
-        </Text>
+      {sound === 'voice' && (
+        <>
+          <Text preset="emphasis">{t('player.settings.detail.title')}</Text>
+          <Choice
+            label={t('player.settings.detail.title')}
+            options={DETAILS.map((value) => ({
+              value,
+              label: t(`player.settings.detail.${value}`),
+            }))}
+            value={detail}
+            onChange={setDetail}
+          />
+          <Text preset="caption" tone="textSecondary">
+            {t(canSpeak ? `player.settings.says.${detail}` : 'player.settings.noVoice')}
+          </Text>
+        </>
       )}
     </>
   );

@@ -11,9 +11,17 @@ interface Props {
   steps: readonly string[];
   /** An index into `steps`. */
   current?: number;
+  /** The number of the first, when these are only some of the steps. */
+  firstNumber?: number;
+  compact?: boolean;
 }
 
-export function StepList({ steps, current }: Props): ReactElement {
+export function StepList({
+  steps,
+  current,
+  firstNumber = 1,
+  compact,
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <View role="list">
@@ -22,17 +30,18 @@ export function StepList({ steps, current }: Props): ReactElement {
         // The weight stays the same, so that lines do not wrap anew as the light moves.
         return (
           <Row
-            key={index}
+            key={firstNumber + index}
             role="listitem"
             aria-current={lit && 'step'}
             style={[styles.step, lit && styles.litStep]}
           >
             <View style={[styles.number, lit && styles.litNumber]}>
               <Text preset="label" tone={lit ? 'onFill' : 'primary'} maxScale={1.2}>
-                {index + 1}
+                {firstNumber + index}
               </Text>
             </View>
             <Text
+              preset={compact ? 'caption' : 'body'}
               tone={lit || current === undefined ? 'text' : 'textSecondary'}
               style={styles.text}
             >

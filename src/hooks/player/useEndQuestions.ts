@@ -3,9 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlayer, usePlayerValue } from './usePlayer';
-import { activeSeconds } from '../../services/player/session';
 import { isLongEnoughToSave } from '../../services/player/session';
-import { roughTime } from '../../services/player/wording';
+import { endingText } from '../../services/player/wording';
 import { planFor } from '../../store/thunks/plans';
 import { startSession } from '../../store/thunks/startSession';
 import type { PlanRef } from '../../types/plan';
@@ -22,13 +21,10 @@ export function useEndQuestions(instead?: PlanRef): void {
 
   function ask(question: Omit<Question, 'message'>): Promise<boolean> {
     const { progress } = player.state.get();
-    const kept = isLongEnoughToSave(progress);
     return confirm({
       ...question,
-      destructive: !kept,
-      message: kept
-        ? t('player.ending.kept', { time: roughTime(activeSeconds(progress)) })
-        : t('player.ending.discarded'),
+      destructive: !isLongEnoughToSave(progress),
+      message: endingText(progress),
     });
   }
 

@@ -1,9 +1,10 @@
 /** Every way out of the Player: ending, going back, being taken away, and finishing. */
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
-import { usePlayer } from './usePlayer';
+import { usePlayer, usePlayerValue } from './usePlayer';
 import { selectSession } from '../../store/selectors/sessions';
+import { useDevice } from '../device/useDevice';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useSystemBack } from '../navigation/useSystemBack';
 import { useAppSelector, useAppStore } from '../store/useStore';
@@ -11,17 +12,33 @@ import { useAppSelector, useAppStore } from '../store/useStore';
 /** What Android's back button and the iOS edge swipe dispatch. */
 const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
-export function useWaysOut(): void {
+/** iOS can deliver the tap on a reminder this long after it has opened the app. */
+const LATE_TAP_MS = 5000;
+
+/** A session that ended in bed leaves the Player on screen, to fade out. */
+export function useWaysOut(): { endedInBed: boolean } {
+  const { clock } = useDevice();
   const { sessionId, send } = usePlayer();
   const navigation = useAppNavigation();
   const store = useAppStore();
   const focused = useIsFocused();
   const open = useAppSelector((state) => state.checkpoint?.sessionId === sessionId);
+  const endedInBed = useAppSelector(
+    (state) => state.preferences.finishWaiting === sessionId
+  );
+  const paused = usePlayerValue((state) => state.paused);
+
+  const openedOrResumedAt = useRef(0);
+  useEffect(() => {
+    if (!paused || openedOrResumedAt.current === 0) {
+      openedOrResumedAt.current = clock.monotonic();
+    }
+  }, [clock, paused]);
 
   usePreventRemove(open, ({ data: { action } }) => {
     if (BACK_ACTIONS.includes(action.type)) {
       send('askToEnd');
-    } else {
+    } else if (clock.monotonic() - openedOrResumedAt.current > LATE_TAP_MS) {
       send('pause');
       navigation.dispatch(action);
     }
@@ -36,7 +53,7 @@ export function useWaysOut(): void {
   }, [focused, send]);
 
   useEffect(() => {
-    if (open || !focused) {
+    if (open || endedInBed || !focused) {
       return;
     }
     if (store.getState().checkpoint) {
@@ -46,5 +63,7 @@ export function useWaysOut(): void {
     } else {
       navigation.goBack();
     }
-  }, [focused, navigation, open, sessionId, store]);
+  }, [endedInBed, focused, navigation, open, sessionId, store]);
+
+  return { endedInBed };
 }

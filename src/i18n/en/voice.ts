@@ -20,7 +20,8 @@ export const voice = {
     slowly: 'Get up slowly, in your own time.',
     roll: 'To get up, roll onto your side and push with your hands.',
     fromSide: 'To get up, stay on your side and push with your hands.',
-    pause: 'Sit for a moment before you stand.',
+    pauseOnFloor: 'Sit for a moment before you stand.',
+    pauseOnChair: 'Pause for a moment before you stand.',
   },
   standing: 'Do this standing.',
   chair: 'Do this seated.',
@@ -35,6 +36,7 @@ export const voice = {
   lastRep: 'Last one.',
   keepGoing: {
     moving: 'Keep going at this pace.',
+    inBed: 'Carry on, softly.',
     breathing: 'Now breathe at your own pace.',
   },
   halfway: 'Halfway.',

@@ -15,3 +15,7 @@ export function sentenceList(names: readonly string[]): string {
 /** "5 min · Neck". Empty parts are left out. */
 export const dottedLine = (parts: readonly (string | false | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
+
+/** Whole sentences, one after another. Empty parts are left out. */
+export const sentences = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' ');

@@ -33,6 +33,10 @@ export function statusOf(state: PlayerState): Status | null {
   return state.progress.gap.kind === 'planned' && gap !== 'ready' ? gap : 'getReady';
 }
 
+/** A sheet must close for this: iOS shows neither a dialog nor the next screen over one. */
+export const isEnding = ({ confirming, outcome }: PlayerState): boolean =>
+  confirming || outcome !== null;
+
 /** Until she begins her first movement. */
 export const isOpening = ({ progress }: PlayerState): boolean =>
   progress.position === null;

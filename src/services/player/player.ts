@@ -41,6 +41,8 @@ interface PlayerHost {
 
 export interface Player {
   sessionId: string;
+  /** As it was on opening, so that a revised plan never turns the lights on. */
+  night: boolean;
   plan(): Plan;
   state: Signal<PlayerState>;
   /** The figure's clock. */
@@ -69,7 +71,8 @@ export function createPlayer(
   host: PlayerHost
 ): Player {
   const { clock, appActive } = device;
-  const announcer = createAnnouncer(device, host.settings, isNight(firstPlan));
+  const night = isNight(firstPlan);
+  const announcer = createAnnouncer(device, host.settings, night);
   const saved = playingFrom({
     timeline: timelineOf(opened.plan.items, opened.restSeconds),
     progress: opened.progress,
@@ -195,6 +198,7 @@ export function createPlayer(
 
   return {
     sessionId: opened.sessionId,
+    night,
     plan: () => plan,
     state,
     seconds,

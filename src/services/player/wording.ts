@@ -1,6 +1,8 @@
 /** Her place and her time in words, for the Player and the offer to resume. */
+import { activeSeconds, isLongEnoughToSave } from './session';
 import { itemCount, type Segment } from './timeline';
 import { i18n } from '../../i18n';
+import type { Progress } from '../../types/player';
 
 export const roughTime = (seconds: number): string =>
   seconds < 60
@@ -18,3 +20,9 @@ export const placeText = (
     total: itemCount(timeline),
     left: roughTime(secondsLeft),
   });
+
+/** What becomes of the session if she ends it now. */
+export const endingText = (progress: Progress): string =>
+  isLongEnoughToSave(progress)
+    ? i18n.t('player.ending.kept', { time: roughTime(activeSeconds(progress)) })
+    : i18n.t('player.ending.discarded');

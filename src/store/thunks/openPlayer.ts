@@ -2,7 +2,9 @@
 import { planToResume } from './plans';
 import { closeSession } from './playing';
 import { createPlayer, type Player } from '../../services/player/player';
+import { isNight, sessionOf } from '../../services/player/session';
 import { checkpointSaved } from '../slices/checkpointSlice';
+import { preferencesChanged } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';
 
 /** Null when there is no session that she may resume. It changes nothing until it is attached. */
@@ -16,9 +18,14 @@ export const openPlayer = (): AppThunk<Player | null> => (dispatch, getState, de
     settings: getState,
     save: (saved) => dispatch(checkpointSaved(saved)),
     close(outcome) {
-      if (getState().checkpoint?.sessionId === checkpoint.sessionId) {
-        dispatch(closeSession(outcome));
+      const last = getState().checkpoint;
+      if (last?.sessionId !== checkpoint.sessionId) {
+        return;
       }
+      if (isNight(plan) && sessionOf(last, outcome)) {
+        dispatch(preferencesChanged({ finishWaiting: last.sessionId }));
+      }
+      dispatch(closeSession(outcome));
     },
   });
 };

@@ -37,6 +37,3 @@ export const speakingSeconds = (text: string): number =>
   (text.split(' ').length * 60) / WORDS_A_MINUTE;
 
 export const endOf = (cue: Cue): number => cue.at + speakingSeconds(cue.text);
-
-export const sentences = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' ');

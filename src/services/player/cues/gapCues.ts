@@ -3,18 +3,12 @@ import pickBy from 'lodash-es/pickBy';
 import round from 'lodash-es/round';
 
 import { i18n } from '../../../i18n';
+import { sentences } from '../../../i18n/format/lists';
 import { SECOND } from '../../time/units';
 import { movingAdvice } from '../advice';
 import { elapsedOf, isSwitching, type Playhead, segmentOf } from '../progress';
 import { needsSteadyChair, wordsOf } from '../timeline';
-import {
-  type Cue,
-  endOf,
-  type Heard,
-  type Listener,
-  sentences,
-  speakingSeconds,
-} from './cue';
+import { type Cue, endOf, type Heard, type Listener, speakingSeconds } from './cue';
 import { dueCaution, formName, hasChangedForm } from './news';
 
 /** After this long a silence, she is warned that the work is about to start. */
@@ -24,17 +18,16 @@ const WARNING_SECONDS = 2;
 const MOVING_SECONDS = 4;
 const SETTLING_SECONDS = 4;
 
-/** A caution comes before she is asked to move: the position itself may be the risk. */
+/** In spoken order. A caution comes before the starting position, which may itself be the risk. */
 const BEFORE_MOVING = [
   'invitation',
   'release',
   'form',
   'heading',
   'target',
-  'caution',
   'move',
 ] as const;
-const AFTER_MOVING = ['seat', 'chair', 'startingPosition', 'backIn'] as const;
+const AFTER_MOVING = ['caution', 'seat', 'chair', 'startingPosition', 'backIn'] as const;
 const ALL_PARTS = [...BEFORE_MOVING, ...AFTER_MOVING];
 
 type Part = (typeof ALL_PARTS)[number];
@@ -76,7 +69,7 @@ function neededParts(at: Playhead, heard: Heard, { care, detail }: Listener): Pa
     move: movingAdvice(position, segment, care.concerns),
     // Any other movement's first step names its position.
     seat:
-      segment.movement.position === 'either' &&
+      (segment.movement.position === 'either' || !isGuided) &&
       segment.position !== position &&
       (segment.position === 'chair' || segment.position === 'standing') &&
       i18n.t(`voice.${segment.position}`),
@@ -128,8 +121,8 @@ export function gapCues(at: Playhead, heard: Heard, listener: Listener): Cue[] {
     return speakingSeconds(textOf(fuller, ALL_PARTS)) <= room ? fuller : chosen;
   }, needed);
 
-  const cautioned = { caution: caution ?? heard.caution };
-  const ready = {
+  const tells = {
+    caution: caution ?? heard.caution,
     startingPosition: wordsOf(segment).steps[0],
     steadyChair: heard.steadyChair || Boolean(parts.chair),
   };
@@ -141,10 +134,10 @@ export function gapCues(at: Playhead, heard: Heard, listener: Listener): Cue[] {
   const cues: Cue[] =
     parts.move && after
       ? [
-          { at: now, text: before, tells: cautioned },
-          { at: afterMoving, text: after, tells: ready },
+          { at: now, text: before },
+          { at: afterMoving, text: after, tells },
         ]
-      : [{ at: now, text: sentences(before, after), tells: { ...cautioned, ...ready } }];
+      : [{ at: now, text: sentences(before, after), tells }];
 
   const saidBy = endOf(cues[cues.length - 1]);
   const warning = { at: end - WARNING_SECONDS, text: i18n.t('voice.aboutToStart') };

@@ -2,12 +2,13 @@
 import difference from 'lodash-es/difference';
 
 import { i18n } from '../../../i18n';
+import { sentences } from '../../../i18n/format/lists';
 import { SECOND } from '../../time/units';
 import { gettingUpAdvice } from '../advice';
 import { elapsedOf, marksOf, phaseOf, type Playhead, segmentOf } from '../progress';
 import { isNight } from '../session';
 import { wordsOf } from '../timeline';
-import { type Cue, endOf, type Heard, type Listener, sentences } from './cue';
+import { type Cue, endOf, type Heard, type Listener } from './cue';
 import { gapCues } from './gapCues';
 import { dueCaution, formName, hasChangedForm } from './news';
 import { workCues } from './workCues';

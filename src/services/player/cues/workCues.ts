@@ -51,14 +51,16 @@ function repCues(segment: Segment): Cue[] {
   });
 }
 
-function cycleCues(segment: Segment, countEnd: number, rounds: number): Cue[] {
+function cycleCues(segment: Segment, countEnd: number, night: boolean): Cue[] {
+  const rounds = night ? 1 : guidedRounds(segment);
+  const manner = mannerOf(segment);
   const cycle = cycleSeconds(segment.movement);
   const steps = range(rounds)
     .flatMap((round) => stepCues(segment, round))
     .filter((cue) => endOf(cue) <= countEnd);
   const keepGoing = {
     at: rounds * cycle,
-    text: i18n.t(`voice.keepGoing.${mannerOf(segment)}`),
+    text: i18n.t(`voice.keepGoing.${night && manner === 'moving' ? 'inBed' : manner}`),
   };
   return keepGoing.at + cycle <= countEnd ? [...steps, keepGoing] : steps;
 }
@@ -117,13 +119,11 @@ function guidance(segment: Segment, countEnd: number, { detail }: Listener): Cue
   }
   const intoHold = movement.rhythm === 'hold' && stepCues(segment, 0).slice(0, -1);
   if (detail === 'night') {
-    return intoHold || cycleCues(segment, countEnd, 1);
+    return intoHold || cycleCues(segment, countEnd, true);
   }
   const steps =
     intoHold ||
-    (item.targetType === 'reps'
-      ? repCues(segment)
-      : cycleCues(segment, countEnd, guidedRounds(segment)));
+    (item.targetType === 'reps' ? repCues(segment) : cycleCues(segment, countEnd, false));
   return withRemarks(segment, steps, countEnd);
 }
 

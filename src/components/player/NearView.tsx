@@ -1,0 +1,82 @@
+/** The usual view. The words get a fixed height, so the stage holds its size from phase to phase. */
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Controls } from './Controls';
+import { Footer } from './Footer';
+import { Guidance } from './Guidance';
+import { MovementHeading } from './MovementHeading';
+import { PlayerHeader } from './PlayerHeader';
+import { PlayerStage } from './PlayerStage';
+import { ProgressBar } from './ProgressBar';
+import { usePlayerValue } from '../../hooks/player/usePlayer';
+import { COLUMN_WIDTH, spacing } from '../../theme';
+import { useTextScale } from '../../theme/useTheme';
+
+/**
+ * By the screen's height at her text size: how many steps show while she plays, and the height
+ * of everything under the stage.
+ */
+const LAYOUTS = [
+  { from: 950, steps: 6, wordsHeight: 470 },
+  { from: 700, steps: 3, wordsHeight: 404 },
+  { from: 620, steps: 2, wordsHeight: 384 },
+  { from: 0, steps: 1, wordsHeight: 330 },
+];
+/** What the words take in addition at twice the standard text size. */
+const LARGE_TEXT_HEIGHT = 130;
+/** What is always left for the header and the stage. */
+const LEAST_FIGURE_HEIGHT = 210;
+/** Below this width, the name is set smaller. */
+const ROOMY_WIDTH = 350;
+
+export function NearView({ onAskCare }: { onAskCare?: () => void }): ReactElement {
+  const window = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const textScale = useTextScale();
+  const height = window.height - top - bottom;
+  const landscape = window.width > window.height;
+  const narrow = Math.min(window.width, window.height) / textScale < ROOMY_WIDTH;
+  const [{ steps, wordsHeight }] = LAYOUTS.filter(
+    ({ from }) => height / textScale >= from
+  );
+  const words = {
+    height: Math.min(
+      wordsHeight + LARGE_TEXT_HEIGHT * (textScale - 1),
+      height - LEAST_FIGURE_HEIGHT
+    ),
+  };
+  // She pauses to read the steps, and where one is all that fits they need the stage's room.
+  const reading = usePlayerValue((state) => state.paused) && steps === 1 && !landscape;
+  return (
+    <SafeAreaView style={styles.fill}>
+      <View style={landscape ? styles.sideBySide : styles.stacked}>
+        <View style={[styles.part, !reading && styles.fill, landscape && styles.left]}>
+          <View>
+            <PlayerHeader narrow={narrow} />
+            <ProgressBar />
+          </View>
+          <PlayerStage hidden={reading} />
+        </View>
+        <View
+          style={[styles.part, styles.words, landscape || reading ? styles.fill : words]}
+        >
+          <MovementHeading narrow={narrow} underStage={!landscape && !reading} />
+          <Guidance steps={steps} withSwap={reading} onAskCare={onAskCare} />
+          <Footer narrow={narrow} onAskCare={onAskCare} />
+          <Controls />
+        </View>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flex: 1, flexDirection: 'row' },
+  stacked: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+  part: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  left: { flex: 0.85, paddingRight: 0, paddingBottom: spacing.sm },
+  words: { paddingVertical: spacing.sm },
+});
