@@ -1,6 +1,7 @@
 /** Voice, chimes, haptics and keep-awake, on the browser's own APIs. */
 import { note } from './activity';
 import { switches, watch } from './switches';
+import { rankedVoices } from '../../src/services/player/voices';
 import type { ChangeKind, Chimes, Haptics, Speech } from '../../src/types/device';
 
 const SOUNDS: Record<ChangeKind, string> = {
@@ -10,12 +11,22 @@ const SOUNDS: Record<ChangeKind, string> = {
   finish: require('../../assets/sounds/finish.wav'),
 };
 
+function bestVoice(): SpeechSynthesisVoice | null {
+  const installed = speechSynthesis
+    .getVoices()
+    .filter((voice) => voice.localService)
+    .map((voice) => ({ voice, identifier: voice.voiceURI, language: voice.lang }));
+  const { region } = new Intl.Locale(navigator.language);
+  return rankedVoices(installed, region).at(0)?.voice ?? null;
+}
+
 export const speech: Speech = {
   available: watch(() => switches().speechEngine),
-  speak(text) {
+  speak(text, volume = 1) {
     if (switches().speechEngine) {
       note('speech', text);
-      speechSynthesis.speak(new SpeechSynthesisUtterance(text));
+      const utterance = new SpeechSynthesisUtterance(text);
+      speechSynthesis.speak(Object.assign(utterance, { volume, voice: bestVoice() }));
     }
   },
   stop: () => speechSynthesis.cancel(),
@@ -24,14 +35,14 @@ export const speech: Speech = {
 let audio: AudioContext | undefined;
 
 export const chimes: Chimes = {
-  async play(kind) {
+  async play(kind, gain = 1) {
     note('chime', kind);
     audio ??= new AudioContext();
     const file = await fetch(SOUNDS[kind]);
     const source = new AudioBufferSourceNode(audio, {
       buffer: await audio.decodeAudioData(await file.arrayBuffer()),
     });
-    source.connect(audio.destination);
+    source.connect(new GainNode(audio, { gain })).connect(audio.destination);
     source.start();
   },
 };

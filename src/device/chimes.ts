@@ -11,7 +11,7 @@ const GIVE_UP_MS = 4000;
 let endCurrent: (() => void) | null = null;
 
 export const chimes: Chimes = {
-  play(kind) {
+  play(kind, volume = 1) {
     endCurrent?.();
     const Player: typeof Sound = require('react-native-sound').default;
     const folder = Platform.OS === 'ios' ? Player.MAIN_BUNDLE : 'asset:/sounds';
@@ -20,7 +20,7 @@ export const chimes: Chimes = {
       if (error || endCurrent !== end) {
         end();
       } else {
-        sound.play(end);
+        sound.setVolume(volume).play(end);
       }
     });
     const timer = setTimeout(end, GIVE_UP_MS);

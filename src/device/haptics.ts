@@ -10,4 +10,7 @@ const FEEL: Record<ChangeKind, keyof typeof HapticFeedbackTypes> = {
   finish: 'notificationSuccess',
 };
 
-export const haptics: Haptics = { play: (kind) => trigger(FEEL[kind]) };
+export const haptics: Haptics = {
+  // Or Android gives none while the ringer is silent, which is when she needs them.
+  play: (kind) => trigger(FEEL[kind], { ignoreAndroidSystemSettings: true }),
+};

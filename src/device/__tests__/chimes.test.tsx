@@ -63,3 +63,10 @@ test('a chime that is overtaken while loading is released unheard', () => {
   expect(player.release.mock.calls).toEqual([[0]]);
   expect(musicIsLow()).toBe(true);
 });
+
+test('a chime can be soft', () => {
+  const { chimes, player, loaded } = launch('ios');
+  chimes.play('rest', 0.5);
+  loaded(0);
+  expect(player.setVolume).toHaveBeenCalledWith(0, 0.5);
+});
