@@ -1,61 +1,60 @@
 import fc from 'fast-check';
 
+import { hold, item, play, transcript, wait } from './fixtures';
+import { planOf } from '../../../../dev/samplePlan';
 import { builtinRoutines, movements, wordsFor } from '../../../catalog';
-import { stepAt } from '../../../figure/beats';
-import { planCues } from '../cues';
 import { endOf } from '../cues/cue';
-import { gapOf, startOf } from '../progress';
-import { timelineOf } from '../timeline';
-import { hold, item } from './fixtures';
+import { litStep } from '../display';
+import { routineSeconds, timelineOf } from '../timeline';
 
-/** Every segment with the cues of its gap and its work, for someone new to every caution. */
-function script(items, restSeconds?) {
-  const timeline = timelineOf(items, restSeconds);
-  return timeline.map((segment, segmentIndex) => {
-    const plan = (gapSeconds, cautions) =>
-      planCues(
-        timeline,
-        { ...startOf(timeline), segmentIndex, gap: gapOf('planned', gapSeconds) },
-        { cautions, introductions: timeline.slice(0, segmentIndex) }
-      );
-    const words = wordsFor(segment.movement.id, { side: segment.side ?? undefined });
-    const met = [segment.movement.id];
-    const gap = plan(segment.gapSeconds, segment.gap === 'switch' ? met : []);
-    const defaultGapSeconds = timelineOf(items)[segmentIndex].gapSeconds;
-    return { segment, defaultGapSeconds, words, gap, work: plan(0, met) };
-  });
+const texts = (lines) => lines.map(({ text }) => text);
+
+function faultsOf(items, options?) {
+  const lines = transcript(items, options);
+  const overruns = lines.filter(
+    (line, index) => endOf(line) > lines[index + 1]?.at + 0.11
+  );
+  let unread = texts(lines).join(' ').toLowerCase();
+  const unsaid = timelineOf(items)
+    .flatMap(({ gap, movement, side }) => [
+      gap === 'switch' ? 'switch' : movement.name.toLowerCase(),
+      side ? `${side} side` : '',
+    ])
+    .filter((words) => {
+      const at = unread.indexOf(words);
+      unread = unread.slice(Math.max(0, at + words.length));
+      return at < 0;
+    });
+  return [...texts(overruns), ...unsaid];
 }
 
-const overruns = (cues, seconds) =>
-  cues
-    .filter((cue, index) => endOf(cue) > (cues[index + 1]?.at ?? seconds) + 1e-9)
-    .map((cue) => `"${cue.text}" overruns`);
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
 
-function faultsOf({ segment, defaultGapSeconds, words, gap, work }) {
-  const wanted = [
-    segment.gap === 'switch' ? 'switch' : words.name,
-    segment.side ? `${segment.side} side` : '',
-  ];
-  return [
-    // A rest that is shorter than the default may grow, but never beyond it.
-    ...overruns(gap, Math.max(segment.gapSeconds, defaultGapSeconds)),
-    ...overruns(work, segment.workSeconds),
-    ...wanted
-      .filter((part) => !gap[0].text.toLowerCase().includes(part.toLowerCase()))
-      .map((part) => `"${gap[0].text}" lacks "${part}"`),
-    ...(work[0]?.at === 0 ? [] : [`${words.name} starts in silence`]),
-  ];
-}
-
-const texts = (cues) => cues.map((cue) => cue.text);
-
-test('in every built-in routine, all cues fit their slots at 150 words a minute', () => {
-  expect(builtinRoutines.flatMap(({ items }) => script(items)).flatMap(faultsOf)).toEqual(
-    []
+test('a transcript is what the Player really says', () => {
+  const items = ['ear-to-shoulder', 'sit-to-stand', 'seated-twist', 'bridge'].map((id) =>
+    item(id)
+  );
+  const { spoken } = play(items, { concerns: ['bones'] });
+  wait(500);
+  expect(spoken).toEqual(
+    transcript(items, { concerns: ['bones'] }).map(({ at, text }) => ({
+      at: expect.closeTo(at, 0),
+      text,
+    }))
   );
 });
 
-test('with any targets and any rest, cues fit and keep the name and the side', () => {
+test('every built-in routine is spoken whole, within a few seconds of its stated length', () => {
+  for (const { items } of builtinRoutines) {
+    expect(faultsOf(items)).toEqual([]);
+    expect(
+      transcript(items).at(-1).at - routineSeconds(planOf(items).items)
+    ).toBeLessThan(3);
+  }
+});
+
+test('with any targets, rest and detail, nothing overlaps and no name or side is lost', () => {
   const anyItem = fc
     .tuple(
       fc.constantFrom(...movements),
@@ -65,62 +64,87 @@ test('with any targets and any rest, cues fit and keep the name and the side', (
     .map(([{ id, defaultTargetType }, size, side]) =>
       item(id, { side, target: defaultTargetType === 'reps' ? size + 1 : 10 + 5 * size })
     );
+  const anyOptions = fc.record({
+    restSeconds: fc.constantFrom(5, 5, 10, 15, 30),
+    voiceDetail: fc.constantFrom('full', 'full', 'brief'),
+    concerns: fc.subarray(['recent_birth', 'bones', 'knees', 'dizziness']),
+  });
   fc.assert(
     fc.property(
       fc.array(anyItem, { minLength: 1, maxLength: 4 }),
-      fc.constantFrom(5, 5, 10, 15, 30),
-      (items, rest) => expect(script(items, rest).flatMap(faultsOf)).toEqual([])
+      anyOptions,
+      (items, options) => expect(faultsOf(items, options)).toEqual([])
     ),
-    { seed: 4, numRuns: 400 }
+    { seed: 4, numRuns: 150 }
   );
 });
 
-test('a default rest has room to get her into any movement, caution included', () => {
-  for (const { id } of movements) {
-    const segments = script([item(id), item(id)]).filter(
-      ({ segment }) => segment.itemIndex === 1
+test('every step of every movement is spoken, as it lights up', () => {
+  for (const { id, steps } of movements) {
+    const { player, device, detach } = play([item(id, { side: 'left' })]);
+    const lit = new Map();
+    device.speech.speak.mockImplementation((text) =>
+      setTimeout(() => lit.has(text) || lit.set(text, litStep(player.state.get())), 100)
     );
-    const [{ words, gap }, second] = segments;
-    expect(gap[0].text).toContain(words.steps[0]);
-    expect(gap[0].text).toContain(words.caution?.spoken ?? '');
-    if (second && second.words.steps[0] !== words.steps[0]) {
-      expect(second.gap[0].text).toContain(second.words.steps[0]);
+    player.send('startNow');
+    while (!lit.has(steps.at(-1)) && !player.state.get().outcome) {
+      wait(5);
     }
-  }
-});
-
-test('every step is spoken at the moment that it lights up', () => {
-  for (const { segment, words, work } of movements.flatMap(({ id }) =>
-    script([item(id)])
-  )) {
-    const firstRound = work.slice(0, words.steps.length - 1);
-    expect(texts(firstRound)).toEqual(words.steps.slice(1));
-    firstRound.forEach(({ at }, index) => {
-      expect(stepAt(segment.movement, at - 0.01).step).toBe(index);
-      expect(stepAt(segment.movement, at + 0.01).step).toBe(index + 1);
-    });
+    detach();
+    expect(steps.slice(1).map((step) => steps[lit.get(step)])).toEqual(steps.slice(1));
   }
 });
 
 test('reps are talked through twice, then counted', () => {
-  const [{ segment, words, work }] = script([item('chin-tuck', { target: 5 })]);
-  const [beat] = segment.movement.beats;
-  expect(work.filter(({ text }) => text !== words.feel)).toEqual([
-    { at: 0, text: words.steps[1] },
-    { at: beat, text: words.steps[2] },
-    { at: 6, text: expect.stringContaining(words.steps[1]) },
-    { at: 6 + beat, text: words.steps[2] },
-    { at: 12, text: '3.' },
-    { at: 18, text: '4.' },
-    { at: 24, text: 'Last one.' },
+  const { steps, feel } = wordsFor('chin-tuck');
+  const lines = transcript([item('chin-tuck', { target: 5 })]).slice(1, -1);
+  expect(lines.filter(({ text }) => text !== feel)).toEqual([
+    { at: 10, text: steps[1] },
+    { at: 13.5, text: steps[2] },
+    { at: 16, text: expect.stringContaining(steps[1]) },
+    { at: 19.5, text: steps[2] },
+    { at: 22, text: '3.' },
+    { at: 28, text: '4.' },
+    { at: 34, text: 'Last one.' },
   ]);
 });
 
-test('she is told to get down and up, and warned at the end of a long gap', () => {
-  const [, down, up] = script([hold(20), item('sphinx'), hold(20)]);
-  expect(texts(down.gap)).toEqual([
-    expect.stringContaining('Come down to the floor'),
-    'Here we go.',
+test('she is told to get down or up, and the starting position once she has had time to', () => {
+  const lines = transcript([hold(20), item('sphinx'), item('heel-raises')]);
+  for (const [words, id] of [
+    ['Come down to the floor', 'sphinx'],
+    ['Get up slowly', 'heel-raises'],
+  ]) {
+    const index = lines.findIndex(({ text }) => text.includes(words));
+    expect(lines[index + 1].text).toContain(wordsFor(id).steps[0]);
+    expect(lines[index + 1].at - endOf(lines[index])).toBeGreaterThan(8);
+  }
+});
+
+test('the brief voice gives only names, sides, her cautions and changes', () => {
+  const { cautions, steps } = wordsFor('seated-twist', { gentler: true });
+  const options = { voiceDetail: 'brief', concerns: ['bones'] };
+  expect(texts(transcript([item('heel-raises'), item('seated-twist')], options))).toEqual(
+    [
+      'First: Heel raises. Do this standing.',
+      'Begin.',
+      `And rest. Lastly: Seated twist. Left side. ${cautions.bones} Do this seated.`,
+      'Ease in.',
+      steps.at(-1),
+      'Switch: right side.',
+      'Ease in.',
+      steps.at(-1),
+      'That’s your routine finished. Well done.',
+    ]
+  );
+});
+
+test('in bed she gets each step once, and no counts, tips or praise', () => {
+  const { steps } = wordsFor('bridge', { place: 'bed' });
+  expect(texts(transcript([item('bridge')], { place: 'bed' }))).toEqual([
+    `First: Bridge. ${steps[0]}`,
+    ...steps.slice(1),
+    'Carry on, softly.',
+    'That’s all. Rest now.',
   ]);
-  expect(up.gap[0].text).toContain('Get up slowly');
 });

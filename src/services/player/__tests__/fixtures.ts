@@ -4,19 +4,39 @@ import { createTestClock, createTestDevice } from '../../../../dev/testing/devic
 import { defaultItem, movementById } from '../../../catalog';
 import { createAppStore } from '../../../store';
 import { selectSessions } from '../../../store/selectors/sessions';
+import { careAnswered } from '../../../store/slices/careSlice';
 import { preferencesChanged } from '../../../store/slices/preferencesSlice';
 import { openPlayer } from '../../../store/thunks/openPlayer';
 import { startSession } from '../../../store/thunks/startSession';
+import { countNow } from '../display';
+import { phaseOf, segmentOf } from '../progress';
+import { transcriptOf } from '../transcript';
 
 export const item = (movementId, changes = {}) => ({
   ...defaultItem(movementById(movementId)),
   ...changes,
 });
 
-/** A hold with no sides. */
+/** A hold with no sides. Easing in takes 4 s, and so does the way out. */
 export const hold = (target) => item('chin-to-chest', { target });
 
 export const wait = (seconds) => jest.advanceTimersByTime(seconds * 1000);
+
+/** "item side phase count" */
+export function place(player) {
+  const state = player.state.get();
+  const { itemIndex, side } = segmentOf(state);
+  return [itemIndex + 1, side, phaseOf(state), countNow(state)].filter(Boolean).join(' ');
+}
+
+export const transcript = (
+  items,
+  { concerns = [], place: where, voiceDetail = 'full', restSeconds = 10 } = {}
+) =>
+  transcriptOf(planOf(items, { concerns, place: where }), {
+    care: { concerns, answeredAt: '2027-01-01T09:00:00.000Z', dismissed: false },
+    preferences: { voiceDetail, restSeconds },
+  });
 
 /** Opens the Player on the store's session. Needs Jest's fake timers. */
 export function attachTo(store) {
@@ -24,7 +44,12 @@ export function attachTo(store) {
   return { player, detach: player.attach() };
 }
 
-export function play(items, preferences = {}, device = createTestDevice()) {
+/** She has said what to go easy on, unless `concerns` is null. The rest are her preferences. */
+export function play(
+  items,
+  { concerns = [], place, ...preferences } = {},
+  device = createTestDevice()
+) {
   const began = device.clock.monotonic();
   const spoken = [];
   device.speech.speak.mockImplementation((text) =>
@@ -32,12 +57,20 @@ export function play(items, preferences = {}, device = createTestDevice()) {
   );
   const store = createAppStore(device);
   store.dispatch(preferencesChanged(preferences));
-  store.dispatch(startSession(planOf(items, { title: 'Stand taller' })));
+  if (concerns) {
+    store.dispatch(careAnswered({ concerns, at: '2027-01-01T09:00:00.000Z' }));
+  }
+  store.dispatch(
+    startSession(
+      planOf(items, { title: 'Stand taller', place, concerns: concerns ?? [] })
+    )
+  );
   return {
     ...attachTo(store),
     device,
     store,
     spoken,
+    said: () => spoken.map(({ text }) => text).join(' '),
     sessions: () => selectSessions(store.getState()),
   };
 }

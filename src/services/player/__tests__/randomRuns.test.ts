@@ -4,13 +4,18 @@ import fc from 'fast-check';
 import noop from 'lodash-es/noop';
 
 import { attachTo, createLateClock, hold, item } from './fixtures';
+import { planOf } from '../../../../dev/samplePlan';
 import { createTestDevice } from '../../../../dev/testing/device';
 import { createAppStore } from '../../../store';
 import { selectSessions } from '../../../store/selectors/sessions';
+import { formChosen } from '../../../store/slices/adjustmentsSlice';
 import { checkpointOpened } from '../../../store/slices/checkpointSlice';
 import { preferencesChanged } from '../../../store/slices/preferencesSlice';
+import { revisePlayer } from '../../../store/thunks/revisePlayer';
 import { startSession } from '../../../store/thunks/startSession';
+import { countNow, countTotal } from '../display';
 import { isRunning } from '../machine';
+import { phaseOf, segmentOf } from '../progress';
 
 const anyItem = fc.constantFrom(
   hold(10),
@@ -23,14 +28,16 @@ const anyEvent = fc.oneof(
   fc.integer({ min: 1, max: 4000 }),
   fc.integer({ min: 1, max: 70_000 }),
   fc.constantFrom('resume', 'keepGoing'),
-  fc.constantFrom('pause', 'skip', 'back', 'done', 'extend', 'startNow'),
+  fc.constantFrom('pause', 'skip', 'back', 'done', 'extend', 'startNow', 'easier'),
   fc.constantFrom('askToEnd', 'end', 'background', 'kill', 'resume', 'resume')
 );
 
-function run(device, tickAfter, items, handsFree, events) {
+const isExercising = (state) => isRunning(state) && phaseOf(state) !== 'waiting';
+
+function run(device, tickAfter, items, waitAfterReps, events) {
   const store = createAppStore(device);
-  store.dispatch(preferencesChanged({ handsFree, sound: 'silent' }));
-  store.dispatch(startSession({ id: 'routine', title: 'Any', items }));
+  store.dispatch(preferencesChanged({ waitAfterReps, sound: 'silent' }));
+  store.dispatch(startSession(planOf(items)));
   let { player, detach } = attachTo(store);
   /** Unpaused time that must be counted, and how much more may be: a tick cut short. */
   let unpaused = 0;
@@ -42,15 +49,22 @@ function run(device, tickAfter, items, handsFree, events) {
     if (typeof event === 'number') {
       tickAfter(event);
       const after = player.state.get();
-      if (isRunning(after)) {
+      if (isExercising(after)) {
         unpaused += event;
-      } else if (isRunning(before)) {
-        const timedOut = after.paused;
-        const waitLeft = timedOut ? 120_000 - before.progress.waited : 0;
-        unpaused -= timedOut ? before.progress.waited : 0;
-        cutShort = event - waitLeft;
-        seen.push(timedOut ? 'timed out' : 'ran out');
+      } else if (isExercising(before)) {
+        cutShort = event - after.progress.waited;
       }
+      if (isRunning(before) && !isRunning(after)) {
+        seen.push(after.paused ? 'timed out' : 'ran out');
+      }
+    } else if (event === 'easier') {
+      const { movementId, gentler } = segmentOf(before).item;
+      store.dispatch(formChosen({ movementId, gentler: !gentler }));
+      store.dispatch(revisePlayer(player));
+      assert.deepEqual(
+        { ...player.state.get(), timeline: null },
+        { ...before, timeline: null }
+      );
     } else if (event === 'background') {
       device.appActive.set(false);
       tickAfter(30_000);
@@ -67,7 +81,12 @@ function run(device, tickAfter, items, handsFree, events) {
     } else if (event !== 'kill') {
       player.send(event);
     }
-    const { active } = player.state.get().progress;
+    const state = player.state.get();
+    assert(Number.isInteger(countNow(state)) && countNow(state) >= 0);
+    assert(phaseOf(state) !== 'easeIn' || countNow(state) === countTotal(state));
+    assert(player.seconds.get() >= 0);
+    seen.push(phaseOf(state));
+    const { active } = state.progress;
     if (active < unpaused || active > unpaused + cutShort) {
       throw new Error(
         `After ${event}, ${active} ms were counted and ${unpaused} unpaused`
@@ -94,7 +113,7 @@ function run(device, tickAfter, items, handsFree, events) {
   return seen;
 }
 
-test('10,000 random runs count just the unpaused time and store at most one session', () => {
+test('10,000 random runs count no pause and no wait, and store at most one session', () => {
   jest.useFakeTimers();
   const { clock, tickAfter } = createLateClock();
   // Plain functions: Jest's would keep every call of every run.
@@ -115,6 +134,17 @@ test('10,000 random runs count just the unpaused time and store at most one sess
     { seed: 4, numRuns: 10_000 }
   );
   expect(seen).toEqual(
-    new Set(['timed out', 'ran out', 'killed', 'completed', 'ended_early'])
+    new Set([
+      'timed out',
+      'ran out',
+      'killed',
+      'completed',
+      'ended_early',
+      'gap',
+      'easeIn',
+      'counting',
+      'wayOut',
+      'waiting',
+    ])
   );
 });

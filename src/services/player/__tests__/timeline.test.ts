@@ -1,4 +1,6 @@
-import { positionsOf, routineSeconds, timelineOf } from '../timeline';
+import { planOf } from '../../../../dev/samplePlan';
+import { positionsOf } from '../../plan/positions';
+import { routineSeconds, timelineOf } from '../timeline';
 import { item } from './fixtures';
 
 const outline = (items, rest?) =>
@@ -16,10 +18,10 @@ const gaps = (ids, rest?) =>
   ).map((segment) => segment.gapSeconds);
 
 describe('the timeline', () => {
-  test('a 45 s stretch on both sides is 45 s, a switch, then a full 45 s', () => {
+  test('a 45 s stretch on both sides adds easing in and the way out to each', () => {
     expect(outline([item('ear-to-shoulder', { target: 45 })])).toEqual([
-      ['ready', 10, 'left', 45],
-      ['switch', 5, 'right', 45],
+      ['ready', 10, 'left', 8 + 45 + 4],
+      ['switch', 5, 'right', 8 + 45 + 4],
     ]);
   });
 
@@ -29,8 +31,8 @@ describe('the timeline', () => {
       item('chin-to-chest', { target: 30, side: 'left' }),
     ];
     expect(outline(items)).toEqual([
-      ['ready', 10, 'right', 20],
-      ['rest', 10, null, 30],
+      ['ready', 10, 'right', 8 + 20 + 4],
+      ['rest', 10, null, 4 + 30 + 4],
     ]);
   });
 
@@ -45,6 +47,11 @@ describe('the timeline', () => {
     expect(gaps(['bridge'])).toEqual([25]);
   });
 
+  test('in bed there is no getting down or up', () => {
+    const { items } = planOf([item('chin-tuck'), item('bridge')], { place: 'bed' });
+    expect(timelineOf(items).map(({ gapSeconds }) => gapSeconds)).toEqual([10, 10]);
+  });
+
   test('the length counts reps at their pace, and nothing follows the last item', () => {
     const items = [
       item('chin-to-chest', { target: 20 }),
@@ -52,7 +59,7 @@ describe('the timeline', () => {
     ];
     const [, { movement }] = timelineOf(items);
     const pace = movement.beats.reduce((total, beat) => total + beat);
-    expect(routineSeconds(items)).toBe(10 + 20 + 10 + 8 * pace);
+    expect(routineSeconds(items)).toBe(10 + 28 + 10 + 8 * pace);
     expect(routineSeconds([])).toBe(0);
   });
 });
@@ -61,15 +68,15 @@ describe('a movement that is done standing or on a chair', () => {
   test.each([
     [['chin-tuck'], ['standing']],
     [
-      ['chin-tuck', 'neck-segment', 'seated-twist'],
+      ['chin-tuck', 'neck-turn', 'seated-twist'],
       ['chair', 'chair', 'chair'],
     ],
     [
-      ['seated-twist', 'chin-tuck', 'standing-quad', 'neck-segment'],
+      ['seated-twist', 'chin-tuck', 'standing-quad', 'neck-turn'],
       ['chair', 'chair', 'standing', 'standing'],
     ],
     [
-      ['chin-tuck', 'bridge', 'neck-segment'],
+      ['chin-tuck', 'bridge', 'neck-turn'],
       ['standing', 'back_lying', 'standing'],
     ],
   ])('%j is done as %j', (ids, positions) => {
