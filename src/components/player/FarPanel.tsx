@@ -16,7 +16,7 @@ import { Row, Text } from '../ui';
 
 /** Type follows the size of the screen here, and not her text size: it is as large as fits. */
 const STANDARD_PHONE = { short: 390, long: 760 };
-const WORDS_HEIGHT = 112;
+const WORDS_HEIGHT = 120;
 
 export function FarPanel({ landscape }: { landscape: boolean }): ReactElement {
   const { t } = useTranslation();

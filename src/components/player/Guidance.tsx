@@ -10,7 +10,6 @@ import { SwapButton } from './SwapButton';
 import { usePlayerValue } from '../../hooks/player/usePlayer';
 import { useRestAdvice } from '../../hooks/player/useRestAdvice';
 import { useWellnessNotice } from '../../hooks/player/useWellnessNotice';
-import { sentences } from '../../i18n/format/lists';
 import { isAtFirstChair, isBeforeMovement } from '../../services/player/display';
 import { Text } from '../ui';
 
@@ -41,10 +40,7 @@ export function Guidance({ steps, withSwap, onAskCare }: Props): ReactElement {
       )}
       {(withNotice || atFirstChair) && (
         <Text preset="caption" tone="textSecondary" maxScale={maxScale}>
-          {sentences(
-            withNotice && t('settings.wellness'),
-            atFirstChair && t('movement.steadyChair')
-          )}
+          {t(withNotice ? 'settings.wellness' : 'movement.steadyChair')}
         </Text>
       )}
     </>

@@ -48,7 +48,7 @@ export function HintedScroll({ children }: { children: ReactNode }): ReactElemen
 }
 
 const useStyles = themedStyles((colors) => ({
-  area: { flex: 1 },
+  area: { flex: 1, marginBottom: spacing.xs },
   content: { gap: spacing.sm },
   edge: {
     position: 'absolute',

@@ -54,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
   words: { flex: 1 },
   raised: {
     alignSelf: 'flex-start',
-    marginTop: -60,
+    marginTop: -44,
     marginRight: -RIM,
     marginBottom: -RIM,
     padding: RIM,

@@ -20,8 +20,8 @@ import { useTextScale } from '../../theme/useTheme';
  */
 const LAYOUTS = [
   { from: 950, steps: 6, wordsHeight: 470 },
-  { from: 700, steps: 3, wordsHeight: 404 },
-  { from: 620, steps: 2, wordsHeight: 384 },
+  { from: 700, steps: 3, wordsHeight: 412 },
+  { from: 620, steps: 2, wordsHeight: 392 },
   { from: 0, steps: 1, wordsHeight: 330 },
 ];
 /** What the words take in addition at twice the standard text size. */

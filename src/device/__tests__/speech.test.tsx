@@ -57,6 +57,7 @@ test('after a stop, only the new text is said, once the old one has died away', 
   const { engine, speech, said } = launch('android');
   engine.isSpeaking.mockResolvedValue(true);
   speech.speak('Halfway');
+  await aMoment();
   speech.stop();
   speech.speak('Next, bridge');
   await aMoment();
@@ -70,7 +71,7 @@ test('after a stop, only the new text is said, once the old one has died away', 
 
 test('a phone with no engine says so, and nothing throws', async () => {
   const { engine, speech } = launch('android');
-  for (const call of [engine.isSpeaking, engine.speak, engine.stop]) {
+  for (const call of [engine.getAvailableVoices, engine.speak, engine.stop]) {
     call.mockRejectedValue(new Error('Failed to initialize TTS engine'));
   }
   speech.speak('Side reach');

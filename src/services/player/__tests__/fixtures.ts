@@ -47,7 +47,7 @@ export function attachTo(store) {
 /** She has said what to go easy on, unless `concerns` is null. The rest are her preferences. */
 export function play(
   items,
-  { concerns = [], place, ...preferences } = {},
+  { concerns = [], place: where, ...preferences } = {},
   device = createTestDevice()
 ) {
   const began = device.clock.monotonic();
@@ -62,7 +62,7 @@ export function play(
   }
   store.dispatch(
     startSession(
-      planOf(items, { title: 'Stand taller', place, concerns: concerns ?? [] })
+      planOf(items, { title: 'Stand taller', place: where, concerns: concerns ?? [] })
     )
   );
   return {
