@@ -44,5 +44,5 @@ export function BodyMapSide({ facing, areas, onToggle, width }: Props): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   place: { flex: 1, borderRadius: radii.md },
-  pressed: { backgroundColor: GLOW.heart, opacity: 0.3 },
+  pressed: { backgroundColor: GLOW.gold, opacity: 0.3 },
 });

@@ -2,10 +2,10 @@
 import { belowJoint, rootCap, shaded, type Shaded, tube } from './contours';
 import type { Guide } from './guides';
 import { drawHand } from './hand';
-import { circle, type Disc } from './outlines';
+import { circle, disc, type Disc, heading, strand } from './outlines';
 import { filled, type LimbPatches, outline, type Posed, shading } from './patches';
-import { closed } from './path';
-import { courseOf, discsOf, farness, type Profile } from './profiles';
+import { closed, open } from './path';
+import { courseOf, discsOf, farness, jointBall, type Profile } from './profiles';
 import { alignment, type BoneView, keptWhileStill } from './views';
 import type { Build } from '../body/builds';
 import { LIMB_PARTS } from '../body/bulk';
@@ -29,6 +29,9 @@ export function sleeveRoot(
   };
 }
 
+const elbow = (upper: BoneView, lower: BoneView, { arms }: Build): Disc =>
+  jointBall(upper, lower, 2.9 + arms * 0.55, 1.35);
+
 /** A hem that bows towards the shoulder by less than this still lies over the arm. */
 const LEAST_BOW = 0.15;
 
@@ -36,25 +39,33 @@ const LEAST_BOW = 0.15;
 const UPPER_ARM: Record<Guide['sleeves'], Record<'sleeve' | 'skin', Profile>> = {
   short: {
     sleeve: [[7, 4.2, 0, 0.95], [11, 4, 0, 1]],
-    skin: [[11, 3.8, 0, 1], [17, 3.6, -0.1, 0.95], [25, 2.9, 0, 0.6], [28, 2.85, 0, 0.55]],
+    skin: [[11, 3.8, 0, 1], [17, 3.7, -0.1, 0.95], [23.5, 3.2, 0, 0.68]],
   },
   elbow: {
     sleeve: [[7, 4.2, 0, 0.95], [12, 4.1, 0, 1.05], [19, 3.75, 0, 0.9]],
-    skin: [[19, 3.45, 0, 0.9], [25, 2.9, 0, 0.6], [28, 2.85, 0, 0.55]],
+    skin: [[19, 3.45, 0, 0.9], [23.5, 3.2, 0, 0.68]],
   },
 };
 // prettier-ignore
 const FOREARM: Profile = [
-  [0, 2.85, 0, 0.55], [2.5, 2.87, 0, 0.55], [7, 3.15, 0.1, 0.6], [16, 2.15, 0, 0.35], [21.5, 1.85, 0, 0.14], [24, 1.85, 0, 0.08],
+  [4, 3.2, 0, 0.58], [8, 3.3, 0.1, 0.6], [16, 2.4, 0, 0.38], [21.5, 1.9, 0, 0.14], [24, 1.85, 0, 0.08],
 ];
 
 const upperArm = keptWhileStill(
-  (view: BoneView, chest: BoneView, { build, sleeves }: Guide, side: Sign) => {
+  (
+    view: BoneView,
+    below: BoneView,
+    chest: BoneView,
+    { build, sleeves }: Guide,
+    side: Sign
+  ) => {
     const along = courseOf(view);
     const cloth = [sleeveRoot(view, chest, build, side)].concat(
       discsOf(view, UPPER_ARM[sleeves].sleeve, build.arms)
     );
-    const flesh = discsOf(view, UPPER_ARM[sleeves].skin, build.arms);
+    const flesh = discsOf(view, UPPER_ARM[sleeves].skin, build.arms).concat(
+      elbow(view, below, build)
+    );
     const pointsAtViewer = view.near.y < -LEAST_BOW;
     const hem = pointsAtViewer ? 0 : view.near.y;
     const sleeve = shaded(tube(cloth, along, { left: 0, right: 0, hem }));
@@ -79,9 +90,13 @@ const forearm = keptWhileStill(
   (view: BoneView, above: BoneView, build: Build): Shaded => {
     const along = courseOf(view);
     const ends = belowJoint(above.origin, view.origin, along);
-    const contour = tube(discsOf(view, FOREARM, build.arms), along, ends);
+    const contour = tube(
+      [elbow(above, view, build)].concat(discsOf(view, FOREARM, build.arms)),
+      along,
+      ends
+    );
     // The shade dies away at the wrist, so that no line crosses it.
-    const wrist = FOREARM.length - 1;
+    const wrist = FOREARM.length;
     for (let index = wrist; index < contour.edge.length - wrist; index++) {
       contour.inner[index] = contour.edge[index];
     }
@@ -89,22 +104,35 @@ const forearm = keptWhileStill(
   }
 );
 
+/** Rounds off the inside of a bent wrist. */
+const wristCurve = keptWhileStill((lower: BoneView, hand: BoneView): string => {
+  const from = lower.at(0, -19.5, 0, 1.65);
+  const to = hand.at(0, -4.5, 0, 1.35);
+  const before = heading(from, hand.origin);
+  const after = heading(hand.origin, to);
+  const straightness = before.x * after.x + before.y * after.y;
+  return straightness > -0.3 && straightness < 0.97
+    ? open(strand([from, disc(hand.origin, 2.35 - straightness * 0.6), to]))
+    : '';
+});
+
 export function drawArm({ body, views, guide }: Posed, name: LimbName): LimbPatches {
   const { upper, lower, end } = views[name];
   const { side } = LIMBS[name];
   const regions = LIMB_PARTS[name];
   const far = farness(views[name], side > 0 ? views.rightArm : views.leftArm);
-  const above = upperArm(upper, views.chest, guide, side);
+  const above = upperArm(upper, lower, views.chest, guide, side);
   const below = forearm(lower, upper, guide.build);
   const hand = drawHand(end, body[name].curl, side, body.interlace);
+  const wrist = wristCurve(lower, end);
   const skin = filled(above.skin, guide.skin, far, regions.upper);
   const sleeve = filled(above.sleeve, guide.top, far, regions.upper);
   const shade = shading(above.shade, guide.skin);
   return {
     upper: above.pointsAtViewer ? [sleeve, skin, shade] : [skin, sleeve, shade],
     lower: [
-      outline(hand.fill, guide.skin),
-      filled(below.fill + hand.fill, guide.skin, far, regions.lower),
+      outline(wrist + hand.fill, guide.skin),
+      filled(below.fill + wrist + hand.fill, guide.skin, far, regions.lower),
       shading(below.shade + hand.shade, guide.skin),
     ],
   };

@@ -1,9 +1,9 @@
 /** The picture's own colours. Each reads on both the light and the dark stage. */
+import { clamp } from '../body/vector';
 
-export const GLOW = { heart: '#FFD666', rim: '#F9AE4E' };
+export const GLOW = { gold: '#FFD563', onLightSkin: '#FFB52E' };
 export const SHADOW = '#16221F';
 export const ARROW = '#D2713C';
-export const WOOD = { light: '#DDBE94', dark: '#BF9B6C' };
 export const MAT = { top: '#B7D3C7', edge: '#94B8AA' };
 /** Laid on thinly, so that it darkens the light stage and lightens the dark one. */
 export const ROOM = '#B3A184';
@@ -29,6 +29,12 @@ export function mix(from: string, to: string, share: number): string {
     mixed += HEX[Math.round(start[index] + (end[index] - start[index]) * share)];
   }
   return mixed;
+}
+
+/** A pale gold stays clean as it fades into cloth, but light skin needs a deeper one. */
+export function goldOn(ground: string): string {
+  const [red, green] = channelsOf(ground);
+  return mix(GLOW.gold, GLOW.onLightSkin, clamp((red + green - 300) / 130, 0, 1));
 }
 
 /** A cloth, skin or hair. */

@@ -83,7 +83,6 @@ export function belowJoint(
 
 /** An edge never leans further than this, or a limb seen end on would turn inside out. */
 const STEEPEST = 0.7;
-const CAP = [0.75, 0.25, -0.25, -0.75];
 
 /** The skin over a row of balls, open at the first. */
 export function tube(discs: Disc[], along: Point, ends: TubeEnds): Contour {
@@ -91,9 +90,43 @@ export function tube(discs: Disc[], along: Point, ends: TubeEnds): Contour {
   const last = discs.length - 1;
   const left = emptyContour();
   const right = emptyContour();
+  /** Adds a point to each edge, where the skin faces `ahead` and to the side. */
+  function addPair(
+    { x, y, radius }: Disc,
+    ahead: number,
+    reach: number,
+    leftWeight: number,
+    rightWeight: number
+  ): void {
+    const aside = Math.sqrt(1 - ahead * ahead);
+    const aheadX = alongX * ahead;
+    const aheadY = alongY * ahead;
+    const asideX = alongY * aside;
+    const asideY = alongX * aside;
+    let outX = aheadX + asideX;
+    let outY = aheadY - asideY;
+    extend(
+      left,
+      { x: x + outX * reach, y: y + outY * reach },
+      outX,
+      outY,
+      radius,
+      leftWeight
+    );
+    outX = aheadX - asideX;
+    outY = aheadY + asideY;
+    extend(
+      right,
+      { x: x + outX * reach, y: y + outY * reach },
+      outX,
+      outY,
+      radius,
+      rightWeight
+    );
+  }
+
   let slope = 0;
   for (let index = 0; index <= last; index++) {
-    const { x, y, radius } = discs[index];
     const before = discs[index && index - 1];
     const after = discs[index < last ? index + 1 : last];
     const run = (after.x - before.x) * alongX + (after.y - before.y) * alongY;
@@ -102,41 +135,34 @@ export function tube(discs: Disc[], along: Point, ends: TubeEnds): Contour {
       -STEEPEST,
       STEEPEST
     );
-    const square = Math.sqrt(1 - slope * slope);
-    for (let side = 1; side >= -1; side -= 2) {
-      const outX = alongX * slope + alongY * square * side;
-      const outY = alongY * slope - alongX * square * side;
-      const start = side > 0 ? ends.left : ends.right;
-      const weight = index > 1 ? 1 : start + index * 0.3 * (1 - start);
-      const point = { x: x + outX * radius, y: y + outY * radius };
-      extend(side > 0 ? left : right, point, outX, outY, radius, weight);
-    }
+    // Shade that starts from nothing grows faster on a short tube, such as a sleeve.
+    const least = index > 1 ? 1 : index * (last > 3 ? 0.3 : 0.9);
+    addPair(
+      discs[index],
+      slope,
+      discs[index].radius,
+      ends.left > least ? ends.left : least,
+      ends.right > least ? ends.right : least
+    );
   }
   const tip = discs[last];
+  let hem: Point[] = [];
   if (ends.hem === undefined) {
     const sweep = Math.acos(slope);
-    const reach = tip.radius / Math.cos(sweep / 4);
-    for (let index = 0; index < CAP.length; index++) {
-      const cos = Math.cos(sweep * CAP[index]);
-      const sin = Math.sin(sweep * CAP[index]);
-      const outX = alongX * cos + alongY * sin;
-      const outY = alongY * cos - alongX * sin;
-      const point = { x: tip.x + outX * reach, y: tip.y + outY * reach };
-      extend(left, point, outX, outY, tip.radius, 1);
-    }
+    const nearest = Math.cos(sweep / 4);
+    addPair(tip, Math.cos(sweep * 0.75), tip.radius / nearest, 1, 1);
+    addPair(tip, nearest, tip.radius / nearest, 1, 1);
   } else {
-    for (let side = 1; side >= -1; side -= 2) {
-      const half = side > 0 ? left : right;
-      half.edge.push(half.edge[last]);
-      half.inner.push(half.inner[last]);
-      const ahead = ends.hem + slope * (1 - Math.abs(ends.hem));
-      const point = beside(tip, along, ahead * tip.radius, side * 0.72 * tip.radius);
-      extend(half, point, alongX, alongY, 0, 0);
-    }
+    const ahead = (ends.hem + slope * (1 - Math.abs(ends.hem))) * tip.radius;
+    addPair(tip, slope, tip.radius, 1, 1);
+    hem = [
+      beside(tip, along, ahead, 0.72 * tip.radius),
+      beside(tip, along, ahead, -0.72 * tip.radius),
+    ];
   }
   return {
-    edge: left.edge.concat(right.edge.reverse()),
-    inner: left.inner.concat(right.inner.reverse()),
+    edge: left.edge.concat(hem, right.edge.reverse()),
+    inner: left.inner.concat(hem, right.inner.reverse()),
   };
 }
 

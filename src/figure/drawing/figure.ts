@@ -1,6 +1,6 @@
 /** Draws the whole figure, from the back of the picture to the front. */
 import type { Landmark, Shape } from '../../types/figure';
-import { LIMB_PARTS } from '../body/bulk';
+import { LIMB_PARTS, type PartName } from '../body/bulk';
 import { LIMB_NAMES, LIMBS } from '../body/skeleton';
 import { joined } from '../lists';
 import { drawArm } from './arm';
@@ -11,8 +11,21 @@ import { drawLeg } from './leg';
 import type { Patch, Posed } from './patches';
 import { drawShadow } from './shadow';
 import { drawTorso } from './torso';
+import type { Views } from './views';
 
 const MOST_PATHS = 40;
+
+/** The hips go just beneath the top, or beneath a thigh that is nearer than they are. */
+function hipsLayer(order: PartName[], views: Views): number {
+  let index = order.indexOf('trunk');
+  for (const name of ['leftLeg', 'rightLeg'] as const) {
+    const { upper, lower } = views[name];
+    if (upper.origin.z * 0.7 + lower.origin.z * 0.3 > views.pelvis.origin.z + 1.5) {
+      index = Math.min(index, order.indexOf(LIMB_PARTS[name].upper));
+    }
+  }
+  return index;
+}
 
 /** Details are left out, from the back, if there would be more than `mostPaths` shapes. */
 export function drawFigure(
@@ -24,11 +37,11 @@ export function drawFigure(
   const order = layerOrder(body, camera);
   const layers = new Array<Patch[]>(order.length);
 
-  const { clothes, neck } = drawTorso(posed);
+  const { hips, top, neck } = drawTorso(posed);
   const { hairBehind, face, overFace } = drawHead(views.head, camera, guide, eyesOpen);
   const facesAway = views.head.near.z < -0.45;
   const behindNeck = facesAway ? [hairBehind, face] : [hairBehind];
-  layers[order.indexOf('trunk')] = clothes.concat(behindNeck, neck);
+  layers[order.indexOf('trunk')] = top.concat(behindNeck, neck);
   layers[order.indexOf('head')] = facesAway ? overFace : [face].concat(overFace);
 
   for (const name of LIMB_NAMES) {
@@ -39,6 +52,9 @@ export function drawFigure(
     layers[upper] = limb.upper;
     layers[lower] = limb.lower;
   }
+
+  const hipsAt = hipsLayer(order, views);
+  layers[hipsAt] = hips.concat(layers[hipsAt]);
 
   layers.push([]);
   for (const { beneath = order, shapes } of posed.inserts ?? []) {

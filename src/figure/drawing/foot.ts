@@ -4,8 +4,6 @@ import { type Shaded, stroke } from './contours';
 import {
   asideOf,
   capsule,
-  circle,
-  disc,
   type Disc,
   gap,
   heading,
@@ -45,7 +43,7 @@ function ankleBone(shin: BoneView): string {
 /** Two curves leave the shin: one into the heel, and one over the instep. */
 const hindfoot = keptWhileStill(
   (shin: BoneView, foot: BoneView, added: number): Shaded => {
-    const top = shin.at(0, -29.5, 0, 2.8 + added);
+    const top = shin.at(0, -28.5, 0, 2.85 + added);
     const ankle = shin.at(0, -37.5, 0, 2.15 + added * 0.6);
     const heel = foot.at(0, HEEL.y - 0.2, HEEL.z + 0.3, 2.9);
     const crease = foot.at(0, -0.9, 0.5, 2.7 + added * 0.6);
@@ -54,16 +52,12 @@ const hindfoot = keptWhileStill(
     /** A curve that doubles back in the picture is hidden, and would twist. */
     const onTo = (bend: Disc, end: Disc): string => {
       const { x, y } = heading(bend, end);
-      return x * downShin.x + y * downShin.y > -0.1 && gap(top, ankle) > 2
+      return x * downShin.x + y * downShin.y > -0.1 && gap(top, ankle) > 5
         ? open(strand([top, bend, end, end]))
         : closed(capsule(top, bend)) + closed(capsule(bend, end));
     };
     return {
-      fill:
-        closed(circle(top, 'rough')) +
-        closed(circle(disc(heel, 2.6))) +
-        onTo(ankle, heel) +
-        onTo(crease, instep),
+      fill: onTo(ankle, heel) + onTo(crease, instep),
       shade: ankleBone(shin),
     };
   }

@@ -5,9 +5,9 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import memoize from 'lodash-es/memoize';
 
-import { GLOW, mix } from './colour';
+import { goldOn, mix } from './colour';
 import type { Patch, Posed } from './patches';
-import { UNITS } from './path';
+import { type Point, UNITS } from './path';
 import type { BoneView, LimbViews, Views } from './views';
 import type { Gradient, Landmark } from '../../types/figure';
 import type { Build } from '../body/builds';
@@ -56,24 +56,42 @@ function viewUnder({ limb, bone }: Site, views: Views): BoneView {
   return limb ? views[limb][bone as keyof LimbViews] : views[bone as SpineBone];
 }
 
+/** How far the thigh has swung in the picture, for a hip muscle, which bends round with it. */
+function bendOf({ bone, side }: Site, { pelvis, leftLeg, rightLeg }: Views): Point {
+  const thigh = (side === 'left' ? leftLeg : rightLeg).upper;
+  return bone === 'pelvis' && side
+    ? { x: thigh.right.y - pelvis.right.y, y: thigh.down.y - pelvis.down.y }
+    : { x: 0, y: 0 };
+}
+
+/** The glow fades out this far along, where 1 is the end of the muscle. */
+const FADE = 1.2;
+
 /** A muscle that has turned away shows only along the edge nearest to it, and then not at all. */
 function lightOf(
   { site, centre, facing, run, halfWidth, regions }: Source,
-  views: Views
+  views: Views,
+  glow: number
 ): Light {
   const view = viewUnder(site, views);
   const { right, down, near } = view;
   const away = Math.max(0, -dot(facing, near));
   const sideways = Math.sqrt(1 - away * away) + 0.01;
+  const depth = Math.hypot(centre.x, centre.z);
+  // An arm is thin enough for its muscles to wrap round it.
+  const showsAllRound = site.limb?.endsWith('Arm');
   const toEdge =
-    (Math.hypot(centre.x, centre.z) * (1 - sideways)) / sideways -
+    (showsAllRound ? 0 : (depth * (1 - sideways)) / sideways) -
     halfWidth * 0.22 * (1 - away);
   const { x, y } = view.at(centre.x, centre.y, centre.z);
-  const runX = dot(run, right);
-  const runY = dot(run, down);
+  const bend = bendOf(site, views);
+  const runX = dot(run, right) + bend.x * run.y * 0.45;
+  const runY = dot(run, down) + bend.y * run.y * 0.45;
   const seen = Math.hypot(runX, runY) + 1e-6;
-  const long = (Math.max(seen, halfWidth * 1.3) / seen) * UNITS;
-  const wide = (halfWidth / seen) * UNITS;
+  const long =
+    (Math.max(seen * FADE, halfWidth * (1.4 + Math.hypot(bend.x, bend.y) * 0.6)) / seen) *
+    UNITS;
+  const wide = (halfWidth / seen) * UNITS * (0.65 + 0.35 * glow);
   const { round } = Math;
   return {
     matrix: [
@@ -81,10 +99,10 @@ function lightOf(
       round(runY * long),
       round(-runY * wide),
       round((runX + 1e-6) * wide),
-      round((x + dot(facing, right) * toEdge) * UNITS),
-      round((y + dot(facing, down) * toEdge) * UNITS),
+      round((x - bend.x * 2.5 + dot(facing, right) * toEdge) * UNITS),
+      round((y - bend.y * 2.5 + dot(facing, down) * toEdge) * UNITS),
     ],
-    strength: clamp((0.97 - away) * 6, 0, 1),
+    strength: (0.4 + 0.6 * glow) * (showsAllRound ? 1 : clamp((0.97 - away) * 6, 0, 1)),
     regions,
   };
 }
@@ -92,26 +110,27 @@ function lightOf(
 /** Too fine to see as steps, yet most frames can keep the last one's stops. */
 const GLOW_LEVELS = 20;
 
+/** Even along most of the muscle, with no hot centre, and then a long fade. */
 const FALLOFF = [
-  { offset: 0.25, colour: GLOW.heart, strength: 0.97 },
-  { offset: 0.58, colour: GLOW.rim, strength: 0.8 },
-  { offset: 0.82, colour: GLOW.rim, strength: 0.24 },
-  { offset: 1, colour: GLOW.rim, strength: 0 },
+  { offset: 0.3, strength: 0.92 },
+  { offset: 0.55, strength: 0.74 },
+  { offset: 0.8, strength: 0.22 },
+  { offset: 1, strength: 0 },
 ];
 
-/** Fades into `ground`, or with none to nothing. Shapes of one cloth share their stops. */
+/** Fades into `ground`, or to nothing if it is laid over it. Shapes of one cloth share their stops. */
 const stopsOf = memoize(
-  (glow: number, ground?: string): Gradient['stops'] =>
-    FALLOFF.map(({ offset, colour, strength }) =>
-      ground
-        ? {
-            offset,
-            colour: strength ? mix(ground, colour, strength * glow) : ground,
-            opacity: 1,
-          }
-        : { offset, colour, opacity: Math.round(strength * glow * 100) / 100 }
-    ),
-  (glow, ground) => `${glow} ${ground}`
+  (glow: number, ground: string, isOver: boolean): Gradient['stops'] =>
+    FALLOFF.map(({ offset, strength }) => {
+      const gold = goldOn(ground);
+      const share = Math.round(strength * glow * 100) / 100;
+      return {
+        offset,
+        colour: isOver ? gold : mix(ground, gold, share),
+        opacity: isOver ? share : 1,
+      };
+    }),
+  (glow, ground, isOver) => `${glow} ${ground} ${isOver}`
 );
 
 /** A shape's first light becomes its fill. A further one takes a copy laid over it. */
@@ -120,7 +139,9 @@ export function withGlow(
   { body, views }: Posed,
   landmarks: Landmark[]
 ): Patch[] {
-  const lights = sourcesOf(landmarks, body.build).map((source) => lightOf(source, views));
+  const lights = sourcesOf(landmarks, body.build).map((source) =>
+    lightOf(source, views, body.glow)
+  );
   const shapes: Patch[] = [];
   for (let index = 0; index < patches.length; index++) {
     const patch = patches[index];
@@ -129,11 +150,15 @@ export function withGlow(
     for (let which = 0; region && which < lights.length; which++) {
       const { matrix, strength, regions } = lights[which];
       if (strength && regions.includes(region)) {
-        const level = Math.round(body.glow * strength * GLOW_LEVELS) / GLOW_LEVELS;
+        const level = Math.round(strength * GLOW_LEVELS) / GLOW_LEVELS;
         if (patch.gradient) {
-          shapes.push({ d, fill, gradient: { matrix, stops: stopsOf(level) } });
+          shapes.push({
+            d,
+            fill,
+            gradient: { matrix, stops: stopsOf(level, fill, true) },
+          });
         } else {
-          patch.gradient = { matrix, stops: stopsOf(level, fill) };
+          patch.gradient = { matrix, stops: stopsOf(level, fill, false) };
         }
       }
     }

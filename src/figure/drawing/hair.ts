@@ -120,6 +120,26 @@ function combing(view: BoneView, style: Hairstyle): string {
   return path;
 }
 
+const CURLS = [
+  { x: 3.2, y: 0.4 },
+  { x: 0.6, y: 3.2 },
+  { x: 0.2, y: -2.6 },
+];
+/** Ten bumps round a circle of radius 1. */
+const CLOUD = Array.from({ length: 30 }, (_, index) => {
+  const reach = index % 3 ? 1.05 : 0.86;
+  return {
+    x: Math.cos((index * FULL_TURN) / 30) * reach,
+    y: -Math.sin((index * FULL_TURN) / 30) * reach,
+  };
+});
+
+function cloud(centre: Disc, along: Point): Point[] {
+  return CLOUD.map(({ x, y }) =>
+    beside(centre, along, x * centre.radius, y * centre.radius)
+  );
+}
+
 /** A curl, or the twist of a bun. */
 function swirl(centre: Disc, along: Point): string {
   const size = centre.radius * 0.62;
@@ -161,7 +181,7 @@ export function hairPaths(
   view: BoneView,
   style: Hairstyle
 ): Record<'behind' | 'over' | 'strands', string> {
-  const { radius, tufts, ends, tie } = style;
+  const { radius, bun, ends, tie } = style;
   // In profile the far side of the hair must not show beyond the nose.
   const inset = Math.hypot(view.right.z, view.down.z) ** 10;
   const ball = view.at(0, 0, -inset, radius - inset);
@@ -170,16 +190,20 @@ export function hairPaths(
   let behind = closed(ends ? hull(ends.map(place).concat(ball), down, 14) : circle(ball));
   let over = scalp(view, style);
   let strands = combing(view, style);
-  tufts.forEach((tuft, index) => {
-    const centre = place(tuft);
-    const outline = closed(circle(centre, tuft.radius > 4 ? 'fine' : 'rough'));
-    const isInFront = dot(tuft, view.near) > 0;
+  if (bun) {
+    const centre = place(bun);
+    const outline = closed(style.isCurly ? cloud(centre, down) : circle(centre));
+    const isInFront = dot(bun, view.near) > 0;
     over += isInFront ? outline : '';
     behind += isInFront ? '' : outline;
-    if (index % 2 === 0 && (isInFront || gap(view.origin, centre) > radius)) {
-      strands += swirl(centre, heading(view.origin, centre));
+    if (isInFront || gap(view.origin, centre) > radius) {
+      const outwards = heading(view.origin, centre);
+      const twists = style.isCurly
+        ? CURLS.map((curl) => disc(beside(centre, outwards, curl.x, curl.y), 2.2))
+        : [centre];
+      strands += twists.map((twist) => swirl(twist, outwards)).join('');
     }
-  });
+  }
   if (tie && view.near.z < -0.3) {
     over += ponytail(camera, view.bone, tie);
   } else if (tie) {

@@ -8,8 +8,10 @@ export interface Hairstyle {
   hairline: Vector[];
   /** Fine lines that show the way it is combed. */
   combing: Vector[][];
-  /** A bun or curls, from the ball's centre. */
-  tufts: Ball[];
+  /** From the ball's centre. */
+  bun?: Ball;
+  /** The bun is a cloud of curls. */
+  isCurly?: boolean;
   /** The ends of hair that hangs loose over the ears. */
   ends?: Ball[];
   /** Where a ponytail is tied. */
@@ -50,28 +52,6 @@ function hairline(...overTheBrow: Bearing[]): Vector[] {
   return [...mirror(ROUND_THE_EAR), ...line(...overTheBrow), ...ROUND_THE_EAR];
 }
 
-/** A cloud of curls, gathered high on the head. */
-function puff(): Ball[] {
-  const centre = scale(direction([180, 66]), 11);
-  const curls = line(
-    [0, 90],
-    [50, 35],
-    [120, 25],
-    [180, 35],
-    [240, 25],
-    [310, 35],
-    [90, -12],
-    [180, -15],
-    [270, -12]
-  );
-  return [
-    ball(centre, 5.6),
-    ...curls.map(({ x, y, z }) =>
-      ball(vector(x * 5, centre.y + y * 3.6, centre.z + z * 3.8), 2.9)
-    ),
-  ];
-}
-
 export const HAIRSTYLES: Record<
   'topknot' | 'curls' | 'bob' | 'chignon' | 'ponytail',
   Hairstyle
@@ -95,7 +75,7 @@ export const HAIRSTYLES: Record<
         line([128, -24], [148, 0], [162, 36])
       ),
     ],
-    tufts: [tuft([180, 60], 12, 4.7)],
+    bun: tuft([180, 60], 12, 4.7),
   },
   curls: {
     radius: 9.4,
@@ -104,7 +84,8 @@ export const HAIRSTYLES: Record<
       line([24, 42], [32, 54], [50, 64]),
       line([66, 16], [84, 32], [106, 46])
     ),
-    tufts: puff(),
+    bun: tuft([180, 64], 11.6, 6.6),
+    isCurly: true,
   },
   bob: {
     radius: 9.9,
@@ -123,7 +104,6 @@ export const HAIRSTYLES: Record<
         line([164, 50], [162, 6], [162, -40])
       ),
     ],
-    tufts: [],
     ends: [95, 150, -150, -95].map((round) => tuft([round, -36], 8.3, 3.5)),
   },
   chignon: {
@@ -143,7 +123,7 @@ export const HAIRSTYLES: Record<
       line([-36, 44], [-54, 24], [-88, 14], [-128, 18]),
       ...paired(line([116, -20], [140, -12], [160, 6])),
     ],
-    tufts: [tuft([180, 30], 11.2, 4.3)],
+    bun: tuft([180, 30], 11.2, 4.3),
   },
   ponytail: {
     radius: 9.4,
@@ -161,7 +141,6 @@ export const HAIRSTYLES: Record<
       line([12, 44], [38, 26], [76, 18], [124, 26]),
       line([116, -20], [144, -2], [164, 24])
     ),
-    tufts: [],
     tie: scale(direction([180, 44]), 9),
   },
 };

@@ -55,7 +55,7 @@ const digitsAt = memoize(
   (curl: number, isLaced: boolean): Joint[][] => {
     const flatness = clamp(1 - curl / 12, 0, 1);
     const looseness = isLaced ? 0 : clamp(1.5 - curl / 30, 0, 1);
-    const spread = isLaced ? 1.5 : flatness * 0.9 + looseness * 0.25 - 0.15;
+    const spread = isLaced ? 0.45 - curl / 100 : flatness * 0.9 + looseness * 0.25 - 0.15;
     const fingers = FINGERS.map(({ across, knuckle, length, radius, fan, lag }) => {
       const joints: Joint[] = [[0.3, knuckle - 0.4, across, radius]];
       // Flat fingers slope down from the knuckles, so that their pads touch what the palm does.
@@ -128,14 +128,14 @@ export const drawHand = keptWhileStill(
     );
     const palm = [
       view.at(0, 0, 0, 1.72),
-      view.at(-0.35 * side, -4.4, -1.3, 1.4),
+      view.at(-0.5 * side, -4.4, -1.3, 1.3),
       view.at(-0.3 * side, -8.1, 2.15, 1.12),
       view.at(-0.3 * side, -8.7, 0.2, 1.12),
       view.at(-0.3 * side, -7.6, -2, 1.05),
     ];
     const showsClasp = isLaced && curl > 40 && view.near.x * side > 0.35;
     return {
-      fill: closed(hull(palm, courseOf(view), 10)) + digits.map(digit).join(''),
+      fill: closed(hull(palm, courseOf(view), 12)) + digits.map(digit).join(''),
       shade: showsClasp ? claspingFingers(view, side) : partings(digits),
     };
   }

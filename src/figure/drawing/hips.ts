@@ -23,11 +23,11 @@ export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded 
   const seatY = -0.8 + build.seat * 0.2;
   const seatZ = -3.5 - build.seat * 0.3;
   const crest = 7.2 + (build.hips + build.waist) / 2;
-  // From the side, the seat runs on down into the backs of the thighs.
+  // From the side, the seat runs on down into the back of the thigh.
+  const nearThigh = (view.near.x > 0 ? views.leftLeg : views.rightLeg).upper;
   const below = -11 * view.near.x * view.near.x;
   const discs = [
-    views.leftLeg.upper.at(0, below, -4.4, 4.5 + build.legs),
-    views.rightLeg.upper.at(0, below, -4.4, 4.5 + build.legs),
+    nearThigh.at(0, below, -4.4, 4.8 + build.legs),
     disc(partWay(corner(hem, 1), hem.centre, 0.1), 0.4),
     disc(partWay(corner(hem, -1), hem.centre, 0.1), 0.4),
     view.at(0, 12, 0, 7),

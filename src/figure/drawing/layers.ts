@@ -1,22 +1,14 @@
 /** Decides which parts lie over which, from their depth just where they overlap. */
 import type { Camera } from './camera';
-import { type Box, boxAround } from './outlines';
+import { asideOf, type Box, boxAround, heading } from './outlines';
 import { type Ball, bulkOf, LIMB_PARTS, type PartName } from '../body/bulk';
-import { rotate } from '../body/rotation';
-import {
-  type Limb,
-  LIMB_NAMES,
-  type LimbName,
-  LIMBS,
-  type Skeleton,
-} from '../body/skeleton';
+import { type Limb, LIMB_NAMES, LIMBS, type Skeleton } from '../body/skeleton';
 import { clamp, distance, dot, subtract } from '../body/vector';
 
 /** Outweighs any overlap. */
 const CERTAIN = 1000;
 /** Balls count as overlapping from this far beyond their skin. */
 const HALO = 2;
-const SPREAD = 16;
 
 /** As projected. */
 interface Part extends Box {
@@ -25,7 +17,7 @@ interface Part extends Box {
   halo: number;
 }
 
-/** Centimetres in its favour: a hand resting on her shows, and hips cover the thighs. */
+/** Centimetres in its favour: a hand resting on the body shows, and hips cover the thighs. */
 const FAVOURS: Record<PartName, number> = {
   'rightLeg.upper': -1.5,
   'rightLeg.lower': -1.5,
@@ -44,7 +36,7 @@ const HEAD = NAMES.indexOf('head');
 const TRUNK = NAMES.indexOf('trunk');
 
 function partOf(name: PartName, balls: Ball[]): Part {
-  // Her trunk is wider than it is deep, which its balls leave out.
+  // The trunk is wider than it is deep, which its balls leave out.
   const halo = HALO + (name === 'trunk' ? 3 : 0);
   const { left, top, right, bottom } = boxAround(balls);
   return { balls, favour: FAVOURS[name], halo, left, top, right, bottom };
@@ -102,12 +94,17 @@ function isFoldedAway({ upper, lower, end }: Limb, { near }: Camera): boolean {
   );
 }
 
-/** Whether a knee is seen well out to its own side, so that her hem lies over the thigh. */
-function isSpread(body: Skeleton, { near }: Camera, name: LimbName): boolean {
-  const { upper, lower } = body[name];
-  const thigh = subtract(lower.at, upper.at);
-  const out = rotate(body.pelvis.turn, LIMBS[name].side, 0, 0);
-  return dot(thigh, out) - dot(thigh, near) * dot(out, near) > SPREAD;
+/** Whether a knee is seen above the hem. Until then the top lies over the thigh, in one line. */
+function isAboveHem(
+  { pelvis, waist }: Skeleton,
+  { project }: Camera,
+  { lower }: Limb
+): boolean {
+  const hips = project(pelvis.at);
+  const knee = project(lower.at);
+  const up = heading(hips, project(waist.at));
+  const height = (knee.x - hips.x) * up.x + (knee.y - hips.y) * up.y;
+  return height > 5 + 0.17 * Math.abs(asideOf(hips, up, knee));
 }
 
 /** `covers[a][b]` is how strongly part a should lie over part b, or under it below 0. */
@@ -118,7 +115,7 @@ function coversOf(body: Skeleton, camera: Camera): number[][] {
     const upper = NAMES.indexOf(LIMB_PARTS[name].upper);
     const lower = NAMES.indexOf(LIMB_PARTS[name].lower);
     covers[lower][upper] = isFoldedAway(body[name], camera) ? -CERTAIN : CERTAIN;
-    if (!LIMBS[name].isArm && isSpread(body, camera, name)) {
+    if (!LIMBS[name].isArm && !isAboveHem(body, camera, body[name])) {
       covers[TRUNK][upper] = CERTAIN;
     }
   }

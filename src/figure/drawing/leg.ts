@@ -4,7 +4,7 @@ import { drawFoot } from './foot';
 import { circle, type Disc } from './outlines';
 import { filled, type LimbPatches, outline, type Posed, shading } from './patches';
 import { closed } from './path';
-import { courseOf, discsOf, farness, type Profile } from './profiles';
+import { courseOf, discsOf, farness, jointBall, type Profile } from './profiles';
 import { alignment, type BoneView, keptWhileStill } from './views';
 import type { Build } from '../body/builds';
 import { LIMB_PARTS } from '../body/bulk';
@@ -13,21 +13,35 @@ import { clamp, type Sign } from '../body/vector';
 
 // prettier-ignore
 const THIGH: Profile = [
-  [1, 8.8, -1.5, 1], [8, 8.9, -1.2, 1.05], [20, 7.2, 0.2, 0.92], [35, 4.95, 0.1, 0.48], [41, 4.65, 0, 0.36],
+  [1, 8.8, -1.5, 1], [8, 8.9, -1.2, 1.05], [19, 7.4, 0.2, 0.92], [32, 5.55, 0.15, 0.56],
 ];
 // prettier-ignore
 const SHIN: Profile = [
-  [0, 4.65, 0, 0.36], [4, 4.45, -0.1, 0.34], [12, 5.3, -0.9, 0.48], [23, 3.6, -0.4, 0.28], [31, 2.85, 0, 0.14],
+  [5, 4.6, -0.2, 0.36], [12, 5.3, -0.9, 0.48], [23, 3.6, -0.4, 0.28], [31, 2.85, 0, 0.14],
 ];
 
 /** The top of a thigh, which the hips wrap. */
 export const thighRoot = (view: BoneView, { hips, legs }: Build, side: Sign): Disc =>
   view.at((hips - legs) * side, -THIGH[0][0], THIGH[0][2], THIGH[0][1] + legs);
 
+const knee = (upper: BoneView, lower: BoneView, { legs }: Build): Disc =>
+  jointBall(upper, lower, 4.65 + legs * 0.36, -0.7);
+
 const thigh = keptWhileStill(
-  (view: BoneView, pelvis: BoneView, build: Build, side: Sign): Shaded => {
+  (
+    view: BoneView,
+    below: BoneView,
+    pelvis: BoneView,
+    build: Build,
+    side: Sign
+  ): Shaded => {
     const along = courseOf(view);
-    const discs = discsOf(view, THIGH, build.legs, (build.hips - build.legs) * side);
+    const discs = discsOf(
+      view,
+      THIGH,
+      build.legs,
+      (build.hips - build.legs) * side
+    ).concat(knee(view, below, build));
     const contour = tube(discs, along, { left: 0, right: 0 });
     // A raised thigh is round where it lies over the top. A straight one stops short of the hem.
     const roundness = 1.3 - alignment(view, pelvis) - Math.max(0, pelvis.near.z) * 0.9;
@@ -39,7 +53,7 @@ const thigh = keptWhileStill(
 
 const shin = keptWhileStill((view: BoneView, above: BoneView, build: Build): Shaded => {
   const along = courseOf(view);
-  const discs = discsOf(view, SHIN, build.legs);
+  const discs = [knee(above, view, build)].concat(discsOf(view, SHIN, build.legs));
   const ends = belowJoint(above.origin, view.origin, along, view.near.y);
   const { fill, shade } = shaded(tube(discs, along, ends));
   const isEndOn = Math.abs(view.near.y) > 0.85;
@@ -56,7 +70,7 @@ export function drawLeg(posed: Posed, name: LimbName): LimbPatches {
   const { side } = LIMBS[name];
   const regions = LIMB_PARTS[name];
   const far = farness(views[name], side > 0 ? views.rightLeg : views.leftLeg);
-  const above = thigh(upper, views.pelvis, build, side);
+  const above = thigh(upper, lower, views.pelvis, build, side);
   const below = shin(lower, upper, build);
   const foot = drawFoot(posed, name);
   const bare = [outline(foot.fill, skin), filled(foot.fill, skin, far, regions.lower)];

@@ -4,11 +4,12 @@ import type { Posed } from './patches';
 import { open, type Point } from './path';
 import { edge, nearHalf, onRing, ring, type Ring } from './rings';
 import { liftOf } from './shoulders';
+import type { BoneView } from './views';
 import { clamp } from '../body/vector';
 
 /** How far the neckline rides up with the shoulders. */
 function riseOf({ views }: Posed): number {
-  return Math.max(0, liftOf(views, 1) + liftOf(views, -1)) * 0.18;
+  return Math.max(0, liftOf(views, 1) + liftOf(views, -1)) * 0.22;
 }
 
 export function necklineOf(posed: Posed): Ring {
@@ -18,8 +19,8 @@ export function necklineOf(posed: Posed): Ring {
   return ring(
     posed.views.chest,
     25.8 + neck * 0.8 + rise,
-    7.4 + neck - rise * 0.5,
-    -6.3 - back / 2,
+    7.2 + neck - rise * 0.9,
+    -6 - back / 2 + rise * 0.55,
     front,
     6.4 + neck,
     -1.2
@@ -40,28 +41,30 @@ function lastSeen(angle: number): number {
   return angle + Math.sign(fromFront) * (QUARTER - size) * share;
 }
 
+/** It narrows towards the front. `size` is 1 on the line, and more for a control outside it. */
+function onNeckline(chest: BoneView, neckline: Ring, angle: number, size: number): Point {
+  const front = Math.cos(angle) * size;
+  const side = Math.sin(angle) * size * (front > 0 ? 1 - 0.2 * front : 1);
+  const { x, y } = onRing(neckline, side, front);
+  // From the feet it would rise out of sight behind the chest, so it keeps the dip that it has from level.
+  const { right, down, near } = chest;
+  const nearness =
+    neckline.side.z * side + neckline.front.z * front * (front > 0 ? 1 : 0.8);
+  const sag = near.y < 0 ? (Math.max(0, nearness) * near.y) / (1.1 - near.y * near.y) : 0;
+  return { x: x + right.y * sag, y: y + down.y * sag };
+}
+
 /** The part that can be seen, from the outline's right edge to its left. */
 function visibleNeckline({ views: { chest } }: Posed, neckline: Ring): Point[] {
   const facing = Math.atan2(chest.near.x, chest.near.z);
   const from = lastSeen(facing - QUARTER);
   const to = lastSeen(facing + QUARTER);
   const step = (to - from) / NECKLINE_CONTROLS;
-  const reach = 1 / Math.cos(step / 2);
-  // It narrows towards the front.
-  const at = (angle: number, size: number): Point => {
-    const front = Math.cos(angle);
-    return onRing(
-      neckline,
-      Math.sin(angle) * size * (front > 0 ? 1 - 0.22 * front : 1),
-      front * size
-    );
-  };
-  const points = [at(from, 1)];
+  const points = [onNeckline(chest, neckline, from, 1)];
   for (let index = 0.5; index < NECKLINE_CONTROLS; index++) {
-    const angle = from + step * index;
-    points.push(at(angle, reach));
+    points.push(onNeckline(chest, neckline, from + step * index, 1 / Math.cos(step / 2)));
   }
-  points.push(at(to, 1));
+  points.push(onNeckline(chest, neckline, to, 1));
   return points;
 }
 
@@ -91,7 +94,7 @@ export function drawNeck(posed: Posed, neckline: Ring): Shaded {
   const radius = 3.9 + guide.build.neck;
   const base = ring(
     view,
-    2.6 + riseOf(posed) / 2,
+    2.6 + riseOf(posed) * 0.8,
     radius + 0.1,
     -radius - 0.2,
     radius,
@@ -110,6 +113,6 @@ export function drawNeck(posed: Posed, neckline: Ring): Shaded {
   );
   return {
     fill: open(skin),
-    shade: (view.near.z > -0.45 ? open(shadow) : '') + collarbones(posed),
+    shade: (view.near.z > -0.2 ? open(shadow) : '') + collarbones(posed),
   };
 }

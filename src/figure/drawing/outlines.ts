@@ -92,7 +92,7 @@ export function capsule(from: Disc, to: Disc): Point[] {
 
 /**
  * A finger, a toe or a lock of hair: open at the first disc and round at the last. The last
- * given twice makes a blunter end.
+ * given twice makes a half circle, where the end would otherwise taper.
  */
 export function strand(discs: Disc[]): Point[] {
   const last = discs.length - 1;
@@ -112,35 +112,49 @@ export function strand(discs: Disc[]): Point[] {
     }
     const reachX = alongX * centre.radius;
     const reachY = alongY * centre.radius;
-    const x = index < last ? centre.x : centre.x + reachX;
-    const y = index < last ? centre.y : centre.y + reachY;
+    const ahead =
+      index === last ? 1 : after === centre ? -Math.min(1, length / centre.radius) : 0;
+    const x = centre.x + reachX * ahead;
+    const y = centre.y + reachY * ahead;
     points[index] = { x: x + reachY, y: y - reachX };
     points[2 * last + 1 - index] = { x: x - reachY, y: y + reachX };
   }
   return points;
 }
 
-/** A smooth skin round some discs. Its sides turn with `along`, so it never wobbles. */
+/**
+ * A smooth skin round some discs, with an even number of sides. They turn with `along`, so it
+ * never wobbles.
+ */
 export function hull(discs: Disc[], along: Point, sides: number): Point[] {
-  const step = (2 * Math.PI) / sides;
-  const cos = Math.cos(step);
-  const sin = Math.sin(step);
+  const half = sides / 2;
+  const cos = Math.cos(Math.PI / half);
+  const sin = Math.sin(Math.PI / half);
   const count = discs.length;
-  const points: Point[] = [];
+  const points = new Array<Point>(sides);
   let { x, y } = along;
-  let reachBefore = 0;
-  for (let side = 0; side <= sides; side++) {
-    let reach = -Infinity;
+  let mostBefore = 0;
+  let leastBefore = 0;
+  // Each side is found together with the one opposite.
+  for (let side = -1; side < half; side++) {
+    let most = -Infinity;
+    let least = Infinity;
     for (let index = 0; index < count; index++) {
       const one = discs[index];
-      const extent = one.x * x + one.y * y + one.radius;
-      reach = extent > reach ? extent : reach;
+      const centre = one.x * x + one.y * y;
+      const far = centre + one.radius;
+      const near = centre - one.radius;
+      most = far > most ? far : most;
+      least = near < least ? near : least;
     }
-    if (side) {
-      const aside = (reachBefore - reach * cos) / sin;
-      points.push({ x: x * reach + y * aside, y: y * reach - x * aside });
+    if (side >= 0) {
+      const aside = (mostBefore - most * cos) / sin;
+      const opposite = (leastBefore - least * cos) / sin;
+      points[side] = { x: x * most + y * aside, y: y * most - x * aside };
+      points[side + half] = { x: x * least + y * opposite, y: y * least - x * opposite };
     }
-    reachBefore = reach;
+    mostBefore = most;
+    leastBefore = least;
     const turnedX = x * cos - y * sin;
     y = x * sin + y * cos;
     x = turnedX;
@@ -148,17 +162,19 @@ export function hull(discs: Disc[], along: Point, sides: number): Point[] {
   return points;
 }
 
-const unitCircle = (sides: number): Point[] =>
-  hull([{ x: 0, y: 0, radius: 1 }], { x: 1, y: 0 }, sides);
+/** A spline through the corners of an octagon touches its sides. */
+const OCTAGON = Math.tan(Math.PI / 8);
 
-const CIRCLES = { fine: unitCircle(8), rough: unitCircle(5) };
-
-export function circle(
-  { x, y, radius }: Disc,
-  finish: keyof typeof CIRCLES = 'fine'
-): Point[] {
-  return CIRCLES[finish].map((corner) => ({
-    x: x + corner.x * radius,
-    y: y + corner.y * radius,
-  }));
+export function circle({ x, y, radius }: Disc): Point[] {
+  const near = radius * OCTAGON;
+  return [
+    { x: x + radius, y: y + near },
+    { x: x + near, y: y + radius },
+    { x: x - near, y: y + radius },
+    { x: x - radius, y: y + near },
+    { x: x - radius, y: y - near },
+    { x: x - near, y: y - radius },
+    { x: x + near, y: y - radius },
+    { x: x + radius, y: y - near },
+  ];
 }

@@ -18,7 +18,7 @@ export const UNITS = 48;
 const HALF_UNITS = UNITS / 2;
 
 /** Turning numbers into text is the costliest part of a frame, so each is done once. */
-const FURTHEST = 250 * UNITS;
+const FURTHEST = 300 * UNITS;
 const TEXTS = new Array<string | undefined>(2 * FURTHEST);
 
 /** With its separator, for which a minus sign serves. */
@@ -26,35 +26,41 @@ function textOf(units: number): string {
   return (TEXTS[units + FURTHEST] ??= units < 0 ? `${units}` : ` ${units}`);
 }
 
-function spline(points: Point[], isClosed: boolean, start = 'M'): string {
-  const { round } = Math;
+/** `| 0` makes a whole number in half the time that `Math.round` takes without a JIT. */
+/* eslint-disable no-bitwise */
+function spline(points: Point[], isClosed: boolean, start: string): string {
+  const texts = TEXTS;
+  const scale = HALF_UNITS;
+  const zero = FURTHEST;
   const count = points.length;
-  const last = isClosed ? count + 1 : count - 1;
-  let beforeX = round(points[0].x * HALF_UNITS);
-  let beforeY = round(points[0].y * HALF_UNITS);
-  let controlX = round(points[1].x * HALF_UNITS);
-  let controlY = round(points[1].y * HALF_UNITS);
+  // A closed path starts between its last two controls.
+  const before = points[isClosed ? count - 2 : 0];
+  const control = points[isClosed ? count - 1 : 1];
+  let beforeX = (before.x * scale) | 0;
+  let beforeY = (before.y * scale) | 0;
+  let controlX = (control.x * scale) | 0;
+  let controlY = (control.y * scale) | 0;
   if (!isClosed) {
-    // An open path starts on its first point, as if a control lay beyond it.
+    // An open path starts and ends on a point, as if a control lay beyond it.
     beforeX += beforeX - controlX;
     beforeY += beforeY - controlY;
   }
-  let path = `${start}${textOf(beforeX + controlX)}${textOf(beforeY + controlY)}`;
-  path += `q${textOf(controlX - beforeX)}${textOf(controlY - beforeY)}`;
-  for (let index = 2; index <= last; index++) {
-    const point = points[index % count];
-    let nextX = round(point.x * HALF_UNITS);
-    let nextY = round(point.y * HALF_UNITS);
-    if (index === last && !isClosed) {
+  let path = `${start}${textOf(beforeX + controlX)}${textOf(beforeY + controlY)}q${textOf(controlX - beforeX)}${textOf(controlY - beforeY)}`;
+  const first = isClosed ? 0 : 2;
+  const end = isClosed ? count : count - 1;
+  for (let index = first; index < count; index++) {
+    const point = points[index];
+    let nextX = (point.x * scale) | 0;
+    let nextY = (point.y * scale) | 0;
+    if (index === end) {
       nextX += nextX - controlX;
       nextY += nextY - controlY;
     }
-    if (index === 3) {
+    path += texts[nextX - beforeX + zero] ?? textOf(nextX - beforeX);
+    path += texts[nextY - beforeY + zero] ?? textOf(nextY - beforeY);
+    if (index === first && count - first > 1) {
       path += 't';
     }
-    path +=
-      (TEXTS[nextX - beforeX + FURTHEST] ?? textOf(nextX - beforeX)) +
-      (TEXTS[nextY - beforeY + FURTHEST] ?? textOf(nextY - beforeY));
     beforeX = controlX;
     beforeY = controlY;
     controlX = nextX;
@@ -62,11 +68,12 @@ function spline(points: Point[], isClosed: boolean, start = 'M'): string {
   }
   return path;
 }
+/* eslint-enable no-bitwise */
 
-export const closed = (points: Point[]): string => `${spline(points, true)}z`;
+export const closed = (points: Point[]): string => `${spline(points, true, 'M')}z`;
 
 /** Fills like a closed path, but leaves no stroke across the gap: a seamless join. */
-export const open = (points: Point[]): string => spline(points, false);
+export const open = (points: Point[]): string => spline(points, false, 'M');
 
 /** Carries an open path on through more points, so that the two enclose what lies between. */
 export const continued = (points: Point[]): string => spline(points, false, 'L');

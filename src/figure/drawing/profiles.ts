@@ -1,7 +1,7 @@
 /** The flesh along one bone of an arm or leg. */
 import { type Disc, heading } from './outlines';
 import type { Point } from './path';
-import type { BoneView, LimbViews } from './views';
+import { alignment, type BoneView, type LimbViews } from './views';
 import { clamp, distance } from '../body/vector';
 
 /**
@@ -25,6 +25,27 @@ export function discsOf(
       row[1] + added * row[3]
     )
   );
+}
+
+/**
+ * The ball of an elbow or knee. As the joint bends it swells into the fold by up to `swell`,
+ * which is along the upper bone's z, and so rounds the outside of the bend.
+ */
+export function jointBall(
+  upper: BoneView,
+  lower: BoneView,
+  radius: number,
+  swell: number
+): Disc {
+  const cosine = clamp(alignment(upper, lower), -1, 1);
+  const inward = swell * Math.sqrt(1 - cosine * cosine);
+  const up = Math.abs(swell) * Math.min(1 - cosine, 1.2);
+  const { right, down } = upper;
+  return {
+    x: lower.origin.x + right.y * up + right.z * inward,
+    y: lower.origin.y + down.y * up + down.z * inward,
+    radius: radius + Math.abs(inward),
+  };
 }
 
 /** The limb on the far side is darker, the more so as the figure turns side on. */

@@ -13,7 +13,7 @@ export interface Ring {
   rim: Point;
 }
 
-/** `back` and `front` are z on the bone. The front half slopes down by `dip`, as a neckline does. */
+/** `back` and `front` are z on the bone. The front half slopes down by `dip`, and the back a little. */
 export function ring(
   view: BoneView,
   y: number,
@@ -38,7 +38,10 @@ export function ring(
       y: down.z * ahead - down.y * dip,
       z: near.z * ahead,
     },
-    back: { x: right.z * behind, y: down.z * behind },
+    back: {
+      x: right.z * behind - right.y * dip * 0.15,
+      y: down.z * behind - down.y * dip * 0.15,
+    },
     rim: { x: rimX / size, y: rimY / size },
   };
 }

@@ -1,17 +1,18 @@
 /** The shadow that gathers where the figure touches the floor, the mat or the seat. */
 import { lruMemoize } from '@reduxjs/toolkit';
+import memoize from 'lodash-es/memoize';
 
 import type { Camera } from './camera';
 import { SHADOW } from './colour';
-import { heading } from './outlines';
+import { circle, disc, gap, heading } from './outlines';
 import type { Patch, Posed } from './patches';
-import { closed } from './path';
+import { closed, type Point, UNITS } from './path';
 import { type BoneView, viewOf } from './views';
-import type { Props } from '../../types/figure';
+import type { Gradient, Props } from '../../types/figure';
 import { ball, type Ball } from '../body/bulk';
 import { CHAIR, chairBone, surfaceUnder } from '../body/furniture';
 import { about, unrotate } from '../body/rotation';
-import { BALL, HEEL, pointOn } from '../body/skeleton';
+import { BALL, HEEL, pointOn, type Skeleton } from '../body/skeleton';
 import { between, clamp, subtract, vector, type Vector } from '../body/vector';
 
 /** A level surface, which reaches `half` each way from its bone. */
@@ -22,10 +23,8 @@ interface Ground {
 
 /** A part of the body, as a ball at each end. */
 type Caster = [Ball, Ball];
-/** A pale wide shadow, and a narrow one over it. */
-type Shadow = Record<'wide' | 'narrow', string>;
 
-const down = (length: number, from: number, to: number): Caster => [
+const along = (length: number, from: number, to: number): Caster => [
   ball(vector(0, 0, 0), from),
   ball(vector(0, -length, 0), to),
 ];
@@ -36,26 +35,35 @@ const across = (x: number, y: number, radius: number): Caster => [
 
 const CASTERS = {
   hips: across(7, 0, 10),
-  waist: down(-18, 11, 11.5),
+  back: along(-18, 11, 11.5),
   chest: across(8, 14, 9),
-  head: down(-9, 6, 9),
-  upperArm: down(28, 4.5, 3),
-  forearm: down(24, 3, 2),
-  hand: down(13, 2.6, 3.2),
-  thigh: down(41, 9, 5),
-  shin: down(39, 5, 3.2),
+  head: along(-9, 6, 9),
+  upperArm: along(28, 4.5, 3),
+  forearm: along(24, 3, 2),
+  hand: along(13, 2.6, 3.2),
+  thigh: along(41, 9, 5),
+  shin: along(39, 5, 3.2),
   foot: [ball(HEEL, 3.1), ball(vector(0, BALL.y, 14), 3.8)],
 } satisfies Record<string, Caster>;
 
-/** A part that is further above the ground than this casts none. */
-const REACH = { wide: 10, narrow: 4 };
-const NO_SHADOW: Shadow = { wide: '', narrow: '' };
-/** The corners of a rounded end: ahead and aside, in radii. */
-const END = [
-  [0.3, 1],
-  [1.3, 0],
-  [0.3, -1],
-];
+/** A part that is further above the ground than this has no shadow of its own. */
+const TOUCHING = 2.5;
+const RIM = 1.3;
+/** The trunk's soft shadow has faded away once the hips are this high. */
+const SOFT_REACH = 70;
+const SOFT_LEVELS = 12;
+
+const softStops = memoize((level: number): Gradient['stops'] =>
+  [
+    { offset: 0.3, opacity: 0.2 },
+    { offset: 0.7, opacity: 0.08 },
+    { offset: 1, opacity: 0 },
+  ].map(({ offset, opacity }) => ({
+    offset,
+    colour: SHADOW,
+    opacity: (opacity * level) / SOFT_LEVELS,
+  }))
+);
 
 const groundsOf = lruMemoize((camera: Camera, props: Props) => {
   const floor = {
@@ -70,40 +78,34 @@ const groundsOf = lruMemoize((camera: Camera, props: Props) => {
   };
 });
 
+/** The radius at which just a rim of shadow shows below a part. More would make it seem to hover. */
+function spread(radius: number, { near, down }: BoneView): number {
+  return Math.min(radius + 2.5, (RIM + radius * (1 + down.y)) / Math.max(near.y, 0.01));
+}
+
 /** `low` and `high` give each end's gap above the ground as their y. */
-function pool(
-  { view, half }: Ground,
-  low: Ball,
-  high: Ball,
-  reach: number,
-  margin: number
-): string {
-  if (low.y >= reach) {
-    return '';
-  }
+function contactOf({ view, half }: Ground, low: Ball, high: Ball): string {
   const end =
-    high.y > reach ? between(low, high, (reach - low.y) / (high.y - low.y)) : high;
+    high.y > TOUCHING ? between(low, high, (TOUCHING - low.y) / (high.y - low.y)) : high;
   const { x, y: z } = heading({ x: low.x, y: low.z }, { x: end.x, y: end.z });
-  const points = [];
-  for (let way = 1; way >= -1; way -= 2) {
-    const centre: Vector = way > 0 ? end : low;
-    const radius =
-      way *
-      ((way > 0 ? high : low).radius + margin) *
-      Math.sqrt(clamp(1 - centre.y / reach, 0, 1));
-    for (let index = 0; index < END.length; index++) {
-      const ahead = END[index][0] * radius;
-      const aside = END[index][1] * radius;
-      points.push(
-        view.at(
-          clamp(centre.x + x * ahead + z * aside, -half, half),
-          0,
-          clamp(centre.z + z * ahead - x * aside, -half, half)
-        )
-      );
-    }
-  }
-  return closed(points);
+  // It shrinks away as the part lifts.
+  const size = Math.min(1, (TOUCHING - low.y) / 1.5);
+  const at = (centre: Vector, ahead: number, aside: number): Point =>
+    view.at(
+      clamp(centre.x + x * ahead + z * aside, -half, half),
+      0,
+      clamp(centre.z + z * ahead - x * aside, -half, half)
+    );
+  const far = spread(high.radius, view) * size;
+  const near = spread(low.radius, view) * size;
+  return closed([
+    at(end, -far * 0.2, far),
+    at(end, far, far * 0.8),
+    at(end, far, -far * 0.8),
+    at(end, -far * 0.2, -far),
+    at(low, -near, -near),
+    at(low, -near, near),
+  ]);
 }
 
 function over({ view, half }: Ground, { bone }: BoneView, end: Ball): Ball {
@@ -114,57 +116,71 @@ function over({ view, half }: Ground, { bone }: BoneView, end: Ball): Ball {
 }
 
 /** A bone that keeps still keeps its view, and so its shadow. */
-const KEPT = new WeakMap<BoneView, Shadow & { ground: Ground }>();
+const KEPT = new WeakMap<BoneView, { ground: Ground; path: string }>();
 
-function shadowOf(view: BoneView, caster: Caster, ground: Ground): Shadow {
-  if (view.bone.at.y - ground.view.bone.at.y > REACH.wide + 46) {
-    return NO_SHADOW;
-  }
+function shadowOf(view: BoneView, caster: Caster, ground: Ground): string {
   const kept = KEPT.get(view);
   if (kept?.ground === ground) {
-    return kept;
+    return kept.path;
   }
   const from = over(ground, view, caster[0]);
   const to = over(ground, view, caster[1]);
-  const low = from.y < to.y ? from : to;
-  const high = low === from ? to : from;
-  const shadow = {
-    wide: pool(ground, low, high, REACH.wide, 3.8),
-    narrow: pool(ground, low, high, REACH.narrow, 1.6),
-    ground,
+  if (from.y > TOUCHING && to.y > TOUCHING) {
+    return '';
+  }
+  const path = from.y < to.y ? contactOf(ground, from, to) : contactOf(ground, to, from);
+  KEPT.set(view, { ground, path });
+  return path;
+}
+
+/** A blurred oval on the floor, under the trunk from the hips to the neck. */
+function softShadow({ pelvis, neck }: Skeleton, { view }: Ground): Patch {
+  const middle = between(pelvis.at, neck.at, 0.45);
+  const from = { x: pelvis.at.x, y: pelvis.at.z };
+  const to = { x: neck.at.x, y: neck.at.z };
+  const { x, y: z } = heading(from, to);
+  const long = 30 + gap(from, to) / 2;
+  const centre = view.at(middle.x, 0, middle.z);
+  const ahead = view.at(x * long, 0, z * long);
+  const aside = view.at(z * 30, 0, -x * 30);
+  const matrix = [ahead.x, ahead.y, aside.x, aside.y, centre.x, centre.y].map((length) =>
+    Math.round(length * UNITS)
+  ) as Gradient['matrix'];
+  const level = Math.round(
+    clamp(1.2 * (1 - pelvis.at.y / SOFT_REACH), 0, 1) * SOFT_LEVELS
+  );
+  return {
+    d: closed(circle(disc(centre, long))),
+    fill: SHADOW,
+    gradient: { matrix, stops: softStops(level) },
   };
-  KEPT.set(view, shadow);
-  return shadow;
 }
 
 export function drawShadow({ body, camera, views, props }: Posed): Patch[] {
   const { floor, seat } = groundsOf(camera, props);
   const underHips = surfaceUnder(body.pelvis.at, props) ? seat : floor;
-  const shadows = [
-    shadowOf(views.pelvis, CASTERS.hips, underHips),
-    shadowOf(views.waist, CASTERS.waist, floor),
-    shadowOf(views.chest, CASTERS.chest, floor),
-    shadowOf(views.head, CASTERS.head, floor),
-  ];
+  const isLow = body.pelvis.at.y < SOFT_REACH;
+  const isDown = body.pelvis.at.y < (props.chair ? CHAIR.seat : SOFT_REACH);
+  let d = isLow ? shadowOf(views.pelvis, CASTERS.hips, underHips) : '';
+  if (isDown) {
+    d +=
+      shadowOf(views.waist, CASTERS.back, floor) +
+      shadowOf(views.chest, CASTERS.chest, floor) +
+      shadowOf(views.head, CASTERS.head, floor);
+  }
   for (let side = 0; side < 2; side++) {
     const arm = side ? views.leftArm : views.rightArm;
     const leg = side ? views.leftLeg : views.rightLeg;
-    shadows.push(
-      shadowOf(arm.upper, CASTERS.upperArm, floor),
-      shadowOf(arm.lower, CASTERS.forearm, floor),
-      shadowOf(arm.end, CASTERS.hand, floor),
-      shadowOf(leg.upper, CASTERS.thigh, underHips),
-      shadowOf(leg.lower, CASTERS.shin, floor),
-      shadowOf(leg.end, CASTERS.foot, floor)
-    );
+    d += shadowOf(leg.end, CASTERS.foot, floor);
+    d += isLow ? shadowOf(leg.upper, CASTERS.thigh, underHips) : '';
+    if (isDown) {
+      d +=
+        shadowOf(leg.lower, CASTERS.shin, floor) +
+        shadowOf(arm.upper, CASTERS.upperArm, floor) +
+        shadowOf(arm.lower, CASTERS.forearm, floor) +
+        shadowOf(arm.end, CASTERS.hand, floor);
+    }
   }
-  return [
-    {
-      d: shadows.map(({ wide }) => wide).join(''),
-      fill: SHADOW,
-      opacity: 0.07,
-      isDetail: true,
-    },
-    { d: shadows.map(({ narrow }) => narrow).join(''), fill: SHADOW, opacity: 0.11 },
-  ];
+  const contact = { d, fill: SHADOW, opacity: 0.11, isDetail: true };
+  return isDown && camera.near.y > 0 ? [softShadow(body, floor), contact] : [contact];
 }

@@ -13,7 +13,6 @@ import {
 } from './outlines';
 import type { Posed } from './patches';
 import { closed, open, type Point } from './path';
-import { courseOf } from './profiles';
 import { alignment, type BoneView, type Views } from './views';
 import { SHOULDER } from '../body/trunk';
 import { clamp, type Sign } from '../body/vector';
@@ -61,21 +60,19 @@ interface SleeveEdge {
 }
 
 /** Rounds the corner between the trunk at `from` and a sleeve, which meet `ahead` of its root. */
-function hollow(
-  inside: Point,
-  from: Point,
-  { root, hem, edge }: SleeveEdge,
-  ahead: number
-): string {
+function hollow(from: Point, { root, hem, edge }: SleeveEdge, ahead: number): string {
   const along = heading(root, hem);
   const corner = beside(root, along, ahead, root.radius * edge);
   const { x, y } = heading(from, corner);
-  const openness = clamp((x * along.x + y * along.y) * 1.4 + 1, 0, 1);
-  if (!openness || ahead > gap(root, hem) || asideOf(corner, along, from) * edge < 0) {
+  const openness =
+    clamp((x * along.x + y * along.y) * 1.4 + 1, 0, 1) *
+    clamp(gap(root, hem) / 2 - 1.3, 0, 1);
+  const to = partWay(corner, beside(hem, along, 0, hem.radius * edge), openness);
+  if (!openness || asideOf(corner, heading(corner, to), from) * edge < 0) {
     return '';
   }
-  const to = partWay(corner, beside(hem, along, 0, hem.radius * edge), openness);
-  const points = [from, corner, to, to, root, root, inside, inside];
+  const inside = beside(corner, heading(from, to), 0, -2 * edge);
+  const points = [from, corner, to, to, inside];
   return open(edge > 0 ? points : points.reverse());
 }
 
@@ -84,8 +81,13 @@ export function shoulder({ views, guide: { build } }: Posed, side: Sign): string
   const { chest } = views;
   const arm = armOn(views, side);
   const root = sleeveRoot(arm, chest, build, side);
-  const rise = liftOf(views, side) * 0.36 + build.neck * 0.8;
-  const neck = chest.at((5.2 + build.neck) * side, 22.2 + rise, -1.9 - build.back / 2, 4);
+  const rise = liftOf(views, side) * 0.42 + build.neck * 0.8;
+  const neck = chest.at(
+    (5.1 + build.neck * 1.7 - rise * 0.9) * side,
+    22.2 + rise,
+    -1.9 - build.back / 2,
+    4
+  );
   const ribs = chest.at((7.2 + build.ribs) * side, 7.5, -0.5, 5.2);
   const armpit = disc(
     partWay(arm.origin, root, clamp(-alignment(arm, chest), 0, 1)),
@@ -94,7 +96,9 @@ export function shoulder({ views, guide: { build } }: Posed, side: Sign): string
   const raised = clamp(0.35 - alignment(arm, chest), 0.35, 1);
   const path =
     closed(capsule(neck, shoulderBall(chest, arm, root, side))) +
-    closed(capsule(ribs, disc(armpit, armpit.radius * raised)));
+    (alignment(arm, chest) > 0.9
+      ? ''
+      : closed(capsule(ribs, disc(armpit, armpit.radius * raised))));
   const faceOn = Math.abs(chest.near.z) - 0.4;
   if (faceOn < 0) {
     return path;
@@ -104,13 +108,8 @@ export function shoulder({ views, guide: { build } }: Posed, side: Sign): string
   const hem = arm.at(0, -2 - Math.min(faceOn * 25, 7), 0, 4 + build.arms);
   return (
     path +
-    hollow(neck, beside(neck, up, 3.8, -edge), { root, hem, edge }, raised * 2.2) +
-    hollow(
-      ribs,
-      beside(ribs, up, 0, -ribs.radius * edge),
-      { root, hem, edge: -edge },
-      -1.5
-    )
+    hollow(beside(neck, up, 3.8, -edge), { root, hem, edge }, raised * 2.2) +
+    hollow(beside(ribs, up, 0, -ribs.radius * edge), { root, hem, edge: -edge }, -1.5)
   );
 }
 

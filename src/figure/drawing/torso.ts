@@ -1,9 +1,10 @@
 /** Draws the trunk: the hips, the top and the neck. */
+import { drawBump } from './bump';
 import type { Camera } from './camera';
 import { emptyContour, extend, shaded, type Shaded } from './contours';
 import { drawHips } from './hips';
 import { drawNeck, necklineOf } from './neck';
-import { capsule, gap, heading, partWay } from './outlines';
+import { gap, heading, partWay } from './outlines';
 import { filled, type Patch, type Posed, shading } from './patches';
 import { closed, open, type Point } from './path';
 import { corner, edge, nearHalf, ring, type Ring, whole } from './rings';
@@ -33,7 +34,7 @@ function ringsOf({ body, camera, views, guide: { build } }: Posed): Ring[] {
       14.3 + (hips + waist) / 2,
       -9.1 - back - build.seat * 0.3,
       8.2 + belly * 0.85 + breath * 2.4,
-      isPregnant ? 8.5 : 1 + belly * 0.3
+      isPregnant ? 7 : 1 + belly * 0.3
     ),
     ring(
       views.waist,
@@ -112,50 +113,12 @@ function sideShade(rings: Ring[], hem: Point[], which: Sign, weight: number): st
   return shaded(contour).shade;
 }
 
-/** A pregnant belly. From behind it draws up, so that it never lies over the hips. */
-function bump({ body, views }: Posed): Shaded {
-  const { waist, chest } = views;
-  const hidden = clamp((-waist.near.z - 0.25) * 2, 0, 1);
-  const ball = waist.at(0, 4 + hidden * 6, 8.2 + body.belly * 2, 12.6 - hidden * 2);
-  const contour = emptyContour();
-  const { right, down, near } = waist;
-  for (let step = 0; step <= 12; step++) {
-    const x = -Math.cos(((step + 1) * Math.PI) / 6);
-    const y = -Math.sin(((step + 1) * Math.PI) / 6);
-    const forward = x * right.z + y * down.z;
-    const below = -x * right.y - y * down.y;
-    const weight = clamp(
-      forward * 2.5 + Math.min(below, 0) * 2 + Math.max(near.z, 0) * (below + 0.3),
-      0,
-      1
-    );
-    const reach = ball.radius * 1.035;
-    extend(
-      contour,
-      { x: ball.x + x * reach, y: ball.y + y * reach },
-      x,
-      y,
-      8,
-      weight * (1 - hidden)
-    );
-  }
-  contour.edge.pop();
-  contour.inner.pop();
-  const round = closed(contour.edge);
-  const slope = capsule(chest.at(0, 1, 5, 9.5), {
-    x: ball.x,
-    y: ball.y,
-    radius: ball.radius - 0.1,
-  });
-  return { fill: round + closed(slope), shade: round + closed(contour.inner.reverse()) };
-}
-
 function top(posed: Posed, rings: Ring[], neckline: Ring): Shaded {
   const { views, guide } = posed;
   const { build } = guide;
   const left = corner(neckline, 1);
   const right = corner(neckline, -1);
-  const underNeck = views.neck.at(0, 1, 0);
+  const underNeck = views.neck.at(0, 3.5, 0);
   const hem = nearHalf(rings[0]);
   let fill =
     open(
@@ -186,15 +149,15 @@ function top(posed: Posed, rings: Ring[], neckline: Ring): Shaded {
     blade(views, 1) +
     blade(views, -1);
   if (build.isPregnant) {
-    const belly = bump(posed);
+    const belly = drawBump(posed);
     fill += belly.fill;
     shade += belly.shade;
   }
   return { fill, shade };
 }
 
-/** Hair that hangs behind the neck goes between `clothes` and `neck`. */
-export function drawTorso(posed: Posed): { clothes: Patch[]; neck: Patch[] } {
+/** A thigh may lie between `hips` and `top`, and hair between `top` and `neck`. */
+export function drawTorso(posed: Posed): Record<'hips' | 'top' | 'neck', Patch[]> {
   const { guide } = posed;
   const rings = ringsOf(posed);
   const neckline = necklineOf(posed);
@@ -202,11 +165,11 @@ export function drawTorso(posed: Posed): { clothes: Patch[]; neck: Patch[] } {
   const cloth = top(posed, rings, neckline);
   const neck = drawNeck(posed, neckline);
   return {
-    clothes: [
+    hips: [
       filled(hips.fill, guide.leggings, 0, 'hips'),
       shading(hips.shade, guide.leggings, true),
-      filled(cloth.fill, guide.top, 0, 'top'),
     ],
+    top: [filled(cloth.fill, guide.top, 0, 'top')],
     neck: [
       filled(neck.fill, guide.skin, 0, 'neck'),
       shading(cloth.shade + neck.shade, guide.skin),

@@ -32,7 +32,7 @@ import {
 
 const FIST_DEGREES = 90;
 /** From the middle of interlaced fingers to the middle of each palm. */
-const LACED_PALM = 5.6;
+const LACED_PALM = 6;
 const DOWN = vector(0, -1, 0);
 
 /** What a palm rests on, and how a hand lies there unless told otherwise. */
@@ -99,7 +99,7 @@ function aimOf(arm: ArmPose, surface: Surface, root: Bone, side: Sign): Surface 
   }
   const aside = squareTo(outwards, palm);
   const onwards = squareTo(squareTo(subtract(point, root.at), aside), palm);
-  const slant = dot(onwards, unit(subtract(point, root.at))) * 0.5;
+  const slant = dot(onwards, unit(subtract(point, root.at))) * 0.35;
   return {
     point: add(point, aside, LACED_PALM),
     palm,

@@ -18,7 +18,7 @@ import {
 } from '../body/vector';
 
 /** From 0, flat, to 1, a fist. */
-export const GRIPS = { relaxed: 0.15, interlaced: 0.1, clasped: 0.8 };
+export const GRIPS = { relaxed: 0.15, interlaced: 0.12, clasped: 0.8 };
 
 /** The degrees that a wrist bends with no weight on it. */
 const EASY_WRIST = { back: 55, forward: 35, sideways: 24 };
