@@ -1,7 +1,8 @@
 /** Draws the neck, and the skin inside the neckline. */
 import { type Shaded, stroke } from './contours';
+import { partWay } from './outlines';
 import type { Posed } from './patches';
-import { open, type Point } from './path';
+import { closed, open, type Point } from './path';
 import { edge, nearHalf, onRing, ring, type Ring } from './rings';
 import { liftOf } from './shoulders';
 import type { BoneView } from './views';
@@ -50,7 +51,7 @@ function onNeckline(chest: BoneView, neckline: Ring, angle: number, size: number
   const { right, down, near } = chest;
   const nearness =
     neckline.side.z * side + neckline.front.z * front * (front > 0 ? 1 : 0.8);
-  const sag = near.y < 0 ? (Math.max(0, nearness) * near.y) / (1.1 - near.y * near.y) : 0;
+  const sag = near.y < 0 ? (nearness * near.y) / (1.1 - near.y * near.y) : 0;
   return { x: x + right.y * sag, y: y + down.y * sag };
 }
 
@@ -103,7 +104,17 @@ export function drawNeck(posed: Posed, neckline: Ring): Shaded {
   const top = ring(views.head, 3, radius, -radius - 0.4, radius - 0.2);
   const rings = [base, ring(view, 8, radius, -radius, radius - 0.2, 1), top];
   const scoop = visibleNeckline(posed, neckline);
-  const skin = scoop.slice(-1).concat(edge(rings, 1), edge(rings, -1), scoop[0], scoop);
+  // Its corners lie on the outline of level shoulders. Against raised ones they are rounded.
+  const rounding = clamp(riseOf(posed) * 0.45 + Math.abs(views.chest.near.y) - 0.2, 0, 0.75);
+  const last = scoop.length - 1;
+  const left = edge(rings, 1);
+  const right = edge(rings, -1);
+  const skin = left.concat(
+    right,
+    partWay(scoop[0], right[2], rounding),
+    scoop.map((point, index) => partWay(point, scoop[index + Math.sign(last / 2 - index)], rounding)),
+    partWay(scoop[last], left[0], rounding)
+  );
 
   // The chin's shadow falls on the throat, and none on the nape.
   const underChin = ring(view, 7.4, radius - 0.05, -radius, radius - 0.15, 4);
@@ -112,7 +123,7 @@ export function drawNeck(posed: Posed, neckline: Ring): Shaded {
     nearHalf(underChin)
   );
   return {
-    fill: open(skin),
+    fill: closed(skin),
     shade: (view.near.z > -0.2 ? open(shadow) : '') + collarbones(posed),
   };
 }

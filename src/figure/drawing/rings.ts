@@ -39,8 +39,8 @@ export function ring(
       z: near.z * ahead,
     },
     back: {
-      x: right.z * behind - right.y * dip * 0.15,
-      y: down.z * behind - down.y * dip * 0.15,
+      x: right.z * behind - right.y * dip * 0.24,
+      y: down.z * behind - down.y * dip * 0.24,
     },
     rim: { x: rimX / size, y: rimY / size },
   };
