@@ -18,6 +18,7 @@ export type Muscle = [
 const along = (length: number): RoomPoint => [0, length, 0];
 
 const NECK: GlowPart[] = ['neck', 'top'];
+const COLLAR: GlowPart[] = ['neck', 'top', 'Arm.upper'];
 const TOP: GlowPart[] = ['top'];
 const WAIST: GlowPart[] = ['top', 'hips'];
 const SHOULDER: GlowPart[] = ['top', 'Arm.upper'];
@@ -35,11 +36,11 @@ export const MUSCLES: Record<CentralLandmark | PairedLandmark, Muscle> = {
   Temple: NONE,
   throat: [[0, 9, -1.5], 4.2, ['neck']],
   nape: [[0, 9.5, 1.5], 4.8, NECK],
-  Neck: [[-5.5, 8.5, 1], 3.8, NECK],
+  Neck: [[-5.5, 8.5, 1], 3.8, COLLAR],
   BackOfNeck: [[-3.5, 10, 2], 4, NECK],
-  ShoulderTop: [[10.5, -4, 0], 4.2, ['neck', 'top', 'Arm.upper']],
-  chest: [[18, 0, 0], 5.6, ['neck', 'top', 'Arm.upper']],
-  Chest: [[11, 2.5, -4], 5.8, ['neck', 'top', 'Arm.upper']],
+  ShoulderTop: [[10.5, -4, 0], 4.2, COLLAR],
+  chest: [[18, 0, 0], 5.6, COLLAR],
+  Chest: [[11, 2.5, -4], 5.8, COLLAR],
   belly: [along(13), 9, TOP],
   upperBack: [along(15), 8, TOP],
   midBack: [along(22), 7, TOP],

@@ -87,83 +87,55 @@ const STEEPEST = 0.7;
 /** The skin over a row of balls, open at the first. */
 export function tube(discs: Disc[], along: Point, ends: TubeEnds): Contour {
   const { x: alongX, y: alongY } = along;
+  const { left, right, hem } = ends;
   const last = discs.length - 1;
-  const left = emptyContour();
-  const right = emptyContour();
-  /** Adds a point to each edge, where the skin faces `ahead` and to the side. */
-  function addPair(
-    { x, y, radius }: Disc,
-    ahead: number,
-    reach: number,
-    leftWeight: number,
-    rightWeight: number
-  ): void {
-    const aside = Math.sqrt(1 - ahead * ahead);
-    const aheadX = alongX * ahead;
-    const aheadY = alongY * ahead;
-    const asideX = alongY * aside;
-    const asideY = alongX * aside;
-    let outX = aheadX + asideX;
-    let outY = aheadY - asideY;
-    extend(
-      left,
-      { x: x + outX * reach, y: y + outY * reach },
-      outX,
-      outY,
-      radius,
-      leftWeight
-    );
-    outX = aheadX - asideX;
-    outY = aheadY + asideY;
-    extend(
-      right,
-      { x: x + outX * reach, y: y + outY * reach },
-      outX,
-      outY,
-      radius,
-      rightWeight
-    );
-  }
-
+  // Each ball gives a point to both edges, and the far end two more.
+  const final = 2 * last + 5;
+  const edge = new Array<Point>(final + 1);
+  const inner = new Array<Point>(final + 1);
+  const shadeAhead = (alongX * LIGHT_X + alongY * LIGHT_Y) * BAND;
+  const shadeAside = (alongY * LIGHT_X - alongX * LIGHT_Y) * BAND;
   let slope = 0;
-  for (let index = 0; index <= last; index++) {
-    const before = discs[index && index - 1];
-    const after = discs[index < last ? index + 1 : last];
-    const run = (after.x - before.x) * alongX + (after.y - before.y) * alongY;
-    slope = clamp(
-      (before.radius - after.radius) / (run > 0.3 ? run : 0.3),
-      -STEEPEST,
-      STEEPEST
-    );
+  for (let index = 0; index <= last + 2; index++) {
+    const { x, y, radius } = discs[index < last ? index : last];
+    if (index <= last) {
+      const before = discs[index && index - 1];
+      const after = discs[index < last ? index + 1 : last];
+      const run = (after.x - before.x) * alongX + (after.y - before.y) * alongY;
+      slope = (before.radius - after.radius) / (run > 0.3 ? run : 0.3);
+      slope = slope > STEEPEST ? STEEPEST : slope < -STEEPEST ? -STEEPEST : slope;
+    }
+    let ahead = slope;
+    let reach = radius;
+    if (index > last && hem === undefined) {
+      const quarter = Math.acos(slope) / 4;
+      ahead = Math.cos(index > last + 1 ? quarter : 3 * quarter);
+      reach /= Math.cos(quarter);
+    }
     // Shade that starts from nothing grows faster on a short tube, such as a sleeve.
     const least = index > 1 ? 1 : index * (last > 3 ? 0.3 : 0.9);
-    addPair(
-      discs[index],
-      slope,
-      discs[index].radius,
-      ends.left > least ? ends.left : least,
-      ends.right > least ? ends.right : least
-    );
+    let aside = Math.sqrt(1 - ahead * ahead);
+    for (let side = 0; side < 2; side++) {
+      const start = side ? right : left;
+      const away = shadeAhead * ahead + shadeAside * aside;
+      const lit =
+        reach -
+        (start > least ? start : least) * (away > 0 ? LINE + away * radius : LINE);
+      const outX = alongX * ahead + alongY * aside;
+      const outY = alongY * ahead - alongX * aside;
+      const place = side ? final - index : index;
+      edge[place] = { x: x + outX * reach, y: y + outY * reach };
+      inner[place] = { x: x + outX * lit, y: y + outY * lit };
+      aside = -aside;
+    }
   }
-  const tip = discs[last];
-  let hem: Point[] = [];
-  if (ends.hem === undefined) {
-    const sweep = Math.acos(slope);
-    const nearest = Math.cos(sweep / 4);
-    addPair(tip, Math.cos(sweep * 0.75), tip.radius / nearest, 1, 1);
-    addPair(tip, nearest, tip.radius / nearest, 1, 1);
-  } else {
-    const ahead = (ends.hem + slope * (1 - Math.abs(ends.hem))) * tip.radius;
-    addPair(tip, slope, tip.radius, 1, 1);
-    hem = [
-      beside(tip, along, ahead, 0.72 * tip.radius),
-      beside(tip, along, ahead, -0.72 * tip.radius),
-    ];
+  if (hem !== undefined) {
+    const tip = discs[last];
+    const bow = (hem + slope * (1 - Math.abs(hem))) * tip.radius;
+    edge[last + 2] = inner[last + 2] = beside(tip, along, bow, 0.72 * tip.radius);
+    edge[last + 3] = inner[last + 3] = beside(tip, along, bow, -0.72 * tip.radius);
   }
-  return {
-    edge: left.edge.concat(hem, right.edge.reverse()),
-    inner: left.inner.concat(hem, right.inner.reverse()),
-  };
+  return { edge, inner };
 }
 
 /** Carries a tube's outline on round its open end, bowed by this share of the radius there. */

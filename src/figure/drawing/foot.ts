@@ -1,16 +1,7 @@
 /** Draws a bare ankle and foot. */
 import type { Camera } from './camera';
 import { type Shaded, stroke } from './contours';
-import {
-  asideOf,
-  capsule,
-  type Disc,
-  gap,
-  heading,
-  hull,
-  partWay,
-  strand,
-} from './outlines';
+import { capsule, type Disc, gap, heading, hull, strand } from './outlines';
 import type { Posed } from './patches';
 import { closed, open } from './path';
 import { type BoneView, keptWhileStill, viewOf } from './views';
@@ -40,83 +31,77 @@ function ankleBone(shin: BoneView): string {
     : '';
 }
 
-/** Two curves leave the shin: one into the heel, and one over the instep. */
+/** From the shin, round the ankle. One that doubles back in the picture would twist, so it is drawn in two. */
+function fromShin(top: Disc, ankle: Disc, end: Disc): string {
+  const down = heading(top, ankle);
+  const { x, y } = heading(ankle, end);
+  return x * down.x + y * down.y > -0.1 && gap(top, ankle) > 5
+    ? open(strand([top, ankle, end, end]))
+    : closed(capsule(top, ankle)) + open(strand([ankle, end, end]));
+}
+
 const hindfoot = keptWhileStill(
   (shin: BoneView, foot: BoneView, added: number): Shaded => {
     const top = shin.at(0, -28.5, 0, 2.85 + added);
-    const ankle = shin.at(0, -37.5, 0, 2.15 + added * 0.6);
     const heel = foot.at(0, HEEL.y - 0.2, HEEL.z + 0.3, 2.9);
-    const crease = foot.at(0, -0.9, 0.5, 2.7 + added * 0.6);
     const instep = foot.at(0, -3.9, 7, 2.3);
-    const downShin = heading(top, ankle);
-    /** A curve that doubles back in the picture is hidden, and would twist. */
-    const onTo = (bend: Disc, end: Disc): string => {
-      const { x, y } = heading(bend, end);
-      return x * downShin.x + y * downShin.y > -0.1 && gap(top, ankle) > 5
-        ? open(strand([top, bend, end, end]))
-        : closed(capsule(top, bend)) + closed(capsule(bend, end));
-    };
     return {
-      fill: onTo(ankle, heel) + onTo(crease, instep),
+      fill:
+        fromShin(top, shin.at(0, -37.5, 0, 2.15 + added * 0.6), heel) +
+        fromShin(top, foot.at(0, -0.9, 0.5, 2.7 + added * 0.6), instep),
       shade: ankleBone(shin),
     };
   }
 );
 
+function drawToes(view: BoneView, side: Sign): Shaded {
+  // The lines between them fade as they turn edge on, and from behind the foot hides them.
+  const line =
+    view.near.z > -0.55
+      ? Math.min(1.5 * Math.hypot(view.near.y, view.near.z) - 0.55, 0.24)
+      : 0;
+  let fill = '';
+  let shade = '';
+  for (let index = 0; index < TOES.length; index++) {
+    const { out, length, radius } = TOES[index];
+    const y = TOE_PADS + radius;
+    const root = view.at(out * side * 0.9, y + 0.45, length * 0.35 - 2.2, radius + 0.3);
+    const tip = view.at(out * side, y, length, radius);
+    fill += open(strand([root, tip, tip]));
+    if (index && line > 0) {
+      const x = (out - radius * 0.92) * side;
+      shade += stroke(
+        [
+          view.at(x * 0.95, y + 0.5, length - 2.7),
+          view.at(x, y + 0.2, length - 0.4),
+          view.at(x, y, length + 0.6),
+        ],
+        line
+      );
+    }
+  }
+  return { fill, shade };
+}
+
 /** All that stays put when the shin moves over a planted foot. */
 const forefoot = keptWhileStill(
   (foot: BoneView, curl: number, side: Sign, camera: Camera): Shaded => {
-    const view = viewOf(camera, toesOf({ end: foot.bone, curl }));
-    const body = [
-      foot.at(0, -3.6, 4, 2.5),
-      foot.at(-2 * side, BALL.y - 0.1, BALL.z - 0.7, 1.9),
-      foot.at(2.6 * side, BALL.y - 0.65, BALL.z - 2, 1.35),
+    const toes = drawToes(viewOf(camera, toesOf({ end: foot.bone, curl })), side);
+    const arch = foot.at(0, -3.7, 4.4, 2.45);
+    const inner = foot.at(-2 * side, BALL.y - 0.1, BALL.z - 0.7, 1.9);
+    const outer = foot.at(2.6 * side, BALL.y - 0.65, BALL.z - 2, 1.35);
+    const sole = [
+      foot.at(0, HEEL.y - 0.4, HEEL.z + 0.6, 2.7),
+      arch,
+      foot.at(0, BALL.y, 10.5, 1.9),
     ];
-    let fill =
-      closed(hull(body, heading(body[0], body[1]), 14)) +
-      open(
-        strand([
-          foot.at(0, HEEL.y - 0.4, HEEL.z + 0.6, 2.7),
-          foot.at(0, -4.3, 0.5, 2.7),
-          foot.at(0, -3.8, 5, 2.4),
-          foot.at(0, BALL.y, 10.5, 1.9),
-        ])
-      );
-    let shade = '';
-    const toes = TOES.map(({ out, length, radius }) => [
-      view.at(
-        out * side * 0.9,
-        TOE_PADS + radius + 0.45,
-        length * 0.35 - 2.2,
-        radius + 0.3
-      ),
-      view.at(out * side, TOE_PADS + radius + 0.05, length - 1, radius + 0.05),
-      view.at(out * side, TOE_PADS + radius, length, radius),
-    ]);
-    for (let index = 0; index < toes.length; index++) {
-      const toe = toes[index];
-      const before = toes[index - 1];
-      fill += open(strand(toe));
-      // From behind, the foot hides the toes.
-      if (before && view.near.z > -0.55) {
-        const apart = Math.abs(asideOf(toe[2], heading(toe[0], toe[2]), before[2]));
-        const share = index === 1 ? 0.42 : 0.5;
-        const from = partWay(
-          partWay(toe[0], before[0], share),
-          partWay(toe[1], before[1], share),
-          0.35
-        );
-        const to = partWay(toe[2], before[2], share);
-        shade +=
-          apart > 0.5
-            ? stroke(
-                [from, partWay(from, to, 0.8), partWay(from, to, 1.2)],
-                Math.min(apart - 0.42, 0.24)
-              )
-            : '';
-      }
-    }
-    return { fill, shade };
+    return {
+      fill:
+        closed(hull([arch, inner, outer], heading(arch, inner), 12)) +
+        open(strand(sole)) +
+        toes.fill,
+      shade: toes.shade,
+    };
   }
 );
 

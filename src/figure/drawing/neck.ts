@@ -16,14 +16,14 @@ function riseOf({ views }: Posed): number {
 export function necklineOf(posed: Posed): Ring {
   const { neck, back, bust } = posed.guide.build;
   const rise = riseOf(posed);
-  const front = 6.8 + bust * 0.35 - rise / 2;
+  const front = 6.3 + bust * 0.3 - rise / 2;
   return ring(
     posed.views.chest,
     25.8 + neck * 0.8 + rise,
-    7.2 + neck - rise * 0.9,
-    -6 - back / 2 + rise * 0.55,
+    7.2 + neck - rise * 0.6,
+    -6.3 - back / 2 + rise * 0.5,
     front,
-    6.4 + neck,
+    5.8 + neck,
     -1.2
   );
 }
@@ -45,7 +45,7 @@ function lastSeen(angle: number): number {
 /** It narrows towards the front. `size` is 1 on the line, and more for a control outside it. */
 function onNeckline(chest: BoneView, neckline: Ring, angle: number, size: number): Point {
   const front = Math.cos(angle) * size;
-  const side = Math.sin(angle) * size * (front > 0 ? 1 - 0.2 * front : 1);
+  const side = Math.sin(angle) * size * (front > 0 ? 1 - 0.1 * front : 1);
   const { x, y } = onRing(neckline, side, front);
   // From the feet it would rise out of sight behind the chest, so it keeps the dip that it has from level.
   const { right, down, near } = chest;
@@ -92,32 +92,38 @@ function collarbones(posed: Posed): string {
 export function drawNeck(posed: Posed, neckline: Ring): Shaded {
   const { views, guide } = posed;
   const view = views.neck;
-  const radius = 3.9 + guide.build.neck;
+  const radius = 4.3 + guide.build.neck;
   const base = ring(
     view,
     2.6 + riseOf(posed) * 0.8,
     radius + 0.1,
     -radius - 0.2,
-    radius,
+    radius - 0.3,
     2.4 * view.near.x ** 4
   );
   const top = ring(views.head, 3, radius, -radius - 0.4, radius - 0.2);
-  const rings = [base, ring(view, 8, radius, -radius, radius - 0.2, 1), top];
+  const rings = [base, ring(view, 8, radius, -radius, radius - 0.5, 1), top];
   const scoop = visibleNeckline(posed, neckline);
   // Its corners lie on the outline of level shoulders. Against raised ones they are rounded.
-  const rounding = clamp(riseOf(posed) * 0.45 + Math.abs(views.chest.near.y) - 0.2, 0, 0.75);
+  const rounding = clamp(
+    riseOf(posed) * 0.45 + Math.abs(views.chest.near.y) - 0.2,
+    0,
+    0.75
+  );
   const last = scoop.length - 1;
   const left = edge(rings, 1);
   const right = edge(rings, -1);
   const skin = left.concat(
     right,
     partWay(scoop[0], right[2], rounding),
-    scoop.map((point, index) => partWay(point, scoop[index + Math.sign(last / 2 - index)], rounding)),
+    partWay(scoop[0], scoop[1], rounding),
+    scoop.slice(1, last),
+    partWay(scoop[last], scoop[last - 1], rounding),
     partWay(scoop[last], left[0], rounding)
   );
 
   // The chin's shadow falls on the throat, and none on the nape.
-  const underChin = ring(view, 7.4, radius - 0.05, -radius, radius - 0.15, 4);
+  const underChin = ring(view, 7.4, radius - 0.05, -radius, radius - 0.45, 4);
   const shadow = edge([underChin, top], 1).concat(
     edge([underChin, top], -1),
     nearHalf(underChin)

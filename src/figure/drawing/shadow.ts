@@ -13,7 +13,7 @@ import { ball, type Ball } from '../body/bulk';
 import { CHAIR, chairBone, surfaceUnder } from '../body/furniture';
 import { about, unrotate } from '../body/rotation';
 import { BALL, HEEL, pointOn, type Skeleton } from '../body/skeleton';
-import { between, clamp, subtract, vector, type Vector } from '../body/vector';
+import { between, clamp, subtract, vector } from '../body/vector';
 
 /** A level surface, which reaches `half` each way from its bone. */
 interface Ground {
@@ -28,17 +28,12 @@ const along = (length: number, from: number, to: number): Caster => [
   ball(vector(0, 0, 0), from),
   ball(vector(0, -length, 0), to),
 ];
-const across = (x: number, y: number, radius: number): Caster => [
-  ball(vector(x, y, -1), radius),
-  ball(vector(-x, y, -1), radius),
-];
 
 const CASTERS = {
-  hips: across(7, 0, 10),
+  hips: [ball(vector(7, 0, -1), 10), ball(vector(-7, 0, -1), 10)],
   back: along(-18, 11, 11.5),
-  chest: across(8, 14, 9),
+  chest: along(-15, 11, 12),
   head: along(-9, 6, 9),
-  upperArm: along(28, 4.5, 3),
   forearm: along(24, 3, 2),
   hand: along(13, 2.6, 3.2),
   thigh: along(41, 9, 5),
@@ -49,6 +44,12 @@ const CASTERS = {
 /** A part that is further above the ground than this has no shadow of its own. */
 const TOUCHING = 2.5;
 const RIM = 1.3;
+const ROUND_END = [
+  { ahead: 0.3, aside: 1 },
+  { ahead: 1, aside: 0.5 },
+  { ahead: 1, aside: -0.5 },
+  { ahead: 0.3, aside: -1 },
+];
 /** The trunk's soft shadow has faded away once the hips are this high. */
 const SOFT_REACH = 70;
 const SOFT_LEVELS = 12;
@@ -90,22 +91,22 @@ function contactOf({ view, half }: Ground, low: Ball, high: Ball): string {
   const { x, y: z } = heading({ x: low.x, y: low.z }, { x: end.x, y: end.z });
   // It shrinks away as the part lifts.
   const size = Math.min(1, (TOUCHING - low.y) / 1.5);
-  const at = (centre: Vector, ahead: number, aside: number): Point =>
-    view.at(
-      clamp(centre.x + x * ahead + z * aside, -half, half),
-      0,
-      clamp(centre.z + z * ahead - x * aside, -half, half)
-    );
   const far = spread(high.radius, view) * size;
-  const near = spread(low.radius, view) * size;
-  return closed([
-    at(end, -far * 0.2, far),
-    at(end, far, far * 0.8),
-    at(end, far, -far * 0.8),
-    at(end, -far * 0.2, -far),
-    at(low, -near, -near),
-    at(low, -near, near),
-  ]);
+  const near = -spread(low.radius, view) * size;
+  const points = new Array<Point>(2 * ROUND_END.length);
+  for (let index = 0; index < points.length; index++) {
+    const isFar = index < ROUND_END.length;
+    const { ahead, aside } = ROUND_END[index % ROUND_END.length];
+    const centre = isFar ? end : low;
+    const radius = isFar ? far : near;
+    const atX = centre.x + (x * ahead + z * aside) * radius;
+    const atZ = centre.z + (z * ahead - x * aside) * radius;
+    points[index] =
+      half === Infinity
+        ? view.at(atX, 0, atZ)
+        : view.at(clamp(atX, -half, half), 0, clamp(atZ, -half, half));
+  }
+  return closed(points);
 }
 
 function over({ view, half }: Ground, { bone }: BoneView, end: Ball): Ball {
@@ -176,7 +177,6 @@ export function drawShadow({ body, camera, views, props }: Posed): Patch[] {
     if (isDown) {
       d +=
         shadowOf(leg.lower, CASTERS.shin, floor) +
-        shadowOf(arm.upper, CASTERS.upperArm, floor) +
         shadowOf(arm.lower, CASTERS.forearm, floor) +
         shadowOf(arm.end, CASTERS.hand, floor);
     }
