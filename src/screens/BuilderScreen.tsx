@@ -7,10 +7,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DraftItems } from '../components/builder/DraftItems';
 import { MovementPicker } from '../components/builder/MovementPicker';
 import { BackButton, Button, Notice, Screen, TextField } from '../components/ui';
+import { usePremium } from '../hooks/billing/usePremium';
+import { useListScroll } from '../hooks/builder/useListScroll';
 import { useLeaveGuard } from '../hooks/navigation/useLeaveGuard';
 import { useDeleteRoutine } from '../hooks/routine/useDeleteRoutine';
 import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
-import { type Draft, draftOf, titleFault } from '../services/builder/draft';
+import { type Draft, draftFrom, draftOf, titleFault } from '../services/builder/draft';
+import { selectPlan } from '../store/selectors/plans';
 import { saveRoutine } from '../store/thunks/routines';
 import type { ScreenProps } from '../types/routes';
 
@@ -21,13 +24,20 @@ export function BuilderScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const deleteRoutine = useDeleteRoutine();
-  const saved = useAppSelector(
-    (state) => route.params && state.routines[route.params.routineId]
+  const { routineId, copyOf } = route.params ?? {};
+  const premium = usePremium();
+  const saved = useAppSelector((state) =>
+    routineId ? state.routines[routineId] : undefined
   );
+  const copied = useAppSelector((state) => copyOf && selectPlan(state, copyOf, premium));
+  const [defaultValues] = useState(() =>
+    copied && !copied.refused ? draftFrom(copied) : draftOf(saved)
+  );
+  const { scrollRef, scrollProps, dragScroll, openAtEnd } = useListScroll();
   const [picking, setPicking] = useState(false);
 
   const { control, formState, getValues, handleSubmit } = useForm<Draft>({
-    defaultValues: draftOf(saved),
+    defaultValues,
   });
   const title = useController({
     control,
@@ -48,7 +58,12 @@ export function BuilderScreen({
     dispatch(saveRoutine(draft));
     allowLeaving();
     // A second quick tap finds the screen already closing.
-    if (navigation.isFocused()) {
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (copyOf) {
+      navigation.popTo('RoutineDetail', { routineId: draft.id });
+    } else {
       navigation.goBack();
     }
   });
@@ -65,15 +80,20 @@ export function BuilderScreen({
         routineId={getValues('id')}
         items={items.field.value}
         onChange={items.field.onChange}
-        onClose={() => setPicking(false)}
+        onClose={() => {
+          openAtEnd();
+          setPicking(false);
+        }}
       />
     );
   }
   return (
     <GestureHandlerRootView>
       <Screen
-        title={t(route.params ? 'builder.editTitle' : 'builder.newTitle')}
+        title={t(routineId ? 'builder.editTitle' : 'builder.newTitle')}
         bar={<BackButton />}
+        scrollRef={scrollRef}
+        scrollProps={scrollProps}
         footer={<Button label={t('common.save')} onPress={save} />}
       >
         <TextField
@@ -86,7 +106,11 @@ export function BuilderScreen({
           error={title.fieldState.error?.message}
         />
         {items.field.value.length > 0 && (
-          <DraftItems items={items.field.value} onChange={items.field.onChange} />
+          <DraftItems
+            items={items.field.value}
+            scroll={dragScroll}
+            onChange={items.field.onChange}
+          />
         )}
         <Button
           variant="secondary"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findBuiltin } from '../catalog';
+import { CopyRoutineButton } from '../components/builder/CopyRoutineButton';
 import { PlaceActions } from '../components/routine/PlaceActions';
 import { ResetButton } from '../components/routine/ResetButton';
 import { RoutineItems } from '../components/routine/RoutineItems';
@@ -83,6 +84,7 @@ export function RoutineDetailScreen({
       {changes !== '' && <Notice icon="swap-horizontal" message={changes} />}
       <PlaceActions routine={routine} plan={plan} />
       <RoutineItems routine={routine} plan={plan} />
+      <CopyRoutineButton routine={routine} />
     </Screen>
   );
 }

@@ -22,7 +22,8 @@ export type StackRoutes = {
   Player: { instead: PlanRef } | undefined;
   Finish: { sessionId: string };
   SessionDetail: { sessionId: string };
-  Builder: { routineId: string } | undefined;
+  /** Edits one of her routines, or starts a new one: empty, or as a copy of a built-in one. */
+  Builder: { routineId?: string; copyOf?: RoutineRef } | undefined;
   /** `wanted` opens once she has premium. Without it she returns to where she was. */
   Paywall: { wanted: RoutineRef | 'newRoutine' } | undefined;
   NewCheckin: undefined;

@@ -10,9 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { movementOf } from '../../catalog';
+import type { DragScroll } from '../../hooks/builder/useListScroll';
+import { markText } from '../../services/plan/wording';
 import { spacing, touch } from '../../theme';
-import type { ItemChange } from '../../types/plan';
-import type { RoutineItem } from '../../types/records';
+import type { ItemChange, PlanItem } from '../../types/plan';
 import { ItemCard } from '../routine/ItemCard';
 import { Icon, IconButton, Row } from '../ui';
 
@@ -25,27 +26,43 @@ export interface Drag {
 }
 
 interface Props {
-  item: RoutineItem;
+  item: PlanItem;
   index: number;
   last: boolean;
+  /** The routine has no room for another item. */
+  full: boolean;
   drag: SharedValue<Drag | null>;
+  scroll: DragScroll;
   onMeasure: (height: number) => void;
   onDrag: (offset: number) => void;
   onDrop: (offset: number) => void;
   onMove: (to: number) => void;
   onChange: (change: ItemChange) => void;
+  onRepeat: () => void;
   onRemove: () => void;
 }
 
-export function DraftItem({ item, index, last, drag, ...handlers }: Props): ReactElement {
+export function DraftItem({
+  item,
+  index,
+  last,
+  full,
+  drag,
+  scroll,
+  ...handlers
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { name } = movementOf(item);
 
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
-    .onUpdate(({ translationY }) => handlers.onDrag(translationY))
-    .onEnd(({ translationY }, finished) => handlers.onDrop(finished ? translationY : 0));
+    .onStart((finger) => scroll.begin(finger, handlers.onDrag))
+    .onUpdate((finger) => scroll.follow(finger))
+    .onEnd((finger, finished) => {
+      const offset = scroll.end(finger);
+      handlers.onDrop(finished ? offset : 0);
+    });
 
   const placed = useAnimatedStyle(() => {
     const held = drag.get();
@@ -65,6 +82,8 @@ export function DraftItem({ item, index, last, drag, ...handlers }: Props): Reac
     >
       <ItemCard
         item={item}
+        detail={item.gentler ? t('routine.gentler') : undefined}
+        mark={markText(item.objections)}
         onChange={handlers.onChange}
         action={
           <GestureDetector gesture={pan}>
@@ -78,7 +97,7 @@ export function DraftItem({ item, index, last, drag, ...handlers }: Props): Reac
           </GestureDetector>
         }
       >
-        <Row>
+        <Row gap="xs">
           <IconButton
             icon="arrow-up"
             label={t('builder.moveUp', { name })}
@@ -91,14 +110,20 @@ export function DraftItem({ item, index, last, drag, ...handlers }: Props): Reac
             disabled={last}
             onPress={() => handlers.onMove(index + 1)}
           />
-          <View style={styles.far}>
+          <Row gap="xs" style={styles.far}>
+            <IconButton
+              icon="content-copy"
+              label={t('builder.repeat', { name })}
+              disabled={full}
+              onPress={handlers.onRepeat}
+            />
             <IconButton
               icon="trash-can-outline"
               color="textSecondary"
               label={t('builder.remove', { name })}
               onPress={handlers.onRemove}
             />
-          </View>
+          </Row>
         </Row>
       </ItemCard>
     </Animated.View>

@@ -4,24 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { type Drag, DraftItem } from './DraftItem';
+import { MAX_ROUTINE_ITEMS } from '../../../contract/values';
+import type { DragScroll } from '../../hooks/builder/useListScroll';
 import { useDevice } from '../../hooks/device/useDevice';
 import { useAppSelector } from '../../hooks/store/useStore';
+import { repeated } from '../../services/builder/draft';
 import { dropIndex, moved } from '../../services/builder/order';
+import { planItems } from '../../services/plan/makePlan';
 import { minutesOf } from '../../services/routine/facts';
 import { changedItem } from '../../services/routine/targets';
+import { selectLimits } from '../../store/selectors/plans';
 import type { RoutineItem } from '../../types/records';
 import { Text } from '../ui';
-import { type Drag, DraftItem } from './DraftItem';
 
 interface Props {
   items: RoutineItem[];
+  scroll: DragScroll;
   onChange: (items: RoutineItem[]) => void;
 }
 
-export function DraftItems({ items, onChange }: Props): ReactElement {
+export function DraftItems({ items, scroll, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { screenReader } = useDevice();
   const restSeconds = useAppSelector((state) => state.preferences.restSeconds);
+  const limits = useAppSelector(selectLimits);
   const drag = useSharedValue<Drag | null>(null);
   const heights = useRef<Record<string, number>>({}).current;
 
@@ -43,13 +50,15 @@ export function DraftItems({ items, onChange }: Props): ReactElement {
         {`${t('builder.count', { count: items.length })} · ${t('common.minutes', { count: minutesOf(items, restSeconds) })}`}
       </Text>
       <View role="list">
-        {items.map((item, index) => (
+        {planItems(items, { ...limits, place: 'anywhere' }).map((item, index) => (
           <DraftItem
             key={item.id}
             item={item}
             index={index}
             last={index === items.length - 1}
+            full={items.length >= MAX_ROUTINE_ITEMS}
             drag={drag}
+            scroll={scroll}
             onMeasure={(height) => (heights[item.id] = height)}
             onDrag={(offset) =>
               drag.set({
@@ -63,10 +72,16 @@ export function DraftItems({ items, onChange }: Props): ReactElement {
             onMove={(to) => move(index, to)}
             onChange={(change) =>
               onChange(
-                items.map((each) => (each === item ? changedItem(item, change) : each))
+                items.map((each) =>
+                  each.id === item.id ? changedItem(each, change) : each
+                )
               )
             }
-            onRemove={() => onChange(items.filter((each) => each !== item))}
+            onRepeat={() => {
+              onChange(repeated(items, item.id));
+              screenReader.announce(t('builder.repeated', { number: index + 2 }));
+            }}
+            onRemove={() => onChange(items.filter(({ id }) => id !== item.id))}
           />
         ))}
       </View>

@@ -20,6 +20,8 @@ interface Props extends Pick<
   /** Only with the role of a radio or a checkbox. */
   checked?: boolean;
   onPress: () => void;
+  /** Under the detail. */
+  children?: ReactNode;
 }
 
 export function PictureRow({
@@ -31,6 +33,7 @@ export function PictureRow({
   checked,
   onPress,
   style,
+  children,
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
@@ -49,7 +52,9 @@ export function PictureRow({
           {picture}
         </Stage>
       ) : null}
-      <RowText title={title} detail={detail} />
+      <RowText title={title} detail={detail}>
+        {children}
+      </RowText>
       <Icon
         name={icon ?? (checked === undefined ? 'chevron-right' : mark)}
         color={checked ? 'primary' : 'textSecondary'}

@@ -1,5 +1,5 @@
 /** The title and second line of a row. It takes the room that is left. */
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
@@ -12,7 +12,12 @@ export interface RowTextProps {
 }
 
 /** Each line ends in a space, so that a row read as one text does not run its words together. */
-export function RowText({ title, detail, color }: RowTextProps): ReactElement {
+export function RowText({
+  title,
+  detail,
+  color,
+  children,
+}: PropsWithChildren<RowTextProps>): ReactElement {
   return (
     <View style={styles.text}>
       <Text preset="emphasis" tone={color}>
@@ -23,6 +28,7 @@ export function RowText({ title, detail, color }: RowTextProps): ReactElement {
           {`${detail} `}
         </Text>
       ) : null}
+      {children}
     </View>
   );
 }

@@ -1,6 +1,11 @@
 /** A screen's frame: safe areas, keyboard, top bar, title, scrolling body and pinned action. */
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
+  View,
+} from 'react-native';
 import {
   type Edge,
   SafeAreaView,
@@ -28,6 +33,7 @@ interface Props {
   /** False for a list that scrolls itself. It gets the full width, and pads with `contentColumn`. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  scrollProps?: ScrollViewProps;
   children: ReactNode;
 }
 
@@ -40,6 +46,7 @@ export function Screen({
   footer,
   scroll = true,
   scrollRef,
+  scrollProps,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -81,6 +88,7 @@ export function Screen({
         ) : null}
         {scroll ? (
           <ScrollView
+            {...scrollProps}
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

@@ -12,9 +12,10 @@ interface Props {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  onFocus?: () => void;
 }
 
-export function SearchField({ label, value, onChange }: Props): ReactElement {
+export function SearchField({ label, value, onChange, onFocus }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -28,6 +29,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         allowFontScaling={false}
         autoCapitalize="none"
         autoCorrect={false}

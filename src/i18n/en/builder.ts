@@ -6,6 +6,8 @@ export const builder = {
   namePlaceholder: 'Sunday morning',
   nameMissing: 'Give your routine a name.',
   nameTooLong: 'A name holds {{max}} characters. This one has {{length}}.',
+  copy: 'Make my own from this',
+  copyTitle: '{{title}} (mine)',
   add: 'Add movements',
   itemsMissing: 'Add at least one movement.',
   full: 'A routine holds {{max}} movements. Remove one to add another.',
@@ -15,6 +17,8 @@ export const builder = {
   moveDown: 'Move {{name}} down',
   moved: 'Now number {{number}}',
   drag: 'Drag {{name}}',
+  repeat: 'Repeat {{name}}',
+  repeated: 'Added again as number {{number}}',
   remove: 'Remove {{name}}',
   picker: {
     search: 'Search movements',

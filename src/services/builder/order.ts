@@ -1,4 +1,9 @@
 /** Reordering a list. */
+import clamp from 'lodash-es/clamp';
+
+/** In points. */
+const EDGE_HEIGHT = 72;
+const FASTEST_POINTS_A_SECOND = 900;
 
 export function moved<Item>(items: readonly Item[], from: number, to: number): Item[] {
   const reordered = [...items];
@@ -20,4 +25,10 @@ export function dropIndex(
     left -= heights[to];
   }
   return to;
+}
+
+/** Points a second by which a list scrolls under a finger near its edge. Upwards is negative. */
+export function edgeScrollSpeed(fingerY: number, top: number, bottom: number): number {
+  const depth = (distance: number): number => clamp(1 - distance / EDGE_HEIGHT, 0, 1);
+  return (depth(bottom - fingerY) - depth(fingerY - top)) * FASTEST_POINTS_A_SECOND;
 }

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 
-import { tidyTitle, titleFault } from '../draft';
-import { dropIndex, moved } from '../order';
+import { builtinRoutines } from '../../../catalog';
+import { FULL_ACCESS } from '../../billing/locks';
+import { NO_LIMITS } from '../../plan/limits';
+import { makePlan } from '../../plan/makePlan';
+import { routineSource } from '../../plan/sources';
+import { canCopy, draftFrom, repeated, tidyTitle, titleFault } from '../draft';
+import { dropIndex, edgeScrollSpeed, moved } from '../order';
 
 test.each([
   'Sunday morning',
@@ -46,4 +51,71 @@ test('a move puts the item in its place and keeps the others in order', () => {
     }),
     { seed: 4 }
   );
+});
+
+test.each([
+  '\u200e',
+  '\u200f \u202a',
+  '\u3164',
+  '\u2800',
+  '\u00ad',
+  '\ufe0f',
+  '\u200d',
+  '\u0301',
+])('a name of only %j is refused', (typed) =>
+  expect(titleFault(typed)).toBe('Give your routine a name.')
+);
+
+test.each(['\u200eיוגה', '🧘‍♀️', '7', 'w'.repeat(40)])('%s is a name', (typed) =>
+  expect(titleFault(typed)).toBeUndefined()
+);
+
+describe('starting from a built-in routine', () => {
+  const planOf = (routine) =>
+    makePlan(
+      routineSource(routine),
+      { ...NO_LIMITS, concerns: ['knees', 'wrists'] },
+      FULL_ACCESS
+    );
+
+  test('gives what she saw under a name that fits, and nothing of her concerns', () => {
+    for (const plan of builtinRoutines.map(planOf)) {
+      const draft = draftFrom(plan);
+      expect(titleFault(draft.title)).toBeUndefined();
+      expect(draft.items).toEqual(
+        plan.items.map(({ movementId, targetType, target, side }, position) => ({
+          id: expect.any(String),
+          routineId: draft.id,
+          position,
+          movementId,
+          targetType,
+          target,
+          side,
+        }))
+      );
+    }
+  });
+
+  test('is offered for one that is written for a concern only if she has that concern', () => {
+    const { id } = builtinRoutines.find(({ forConcern }) => forConcern === 'pregnant');
+    expect([canCopy(id, []), canCopy(id, ['pregnant'])]).toEqual([false, true]);
+    expect([canCopy(builtinRoutines[0].id, []), canCopy('hers', [])]).toEqual([
+      true,
+      false,
+    ]);
+  });
+});
+
+test('a second set follows the first, with its target and an id of its own', () => {
+  const [first, second] = builtinRoutines[0].items;
+  const items = repeated([first, second], first.id);
+  expect(items).toEqual([first, { ...first, id: items[1].id }, second]);
+  expect(items[1].id).not.toBe(first.id);
+});
+
+test('a drag scrolls the list only near its edges, and faster the nearer it is', () => {
+  const speeds = [0, 100, 136, 400, 664, 700, 800].map((y) =>
+    edgeScrollSpeed(y, 100, 700)
+  );
+  expect(speeds).toEqual([-900, -900, -450, 0, 450, 900, 900]);
 });

@@ -14,13 +14,14 @@ test('a routine says which of chair and wall it needs', () => {
 });
 
 test('its minutes follow her rests, and are never zero', () => {
-  expect(minutesOf(builtin.items, 30)).toBe(minutesOf(builtin.items) + 2);
+  const seven = builtin.items.slice(0, 7);
+  expect(minutesOf(seven, 30)).toBe(minutesOf(seven) + 2);
   expect(minutesOf([{ ...plansOf('self-hug')[0], target: 10 }])).toBe(1);
 });
 
 test('its cover is always one of its movements, on the floor if any is', () => {
   expect(coverOf(builtin)).toBe(builtin.cover);
-  expect(coverOf({ ...builtin, items: plansOf('self-hug side-reach sphinx') })).toBe(
+  expect(coverOf({ id: 'hers', items: plansOf('self-hug side-reach sphinx') })).toBe(
     'sphinx'
   );
 });
