@@ -71,6 +71,8 @@ test('the routine she tried instead stays across a restart, and turns over at mi
   expect(tried).not.toEqual(suggested);
   await phone.reopen();
   expect(await previewed(phone)).toEqual(tried);
+  await phone.tap('Back to the first one');
+  expect(await previewed(phone)).toEqual(suggested);
 
   await phone.page.clock.fastForward('30:00');
   await expect(phone.text('Friday 8 January')).toBeVisible();
@@ -82,9 +84,6 @@ test('a completed routine is done for today, until she returns on another day', 
 }) => {
   await phone.openToday();
   const thursdays = await previewed(phone);
-  await phone.openTab('Settings');
-  await phone.tap(/^Hands-free/, 'switch');
-  await phone.openTab('Today');
   await phone.tap('Start');
   await expect.poll(() => phone.did('awake')).toEqual(['on']);
   await phone.page.clock.fastForward('11:00');
@@ -93,6 +92,7 @@ test('a completed routine is done for today, until she returns on another day', 
   await phone.openTab('Today');
   await expect(phone.text('Done for today')).toBeVisible();
   await expect(phone.text('You took 10 minutes for yourself.')).toBeVisible();
+  await expect(phone.text(/^5 min$/)).toBeVisible();
   await phone.expectAccessible();
 
   await phone.flip({ background: true });
@@ -124,4 +124,36 @@ test('a left-out movement goes from the suggestion, and Settings brings it back'
   await phone.tap('Back');
   await phone.openTab('Today');
   expect(await previewed(phone)).toEqual(original);
+});
+
+test('a stiff neck takes three taps, survives a restart, and one tap undoes it', async ({
+  phone,
+}) => {
+  await phone.openToday();
+  await expect(phone.control(/^Anything to go easy on/)).toBeVisible();
+  await expect(phone.control('Just for today')).toBeInViewport({ ratio: 1 });
+  const usual = await previewed(phone);
+  await phone.tap('Just for today');
+  await phone.tap('Neck', 'checkbox');
+  await phone.expectAccessible();
+  await phone.tap('Done');
+  await phone.reopen();
+  await expect(phone.text('Just for today: neck')).toBeVisible();
+  await expect(phone.text('To get your neck moving more freely.')).toBeVisible();
+  await expect(phone.control('Start')).toBeInViewport({ ratio: 1 });
+  await phone.tap('Undo');
+  expect(await previewed(phone)).toEqual(usual);
+});
+
+test('late in the evening one tap moves the routine to bed, until midnight', async ({
+  phone,
+}) => {
+  await phone.openToday({ time: '2027-01-07T20:59:00Z' });
+  await expect(phone.control('In bed')).toBeHidden();
+  await phone.page.clock.fastForward('01:30:00');
+  await phone.tap('In bed');
+  await expect(phone.text('Just for today: in bed')).toBeVisible();
+  await expect(phone.text(/floor|chair/i)).toBeHidden();
+  await phone.page.clock.fastForward('02:00:00');
+  await expect(phone.text('Just for today: in bed')).toBeHidden();
 });

@@ -9,6 +9,7 @@ import { EffortChoice } from '../components/finish/EffortChoice';
 import { FeelingScale } from '../components/finish/FeelingScale';
 import { FinishSummary } from '../components/finish/FinishSummary';
 import { NoteField, type NoteForm } from '../components/finish/NoteField';
+import { AfterHardSession } from '../components/learning/AfterHardSession';
 import { Text, Button, Screen } from '../components/ui';
 import { useLeaveGuard } from '../hooks/navigation/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
@@ -56,6 +57,7 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
         value={session?.effort ?? null}
         onChange={(effort) => dispatch(rateSession(sessionId, { effort }))}
       />
+      {session && <AfterHardSession session={session} />}
       <NoteField
         control={control}
         onType={(note) => dispatch(keepNote(sessionId, note))}

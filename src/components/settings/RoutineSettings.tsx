@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { selectCareAnswer } from '../../store/selectors/care';
+import { ResetLearningRow } from '../learning/ResetLearningRow';
 import { ReminderRow } from '../reminders/ReminderRow';
 import { ActionRow, Section } from '../ui';
 
@@ -36,6 +37,7 @@ export function RoutineSettings(): ReactElement | null {
           detail={t('settings.leftOutCount', { count: profile.leftOut.length })}
           onPress={() => navigation.navigate('LeftOut')}
         />
+        <ResetLearningRow />
         <ReminderRow />
       </Section>
     )

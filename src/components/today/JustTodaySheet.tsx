@@ -2,6 +2,7 @@
 import xor from 'lodash-es/xor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AREAS, PLACES } from '../../../contract/values';
 import { useAppSelector } from '../../hooks/store/useStore';
@@ -30,15 +31,18 @@ export function JustTodaySheet({
   return (
     <Sheet title={t('today.justToday.title')} onClose={onClose}>
       <Text preset="emphasis">{t('today.justToday.length')}</Text>
-      <Choice
-        label={t('today.justToday.length')}
-        options={TODAYS_LENGTHS.map((count) => ({
-          value: count,
-          label: t('common.minutes', { count }),
-        }))}
-        value={wishes.minutes}
-        onChange={(minutes) => choose({ minutes })}
-      />
+      <Row role="radiogroup" aria-label={t('today.justToday.length')} wrap>
+        {TODAYS_LENGTHS.map((minutes) => (
+          <Chip
+            key={minutes}
+            role="radio"
+            label={t('common.minutes', { count: minutes })}
+            checked={minutes === wishes.minutes}
+            onPress={() => choose({ minutes })}
+            style={styles.third}
+          />
+        ))}
+      </Row>
       <Text preset="emphasis">{t('today.justToday.areas')}</Text>
       <Row role="group" aria-label={t('today.justToday.areas')} wrap>
         {AREAS.map((area) => (
@@ -66,3 +70,7 @@ export function JustTodaySheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  third: { minWidth: '31%', justifyContent: 'center' },
+});

@@ -1,5 +1,5 @@
 /** Start, and beneath it the quiet ways to look at the routine or get a different one. */
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,7 +30,16 @@ function QuietAction({ icon, label, onPress }: QuietActionProps): ReactElement {
   );
 }
 
-export function SuggestionActions({ plan: { routineId } }: { plan: Plan }): ReactElement {
+interface Props {
+  plan: Plan;
+  /** Goes straight under Start. */
+  children?: ReactNode;
+}
+
+export function SuggestionActions({
+  plan: { routineId },
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const start = useStartRoutine();
@@ -46,6 +55,7 @@ export function SuggestionActions({ plan: { routineId } }: { plan: Plan }): Reac
         label={t('common.start')}
         onPress={() => start({ routineId })}
       />
+      {children}
       <Row wrap gap="xs" style={styles.quiet}>
         <QuietAction
           icon="format-list-bulleted"

@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { areasLabel } from '../../i18n/format/areas';
+import { dottedLine } from '../../i18n/format/lists';
 import { minutesOf } from '../../services/routine/facts';
 import { needsLabel } from '../../services/routine/labels';
+import type { Area } from '../../types/movement';
 import type { Plan } from '../../types/plan';
 import { PlaceTag } from '../routine/PlaceTag';
 import { Row, Tag, Text } from '../ui';
@@ -12,11 +15,13 @@ import { Row, Tag, Text } from '../ui';
 interface Props {
   plan: Plan;
   restSeconds: number;
+  /** For when the card's sentence does not name them. */
+  areas?: Area[];
 }
 
-export function SuggestionFacts({ plan, restSeconds }: Props): ReactElement {
+export function SuggestionFacts({ plan, restSeconds, areas }: Props): ReactElement {
   const { t } = useTranslation();
-  const needs = needsLabel(plan.items);
+  const details = dottedLine([areas && areasLabel(areas), needsLabel(plan.items)]);
   return (
     <Row wrap>
       <Tag
@@ -24,13 +29,13 @@ export function SuggestionFacts({ plan, restSeconds }: Props): ReactElement {
         label={t('common.minutes', { count: minutesOf(plan.items, restSeconds) })}
       />
       <PlaceTag plan={plan} />
-      {needs !== '' && (
-        <Text preset="small" tone="textSecondary" style={styles.needs}>
-          {needs}
+      {details !== '' && (
+        <Text preset="small" tone="textSecondary" style={styles.details}>
+          {details}
         </Text>
       )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ needs: { flexShrink: 1 } });
+const styles = StyleSheet.create({ details: { flexShrink: 1 } });

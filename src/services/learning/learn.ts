@@ -8,6 +8,8 @@ import type { Movement } from '../../types/movement';
 import type { DateTime, LocalDay, Session } from '../../types/records';
 
 const ROUGH_RUN = 3;
+/** A year of daily practice. Older sessions say little of her now. */
+const SESSIONS_COUNTED = 365;
 
 export interface Learnt extends LevelReached {
   rested: RestedMovement[];
@@ -22,6 +24,7 @@ export function learn(
   resetAt: DateTime = ''
 ): Learnt {
   const counted = sessions
+    .slice(0, SESSIONS_COUNTED)
     .filter(({ startedAt, localDay }) => startedAt >= resetAt && localDay <= today)
     .reverse();
   return {

@@ -29,10 +29,11 @@ const WEIGHTS = {
   coldHold: -1.5,
   strengthAfterHold: -2,
   sameFamily: -3,
+  stretchedEnough: -4,
   tooLikeTheLast: -6,
   takesTimeFromHerAreas: -8,
   overruns: -8,
-  secondRound: -50,
+  secondRound: -60,
   /** For each step beyond the neighbours of her areas. */
   farAway: -80,
 };
@@ -40,6 +41,9 @@ const WEIGHTS = {
 /** Roughly what a movement takes with its rest, and what getting down or finding a chair adds. */
 const TYPICAL_SECONDS = 70;
 const SETTING_UP_SECONDS = 10;
+
+/** Both sides of so many holds come to the 4 minutes beyond which an area gains nothing. */
+const MOST_HOLDS_AN_AREA = 4;
 
 type ByArea = Partial<Record<Area, number>>;
 
@@ -138,7 +142,7 @@ export function appealAfter(
   const secondsToSpare =
     workSeconds - secondsOwed(workSeconds, areas) - totals.secondsElsewhere;
   const shared = chosen.filter(({ movement }) => lastIds.has(movement.id)).length;
-  const mayShareMore = 2 * (shared + 1) <= chosen.length + itemsLeft;
+  const mayShareMore = 2 * (shared + 1) <= chosen.length + Math.ceil(itemsLeft / 2);
   const lacksStrength = kinds.strength === 0 && wantsStrength(wishes);
   const wantsMat =
     chosen.filter(({ movement }) => movement.needsFloor).length < 0.6 * count;
@@ -163,6 +167,7 @@ export function appealAfter(
       missed.length && herAreas.filter((area) => missed.includes(area)).length;
     return (
       WEIGHTS.areaAlreadyServed * Math.max(-1, served - evenShare) +
+      (isHold && served >= MOST_HOLDS_AN_AREA ? WEIGHTS.stretchedEnough : 0) +
       (worksMissed && WEIGHTS.worksMissedAreas * Math.min(1, worksMissed / missedPerItem))
     );
   }

@@ -1,9 +1,10 @@
 /** The movements that she could be given today, each rated on its own merits. */
+import memoize from 'lodash-es/memoize';
 import sumBy from 'lodash-es/sumBy';
 
 import { areasUnserved, distanceFrom, worksAny } from './coverage';
 import { dosedItem } from './dose';
-import { EXTENSIONS, FAMILIES, INCIDENTAL } from './traits';
+import { EXTENSIONS, FAMILIES, INCIDENTAL, LIVELY } from './traits';
 import type { RecentRoutine, SuggestedItem, Wishes } from './types';
 import { AREAS } from '../../../contract/values';
 import { workedAreas } from '../../catalog';
@@ -33,8 +34,9 @@ export interface Background {
   recent: readonly RecentRoutine[];
   /** The source's movements. */
   sourceIds: readonly string[];
-  /** The movements of a routine that is being refitted. */
+  /** The movements of a routine that is being refitted, and those of them that she chose. */
   keptIds: readonly string[];
+  swappedInIds: readonly string[];
   /** The same seed always gives the same routine. */
   seed: number;
 }
@@ -43,6 +45,7 @@ export interface Background {
 const WEIGHTS = {
   chance: 1.5,
   kept: 30,
+  swappedIn: 10,
   inSource: 1.5,
   onHerAreas: 1.5,
   /** For each step from its main area to hers. */
@@ -54,6 +57,7 @@ const WEIGHTS = {
   incidental: -2,
   goodForBones: 1.5,
   standingToUnwind: -0.7,
+  livelyToUnwind: -2,
 };
 
 const PRIME = 65_537;
@@ -65,6 +69,18 @@ export function chance(index: number, seed: number): number {
 }
 
 const FAMILY_OF = new Map(FAMILIES.flatMap((ids) => ids.map((id) => [id, ids[0]])));
+
+/** An item's work, and that with its change of sides. */
+const timesOf = memoize(
+  (item: SuggestedItem) => {
+    const segments = timelineOf([item]);
+    return {
+      work: sumBy(segments, 'workSeconds'),
+      whole: secondsOf(segments) - segments[0].gapSeconds,
+    };
+  },
+  ({ movementId, target, side }) => `${movementId} ${target} ${side}`
+);
 
 /** Rested movements stay away, as strength does from unwinding, unless an area has no others. */
 function suitableMovements(
@@ -106,7 +122,7 @@ function tally(
 /** The most appealing come first. */
 export function candidatesFor(wishes: Wishes, background: Background): Candidate[] {
   const { areas, focus, limits } = wishes;
-  const { recent, sourceIds, keptIds, seed } = background;
+  const { recent, sourceIds, keptIds, swappedInIds, seed } = background;
   const distances = Object.fromEntries(
     AREAS.map((area) => [area, distanceFrom(areas, area)])
   );
@@ -118,7 +134,7 @@ export function candidatesFor(wishes: Wishes, background: Background): Candidate
     (movement, index): Candidate => {
       const { id, kind, isStrength } = movement;
       const item = dosedItem(movement, wishes);
-      const segments = timelineOf([item]);
+      const times = timesOf(item);
       const isIncidental = INCIDENTAL.includes(id);
       const herAreas = workedAreas(movement).filter((area) => distances[area] === 0);
       const mainDistance = distances[movement.areas[0]];
@@ -126,8 +142,8 @@ export function candidatesFor(wishes: Wishes, background: Background): Candidate
         movement,
         item,
         position: positionOf(movement, limits),
-        workSeconds: segments.length * segments[0].workSeconds,
-        seconds: secondsOf(segments) - segments[0].gapSeconds + wishes.restSeconds,
+        workSeconds: times.work,
+        seconds: times.whole + wishes.restSeconds,
         herAreas,
         distance:
           kind === 'breathing'
@@ -141,8 +157,10 @@ export function candidatesFor(wishes: Wishes, background: Background): Candidate
             (kind === 'breathing' ? mainDistance / 4 : mainDistance) +
           (herAreas.length > 0 ? WEIGHTS.onHerAreas : 0) +
           (keptIds.includes(id) ? WEIGHTS.kept : 0) +
+          (swappedInIds.includes(id) ? WEIGHTS.swappedIn : 0) +
           (sourceIds.includes(id) ? WEIGHTS.inSource : 0) +
           (isIncidental ? WEIGHTS.incidental : 0) +
+          (focus === 'unwind' && LIVELY.includes(id) ? WEIGHTS.livelyToUnwind : 0) +
           (hasThinBones && !isIncidental && (isStrength || EXTENSIONS.includes(id))
             ? WEIGHTS.goodForBones
             : 0) +

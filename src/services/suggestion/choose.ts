@@ -2,7 +2,7 @@
 import maxBy from 'lodash-es/maxBy';
 
 import { appealAfter } from './appeal';
-import { SLACK_SECONDS } from './length';
+import { roomToLinger, SLACK_SECONDS } from './length';
 import { inTeachingOrder, type Placed } from './routes';
 import { NEEDS_WARMTH, RESTFUL } from './traits';
 import type { Wishes } from './types';
@@ -29,12 +29,13 @@ const appealAsOpening = ({ movement: { id, kind }, stop }: Placed): number =>
   WEIGHTS.outermost * stop +
   (NEEDS_WARMTH.includes(id) ? WEIGHTS.needsWarmth : 0);
 
-/** To unwind she ends on a breath. Otherwise a stretch will do as well. */
+/** To unwind, or in bed, she ends on a breath. Otherwise a stretch will do as well. */
 function appealAsEnding(
   { movement: { id, kind }, stop }: Placed,
-  { focus, minutes }: Wishes
+  { focus, minutes, limits }: Wishes
 ): number {
-  const willDo = kind === 'stretch' && focus !== 'unwind';
+  const willDo =
+    kind === 'stretch' && focus !== 'unwind' && (limits.place !== 'bed' || minutes < 10);
   return (
     (willDo ? 0 : WEIGHTS.wrongKind * ENDING_KINDS.indexOf(kind)) +
     WEIGHTS.outermost * stop +
@@ -84,11 +85,25 @@ export function chooseAlong(
         : supply,
       appealOf
     );
-    if (!next) {
+    const isLastResort = next && (next.distance > 1 || chosen.includes(next));
+    if (
+      !next ||
+      (isLastResort &&
+        secondsLeft - SLACK_SECONDS <=
+          roomToLinger(
+            chosen.map(({ item }) => item),
+            wishes
+          ))
+    ) {
       break;
     }
     if (chosen.includes(next)) {
       supply = supply.filter((other) => other !== next);
+      const order = [opening, ...inTeachingOrder([...middle, next], opening)];
+      // Twice running is no second round.
+      if (order.some((placed, at) => placed === order[at - 1])) {
+        continue;
+      }
     }
     middle.push(next);
   }

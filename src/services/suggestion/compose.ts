@@ -9,7 +9,7 @@ import { chooseAlong } from './choose';
 import { secondsOwed, worksAny } from './coverage';
 import { fitLength, SLACK_SECONDS, timelineFor } from './length';
 import { type Placed, routesFor } from './routes';
-import type { SuggestedItem, Wishes } from './types';
+import type { RecentRoutine, SuggestedItem, Wishes } from './types';
 import { areasOf, itemsPerArea } from '../../catalog';
 import { isCalm } from '../plan/substitution';
 import { secondsOf } from '../player/timeline';
@@ -30,39 +30,32 @@ function faultsOf(
   const secondsOff = Math.abs(secondsOf(segments) - minutes * 60);
   const [touched, worked] = [areasOf(items), areasOf(items, itemsPerArea(minutes))];
   const onFloor = played.filter(({ needsFloor }) => needsFloor).length;
-  const sharedWith = (others: string[]): number =>
-    ids.filter((id) => others.includes(id)).length;
+  const sharedWith = ({ movementIds }: RecentRoutine): number =>
+    ids.filter((id) => movementIds.includes(id)).length;
+  const isTooLike = (past: RecentRoutine): boolean =>
+    past.daysAgo <= 1 && 2 * sharedWith(past) > ids.length;
+  const isSameAs = (past: RecentRoutine): boolean =>
+    past.movementIds.length === items.length && sharedWith(past) === ids.length;
+  const secondsShort =
+    secondsOwed(sumBy(segments, 'workSeconds'), areas) - sumBy(onHerAreas, 'workSeconds');
+  // Two minutes cannot reach many areas, nor spare a fifth of itself for a closing breath.
+  const isBrief = minutes < 5;
+  const untouched = areas.filter((area) => !touched.includes(area)).length;
 
   const faults: [weight: number, count: number | boolean][] = [
-    [40, secondsOff > 60],
-    [20, areas.filter((area) => !touched.includes(area)).length / (minutes < 5 ? 20 : 1)],
-    [10, !isCalm(ending) || (focus === 'unwind' && ending.kind !== 'breathing')],
-    [10, played[0].kind !== 'mobility'],
-    [8, areas.filter((area) => touched.includes(area) && !worked.includes(area)).length],
-    [6, keptIds.filter((id) => !ids.includes(id)).length],
-    [4, chosen.filter(({ distance }) => distance > 1).length],
-    [
-      4,
-      sumBy(onHerAreas, 'workSeconds') <
-        secondsOwed(sumBy(segments, 'workSeconds'), areas),
-    ],
-    [
-      4,
-      recent.filter(
-        ({ daysAgo, movementIds }) =>
-          daysAgo <= 1 && 2 * sharedWith(movementIds) > ids.length
-      ).length,
-    ],
-    [
-      4,
-      recent.some(
-        ({ movementIds }) =>
-          movementIds.length === items.length && sharedWith(movementIds) === ids.length
-      ),
-    ],
-    [2, items.length - ids.length],
+    [60, secondsOff > 60],
+    [30, isBrief && areas.length > 3 ? 0 : untouched],
+    [20, !isCalm(ending) || (focus === 'unwind' && ending.kind !== 'breathing')],
+    [20, played[0].kind !== 'mobility'],
+    [10, areas.filter((area) => touched.includes(area) && !worked.includes(area)).length],
+    [8, keptIds.filter((id) => !ids.includes(id)).length],
+    [7, chosen.filter(({ distance }) => distance > 1).length],
+    [6, items.length - ids.length],
+    [5, !isBrief && secondsShort > 0],
+    [4, recent.some(isSameAs)],
+    [3, recent.filter(isTooLike).length],
     [2, secondsOff > SLACK_SECONDS],
-    [2, limits.place !== 'bed' && onFloor > 0 && 3 * onFloor < items.length + 1],
+    [2, limits.place !== 'bed' && onFloor > 0 && 3 * onFloor <= items.length],
     [1, wantsStrength(wishes) && !played.some(({ isStrength }) => isStrength)],
   ];
   return sum(faults.map(([weight, count]) => weight * Number(count)));

@@ -13,6 +13,9 @@ type Dosing = Pick<Wishes, 'level' | 'minutes' | 'limits' | 'ownTargets'>;
 /** In seconds. It leaves a short routine most of its time for her areas. */
 const BREATHING_A_MINUTE = 8;
 
+/** Two minutes holds three short movements, where it would hold only two of the usual. */
+const BRIEF_LEVEL = -3;
+
 interface Range {
   min: number;
   max: number;
@@ -61,9 +64,8 @@ function wantedTarget(movement: Movement, { level, minutes }: Dosing): number {
   if (movement.kind === 'breathing') {
     return Math.min(usual, BREATHING_A_MINUTE * minutes);
   }
-  return (
-    (usual * (10 + (followsLevel(movement) ? level : Math.min(level, LEVELS.usual)))) / 10
-  );
+  const highest = followsLevel(movement) ? LEVELS.highest : LEVELS.usual;
+  return (usual * (10 + Math.min(level, minutes < 5 ? BRIEF_LEVEL : highest))) / 10;
 }
 
 export function dosedItem(movement: Movement, dosing: Dosing): SuggestedItem {

@@ -24,6 +24,17 @@ export const timelineFor = (
     restSeconds
   );
 
+/** The seconds that longer easy movement and breathing could add. */
+export function roomToLinger(items: readonly SuggestedItem[], wishes: Wishes): number {
+  const longest = items.map((item) => {
+    const movement = movementOf(item);
+    return followsLevel(movement)
+      ? item
+      : { ...item, target: rangeFor(movement, wishes).max };
+  });
+  return routineSeconds(longest) - routineSeconds(items);
+}
+
 export function fitLength(
   original: readonly SuggestedItem[],
   wishes: Wishes

@@ -1,5 +1,6 @@
 /** The built-in routine that a suggestion starts from. */
 import groupBy from 'lodash-es/groupBy';
+import memoize from 'lodash-es/memoize';
 import sortBy from 'lodash-es/sortBy';
 
 import { shareOn } from './coverage';
@@ -11,6 +12,11 @@ import { routineSeconds } from '../player/timeline';
 const POINTS_PER_AREA = 2;
 const POINTS_FOR_FOCUS = 3;
 const WINDOW_SECONDS = 5 * 60;
+
+const lengthOf = memoize(
+  ({ items }: CatalogRoutine, restSeconds: number) => routineSeconds(items, restSeconds),
+  ({ id }, restSeconds) => `${id} ${restSeconds}`
+);
 
 function scoreOf(routine: CatalogRoutine, { areas, focus }: Wishes): number {
   const shared = routine.areas.filter((area) => areas.includes(area)).length;
@@ -35,8 +41,8 @@ export function bestSource(
   // Timing a routine costs more than scoring it, so only the best scorers are timed.
   for (const score of sortBy(Object.keys(byScore), (points) => -points)) {
     const inWindow = byScore[score].filter(
-      ({ items }) =>
-        Math.abs(routineSeconds(items, wishes.restSeconds) - wishes.minutes * 60) <=
+      (routine) =>
+        Math.abs(lengthOf(routine, wishes.restSeconds) - wishes.minutes * 60) <=
         WINDOW_SECONDS
     );
     if (inWindow.length > 0) {

@@ -6,7 +6,7 @@ import { type Candidate, chance } from './candidates';
 import type { Wishes } from './types';
 import { AREAS } from '../../../contract/values';
 import type { MovementKind, Position } from '../../types/movement';
-import { DOWNWARDS, isDown } from '../plan/positions';
+import { DOWNWARDS, isDown, isUnsteady } from '../plan/positions';
 import { isCalm } from '../plan/substitution';
 
 /** A candidate, with the index of its position on a route. */
@@ -28,17 +28,23 @@ const ROUTES: Route[] = [
   {
     positions: ['chair', 'standing'],
     bother: 1.5,
-    suits: ({ focus }) => focus !== 'unwind',
+    suits: ({ focus }) => focus === 'posture' || focus === 'move_freely',
   },
-  { positions: ['standing', ...DOWNWARDS], bother: 2 },
-  { positions: ['chair', ...DOWNWARDS], bother: 4 },
-  { positions: DOWNWARDS, bother: 1 },
+  { positions: ['standing', ...DOWNWARDS], bother: 3 },
+  {
+    positions: ['chair', ...DOWNWARDS],
+    bother: 3,
+    suits: ({ limits }) => isUnsteady(limits.concerns),
+  },
+  { positions: DOWNWARDS, bother: 2 },
   {
     positions: ['back_lying', 'front_lying', 'side_lying'],
-    bother: 1,
+    bother: 2,
     suits: ({ focus, limits }) => focus === 'unwind' || limits.place === 'bed',
   },
 ];
+
+const MOST_DRAFTS = 6;
 
 const KIND_ORDER: MovementKind[] = ['mobility', 'strength', 'stretch', 'breathing'];
 
@@ -53,28 +59,42 @@ function stopFinder(positions: Position[]): (candidate: Candidate) => number {
   };
 }
 
-/** The candidates on each route that has any, the most promising route first. */
+/**
+ * The candidates on each route, the most promising route first. After the last it starts again,
+ * leaving more to chance each time, so that no two drafts need be alike.
+ */
 export function* routesFor(
   candidates: Candidate[],
   wishes: Wishes,
   seed: number
 ): Generator<Placed[]> {
-  const { minutes } = wishes;
+  const { minutes, areas } = wishes;
   const routes = ROUTES.filter(({ suits }) => suits?.(wishes) ?? true)
     .map(({ positions, bother }, index) => {
       const stopOf = stopFinder(positions);
       const onRoute = candidates.filter((candidate) => stopOf(candidate) >= 0);
       // A movement takes about a minute.
       const appeal = meanBy(onRoute.slice(0, minutes), (candidate) => candidate.appeal);
+      const lacks =
+        areas.filter((area) => !onRoute.some(({ herAreas }) => herAreas.includes(area)))
+          .length +
+        Math.max(0, minutes - onRoute.filter(({ distance }) => distance <= 1).length);
       return {
         stopOf,
         onRoute,
-        promise: appeal - (1.5 * bother) / minutes + 0.5 * chance(-1 - index, seed),
+        promise:
+          appeal - 5 * lacks - (1.5 * bother) / minutes + 0.5 * chance(-1 - index, seed),
       };
     })
-    .filter(({ onRoute }) => onRoute.length > 0);
-  for (const { onRoute, stopOf } of sortBy(routes, ({ promise }) => -promise)) {
-    yield onRoute.map((candidate) => ({ ...candidate, stop: stopOf(candidate) }));
+    .filter(({ onRoute }) => onRoute.length > 0)
+    .sort((a, b) => b.promise - a.promise);
+  for (let draft = 0; draft < MOST_DRAFTS && routes.length > 0; draft++) {
+    const { onRoute, stopOf } = routes[draft % routes.length];
+    yield onRoute.map((candidate, index) => ({
+      ...candidate,
+      appeal: candidate.appeal + draft * chance(index, seed + draft),
+      stop: stopOf(candidate),
+    }));
   }
 }
 

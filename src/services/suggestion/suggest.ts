@@ -30,19 +30,21 @@ const idsOf = (items: readonly MovementTarget[] = []): string[] =>
 /** With `refitted`, it keeps as much of that routine as her wishes now leave room for. */
 export function suggest(
   { wishes, day, premium, recent }: SuggestionRequest,
-  refitted?: Suggestion
+  refitted?: Suggestion & { swappedIn: MovementTarget[] }
 ): Suggestion {
   const source = refitted
     ? findBuiltin(refitted.sourceId ?? '')
     : bestSource(wishes, premium, recent);
   const hadItThisWeek = recent.some(
-    ({ daysAgo, title }) => daysAgo < 7 && title === source?.title
+    ({ daysAgo, title, sourceId }) =>
+      daysAgo < 7 && sourceId === source?.id && title === source?.title
   );
   const earlierToday = recent.filter(({ daysAgo }) => daysAgo === 0).length;
   const items = compose(wishes, {
     recent,
     sourceIds: hadItThisWeek ? [] : idsOf(source?.items),
     keptIds: idsOf(refitted?.routine.items),
+    swappedInIds: idsOf(refitted?.swappedIn),
     seed: daysBetween('2000-01-01', day) + 1_009 * earlierToday,
   });
   return {
@@ -51,7 +53,7 @@ export function suggest(
     cover: coverFor(items, wishes.areas, { recent, chosen: refitted?.cover }),
     routine: {
       id: SUGGESTED_ROUTINE_ID,
-      title: titleFor(items, source, wishes, recent),
+      title: refitted?.routine.title ?? titleFor(items, source, wishes, recent),
       kind: 'suggested',
       areas: areasOf(items, itemsPerArea(wishes.minutes)),
       needsFloor: needsFloor(items),

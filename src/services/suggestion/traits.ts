@@ -28,6 +28,11 @@ export const FAMILIES = [
 export const NEEDS_WARMTH = idsIn(`leg-swings standing-back-arch seated-back-arch
   neck-half-circles wall-angel goalpost-arms`);
 
+/** Easy movements that wake her up rather than wind her down. */
+export const LIVELY = idsIn(
+  'leg-swings slow-march seated-march arm-circles standing-back-arch'
+);
+
 /** Stretches that ask for no balance or effort, and so make a calm end. */
 export const RESTFUL =
   idsIn(`ear-to-shoulder chin-to-chest self-hug forward-reach side-reach

@@ -9,7 +9,7 @@ import { formatDay } from '../../i18n/format/dates';
 import { sentenceList } from '../../i18n/format/lists';
 import type { LocalDay, MovementTarget } from '../../types/records';
 import type { Learnt } from '../learning/learn';
-import { COMFORTABLE_RUN, type LevelChange, LEVELS } from '../learning/level';
+import { COMFORTABLE_RUN, LEVELS } from '../learning/level';
 import { daysBetween } from '../time/days';
 
 /** "For your neck and shoulders, with posture in mind." */
@@ -32,13 +32,11 @@ export function justTodayText({ minutes, areas, place }: JustToday): string {
   return changes && i18n.t('today.justToday.summary', { changes });
 }
 
-function sessionText({ cause, day }: LevelChange, today: LocalDay): string {
+function sessionText(day: LocalDay, today: LocalDay): string {
   const daysAgo = daysBetween(day, today);
-  if (daysAgo < 1 || daysAgo > 6) {
-    return i18n.t('today.learnt.lastSession');
-  }
-  const weekday = formatDay(day, 'weekday');
-  return cause === 'rough' ? i18n.t('today.learnt.sessionOn', { weekday }) : weekday;
+  return daysAgo < 1 || daysAgo > 6
+    ? i18n.t('today.learnt.lastSession')
+    : formatDay(day, 'weekday');
 }
 
 /** "A little longer today: you found Tuesday easy." Empty when nothing new was learnt. */
@@ -57,7 +55,7 @@ export function learntText(
       .join();
   if (change && targetsAt(change.from) !== targetsAt(level)) {
     return i18n.t(`today.learnt.${change.cause}`, {
-      when: sessionText(change, today),
+      when: sessionText(change.day, today),
       run: COMFORTABLE_RUN,
     });
   }

@@ -9,7 +9,6 @@ import {
   keptRoutineSchema,
   keptSessionSchema,
 } from './schemas/records';
-import { suggestionSchema } from './schemas/suggestion';
 import { newestFirst } from '../../services/history/sessions';
 import { deletionSchema, parkedSchema } from '../../services/sync/library';
 import { entitlementSchema } from '../../types/billing';
@@ -23,6 +22,7 @@ import { accountSchema } from '../slices/accountSlice';
 import { adjustmentsSchema } from '../slices/adjustmentsSlice';
 import { dataNoticeSchema } from '../slices/dataNoticesSlice';
 import { guideSchema } from '../slices/guideSlice';
+import { suggestionSchema } from '../slices/suggestionSlice';
 import type { RootState } from '../types';
 
 export type SliceName = keyof RootState;

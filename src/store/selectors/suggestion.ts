@@ -1,5 +1,6 @@
 /** What the suggestion is made from, and the one that she should have now. */
 import { createSelector } from '@reduxjs/toolkit';
+import differenceBy from 'lodash-es/differenceBy';
 import omit from 'lodash-es/omit';
 
 import { selectLimits, selectPlan } from './plans';
@@ -43,7 +44,7 @@ export const selectLastNoted = createSelector([selectSessions], (sessions) =>
 );
 
 const basisOf = (state: Onboarded, day: LocalDay): KeptSuggestion['basis'] => ({
-  answers: JSON.stringify([state.profile.focus, usualChoices(state.profile, false)]),
+  answers: JSON.stringify(usualChoices(state.profile, false)),
   concerns: JSON.stringify([...state.care.concerns].sort()),
   sessionsDone: selectSessionsOfDay(state, day).filter(
     ({ status }) => status === 'completed'
@@ -63,7 +64,6 @@ function wishesOf(
   };
   return {
     ...choices,
-    focus: state.profile.focus,
     restSeconds: basis.restSeconds,
     limits: { ...limits, place: offeredPlace(place, limits.concerns) },
     level: basis.level,
@@ -119,7 +119,8 @@ function refitted(state: Onboarded, now: Occasion, kept: KeptSuggestion): KeptSu
     },
     recent: recentRoutines(kept.given, [], now.day),
   };
-  return { ...kept, ...suggest(request, shown) };
+  const swappedIn = differenceBy(shown.routine.items, kept.routine.items, 'movementId');
+  return { ...kept, ...suggest(request, { ...shown, swappedIn }) };
 }
 
 /**
@@ -139,7 +140,8 @@ export function dueSuggestion(state: RootState, now: Occasion): KeptSuggestion |
   const givenWithKept = (): Memory['given'] => {
     const past = asPast(asShown(state, kept), kept.day);
     // An extra counts by its title and picture alone. If she did it, her history has the rest.
-    const entry = before.sessionsDone > 0 ? { ...past, movementIds: [] } : past;
+    const entry =
+      before.sessionsDone > 0 ? { ...past, sourceId: null, movementIds: [] } : past;
     return [entry, ...kept.given].filter(({ day }) => isRemembered(day, now.day));
   };
 

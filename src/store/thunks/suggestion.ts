@@ -8,12 +8,14 @@ import {
   type JustToday,
   usualChoices,
 } from '../../services/suggestion/justToday';
+import { timestamp } from '../../services/time/clock';
 import {
   asShown,
   dueSuggestion,
   newSuggestion,
   type Occasion,
 } from '../selectors/suggestion';
+import { profileChanged } from '../slices/profileSlice';
 import { type KeptSuggestion, suggestionMade } from '../slices/suggestionSlice';
 import type { AppThunk, RootState } from '../types';
 
@@ -29,18 +31,18 @@ export const refreshSuggestion =
 type Revision = (
   kept: KeptSuggestion,
   state: RootState,
-  now: Occasion
+  now: Occasion & { time: string }
 ) => KeptSuggestion | null;
 
 const revise =
   (revised: Revision): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, { clock }) => {
     const kept = getState().suggestion;
     if (!kept) {
       return;
     }
     const now = { day: kept.day, premium: dispatch(hasPremium()) };
-    const next = revised(kept, getState(), now);
+    const next = revised(kept, getState(), { ...now, time: clock.localTime().time });
     if (next) {
       dispatch(suggestionMade(next));
       // One that she gets back may be from before her rests changed, or premium ended.
@@ -63,7 +65,11 @@ export const backToFirst = (): AppThunk =>
 export const changeJustToday = (wanted: JustToday): AppThunk =>
   revise((kept, state, now) => {
     const justToday = state.profile
-      ? differences(wanted, usualChoices(state.profile, kept.basis.sessionsDone > 0))
+      ? differences(
+          wanted,
+          usualChoices(state.profile, kept.basis.sessionsDone > 0),
+          now.time
+        )
       : {};
     if (isEqual(justToday, kept.justToday)) {
       return null;
@@ -75,3 +81,11 @@ export const changeJustToday = (wanted: JustToday): AppThunk =>
     const usual = isEmpty(kept.justToday) ? asShown(state, kept) : kept.usual;
     return newSuggestion(state, now, { ...changed, usual });
   });
+
+/** The mark is part of her profile, so that her other phones forget too. */
+export const resetLearning =
+  (): AppThunk =>
+  (dispatch, _getState, { clock }) => {
+    const at = timestamp(clock);
+    dispatch(profileChanged({ changes: { learningResetAt: at }, at }));
+  };
