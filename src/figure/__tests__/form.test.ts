@@ -3,6 +3,8 @@ import fc from 'fast-check';
 import { animationFor, frameAt, skeletonAt } from '../animation';
 import { LIMB_NAMES } from '../body/skeleton';
 import { distance } from '../body/vector';
+import { layerOrder } from '../drawing/layers';
+import { paddingInsert } from '../stage/padding';
 import { LINEN, TOWEL } from '../stage/propColours';
 
 const sceneWith = (fields) => ({
@@ -143,6 +145,26 @@ describe('a soft prop', () => {
     const fills = frameAt(animation, endOf(1)).map(({ fill }) => fill);
     expect(fills.indexOf(LINEN.dark)).toBeGreaterThan(1);
     expect(fills.lastIndexOf(LINEN.light)).toBeLessThan(fills.length - 2);
+  });
+
+  test('between the knees stays over the bottom leg while the top heel folds back', () => {
+    const { track, camera, padding } = animationFor(
+      sceneWith({
+        base: 'sideLying',
+        camera: { turn: -82, tilt: 46 },
+        start: {
+          leftLeg: { raise: 22, bend: 45 },
+          rightLeg: { at: [-4, 5, 72], knee: 'right' },
+        },
+        steps: [{ leftLeg: { raise: 14, bend: 105 } }],
+        pillow: 'betweenKnees',
+      })
+    );
+    const body = skeletonAt(track, endOf(2));
+    const legs = layerOrder(body, camera, [paddingInsert(padding[1], body, camera)])
+      .filter((name) => name.includes('Leg'))
+      .map((name) => name.split('.')[0]);
+    expect(legs).toEqual(['rightLeg', 'rightLeg', 'leftLeg', 'leftLeg']);
   });
 
   test('held as a strap shows only in its steps', () => {

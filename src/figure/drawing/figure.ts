@@ -34,7 +34,7 @@ export function drawFigure(
   mostPaths = MOST_PATHS
 ): Shape[] {
   const { body, camera, views, guide, eyesOpen } = posed;
-  const order = layerOrder(body, camera);
+  const order = layerOrder(body, camera, posed.inserts);
   const layers = new Array<Patch[]>(order.length);
 
   const { hips, top, neck } = drawTorso(posed);

@@ -1,6 +1,7 @@
 /** Decides which parts lie over which, from their depth just where they overlap. */
 import type { Camera } from './camera';
 import { asideOf, type Box, boxAround, heading } from './outlines';
+import type { Insert } from './patches';
 import { type Ball, bulkOf, LIMB_PARTS, type PartName } from '../body/bulk';
 import { type Limb, LIMB_NAMES, LIMBS, type Skeleton } from '../body/skeleton';
 import { clamp, distance, dot, subtract } from '../body/vector';
@@ -108,7 +109,7 @@ function isAboveHem(
 }
 
 /** `covers[a][b]` is how strongly part a should lie over part b, or under it below 0. */
-function coversOf(body: Skeleton, camera: Camera): number[][] {
+function coversOf(body: Skeleton, camera: Camera, inserts: Insert[]): number[][] {
   const covers = NAMES.map(() => new Array<number>(NAMES.length));
   covers[HEAD][TRUNK] = CERTAIN;
   for (const name of LIMB_NAMES) {
@@ -117,6 +118,14 @@ function coversOf(body: Skeleton, camera: Camera): number[][] {
     covers[lower][upper] = isFoldedAway(body[name], camera) ? -CERTAIN : CERTAIN;
     if (!LIMBS[name].isArm && !isAboveHem(body, camera, body[name])) {
       covers[TRUNK][upper] = CERTAIN;
+    }
+  }
+  for (const { beneath = [], above = [] } of inserts) {
+    for (const behind of above.map((name) => NAMES.indexOf(name))) {
+      for (const inFront of beneath.map((name) => NAMES.indexOf(name))) {
+        covers[inFront][behind] = CERTAIN;
+        covers[behind][inFront] = -CERTAIN;
+      }
     }
   }
   const bulk = bulkOf(body, camera.project);
@@ -133,8 +142,12 @@ function coversOf(body: Skeleton, camera: Camera): number[][] {
 }
 
 /** From the back to the front. */
-export function layerOrder(body: Skeleton, camera: Camera): PartName[] {
-  const covers = coversOf(body, camera);
+export function layerOrder(
+  body: Skeleton,
+  camera: Camera,
+  inserts: Insert[] = []
+): PartName[] {
+  const covers = coversOf(body, camera, inserts);
   const left = covers.map((row) =>
     row.reduce((sum, weight) => (weight > 0 ? sum + weight : sum), 0)
   );

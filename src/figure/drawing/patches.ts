@@ -12,6 +12,8 @@ import type { Skeleton } from '../body/skeleton';
 export interface Insert {
   /** It is drawn just before the rearmost of these, or without them before every part. */
   beneath?: PartName[];
+  /** The parts that it lies on, which are kept behind those in `beneath`. */
+  above?: PartName[];
   shapes: Shape[];
 }
 

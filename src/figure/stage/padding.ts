@@ -9,9 +9,9 @@ import type {
   Props,
   Shape,
 } from '../../types/figure';
-import { type Ball, bulkOf, type PartName } from '../body/bulk';
+import { type Ball, bulkOf, LIMB_PARTS, type PartName } from '../body/bulk';
 import { surfaceUnder } from '../body/furniture';
-import { boneUnder, landmarkAt, landmarkFacing } from '../body/landmarks';
+import { boneUnder, landmarkAt, landmarkFacing, SITES } from '../body/landmarks';
 import {
   about,
   compose,
@@ -35,6 +35,8 @@ export interface PlacedPadding extends PaddingBox {
   shapes: Shape[];
   /** The parts that are drawn over it. Without this, all of them are. */
   beneath?: PartName[];
+  /** The parts of the limb that carries it, where it hides them. */
+  above?: PartName[];
 }
 
 const NAMED: Record<NamedPlacement, Placement> = {
@@ -174,12 +176,17 @@ export function placePadding(
     size: placement.size,
   };
   const over = partsOver(item, fit, body, camera);
+  const carrier = placement.on && SITES[castArray(placement.on)[0]].limb;
   return {
     item,
     ...fit,
     shapes: paddingShapes(item, camera, fit),
     // The neck and the hair behind it are drawn with the trunk.
     beneath: over?.includes('head') ? [...over, 'trunk'] : over,
+    above:
+      over &&
+      carrier &&
+      Object.values(LIMB_PARTS[carrier]).filter((name) => !over.includes(name)),
   };
 }
 
@@ -192,9 +199,10 @@ export function paddingInsert(
   body: Skeleton,
   camera: Camera
 ): Insert {
-  const { item, thickness, size, boneOn, beneath, shapes } = padding;
+  const { item, thickness, size, boneOn, beneath, above, shapes } = padding;
   return {
     beneath,
+    above,
     shapes: boneOn
       ? paddingShapes(item, camera, { bone: boneOn(body), thickness, size })
       : shapes,

@@ -4,7 +4,8 @@ import { line, type Tones } from './scenery';
 import type { Padding, Shape } from '../../types/figure';
 import type { Bone } from '../body/skeleton';
 import type { Camera } from '../drawing/camera';
-import { type Disc, heading, hull } from '../drawing/outlines';
+import { asideOf, type Disc, heading, hull } from '../drawing/outlines';
+import type { Patch } from '../drawing/patches';
 import { closed, open, UNITS } from '../drawing/path';
 import { type BoneView, viewOf } from '../drawing/views';
 import { joined } from '../lists';
@@ -52,19 +53,22 @@ const CORNERS = [
 /** A quarter of a pillow. Each point is its share of the width, depth and height, and a radius. */
 // prettier-ignore
 const STUFFED = {
-  filling: [[0.72, 0.62, 0, 0.85], [0.2, 0.64, -0.1, 0.95], [0.3, 0.3, 0.1, 1.1]],
-  top: [[0.72, 0.6, 0.5, 0.36], [0.2, 0.62, 0.5, 0.36], [0.3, 0.3, 0.3, 0.88]],
-  seam: [[0.3, 1, 0, 0], [0.8, 0.9, 0, 0], [1, 1.04, 0, 0], [1.04, 0.98, 0, 0], [0.92, 0.72, 0, 0], [0.99, 0.25, 0, 0]],
+  filling: [[0.93, 0.89, -0.1, 0.25], [0.72, 0.6, 0, 0.85], [0.2, 0.64, -0.1, 0.95], [0.3, 0.3, 0.1, 1.1]],
+  top: [[0.88, 0.82, 0.15, 0.18], [0.72, 0.6, 0.5, 0.36], [0.2, 0.62, 0.5, 0.36], [0.3, 0.3, 0.3, 0.88]],
+  seam: [[0.3, 0.92, 0, 0], [0.78, 0.9, 0, 0], [0.99, 1.03, 0, 0], [1.03, 0.94, 0, 0], [0.93, 0.68, 0, 0], [0.93, 0.25, 0, 0]],
   crease: [[0.9, 0.84, 0.15, 0], [0.82, 0.76, 0.5, 0], [0.7, 0.64, 0.7, 0]],
 };
 
-function outline(view: BoneView, discs: Disc[], fill: string, stroke?: string): Shape {
-  const along = heading(view.origin, view.at(1, 0, 0));
-  return { d: closed(hull(discs, along, SIDES)), fill, stroke, strokeWidth: EDGE_WIDTH };
+function skin(view: BoneView, discs: Disc[]): string {
+  return closed(hull(discs, heading(view.origin, view.at(1, 0, 0)), SIDES));
+}
+
+function outline(view: BoneView, discs: Disc[], fill: string, stroke: string): Shape {
+  return { d: skin(view, discs), fill, stroke, strokeWidth: EDGE_WIDTH };
 }
 
 /** `up` is half its thickness, with the sign of the face that the viewer sees. */
-function stuffed(view: BoneView, look: Look, middle: number, up: number): Shape[] {
+function stuffed(view: BoneView, look: Look, middle: number, up: number): Patch[] {
   const { halfWidth, halfDepth, tones } = look;
   // Every other quarter is reversed, so that the points run in order all the way round.
   const quarters = (points: number[][]): Disc[][] =>
@@ -78,17 +82,21 @@ function stuffed(view: BoneView, look: Look, middle: number, up: number): Shape[
         )
       )
     );
-  const filling = outline(
-    view,
-    joined(quarters(STUFFED.filling)),
-    tones.dark,
-    tones.darker
-  );
+  const ring = joined(quarters(STUFFED.seam));
+  const isClockwise = asideOf(ring[0], heading(ring[0], ring[8]), ring[16]) < 0;
+  const seam = closed(isClockwise ? ring : ring.reverse());
+  const withSeam = (points: number[][]): string =>
+    skin(view, joined(quarters(points))) + seam;
+  const creases = line(quarters(STUFFED.crease).map(open).join(''), tones.dark, 0.6);
   return [
-    filling,
-    { ...filling, d: closed(joined(quarters(STUFFED.seam))), fill: tones.light },
-    outline(view, joined(quarters(STUFFED.top)), tones.light),
-    line(quarters(STUFFED.crease).map(open).join(''), tones.dark, 0.6),
+    {
+      d: withSeam(STUFFED.filling),
+      fill: tones.dark,
+      stroke: tones.darker,
+      strokeWidth: 1.6 * EDGE_WIDTH,
+    },
+    { d: withSeam(STUFFED.top), fill: tones.light },
+    Object.assign(creases, { isDetail: true }),
   ];
 }
 
