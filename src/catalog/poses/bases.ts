@@ -103,7 +103,7 @@ export const BASES: Record<BaseName, Base> = {
       waist: { lean: 3 },
       head: { lean: -4 },
       leftArm: { on: 'leftOuterThigh', offset: [0, 0, -4], elbow: 'left up' },
-      rightArm: { at: [-46, 4, -58], palm: 'up', elbow: [0, -0.2, 1], grip: 0.25 },
+      rightArm: { at: [-39, 4, -71], palm: 'up', elbow: [-0.5, -0.2, 1], grip: 0.12 },
       leftLeg: { at: [-2, 13, 56], knee: [-1, -0.15, 0], point: 15 },
       rightLeg: { at: [-2, 5, 56], knee: [-1, -0.03, 0], point: 15 },
     },

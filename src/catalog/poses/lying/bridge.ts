@@ -1,4 +1,4 @@
-/** Her shoulders stay down while her hips lift into one slope. */
+/** The shoulders stay down while the hips lift into one slope. */
 import type { Scene } from '../../../types/figure';
 
 export const bridge: Scene = {
@@ -27,4 +27,20 @@ export const bridge: Scene = {
     { follow: 'leftHipFront', toward: 'up' },
     { follow: 'leftHipFront', toward: 'down', steps: [3], shift: [-4, 42] },
   ],
+  gentler: {
+    eyesOpen: true,
+    pillow: 'underHead',
+    start: { legs: { floor: [10, 52] } },
+    steps: [{ pelvis: { bend: -100 }, head: { bend: 16 } }, 'start'],
+    arrows: [
+      { follow: 'leftHipFront', toward: 'up', length: 14, shift: [-10, 22] },
+      {
+        follow: 'leftHipFront',
+        toward: 'down',
+        length: 14,
+        steps: [3],
+        shift: [-10, 30],
+      },
+    ],
+  },
 };

@@ -1,24 +1,19 @@
-/** On her right side, her left knee opens while her feet stay together. */
+/** On the right side, the left knee opens while the feet stay together. */
+import { TOP_HAND_ON_FLOOR } from './parts';
 import type { Scene } from '../../../types/figure';
 
 export const clamshell: Scene = {
   base: 'sideLying',
-  camera: { turn: -68, tilt: 16 },
-  start: {
-    leftArm: {
-      on: 'leftWaist',
-      offset: [-4, 0, 0],
-      fingers: 'right forward',
-      elbow: 'left up',
-    },
-  },
-  steps: [{ leftLeg: { knee: [-1, 1.7, 0] } }, 'start'],
+  camera: { turn: -80, tilt: 17 },
+  start: { leftArm: TOP_HAND_ON_FLOOR },
+  steps: [{ leftLeg: { knee: [-1, 1.1, 0] } }, 'start'],
   keyStep: 2,
-  glow: ['leftHip'],
+  glow: ['leftOuterHip'],
   arrows: [{ follow: 'leftKnee' }, { follow: 'leftKnee', steps: [3] }],
   gentler: {
-    range: 0.5,
+    eyesOpen: true,
+    range: 0.45,
     pillow: 'betweenKnees',
-    adjust: { 1: { leftLeg: { at: [-2, 16, 56], knee: [-1, 0.12, 0], point: 15 } } },
+    adjust: { 1: { leftLeg: { at: [-2, 14, 56], knee: [-1, 0.14, 0], point: 15 } } },
   },
 };

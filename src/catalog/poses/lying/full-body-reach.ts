@@ -1,14 +1,13 @@
-/** Her arms go overhead, and she reaches long from fingers to toes. */
-import type { Scene } from '../../../types/figure';
+/** The arms go overhead, and the figure reaches long from fingers to toes. */
+import type { Pose, Scene } from '../../../types/figure';
+
+const ARMS_UP: Pose = { arms: { raise: 85, toward: 8, bend: 12, twist: 0, palm: 'in' } };
 
 export const fullBodyReach: Scene = {
   base: 'backLyingLong',
   camera: { turn: 62, tilt: 48 },
   steps: [
-    [
-      { arms: { raise: 85, toward: 8, bend: 8 } },
-      { arms: { raise: 164, toward: 60, bend: 18, twist: 65 } },
-    ],
+    [ARMS_UP, { arms: { raise: 164, toward: 60, bend: 18, twist: 65, palm: 'up in' } }],
     {
       arms: { raise: 172, toward: 70, bend: 2, twist: 70 },
       shoulders: { lift: 2 },
@@ -16,7 +15,16 @@ export const fullBodyReach: Scene = {
       breath: { ribs: 0.8 },
     },
     {},
-    'start',
+    [
+      {
+        arms: { bend: 20 },
+        shoulders: { lift: 0 },
+        legs: { point: 25 },
+        breath: { ribs: 0 },
+      },
+      ARMS_UP,
+      'start',
+    ],
   ],
   keyStep: 3,
   glow: ['leftRibs'],
@@ -25,4 +33,21 @@ export const fullBodyReach: Scene = {
     { follow: 'rightHand', toward: 'back', shift: [8, 13] },
     { follow: 'rightToes', toward: 'forward', shift: [-2, 20] },
   ],
+  gentler: {
+    base: 'backLying',
+    eyesOpen: true,
+    camera: { turn: 74, tilt: 40 },
+    pillow: [
+      'underHead',
+      { under: ['leftWrist', 'rightWrist'], step: 3, offset: [0, 0, -8], height: 15 },
+    ],
+    steps: {
+      2: [ARMS_UP, { arms: { raise: 160, toward: 60, bend: 30, twist: 65, palm: 'up' } }],
+      3: { arms: { raise: 165, bend: 18 }, shoulders: { lift: 1.5 } },
+    },
+    arrows: [
+      { follow: 'rightHand', steps: [2] },
+      { follow: 'rightHand', toward: 'back', length: 16, shift: [4, 16] },
+    ],
+  },
 };

@@ -10,10 +10,19 @@ export const heelSlide: Scene = {
     'start',
   ],
   keyStep: 2,
-  keyShare: 0.7,
+  keyShare: 0.85,
   glow: ['leftThigh', 'leftCalf'],
   arrows: [
     { follow: 'leftHeel', toward: 'forward' },
     { follow: 'leftHeel', toward: 'back', steps: [4] },
   ],
+  gentler: {
+    eyesOpen: true,
+    pillow: 'underHead',
+    keyShare: 1,
+    steps: {
+      2: { leftLeg: { at: [10, 7.5, 68], point: 15 } },
+      3: [{ leftLeg: { point: 42 } }, { leftLeg: { point: -10 } }],
+    },
+  },
 };

@@ -1,39 +1,54 @@
-/** She gathers her left knee in, and her right leg stays long. */
+/** The figure gathers her left knee in, and her right leg stays long. */
+import {
+  handBehindThigh,
+  handOnShin,
+  KNEE_OVER_HIP,
+  LIFTING_ARM,
+  plantedFoot,
+  restingArm,
+} from './parts';
 import type { Scene } from '../../../types/figure';
 
 export const kneeToChest: Scene = {
   base: 'backLyingLong',
-  camera: { turn: 82, tilt: 14 },
+  camera: { turn: 80, tilt: 16 },
   steps: [
     [
+      { leftLeg: { raise: 62, bend: 105, point: 25 }, arms: LIFTING_ARM },
       {
-        leftLeg: { raise: 62, bend: 105, point: 25 },
-        arms: { raise: 15, toward: 40, bend: 35 },
-      },
-      {
-        leftLeg: { raise: 118, bend: 125 },
+        leftLeg: { raise: 120, toward: -3, bend: 125 },
         shoulders: { forward: 3 },
-        leftArm: {
-          on: 'leftShin',
-          offset: [4, -1.5, -2],
-          palm: 'in down',
-          elbow: [0.6, -0.3, 1],
-          grip: 0.3,
-        },
-        rightArm: {
-          on: 'leftShin',
-          offset: [-4, -1.5, -4],
-          palm: 'in down',
-          elbow: 'out forward',
-          grip: 0.3,
-        },
+        leftArm: handOnShin('left'),
+        rightArm: handOnShin('right', 'left'),
       },
     ],
-    { leftLeg: { raise: 140, bend: 140 }, shoulders: { forward: 1 } },
+    { leftLeg: { raise: 134, bend: 135 }, shoulders: { forward: 1 } },
     {},
-    'start',
+    [
+      { leftLeg: KNEE_OVER_HIP, arms: LIFTING_ARM, shoulders: { forward: 0 } },
+      { leftLeg: plantedFoot('left'), arms: restingArm('left') },
+      'start',
+    ],
   ],
   keyStep: 3,
   glow: ['leftButtock'],
   arrows: [{ follow: 'leftKnee', steps: [2, 3] }],
+  gentler: {
+    base: 'backLying',
+    eyesOpen: true,
+    pillow: 'underHead',
+    steps: [
+      { leftLeg: KNEE_OVER_HIP },
+      [
+        { arms: LIFTING_ARM },
+        {
+          shoulders: { forward: 2 },
+          leftArm: handBehindThigh('left'),
+          rightArm: handBehindThigh('right', 'left'),
+        },
+      ],
+      {},
+      [{ arms: LIFTING_ARM }, 'start'],
+    ],
+  },
 };

@@ -1,53 +1,64 @@
-/** Her left ankle crosses her right knee, and she draws that thigh in. */
-import type { Scene } from '../../../types/figure';
+/** The left ankle crosses the right knee, and the figure draws that thigh in. */
+import { handBehindThigh, plantedFoot, restingArm } from './parts';
+import type { Pose, Scene } from '../../../types/figure';
+
+const CROSSING: Pose = { leftLeg: { raise: 90, toward: 15, bend: 85, twist: 25 } };
+
+const CROSSED: Pose = {
+  leftLeg: { on: 'rightKnee', offset: [-3, 0, 0], point: -5, knee: [1, 0.4, -0.2] },
+  rightLeg: plantedFoot('right'),
+  arms: restingArm('left'),
+  shoulders: { forward: 0 },
+};
+
+const REACHING: Pose = {
+  pelvis: { bend: -90 },
+  waist: { bend: 0 },
+  rightLeg: { raise: 72, toward: -2, bend: 112, point: 25 },
+  leftArm: { at: [6, 29, -10], elbow: 'out down', palm: 'in' },
+  rightArm: { at: [-24, 20, 0], elbow: 'out down', palm: 'in' },
+};
+
+const OVER_SHIN: Pose = { leftLeg: { at: [4, 28, 56], knee: [0.2, 1, 0], point: 20 } };
+
+const ON_SHIN: Pose = {
+  leftLeg: { on: 'rightShin', offset: [0, -4, 7], point: 15, knee: [0.45, 1, 0] },
+};
 
 export const lyingFigureFour: Scene = {
   base: 'backLying',
-  camera: { turn: 76, tilt: 34 },
+  camera: { turn: 64, tilt: 26 },
   steps: [
+    [CROSSING, CROSSED],
     [
-      { leftLeg: { raise: 90, toward: 15, bend: 85, twist: 25 } },
+      REACHING,
       {
-        leftLeg: {
-          on: 'rightKnee',
-          offset: [-3, 0, 0],
-          point: -12,
-          knee: [1, 0.4, -0.2],
-        },
-      },
-    ],
-    [
-      {
-        rightLeg: { raise: 72, toward: -2, bend: 112, point: 25 },
-        leftArm: { at: [4, 28, -8], elbow: 'out down', palm: 'in' },
-        rightArm: { at: [-24, 20, 0], elbow: 'out down', palm: 'in' },
-      },
-      {
-        rightLeg: { raise: 98, toward: -4, bend: 100, point: 20 },
+        rightLeg: { raise: 92, toward: -4, bend: 100, point: 20 },
         leftLeg: { knee: [1, 0.2, 0] },
-        pelvis: { bend: -98 },
-        waist: { bend: 8 },
+        pelvis: { bend: -94 },
+        waist: { bend: 4 },
         shoulders: { forward: 3 },
-        leftArm: {
-          on: 'rightHamstring',
-          offset: [5, 3, -3],
-          palm: 'in back',
-          grip: 0.4,
-          elbow: 'out down',
-        },
-        rightArm: {
-          on: 'rightHamstring',
-          offset: [-5, 0, -3],
-          palm: 'in back',
-          grip: 0.4,
-          elbow: 'out down',
-        },
+        leftArm: handBehindThigh('left', 'right'),
+        rightArm: handBehindThigh('right'),
       },
     ],
     {},
-    'start',
+    [REACHING, CROSSED, CROSSING, 'start'],
   ],
   keyStep: 3,
-  glow: ['leftHip'],
-  arrows: [{ follow: 'rightKnee', shift: [8, 28] }],
+  glow: ['leftButtock'],
+  arrows: [{ follow: 'rightKnee' }],
+  gentler: {
+    eyesOpen: true,
+    pillow: 'underHead',
+    camera: { turn: 98, tilt: 50 },
+    start: { legs: { floor: [10, 63] } },
+    steps: [
+      [OVER_SHIN, ON_SHIN],
+      { leftLeg: { knee: [1, 0.45, 0] } },
+      {},
+      [ON_SHIN, OVER_SHIN, 'start'],
+    ],
+    arrows: [{ follow: 'leftKnee' }],
+  },
 };

@@ -1,44 +1,46 @@
-/** She holds behind her left thigh, and sends that heel to the ceiling. */
-import type { Scene } from '../../../types/figure';
+/** The figure holds behind her left thigh, and unfolds that knee most of the way. */
+import { handBehindThigh, KNEE_OVER_HIP, LIFTING_ARM } from './parts';
+import type { ArmPose, Scene } from '../../../types/figure';
+
+const HOLDING_TOWEL: ArmPose = { palm: 'in', grip: 0.9, elbow: 'down' };
 
 export const lyingHamstring: Scene = {
   base: 'backLying',
-  camera: { turn: 82, tilt: 12 },
+  camera: { turn: 80, tilt: 14 },
   steps: [
-    {
-      leftLeg: { raise: 104, toward: -3, bend: 100, point: 15 },
-      shoulders: { forward: 3 },
-      leftArm: {
-        on: 'leftHamstring',
-        offset: [6, 8, -6],
-        palm: 'in back',
-        grip: 0.35,
-        elbow: 'out down',
+    [
+      { leftLeg: { ...KNEE_OVER_HIP, raise: 82 }, arms: LIFTING_ARM },
+      {
+        leftLeg: { raise: 94, toward: -2 },
+        shoulders: { forward: 2 },
+        leftArm: handBehindThigh('left'),
+        rightArm: handBehindThigh('right', 'left'),
       },
-      rightArm: {
-        on: 'leftHamstring',
-        offset: [-6, 8, -6],
-        palm: 'in back',
-        grip: 0.35,
-        elbow: 'out down',
-      },
-    },
-    { leftLeg: { bend: 8, point: -8 } },
+    ],
+    { leftLeg: { bend: 42, point: 0 } },
     {},
-    'start',
+    [{ leftLeg: KNEE_OVER_HIP }, { leftLeg: { raise: 86 }, arms: LIFTING_ARM }, 'start'],
   ],
   keyStep: 3,
   glow: ['leftHamstring'],
-  arrows: [{ follow: 'leftHeel', shift: [28, 1] }],
+  arrows: [{ follow: 'leftHeel' }],
   gentler: {
+    eyesOpen: true,
     pillow: 'underHead',
     strap: { round: 'leftHamstring' },
-    steps: {
-      2: {
-        leftLeg: { raise: 75, bend: 95, point: 15 },
-        arms: { at: [17, 30, -20], palm: 'in', grip: 0.9, elbow: 'down' },
-      },
-      3: { leftLeg: { bend: 35, point: -8 } },
+    start: {
+      leftArm: { ...HOLDING_TOWEL, at: [21, 24, 2] },
+      rightArm: { ...HOLDING_TOWEL, at: [-5, 31, -2], elbow: 'out down' },
     },
+    steps: [
+      {
+        leftLeg: { raise: 68, bend: 100, point: 20 },
+        leftArm: { ...HOLDING_TOWEL, at: [20, 27, -10] },
+        rightArm: { ...HOLDING_TOWEL, at: [-4, 30, -10], elbow: 'out down' },
+      },
+      { leftLeg: { bend: 48, point: 5 } },
+      {},
+      [{ leftLeg: { bend: 105, point: 20 } }, 'start'],
+    ],
   },
 };

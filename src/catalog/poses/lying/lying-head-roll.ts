@@ -1,14 +1,22 @@
-/** From above: her head rolls on the floor to each side. */
-import type { Scene } from '../../../types/figure';
+/** From above: the head rolls on the floor to each side. */
+import type { Arrow, Scene } from '../../../types/figure';
+
+const TO_LEFT: Arrow = {
+  follow: 'crown',
+  toward: 'left',
+  bow: -70,
+  length: 22,
+  shift: [-11, 2],
+};
 
 export const lyingHeadRoll: Scene = {
   base: 'backLying',
   camera: { turn: 80, tilt: 78, crop: 'neck' },
   steps: [{ head: { turn: 52 } }, 'start', { head: { turn: -52 } }, 'start'],
   keyStep: 2,
-  glow: ['throat'],
+  glow: ['leftNeck', 'rightNeck'],
   arrows: [
-    { follow: 'crown', toward: 'left', bow: -70, length: 22, shift: [-11, 2] },
+    TO_LEFT,
     {
       follow: 'crown',
       toward: 'right',
@@ -17,5 +25,7 @@ export const lyingHeadRoll: Scene = {
       steps: [3, 4],
       shift: [-11, 0],
     },
+    { ...TO_LEFT, steps: [5] },
   ],
+  gentler: { range: 0.45, pillow: 'underHead' },
 };

@@ -1,12 +1,14 @@
-/** From above: her knees lower to the right, and her head rolls left. */
+/** From above: both knees lower to the right, and the head rolls left. */
+
+import { HAND_ON_HIP } from './parts';
 import type { Scene } from '../../../types/figure';
 
 export const lyingTwist: Scene = {
   base: 'backLying',
-  camera: { turn: -80, tilt: 48 },
+  camera: { turn: -68, tilt: 46 },
   start: {
     neckAt: [0, 9, -50],
-    arms: { raise: 84, toward: 97, palm: 'up' },
+    arms: { at: [69, 4, -31], palm: 'up', elbow: 'down', grip: 0.1 },
     legs: { floor: [6, 42] },
   },
   steps: [
@@ -17,9 +19,19 @@ export const lyingTwist: Scene = {
       leftLeg: { at: [-12, 14, 44], knee: [-1, 0, 0], point: 20 },
       rightLeg: { at: [-14, 6, 42], knee: [-1, 0, 0], point: 20 },
     },
-    { head: { turn: 45, bend: 3, lean: -6 } },
+    { head: { turn: 40, bend: 3, lean: -6 } },
     {},
-    'start',
+    [
+      { head: { turn: 0, bend: 0, lean: 0 } },
+      {
+        pelvis: { turn: -24, bend: -93 },
+        waist: { turn: 9 },
+        chest: { turn: 15 },
+        leftLeg: { floor: [6, 42] },
+        rightLeg: { at: [-11, 6, 42], knee: [-1, 0.35, 0], point: 20 },
+      },
+      'start',
+    ],
   ],
   keyStep: 3,
   glow: ['leftWaist'],
@@ -30,7 +42,34 @@ export const lyingTwist: Scene = {
       bow: 50,
       length: 28,
       steps: [2, 3],
-      shift: [20, -16],
+      shift: [15, -18],
     },
   ],
+  gentler: {
+    eyesOpen: true,
+    camera: { turn: 46, tilt: 44 },
+    pillow: [
+      'underHead',
+      { under: 'rightKnee', offset: [-23, 0, 3], turn: 90, height: 14, size: 0.78 },
+      { under: 'leftKnee', offset: [23, 0, 3], turn: 90, height: 14, size: 0.78 },
+    ],
+    start: {
+      arms: HAND_ON_HIP,
+      legs: { floor: [6, 42] },
+    },
+    steps: [
+      {
+        pelvis: { turn: -20, bend: -93 },
+        waist: { turn: 9 },
+        chest: { turn: 11 },
+        leftLeg: { knee: [-1.3, 1, 0] },
+        rightLeg: { knee: [-1.3, 1, 0] },
+      },
+      {},
+      {},
+      'start',
+    ],
+    keyStep: 2,
+    arrows: [{ follow: 'rightKnee' }],
+  },
 };

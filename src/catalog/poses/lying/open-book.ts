@@ -1,32 +1,43 @@
-/** On her right side, her left arm arcs over and her head follows it. */
-import type { Pose, Scene } from '../../../types/figure';
+/** On the right side, the left arm arcs over and the head follows it. */
+import { KNEES_ROUND_PILLOW } from './parts';
+import type { ArmPose, Pose, Scene } from '../../../types/figure';
+
+/** It slides forwards as the shoulders roll. */
+const lowerArm = (x: number): ArmPose => ({
+  at: [x, 4, -38],
+  palm: 'up',
+  elbow: 'down',
+  grip: 0.08,
+});
 
 const LIFTING: Pose = {
   pelvis: { bend: -90, lean: 2 },
   waist: { turn: 0 },
   chest: { turn: 8 },
-  head: { turn: 8, lean: -24, bend: 0 },
+  head: { turn: 8, lean: -4, bend: 0 },
   leftShoulder: { forward: 2 },
   leftArm: { toward: 25 },
+  rightArm: lowerArm(-55),
 };
 
 const OVERHEAD: Pose = {
-  pelvis: { bend: -92.5, lean: 10 },
+  pelvis: { bend: -92.5, lean: 6 },
   waist: { turn: 8 },
   chest: { turn: 24 },
-  head: { turn: 35, lean: -10, bend: -16 },
+  head: { turn: 35, lean: 0, bend: 0 },
   leftShoulder: { forward: 0 },
   leftArm: { toward: 70 },
+  rightArm: lowerArm(-58),
 };
 
 export const openBook: Scene = {
   base: 'sideLying',
-  camera: { turn: -142, tilt: 34 },
+  eyesOpen: true,
+  camera: { turn: -128, tilt: 38 },
   start: {
-    head: { lean: -24 },
-    rightArm: { at: [-55, 4, -45], palm: 'up', elbow: 'down' },
+    rightArm: lowerArm(-55),
     leftShoulder: { forward: 5 },
-    leftArm: { raise: 90, toward: -29 },
+    leftArm: { raise: 84, toward: -27, grip: 0.08 },
     leftLeg: { at: [-33, 13, 48], knee: [-1, -0.15, -0.7], point: 15 },
     rightLeg: { at: [-33, 5, 48], knee: [-1, -0.03, -0.7], point: 15 },
   },
@@ -35,10 +46,11 @@ export const openBook: Scene = {
       LIFTING,
       OVERHEAD,
       {
-        pelvis: { bend: -100.5, lean: 17 },
+        pelvis: { bend: -100, lean: 9 },
         waist: { turn: 20 },
         chest: { turn: 46 },
-        head: { turn: 42, lean: 0, bend: 6 },
+        head: { turn: 24, lean: -12, bend: 10 },
+        rightArm: lowerArm(-63),
         leftArm: { toward: 102 },
       },
     ],
@@ -47,4 +59,30 @@ export const openBook: Scene = {
   keyStep: 2,
   glow: ['leftChest'],
   arrows: [{ follow: 'leftHand' }, { follow: 'leftHand', steps: [3] }],
+  gentler: {
+    pillow: 'betweenKnees',
+    camera: { turn: -72, tilt: 28 },
+    start: {
+      ...KNEES_ROUND_PILLOW,
+      leftArm: {
+        on: 'leftLowRibs',
+        offset: [-10, -6, 0],
+        palm: [1, -0.5, 0],
+        elbow: [0.2, 0.1, 1],
+        grip: 0.08,
+      },
+    },
+    steps: [
+      {
+        pelvis: { bend: -92, lean: 6 },
+        waist: { turn: 8 },
+        chest: { turn: 26 },
+        head: { turn: 5 },
+        leftShoulder: { forward: -3 },
+        leftArm: { elbow: [0.2, 0.15, 1], offset: [-12, 0, 1], palm: [0.5, -1, 0] },
+      },
+      'start',
+    ],
+    arrows: [{ follow: 'leftShoulder' }, { follow: 'leftShoulder', steps: [3] }],
+  },
 };

@@ -1,4 +1,4 @@
-/** She lies long with her palms up, while her belly rises and falls. */
+/** The figure lies long with her palms up, while her belly rises and falls. */
 import type { Scene } from '../../../types/figure';
 
 export const restingBreath: Scene = {
@@ -6,7 +6,7 @@ export const restingBreath: Scene = {
   camera: { turn: 70, tilt: 38 },
   start: {
     legs: { at: [16, 6, 79.5], point: 25, knee: [0.4, 1, 0] },
-    arms: { at: [38, 4, 8], palm: 'up', elbow: 'down', grip: 0.25 },
+    arms: { at: [38, 4, 8], palm: 'up', elbow: 'down', grip: 0.12 },
   },
   steps: [{ breath: { belly: 1, ribs: 0.4 } }, 'start'],
   keyStep: 2,
@@ -16,6 +16,8 @@ export const restingBreath: Scene = {
     { follow: 'belly', toward: 'down', steps: [3], shift: [-4, 30] },
   ],
   gentler: {
+    eyesOpen: true,
+    camera: { turn: 76, tilt: 22 },
     adjust: { 1: { legs: { at: [10, 6.5, 76], point: 25 } } },
     pillow: ['underHead', 'underKnees'],
   },

@@ -1,35 +1,40 @@
-/** On her right side, she holds her left ankle and eases that knee back. */
-import type { Scene } from '../../../types/figure';
+/** On her right side, the figure holds her left ankle and eases that knee back. */
+import { KNEES_ROUND_PILLOW, TOP_HAND_ON_FLOOR } from './parts';
+import type { Pose, Scene } from '../../../types/figure';
+
+const REACHING: Pose = {
+  leftLeg: { raise: 30, toward: -6, bend: 105, point: 30 },
+  leftArm: { raise: 20, toward: 150, bend: 15 },
+};
 
 export const sideLyingQuad: Scene = {
   base: 'sideLying',
-  camera: { turn: -86, tilt: 54 },
+  camera: { turn: -82, tilt: 56 },
   start: {
-    rightArm: { at: [-22, 3, -66], palm: 'down', elbow: [0.3, -0.1, -1] },
-    leftLeg: { raise: 20, toward: -25, bend: 28, point: 25 },
-    rightLeg: { at: [-8, 5, 77], knee: 'right', point: 25 },
+    leftLeg: { raise: 28, toward: -18, bend: 40, point: 25 },
+    rightLeg: { at: [-10, 5, 73], knee: 'right', point: 25 },
   },
   steps: [
     [
+      REACHING,
       {
-        leftLeg: { raise: 30, toward: -6, bend: 105 },
-        leftArm: { raise: 20, toward: 150, bend: 15 },
-      },
-      {
-        leftLeg: { raise: 9, toward: -6, bend: 146, point: 55 },
+        leftLeg: { raise: 8, toward: -6, bend: 146, point: 45 },
         leftShoulder: { forward: -3, lift: -2 },
         leftArm: {
           on: 'leftAnkle',
           palm: 'down',
           offset: [-2, 3, 0],
           grip: 0.5,
-          elbow: 'left',
+          elbow: 'left up',
         },
       },
     ],
-    { leftLeg: { raise: 11, toward: -160, bend: 136 } },
+    { leftLeg: { raise: 11, toward: -160, bend: 137 } },
     {},
-    'start',
+    [
+      { leftLeg: { raise: 4, toward: -160, bend: 100 }, leftArm: REACHING.leftArm },
+      'start',
+    ],
   ],
   keyStep: 3,
   glow: ['leftThigh'],
@@ -37,4 +42,22 @@ export const sideLyingQuad: Scene = {
     { follow: 'leftHeel', steps: [2] },
     { follow: 'leftKnee', shift: [-18, 6] },
   ],
+  gentler: {
+    eyesOpen: true,
+    camera: { tilt: 50 },
+    keyStep: 2,
+    pillow: 'betweenKnees',
+    start: {
+      rightLeg: { ...KNEES_ROUND_PILLOW.rightLeg, at: [-4, 5, 76] },
+      leftLeg: { raise: 28, toward: -6, bend: 45, twist: 6, point: 20 },
+      leftArm: TOP_HAND_ON_FLOOR,
+    },
+    steps: [
+      { leftLeg: { bend: 105 } },
+      { leftLeg: { raise: 20 } },
+      {},
+      [{ leftLeg: { raise: 28 } }, 'start'],
+    ],
+    arrows: [{ follow: 'leftHeel' }],
+  },
 };

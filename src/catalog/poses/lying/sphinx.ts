@@ -1,22 +1,38 @@
-/** On her front, she props her chest up on her forearms. */
+/** On her front, the figure props her chest up on her forearms. */
 import type { Scene } from '../../../types/figure';
 
 export const sphinx: Scene = {
   base: 'frontLying',
-  camera: { turn: 78, tilt: 12 },
-  start: { arms: { floor: [20, 68], elbow: [1, -0.3, -0.8] } },
+  eyesOpen: true,
+  camera: { turn: 80, tilt: 14 },
+  start: { arms: { floor: [22, 62], elbow: [0.6, -0.4, -1] } },
   steps: [
     {
       pelvis: { bend: 82 },
       waist: { bend: -18 },
       chest: { bend: -20 },
-      head: { bend: -22 },
+      head: { bend: -10 },
       arms: { floor: [16, 67], elbow: 'down back', slide: true },
     },
     {},
-    'start',
+    {
+      pelvis: { bend: 90 },
+      waist: { bend: 0 },
+      chest: { bend: -5 },
+      head: { bend: 0 },
+      arms: { floor: [16, 74], fingers: 'forward in', elbow: 'out', slide: true },
+    },
   ],
   keyStep: 2,
   glow: ['lowerBack'],
   arrows: [{ follow: 'upperBack' }],
+  gentler: {
+    start: { arms: { floor: [27, 56], elbow: [0.4, -0.6, -1] } },
+    steps: [
+      { pelvis: { bend: 88 }, waist: { bend: -8 }, chest: { bend: -14 } },
+      {},
+      'start',
+    ],
+    arrows: [{ follow: 'upperBack', toward: 'up', length: 14 }],
+  },
 };

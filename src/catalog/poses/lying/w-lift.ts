@@ -1,12 +1,12 @@
-/** Face down, she floats her bent arms and her head. */
+/** Face down, the figure floats her bent arms and her head. */
 import type { Scene } from '../../../types/figure';
 
 export const wLift: Scene = {
   base: 'frontLying',
-  camera: { turn: 112, tilt: 46, crop: 'upper' },
+  camera: { turn: 138, tilt: 48, crop: 'upper' },
   start: {
     chest: { bend: 0 },
-    arms: { at: [47, 0.5, 55], palm: 'down', elbow: [0.3, -0.1, -1], grip: 0 },
+    arms: { at: [43, 0.5, 55], palm: 'down', elbow: [0.3, -0.1, -1], grip: 0 },
   },
   steps: [
     {
@@ -14,7 +14,7 @@ export const wLift: Scene = {
       chest: { bend: -10 },
       head: { bend: 6 },
       shoulders: { forward: -3 },
-      arms: { at: [45, 22, 50], palm: 'down', elbow: [0.3, -0.3, -1], grip: 0 },
+      arms: { at: [42, 21, 50], palm: 'down', elbow: [0.3, -0.3, -1], grip: 0 },
     },
     'start',
   ],
@@ -26,4 +26,14 @@ export const wLift: Scene = {
     { follow: 'rightHand', toward: 'down', steps: [3], shift: [-13, 14] },
     { follow: 'leftHand', toward: 'down', steps: [3], shift: [-16, 9] },
   ],
+  gentler: {
+    eyesOpen: true,
+    foldedTowel: { under: 'forehead', offset: [0, 0, 3], size: 0.75 },
+    steps: {
+      2: {
+        shoulders: { forward: -2 },
+        arms: { at: [42, 14, 52], palm: 'down', elbow: [0.3, -0.1, -1], grip: 0 },
+      },
+    },
+  },
 };

@@ -17,11 +17,11 @@ export const lyingHamstring: MovementText = {
     'Seen from the side, a woman lies on her back with her {{side}} leg raised, its knee still bent and her hands behind the thigh.',
   gentler: {
     steps: {
-      1: 'Lie back on your pillow, knees bent, holding a towel.',
-      2: 'Loop the towel behind your {{side}} thigh, holding loosely.',
+      1: 'Lie on your pillow, towel behind your {{side}} thigh.',
+      2: 'Hold it loosely, knees bent, and lift that foot.',
       3: 'Keeping that thigh low, unfold the knee partway.',
       4: 'Stay here, letting the towel carry your leg.',
-      5: 'Bend the knee, lower your foot and slip the towel free.',
+      5: 'Bend the knee, and set your foot softly down.',
     },
     description:
       'Seen from the side, a woman lies with her head on a pillow and her {{side}} leg partly raised, its thigh resting in a towel that she holds.',
