@@ -5,8 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store/useStore';
 import { premiumRoutinesFor } from '../../services/billing/offer';
-import { coverOf } from '../../services/routine/facts';
-import { routineLine } from '../../services/routine/labels';
+import { coverOf, minutesOf } from '../../services/routine/facts';
 import { selectLimits } from '../../store/selectors/plans';
 import { selectAllRoutines } from '../../store/selectors/routines';
 import { useIsCramped } from '../../theme/useTheme';
@@ -40,7 +39,10 @@ export function Benefits({ wantedId }: { wantedId?: string }): ReactElement {
               <Still movementId={coverOf(routine)} />
             </Stage>
           )}
-          <RowText title={routine.title} detail={routineLine(routine, restSeconds)} />
+          <RowText
+            title={routine.title}
+            detail={t('common.minutes', { count: minutesOf(routine.items, restSeconds) })}
+          />
         </Row>
       ))}
       {benefits.map((benefit) => (

@@ -28,7 +28,7 @@ export const paywall = {
       'Your purchase is waiting for approval. Premium unlocks once the store confirms it.',
     restoreCancelled: 'Sign-in was cancelled, so nothing was restored.',
     nothingToRestore: 'This store account has no Lissom subscription to restore.',
-    slow: 'Still waiting for the store. You can carry on, and its answer will count.',
+    slow: 'Still waiting for the store. You can carry on meanwhile.',
     unreachable: 'We couldn’t reach the store. Check your connection, then try again.',
   },
   subscription: {

@@ -34,14 +34,14 @@ export const posture = {
     photo: 'Front photo',
     stand: 'Face the phone, arms by your sides.',
     choose: 'Choose one in which you face the camera.',
-    mark: 'Drag each label until its dot is on your shoulder tip or hip bone.',
+    mark: 'Drag each by its label to a shoulder tip or hip bone.',
   },
   side: {
     name: 'Side',
     photo: 'Side photo',
     stand: 'Turn to either side and look ahead.',
     choose: 'Choose one in which you stand side-on and look ahead.',
-    mark: 'Drag each label until its dot is in the middle of your ear or shoulder.',
+    mark: 'Drag each by its label to the middle of ear or shoulder.',
   },
   camera: {
     start: 'Start {{seconds}} s timer',
