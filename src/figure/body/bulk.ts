@@ -1,4 +1,4 @@
-/** Her body as a few balls: enough to tell what overlaps, touches or leaves the picture. */
+/** The figure as a few balls: enough to tell what overlaps, touches or leaves the picture. */
 import {
   HEEL,
   KNEE_RADIUS,
@@ -68,6 +68,8 @@ function shin(leg: Limb, ballAt: BallMaker): Ball[] {
 
 /** In the room, or in the picture if `ballAt` is a camera's `project`. */
 export function bulkOf(body: Skeleton, ballAt = ball): Record<PartName, Ball[]> {
+  // Flesh gives, so only the belly grows with the build.
+  const { belly } = body.build;
   return {
     'rightLeg.upper': thigh(body.rightLeg, ballAt),
     'rightLeg.lower': shin(body.rightLeg, ballAt),
@@ -75,7 +77,7 @@ export function bulkOf(body: Skeleton, ballAt = ball): Record<PartName, Ball[]> 
     'leftLeg.lower': shin(body.leftLeg, ballAt),
     trunk: [
       ballAt(body.pelvis.at, 10),
-      ballAt(pointAlong(body.waist, 5), 9),
+      ballAt(pointOn(body.waist, 0, 5, belly * 0.65), 9 + belly * 0.25),
       ballAt(pointAlong(body.chest, 4), 9.5),
       ballAt(pointAlong(body.chest, 16), 9),
     ],

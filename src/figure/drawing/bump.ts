@@ -1,5 +1,5 @@
 /** Draws a pregnant belly, as part of the top. */
-import { emptyContour, extend, type Shaded, stroke } from './contours';
+import { emptyContour, extend, type Shaded } from './contours';
 import { capsule, disc } from './outlines';
 import type { Posed } from './patches';
 import { closed } from './path';
@@ -33,12 +33,8 @@ export function drawBump({ body, views: { waist, chest } }: Posed): Shaded {
     );
   }
   const round = closed(contour.edge);
-  const underBust = [chest.at(-10, 3.6, 9), chest.at(0, 5.6, 15), chest.at(10, 3.6, 9)];
   return {
     fill: round + closed(capsule(chest.at(0, 1, 5, 9.5), disc(ball, ball.radius - 0.1))),
-    shade:
-      round +
-      closed(contour.inner.reverse()) +
-      (faceOn ? stroke(underBust, faceOn * 0.7) : ''),
+    shade: round + closed(contour.inner.reverse()),
   };
 }

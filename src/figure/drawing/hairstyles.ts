@@ -37,7 +37,7 @@ const paired = (...lines: Vector[][]): Vector[][] => [...lines, ...lines.map(mir
 const tuft = (bearing: Bearing, out: number, radius: number): Ball =>
   ball(scale(direction(bearing), out), radius);
 
-const ROUND_THE_EAR = line([64, 0], [74, -18], [98, -22], [120, -50], [156, -60]);
+const ROUND_THE_EAR = line([64, 0], [73, -17], [96, -27], [116, -50], [156, -60]);
 
 const OVER_THE_EAR = line([56, -10], [58, -34], [62, -56], [110, -58], [156, -58]);
 

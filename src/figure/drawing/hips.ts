@@ -28,8 +28,8 @@ export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded 
   const below = -11 * view.near.x * view.near.x;
   const discs = [
     nearThigh.at(0, below, -4.4, 4.8 + build.legs),
-    disc(partWay(corner(hem, 1), hem.centre, 0.1), 0.4),
-    disc(partWay(corner(hem, -1), hem.centre, 0.1), 0.4),
+    disc(partWay(corner(hem, 1), hem.centre, 0.07), 0.4),
+    disc(partWay(corner(hem, -1), hem.centre, 0.07), 0.4),
     view.at(0, 12, 0, 7),
     view.at(crest, 5, -1, 8),
     view.at(-crest, 5, -1, 8),

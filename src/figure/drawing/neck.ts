@@ -5,7 +5,7 @@ import type { Posed } from './patches';
 import { closed, open, type Point } from './path';
 import { edge, nearHalf, onRing, ring, type Ring } from './rings';
 import { liftOf } from './shoulders';
-import type { BoneView } from './views';
+import { alignment, type BoneView } from './views';
 import { clamp } from '../body/vector';
 
 /** How far the neckline rides up with the shoulders. */
@@ -13,19 +13,36 @@ function riseOf({ views }: Posed): number {
   return Math.max(0, liftOf(views, 1) + liftOf(views, -1)) * 0.22;
 }
 
+/** With the head between both arms, a patch of nape between the sleeves would look like a tear. */
+function tuckOf({ views: { chest, leftArm, rightArm } }: Posed): number {
+  const overhead = -Math.max(
+    alignment(leftArm.upper, chest),
+    alignment(rightArm.upper, chest)
+  );
+  return (
+    clamp(overhead * 3 - 1.3, 0, 1) *
+    clamp(1.5 - chest.near.z * 4, 0, 1) *
+    clamp(chest.near.z * 4 + 3.6, 0, 1)
+  );
+}
+
 export function necklineOf(posed: Posed): Ring {
+  const { chest, neck: view } = posed.views;
   const { neck, back, bust } = posed.guide.build;
   const rise = riseOf(posed);
-  const front = 6.3 + bust * 0.3 - rise / 2;
-  return ring(
-    posed.views.chest,
+  const tuck = tuckOf(posed);
+  const neckline = ring(
+    chest,
     25.8 + neck * 0.8 + rise,
     7.2 + neck - rise * 0.6,
     -6.3 - back / 2 + rise * 0.5,
-    front,
-    5.8 + neck,
+    6.3 + bust * 0.3 - rise / 2 - tuck * 2.5,
+    (5.8 + neck) * (1 - tuck),
     -1.2
   );
+  neckline.centre.x += view.right.y * tuck * 6;
+  neckline.centre.y += view.down.y * tuck * 6;
+  return neckline;
 }
 
 const QUARTER = Math.PI / 2;
@@ -95,14 +112,14 @@ export function drawNeck(posed: Posed, neckline: Ring): Shaded {
   const radius = 4.3 + guide.build.neck;
   const base = ring(
     view,
-    2.6 + riseOf(posed) * 0.8,
+    2.6 + riseOf(posed) * 0.8 + tuckOf(posed) * 4.5,
     radius + 0.1,
     -radius - 0.2,
     radius - 0.3,
     2.4 * view.near.x ** 4
   );
   const top = ring(views.head, 3, radius, -radius - 0.4, radius - 0.2);
-  const rings = [base, ring(view, 8, radius, -radius, radius - 0.5, 1), top];
+  const rings = [base, ring(view, 8.6, radius, -radius, radius - 0.5, 1), top];
   const scoop = visibleNeckline(posed, neckline);
   // Its corners lie on the outline of level shoulders. Against raised ones they are rounded.
   const rounding = clamp(
@@ -130,6 +147,8 @@ export function drawNeck(posed: Posed, neckline: Ring): Shaded {
   );
   return {
     fill: closed(skin),
-    shade: (view.near.z > -0.2 ? open(shadow) : '') + collarbones(posed),
+    shade:
+      (view.near.z > -0.2 && tuckOf(posed) < 0.4 ? open(shadow) : '') +
+      collarbones(posed),
   };
 }
