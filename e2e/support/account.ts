@@ -28,15 +28,15 @@ export async function openSignIn(phone) {
   await phone.tap(/^Sign in,/);
 }
 
-/** `answer` is hers to the question about another account's records, when she will be asked. */
-export async function signIn(phone, email, answer?) {
-  await openSignIn(phone);
+export async function enterAddressAndCode(phone, email) {
   await enterAddress(phone, email);
   await phone.control('Code', 'textbox').waitFor();
   await enterCode(phone, await codeFor(phone, email));
-  if (answer) {
-    await phone.answer(answer);
-  }
+}
+
+export async function signIn(phone, email) {
+  await openSignIn(phone);
+  await enterAddressAndCode(phone, email);
   await expect(phone.text('Sync now')).toBeVisible();
 }
 

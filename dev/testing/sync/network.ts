@@ -64,8 +64,12 @@ export function createNetwork() {
     createApi: (_url, token, signal) => ({
       requestCode: (email) => auth.requestCode(email, 'client'),
       verify: (email, typed) => auth.verify(email, typed, 'client'),
-      pull: (since) =>
-        send(token, signal, (account) => pull(store.records, account, since)),
+      signOut: () => auth.signOut(token),
+      // Small pages, so that most pulls take several.
+      pull: ({ revision, after }) =>
+        send(token, signal, (account) =>
+          pull(store.records, account, revision, { after, maxBytes: 1500 })
+        ),
       push(kind, changes) {
         const work = (account) =>
           push(store.records, account, kind, overTheWire(changes));

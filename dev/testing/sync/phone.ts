@@ -1,17 +1,18 @@
 /** A phone for sync tests: the real store and thunks, with a clock and a disk of its own. */
 import { randomUUID } from 'node:crypto';
 
-import { createAppStore } from '../../../src/store';
-import { answersSaved } from '../../../src/store/slices/profileSlice';
+import { answersSaved, leftOutChanged } from '../../../src/store/slices/profileSlice';
 import { routineDeleted, routineSaved } from '../../../src/store/slices/routinesSlice';
 import {
   sessionDeleted,
   sessionRated,
   sessionStored,
 } from '../../../src/store/slices/sessionsSlice';
-import { requestCode, signIn } from '../../../src/store/sync/account';
+import { requestCode, signOut } from '../../../src/store/sync/account';
+import { finishSignIn, verifyCode } from '../../../src/store/sync/signIn';
 import { syncOnce } from '../../../src/store/sync/syncOnce';
-import { createTestDevice } from '../device';
+import { createMemoryStorage, createTestDevice } from '../device';
+import { appOn } from '../launch';
 import { itemOf } from '../server/edits';
 import { sessionOn } from '../sessions';
 
@@ -28,35 +29,39 @@ function createKeychain() {
 
 export class SyncPhone {
   /** `server` has the API's `url`, and an `inbox` to read codes from. */
-  constructor(server, { now = Date.now, state = {} } = {}) {
+  constructor(server, overrides = {}) {
     this.server = server;
     this.device = {
       ...idleDevice,
       apiUrl: server.url,
-      clock: { now },
+      storage: { backedUp: createMemoryStorage(), phoneOnly: createMemoryStorage() },
       tokenStore: createKeychain(),
+      ...overrides,
     };
-    this.saved = state;
-    this.restart();
-  }
-
-  /** Ends any round, and loses whatever sync had dispatched since the last save. */
-  restart() {
-    this.life?.abort();
-    this.life = new AbortController();
-    this.store = createAppStore(this.device, {
-      preloadedState: this.saved,
-      save: async () => this.save(),
+    this.app = appOn(this.device);
+    // As in the app, replacing the store ends its round.
+    this.storage.phase.subscribe(() => {
+      this.life?.abort();
+      this.life = new AbortController();
     });
   }
 
-  save() {
-    this.saved = this.state;
-    return true;
+  static async open(server, overrides) {
+    const phone = new SyncPhone(server, overrides);
+    await phone.storage.open();
+    return phone;
+  }
+
+  get storage() {
+    return this.app.storage;
+  }
+
+  get store() {
+    return this.app.opened().store;
   }
 
   get state() {
-    return this.store.getState();
+    return this.app.state();
   }
 
   get sessions() {
@@ -77,58 +82,81 @@ export class SyncPhone {
     return new Date(this.device.clock.now()).toISOString();
   }
 
-  edit(action) {
-    this.store.dispatch(action);
-    this.save();
+  dispatch(action) {
+    return this.store.dispatch(action);
   }
 
   chooseFocus(focus) {
     const answers = { focus, areas: ['neck'], preferredMinutes: 10, noFloor: false };
-    this.edit(answersSaved({ answers, newId: randomUUID(), at: this.at }));
+    this.dispatch(answersSaved({ answers, newId: randomUUID(), at: this.at }));
+  }
+
+  leaveOut(...leftOut) {
+    this.dispatch(leftOutChanged({ leftOut, at: this.at }));
   }
 
   logSession(fields = {}) {
-    const ownerId = this.state.account.id;
-    const session = sessionOn('2027-01-07', { ownerId, updatedAt: this.at, ...fields });
-    this.edit(sessionStored(session));
+    const session = sessionOn('2027-01-07', { updatedAt: this.at, ...fields });
+    this.dispatch(sessionStored(session));
     return session.id;
   }
 
   writeNote(id, note) {
-    this.edit(sessionRated({ id, note, feeling: 4, at: this.at }));
+    this.dispatch(sessionRated({ id, note, at: this.at }));
   }
 
   deleteSession(id) {
-    this.edit(sessionDeleted(this.sessions.find((session) => session.id === id)));
+    this.dispatch(sessionDeleted(this.sessions.find((session) => session.id === id)));
   }
 
-  saveRoutine(title, id = randomUUID()) {
+  saveRoutine(title, id = randomUUID(), items = [itemOf(id)]) {
     const content = {
       id,
       title,
       areas: ['legs'],
       needsFloor: false,
-      items: [itemOf(id)],
+      items,
     };
-    this.edit(routineSaved({ content, accountId: this.state.account.id, at: this.at }));
+    this.dispatch(
+      routineSaved({ content, accountId: this.state.account.id, at: this.at })
+    );
     return id;
   }
 
   deleteRoutine(id) {
-    this.edit(routineDeleted(this.state.routines[id]));
+    this.dispatch(routineDeleted(this.state.routines[id]));
   }
 
-  async signIn(email) {
+  async verify(email) {
     await this.store.dispatch(requestCode(email));
-    await this.store.dispatch(signIn(email, this.server.inbox.codeFor(email)));
+    return this.store.dispatch(
+      verifyCode(this.storage, email, this.server.inbox.codeFor(email))
+    );
+  }
+
+  /** Resolves with the question that she was asked, to which `keepRecords` is her answer. */
+  async signIn(email, keepRecords) {
+    const verified = await this.verify(email);
+    if (verified.question && keepRecords === undefined) {
+      throw new Error(`She was asked "${verified.question}"`);
+    }
+    await this.store.dispatch(
+      finishSignIn(this.storage, verified, !verified.question || keepRecords)
+    );
+    return verified.question;
+  }
+
+  signOut() {
+    return this.store.dispatch(signOut());
   }
 
   sync() {
     return this.store.dispatch(syncOnce(this.life.signal));
   }
 
-  async signInAndSync(email) {
-    await this.signIn(email);
+  async signInAndSync(email, keepRecords) {
+    const question = await this.signIn(email, keepRecords);
     await this.sync();
+    return question;
   }
 }

@@ -50,9 +50,9 @@ export const storage = {
       'Records from another account are now set aside. They come back when that account signs in.',
     routineKept: {
       changed:
-        'A routine was changed on two phones, so we kept both versions. This phone’s is “{{title}}”.',
+        'A routine was changed on two phones, so we kept both versions. The extra one is “{{title}}”.',
       deleted:
-        '“{{title}}” was deleted on another phone. You had changed it here, so we kept it.',
+        '“{{title}}” was deleted on another phone. It had newer changes, so we kept it.',
     },
     damaged:
       'Some saved data was damaged, and we couldn’t read {{things}}. Everything else is here.',

@@ -27,11 +27,17 @@ export interface SetAside {
 /** Random, so that a launch which wrongly finds storage empty writes over nothing. */
 export const newSetId = (): string => uuid().slice(0, 8);
 
+const SET_ID = /\b([\da-f]{8}|old\d+-\d+)\b/;
+
+/** The id is written twice, so that damage to one copy does not hide her data. */
+export const makeCurrent = ({ backedUp }: Stores, id: string): Promise<void> =>
+  backedUp.setMany({ [CURRENT_SET_KEY]: JSON.stringify([id, id]) });
+
 /** Until one has been set aside, none is named, and only such a launch can have left a second. */
 export async function currentSetId(stores: Stores, keys: StoredKeys): Promise<string> {
   const named = (await stores.backedUp.getMany([CURRENT_SET_KEY]))[CURRENT_SET_KEY];
   if (named || keys.backedUp.includes(CURRENT_SET_KEY)) {
-    return named || newSetId();
+    return named?.match(SET_ID)?.[0] ?? newSetId();
   }
   const sizes = countBy(
     Object.values(keys)

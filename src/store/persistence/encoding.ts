@@ -48,6 +48,8 @@ export function parseJson(text: string): unknown {
 export interface DecodedPage {
   records: unknown[];
   intact: boolean;
+  /** The lines that could not be read, and how many records that cost. */
+  unread: string;
   lost: number;
 }
 
@@ -55,12 +57,23 @@ export function decodePage(
   text: string,
   isRecord: (value: unknown) => boolean
 ): DecodedPage {
-  const [count, ...lines] = text.split('\n').map(parseJson);
-  const records = lines.filter(isRecord);
+  const [first, ...lines] = text.split('\n');
+  const count = parseJson(first);
+  const records: unknown[] = [];
+  const unread = typeof count === 'number' ? [] : [first];
+  for (const line of lines) {
+    const record = parseJson(line);
+    if (isRecord(record)) {
+      records.push(record);
+    } else {
+      unread.push(line);
+    }
+  }
   const expected = typeof count === 'number' ? count : Math.max(1, lines.length);
   return {
     records,
     intact: count === records.length && count === lines.length,
+    unread: unread.join('\n'),
     lost: Math.max(0, expected - records.length),
   };
 }

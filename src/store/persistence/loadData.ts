@@ -1,4 +1,5 @@
 /** Reads all that can be read of one data set. It never writes, and rejects when a read fails. */
+import mapValues from 'lodash-es/mapValues';
 import { v4 as uuid } from 'uuid';
 
 import { currentSetId } from './dataSets';
@@ -30,7 +31,7 @@ export interface LoadedData {
   /** The slices that storage holds exactly. */
   stored: Partial<RootState>;
   pages: Record<SliceName, StoredPages>;
-  /** What the first save must write as well: the format, and copies of damaged pages. */
+  /** What the first save must write as well: the format, and damaged lines. */
   due: Record<StoreName, Record<string, string>>;
 }
 
@@ -72,6 +73,7 @@ export async function loadData(stores: Stores, wantedId?: string): Promise<Loade
   const data = emptyData(wantedId ?? (await currentSetId(stores, keys)));
   const { setId, stored, pages, due } = data;
   const losses: Losses = {};
+  const read = mapValues(pages, (): unknown[] => []);
 
   async function readStore(store: StoreName): Promise<void> {
     const found = keys[store].flatMap((key) => {
@@ -86,11 +88,14 @@ export async function loadData(stores: Stores, wantedId?: string): Promise<Loade
       found.map(({ key }) => key)
     );
     for (const { key, slice, page } of found) {
-      const { records, intact, lost } = decodePage(texts[key], SLICES[slice].isRecord);
+      const { records, intact, unread, lost } = decodePage(
+        texts[key],
+        SLICES[slice].isRecord
+      );
       pages[slice].set(page, intact ? records : null);
       read[slice].push(...records);
       if (!intact) {
-        due[store][pageKey(setId, 'damaged', `${slice}/${uuid()}`)] = texts[key];
+        due[store][pageKey(setId, 'damaged', `${slice}/${uuid()}`)] = unread;
         losses[slice] = (losses[slice] ?? 0) + lost;
       }
     }
@@ -98,9 +103,6 @@ export async function loadData(stores: Stores, wantedId?: string): Promise<Loade
       due[store][FORMAT_KEY] = String(FORMAT_VERSION);
     }
   }
-  const read: Record<string, unknown[]> = Object.fromEntries(
-    SLICE_NAMES.map((name) => [name, []])
-  );
   await Promise.all(STORE_NAMES.map(readStore));
 
   for (const name of SLICE_NAMES.filter((slice) => read[slice].length > 0)) {

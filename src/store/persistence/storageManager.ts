@@ -1,10 +1,15 @@
 /** Opens the data set on show as a store, and replaces that store to erase or to change data sets. */
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { listSetAside, newSetId, removeSet, type SetAside } from './dataSets';
+import {
+  listSetAside,
+  makeCurrent,
+  newSetId,
+  removeSet,
+  type SetAside,
+} from './dataSets';
 import { cancelReminders, eraseEverything, isEraseUnfinished } from './erase';
 import { hasFormat1, migrateFormat1 } from './format1';
-import { CURRENT_SET_KEY } from './keys';
 import { loadData, NewerDataError } from './loadData';
 import { openStore, type OpenStore } from './openStore';
 import { saveNow } from './saveNow';
@@ -129,9 +134,9 @@ export function createStorageManager(device: Device): StorageManager {
     listSetAside: () => listSetAside(device.storage, current()?.setId ?? ''),
     async switchTo({ setId = newSetId(), beforeClosing, firstAction } = {}) {
       await saveOrReject();
-      await device.storage.backedUp
-        .setMany({ [CURRENT_SET_KEY]: setId })
-        .catch(() => Promise.reject(new NotSavedError()));
+      await makeCurrent(device.storage, setId).catch(() =>
+        Promise.reject(new NotSavedError())
+      );
       // A subscription belongs to the phone's store account, not to a data set.
       const entitlement = current()?.store.getState().entitlement;
       beforeClosing?.();

@@ -119,7 +119,8 @@ test('a byte cut anywhere costs at most two records, and she is told of them', (
         expect(dataNotices[0]?.lost.sessions ?? 0).toBe(lost);
         delete others[key.split('/')[1]];
         expect(whole).toMatchObject(others);
-        expect(textOf(diskOf(device)[store])).toContain(cut);
+        const kept = textOf(diskOf(device)[store]);
+        expect(cut.split('\n').filter((line) => !kept.includes(line))).toEqual([]);
         expect(await stateIn(diskOf(device))).toEqual(app.state());
       }
     ),
@@ -157,6 +158,17 @@ test.each(['backedUp', 'phoneOnly'])(
     await expectRefused(deviceWith(saved), 'newer');
   }
 );
+
+test('a byte cut from the name of the data set on show does not hide it', async () => {
+  const device = deviceWith(saved);
+  await (await launch(device)).storage.switchTo({ setId });
+  const { backedUp, phoneOnly } = diskOf(device);
+  const text = backedUp.get('current');
+  for (let place = 0; place < text.length; place += 1) {
+    backedUp.set('current', text.slice(0, place) + text.slice(place + 1));
+    expect((await stateIn({ backedUp, phoneOnly })).profile).toEqual(whole.profile);
+  }
+});
 
 test('a store that lists no keys but has values has failed', async () => {
   const device = deviceWith(saved);

@@ -4,7 +4,9 @@
  */
 import omit from 'lodash-es/omit';
 
+import type { Device, KeyValueStorage, Stores } from '../../../types/device';
 import { createWriter } from '../createWriter';
+import { makeCurrent } from '../dataSets';
 import {
   CURRENT_SET_KEY,
   FORMAT_KEY,
@@ -18,7 +20,6 @@ import { checkedKeys, emptyData } from '../loadData';
 import { repair } from '../repair';
 import { splitByOwner } from './owners';
 import { readFormat1 } from './read';
-import type { Device, KeyValueStorage, Stores } from '../../../types/device';
 
 /** "Start afresh" raised the number, and left the keys with lower ones alone. */
 const generationOf = (key: string): number => Number(/^data(\d+):/.exec(key)?.[1] ?? 0);
@@ -70,7 +71,7 @@ export async function migrateFormat1(device: Device): Promise<void> {
     try {
       await migrateGeneration(device, keys, generation);
       if (!hasCurrent) {
-        await storage.backedUp.setMany({ [CURRENT_SET_KEY]: `old${generation}-0` });
+        await makeCurrent(storage, `old${generation}-0`);
         hasCurrent = true;
       }
       await photos.files.gatherSetAside();

@@ -13,44 +13,99 @@ jest.mock('../../../services/sync/api', () => ({
   createApi: (...details) => mockNetwork.createApi(...details),
 }));
 
-const EMAIL = 'her@example.com';
+const PEOPLE = ['a@example.com', 'b@example.com'];
 const START = Date.parse('2027-01-07T09:00:00Z');
 const YEAR = 365 * 24 * 3600_000;
 
 const pick = (list, n) => [...list].slice(n % [...list].length).slice(0, 1);
 const idOf = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
-const rankOf = ({ editCount, updatedAt }) =>
-  `${String(editCount).padStart(4)} ${updatedAt}`;
+/** Each save of a routine has a title of its own, which a kept copy still begins with. */
+const versionOf = ({ title }) => title.split(' ')[0];
 
-/** What can happen next, each with its weight. */
+/**
+ * What can happen next, each with its weight. `hers` is what the phone's user has done and not
+ * since undone or replaced with it in view, and `gone` is what she has deleted or put back.
+ */
 const EVENTS = {
-  logSession: [3, ({ phone, tick }) => phone.logSession({ id: idOf(tick) })],
-  buildRoutine: [2, ({ phone, tick }) => phone.saveRoutine('New', idOf(tick))],
+  logSession: [
+    3,
+    ({ phone, tick, hers }) => hers.add(phone.logSession({ id: idOf(tick) })),
+  ],
+  buildRoutine: [
+    2,
+    ({ phone, tick, hers }) => {
+      phone.saveRoutine(`routine-${tick}`, idOf(tick));
+      hers.add(`routine-${tick}`);
+    },
+  ],
   chooseFocus: [1, ({ phone, n }) => phone.chooseFocus(FOCUSES[n % 4])],
+  leaveOut: [
+    2,
+    ({ phone, tick, hers }) => {
+      phone.leaveOut(...phone.state.profile.leftOut, `movement-${tick}`);
+      hers.add(`movement-${tick}`);
+    },
+  ],
+  putBack: [
+    1,
+    ({ phone, n, hers, gone }) =>
+      pick(phone.state.profile.leftOut, n).forEach((id) => {
+        phone.leaveOut(...phone.state.profile.leftOut.filter((other) => other !== id));
+        hers.delete(id);
+        gone.add(id);
+      }),
+  ],
   writeNote: [
     3,
-    ({ phone, n, tick }) =>
-      pick(phone.sessions, n).forEach(({ id }) => phone.writeNote(id, `Note ${tick}`)),
+    ({ phone, n, tick, notes }) =>
+      pick(phone.sessions, n).forEach(({ id, note }) => {
+        phone.writeNote(id, `note-${tick}`);
+        notes.delete(`${id} ${note}`);
+        notes.add(`${id} note-${tick}`);
+      }),
   ],
   renameRoutine: [
-    3,
-    ({ phone, n, tick }) =>
-      pick(phone.routines, n).forEach(({ id }) => phone.saveRoutine(`Name ${tick}`, id)),
-  ],
-  deleteRecord: [
-    2,
-    ({ phone, n, deleted }) =>
-      pick([...phone.sessions, ...phone.routines], n).forEach(({ id, items }) => {
-        deleted.add(id);
-        return items ? phone.deleteRoutine(id) : phone.deleteSession(id);
+    5,
+    ({ phone, n, tick, hers }) =>
+      pick(phone.routines, n).forEach((routine) => {
+        phone.saveRoutine(`routine-${tick}`, routine.id);
+        hers.add(`routine-${tick}`).delete(versionOf(routine));
       }),
+  ],
+  deleteSession: [
+    1,
+    ({ phone, n, hers, gone }) =>
+      pick(phone.sessions, n).forEach(({ id }) => {
+        phone.deleteSession(id);
+        hers.delete(id);
+        gone.add(id);
+      }),
+  ],
+  deleteRoutine: [
+    1,
+    ({ phone, n, hers }) =>
+      pick(phone.routines, n).forEach((routine) => {
+        phone.deleteRoutine(routine.id);
+        hers.delete(versionOf(routine));
+      }),
+  ],
+  handOver: [
+    2,
+    async ({ phone }) => {
+      await phone.signOut();
+      phone.user = PEOPLE.find((person) => person !== phone.user);
+      await phone.signIn(phone.user, false);
+      if (!phone.state.profile) {
+        phone.chooseFocus('posture');
+      }
+    },
   ],
   startRound: [6, ({ phone, startRound }) => startRound(phone)],
   deliver: [14, ({ n }) => pick(mockNetwork.inFlight, n)[0]?.deliver()],
   goodSpell: [5, ({ phone, startRound }) => startRound(phone).then(deliverAll)],
   lose: [2, ({ n }) => pick(mockNetwork.inFlight, n)[0]?.lose()],
   repeat: [2, ({ n, tolerate }) => pick(mockNetwork.echoes, n)[0]?.().catch(tolerate)],
-  restart: [2, ({ phone }) => phone.restart()],
+  restart: [2, ({ phone }) => phone.storage.open()],
   revokeTokens: [1, () => mockNetwork.revokeTokens()],
   backUp: [1, () => mockNetwork.backUp()],
   restore: [1, () => mockNetwork.restore()],
@@ -80,21 +135,30 @@ async function deliverAll() {
 async function play(clocks, steps) {
   mockNetwork = createNetwork();
   let tick = 0;
-  const phones = clocks.map(
-    ({ offset, msATick }) =>
-      new SyncPhone(mockNetwork, { now: () => START + offset + tick * msATick })
-  );
+  const phones = [];
+  for (const { offset, msATick } of clocks) {
+    const phone = await SyncPhone.open(mockNetwork, {
+      clock: { now: () => START + offset + tick * msATick },
+    });
+    phone.chooseFocus(FOCUSES[phones.length]);
+    [phone.user] = PEOPLE;
+    await phone.signIn(phone.user);
+    phones.push(phone);
+  }
   const faults = [];
   const tolerate = (error) => error instanceof ApiFailure || faults.push(error);
   const busy = new Set();
-  const deleted = new Set();
-  /** By id, the highest rank that any phone has held. */
-  const best = new Map();
+  const deeds = new Map(
+    PEOPLE.map((person) => [
+      person,
+      { hers: new Set(), gone: new Set(), notes: new Set(), ever: new Set() },
+    ])
+  );
 
   async function startRound(phone) {
     const { store } = phone;
     if (phone.state.account.id === null) {
-      await phone.signIn(EMAIL);
+      await phone.signIn(phone.user);
     }
     if (!busy.has(store)) {
       busy.add(store);
@@ -105,51 +169,67 @@ async function play(clocks, steps) {
     }
   }
 
-  // A profile counts once it is the account's: before that, it may rightly be replaced.
-  function noteRanks({ sessions, routines, state: { profile } }) {
-    const owned = profile.userId ? [{ ...profile, id: 'profile' }] : [];
-    for (const record of [...owned, ...routines, ...sessions]) {
-      best.set(record.id, [best.get(record.id) ?? '', rankOf(record)].sort()[1]);
-    }
-  }
-
-  phones.forEach((phone, n) => phone.chooseFocus(FOCUSES[n]));
-  // The first pass may meet a 401, the second sends all, and the third fetches all.
-  const calm = [0, 1, 2, 0, 1, 2, 0, 1, 2].map((which) => ['goodSpell', which]);
-  for (const [name, which, n] of [...steps, ['goodSpell', 0], ...calm]) {
+  // The first pass may meet a 401, and copies that one pass keeps are sent in the next.
+  const calm = Array.from({ length: 15 }, (_, n) => ['goodSpell', n % 3]);
+  const swap = [0, 1, 2].map((which) => ['handOver', which]);
+  for (const [name, which, n] of [
+    ...steps,
+    ...calm,
+    ...swap,
+    ...calm,
+    ...swap,
+    ...calm,
+  ]) {
     tick += 1;
     const phone = phones[which];
-    await EVENTS[name][1]({ phone, n, tick, deleted, startRound, tolerate });
+    const done = deeds.get(phone.user);
+    await EVENTS[name][1]({ phone, n, tick, startRound, tolerate, ...done });
+    done.hers.forEach((deed) => done.ever.add(deed));
     await settle();
-    noteRanks(phone);
   }
 
-  const newcomer = new SyncPhone(mockNetwork);
-  await startRound(newcomer).then(deliverAll);
-  return { phones, newcomer, faults, best, deleted };
+  const newPhones = new Map();
+  for (const user of PEOPLE) {
+    newPhones.set(user, Object.assign(await SyncPhone.open(mockNetwork), { user }));
+    await startRound(newPhones.get(user)).then(deliverAll);
+  }
+  return { phones, newPhones, faults, deeds };
 }
 
-test('in 1,000 runs, three phones converge with nothing lost, doubled or brought back', async () => {
+test('two people on three phones: all agree, nothing is lost, and nothing crosses accounts', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.tuple(anyClock, anyClock, anyClock),
-      fc.array(fc.noBias(anyStep), { minLength: 30, maxLength: 70 }),
+      fc.array(fc.noBias(anyStep), { minLength: 40, maxLength: 90, size: 'max' }),
       async (clocks, steps) => {
-        const { phones, newcomer, faults, best, deleted } = await play(clocks, steps);
-
-        const { content } = newcomer;
-        const held = content.map((each) => [
-          each.focus ? 'profile' : each.id,
-          rankOf(each),
-        ]);
+        const { phones, newPhones, faults, deeds } = await play(clocks, steps);
         expect(faults).toEqual([]);
-        expect(held.sort()).toEqual([...best].filter(([id]) => !deleted.has(id)).sort());
+
+        for (const [person, { hers, gone, notes, ever }] of deeds) {
+          const { sessions, routines, state } = newPhones.get(person);
+          const held = [
+            ...sessions.map(({ id }) => id),
+            ...routines.map(versionOf),
+            ...(state.profile?.leftOut ?? []),
+          ];
+          expect({
+            lost: [...hers].filter((deed) => !held.includes(deed)),
+            broughtBack: held.filter((deed) => gone.has(deed)),
+            crossed: held.filter((deed) => !ever.has(deed)),
+          }).toEqual({ lost: [], broughtBack: [], crossed: [] });
+          for (const { id, note } of sessions) {
+            const latest = [...notes].filter((each) => each.startsWith(id));
+            expect(latest.length > 0 ? latest : [`${id} null`]).toContain(
+              `${id} ${note}`
+            );
+          }
+        }
         for (const phone of phones) {
-          expect(phone.content).toEqual(content);
+          expect(phone.content).toEqual(newPhones.get(phone.user).content);
           expect(selectHasUnsent(phone.state)).toBe(false);
         }
       }
     ),
-    { seed: 8, numRuns: 1000 }
+    { seed: 8, numRuns: 200, endOnFailure: true }
   );
 }, 600_000);
