@@ -7,7 +7,7 @@ import { useEasierSwitch } from '../../hooks/player/useEasierSwitch';
 import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
 import { EXTRA_SECONDS, isInReps } from '../../services/player/commands';
 import { radii, spacing, touch } from '../../theme';
-import { themedStyles } from '../../theme/useTheme';
+import { themedStyles, useScheme } from '../../theme/useTheme';
 import { Icon, Row, Text, Touchable } from '../ui';
 
 function Control({ icon, label, ...touchable }: PlayerAction): ReactElement {
@@ -32,6 +32,7 @@ export function Controls(): ReactElement {
   const { send } = usePlayer();
   const main = usePlayerValue((state) => (state.paused ? 'resume' : 'pause'));
   const inReps = usePlayerValue(isInReps);
+  const dim = useScheme() === 'night';
   const easier = useEasierSwitch();
   const extra = t('common.seconds', { count: EXTRA_SECONDS });
   return (
@@ -45,9 +46,13 @@ export function Controls(): ReactElement {
       <Touchable
         aria-label={t(`player.${main}`)}
         onPress={() => send(main)}
-        style={[styles.control, styles.main]}
+        style={[styles.control, styles.main, dim && styles.on]}
       >
-        <Icon name={main === 'pause' ? 'pause' : 'play'} size={36} color="onFill" />
+        <Icon
+          name={main === 'pause' ? 'pause' : 'play'}
+          size={36}
+          color={dim ? 'primary' : 'onFill'}
+        />
       </Touchable>
       <Control
         icon="plus"

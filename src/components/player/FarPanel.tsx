@@ -17,6 +17,8 @@ import { Row, Text } from '../ui';
 /** Type follows the size of the screen here, and not her text size: it is as large as fits. */
 const STANDARD_PHONE = { short: 390, long: 760 };
 const WORDS_HEIGHT = 120;
+/** Longer texts are set smaller, so that the panel, and with it the stage, holds its size. */
+const LETTERS_A_LINE = 22;
 
 export function FarPanel({ landscape }: { landscape: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +42,8 @@ export function FarPanel({ landscape }: { landscape: boolean }): ReactElement {
       {text}
     </Text>
   );
+  const fitted = (text: string, lines: number): ReactElement =>
+    line(text, 'title', Math.min(1, (lines * LETTERS_A_LINE) / text.length));
   const { name, steps } = wordsOf(segment);
   const side = segment.side && t(`player.farSide.${segment.side}`);
   const doing = status
@@ -65,7 +69,7 @@ export function FarPanel({ landscape }: { landscape: boolean }): ReactElement {
         </View>
       </Row>
       <View style={{ minHeight: WORDS_HEIGHT * zoom }}>
-        {line(isNewMovement ? name : instruction, 'title')}
+        {isNewMovement ? fitted(name, 1) : fitted(instruction, 3)}
         {isNewMovement && line(advice || instruction, advice ? 'emphasis' : 'action')}
       </View>
     </SafeAreaView>

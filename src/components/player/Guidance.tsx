@@ -9,26 +9,30 @@ import { Steps } from './Steps';
 import { SwapButton } from './SwapButton';
 import { usePlayerValue } from '../../hooks/player/usePlayer';
 import { useRestAdvice } from '../../hooks/player/useRestAdvice';
-import { useWellnessNotice } from '../../hooks/player/useWellnessNotice';
 import { isAtFirstChair, isBeforeMovement } from '../../services/player/display';
 import { Text } from '../ui';
 
 interface Props {
   /** How many steps there is room for while she plays. */
   steps: number;
+  withNotice: boolean;
   /** The stage, where the swap is usually offered, is hidden. */
   withSwap: boolean;
   onAskCare?: () => void;
 }
 
-export function Guidance({ steps, withSwap, onAskCare }: Props): ReactElement {
+export function Guidance({
+  steps,
+  withNotice,
+  withSwap,
+  onAskCare,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const paused = usePlayerValue((state) => state.paused);
   const resting = usePlayerValue(isBeforeMovement);
   const segmentIndex = usePlayerValue((state) => state.progress.segmentIndex);
   const atFirstChair = usePlayerValue(isAtFirstChair);
   const advice = useRestAdvice();
-  const withNotice = useWellnessNotice();
   // What keeps her safe must fit without scrolling. Paused, it is at her full text size.
   const maxScale = steps === 1 && !paused ? 1 : undefined;
   const notes = resting && (

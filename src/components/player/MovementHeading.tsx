@@ -17,31 +17,35 @@ const SHORT_NAME = 16;
 
 interface Props {
   narrow: boolean;
+  nameOnly: boolean;
   /** The ring then sits in the stage's corner, which leaves the figure more height. */
   underStage: boolean;
 }
 
-export function MovementHeading({ narrow, underStage }: Props): ReactElement {
+export function MovementHeading({ narrow, nameOnly, underStage }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { item, side, movement } = usePlayerValue(segmentOf);
   const waiting = usePlayerValue((state) => phaseOf(state) === 'waiting');
   const target = t(`player.target.${item.targetType}`, { count: item.target });
-  const fits = !narrow && movement.name.length <= SHORT_NAME;
+  const line = waiting
+    ? t('player.tapDone')
+    : dottedLine([
+        side && item.side === 'both' ? t('player.eachSide', { target }) : target,
+        item.gentler && !narrow && t('player.gentler'),
+      ]);
+  const size = movement.name.length <= SHORT_NAME ? 'title' : 'heading';
   return (
     <Row>
       <View style={styles.words}>
-        <Text role="heading" preset={fits ? 'title' : 'heading'} maxScale={1.1}>
+        <Text role="heading" preset={narrow ? 'action' : size} maxScale={1}>
           {movement.name}
         </Text>
-        <Text preset="caption" tone="textSecondary" maxScale={1.1}>
-          {waiting
-            ? t('player.tapDone')
-            : dottedLine([
-                side && item.side === 'both' ? t('player.eachSide', { target }) : target,
-                item.gentler && !narrow && t('player.gentler'),
-              ])}
-        </Text>
+        {!nameOnly && (
+          <Text preset="caption" tone="textSecondary" maxScale={1.1}>
+            {line}
+          </Text>
+        )}
       </View>
       <View style={underStage && styles.raised}>
         <CountRing small={narrow || !underStage} />

@@ -11,14 +11,25 @@ import { PlayerHeader } from './PlayerHeader';
 import { PlayerStage } from './PlayerStage';
 import { ProgressBar } from './ProgressBar';
 import { usePlayerValue } from '../../hooks/player/usePlayer';
+import { useWellnessNotice } from '../../hooks/player/useWellnessNotice';
 import { COLUMN_WIDTH, spacing } from '../../theme';
 import { useTextScale } from '../../theme/useTheme';
 
-/**
- * By the screen's height at her text size: how many steps show while she plays, and the height
- * of everything under the stage.
- */
-const LAYOUTS = [
+interface Layout {
+  /** The least height of screen that it suits, at the standard text size. */
+  from: number;
+  /** How many steps show while she plays. */
+  steps: number;
+  /** Of everything under the stage. */
+  wordsHeight?: number;
+}
+
+const SIDE_BY_SIDE: Layout[] = [
+  { from: 600, steps: 6 },
+  { from: 365, steps: 2 },
+  { from: 0, steps: 1 },
+];
+const STACKED: Layout[] = [
   { from: 950, steps: 6, wordsHeight: 470 },
   { from: 700, steps: 3, wordsHeight: 412 },
   { from: 620, steps: 2, wordsHeight: 392 },
@@ -28,17 +39,18 @@ const LAYOUTS = [
 const LARGE_TEXT_HEIGHT = 130;
 /** What is always left for the header and the stage. */
 const LEAST_FIGURE_HEIGHT = 210;
-/** Below this width, the name is set smaller. */
+/** Below this width, the name is set smaller and labels are shortened. */
 const ROOMY_WIDTH = 350;
 
 export function NearView({ onAskCare }: { onAskCare?: () => void }): ReactElement {
   const window = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const textScale = useTextScale();
+  const withNotice = useWellnessNotice();
   const height = window.height - top - bottom;
   const landscape = window.width > window.height;
-  const narrow = Math.min(window.width, window.height) / textScale < ROOMY_WIDTH;
-  const [{ steps, wordsHeight }] = LAYOUTS.filter(
+  const narrow = Math.min(window.width, window.height) < ROOMY_WIDTH;
+  const [{ steps, wordsHeight = 0 }] = (landscape ? SIDE_BY_SIDE : STACKED).filter(
     ({ from }) => height / textScale >= from
   );
   const words = {
@@ -57,13 +69,22 @@ export function NearView({ onAskCare }: { onAskCare?: () => void }): ReactElemen
             <PlayerHeader narrow={narrow} />
             <ProgressBar />
           </View>
-          <PlayerStage hidden={reading} />
+          <PlayerStage narrow={narrow} hidden={reading} />
         </View>
         <View
           style={[styles.part, styles.words, landscape || reading ? styles.fill : words]}
         >
-          <MovementHeading narrow={narrow} underStage={!landscape && !reading} />
-          <Guidance steps={steps} withSwap={reading} onAskCare={onAskCare} />
+          <MovementHeading
+            narrow={narrow}
+            nameOnly={withNotice && steps === 1}
+            underStage={!landscape && !reading}
+          />
+          <Guidance
+            steps={steps}
+            withNotice={withNotice}
+            withSwap={reading}
+            onAskCare={onAskCare}
+          />
           <Footer narrow={narrow} onAskCare={onAskCare} />
           <Controls />
         </View>

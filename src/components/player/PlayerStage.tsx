@@ -13,7 +13,12 @@ import { isResting, segmentOf } from '../../services/player/progress';
 import { radii, spacing } from '../../theme';
 import { Row, Stage } from '../ui';
 
-export function PlayerStage({ hidden }: { hidden: boolean }): ReactElement {
+interface Props {
+  narrow: boolean;
+  hidden: boolean;
+}
+
+export function PlayerStage({ narrow, hidden }: Props): ReactElement {
   const { t } = useTranslation();
   const { send } = usePlayer();
   const side = usePlayerValue((state) => segmentOf(state).side);
@@ -32,7 +37,8 @@ export function PlayerStage({ hidden }: { hidden: boolean }): ReactElement {
           : resting && (
               <Pill
                 icon="play"
-                label={t('player.startNow')}
+                label={t(narrow ? 'player.start' : 'player.startNow')}
+                aria-label={t('player.startNow')}
                 onPress={() => send('startNow')}
               />
             )}

@@ -4,6 +4,7 @@ export const player = {
   pause: 'Pause',
   resume: 'Resume',
   skip: 'Skip',
+  start: 'Start',
   startNow: 'Start now',
   moreTime: 'Add {{time}}',
   easier: 'Easier',
@@ -28,7 +29,7 @@ export const player = {
   target: {
     reps_one: 'Once',
     reps_other: '{{count}} times',
-    seconds: '{{count}} seconds',
+    seconds: '{{count}} sec',
   },
   eachSide: '{{target}} each side',
   tapDone: 'Tap Done when you’re ready.',

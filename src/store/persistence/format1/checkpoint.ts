@@ -1,11 +1,24 @@
 /** An unfinished session in format 1, which had a list of items in place of a plan. */
+import union from 'lodash-es/union';
 import * as z from 'zod/mini';
 
 import { instant, movementTargetSchema } from '../../../../contract/records/fields';
 import { findBuiltin, knownItems, movementOf } from '../../../catalog';
 import { withCurrentMovement } from '../../../catalog/movements/retired';
+import { easeInSeconds } from '../../../figure/beats';
+import { NO_LIMITS } from '../../../services/plan/limits';
 import { planItems } from '../../../services/plan/makePlan';
-import type { Checkpoint } from '../../../types/player';
+import { withProgress } from '../../../services/player/checkpoint';
+import { gapOf } from '../../../services/player/progress';
+import {
+  floorChangeSeconds,
+  type Segment,
+  timelineOf,
+} from '../../../services/player/timeline';
+import { SECOND } from '../../../services/time/units';
+import type { Position } from '../../../types/movement';
+import type { StoredPlan } from '../../../types/plan';
+import type { Checkpoint, Progress } from '../../../types/player';
 import type { MovementTarget } from '../../../types/records';
 
 const stored = z
@@ -36,8 +49,9 @@ const stored = z
   })
   .check(
     z.refine(
-      ({ routine: { items } }) =>
-        knownItems(items.map(withCurrentMovement)).length === items.length
+      ({ routine: { items }, progress: { turnIndex, done } }) =>
+        knownItems(items.map(withCurrentMovement)).length === items.length &&
+        [turnIndex, ...done].every((turn) => turn in itemsByTurn(items))
     )
   );
 
@@ -54,53 +68,87 @@ const itemsByTurn = (items: MovementTarget[]): number[] =>
       : [index]
   );
 
-function upgraded({ routine, progress, ...rest }: z.infer<typeof stored>): Checkpoint {
-  const items = routine.items.map((item, index) => ({
-    ...withCurrentMovement(item),
-    id: String(index),
-  }));
-  const [before, after] = [itemsByTurn(routine.items), itemsByTurn(items)];
-  const segmentOf = (turn: number): number =>
-    turn - before.indexOf(before[turn]) + after.indexOf(before[turn]);
-  const { turnIndex, ...times } = progress;
-  const itemsPassed = before[turnIndex];
-  const isReplaced =
-    items[itemsPassed]?.movementId !== routine.items[itemsPassed]?.movementId;
-  const isDone = (index: number): boolean =>
-    before.every((item, turn) => item !== index || progress.done.includes(turn));
-  return {
-    ...rest,
-    plan: {
-      routineId: routine.id,
-      title: routine.title,
-      // A suggestion passes for a routine of her own that is gone, which locks nothing.
-      origin: {
-        kind: findBuiltin(routine.id) ? 'builtin' : 'custom',
-        routineId: routine.id,
-      },
-      place: 'anywhere',
-      items: planItems(items, {
-        place: 'anywhere',
-        concerns: [],
-        leftOut: [],
-        gentler: {},
-      }),
-      replacements: [],
-      swappedAway: [],
-    },
-    progress: {
-      ...times,
-      // A movement that has taken another's place starts from its beginning.
-      ...(isReplaced && { worked: 0, added: 0, waited: 0 }),
-      segmentIndex: segmentOf(turnIndex),
-      done: progress.done.map(segmentOf),
-      position: null,
-    },
-    results: items
-      .filter((_item, index) => isDone(index))
-      .map((item) => ({ ...item, outcome: 'done' })),
-    itemsPassed,
+type Stored = z.infer<typeof stored>;
+
+function upgradedProgress(
+  { routine, progress, restSeconds }: Stored,
+  timeline: Segment[]
+): Progress {
+  const { turnIndex, gap, worked, added, waited, active } = progress;
+  const before = itemsByTurn(routine.items);
+  /** The segment that a turn has become, or both where its item has gained a side. */
+  const indexesOf = (turn: number): number[] => {
+    const [first, last] = [
+      before.indexOf(before[turn]),
+      before.lastIndexOf(before[turn]),
+    ];
+    const sides = timeline.flatMap(({ itemIndex }, index) =>
+      itemIndex === before[turn] ? [index] : []
+    );
+    return first === last ? sides : [sides[turn - first]];
   };
+  const isRetired = (turn: number): boolean =>
+    routine.items[before[turn]].movementId !== timeline[indexesOf(turn)[0]].movement.id;
+
+  const [segmentIndex] = indexesOf(turnIndex);
+  const segment = timeline[segmentIndex];
+  const lastBegun = worked > 0 || gap.left === 0 ? turnIndex : turnIndex - 1;
+  // Every retired movement was done on the floor.
+  const positionOf = (turn: number): Position =>
+    isRetired(turn) ? 'kneeling' : timeline[indexesOf(turn)[0]].position;
+  const position = lastBegun < 0 ? null : positionOf(lastBegun);
+  const kept = {
+    segmentIndex,
+    position,
+    waited: 0,
+    active: active - waited,
+    done: progress.done.flatMap(indexesOf),
+  };
+  if (isRetired(turnIndex)) {
+    const seconds = restSeconds + floorChangeSeconds(position, segment);
+    return { ...kept, gap: gapOf('jump', seconds), worked: 0, added: 0 };
+  }
+  return {
+    ...kept,
+    gap,
+    added,
+    // A hold's count now starts after easing in. This keeps the seconds that she had left.
+    worked: worked && worked + easeInSeconds(segment.movement) * SECOND,
+    done:
+      worked < segment.targetSeconds * SECOND
+        ? kept.done
+        : union(kept.done, [segmentIndex]),
+  };
+}
+
+function upgraded(old: Stored): Checkpoint {
+  const { routine, ...rest } = old;
+  const items = planItems(
+    routine.items.map((item, index) => ({
+      ...withCurrentMovement(item),
+      id: String(index),
+    })),
+    NO_LIMITS
+  );
+  const plan: StoredPlan = {
+    routineId: routine.id,
+    title: routine.title,
+    // A suggestion passes for a routine of her own that is gone, which locks nothing.
+    origin: {
+      kind: findBuiltin(routine.id) ? 'builtin' : 'custom',
+      routineId: routine.id,
+    },
+    place: 'anywhere',
+    items,
+    replacements: [],
+    swappedAway: [],
+  };
+  const timeline = timelineOf(items, old.restSeconds);
+  const progress = upgradedProgress(old, timeline);
+  return withProgress(
+    { ...rest, plan, progress, results: [], itemsPassed: 0 },
+    { timeline, progress }
+  );
 }
 
 export const format1Checkpoint = z.pipe(stored, z.transform(upgraded));

@@ -4,6 +4,8 @@ import * as z from 'zod/mini';
 import type { Preferences } from '../../../types/player';
 import { preferencesSlice } from '../../slices/preferencesSlice';
 
+const FORMAT_1_REST_SECONDS = 10;
+
 export const format1Preferences = z.pipe(
   z.object({
     sound: z.enum(['voice', 'chimes', 'silent']),
@@ -14,6 +16,8 @@ export const format1Preferences = z.pipe(
   z.transform(({ handsFree, ...kept }): Preferences => ({
     ...preferencesSlice.getInitialState(),
     ...kept,
-    waitAfterReps: !handsFree,
+    // Waiting was the default, and was stored just like a choice. It counts as hers only if she
+    // changed the rest length, which stood right under the switch, and left the switch off.
+    waitAfterReps: !handsFree && kept.restSeconds !== FORMAT_1_REST_SECONDS,
   }))
 );
