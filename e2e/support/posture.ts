@@ -99,6 +99,10 @@ export async function keptPhotos(phone) {
     const result = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const folder = await result(indexedDB.open('lissom-photos'));
+    // The stand-in makes its store when the first photo is kept.
+    if (folder.objectStoreNames.length === 0) {
+      return [];
+    }
     const blobs = await result(
       folder.transaction('photos').objectStore('photos').getAll()
     );

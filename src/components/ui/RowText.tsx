@@ -11,7 +11,6 @@ export interface RowTextProps {
   color?: ColorName;
 }
 
-/** Each line ends in a space, so that a row read as one text does not run its words together. */
 export function RowText({
   title,
   detail,
@@ -21,11 +20,11 @@ export function RowText({
   return (
     <View style={styles.text}>
       <Text preset="emphasis" tone={color}>
-        {`${title} `}
+        {title}
       </Text>
       {detail ? (
         <Text preset="caption" tone="textSecondary">
-          {`${detail} `}
+          {detail}
         </Text>
       ) : null}
       {children}

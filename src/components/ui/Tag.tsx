@@ -7,14 +7,13 @@ import { Text } from './Text';
 import { radii, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
-/** Its label ends in a space for the same reason as RowText's lines. */
 export function Tag({ icon, label }: { icon: IconName; label: string }): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="xs" style={styles.tag}>
       <Icon name={icon} size={18} />
       <Text preset="small" style={styles.label}>
-        {`${label} `}
+        {label}
       </Text>
     </Row>
   );
