@@ -34,7 +34,12 @@ export function sampleSessions(clock: Clock, count: number): Session[] {
   const routines = builtinRoutines.map(({ id, title, items }) => ({
     id,
     title,
-    items: items.length,
+    items: items.map(({ movementId, targetType, target, side }) => ({
+      movementId,
+      targetType,
+      target,
+      side,
+    })),
     seconds: 60 * minutesOf(items, REST_SECONDS.default),
   }));
 
@@ -47,6 +52,7 @@ export function sampleSessions(clock: Clock, count: number): Session[] {
     const activeSeconds = routine.seconds * share;
     const start = clock.instantOf({ day: localDay, time: TIMES[index % TIMES.length] });
     const endedAt = new Date(start + 1000 * activeSeconds).toISOString();
+    const itemsCompleted = Math.floor(routine.items.length * share);
     return {
       id: uuid(),
       routineId: routine.id,
@@ -55,8 +61,14 @@ export function sampleSessions(clock: Clock, count: number): Session[] {
       endedAt,
       localDay,
       activeSeconds,
-      itemsCompleted: Math.floor(routine.items * share),
-      itemsTotal: routine.items,
+      itemsCompleted,
+      itemsTotal: routine.items.length,
+      items: routine.items.map((item, position) => ({
+        ...item,
+        outcome: position < itemsCompleted ? 'done' : 'not_reached',
+      })),
+      origin: { kind: 'builtin', routineId: routine.id },
+      utcOffset: clock.utcOffsetAt(start),
       status: share === 1 ? 'completed' : 'ended_early',
       feeling: FEELINGS[index % FEELINGS.length],
       note: NOTES[index % NOTES.length],

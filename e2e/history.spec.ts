@@ -34,7 +34,9 @@ test('she reads a session, and deleting it changes her streak and minutes', asyn
   await phone.expectAccessible();
 
   await newest.click();
-  await expect(phone.text('Shoulders feel much looser.')).toBeVisible();
+  await expect(phone.page.getByRole('textbox')).toHaveValue(
+    'Shoulders feel much looser.'
+  );
   await phone.expectAccessible();
   await phone.tap('Delete session');
   await phone.answer('Cancel');
@@ -48,6 +50,26 @@ test('she reads a session, and deleting it changes her streak and minutes', asyn
   await phone.reopen();
   await phone.openTab('History');
   await expect(rowsOf(phone)).toHaveCount(3);
+});
+
+test('she changes a session’s feeling and note, and does it again', async ({
+  phone,
+  page,
+}) => {
+  await openHistory(phone, 1);
+  await rowsOf(phone).click();
+  await phone.tap(/^Great/, 'radio');
+  await page.getByRole('textbox').fill('Better than I thought.');
+  await phone.reopen();
+  await phone.openTab('History');
+  await phone.tap(/Great, 5 of 5$/);
+  await expect(page.getByRole('textbox')).toHaveValue('Better than I thought.');
+
+  const first = phone.control('Movements', 'group').getByRole('button').first();
+  const [name] = (await first.getAttribute('aria-label')).split(', ');
+  await phone.tap('Do it again');
+  await expect(phone.control('Pause')).toBeVisible();
+  await expect(phone.text(name).first()).toBeVisible();
 });
 
 test('the streak breaks at midnight while History is open', async ({ phone }) => {

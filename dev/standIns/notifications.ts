@@ -44,7 +44,9 @@ export function createNotifications(clock: Clock): Notifications {
     const due = pending.filter(({ at }) => at <= clock.now());
     if (due.length > 0) {
       writePending(pending.filter((planned) => !due.includes(planned)));
-      show(due[due.length - 1]);
+      if (switches().notifications === 'granted') {
+        show(due[due.length - 1]);
+      }
     }
   }, 1000);
 

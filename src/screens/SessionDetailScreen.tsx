@@ -1,7 +1,11 @@
 /** One session of her history. She can do it again, change what she said of it, or delete it. */
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
+import type { NoteForm } from '../components/finish/NoteField';
+import { SessionAnswers } from '../components/finish/SessionAnswers';
 import { SessionFacts } from '../components/history/SessionFacts';
 import { dayText, startText } from '../components/history/sessionLook';
 import { SessionMovements } from '../components/history/SessionMovements';
@@ -37,6 +41,11 @@ export function SessionDetailScreen({
   const [deleted, setDeleted] = useState<Session>();
   const session = useAppSelector((state) => selectSession(state, sessionId)) ?? deleted;
   const again = useDoAgain(sessionId);
+  const scroll = useRef<ScrollView>(null);
+  const { control } = useForm<NoteForm>({
+    defaultValues: { note: session?.note ?? '' },
+    mode: 'onChange',
+  });
 
   async function askToDelete(): Promise<void> {
     const confirmed = await confirm({
@@ -78,6 +87,7 @@ export function SessionDetailScreen({
           />
         </>
       }
+      scrollRef={scroll}
       title={session.routineTitle}
       subtitle={time ? t('history.detail.when', { day, time }) : day}
       footer={
@@ -93,6 +103,12 @@ export function SessionDetailScreen({
       <SessionFacts session={session} />
       {again.note ? <Notice message={again.note} /> : null}
       {session.items && <SessionMovements items={session.items} place={session.place} />}
+      <SessionAnswers
+        sessionId={sessionId}
+        feelingQuestion={t('history.detail.felt')}
+        control={control}
+        onKeyboard={() => scroll.current?.scrollToEnd()}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 /** How she feels, from 1 to 5, in faces and words. A second tap takes the answer back. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { radii, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
@@ -11,15 +10,16 @@ import { Text, Icon, Row, Touchable } from '../ui';
 const FEELINGS = [1, 2, 3, 4, 5] as const;
 
 interface Props {
+  /** Names the group for screen readers. */
+  label: string;
   value: Feeling | null;
   onChange: (feeling: Feeling | null) => void;
 }
 
-export function FeelingScale({ value, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+export function FeelingScale({ label, value, onChange }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={t('player.finish.feeling')} gap="xs">
+    <Row role="radiogroup" aria-label={label} gap="xs">
       {FEELINGS.map((feeling) => {
         const chosen = feeling === value;
         return (

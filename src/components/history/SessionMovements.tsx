@@ -1,5 +1,5 @@
 /** The movements of a past session, and what became of each. */
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,10 @@ import { spacing } from '../../theme';
 import type { Place } from '../../types/movement';
 import type { SessionItem } from '../../types/records';
 import { Still } from '../figure/Still';
-import { PictureRow, Text } from '../ui';
+import { Button, PictureRow, Text } from '../ui';
+
+/** A longer list starts folded, so that her answers below it are within reach. */
+const SHOWN_AT_FIRST = 3;
 
 interface Props {
   items: SessionItem[];
@@ -22,12 +25,10 @@ export function SessionMovements({ items, place }: Props): ReactElement {
   const navigation = useAppNavigation();
   const known = knownItems(items);
   const unknownCount = items.length - known.length;
+  const [folded, setFolded] = useState(known.length > SHOWN_AT_FIRST + 1);
   return (
-    <View style={styles.movements}>
-      <Text role="heading" preset="heading" maxScale={1.25}>
-        {t('history.detail.items')}
-      </Text>
-      {known.map((item, index) => {
+    <View role="group" aria-label={t('history.detail.items')} style={styles.movements}>
+      {(folded ? known.slice(0, SHOWN_AT_FIRST) : known).map((item, index) => {
         const { movementId, side, target, targetType, outcome } = item;
         const { name, sided } = movementOf(item);
         return (
@@ -50,6 +51,13 @@ export function SessionMovements({ items, place }: Props): ReactElement {
           />
         );
       })}
+      {folded && (
+        <Button
+          variant="text"
+          label={t('history.detail.showAll', { count: known.length })}
+          onPress={() => setFolded(false)}
+        />
+      )}
       {unknownCount > 0 && (
         <Text preset="caption" tone="textSecondary">
           {t('history.detail.unknownItems', { count: unknownCount })}
@@ -60,5 +68,5 @@ export function SessionMovements({ items, place }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  movements: { gap: spacing.sm, marginTop: spacing.sm },
+  movements: { gap: spacing.sm },
 });
