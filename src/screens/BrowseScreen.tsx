@@ -1,27 +1,16 @@
-/** Browse: her own routines and the built-in ones, by area, floor or name. */
-import { type ReactElement, useCallback } from 'react';
+/** Browse: her own routines and the built-in ones, by situation, filter or search. */
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FilteredList } from '../components/browse/FilteredList';
-import { RoutineRow } from '../components/browse/RoutineRow';
+import { RoutineList } from '../components/browse/RoutineList';
 import { Button, Screen } from '../components/ui';
 import { useIsLocked } from '../hooks/billing/usePremium';
-import { useFilters } from '../hooks/browse/useFilters';
 import { useAppNavigation } from '../hooks/navigation/useAppNavigation';
-import { useAppSelector } from '../hooks/store/useStore';
-import { selectAllRoutines } from '../store/selectors/routines';
-import type { Routine } from '../types/records';
 
 export function BrowseScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLocked = useIsLocked();
-  const routines = useAppSelector(selectAllRoutines);
-  const { filters, changeFilters, found } = useFilters(routines);
-  const renderRoutine = useCallback(
-    (routine: Routine) => <RoutineRow routine={routine} locked={isLocked(routine)} />,
-    [isLocked]
-  );
 
   return (
     <Screen
@@ -41,15 +30,7 @@ export function BrowseScreen(): ReactElement {
         />
       }
     >
-      <FilteredList
-        searchLabel={t('browse.search')}
-        filters={filters}
-        onChange={changeFilters}
-        entries={found}
-        renderEntry={renderRoutine}
-        countText={t('browse.count', { count: found.length })}
-        emptyText={t('browse.empty')}
-      />
+      <RoutineList />
     </Screen>
   );
 }

@@ -5,16 +5,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AREAS } from '../../../contract/values';
 import { toggle } from '../../services/lists/toggle';
-import type { Filters } from '../../services/search/filters';
+import { type Filters, isNoFloor } from '../../services/search/filters';
 import { spacing } from '../../theme';
 import { Card, Chip, SwitchRow } from '../ui';
 
-interface Props extends Pick<Filters, 'areas' | 'noFloor'> {
+interface Props extends Pick<Filters, 'areas' | 'place'> {
   onChange: (changes: Partial<Filters>) => void;
 }
 
 export const AreaAndFloorFilters = memo(
-  ({ areas, noFloor, onChange }: Props): ReactElement => {
+  ({ areas, place, onChange }: Props): ReactElement => {
     const { t } = useTranslation();
     return (
       <>
@@ -40,8 +40,8 @@ export const AreaAndFloorFilters = memo(
           <SwitchRow
             icon="human-handsup"
             title={t('browse.noFloor')}
-            value={noFloor}
-            onChange={(on) => onChange({ noFloor: on })}
+            value={isNoFloor(place)}
+            onChange={(on) => onChange({ place: on ? 'no_floor' : 'anywhere' })}
           />
         </Card>
       </>

@@ -1,34 +1,50 @@
-/** The search field and the filters under it. */
-import type { ReactElement } from 'react';
+/** The search field and the filters around it. Length and place wait behind one button. */
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Filters } from '../../services/search/filters';
-import { contentColumn, spacing } from '../../theme';
-import { SearchField } from '../ui';
 import { AreaAndFloorFilters } from './AreaAndFloorFilters';
+import { FilterSheet, type FilterSheetProps } from './FilterSheet';
+import { contentColumn, spacing } from '../../theme';
+import { IconButton, Row, SearchField } from '../ui';
 
-export interface FilterBarProps {
+export interface FilterBarProps extends Omit<FilterSheetProps, 'onClose'> {
   searchLabel: string;
-  filters: Filters;
-  onChange: (changes: Partial<Filters>) => void;
 }
 
-export function FilterBar({
-  searchLabel,
-  filters,
-  onChange,
-}: FilterBarProps): ReactElement {
-  const { text, areas, noFloor } = filters;
+export function FilterBar({ searchLabel, ...sheet }: FilterBarProps): ReactElement {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+  const { filters, change, prepare } = sheet.filtering;
   return (
     <View style={[contentColumn, styles.bar]}>
-      <SearchField
-        label={searchLabel}
-        value={text}
-        onChange={(typed) => onChange({ text: typed })}
+      <Row>
+        <View style={styles.search}>
+          <SearchField
+            label={searchLabel}
+            value={filters.text}
+            onChange={(text) => change({ text })}
+            onFocus={prepare}
+          />
+        </View>
+        <IconButton
+          filled
+          icon="tune-variant"
+          label={t('browse.moreFilters')}
+          onPress={() => setChoosing(true)}
+        />
+      </Row>
+      <AreaAndFloorFilters
+        areas={filters.areas}
+        place={filters.place}
+        onChange={change}
       />
-      <AreaAndFloorFilters areas={areas} noFloor={noFloor} onChange={onChange} />
+      {choosing && <FilterSheet {...sheet} onClose={() => setChoosing(false)} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { gap: spacing.md, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  bar: { gap: spacing.md, paddingTop: spacing.xs },
+  search: { flex: 1 },
+});

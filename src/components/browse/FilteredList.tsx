@@ -1,57 +1,72 @@
 /** A list under its filters and a count. The filters scroll away, to leave small screens room. */
-import { type ReactElement, useCallback } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FilterBar, type FilterBarProps } from './FilterBar';
+import { FilterSummary } from './FilterSummary';
 import { useAnnouncement } from '../../hooks/device/useAnnouncement';
-import { NO_FILTERS } from '../../services/search/filters';
 import { contentColumn, spacing } from '../../theme';
-import { Text, Button, EmptyState } from '../ui';
+import { Button, EmptyState } from '../ui';
 import { LongList } from '../ui/LongList';
 
-interface Props<Entry> extends FilterBarProps {
-  entries: Entry[];
-  renderEntry: (entry: Entry) => ReactElement;
-  countText: string;
-  emptyText: string;
+interface Keyed {
+  id: string;
+  /** Rows of one type reuse each other's views. */
+  type?: string;
 }
 
-const idOf = ({ id }: { id: string }): string => id;
+interface Props<Row> extends FilterBarProps {
+  rows: Row[];
+  renderRow: (row: Row) => ReactElement;
+  emptyText: string;
+  /** The rows have headings, which stand in for the count. */
+  sectioned?: boolean;
+}
 
-export function FilteredList<Entry extends { id: string }>({
-  entries,
-  renderEntry,
-  countText,
+const idOf = ({ id }: Keyed): string => id;
+const typeOf = ({ type }: Keyed): string | undefined => type;
+
+export function FilteredList<Row extends Keyed>({
+  rows,
+  renderRow,
   emptyText,
+  sectioned,
   ...bar
-}: Props<Entry>): ReactElement {
+}: Props<Row>): ReactElement {
   const { t } = useTranslation();
+  const { filtering, countText } = bar;
   useAnnouncement(countText);
+  // She may have scrolled down to choose a group.
+  const list = useRef<FlashListRef<Row>>(null);
+  const { group } = filtering.filters;
+  useEffect(() => {
+    if (group) {
+      list.current?.scrollToTop();
+    }
+  }, [group]);
   const renderItem = useCallback(
-    ({ item }: { item: Entry }) => (
-      <View style={[contentColumn, styles.entry]}>{renderEntry(item)}</View>
+    ({ item }: { item: Row }) => (
+      <View style={[contentColumn, styles.row]}>{renderRow(item)}</View>
     ),
-    [renderEntry]
+    [renderRow]
   );
 
   return (
     <LongList
-      data={entries}
+      ref={list}
+      data={rows}
       renderItem={renderItem}
       keyExtractor={idOf}
+      getItemType={typeOf}
       ListHeaderComponent={
         <>
           <FilterBar {...bar} />
-          {entries.length > 0 && (
-            <Text
-              preset="label"
-              tone="textSecondary"
-              style={[contentColumn, styles.count]}
-            >
-              {countText}
-            </Text>
-          )}
+          <FilterSummary
+            filtering={filtering}
+            countText={sectioned || rows.length === 0 ? undefined : countText}
+          />
         </>
       }
       ListEmptyComponent={
@@ -60,7 +75,7 @@ export function FilteredList<Entry extends { id: string }>({
             <Button
               variant="secondary"
               label={t('browse.clear')}
-              onPress={() => bar.onChange(NO_FILTERS)}
+              onPress={filtering.clear}
             />
           </EmptyState>
         </View>
@@ -69,7 +84,4 @@ export function FilteredList<Entry extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({
-  count: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  entry: { paddingBottom: spacing.md },
-});
+const styles = StyleSheet.create({ row: { paddingBottom: spacing.md } });

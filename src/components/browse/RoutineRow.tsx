@@ -6,41 +6,57 @@ import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useDeleteRoutine } from '../../hooks/routine/useDeleteRoutine';
 import { useAppSelector } from '../../hooks/store/useStore';
+import type { Listed } from '../../services/plan/listing';
 import { coverOf } from '../../services/routine/facts';
 import { routineLine } from '../../services/routine/labels';
-import type { Routine } from '../../types/records';
+import type { Place } from '../../types/movement';
+import type { AnyItem } from '../../types/plan';
 import { Still } from '../figure/Still';
+import { Mark } from '../routine/Mark';
 import { IconButton, PictureRow, Row } from '../ui';
 
 interface Props {
-  routine: Routine;
+  routine: Listed;
   locked: boolean;
+  /** The place that she has filtered by. */
+  place: Place;
 }
 
-export const RoutineRow = memo(({ routine, locked }: Props): ReactElement => {
+export const RoutineRow = memo(({ routine, locked, place }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const deleteRoutine = useDeleteRoutine();
   const restSeconds = useAppSelector((state) => state.preferences.restSeconds);
   const { id: routineId, title } = routine;
   const detail = routineLine(routine, restSeconds);
-  const label = `${title}, ${detail}`;
+  const mark = routine.suitsHer ? '' : t('browse.unsuited');
+  const label = [title, detail, mark].filter(Boolean).join(', ');
+  const cover = coverOf(routine);
+  const pictured: AnyItem | undefined = routine.items.find(
+    ({ movementId }) => movementId === cover
+  );
 
   return (
     <Row gap="xs">
       <PictureRow
-        picture={<Still movementId={coverOf(routine)} />}
+        picture={
+          pictured && (
+            <Still movementId={cover} gentler={pictured.gentler} place={routine.place} />
+          )
+        }
         title={title}
         detail={detail}
         icon={locked ? 'lock-outline' : undefined}
         aria-label={locked ? t('routine.locked', { label }) : label}
         onPress={() =>
           locked
-            ? navigation.navigate('Paywall', { wanted: { routineId } })
-            : navigation.navigate('RoutineDetail', { routineId })
+            ? navigation.navigate('Paywall', { wanted: { routineId, place } })
+            : navigation.navigate('RoutineDetail', { routineId, place })
         }
         style={styles.row}
-      />
+      >
+        {mark !== '' && <Mark text={mark} />}
+      </PictureRow>
       {locked && routine.kind === 'custom' && (
         <IconButton
           icon="trash-can-outline"

@@ -28,7 +28,7 @@ export function MovementPicker({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { filters, changeFilters, found } = useFilters(movements);
+  const filtering = useFilters(movements);
   useSystemBack(useIsFocused(), onClose);
 
   // Only this visit's picks are ticked, so that a routine can hold a movement twice.
@@ -66,11 +66,10 @@ export function MovementPicker({
     >
       <FilteredList
         searchLabel={t('builder.picker.search')}
-        filters={filters}
-        onChange={changeFilters}
-        entries={found}
-        renderEntry={renderMovement}
-        countText={t('builder.count', { count: found.length })}
+        filtering={filtering}
+        rows={filtering.found}
+        renderRow={renderMovement}
+        countText={t('builder.count', { count: filtering.found.length })}
         emptyText={t('builder.picker.empty')}
       />
     </Screen>

@@ -1,6 +1,6 @@
 /** A list that draws only the rows in view. Not in the kit's index, so that launch does not load it. */
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type RefAttributes, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 /**
@@ -18,7 +18,9 @@ function Cell({ onLayout, ...rest }: ViewProps): ReactElement {
   return <View {...rest} onLayout={(event) => present.current?.(event)} />;
 }
 
-export function LongList<Entry>(props: FlashListProps<Entry>): ReactElement {
+export function LongList<Entry>(
+  props: FlashListProps<Entry> & RefAttributes<FlashListRef<Entry>>
+): ReactElement {
   return (
     <FlashList
       CellRendererComponent={Cell}

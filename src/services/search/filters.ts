@@ -1,85 +1,120 @@
 /** The catalog's filters, for routines in Browse and movements in the picker. */
-import type { ParseKeys } from 'i18next';
-import compact from 'lodash-es/compact';
-import memoize from 'lodash-es/memoize';
+import partition from 'lodash-es/partition';
+import sortBy from 'lodash-es/sortBy';
 
-import { indexOf, matcherFor } from './match';
+import { nearestLength } from './relevance';
+import { type Findable, isUnsuited, search } from './search';
 import { findBuiltin, movementOf } from '../../catalog';
-import { i18n } from '../../i18n';
-import type { Area, Movement } from '../../types/movement';
-import type { Routine } from '../../types/records';
-import { propsOf } from '../routine/facts';
+import {
+  type Situation,
+  SITUATION_GROUPS,
+  type SituationGroup,
+} from '../../catalog/routines/situations';
+import type { Area, Place } from '../../types/movement';
+import type { Minutes } from '../../types/records';
+import { fitsPlace } from '../plan/limits';
 
 export interface Filters {
   text: string;
   /** It must work at least one of these. None means any. */
   areas: Area[];
-  noFloor: boolean;
+  place: Place;
+  minutes: Minutes | null;
+  group: SituationGroup | null;
 }
 
-export const NO_FILTERS: Filters = { text: '', areas: [], noFloor: false };
+export type FilterName = Exclude<keyof Filters, 'text'>;
 
-export type Findable = Routine | Movement;
+export const NO_FILTERS: Filters = {
+  text: '',
+  areas: [],
+  place: 'anywhere',
+  minutes: null,
+  group: null,
+};
 
-interface Indexes {
-  name: string[];
-  all: string[];
+export interface Filtered<Entry> {
+  found: Entry[];
+  /** What she would miss, and should be told of. */
+  hidden: Entry[];
+  hiddenBy: FilterName[];
 }
 
-const indexOfText = memoize((key: ParseKeys) => indexOf([i18n.t(key)]));
+/** Whether "No floor needed" is on. Movements for the bed are floor movements anywhere else. */
+export const isNoFloor = (place: Place): boolean =>
+  place !== 'anywhere' && place !== 'bed';
 
-/** Its areas, its props, and a built-in routine's focus. */
-function factsOf(entry: Findable): string[] {
-  const props = 'items' in entry ? propsOf(entry.items) : compact([entry.prop]);
-  const focuses = compact([findBuiltin(entry.id)?.focus]);
-  return [
-    ...entry.areas.flatMap((area) => indexOfText(`common.area.${area}`)),
-    ...props.flatMap((prop) => indexOfText(`movement.prop.${prop}`)),
-    ...focuses.flatMap((focus) => indexOfText(`onboarding.focuses.${focus}.title`)),
-  ];
+/** Whether anything but "No floor needed" is on, which for many it always is. */
+export const isLooking = ({ text, areas, place, minutes, group }: Filters): boolean =>
+  text.trim() !== '' ||
+  areas.length > 0 ||
+  minutes !== null ||
+  group !== null ||
+  (place !== 'anywhere' && place !== 'no_floor');
+
+/** Where the group comes among the routine's situations, or -1. */
+function rankIn(group: SituationGroup, { id }: Findable): number {
+  const grouped: readonly Situation[] = SITUATION_GROUPS[group];
+  return findBuiltin(id)?.situations.findIndex((each) => grouped.includes(each)) ?? -1;
 }
 
-const known = new WeakMap<Findable, Indexes>();
+const PASSES: Record<FilterName, (entry: Findable, filters: Filters) => boolean> = {
+  group: (entry, { group }) => !group || rankIn(group, entry) >= 0,
+  areas: (entry, { areas }) =>
+    areas.length === 0 || areas.some((area) => entry.areas.includes(area)),
+  place: (entry, { place }) =>
+    ('items' in entry ? entry.items.map(movementOf) : [entry]).every((movement) =>
+      fitsPlace(movement, place)
+    ),
+  minutes: (entry, { minutes }) =>
+    !minutes || ('items' in entry && nearestLength(entry.minutes) === minutes),
+};
 
-function indexesOf(entry: Findable): Indexes {
-  let indexes = known.get(entry);
-  if (!indexes) {
-    const name = indexOf(['items' in entry ? entry.title : entry.name]);
-    const facts = factsOf(entry);
-    const inside =
-      'items' in entry
-        ? entry.items.flatMap((item) => indexesOf(movementOf(item)).name)
-        : [];
-    indexes = { name, all: [...name, ...facts, ...inside] };
-    known.set(entry, indexes);
-  }
-  return indexes;
+const FILTER_NAMES = Object.keys(PASSES) as FilterName[];
+
+/** The share of its areas and the chosen ones that are in both. */
+function overlap(entry: Findable, areas: readonly Area[]): number {
+  const shared = entry.areas.filter((area) => areas.includes(area)).length;
+  return shared && shared / (entry.areas.length + areas.length - shared);
 }
 
-/** What passes the filters: matches by name first, then those closest to the chosen areas. */
+/** A search's order, or else the closest fits first. Routines that do not suit her go last. */
 export function applyFilters<Entry extends Findable>(
   entries: readonly Entry[],
-  { text, areas, noFloor }: Filters
-): Entry[] {
-  const matcher = matcherFor(text);
-  const matches = (entry: Entry, part: keyof Indexes): boolean =>
-    text === '' || matcher(indexesOf(entry)[part]);
-  const overlap = (entry: Entry): number => {
-    const shared = entry.areas.filter((area) => areas.includes(area)).length;
-    return shared / (entry.areas.length + areas.length - shared);
+  filters: Filters
+): Filtered<Entry> {
+  const { text, areas, group } = filters;
+  const isSearch = text.trim() !== '';
+  const passes = (entry: Entry): boolean =>
+    FILTER_NAMES.every((name) => PASSES[name](entry, filters));
+  const sought = isSearch
+    ? search(entries, text)
+    : entries.filter((entry) => PASSES.group(entry, filters));
+  const [passing, failing] = partition(sought, passes);
+
+  const missesAll = isSearch
+    ? failing[0] === sought[0]
+    : passing.length === 0 && group !== null;
+  const isMissed = (entry: Entry): boolean =>
+    missesAll ||
+    entry.kind === 'custom' ||
+    // She may well expect "No floor needed" to let these through.
+    (group !== null &&
+      filters.place === 'no_floor' &&
+      'items' in entry &&
+      entry.place === 'bed');
+  const hidden = failing.filter(isMissed);
+  return {
+    found: isSearch
+      ? passing
+      : sortBy(passing, [
+          isUnsuited,
+          (entry) => group && rankIn(group, entry),
+          (entry) => -overlap(entry, areas),
+        ]),
+    hidden,
+    hiddenBy: FILTER_NAMES.filter((name) =>
+      hidden.some((entry) => !PASSES[name](entry, filters))
+    ),
   };
-  return entries
-    .filter(
-      (entry) =>
-        !(noFloor && entry.needsFloor) &&
-        (areas.length === 0 || overlap(entry) > 0) &&
-        matches(entry, 'all')
-    )
-    .map((entry, place) => ({
-      entry,
-      place,
-      rank: (matches(entry, 'name') ? 2 : 0) + overlap(entry),
-    }))
-    .sort((a, b) => b.rank - a.rank || a.place - b.place)
-    .map(({ entry }) => entry);
 }

@@ -5,7 +5,7 @@ export const exercise = {
     blurb: 'Warm your hips and ankles before you head out.',
   },
   afterExercise: {
-    title: 'After a walk or a jog',
+    title: 'After a walk or a workout',
     blurb: 'Slow your steps, then stretch your thighs and calves.',
   },
   beforeARun: {

@@ -1,105 +1,140 @@
 import fc from 'fast-check';
 
-import { AREAS } from '../../../../contract/values';
+import { AREAS, LENGTHS, PLACES } from '../../../../contract/values';
+import { findable, ownRoutine, ROUTINES } from '../../../../dev/testing/findable';
 import { builtinRoutines, movementOf, movements } from '../../../catalog';
-import { applyFilters, NO_FILTERS } from '../filters';
+import { SITUATION_GROUPS } from '../../../catalog/routines/situations';
+import { fitsPlace } from '../../plan/limits';
+import { applyFilters, isNoFloor, NO_FILTERS } from '../filters';
+import { browseSections } from '../sections';
+import { hiddenText } from '../wording';
 
-const search = (entries, text) => applyFilters(entries, { ...NO_FILTERS, text });
+const found = (changes, entries = ROUTINES) =>
+  applyFilters(entries, { ...NO_FILTERS, ...changes }).found;
+const idsOf = (entries) => entries.map(({ id }) => id);
 
-test.each([
-  [
-    'wall-push-up',
-    [
-      'Wall push-up',
-      'wall pushup',
-      'WALL  PUSH UP ',
-      'wall push–up',
-      'wall\u00a0push\u2011up',
-      'ｗａｌｌ push',
-      '\ufeffpush-up.',
-    ],
-  ],
-  [
-    'childs-pose',
-    [
-      "child's pose",
-      'Child’s pose',
-      'childs pose',
-      'child´s pose',
-      'chíld’s pöse',
-      'child\u200b pose',
-    ],
-  ],
-  ['wall-push-up', ['push ups', 'pushups', 'wall+push-ups']],
-  ['ankle-circles', ['ankles', 'ankle circle']],
-  ['wall-calf-stretch', ['calves', 'calf stretches']],
-  ['butterfly', ['butter fly', 'butter-fly', 'butt']],
-])('%s is found however it is typed', (id, typings) => {
-  expect(typings.map((text) => search(movements, text)[0]?.id)).toEqual(
-    typings.map(() => id)
-  );
-});
+function told(changes, entries = ROUTINES) {
+  const filters = { ...NO_FILTERS, ...changes };
+  return hiddenText(applyFilters(entries, filters), filters);
+}
 
-test('a routine is found by its title first, and also by an area or a movement in it', () => {
-  expect(search(builtinRoutines, 'neck & shoulders')[0].title).toBe('Neck and shoulders');
-  expect(search(builtinRoutines, 'clamshell')).toEqual(
-    builtinRoutines.filter(({ items }) =>
-      items.some(({ movementId }) => movementId === 'clamshell')
-    )
-  );
-  expect(search(builtinRoutines, 'feet')).toEqual(
-    expect.arrayContaining(builtinRoutines.filter(({ areas }) => areas.includes('feet')))
-  );
-});
-
-test('a focus or a prop finds every routine that has it', () => {
-  const having = (wanted) => expect.arrayContaining(builtinRoutines.filter(wanted));
-  expect(search(builtinRoutines, 'unwind')).toEqual(
-    having(({ focus }) => focus === 'unwind')
-  );
-  expect(search(builtinRoutines, 'chair')).toEqual(
-    having(({ items }) => items.some((item) => movementOf(item).prop === 'chair'))
-  );
-});
-
-test('her own titles are found in any script, and her text is never a pattern', () => {
-  const own = ['Étirements 🧘‍♀️', 'Утро', 'a*b'].map((title) => ({
-    ...builtinRoutines[0],
-    title,
-  }));
-  const titles = (text) => search(own, text).map(({ title }) => title);
-  expect(['etire', '🧘‍♀️', 'утро', 'a*', '[\\'].map(titles)).toEqual([
-    ['Étirements 🧘‍♀️'],
-    ['Étirements 🧘‍♀️'],
-    ['Утро'],
-    ['a*b'],
-    [],
-  ]);
-});
-
-test('no filters, or only spaces, leave all 96 in their order', () => {
-  expect(search(movements, '')).toEqual(movements);
-  expect(search(movements, '  ')).toHaveLength(96);
-});
-
-test('an area chip puts routines for that area before whole-body ones', () => {
-  const found = applyFilters(builtinRoutines, { ...NO_FILTERS, areas: ['feet'] });
-  expect(found[0].areas.length).toBeLessThan(found.at(-1).areas.length);
+test('no filters leave all 96 movements in their order', () => {
+  expect(found({}, movements)).toEqual(movements);
 });
 
 test('exactly the routines that pass every filter are listed', () => {
   fc.assert(
-    fc.property(fc.subarray([...AREAS]), fc.boolean(), (areas, noFloor) => {
-      const wanted = builtinRoutines.filter(
-        (routine) =>
-          !(noFloor && routine.items.some((item) => movementOf(item).needsFloor)) &&
-          (areas.length === 0 || areas.some((area) => routine.areas.includes(area)))
-      );
-      const ids = (routines) => routines.map(({ id }) => id).sort();
-      expect(ids(applyFilters(builtinRoutines, { text: '', areas, noFloor }))).toEqual(
-        ids(wanted)
-      );
-    }),
+    fc.property(
+      fc.subarray([...AREAS]),
+      fc.constantFrom(...PLACES),
+      fc.constantFrom(null, ...LENGTHS),
+      (areas, place, minutes) => {
+        const wanted = builtinRoutines.filter(
+          (routine) =>
+            routine.items.every((item) => fitsPlace(movementOf(item), place)) &&
+            (areas.length === 0 || areas.some((area) => routine.areas.includes(area))) &&
+            (minutes ?? routine.plannedMinutes) === routine.plannedMinutes
+        );
+        expect(idsOf(found({ areas, place, minutes })).sort()).toEqual(
+          idsOf(wanted).sort()
+        );
+      }
+    ),
     { seed: 2 }
+  );
+});
+
+test.each(PLACES.filter(isNoFloor))(
+  '"No floor needed" is on for %s, and no floor movement is listed',
+  (place) => {
+    for (const text of ['', 'bed', 'mat', 'sleep']) {
+      const items = found({ place, text }).flatMap((routine) => routine.items);
+      expect(items.filter((item) => movementOf(item).needsFloor)).toEqual([]);
+    }
+  }
+);
+
+test('an area chip puts routines for that area before whole-body ones', () => {
+  const listed = found({ areas: ['feet'] });
+  expect(listed[0].areas.length).toBeLessThan(listed.at(-1).areas.length);
+});
+
+test.each(Object.keys(SITUATION_GROUPS))(
+  'the group %s leads with a free routine, on the floor or off it',
+  (group) => {
+    for (const place of ['anywhere', 'no_floor']) {
+      const listed = found({ group, place });
+      expect(listed.length).toBeGreaterThanOrEqual(3);
+      expect(listed[0].premium).toBe(false);
+      expect(SITUATION_GROUPS[group]).toContain(listed[0].situations[0]);
+    }
+  }
+);
+
+describe('in pregnancy', () => {
+  const routines = builtinRoutines.map((routine) => findable(routine, ['pregnant']));
+
+  test.each([{ text: 'sleep' }, { areas: ['lower_back'] }, { group: 'morningAndNight' }])(
+    'routines that do not suit her go last for %j',
+    (filters) => {
+      const suits = found(filters, routines).map(({ suitsHer }) => suitsHer);
+      expect(suits.lastIndexOf(true) + 1).toBe(suits.indexOf(false));
+    }
+  );
+
+  test('no routine for the bed suits her', () => {
+    const forBed = routines.filter((_, at) => builtinRoutines[at].place === 'bed');
+    expect(new Set(forBed.map(({ suitsHer }) => suitsHer))).toEqual(new Set([false]));
+  });
+});
+
+describe('she is told which filter hides', () => {
+  test('every match', () => {
+    expect(told({ text: 'cobra', place: 'no_floor' }, movements)).toBe(
+      '“Sphinx” is hidden by the “No floor needed” filter.'
+    );
+    expect(told({ text: 'period', areas: ['feet'], minutes: 5 })).toBe(
+      '“Period days” and 1 more are hidden by the “Feet” and “5 min” filters.'
+    );
+  });
+
+  test('the best match', () => {
+    expect(told({ text: 'just the neck', minutes: 10 })).toMatch(
+      /^“Just the neck” and \d+ more are hidden by the “10 min” filter/
+    );
+  });
+
+  test('a routine of her own', () => {
+    const routines = [ownRoutine('Sunday', ({ needsFloor }) => needsFloor), ...ROUTINES];
+    expect(told({ place: 'no_floor' }, routines)).toBe(
+      '“Sunday” is hidden by the “No floor needed” filter.'
+    );
+  });
+
+  test('a group’s routines for the bed', () => {
+    expect(told({ group: 'morningAndNight', place: 'no_floor' })).toMatch(
+      /and 2 more are hidden/
+    );
+  });
+
+  test('and of nothing else', () => {
+    const quiet = [
+      { place: 'no_floor' },
+      { text: 'neck', place: 'no_floor' },
+      { text: 'xyzzy', areas: ['feet'] },
+    ];
+    expect(quiet.map((filters) => told(filters))).toEqual(['', '', '']);
+  });
+});
+
+test('Browse leads with her own routines, and the last two built-in ones that she did', () => {
+  const hers = ownRoutine('Sunday');
+  const [first, second, third] = ROUTINES;
+  const sessions = [third, hers, { id: 'a suggestion' }, third, first, second].map(
+    ({ id }) => ({ routineId: id })
+  );
+  const { own, recent, builtin } = browseSections([hers, ...ROUTINES], sessions);
+  expect([own, recent, builtin].map(idsOf)).toEqual(
+    [[hers], [third, first], ROUTINES].map(idsOf)
   );
 });
