@@ -1,6 +1,6 @@
 import { expect, test } from './support';
 import { builtinRoutines, movementOf } from '../src/catalog';
-import { itemNames, openRoutine } from './support/routines';
+import { buildRoutine, itemNames, openRoutine } from './support/routines';
 
 const hasFloorItem = ({ items }) => items.some((item) => movementOf(item).needsFloor);
 const floorRoutine = builtinRoutines.find(
@@ -35,6 +35,58 @@ test('with nothing found, clearing the filters brings everything back', async ({
 
   await phone.tap('Clear filters');
   await expect(phone.text(`${builtinRoutines.length} routines`)).toBeVisible();
+});
+
+test('"Clear filters" returns to her own no-floor answer', async ({ phone }) => {
+  await phone.tap('Change focus');
+  await phone.tap('Next');
+  await phone.tap('Next');
+  await phone.tap(/^No floor/, 'switch');
+  await phone.tap('See my routine');
+  await phone.openTab('Browse');
+  await phone.tap('No floor needed', 'switch');
+  await phone.control('Search routines', 'searchbox').fill('xyzzy');
+  await phone.tap('Clear filters');
+  await expect(phone.control('No floor needed', 'switch')).toBeChecked();
+  await expect(phone.control('Search routines', 'searchbox')).toHaveValue('');
+});
+
+test('a group lists its routines, and its chip or the back button leads out', async ({
+  phone,
+}) => {
+  await phone.openTab('Browse');
+  await phone.tap('Women’s health');
+  await expect(phone.control(/^Period days,/)).toBeInViewport();
+  await phone.tap('Women’s health', 'checkbox');
+  await phone.tap('Desk and screen');
+  await expect(phone.control(/^Desk break,/)).toBeInViewport();
+  await phone.pressSystemBack();
+  await expect(phone.control('Desk and screen')).toBeVisible();
+});
+
+test('a routine found by length and place opens in that place', async ({ phone }) => {
+  await phone.openTab('Browse');
+  await phone.tap('More filters');
+  await phone.tap('5 min', 'radio');
+  await phone.tap('At my desk', 'radio');
+  await phone.expectAccessible();
+  await phone.tap(/^Show \d+ routines/);
+  await expect(phone.control('No floor needed', 'switch')).toBeChecked();
+  await phone.tap(new RegExp(`^${neck.title}, 5 min`));
+  await expect(phone.control('Start')).toBeVisible();
+  await expect(phone.text('At my desk')).toBeVisible();
+});
+
+test('her own floor routine is never hidden without a word', async ({ phone }) => {
+  await phone.openTab('Browse');
+  await phone.tap('No floor needed', 'switch');
+
+  await buildRoutine(phone, 'Sunday', ['Bridge']);
+  await expect(
+    phone.text('“Sunday” is hidden by the “No floor needed” filter.').first()
+  ).toBeInViewport();
+  await phone.tap('Show it');
+  await expect(phone.control(/^Sunday, Yours/)).toBeInViewport();
 });
 
 test('targets stop at their limits, the length follows, and changes last until reset', async ({

@@ -1,6 +1,6 @@
 import { expect, test } from './support';
-import { movements } from '../src/catalog';
-import { buildRoutine, itemNames, pickMovements } from './support/routines';
+import { builtinRoutines, movementOf, movements } from '../src/catalog';
+import { buildRoutine, itemNames, openRoutine, pickMovements } from './support/routines';
 
 const THREE = ['Chin tuck', 'Side reach', 'Bridge'];
 
@@ -87,6 +87,91 @@ test('she reorders by button and by drag, removes, saves and deletes', async ({
   await phone.answer('Delete');
   await expect(phone.control('New routine')).toBeVisible();
   await expect(phone.control(/^Mine,/)).toBeHidden();
+});
+
+test('what she adds is in view, and a long list scrolls under a drag', async ({
+  phone,
+}) => {
+  await openBuilder(phone);
+  await pickMovements(phone, THREE);
+  await pickMovements(phone, ['Sphinx']);
+  await expect(phone.control('Remove Sphinx')).toBeInViewport();
+
+  const repeat = phone.control('Repeat Side reach').first();
+  while (await repeat.isEnabled()) {
+    await repeat.click();
+  }
+  expect(await itemNames(phone)).toEqual([
+    'Chin tuck',
+    ...Array(17).fill('Side reach'),
+    'Bridge',
+    'Sphinx',
+  ]);
+
+  const { mouse } = phone.page;
+  for (const [y, end, position] of [
+    [800, 'Add movements', 19],
+    [20, 'Name', 0],
+  ]) {
+    await phone.control('Drag Chin tuck', 'img').hover();
+    await mouse.down();
+    await mouse.move(340, y, { steps: 10 });
+    await expect(phone.page.getByLabel(end, { exact: true })).toBeInViewport();
+    await mouse.up();
+    await expect
+      .poll(async () => (await itemNames(phone)).indexOf('Chin tuck'))
+      .toBe(position);
+  }
+});
+
+test('she starts from a built-in routine in one tap, within the free limit', async ({
+  phone,
+}) => {
+  const { title, items } = builtinRoutines.find(({ premium }) => !premium);
+  await openRoutine(phone, title);
+  await phone.tap('Make my own from this');
+  await phone.tap('Save');
+  await expect(phone.control(`${title} (mine)`, 'heading')).toBeInViewport();
+  expect(await itemNames(phone)).toEqual(items.map((item) => movementOf(item).name));
+
+  await phone.tap('Back');
+  await openRoutine(phone, title);
+  await phone.tap('Make my own from this, locked');
+  await expect(phone.control('Lissom Premium', 'heading')).toBeVisible();
+});
+
+test('a name of 40 letters with no space wraps', async ({ phone }) => {
+  const name = 'W'.repeat(40);
+  const fits = () =>
+    phone
+      .text(name)
+      .evaluate(
+        (text) =>
+          text.scrollWidth <= text.clientWidth &&
+          text.getBoundingClientRect().right <= innerWidth
+      );
+  await buildRoutine(phone, name, ['Chin tuck']);
+  expect(await fits()).toBe(true);
+  await phone.tap(new RegExp(`^${name},`));
+  await expect(phone.control('Edit')).toBeVisible();
+  expect(await fits()).toBe(true);
+});
+
+test('a movement that her concern avoids is marked, and hers to add', async ({
+  phone,
+}) => {
+  await phone.openTab('Settings');
+  await phone.tap(/go easy on/i);
+  await phone.tap('Knees', 'checkbox');
+  await phone.tap('Got it');
+  await phone.reopen();
+  await openBuilder(phone);
+  await phone.tap('Add movements');
+  await expect(phone.text('96 movements')).toBeVisible();
+  await phone.control('Search movements', 'searchbox').fill('balasana');
+  await phone.tap(/^Child’s pose, .*, Not suggested for your knees$/, 'checkbox');
+  await phone.tap(/^Done/);
+  await expect(phone.text('Not suggested for your knees')).toBeVisible();
 });
 
 test('nothing on Routine Detail takes away what she built', async ({ phone }) => {
