@@ -32,9 +32,9 @@ export const bothKneesHug: Scene = {
     [
       RIGHT_HALFWAY,
       {
-        pelvis: { bend: -100 },
-        waist: { bend: 10 },
-        rightLeg: HUGGED,
+        pelvis: { bend: -112 },
+        waist: { bend: 22 },
+        legs: { ...HUGGED, raise: 112 },
         rightArm: handOnShin('right'),
       },
     ],
@@ -42,7 +42,7 @@ export const bothKneesHug: Scene = {
     WAY_OUT,
   ],
   keyStep: 3,
-  glow: ['leftLowerBack'],
+  glow: ['lowerBack'],
   arrows: [{ follow: 'leftKnee', steps: [2] }, { follow: 'rightKnee' }],
   gentler: {
     eyesOpen: true,

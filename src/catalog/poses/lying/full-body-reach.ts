@@ -5,9 +5,9 @@ const ARMS_UP: Pose = { arms: { raise: 85, toward: 8, bend: 12, twist: 0, palm: 
 
 export const fullBodyReach: Scene = {
   base: 'backLyingLong',
-  camera: { turn: 62, tilt: 48 },
+  camera: { turn: 56, tilt: 56 },
   steps: [
-    [ARMS_UP, { arms: { raise: 164, toward: 60, bend: 18, twist: 65, palm: 'up in' } }],
+    [ARMS_UP, { arms: { raise: 164, toward: 60, bend: 18, twist: 65, palm: 'up' } }],
     {
       arms: { raise: 172, toward: 70, bend: 2, twist: 70 },
       shoulders: { lift: 2 },

@@ -1,5 +1,5 @@
 /** The figure walks her feet up a wall, rests, walks them down and rolls on to her side. */
-import { KNEE_OVER_HIP } from './parts';
+
 import type { ArmPose, LegPose, Pose, Scene } from '../../../types/figure';
 
 const LOOSE_ARM: ArmPose = { at: [38, 4, 6], palm: 'up', elbow: 'down', grip: 0.12 };
@@ -15,7 +15,7 @@ const lifted = (x: number): LegPose => ({ at: [x, 28, 35] });
 const ROLLING: Pose = {
   neckAt: [7, 15, -50],
   pelvis: { turn: 45 },
-  legs: { raise: 95, toward: 0, bend: 125, point: 20 },
+
   leftArm: { at: [55, 4, -14], palm: 'up', elbow: 'down', grip: 0.12 },
   rightArm: { raise: 28, toward: 0, bend: 50, twist: -40 },
 };
@@ -26,8 +26,8 @@ const ON_SIDE: Pose = {
   waist: { lean: -2 },
   leftLeg: { at: [40, 5, 14], knee: [1, 0, -1], point: 15 },
   rightLeg: { at: [38, 13, 15], knee: [1, -0.15, -1], point: 15 },
-  leftArm: { at: [54, 4, -62], palm: 'up', elbow: [0, -0.2, 1], grip: 0.12 },
-  rightArm: { floor: [44, -42], fingers: [1, 0, -0.7], elbow: [0.2, 0.2, 1] },
+  leftArm: { at: [48, 4, -74], palm: 'up', elbow: [0, -0.2, 1], grip: 0.12 },
+  rightArm: { floor: [45, -36], fingers: [1, 0, -0.3], elbow: [0.2, 0.6, 1] },
 };
 
 export const legsUpTheWall: Scene = {
@@ -47,7 +47,7 @@ export const legsUpTheWall: Scene = {
       { leftLeg: footOnWall(9, 62, 27) },
       { rightLeg: footOnWall(-9, 46, 27) },
       { leftLeg: footOnWall(9, 46, 27) },
-      { ...ROLLING, legs: { ...ROLLING.legs, raise: 118 } },
+      { ...ROLLING, legs: { raise: 118, bend: 125, point: 20 } },
       { ...ON_SIDE, head: { lean: 30 } },
     ],
   ],
@@ -71,8 +71,16 @@ export const legsUpTheWall: Scene = {
         { leftLeg: { floor: [10, 35] } },
         { rightLeg: lifted(-10) },
         'start',
-        { ...ROLLING, legs: { ...KNEE_OVER_HIP, raise: 70, bend: 130 } },
-        ON_SIDE,
+        {
+          ...ROLLING,
+          leftLeg: { at: [12, 8, 34], knee: [1, 0.9, 0], point: 15 },
+          rightLeg: { at: [-2, 10, 34], knee: [1, 0.9, 0], point: 15 },
+        },
+        {
+          ...ON_SIDE,
+          leftLeg: { at: [22, 5, 34], knee: [1, 0, -0.4], point: 15 },
+          rightLeg: { at: [20, 13, 34], knee: [1, -0.15, -0.4], point: 15 },
+        },
       ],
     ],
     arrows: [{ follow: 'leftKnee', toward: 'up', length: 16, shift: [-18, 0] }],

@@ -27,7 +27,7 @@ const ON_SHIN: Pose = {
 
 export const lyingFigureFour: Scene = {
   base: 'backLying',
-  camera: { turn: 64, tilt: 26 },
+  camera: { turn: 59, tilt: 23 },
   steps: [
     [CROSSING, CROSSED],
     [

@@ -29,14 +29,14 @@ export const lyingHamstring: Scene = {
     pillow: 'underHead',
     strap: { round: 'leftHamstring' },
     start: {
-      leftArm: { ...HOLDING_TOWEL, at: [21, 24, 2] },
-      rightArm: { ...HOLDING_TOWEL, at: [-5, 31, -2], elbow: 'out down' },
+      leftArm: { ...HOLDING_TOWEL, at: [20, 31, 0] },
+      rightArm: { ...HOLDING_TOWEL, at: [-3, 33, -1], elbow: 'out down' },
     },
     steps: [
       {
         leftLeg: { raise: 68, bend: 100, point: 20 },
-        leftArm: { ...HOLDING_TOWEL, at: [20, 27, -10] },
-        rightArm: { ...HOLDING_TOWEL, at: [-4, 30, -10], elbow: 'out down' },
+        leftArm: { ...HOLDING_TOWEL, at: [19, 35, -8] },
+        rightArm: { ...HOLDING_TOWEL, at: [-3, 36, -8], elbow: 'out down' },
       },
       { leftLeg: { bend: 48, point: 5 } },
       {},

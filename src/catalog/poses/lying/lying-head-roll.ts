@@ -6,7 +6,7 @@ const TO_LEFT: Arrow = {
   toward: 'left',
   bow: -70,
   length: 22,
-  shift: [-11, 2],
+  shift: [-14, 2],
 };
 
 export const lyingHeadRoll: Scene = {
@@ -23,7 +23,7 @@ export const lyingHeadRoll: Scene = {
       bow: 70,
       length: 22,
       steps: [3, 4],
-      shift: [-11, 0],
+      shift: [-14, 0],
     },
     { ...TO_LEFT, steps: [5] },
   ],

@@ -1,7 +1,9 @@
 /** From above: both knees lower to the right, and the head rolls left. */
 
 import { HAND_ON_HIP } from './parts';
-import type { Scene } from '../../../types/figure';
+import type { LegPose, Scene } from '../../../types/figure';
+
+const TIPPED_LEG: LegPose = { knee: [-1.2, 1, 0], toes: 'forward', sole: [0.4, -1, 0] };
 
 export const lyingTwist: Scene = {
   base: 'backLying',
@@ -47,14 +49,14 @@ export const lyingTwist: Scene = {
   ],
   gentler: {
     eyesOpen: true,
-    camera: { turn: 46, tilt: 44 },
+    camera: { turn: -72, tilt: 56 },
     pillow: [
       'underHead',
       { under: 'rightKnee', offset: [-23, 0, 3], turn: 90, height: 14, size: 0.78 },
       { under: 'leftKnee', offset: [23, 0, 3], turn: 90, height: 14, size: 0.78 },
     ],
     start: {
-      arms: HAND_ON_HIP,
+      arms: { ...HAND_ON_HIP, elbow: [1, -0.4, 0] },
       legs: { floor: [6, 42] },
     },
     steps: [
@@ -62,14 +64,16 @@ export const lyingTwist: Scene = {
         pelvis: { turn: -20, bend: -93 },
         waist: { turn: 9 },
         chest: { turn: 11 },
-        leftLeg: { knee: [-1.3, 1, 0] },
-        rightLeg: { knee: [-1.3, 1, 0] },
+        leftLeg: { ...TIPPED_LEG, at: [4, 8, 42] },
+        rightLeg: { ...TIPPED_LEG, at: [-8, 8, 42] },
       },
       {},
       {},
       'start',
     ],
     keyStep: 2,
-    arrows: [{ follow: 'rightKnee' }],
+    arrows: [
+      { follow: 'rightKnee', toward: 'right', bow: 40, length: 18, shift: [8, -17] },
+    ],
   },
 };

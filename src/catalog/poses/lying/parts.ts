@@ -17,7 +17,7 @@ export const restingArm = (side: Side): ArmPose => ({
 /** Between the floor and a raised leg, clear of the hip. */
 export const LIFTING_ARM: ArmPose = { raise: 18, toward: 62, bend: 36, twist: 8 };
 
-/** For `arms`, on the back: the hand lies on the hip bone, with the elbow on the floor. */
+/** For `arms`, on the back: the hand lies on the hip bone. */
 export const HAND_ON_HIP: ArmPose = {
   on: 'leftHip',
   offset: [-3, 6, 1],
@@ -56,8 +56,7 @@ export const KNEES_ROUND_PILLOW: Pose = {
 
 /** On the right side, the top hand lies on the floor in front of the chest. */
 export const TOP_HAND_ON_FLOOR: ArmPose = {
-  at: [-39, 1.5, -27],
-  palm: [0.3, -1, 0],
-  elbow: [0, 0.1, 1],
-  grip: 0,
+  floor: [-35, -31],
+  fingers: [-1, 0, -0.55],
+  elbow: [-0.1, 0.15, 1],
 };

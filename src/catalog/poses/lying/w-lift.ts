@@ -3,7 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const wLift: Scene = {
   base: 'frontLying',
-  camera: { turn: 138, tilt: 48, crop: 'upper' },
+  camera: { turn: 116, tilt: 54, crop: 'upper' },
   start: {
     chest: { bend: 0 },
     arms: { at: [43, 0.5, 55], palm: 'down', elbow: [0.3, -0.1, -1], grip: 0 },
