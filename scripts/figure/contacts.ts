@@ -45,7 +45,9 @@ function depthsOf(one: Ball, props: Props): Record<string, number> {
 }
 
 export function sinkingFindings(body: Skeleton, { props }: Animation): Finding[] {
-  const bulk = Object.entries(bulkOf(body));
+  // A soft belly flattens against what it lies on. A bump must stay clear.
+  const build = body.build.isPregnant ? body.build : { ...body.build, belly: 0 };
+  const bulk = Object.entries(bulkOf({ ...body, build }));
   const height = Math.min(
     ...bulk.flatMap(([, balls]) => balls.map(({ y, radius }) => y - radius))
   );

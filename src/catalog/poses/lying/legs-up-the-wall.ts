@@ -14,7 +14,7 @@ const lifted = (x: number): LegPose => ({ at: [x, 28, 35] });
 const ROLLING: Pose = {
   neckAt: [7, 15, -50],
   pelvis: { turn: 45 },
-leftArm: { at: [55, 4, -14], palm: 'up', elbow: 'down', grip: 0.12 },
+  leftArm: { at: [55, 4, -14], palm: 'up', elbow: 'down', grip: 0.12 },
   rightArm: { raise: 28, toward: 0, bend: 50, twist: -40 },
 };
 

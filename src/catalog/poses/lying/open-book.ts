@@ -74,10 +74,10 @@ export const openBook: Scene = {
     },
     steps: [
       {
-        pelvis: { bend: -92, lean: 6 },
+        pelvis: { bend: -93, lean: 3 },
         waist: { turn: 8 },
         chest: { turn: 26 },
-        head: { turn: 5 },
+        head: { turn: 5, lean: -6 },
         leftShoulder: { forward: -3 },
         leftArm: { elbow: [0.2, 0.15, 1], offset: [-12, 0, 1], palm: [0.2, -1, 0] },
       },

@@ -56,5 +56,7 @@ export const KNEES_ROUND_PILLOW: Pose = {
 
 /** On the right side, the top hand lies on the floor in front of the chest. */
 export const TOP_HAND_ON_FLOOR: ArmPose = {
-  floor: [-37, -31], fingers: [-1, 0, -0.55], elbow: [-0.1, -0.15, 1],
+  floor: [-37, -31],
+  fingers: [-1, 0, -0.55],
+  elbow: [-0.1, -0.15, 1],
 };

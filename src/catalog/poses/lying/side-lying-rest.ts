@@ -22,11 +22,11 @@ export const sideLyingRest: Scene = {
     eyesOpen: true,
     pillow: [
       'betweenKnees',
-      { under: 'chest', offset: [-18, 0, 17], turn: 80, height: 14, size: 0.78 },
+      { under: 'chest', offset: [-22, 0, 15], turn: 80, height: 14, size: 0.78 },
     ],
     start: {
       ...KNEES_ROUND_PILLOW,
-      leftArm: { at: [-36, 14, -30], palm: [0.3, -1, 0], elbow: [0, 0.4, 1] },
+      leftArm: { at: [-39, 14, -31], palm: [0.3, -1, 0], elbow: [0, 0.4, 1] },
     },
   },
 };
