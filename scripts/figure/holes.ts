@@ -5,7 +5,7 @@ import sum from 'lodash-es/sum';
 import { type Point, UNITS } from '../../src/figure/drawing/path';
 
 /** Each piece of a path as a polygon, in centimetres. */
-export function polygonsOf(d: string): Point[][] {
+function polygonsOf(d: string): Point[][] {
   const polygons: Point[][] = [];
   let [x, y, controlX, controlY] = [0, 0, 0, 0];
   for (const [, command, rest] of d.matchAll(/([MLqt])([^MLqtz]*)/g)) {

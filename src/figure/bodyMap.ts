@@ -27,18 +27,19 @@ const STANDING: Pick<Scene, 'start' | 'steps' | 'keyStep'> = {
 const ON_BOTH_SIDES: Partial<Record<Area, Landmark[]>> = {
   shoulders: ['leftShoulder', 'rightShoulder'],
   hips: ['leftHip', 'rightHip'],
-  feet: ['leftInstep', 'rightInstep'],
 };
 
 const GLOWS: Record<Facing, Partial<Record<Area, Landmark[]>>> = {
   front: {
     ...ON_BOTH_SIDES,
-    neck: ['throat'],
+    neck: ['leftNeck', 'rightNeck'],
+    feet: ['leftInstep', 'rightInstep'],
     legs: ['leftThigh', 'rightThigh', 'leftShin', 'rightShin'],
   },
   back: {
     ...ON_BOTH_SIDES,
     neck: ['nape'],
+    feet: ['leftHeel', 'rightHeel'],
     upper_back: ['upperBack'],
     lower_back: ['lowerBack'],
     legs: ['leftHamstring', 'rightHamstring', 'leftCalf', 'rightCalf'],
@@ -62,7 +63,7 @@ export function bodyMapShapes(facing: Facing, areas: readonly Area[]): Shape[] {
   ];
 }
 
-/** Rows of places to tap, from her head down. Their heights add up to the map's. */
+/** Rows of places to tap, from the head down. Their heights add up to the map's. */
 export function tapRows(facing: Facing): { height: number; areas: Area[] }[] {
   return [
     { height: 41, areas: ['neck'] },

@@ -1,4 +1,4 @@
-/** A figure whose areas glow when chosen. With no room for both sides, she turns round. */
+/** A figure whose areas glow when chosen. With no room for both sides, it turns round. */
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -11,7 +11,7 @@ import { BodyMapSide, MAP_ASPECT } from './BodyMapSide';
 interface Props {
   areas: readonly Area[];
   onToggle: (area: Area) => void;
-  /** Names the button that turns her round. */
+  /** Names the button that turns the figure round. */
   turnLabel: string;
   /** It fills its parent unless this sizes it. */
   style?: StyleProp<ViewStyle>;
@@ -27,7 +27,7 @@ export function BodyMap({
   const [facing, setFacing] = useState<Facing>('front');
   const [known, setKnown] = useState(areas);
 
-  // She turns by herself to show a newly chosen area that is on her back.
+  // The figure turns by itself to show a newly chosen area that is on the back.
   const added = areas.filter((area) => !known.includes(area));
   if (added.length || areas.length !== known.length) {
     setKnown(areas);

@@ -29,12 +29,12 @@ export function surfaceUnder(point: Vector, props: Props): number {
   return Math.max(Math.abs(x), Math.abs(z)) < CHAIR.half ? CHAIR.seat : 0;
 }
 
-/** From her to the wall. */
+/** From the figure to the wall. */
 export function towardWall({ side }: Wall): Vector {
   return fromDirection(side === 'front' ? 'forward' : side, 1);
 }
 
-/** `along` is x on a wall in front or behind, and z on one at her side. */
+/** `along` is x on a wall in front or behind, and z on one to the side. */
 export function pointOnWall(wall: Wall, along: number, y: number): Vector {
   const toward = towardWall(wall);
   return add(

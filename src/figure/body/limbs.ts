@@ -114,7 +114,7 @@ export function anglesOf(kind: LimbKind, root: Bone, limb: Limb): Angles {
   const upper = relative(root.turn, limb.upper.turn);
   const along = rotate(upper, 0, -1, 0);
   const direct = Math.acos(clamp(-along.y, -1, 1)) / RADIANS;
-  // An arm just past upright got there by her front or side, not from behind her.
+  // An arm just past upright got there by the front or the side, not from behind.
   const isPastUpright = direct > 135 && along.z + along.x * kind.side < 0;
   const raise =
     (isPastUpright ? direct - 360 : direct) / (Math.hypot(along.x, along.z) || 1);

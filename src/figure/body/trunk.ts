@@ -1,4 +1,4 @@
-/** Builds her spine, and finds where the limbs join it. */
+/** Builds the spine, and finds where the limbs join it. */
 import type { Build } from './builds';
 import { about, pitched, type Rotation, turnBetween, turned } from './rotation';
 import {
@@ -51,7 +51,7 @@ export function spineOf(trunk: Trunk): Spine {
     at: pointAlong(waist, LENGTHS.waist),
     turn: bent(waist.turn, trunk.chestBend, trunk.chestLean, trunk.chestTurn),
   };
-  // The head turns first, so that a nod goes the way that she is looking.
+  // The head turns first, so that a nod goes the way that the figure is looking.
   const looking = turned(chest.turn, 0, trunk.headTurn, 0);
   const headTurn = bent(looking, trunk.headBend, trunk.headLean, 0);
   const neck = {

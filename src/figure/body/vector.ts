@@ -7,7 +7,7 @@ export interface Vector {
   z: number;
 }
 
-/** 1 for her left and -1 for her right: the sign of x on that side. */
+/** 1 for the figure's left and -1 for its right: the sign of x on that side. */
 export type Sign = 1 | -1;
 
 export const RADIANS = Math.PI / 180;
@@ -69,7 +69,7 @@ export function squareTo(a: Vector, axis: Vector): Vector {
   return unit(add(nudged, axis, -dot(nudged, axis)));
 }
 
-/** Written for her left, where out is along x. */
+/** Written for the left, where out is along x. */
 const WAYS: Record<Way, Vector> = {
   up: vector(0, 1, 0),
   down: vector(0, -1, 0),

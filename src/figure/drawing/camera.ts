@@ -15,7 +15,7 @@ export interface Camera {
 
 const USUAL_TILT = 8;
 
-/** Facing the viewer she is a mirror image: her left is on the left of the picture. */
+/** Facing the viewer the figure is a mirror image: its left is on the left of the picture. */
 export function cameraFor({ turn, tilt = USUAL_TILT }: Scene['camera']): Camera {
   const sin = Math.sin(turn * RADIANS);
   const cos = Math.cos(turn * RADIANS);

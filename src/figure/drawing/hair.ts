@@ -8,7 +8,7 @@ import type { BoneView } from './views';
 import type { Ball } from '../body/bulk';
 import { rotate } from '../body/rotation';
 import { type Bone, pointOn } from '../body/skeleton';
-import { add, clamp, dot, scale, type Vector } from '../body/vector';
+import { add, between, clamp, dot, scale, type Vector } from '../body/vector';
 
 const FULL_TURN = 2 * Math.PI;
 const STRAND_WIDTH = 0.36;
@@ -162,15 +162,27 @@ const PONYTAIL = [
   { out: 1.9, sway: 10.5, fall: 27, radius: 0.2 },
 ];
 
-/** It hangs straight down until it meets the floor, or lies along the neck if the head bows. */
+/** The same parts when they lie on the mat, beyond the crown and to one side. */
+const PONYTAIL_AT_REST = [
+  { sway: 0, up: 6 },
+  { sway: 1, up: 11 },
+  { sway: 3, up: 17 },
+  { sway: 10, up: 22 },
+  { sway: 19, up: 25 },
+];
+
+/** It hangs straight down, follows the neck if the head bows, and lies on the mat beside a head that is on it. */
 function ponytail(camera: Camera, skull: Bone, tie: Vector): string {
   const bowed = clamp(-3 * rotate(skull.turn, 0, 0, 1).y, 0, 0.7);
-  const discs = PONYTAIL.map(({ out, sway, fall: length, radius }) => {
-    const fall = length * (1 - bowed);
-    const up = tie.y * out - length * bowed;
-    const onFloor = Math.max(0, fall + radius - pointOn(skull, 0, up, tie.z * out).y);
-    const { x, y, z } = pointOn(skull, sway, up + onFloor * 0.3, tie.z * out);
-    return camera.project({ x, y: Math.max(radius, y - fall), z }, radius);
+  const resting = clamp((34 - skull.at.y) / 12, 0, 1) * (1 - bowed / 0.7);
+  const discs = PONYTAIL.map(({ out, sway, fall, radius }, index) => {
+    const hanging = pointOn(skull, sway, tie.y * out - fall * bowed, tie.z * out);
+    hanging.y -= fall * (1 - bowed);
+    const rest = PONYTAIL_AT_REST[index];
+    const lying = pointOn(skull, rest.sway, rest.up, tie.z * 0.6);
+    lying.y -= fall * 0.7;
+    const { x, y, z } = between(hanging, lying, resting);
+    return camera.project({ x, y: Math.max(radius * 0.8, y), z }, radius);
   });
   return open(strand(discs));
 }
@@ -195,7 +207,7 @@ export function hairPaths(
     const outline = closed(style.isCurly ? cloud(centre, down) : circle(centre));
     const isInFront = dot(bun, view.near) > 0;
     over += isInFront ? outline : '';
-    behind += isInFront ? '' : outline;
+    behind += outline;
     if (isInFront || gap(view.origin, centre) > radius) {
       const outwards = heading(view.origin, centre);
       const twists = style.isCurly

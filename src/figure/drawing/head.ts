@@ -126,7 +126,7 @@ export const drawHead = keptWhileStill(
       ? pair(view, FEATURES.laughLine) + pair(view, FEATURES.eyeLine)
       : '';
     return {
-      hairBehind: filled(behind, hair, 0),
+      hairBehind: edged(behind, hair, 0),
       face: edged(closed(face(view, guide.build.neck)), skin, 0),
       overFace: [
         {

@@ -49,7 +49,7 @@ export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded 
     const y = down.x * sin + down.y * cos;
     // No shade crosses a thigh where it leaves the hips.
     const toThigh = Math.max(x * left.x + y * left.y, x * right.x + y * right.y);
-    extend(contour, point, x, y, seat, clamp(1 - toThigh * 2.2, 0, 1));
+    extend(contour, point, x, y, seat, clamp(0.85 - toThigh * 4.5, 0, 1));
   });
   const fill = closed(contour.edge);
   return { fill, shade: fill + closed(contour.inner.reverse()) };

@@ -3,6 +3,7 @@ import type { Camera } from './camera';
 import { asideOf, type Box, boxAround, heading } from './outlines';
 import type { Insert } from './patches';
 import { type Ball, bulkOf, LIMB_PARTS, type PartName } from '../body/bulk';
+import { rotate } from '../body/rotation';
 import { type Limb, LIMB_NAMES, LIMBS, type Skeleton } from '../body/skeleton';
 import { clamp, distance, dot, subtract } from '../body/vector';
 
@@ -98,14 +99,16 @@ function isFoldedAway({ upper, lower, end }: Limb, { near }: Camera): boolean {
 /** Whether a knee is seen above the hem. Until then the top lies over the thigh, in one line. */
 function isAboveHem(
   { pelvis, waist }: Skeleton,
-  { project }: Camera,
+  { near, project }: Camera,
   { lower }: Limb
 ): boolean {
   const hips = project(pelvis.at);
   const knee = project(lower.at);
   const up = heading(hips, project(waist.at));
   const height = (knee.x - hips.x) * up.x + (knee.y - hips.y) * up.y;
-  return height > 5 + 0.17 * Math.abs(asideOf(hips, up, knee));
+  // Seen from the front, a knee that is out to the side must be much higher.
+  const faceOn = dot(rotate(pelvis.turn, 0, 0, 1), near) ** 4;
+  return height > 5 + (0.1 + 0.7 * faceOn) * Math.abs(asideOf(hips, up, knee));
 }
 
 /** `covers[a][b]` is how strongly part a should lie over part b, or under it below 0. */

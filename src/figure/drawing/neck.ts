@@ -112,11 +112,11 @@ export function drawNeck(posed: Posed, neckline: Ring): Shaded {
   const radius = 4.3 + guide.build.neck;
   const base = ring(
     view,
-    2.6 + riseOf(posed) * 0.8 + tuckOf(posed) * 4.5,
+    3.3 + riseOf(posed) * 0.7 + tuckOf(posed) * 4,
     radius + 0.1,
     -radius - 0.2,
     radius - 0.3,
-    2.4 * view.near.x ** 4
+    3 * view.near.x ** 4
   );
   const top = ring(views.head, 3, radius, -radius - 0.4, radius - 0.2);
   const rings = [base, ring(view, 8.6, radius, -radius, radius - 0.5, 1), top];

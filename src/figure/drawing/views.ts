@@ -104,7 +104,7 @@ export function viewsOf(camera: Camera, body: Skeleton, before?: Views): Views {
   };
 }
 
-/** Keeps a part's last drawing, for her left and her right, while its views are the same. */
+/** Keeps a part's last drawing, for the left and the right, while its views are the same. */
 export function keptWhileStill<Inputs extends unknown[], Drawn>(
   draw: (...inputs: Inputs) => Drawn
 ): (...inputs: Inputs) => Drawn {
