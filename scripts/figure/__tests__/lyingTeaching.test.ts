@@ -36,9 +36,9 @@ describe.each(['full', 'gentler'])('the %s form', (formName) => {
     expect(bendBetween(key.leftLeg.upper, key.leftLeg.lower)).toBeGreaterThan(35);
   });
 
-  test('of the lying head roll glows on the sides of the neck', async () => {
+  test('of the lying head roll glows on the neck muscles, clear of the throat', async () => {
     const { form } = await drawn('lying-head-roll');
-    expect(form.glow).toEqual(['leftNeck', 'rightNeck']);
+    expect(form.glow).toEqual(['leftBackOfNeck', 'rightBackOfNeck']);
   });
 
   test.each(['clamshell', 'open-book'])(

@@ -11,10 +11,10 @@ const TO_LEFT: Arrow = {
 
 export const lyingHeadRoll: Scene = {
   base: 'backLying',
-  camera: { turn: 80, tilt: 78, crop: 'neck' },
+  camera: { turn: 80, tilt: 88, crop: 'neck' },
   steps: [{ head: { turn: 52 } }, 'start', { head: { turn: -52 } }, 'start'],
   keyStep: 2,
-  glow: ['leftNeck', 'rightNeck'],
+  glow: ['leftBackOfNeck', 'rightBackOfNeck'],
   arrows: [
     TO_LEFT,
     {
@@ -27,5 +27,5 @@ export const lyingHeadRoll: Scene = {
     },
     { ...TO_LEFT, steps: [5] },
   ],
-  gentler: { range: 0.45, pillow: 'underHead' },
+  gentler: { range: 0.5, pillow: 'underHead' },
 };
