@@ -50,7 +50,7 @@ const CENTRAL: Record<CentralLandmark, Row> = {
 /** Written for the left. */
 const PAIRED: Record<PairedLandmark, Row> = {
   Temple: ['head', [8.5, 9, 2], OUT],
-  Neck: ['neck', [5, 1.5, -1], OUT, 'neck'],
+  Neck: ['neck', [5, 2, -1], OUT, 'neck'],
   BackOfNeck: ['neck', [2.6, 3, -3.2], [0.6, 0, -1], 'neck'],
   ShoulderTop: ['chest', [9, 24, -2], [0.3, 1, 0], 'neck'],
   ShoulderFront: ['chest', [13, 18, 3.5], FRONT, 'arms'],

@@ -36,7 +36,7 @@ export const MUSCLES: Record<CentralLandmark | PairedLandmark, Muscle> = {
   Temple: NONE,
   throat: [[0, 9, -1.5], 4.2, ['neck']],
   nape: [[0, 9.5, 1.5], 4.8, NECK],
-  Neck: [[-5.5, 8.5, 1], 3.8, COLLAR],
+  Neck: [[-6, 6.8, 0], 3.8, COLLAR, 0.05],
   BackOfNeck: [[-3.5, 10, 2], 4, NECK],
   ShoulderTop: [[10.5, -4, 0], 4.2, COLLAR],
   chest: [[18, 0, 0], 5.6, COLLAR],

@@ -30,7 +30,7 @@ export function sleeveRoot(
 }
 
 const elbow = (upper: BoneView, lower: BoneView, { arms }: Build): Disc =>
-  jointBall(upper, lower, 2.9 + arms * 0.55, 1.35);
+  jointBall(upper, lower, 3 + arms * 0.55, 0.75);
 
 /** A hem that bows towards the shoulder by less than this still lies over the arm. */
 const LEAST_BOW = 0.15;
@@ -39,16 +39,16 @@ const LEAST_BOW = 0.15;
 const UPPER_ARM: Record<Guide['sleeves'], Record<'sleeve' | 'skin', Profile>> = {
   short: {
     sleeve: [[7, 4.2, 0, 0.95], [11, 4, 0, 1]],
-    skin: [[11, 3.8, 0, 1], [17, 3.7, -0.1, 0.95], [23.5, 3.2, 0, 0.68]],
+    skin: [[11, 3.8, 0, 1], [15, 3.8, 0, 0.98], [21.5, 3.4, 0.15, 0.8]],
   },
   elbow: {
     sleeve: [[7, 4.2, 0, 0.95], [12, 4.1, 0, 1.05], [19, 3.75, 0, 0.9]],
-    skin: [[19, 3.45, 0, 0.9], [23.5, 3.2, 0, 0.68]],
+    skin: [[19, 3.5, 0, 0.9], [21.5, 3.4, 0.15, 0.8]],
   },
 };
 // prettier-ignore
 const FOREARM: Profile = [
-  [4, 3.2, 0, 0.58], [8, 3.3, 0.1, 0.6], [16, 2.4, 0, 0.38], [21.5, 1.9, 0, 0.14], [24, 1.85, 0, 0.08],
+  [7, 3.4, 0.3, 0.62], [15.5, 2.45, 0, 0.38], [21.5, 1.9, 0, 0.14], [24, 1.85, 0, 0.08],
 ];
 
 const upperArm = keptWhileStill(

@@ -107,9 +107,9 @@ export function tube(discs: Disc[], along: Point, ends: TubeEnds): Contour {
     }
     let ahead = slope;
     let reach = radius;
-    if (index > last && hem === undefined) {
+    if (index >= last && hem === undefined) {
       const quarter = Math.acos(slope) / 4;
-      ahead = Math.cos(index > last + 1 ? quarter : 3 * quarter);
+      ahead = Math.cos((5 - 2 * (index - last)) * quarter);
       reach /= Math.cos(quarter);
     }
     // Shade that starts from nothing grows faster on a short tube, such as a sleeve.

@@ -165,10 +165,10 @@ const PONYTAIL = [
 /** The same parts when they lie on the mat, beyond the crown and to one side. */
 const PONYTAIL_AT_REST = [
   { sway: 0, up: 6 },
-  { sway: 1, up: 11 },
-  { sway: 3, up: 17 },
-  { sway: 10, up: 22 },
-  { sway: 19, up: 25 },
+  { sway: 1, up: 10 },
+  { sway: 3.5, up: 15 },
+  { sway: 11, up: 17.5 },
+  { sway: 20, up: 16 },
 ];
 
 /** It hangs straight down, follows the neck if the head bows, and lies on the mat beside a head that is on it. */

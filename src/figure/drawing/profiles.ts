@@ -38,8 +38,10 @@ export function jointBall(
   swell: number
 ): Disc {
   const cosine = clamp(alignment(upper, lower), -1, 1);
-  const inward = swell * Math.sqrt(1 - cosine * cosine);
-  const up = Math.abs(swell) * Math.min(1 - cosine, 1.2);
+  // From any other side than the hinge's, a larger ball would look like a knob.
+  const seen = swell * upper.near.x * upper.near.x;
+  const inward = seen * Math.sqrt(1 - cosine * cosine);
+  const up = Math.abs(seen) * Math.min(1 - cosine, 1.2);
   const { right, down } = upper;
   return {
     x: lower.origin.x + right.y * up + right.z * inward,

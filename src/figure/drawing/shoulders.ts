@@ -33,13 +33,18 @@ export function liftOf(views: Views, side: Sign): number {
   );
 }
 
+/** How far an arm points out to its own side, from -1 to 1. */
+function outOf({ right, down, near }: BoneView, arm: BoneView, side: Sign): number {
+  return -side * (arm.right.y * right.x + arm.down.y * down.x + arm.near.y * near.x);
+}
+
 /** How much larger than the arm the ball of a shoulder is, while that arm hangs. */
 const ROUNDING = 3.8;
 
 /** It touches the sleeve's outer edge from inside, so the two share one long curve. */
 function shoulderBall(chest: BoneView, arm: BoneView, root: Disc, side: Sign): Disc {
-  const { right, down, near } = chest;
-  const out = -side * (arm.right.y * right.x + arm.down.y * down.x + arm.near.y * near.x);
+  const { right, down } = chest;
+  const out = outOf(chest, arm, side);
   const hanging = alignment(arm, chest);
   const extra =
     ROUNDING * clamp(1.3 - Math.abs(out) * 1.7, 0, 1) * clamp(0.6 + hanging, 0, 1);
@@ -98,7 +103,15 @@ export function shoulder({ views, guide: { build } }: Posed, side: Sign): string
     closed(capsule(neck, shoulderBall(chest, arm, root, side))) +
     (alignment(arm, chest) > 0.9
       ? ''
-      : closed(capsule(ribs, disc(armpit, armpit.radius * raised))));
+      : closed(
+          capsule(
+            ribs,
+            disc(
+              armpit,
+              armpit.radius * clamp(1 - outOf(chest, arm, side) * 1.4, raised, 1)
+            )
+          )
+        ));
   const faceOn = Math.abs(chest.near.z) - 0.4;
   if (faceOn < 0) {
     return path;

@@ -64,7 +64,7 @@ function ringsOf({ body, camera, views, guide: { build } }: Posed): Ring[] {
       12.5 + ribs + swell * 1.5,
       -9 - back,
       11.7 + bust + swell * 1.6,
-      0.6 + bust * 0.3
+      0.4 + bust * 0.15
     ),
     ring(
       views.chest,
