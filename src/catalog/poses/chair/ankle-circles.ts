@@ -1,30 +1,27 @@
-/** Close on her lifted left foot as it circles each way. */
+/** Close on the figure's lifted left foot as it circles each way. */
 import type { Scene, Step } from '../../../types/figure';
 
-const EACH_WAY: Step[] = [
-  {
+/** A circle outwards and one inwards, which begin and end with the foot at its most pointed. */
+function circlesEachWay(flexed: number, pointed: number, sway: number): Step[] {
+  const halfway = (flexed + pointed) / 2;
+  return [-sway, sway].map((firstSway) => ({
     circle: [
-      { leftLeg: { point: 15, sway: -30 } },
-      { leftLeg: { point: -12, sway: 0 } },
-      { leftLeg: { point: 15, sway: 30 } },
-      { leftLeg: { point: 42, sway: 0 } },
+      { leftLeg: { point: halfway, sway: firstSway } },
+      { leftLeg: { point: flexed, sway: 0 } },
+      { leftLeg: { point: halfway, sway: -firstSway } },
+      { leftLeg: { point: pointed, sway: 0 } },
     ],
-  },
-  {
-    circle: [
-      { leftLeg: { point: 15, sway: 30 } },
-      { leftLeg: { point: -12, sway: 0 } },
-      { leftLeg: { point: 15, sway: -30 } },
-      { leftLeg: { point: 42, sway: 0 } },
-    ],
-  },
-];
+  }));
+}
+
+const CIRCLES = circlesEachWay(-12, 42, 30);
+const SMALL_CIRCLES = circlesEachWay(-8, 24, 17);
 
 export const ankleCircles: Scene = {
   base: 'chair',
   camera: { turn: -30, tilt: 6, crop: 'feet' },
   start: { leftLeg: { at: [14, 23, 63], point: 42 } },
-  steps: EACH_WAY,
+  steps: CIRCLES,
   keyStep: 2,
   keyShare: 0.7,
   glow: ['leftAnkle'],
@@ -32,15 +29,27 @@ export const ankleCircles: Scene = {
     { follow: 'leftToes', shift: [-17, 11] },
     { follow: 'leftToes', steps: [3], shift: [-17, 11] },
   ],
+  gentler: {
+    chair: { at: [0, -13] },
+    start: { leftLeg: { at: [14, 7.5, 64], point: 24 } },
+    steps: SMALL_CIRCLES,
+    arrows: [
+      { follow: 'leftToes', shift: [-13, 9] },
+      { follow: 'leftToes', steps: [3], shift: [-13, 9] },
+    ],
+  },
   lying: {
     base: 'backLying',
-    camera: { turn: 52, tilt: 16, crop: 'legs' },
-    start: { leftLeg: { raise: 52, bend: 55, point: 42 } },
-    steps: EACH_WAY,
+    camera: { turn: -32, tilt: 18, crop: 'legs' },
+    start: { leftLeg: { raise: 58, toward: 10, bend: 52, point: 42 } },
+    steps: CIRCLES,
     keyStep: 2,
     keyShare: 0.7,
     glow: ['leftAnkle'],
     arrows: [{ follow: 'leftToes' }, { follow: 'leftToes', steps: [3] }],
-    gentler: { range: 0.6, start: { leftLeg: { at: [10, 6.5, 79.8], point: 42 } } },
+    gentler: {
+      start: { leftLeg: { at: [14, 6.5, 79.6], point: 24 } },
+      steps: SMALL_CIRCLES,
+    },
   },
 };

@@ -1,27 +1,29 @@
-/** Hands on her knees, she arches her whole back and then rounds it. */
+/** Hands on her knees, the figure arches her whole back under a level head, and then rounds it. */
 import type { Scene } from '../../../types/figure';
 
 export const seatedCatCow: Scene = {
+  eyesOpen: true,
   base: 'chairEdge',
   camera: { turn: 80, tilt: 5, crop: 'lap' },
   start: {
     pelvis: { bend: 3 },
-    arms: { on: 'leftKnee', offset: [0, 0, -1], grip: 0.25 },
+    head: { bend: -3 },
+    arms: { on: 'leftKnee', offset: [0, 0, -1] },
   },
   steps: [
     {
       pelvis: { bend: 26 },
-      waist: { bend: -20 },
-      chest: { bend: -22 },
-      head: { bend: -12 },
+      waist: { bend: -19 },
+      chest: { bend: -20 },
+      head: { bend: 13 },
       shoulders: { forward: -2 },
       breath: { ribs: 0.5 },
     },
     {
-      pelvis: { bend: -28 },
-      waist: { bend: 23 },
-      chest: { bend: 36 },
-      head: { bend: 18 },
+      pelvis: { bend: -24 },
+      waist: { bend: 21 },
+      chest: { bend: 32 },
+      head: { bend: 16 },
       shoulders: { forward: 2 },
       breath: { ribs: 0 },
     },
@@ -30,8 +32,29 @@ export const seatedCatCow: Scene = {
   keyStep: 3,
   glow: ['midBack'],
   arrows: [
-    { follow: 'chest', toward: 'forward up', steps: [2], shift: [18, 4] },
+    { follow: 'chest', toward: 'forward up', steps: [2], shift: [20, -2] },
     { follow: 'midBack', toward: 'back', shift: [-9, 17] },
     { follow: 'forehead', toward: 'down', bow: 60, shift: [14, 1] },
   ],
+  gentler: {
+    camera: { turn: 98 },
+    start: { legs: { floor: [14, 42] }, arms: { offset: [1, -1, 10] } },
+    steps: [
+      {
+        pelvis: { bend: 14 },
+        waist: { bend: -10 },
+        chest: { bend: -13 },
+        head: { bend: 9 },
+        shoulders: { forward: -1.5 },
+        breath: { ribs: 0.6 },
+      },
+      'start',
+      {},
+    ],
+    keyStep: 2,
+    arrows: [
+      { follow: 'chest', toward: 'forward up', length: 13, shift: [18, -4] },
+      { follow: 'chest', toward: 'back down', length: 13, steps: [3], shift: [18, -4] },
+    ],
+  },
 };

@@ -1,45 +1,74 @@
-/** Her left ankle lies across her right thigh, and she tips forwards. */
-import type { Scene } from '../../../types/figure';
+/** The figure's left ankle lies across her right thigh, and she tips forwards. */
+import type { LegPose, Pose, Scene } from '../../../types/figure';
+import { HOLDING_SEAT_BEHIND, SITTING_TALL, UPRIGHT } from '../sitting';
+
+const FOOT_LIFTED: Pose = {
+  leftLeg: { raise: 122, toward: 20, bend: 85, twist: 58 },
+  leftArm: { on: 'leftKnee' },
+  rightArm: { on: 'rightThigh', offset: [-3, 1, -4] },
+};
+
+const ABOVE_ANKLE: LegPose = { at: [5, 22, 64], knee: [0.25, 1, 0], point: 10 };
 
 export const seatedFigureFour: Scene = {
+  eyesOpen: true,
   base: 'chairEdge',
-  camera: { turn: 22, tilt: 14 },
+  camera: { turn: -22, tilt: 19 },
   start: { rightLeg: { floor: [-8, 42] } },
   steps: [
     [
-      {
-        leftLeg: { raise: 122, toward: 20, bend: 85, twist: 58 },
-        leftArm: { on: 'leftKnee' },
-        rightArm: { offset: [-3, 1, -4] },
-      },
+      FOOT_LIFTED,
       {
         leftLeg: {
           on: 'rightKnee',
-          offset: [-1.5, 0.5, -2],
-          knee: [1, 0.2, 0.3],
-          toes: [-0.5, 0.4, 0.75],
-          sole: [-0.85, -0.1, -0.5],
+          offset: [-4, 0.5, -1],
+          knee: [1, 0.42, 0.3],
+          toes: [-0.55, 0.6, 0.55],
+          sole: [-0.8, -0.3, -0.45],
         },
         leftArm: {
-          on: 'leftShin',
+          on: 'leftKnee',
           palm: 'down',
-          offset: [6, 5, -5],
-          grip: 0.3,
-          elbow: 'back',
+          offset: [-2, 3.5, 3],
+          elbow: [0.4, -1, -0.6],
         },
-        rightArm: { on: 'leftAnkle', palm: 'down', offset: [7, 3.5, -3], grip: 0.4 },
+        rightArm: {
+          on: 'leftAnkle',
+          palm: 'down',
+          offset: [7, 6, -3],
+          elbow: 'out back',
+        },
       },
     ],
     {
-      pelvis: { bend: 25 },
+      pelvis: { bend: 18 },
       chest: { bend: -4 },
       head: { bend: -12 },
-      leftLeg: { knee: [1, 0, 0.3] },
+      leftLeg: { knee: [1, 0.32, 0.3] },
     },
     {},
-    'start',
+    [UPRIGHT, FOOT_LIFTED, 'start'],
   ],
   keyStep: 3,
-  glow: ['leftButtock'],
-  arrows: [{ follow: 'leftKnee', toward: 'down', steps: [3, 4], shift: [-20, -5] }],
+  glow: ['leftOuterHip'],
+  arrows: [{ follow: 'forehead' }],
+  gentler: {
+    camera: { turn: -18, tilt: 14 },
+    chair: { at: [0, -14] },
+    start: { arms: HOLDING_SEAT_BEHIND, legs: { floor: [7, 68], toesUp: 35 } },
+    steps: [
+      [
+        { leftLeg: ABOVE_ANKLE },
+        { leftLeg: { at: [-8, 19, 62], knee: [0.25, 1, 0], point: 10 } },
+      ],
+      { ...SITTING_TALL, leftLeg: { at: [-10, 22, 59], knee: [1, 0.65, 0], point: 30 } },
+      {},
+      [
+        { ...UPRIGHT, leftLeg: { knee: [0.25, 1, 0] } },
+        { leftLeg: ABOVE_ANKLE },
+        'start',
+      ],
+    ],
+    arrows: [{ follow: 'leftKnee', toward: 'out', length: 14, shift: [-17, 0] }],
+  },
 };

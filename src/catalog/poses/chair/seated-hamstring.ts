@@ -1,19 +1,22 @@
-/** Her left leg is long on its heel, and she tips towards it with a flat back. */
+/** The figure's left leg is long on its heel, and she tips towards it with a flat back. */
 import type { Scene } from '../../../types/figure';
+import { SITTING_TALL, UPRIGHT } from '../sitting';
 
 export const seatedHamstring: Scene = {
+  eyesOpen: true,
   base: 'chairEdge',
   chair: { at: [0, -15] },
   camera: { turn: 76 },
   start: {
+    leftLeg: { slide: true },
     rightLeg: { floor: [-11, 38] },
-    leftArm: { on: 'rightThigh', offset: [2, 0, -1] },
-    rightArm: { on: 'rightThigh', offset: [-1, -1, 7] },
+    leftArm: { on: 'rightThigh', offset: [2, 0, 2] },
+    rightArm: { on: 'rightThigh', offset: [-1, -1, 8] },
   },
   steps: [
-    { leftLeg: { floor: [11, 71.6], toesUp: 58 } },
+    { leftLeg: { floor: [11, 71.6], toesUp: 58, slide: true } },
     {
-      pelvis: { bend: 33 },
+      pelvis: { bend: 28 },
       waist: { bend: -2 },
       chest: { bend: -2 },
       head: { bend: -4 },
@@ -21,9 +24,25 @@ export const seatedHamstring: Scene = {
       rightArm: { offset: [-1, -2.5, 14] },
     },
     {},
-    'start',
+    [
+      { ...UPRIGHT, leftArm: { offset: [2, 0, 2] }, rightArm: { offset: [-1, -1, 8] } },
+      'start',
+    ],
   ],
   keyStep: 3,
   glow: ['leftHamstring'],
   arrows: [{ follow: 'chest' }],
+  gentler: {
+    steps: [
+      {
+        pelvis: { bend: -4 },
+        chest: { bend: 6 },
+        leftLeg: { floor: [11, 66], toesUp: 36, slide: true },
+      },
+      SITTING_TALL,
+      {},
+      [{ ...UPRIGHT, leftLeg: { floor: [11, 62], toesUp: 6, slide: true } }, 'start'],
+    ],
+    arrows: [{ follow: 'chest', toward: 'up', length: 15, shift: [20, 6] }],
+  },
 };

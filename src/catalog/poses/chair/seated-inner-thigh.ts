@@ -1,33 +1,52 @@
-/** She walks her feet wide, and her hands ease her knees apart. */
-import type { Scene } from '../../../types/figure';
+/** The figure walks her feet wide, and her hands ease her knees apart. */
+import type { LegPose, Scene } from '../../../types/figure';
+import { SITTING_TALL, UPRIGHT } from '../sitting';
+
+const FOOT_IN: LegPose = { floor: [13, 41], knee: [0.1, 0.7, 0.7] };
 
 export const seatedInnerThigh: Scene = {
   base: 'chairEdge',
-  camera: { turn: 26, tilt: 10 },
+  camera: { turn: 8, tilt: 12 },
   start: {
     pelvis: { bend: 4 },
-    legs: { floor: [16, 41], knee: [0.15, 0.7, 0.7] },
-    arms: { on: 'leftKnee', offset: [0, 0, -1], grip: 0.3 },
+    legs: FOOT_IN,
+    arms: { on: 'leftKnee', offset: [0, 0, -1] },
   },
   steps: [
     [
-      { leftLeg: { floor: [38, 29], turnOut: 42, knee: [0.5, 0.7, 0.7] } },
-      { rightLeg: { floor: [-38, 29], turnOut: 42, knee: [-0.5, 0.7, 0.7] } },
+      { leftLeg: { floor: [36, 31], turnOut: 38, knee: [0.45, 0.7, 0.7] } },
+      { rightLeg: { floor: [-36, 31], turnOut: 38, knee: [-0.45, 0.7, 0.7] } },
     ],
     {
       pelvis: { bend: 14 },
       chest: { bend: -6 },
       head: { bend: -7 },
-      legs: { knee: [0.8, 0.7, 0.6] },
-      arms: { offset: [1, 0, 1], elbow: [0.3, -0.3, -1] },
+      legs: { knee: [0.65, 0.7, 0.6] },
+      arms: { offset: [-1, 0, 1], elbow: [0.3, -0.3, -1] },
     },
     {},
-    'start',
+    [
+      { ...UPRIGHT, pelvis: { bend: 4 }, arms: { offset: [0, 0, -1] } },
+      { leftLeg: FOOT_IN },
+      'start',
+    ],
   ],
   keyStep: 3,
   glow: ['leftInnerThigh', 'rightInnerThigh'],
   arrows: [
-    { follow: 'leftKnee', toward: 'out', steps: [2, 3], shift: [-25, -6] },
-    { follow: 'rightKnee', toward: 'out', steps: [2, 3], shift: [25, -6] },
+    { follow: 'leftKnee', toward: 'out', length: 15, steps: [2, 3], shift: [-20, -6] },
+    { follow: 'rightKnee', toward: 'out', length: 15, steps: [2, 3], shift: [20, -6] },
   ],
+  gentler: {
+    start: { legs: FOOT_IN },
+    steps: [
+      [
+        { leftLeg: { floor: [24, 39], knee: [0.1, 0.7, 0.7] } },
+        { rightLeg: { floor: [-24, 39], knee: [-0.1, 0.7, 0.7] } },
+      ],
+      { ...SITTING_TALL, legs: { knee: [0.3, 0.7, 0.7] } },
+      {},
+      [{ ...UPRIGHT, leftLeg: FOOT_IN }, 'start'],
+    ],
+  },
 };

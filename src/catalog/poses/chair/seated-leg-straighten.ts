@@ -1,12 +1,14 @@
-/** She holds the seat and raises her left foot until the leg is level. */
+/** The figure holds the seat and raises her left foot until the leg is level. */
 import type { Scene } from '../../../types/figure';
+import { HOLDING_SEAT } from '../sitting';
 
 export const seatedLegStraighten: Scene = {
+  eyesOpen: true,
   base: 'chair',
   chair: { at: [0, 8] },
   camera: { turn: 70 },
-  start: { arms: { on: 'seat', offset: [1, 1, 9], palm: 'in', elbow: 'back' } },
-  steps: [{ leftLeg: { raise: 88, toward: 2, bend: 1, point: -8 } }, 'start'],
+  start: { arms: HOLDING_SEAT },
+  steps: [{ leftLeg: { raise: 86, toward: 2, bend: 3, point: -8 } }, 'start'],
   keyStep: 2,
   glow: ['leftThigh'],
   arrows: [{ follow: 'leftToes' }],

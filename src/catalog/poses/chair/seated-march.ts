@@ -1,11 +1,13 @@
 /** Holding the seat, the figure lifts each knee in turn. */
 import type { Scene } from '../../../types/figure';
+import { HOLDING_SEAT } from '../sitting';
 
 export const seatedMarch: Scene = {
   eyesOpen: true,
   base: 'chair',
-  camera: { turn: 58 },
-  start: { arms: { on: 'seat', offset: [1, 1, 9], palm: 'in', elbow: 'back' } },
+  chair: { at: [0, -3] },
+  camera: { turn: 62 },
+  start: { arms: HOLDING_SEAT },
   steps: [
     { leftLeg: { at: [11, 25, 44], point: 12 } },
     'start',
@@ -15,7 +17,16 @@ export const seatedMarch: Scene = {
   keyStep: 2,
   glow: ['leftThigh', 'rightThigh'],
   arrows: [
-    { follow: 'leftKnee', toward: 'up' },
-    { follow: 'rightKnee', toward: 'up', steps: [4] },
+    { follow: 'leftKnee', toward: 'up', shift: [24, 8] },
+    { follow: 'rightKnee', toward: 'up', steps: [4], shift: [16, 6] },
   ],
+  gentler: {
+    camera: { turn: 72 },
+    steps: { 2: { leftLeg: { heelUp: 30 } }, 4: { rightLeg: { heelUp: 30 } } },
+    glow: ['leftCalf', 'rightCalf'],
+    arrows: [
+      { follow: 'leftHeel', toward: 'up', length: 12, shift: [-8, 2] },
+      { follow: 'rightHeel', toward: 'up', length: 12, steps: [4], shift: [-14, 2] },
+    ],
+  },
 };

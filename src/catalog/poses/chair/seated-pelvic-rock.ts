@@ -1,33 +1,32 @@
-/** Her hips tip forwards and back under level shoulders. */
+/** The figure's hips tip forwards and back under level shoulders. */
 import type { Scene } from '../../../types/figure';
 
 export const seatedPelvicRock: Scene = {
   base: 'chairEdge',
-  chair: { at: [0, -14] },
-  camera: { turn: 93, tilt: 4, crop: 'lap' },
+  camera: { turn: 86, tilt: 4, crop: 'lap' },
   start: {
     arms: {
       on: 'leftHip',
-      elbow: [1, 0, 0.12],
-      fingers: [-0.5, -0.6, 0.6],
+      elbow: [1, 0, -0.25],
+      fingers: [-0.4, -0.5, 0.8],
       palm: [-0.8, -0.4, -0.4],
-      offset: [0, 1, 2],
+      offset: [0, 3, 2],
     },
   },
   steps: [
     {
       hips: { z: 1.5 },
-      pelvis: { bend: 29 },
-      waist: { bend: -29 },
-      chest: { bend: -12 },
-      head: { bend: 12 },
+      pelvis: { bend: 24 },
+      waist: { bend: -25 },
+      chest: { bend: -9 },
+      head: { bend: 10 },
     },
     {
       hips: { z: -1 },
-      pelvis: { bend: -27 },
-      waist: { bend: 27 },
-      chest: { bend: 15 },
-      head: { bend: -15 },
+      pelvis: { bend: -25 },
+      waist: { bend: 25 },
+      chest: { bend: 14 },
+      head: { bend: -14 },
     },
     'start',
   ],
@@ -39,4 +38,20 @@ export const seatedPelvicRock: Scene = {
     { follow: 'belly', shift: [21, 2] },
     { follow: 'tailbone', shift: [-11, 15] },
   ],
+  gentler: {
+    range: 0.45,
+    steps: { 3: 'start', 4: {} },
+    keyStep: 2,
+    arrows: [
+      { follow: 'belly', toward: 'forward', bow: 50, length: 11, shift: [16, 6] },
+      {
+        follow: 'belly',
+        toward: 'back',
+        bow: -50,
+        length: 11,
+        steps: [3],
+        shift: [18, 6],
+      },
+    ],
+  },
 };

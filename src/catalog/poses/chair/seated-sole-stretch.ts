@@ -1,9 +1,12 @@
-/** Her left ankle lies on her right thigh, and her right hand bends the toes back. */
-import type { Scene } from '../../../types/figure';
+/** The figure's left ankle lies on her right thigh, and her right hand bends the toes back. */
+import type { LegPose, Scene } from '../../../types/figure';
+
+const FOOT_AT_REST: LegPose = { toes: [-0.8, 0.35, 0.45], sole: [-0.5, -0.1, -0.8] };
 
 export const seatedSoleStretch: Scene = {
+  eyesOpen: true,
   base: 'chair',
-  camera: { turn: 6, tilt: 8, crop: 'lap' },
+  camera: { turn: 8, tilt: 18, crop: 'lap' },
   start: {
     pelvis: { bend: 4 },
     rightLeg: { floor: [-6, 42] },
@@ -11,8 +14,7 @@ export const seatedSoleStretch: Scene = {
       on: 'rightKnee',
       offset: [-6, 1, -3],
       knee: [1, 0.12, 0.6],
-      toes: [-0.8, 0.35, 0.45],
-      sole: [-0.5, -0.1, -0.8],
+      ...FOOT_AT_REST,
     },
     leftArm: { on: 'leftShin', palm: 'down', offset: [2, 5, -5], grip: 0.3 },
     rightArm: {
@@ -37,13 +39,31 @@ export const seatedSoleStretch: Scene = {
       },
     },
     {
-      leftLeg: { toes: [-0.5, 0.62, 0.6], sole: [-0.8, -0.2, -0.5], toeBend: 55 },
-      rightArm: { offset: [2, 1, 0], palm: [1, -0.5, 0] },
+      leftLeg: { toes: [-0.62, 0.55, 0.55], sole: [-0.7, -0.3, -0.5], toeBend: 38 },
+      rightArm: { offset: [0, -1, 1], palm: [1, -0.5, 0] },
     },
     {},
-    'start',
+    [
+      {
+        leftLeg: { ...FOOT_AT_REST, toeBend: 0 },
+        rightArm: { offset: [0, 1, -1], palm: [1, 0, 0] },
+      },
+      'start',
+    ],
   ],
   keyStep: 3,
   glow: ['leftSole'],
   arrows: [{ follow: 'leftToes', shift: [18, -3] }],
+  gentler: {
+    chair: { at: [0, -11] },
+    camera: { turn: 72, tilt: 5, crop: 'legs' },
+    start: { leftLeg: { slide: true }, rightLeg: { floor: [-11, 46] } },
+    steps: [
+      { leftLeg: { floor: [11, 31], slide: true } },
+      { leftLeg: { heelUp: 42 } },
+      {},
+      [{ leftLeg: { heelUp: 0 } }, 'start'],
+    ],
+    arrows: [{ follow: 'leftHeel', toward: 'up', length: 10, shift: [-7, 0] }],
+  },
 };

@@ -1,38 +1,70 @@
-/** Her right hand crosses to her left knee, and she turns to the left. */
+/** The figure's right hand crosses to her left knee, and she turns to the left. */
 import type { Scene } from '../../../types/figure';
 
 export const seatedTwist: Scene = {
+  eyesOpen: true,
   base: 'chair',
-  chair: { at: [0, -6] },
+  chair: { at: [0, -4] },
   camera: { turn: 34, tilt: 10, crop: 'lap' },
   steps: [
-    {
-      pelvis: { bend: 3 },
-      waist: { turn: 6 },
-      chest: { turn: 10 },
-      rightShoulder: { forward: 1 },
-      rightArm: {
-        on: 'leftKnee',
-        offset: [3, -0.5, -2],
-        grip: 0.25,
-        elbow: [-0.6, -0.7, 0.2],
+    [
+      {
+        rightArm: { at: [0, 64, 28], palm: 'down' },
+        leftArm: { at: [22, 58, 14], palm: 'down in', elbow: 'back' },
       },
-      leftArm: { at: [23, 42, 2], palm: 'in', grip: 0.3, elbow: 'back' },
-    },
+      {
+        pelvis: { bend: 3 },
+        waist: { turn: 6 },
+        chest: { turn: 10 },
+        rightShoulder: { forward: 1 },
+        rightArm: { on: 'leftKnee', offset: [3, -0.5, -1.5], elbow: [-0.6, -0.7, 0.2] },
+        leftArm: { at: [24, 43, 2], palm: 'in', grip: 0.3, elbow: 'back' },
+      },
+    ],
     {
       pelvis: { bend: 0 },
-      waist: { turn: 20 },
-      chest: { turn: 34 },
-      head: { turn: 42 },
+      waist: { turn: 17 },
+      chest: { turn: 30 },
+      head: { turn: 40 },
       rightShoulder: { forward: 0 },
-      leftArm: { at: [21, 41, -18], palm: [-1, -0.35, 0], grip: 0.5, elbow: 'back in' },
+      leftArm: { at: [21, 42, -15], palm: [-1, -0.35, 0], grip: 0.5, elbow: 'back in' },
     },
     {},
-    'start',
+    [
+      {
+        waist: { turn: 13 },
+        chest: { turn: 24 },
+        head: { turn: 24 },
+        rightArm: { at: [4, 65, 29], palm: 'down' },
+        leftArm: { at: [28, 52, -2], palm: 'in', elbow: 'back' },
+      },
+      {
+        waist: { turn: 5 },
+        chest: { turn: 9 },
+        head: { turn: 6 },
+        rightArm: { at: [-6, 62, 26], palm: 'down' },
+        leftArm: { at: [18, 61, 19], palm: 'down', elbow: 'back' },
+      },
+      'start',
+    ],
   ],
   keyStep: 3,
   glow: ['leftWaist'],
   arrows: [
     { follow: 'forehead', toward: [1, 0, -0.7], bow: 75, length: 20, shift: [-17, -7] },
   ],
+  gentler: {
+    chair: { at: [0, 2] },
+    camera: { turn: -9 },
+    steps: [
+      { arms: { offset: [1, 0, -1], elbow: [0.55, -0.5, -1] } },
+      { waist: { turn: 3 }, chest: { turn: 24 } },
+      {},
+      [{ waist: { turn: 0 }, chest: { turn: 0 } }, 'start'],
+    ],
+    glow: ['rightRibs'],
+    arrows: [
+      { follow: 'leftShoulder', toward: 'left', bow: 75, length: 14, shift: [-12, 8] },
+    ],
+  },
 };

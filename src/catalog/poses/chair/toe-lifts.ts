@@ -3,10 +3,11 @@ import type { Scene } from '../../../types/figure';
 
 export const toeLifts: Scene = {
   base: 'chair',
-  camera: { turn: 62, tilt: 5, crop: 'feet' },
-  start: { legs: { floor: [10, 51], turnOut: 0 } },
-  steps: [{ legs: { toesUp: 34, toeBend: 14 } }, 'start'],
+  camera: { turn: 66, tilt: 8, crop: 'legs' },
+  start: { legs: { floor: [10, 46], turnOut: 0 } },
+  steps: [{ legs: { toesUp: 27, toeBend: 14 } }, 'start'],
   keyStep: 2,
   glow: ['leftShin', 'rightShin'],
   arrows: [{ follow: 'rightToes' }],
+  gentler: { start: { legs: { floor: [10, 55], turnOut: 0 } }, range: 0.55 },
 };

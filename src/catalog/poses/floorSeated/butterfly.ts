@@ -1,67 +1,120 @@
-/** Her knees fall open, and she leans in over her feet. */
-import type { Scene } from '../../../types/figure';
+/** The figure's knees open partway, and she leans in a little. */
+import type { ArmPose, LegPose, Scene } from '../../../types/figure';
+import { HIPS_ON_CUSHION, SITTING_TALL, UPRIGHT } from '../sitting';
+
+const KNEE_UP: LegPose = {
+  at: [6, 7, 46],
+  knee: [0.12, 1, 0],
+  toes: 'forward',
+  sole: 'down',
+};
+const KNEE_UP_FOOT_FAR: LegPose = { ...KNEE_UP, at: [7, 7, 61] };
+const OUTSIDE_KNEE: ArmPose = {
+  on: 'leftKnee',
+  offset: [3, -2, -2],
+  palm: 'in',
+  elbow: [0.7, -0.6, -1],
+};
+const ON_THIGH: ArmPose = {
+  on: 'leftThigh',
+  offset: [0, 1, 2],
+  palm: 'down',
+  elbow: [0.4, 0, -1],
+};
 
 export const butterfly: Scene = {
   base: 'longSitting',
-  camera: { turn: 5, tilt: 18 },
+  camera: { turn: 6, tilt: 17 },
   start: {
-    pelvis: { bend: 4 },
-    waist: { bend: 6 },
-    chest: { bend: 4 },
-    head: { bend: -12 },
-    legs: { at: [6, 7, 33], knee: [0.85, 1, 0], toes: 'forward', sole: [-0.3, -1, 0] },
-    arms: {
-      on: 'leftAnkle',
-      offset: [1, 3, 0],
-      palm: [0, -0.6, -0.8],
-      grip: 0.5,
-      elbow: [0.3, 0, -1],
-    },
+    pelvis: { bend: -4 },
+    waist: { bend: 10 },
+    chest: { bend: 6 },
+    head: { bend: -10 },
+    legs: KNEE_UP,
+    arms: { on: 'leftShin', offset: [4, -6, 1], palm: 'in', elbow: [0.7, -1, -0.3] },
   },
   steps: [
     {
       legs: {
-        at: [7, 5.5, 31],
-        knee: [1, 0.42, 0.2],
-        toes: 'forward',
-        sole: [-1, -0.35, 0],
+        at: [7.2, 6.5, 43],
+        knee: [1, 0.95, 0],
+        toes: [0.02, 0, 1],
+        sole: [-1, -0.5, 0],
       },
-      arms: { palm: 'down', elbow: [0.7, 0, -1] },
+      arms: {
+        offset: [-3, 1.5, 0],
+        palm: 'down',
+        elbow: [0.55, 0.1, -1],
+      },
     },
     {
-      pelvis: { bend: 14 },
-      waist: { bend: 5 },
+      pelvis: { bend: 10 },
+      waist: { bend: 3 },
       chest: { bend: -2 },
-      legs: { knee: [1, 0.3, 0.2] },
+      head: { bend: -8 },
+      legs: { knee: [1, 0.85, 0] },
     },
     {},
-    'start',
+    [{ ...UPRIGHT, arms: OUTSIDE_KNEE }, { legs: KNEE_UP }, 'start'],
   ],
   keyStep: 3,
   glow: ['leftInnerThigh', 'rightInnerThigh'],
   arrows: [
-    { follow: 'leftKnee', steps: [2, 3] },
-    { follow: 'rightKnee', steps: [2, 3] },
+    {
+      follow: 'leftKnee',
+      steps: [2, 3],
+      toward: 'out down',
+      bow: -45,
+      length: 14,
+      shift: [-15, 0],
+    },
+    {
+      follow: 'rightKnee',
+      steps: [2, 3],
+      toward: 'out down',
+      bow: 45,
+      length: 14,
+      shift: [15, 0],
+    },
   ],
   gentler: {
     cushion: 'underHips',
     pillow: [
-      { under: 'leftKnee', step: 2, turn: 70, size: 0.7 },
-      { under: 'rightKnee', step: 2, turn: -70, size: 0.7 },
+      { under: 'leftKnee', step: 2, turn: 80, size: 0.85, height: 15 },
+      { under: 'rightKnee', step: 2, turn: -80, size: 0.85, height: 15 },
     ],
-    start: {
-      hips: { y: 17 },
-      legs: { at: [7, 6.5, 50], knee: [0.6, 1, 0], toes: 'forward', sole: [-0.4, -1, 0] },
-      arms: {
-        on: 'leftInnerThigh',
-        offset: [3, 3, -4],
-        palm: 'down',
-        elbow: [0.4, 0, -1],
+    start: { hips: HIPS_ON_CUSHION, legs: KNEE_UP_FOOT_FAR, arms: ON_THIGH },
+    steps: [
+      {
+        legs: {
+          at: [7.2, 5.5, 61],
+          knee: [1, 0.36, 0],
+          toes: [0.02, 0.1, 1],
+          sole: [-1, -0.5, 0],
+        },
+        arms: { offset: [-1, 4, 9] },
       },
-    },
-    steps: {
-      2: { legs: { knee: [1, 0.3, 0], sole: [-1, -0.6, 0] } },
-      3: { chest: { bend: -4 } },
-    },
+      SITTING_TALL,
+      {},
+      [{ ...UPRIGHT, arms: OUTSIDE_KNEE }, { legs: KNEE_UP_FOOT_FAR }, 'start'],
+    ],
+    arrows: [
+      {
+        follow: 'leftKnee',
+        toward: 'out down',
+        bow: -45,
+        length: 11,
+        steps: [2, 3],
+        shift: [-11, 10],
+      },
+      {
+        follow: 'rightKnee',
+        toward: 'out down',
+        bow: 45,
+        length: 11,
+        steps: [2, 3],
+        shift: [11, 10],
+      },
+    ],
   },
 };

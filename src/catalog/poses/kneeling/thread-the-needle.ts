@@ -1,44 +1,97 @@
-/** Her left arm slides under her right, until that shoulder and ear are down. */
-import type { Scene } from '../../../types/figure';
+/** The figure's left arm slides under her right, until that shoulder and ear are down. */
+import type { Pose, Scene } from '../../../types/figure';
+
+const HAND_LIFTED: Pose = {
+  pelvis: { bend: 84 },
+  waist: { turn: 0 },
+  chest: { turn: 0 },
+  head: { turn: 0, lean: 0 },
+  leftArm: { at: [10, 14, 42], elbow: 'out back', palm: 'in down' },
+};
+
+const HAND_UNDER_CHEST: Pose = {
+  pelvis: { bend: 92 },
+  waist: { turn: -6 },
+  chest: { turn: -12 },
+  head: { turn: -10, lean: 0 },
+  leftArm: { at: [-14, 10, 33], elbow: 'out back', palm: 'in up' },
+  rightArm: { elbow: 'back' },
+};
+
+const ARM_THROUGH: Pose = {
+  pelvis: { bend: 106 },
+  waist: { turn: -15 },
+  chest: { turn: -30 },
+  head: { turn: -20, lean: -8 },
+  leftArm: { at: [-38, 4, 26], elbow: [0, -1, -0.8], palm: 'up' },
+  rightArm: { elbow: [-0.6, 0.3, -1] },
+};
+
+/** A cushion raises her hips, so her back slopes further. */
+const LIFTED_FROM_CUSHION: Pose = { ...HAND_LIFTED, pelvis: { bend: 89 } };
+
+const BEHIND_WRIST: Pose = {
+  pelvis: { bend: 94 },
+  chest: { turn: -12 },
+  head: { bend: -22, turn: 10, lean: 0 },
+  leftArm: { at: [-12, 4.5, 38], elbow: 'out', palm: 'up', grip: 0.1 },
+};
 
 export const threadTheNeedle: Scene = {
   base: 'allFours',
-  camera: { turn: -48, tilt: 16 },
-  start: { pelvis: { bend: 82 }, arms: { floor: [26, 48], elbow: 'back' } },
+  camera: { turn: -12, tilt: 26 },
+  start: {
+    pelvis: { bend: 82 },
+    head: { bend: -18 },
+    arms: { floor: [26, 48], elbow: 'back' },
+  },
   steps: [
-    [
-      {
-        pelvis: { bend: 84 },
-        leftArm: { at: [10, 14, 42], elbow: 'out back', palm: 'in down' },
-      },
-      {
-        pelvis: { bend: 92 },
-        waist: { turn: -6 },
-        chest: { turn: -12 },
-        head: { turn: -10 },
-        leftArm: { at: [-14, 13, 33], elbow: 'out back', palm: 'in up' },
-      },
-      {
-        pelvis: { bend: 106 },
-        waist: { turn: -15 },
-        chest: { turn: -30 },
-        head: { turn: -20, lean: -8 },
-        leftArm: { at: [-38, 4, 26], elbow: [0, -1, -0.8], palm: 'up' },
-        rightArm: { elbow: [-0.6, 0.3, -1] },
-      },
-    ],
+    [HAND_LIFTED, HAND_UNDER_CHEST, ARM_THROUGH],
     {
       pelvis: { bend: 127 },
       waist: { turn: -22 },
       chest: { turn: -45 },
-      head: { turn: -24, lean: -32, bend: 0 },
-      leftArm: { at: [-51, 4, 23], elbow: [0, -1, -0.8], palm: 'up' },
+      head: { turn: -42, lean: -30, bend: -8 },
+      leftArm: { at: [-48, 3, 25], elbow: [0, -1, -0.8], palm: 'up' },
       rightArm: { elbow: [-1, 0.8, -0.3] },
     },
     {},
-    'start',
+    [ARM_THROUGH, HAND_UNDER_CHEST, HAND_LIFTED, 'start'],
   ],
   keyStep: 3,
   glow: ['leftBlade'],
-  arrows: [{ follow: 'leftHand', toward: 'right', steps: [2, 3], shift: [0, -13] }],
+  arrows: [
+    { follow: 'leftHand', toward: 'right', steps: [2, 3], length: 18, shift: [6, -11] },
+  ],
+  gentler: {
+    eyesOpen: true,
+    camera: { turn: 52, tilt: 14 },
+    cushion: 'underKnees',
+    start: {
+      pelvis: { bend: 88 },
+      head: { bend: -14 },
+      arms: { floor: [21, 52], elbow: 'back' },
+    },
+    steps: [
+      [LIFTED_FROM_CUSHION, BEHIND_WRIST],
+      {
+        pelvis: { bend: 107 },
+        chest: { turn: -24 },
+        head: { bend: -30, turn: 22, lean: -8 },
+        leftArm: { at: [-19, 3, 38], elbow: 'out down', palm: 'up', grip: 0.1 },
+        rightArm: { elbow: 'out back' },
+      },
+      {},
+      [BEHIND_WRIST, LIFTED_FROM_CUSHION, 'start'],
+    ],
+    arrows: [
+      {
+        follow: 'leftHand',
+        toward: 'right',
+        length: 14,
+        steps: [2, 3],
+        shift: [-4, -12],
+      },
+    ],
+  },
 };
