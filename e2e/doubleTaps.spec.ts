@@ -59,3 +59,36 @@ test('a keyboard’s quick presses all act', async ({ phone, page }) => {
   await phone.control('Resume').press('Enter');
   await expect(phone.control('Pause')).toBeVisible();
 });
+
+test('Skip and Back move by one movement', async ({ phone }) => {
+  const doubleTap = (name) => phone.doubleTap(phone.control(name), 'finger');
+  await phone.openToday();
+  await phone.tap('Start');
+  await doubleTap('Skip');
+  await doubleTap('Skip');
+  await expect(phone.text(/^3 of \d+ ·/)).toBeVisible();
+  await doubleTap('Back');
+  await expect(phone.text(/^2 of \d+ ·/)).toBeVisible();
+});
+
+test('"Never suggest this" starts nothing, and "Bring back" restores one', async ({
+  phone,
+  page,
+}) => {
+  const doubleTap = (name) => phone.doubleTap(phone.control(name).first(), 'finger');
+  await phone.openToday();
+  await phone.tap('Preview');
+  for (const position of [0, 1]) {
+    await phone
+      .control(/^Swap /)
+      .nth(position)
+      .click();
+    await doubleTap(/^Never suggest this/);
+    await expect(page).toHaveTitle(/RoutineDetail/);
+  }
+  await phone.tap('Back');
+  await phone.openTab('Settings');
+  await phone.tap(/^Left-out movements, 2/);
+  await doubleTap(/Bring back$/);
+  await expect(phone.control(/Bring back$/)).toHaveCount(1);
+});

@@ -6,6 +6,8 @@ import { Layer } from './Layer';
 import { viewBoxOf } from '../../figure/animation';
 import { bodyMapShapes, type Facing, MAP_BOX, tapRows } from '../../figure/bodyMap';
 import { GLOW } from '../../figure/drawing/colour';
+import { useDevice } from '../../hooks/device/useDevice';
+import { singleTap } from '../../services/taps/singleTap';
 import { radii } from '../../theme';
 import type { Area } from '../../types/movement';
 
@@ -19,6 +21,7 @@ interface Props {
 export const MAP_ASPECT = (MAP_BOX.right - MAP_BOX.left) / (MAP_BOX.bottom - MAP_BOX.top);
 
 export function BodyMapSide({ facing, areas, onToggle, width }: Props): ReactElement {
+  const { screenReader } = useDevice();
   const shapes = useMemo(() => bodyMapShapes(facing, areas), [facing, areas]);
   // Screen readers and keyboards use the named choices beside the map.
   return (
@@ -31,7 +34,7 @@ export function BodyMapSide({ facing, areas, onToggle, width }: Props): ReactEle
               key={index}
               testID={`${facing}-${area}`}
               tabIndex={-1}
-              onPress={() => onToggle(area)}
+              onPress={singleTap(() => onToggle(area), screenReader)}
               style={({ pressed }) => [styles.place, pressed && styles.pressed]}
             />
           ))}

@@ -122,3 +122,12 @@ test('Android delivers a tap in the background', async () => {
   await runHeadless(PRESS);
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('delivered reminders expire within a day, and clearing them leaves the pending ones', async () => {
+  const { native, notifications, pendingIds } = launch('android');
+  await notifications.replaceAll([inHours(1)]);
+  expect(native.pending.get('in-1').notification.android.timeoutAfter).toBe(20 * HOUR);
+  notifications.clearDelivered();
+  expect(native.cancelDisplayedNotifications).toHaveBeenCalledTimes(1);
+  expect(pendingIds()).toEqual(['in-1']);
+});

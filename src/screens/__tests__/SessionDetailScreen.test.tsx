@@ -40,7 +40,7 @@ test('a session lists what became of each movement, and counts those it does not
       item('from-the-future', 'done'),
     ],
   });
-  expect(button('Chin tuck, 8 reps')).toBeOnTheScreen();
+  expect(button('Chin tuck, × 8')).toBeOnTheScreen();
   expect(button(/ridge, Skipped/)).toBeOnTheScreen();
   expect(screen.getByText('Update Lissom to see 1 more movement.')).toBeOnTheScreen();
   expect(button('Do it again')).toBeOnTheScreen();
