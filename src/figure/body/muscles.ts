@@ -41,7 +41,7 @@ export const MUSCLES: Record<CentralLandmark | PairedLandmark, Muscle> = {
   ShoulderTop: [[10.5, -4, 0], 4.2, COLLAR],
   chest: [[18, 0, 0], 5.6, COLLAR],
   Chest: [[11, 2.5, -4], 5.8, COLLAR],
-  belly: [along(13), 9, TOP],
+  belly: [along(13), 8, WAIST, 0.1],
   upperBack: [along(15), 8, TOP],
   midBack: [along(22), 7, TOP],
   lowerBack: [along(17), 7.5, WAIST],

@@ -105,16 +105,19 @@ const forearm = keptWhileStill(
 );
 
 /** Rounds off the inside of a bent wrist. */
-const wristCurve = keptWhileStill((lower: BoneView, hand: BoneView): string => {
+function wristCurve(lower: BoneView, hand: BoneView): string {
+  if (alignment(lower, hand) > 0.96) {
+    return '';
+  }
   const from = lower.at(0, -19.5, 0, 1.65);
   const to = hand.at(0, -4.5, 0, 1.35);
   const before = heading(from, hand.origin);
   const after = heading(hand.origin, to);
   const straightness = before.x * after.x + before.y * after.y;
-  return straightness > -0.3 && straightness < 0.97
+  return straightness > -0.3
     ? open(strand([from, disc(hand.origin, 2.35 - straightness * 0.6), to]))
     : '';
-});
+}
 
 export function drawArm({ body, views, guide }: Posed, name: LimbName): LimbPatches {
   const { upper, lower, end } = views[name];

@@ -12,7 +12,7 @@ import { add, between, clamp, dot, scale, type Vector } from '../body/vector';
 
 const FULL_TURN = 2 * Math.PI;
 const STRAND_WIDTH = 0.36;
-const RIM_STEP = Math.PI / 6;
+const RIM_STEP = Math.PI / 4.5;
 
 /** A stretch of hairline that can be seen, and where it meets the rim of the ball. */
 interface Run {

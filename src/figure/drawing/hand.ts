@@ -20,18 +20,17 @@ const FINGERS = [
 ];
 /** Each bone's share of the finger's length, of the hand's curl, and of the finger's radius. */
 const FINGER_BONES = [
-  { length: 0.48, bend: 0.9, radius: 0.93 },
-  { length: 0.29, bend: 1.15, radius: 0.82 },
-  { length: 0.18, bend: 0.65, radius: 0.72 },
+  { length: 0.55, bend: 0.95, radius: 0.93 },
+  { length: 0.39, bend: 1.35, radius: 0.82 },
 ];
 
-/** The thumb's three joints and its tip, at each of these curls. */
+/** The thumb's root, knuckle and tip, at each of these curls. */
 // prettier-ignore
 const THUMBS: { curl: number; joints: Joint[] }[] = [
-  { curl: 0, joints: [[0.1, 1, 0.2, 1.4], [0.7, 4.9, 3.4, 1.15], [1, 7.2, 4.7, 0.88], [1.15, 8.9, 6, 0.72]] },
-  { curl: 14, joints: [[0.1, 1, 0.2, 1.4], [1.1, 5, 3, 1.15], [1.7, 7.7, 3.9, 0.88], [1.9, 9.9, 4.5, 0.72]] },
-  { curl: 50, joints: [[0.1, 1, 0.2, 1.4], [1.5, 4.8, 3.1, 1.15], [2.9, 7.2, 4, 0.88], [4.2, 9, 3.9, 0.72]] },
-  { curl: 90, joints: [[0.1, 1, 0.2, 1.4], [1.7, 4.8, 2.9, 1.15], [3.4, 7.4, 3.2, 0.88], [4.5, 8.2, 1.4, 0.72]] },
+  { curl: 0, joints: [[0.1, 1.3, 0.45, 1.4], [0.85, 6.2, 4, 1], [1.15, 8.9, 6, 0.8]] },
+  { curl: 14, joints: [[0.1, 1.3, 0.45, 1.4], [1.4, 6.3, 3.7, 1], [1.9, 9.9, 4.5, 0.8]] },
+  { curl: 50, joints: [[0.1, 1.3, 0.45, 1.4], [2.1, 6, 3.9, 1], [4.2, 9, 3.9, 0.8]] },
+  { curl: 90, joints: [[0.1, 1.3, 0.45, 1.4], [2.5, 6.2, 3.6, 1], [4.5, 8.2, 1.4, 0.8]] },
 ];
 
 function thumbAt(curl: number): Joint[] {
@@ -78,13 +77,11 @@ const digitsAt = memoize(
 /** A finger that doubles back in the picture is drawn in two pieces, or it would twist. */
 function digit(joints: Disc[]): string {
   const first = heading(joints[0], joints[1]);
-  const rest = heading(joints[1], joints[3]);
-  const tip = heading(joints[2], joints[3]);
-  return first.x * rest.x + first.y * rest.y > 0.45 &&
-    first.x * tip.x + first.y * tip.y > 0.1
+  const rest = heading(joints[1], joints[2]);
+  return first.x * rest.x + first.y * rest.y > 0.3
     ? open(strand(joints))
     : open(strand([joints[0], joints[1], joints[1]])) +
-        open(strand([joints[1], joints[3], joints[3]]));
+        open(strand([joints[1], joints[2], joints[2]]));
 }
 
 /** The lines between the fingers, which fade as the hand turns edge on. */
@@ -97,19 +94,20 @@ function partings(digits: Disc[][]): string {
     if (apart > 0.45) {
       const middle = partWay(one[1], next[1], 0.5);
       const web = partWay(partWay(one[0], next[0], 0.5), middle, 0.25);
-      const end =
-        index === 3 ? partWay(one[2], next[3], 0.5) : partWay(one[3], next[3], 0.5);
-      path += stroke(
-        [web, middle, partWay(one[2], next[2], 0.5), end],
-        Math.min(apart - 0.4, 0.3)
+      // The little finger is much the shortest.
+      const end = partWay(
+        index === 3 ? partWay(one[1], one[2], 0.5) : one[2],
+        next[2],
+        0.5
       );
+      path += stroke([web, middle, end], Math.min(apart - 0.4, 0.3));
     }
   }
   return path;
 }
 
-/** In a clasp, the other hand's fingers lie over the back of this one. */
-function claspingFingers(view: BoneView, side: Sign): string {
+/** The fingertips of the other hand, where they lie over the back of an interlaced one. */
+function wovenFingers(view: BoneView, side: Sign): string {
   let path = '';
   for (const { across, knuckle } of FINGERS) {
     const at = (down: number, aside: number): Disc =>
@@ -128,15 +126,17 @@ export const drawHand = keptWhileStill(
     );
     const palm = [
       view.at(0, 0, 0, 1.72),
-      view.at(-0.5 * side, -4.4, -1.3, 1.3),
+      view.at(-0.5 * side, -4.8, -1.2, 1.3),
       view.at(-0.3 * side, -8.1, 2.15, 1.12),
       view.at(-0.3 * side, -8.7, 0.2, 1.12),
       view.at(-0.3 * side, -7.6, -2, 1.05),
     ];
-    const showsClasp = isLaced && curl > 40 && view.near.x * side > 0.35;
+    const showsWeave = isLaced && view.near.x * side > 0.35;
     return {
       fill: closed(hull(palm, courseOf(view), 12)) + digits.map(digit).join(''),
-      shade: showsClasp ? claspingFingers(view, side) : partings(digits),
+      shade:
+        (showsWeave && curl > 40 ? '' : partings(digits)) +
+        (showsWeave ? wovenFingers(view, side) : ''),
     };
   }
 );

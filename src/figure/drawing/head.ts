@@ -104,7 +104,7 @@ function face(view: BoneView, fullness: number): Point[] {
     view.at(-2.6, -5.7, 3, 3.5 + fullness),
     chin,
   ];
-  return hull(discs, heading(view.origin, chin), 16);
+  return hull(discs, heading(view.origin, chin), 14);
 }
 
 interface HeadPatches {

@@ -8,7 +8,7 @@ import { courseOf } from './profiles';
 import { corner, type Ring } from './rings';
 import { clamp } from '../body/vector';
 
-const SIDES = 18;
+const SIDES = 16;
 const STEP = (2 * Math.PI) / SIDES;
 /** Which way each corner of the hull faces, from the way that the hull starts. */
 const TURNS = Array.from({ length: SIDES }, (_, index) => ({
@@ -33,7 +33,7 @@ export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded 
     view.at(0, 12, 0, 7),
     view.at(crest, 5, -1, 8),
     view.at(-crest, 5, -1, 8),
-    view.at(0, 7.5, 1 + build.waist * 0.8, 6.6),
+    view.at(0, 7.5, 1 + Math.min(build.belly, 5) * 0.85, 6.9),
     view.at(seatX, seatY, seatZ, seat),
     view.at(-seatX, seatY, seatZ, seat),
     thighRoot(views.leftLeg.upper, build, 1),

@@ -3,7 +3,7 @@ import { type Shaded, stroke } from './contours';
 import { partWay } from './outlines';
 import type { Posed } from './patches';
 import { closed, open, type Point } from './path';
-import { edge, nearHalf, onRing, ring, type Ring } from './rings';
+import { corner, edge, nearHalf, onRing, ring, type Ring } from './rings';
 import { liftOf } from './shoulders';
 import { alignment, type BoneView } from './views';
 import { clamp } from '../body/vector';
@@ -26,11 +26,9 @@ function tuckOf({ views: { chest, leftArm, rightArm } }: Posed): number {
   );
 }
 
-export function necklineOf(posed: Posed): Ring {
+function necklineOf(posed: Posed, rise: number, tuck: number): Ring {
   const { chest, neck: view } = posed.views;
   const { neck, back, bust } = posed.guide.build;
-  const rise = riseOf(posed);
-  const tuck = tuckOf(posed);
   const neckline = ring(
     chest,
     25.8 + neck * 0.8 + rise,
@@ -86,9 +84,9 @@ function visibleNeckline({ views: { chest } }: Posed, neckline: Ring): Point[] {
   return points;
 }
 
-function collarbones(posed: Posed): string {
+function collarbones(posed: Posed, rise: number): string {
   const { chest } = posed.views;
-  const y = 23.2 + riseOf(posed) + posed.guide.build.neck / 2;
+  const y = 23.2 + rise + posed.guide.build.neck / 2;
   let path = '';
   for (let side = -1; side <= 1; side += 2) {
     const facing = chest.near.z + chest.near.x * side * 0.4 + chest.near.y * 0.5 - 0.65;
@@ -106,13 +104,25 @@ function collarbones(posed: Posed): string {
   return path;
 }
 
-export function drawNeck(posed: Posed, neckline: Ring): Shaded {
+/** It falls on the throat, and not on the nape. */
+function chinShadow(neck: BoneView, top: Ring, radius: number): string {
+  if (neck.near.z < -0.2) {
+    return '';
+  }
+  const underChin = ring(neck, 7.4, radius - 0.05, -radius, radius - 0.45, 4);
+  return open([corner(top, -1)].concat(nearHalf(underChin), corner(top, 1)));
+}
+
+export function drawNeck(posed: Posed): Shaded & { neckline: Ring } {
+  const rise = riseOf(posed);
+  const tuck = tuckOf(posed);
+  const neckline = necklineOf(posed, rise, tuck);
   const { views, guide } = posed;
   const view = views.neck;
   const radius = 4.3 + guide.build.neck;
   const base = ring(
     view,
-    3.3 + riseOf(posed) * 0.7 + tuckOf(posed) * 4,
+    3.3 + rise * 0.7 + tuck * 4,
     radius + 0.1,
     -radius - 0.2,
     radius - 0.3,
@@ -122,11 +132,7 @@ export function drawNeck(posed: Posed, neckline: Ring): Shaded {
   const rings = [base, ring(view, 8.6, radius, -radius, radius - 0.5, 1), top];
   const scoop = visibleNeckline(posed, neckline);
   // Its corners lie on the outline of level shoulders. Against raised ones they are rounded.
-  const rounding = clamp(
-    riseOf(posed) * 0.45 + Math.abs(views.chest.near.y) - 0.2,
-    0,
-    0.75
-  );
+  const rounding = clamp(rise * 0.45 + Math.abs(views.chest.near.y) - 0.2, 0, 0.75);
   const last = scoop.length - 1;
   const left = edge(rings, 1);
   const right = edge(rings, -1);
@@ -138,17 +144,7 @@ export function drawNeck(posed: Posed, neckline: Ring): Shaded {
     partWay(scoop[last], scoop[last - 1], rounding),
     partWay(scoop[last], left[0], rounding)
   );
-
-  // The chin's shadow falls on the throat, and none on the nape.
-  const underChin = ring(view, 7.4, radius - 0.05, -radius, radius - 0.45, 4);
-  const shadow = edge([underChin, top], 1).concat(
-    edge([underChin, top], -1),
-    nearHalf(underChin)
-  );
-  return {
-    fill: closed(skin),
-    shade:
-      (view.near.z > -0.2 && tuckOf(posed) < 0.4 ? open(shadow) : '') +
-      collarbones(posed),
-  };
+  const shade =
+    (tuck < 0.4 ? chinShadow(view, top, radius) : '') + collarbones(posed, rise);
+  return { fill: closed(skin), shade, neckline };
 }

@@ -45,7 +45,9 @@ function spline(points: Point[], isClosed: boolean, start: string): string {
     beforeX += beforeX - controlX;
     beforeY += beforeY - controlY;
   }
-  let path = `${start}${textOf(beforeX + controlX)}${textOf(beforeY + controlY)}q${textOf(controlX - beforeX)}${textOf(controlY - beforeY)}`;
+  let path = start + textOf(beforeX + controlX) + textOf(beforeY + controlY);
+  path += `q${textOf(controlX - beforeX)}`;
+  path += textOf(controlY - beforeY);
   const first = isClosed ? 0 : 2;
   const end = isClosed ? count : count - 1;
   for (let index = first; index < count; index++) {

@@ -3,7 +3,7 @@ import { drawBump } from './bump';
 import type { Camera } from './camera';
 import { emptyContour, extend, shaded, type Shaded } from './contours';
 import { drawHips } from './hips';
-import { drawNeck, necklineOf } from './neck';
+import { drawNeck } from './neck';
 import { gap, heading, partWay } from './outlines';
 import { filled, type Patch, type Posed, shading } from './patches';
 import { closed, open, type Point } from './path';
@@ -34,7 +34,7 @@ function ringsOf({ body, camera, views, guide: { build } }: Posed): Ring[] {
       14.3 + (hips + waist) / 2,
       -9.1 - back - build.seat * 0.3,
       8.2 + belly * 0.85 + breath * 2.4,
-      isPregnant ? 7 : 1 + belly * 0.3
+      isPregnant ? 8.2 : 1 + belly * 0.3
     ),
     ring(
       views.waist,
@@ -86,9 +86,8 @@ function ringsOf({ body, camera, views, guide: { build } }: Posed): Ring[] {
 }
 
 /** Down one side of the top, fading out under the arm. */
-function sideShade(rings: Ring[], hem: Point[], which: Sign, weight: number): string {
+function sideShade(points: Point[], hem: Point[], which: Sign, weight: number): string {
   const contour = emptyContour();
-  const points = edge(rings, which);
   const last = points.length - 1;
   for (let index = 0; index <= last; index++) {
     const { x, y } = heading(
@@ -119,14 +118,12 @@ function top(posed: Posed, rings: Ring[], neckline: Ring): Shaded {
   const left = corner(neckline, 1);
   const right = corner(neckline, -1);
   const underNeck = views.neck.at(0, 3.5, 0);
+  const leftEdge = edge(rings, 1);
+  const rightEdge = edge(rings, -1);
   const hem = nearHalf(rings[0]);
   let fill =
     open(
-      edge(rings, 1).concat(
-        [left, left, underNeck, underNeck, right, right],
-        edge(rings, -1),
-        hem
-      )
+      leftEdge.concat([left, left, underNeck, underNeck, right, right], rightEdge, hem)
     ) +
     shoulder(posed, 1) +
     shoulder(posed, -1);
@@ -144,8 +141,8 @@ function top(posed: Posed, rings: Ring[], neckline: Ring): Shaded {
   // The belly has its own shade, on whichever side it stands out.
   const frontIsLeft = build.isPregnant ? rings[1].rim.y * 4 : 0;
   let shade =
-    sideShade(rings, hem, 1, clamp(1 - frontIsLeft, 0, 1)) +
-    sideShade(rings, hem, -1, clamp(1 + frontIsLeft, 0, 1)) +
+    sideShade(leftEdge, hem, 1, clamp(1 - frontIsLeft, 0, 1)) +
+    sideShade(rightEdge, hem, -1, clamp(1 + frontIsLeft, 0, 1)) +
     blade(views, 1) +
     blade(views, -1);
   if (build.isPregnant) {
@@ -160,10 +157,9 @@ function top(posed: Posed, rings: Ring[], neckline: Ring): Shaded {
 export function drawTorso(posed: Posed): Record<'hips' | 'top' | 'neck', Patch[]> {
   const { guide } = posed;
   const rings = ringsOf(posed);
-  const neckline = necklineOf(posed);
+  const neck = drawNeck(posed);
   const hips = drawHips(posed, rings[0]);
-  const cloth = top(posed, rings, neckline);
-  const neck = drawNeck(posed, neckline);
+  const cloth = top(posed, rings, neck.neckline);
   return {
     hips: [
       filled(hips.fill, guide.leggings, 0, 'hips'),
