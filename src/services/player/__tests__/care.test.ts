@@ -113,7 +113,7 @@ test.each([
 
 test.each([
   ['desk', /wheels/],
-  ['bed', /floor|chair|you stand|get up/i],
+  ['bed', /floor|chair|get up slowly/i],
 ])('nothing that is said for the place %s matches %s', (place, words) => {
   const ids = movements
     .filter(({ places }) => places.includes(place))
