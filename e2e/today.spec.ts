@@ -31,7 +31,7 @@ test('Acceptance 1: First run', async ({ phone }) => {
   await phone.tap('See my routine');
 
   await expect(phone.control(promised, 'heading')).toBeVisible();
-  await expect(phone.text(/^10 min$/)).toBeVisible();
+  await expect(phone.text(/^10 min ?$/)).toBeVisible();
   await expect(phone.text(/^No floor$/)).toBeVisible();
   await expect(
     phone.text('For your neck and shoulders, with posture in mind.')
@@ -79,7 +79,7 @@ test('the routine she tried instead stays across a restart, and turns over at mi
   expect([suggested, tried]).not.toContainEqual(await previewed(phone));
 });
 
-test('a completed routine is done for today, until she returns on another day', async ({
+test('a completed routine is done for today, and shapes the next until she resets that', async ({
   phone,
 }) => {
   await phone.openToday();
@@ -88,11 +88,12 @@ test('a completed routine is done for today, until she returns on another day', 
   await expect.poll(() => phone.did('awake')).toEqual(['on']);
   await phone.page.clock.fastForward('11:00');
   await phone.tap('Good, 4 of 5', 'radio');
+  await phone.tap('Too easy', 'radio');
   await phone.tap('Save');
   await phone.openTab('Today');
   await expect(phone.text('Done for today')).toBeVisible();
   await expect(phone.text('You took 10 minutes for yourself.')).toBeVisible();
-  await expect(phone.text(/^5 min$/)).toBeVisible();
+  await expect(phone.text(/^5 min ?$/)).toBeVisible();
   await phone.expectAccessible();
 
   await phone.flip({ background: true });
@@ -101,6 +102,15 @@ test('a completed routine is done for today, until she returns on another day', 
   await expect(phone.control('Good afternoon', 'heading')).toBeVisible();
   await expect(phone.text('Done for today')).toBeHidden();
   expect(await previewed(phone)).not.toEqual(thursdays);
+
+  const learnt = phone.text('A little longer today: you found Thursday easy.');
+  await expect(learnt).toBeVisible();
+  await phone.openTab('Settings');
+  await phone.tap(/^Reset what Lissom has learnt/);
+  await phone.answer('Reset');
+  await phone.openTab('Today');
+  await expect(phone.text(/^To get your whole body/)).toBeVisible();
+  await expect(learnt).toBeHidden();
 });
 
 test('a left-out movement goes from the suggestion, and Settings brings it back', async ({

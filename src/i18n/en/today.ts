@@ -105,7 +105,7 @@ export const today = {
   hard: {
     offer: 'Was it one movement?',
     offerDetail: 'Make it gentler, or leave it out',
-    detail: 'What you choose holds from your next session on.',
+    detail: 'This applies from your next session.',
     gentler: 'Gentler',
     leaveOut: 'Leave out',
     choice: '{{choice}}: {{name}}',

@@ -1,32 +1,43 @@
-/** Today, when what she has left out empties an area. */
+/** What Today says of her areas and her history. */
 import { screen } from '@testing-library/react-native';
+import { v4 as uuid } from 'uuid';
 
 import { createTestDevice } from '../../../dev/testing/device';
+import { launch } from '../../../dev/testing/launch';
 import { press, renderApp } from '../../../dev/testing/render';
+import { sessionOn } from '../../../dev/testing/sessions';
 import { movements } from '../../catalog';
-import { createWriter } from '../../store/persistence/createWriter';
-import { loadData } from '../../store/persistence/loadData';
-import { rootReducer } from '../../store/rootReducer';
+import { shiftDay } from '../../services/time/days';
+import { careAnswered } from '../../store/slices/careSlice';
 import { answersSaved, leftOutChanged } from '../../store/slices/profileSlice';
+import { sessionStored } from '../../store/slices/sessionsSlice';
+import { CONCERNS } from '../../types/care';
 
-async function openWithout(unwanted) {
-  const at = '2027-01-07T09:00:00.000Z';
+const at = '2027-01-07T09:00:00.000Z';
+const daysAgo = (days) => shiftDay(new Date().toISOString().slice(0, 10), -days);
+
+async function open(changes, ...actions) {
   const answers = {
     focus: 'unwind',
     areas: ['neck', 'feet'],
     preferredMinutes: 5,
     noFloor: true,
+    ...changes,
   };
-  const leftOut = ['from-a-newer-version', ...unwanted.map(({ id }) => id)];
   const device = createTestDevice();
-  const loaded = await loadData(device.storage);
-  const actions = [
-    answersSaved({ answers, newId: 'her', at }),
-    leftOutChanged({ leftOut, at }),
-  ];
-  await createWriter(device.storage, loaded)(actions.reduce(rootReducer, loaded.state));
+  const app = await launch(device);
+  await app.save(answersSaved({ answers, newId: uuid(), at }), ...actions);
   renderApp(device);
 }
+
+const openWithout = (unwanted) =>
+  open(
+    {},
+    leftOutChanged({
+      leftOut: ['from-a-newer-version', ...unwanted.map(({ id }) => id)],
+      at,
+    })
+  );
 
 it('says which area is empty, and claims only the other', async () => {
   await openWithout(movements.filter(({ areas }) => areas.includes('feet')));
@@ -43,4 +54,25 @@ it('with everything left out, leads her to bring a movement back', async () => {
   await press('Ankle circles, Bring back');
   await press('Back');
   expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
+});
+
+it('says when her concerns leave nothing for an area in her place', async () => {
+  const concerns = CONCERNS.filter((concern) => concern !== 'pregnant');
+  await open({ areas: ['shoulders'], place: 'bed' }, careAnswered({ concerns, at }));
+  expect(
+    await screen.findByText(/no movement for your shoulders that suits you in bed/)
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+});
+
+it('does not call a session of one second a minute', async () => {
+  await open({}, sessionStored(sessionOn(daysAgo(0), { activeSeconds: 1 })));
+  expect(await screen.findByText('You took a moment for yourself.')).toBeOnTheScreen();
+});
+
+it('shows what it has learnt and her last note', async () => {
+  const session = sessionOn(daysAgo(1), { effort: 'easy', note: 'Left calf is tight' });
+  await open({ preferredMinutes: 15 }, sessionStored(session));
+  expect(await screen.findByText(/^A little longer today/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Left calf is tight/ })).toBeOnTheScreen();
 });

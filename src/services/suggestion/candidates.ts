@@ -54,7 +54,7 @@ const WEIGHTS = {
   doneLately: -2,
   /** For her area's part of last week's movements, above or below an even share. */
   areaServedLately: -4,
-  incidental: -2,
+  incidental: -5,
   goodForBones: 1.5,
   standingToUnwind: -0.7,
   livelyToUnwind: -2,

@@ -13,7 +13,7 @@ import type { MovementKind } from '../../types/movement';
 const WEIGHTS = {
   /** For each place down the list of the kinds that suit that end. */
   wrongKind: -200,
-  needsWarmth: -4,
+  needsWarmth: -6,
   /** For each position nearer to that end of the route. */
   outermost: 3,
   restful: 2,

@@ -63,13 +63,13 @@ function faultsOf(
 
 /** Empty only when she has left out every movement that she could do. */
 export function compose(wishes: Wishes, background: Background): SuggestedItem[] {
-  const { recent, seed } = background;
+  const { recent } = background;
   const lastIds = new Set(
     recent.find(({ daysAgo, movementIds }) => daysAgo <= 1 && movementIds.length > 0)
       ?.movementIds
   );
   let best = { items: [] as SuggestedItem[], faults: Infinity };
-  for (const route of routesFor(candidatesFor(wishes, background), wishes, seed)) {
+  for (const route of routesFor(candidatesFor(wishes, background), wishes, background)) {
     const chosen = chooseAlong(route, wishes, lastIds);
     const items = fitLength(
       chosen.map(({ item }) => item),

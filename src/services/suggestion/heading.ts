@@ -14,7 +14,7 @@ import { sentenceList } from '../../i18n/format/lists';
 import type { Area } from '../../types/movement';
 import type { MovementTarget } from '../../types/records';
 import { positionsOf } from '../plan/positions';
-import { coverChoices } from '../routine/facts';
+import { coverChoices, propsOf } from '../routine/facts';
 
 const LOWER_BODY: Area[] = ['lower_back', 'hips', 'legs', 'feet'];
 
@@ -38,6 +38,7 @@ function isTitleTrue(
     source.plannedMinutes === wishes.minutes &&
     3 * kept >= 2 * Math.max(now.length, before.length) &&
     isWithin(source.areas, areasOf(items)) &&
+    isWithin(propsOf(source.items), propsOf(items)) &&
     isWithin(
       before.map(({ kind }) => kind),
       now.map(({ kind }) => kind)

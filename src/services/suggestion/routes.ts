@@ -1,8 +1,9 @@
 /** The positions that a routine passes through, and the order of its movements along them. */
 import meanBy from 'lodash-es/meanBy';
 import sortBy from 'lodash-es/sortBy';
+import takeWhile from 'lodash-es/takeWhile';
 
-import { type Candidate, chance } from './candidates';
+import { type Background, type Candidate, chance } from './candidates';
 import type { Wishes } from './types';
 import { AREAS } from '../../../contract/values';
 import type { MovementKind, Position } from '../../types/movement';
@@ -44,6 +45,16 @@ const ROUTES: Route[] = [
   },
 ];
 
+/** What counts for and against a route, beside the appeal of its best movements. */
+const WEIGHTS = {
+  chance: 0.5,
+  /** An area that it cannot work, or a minute that it cannot fill. */
+  eachLack: -5,
+  /** Divided by her minutes. */
+  bother: -1.5,
+  eachRoutineOffTheMat: 0.25,
+};
+
 const MOST_DRAFTS = 6;
 
 const KIND_ORDER: MovementKind[] = ['mobility', 'strength', 'stretch', 'breathing'];
@@ -59,6 +70,23 @@ function stopFinder(positions: Position[]): (candidate: Candidate) => number {
   };
 }
 
+/** How many of her latest routines in a row did without the floor. Zero if today's must too. */
+function routinesOffTheMat(
+  candidates: Candidate[],
+  recent: Background['recent']
+): number {
+  const floorIds = new Set(
+    candidates
+      .filter(({ movement }) => movement.needsFloor)
+      .map(({ movement }) => movement.id)
+  );
+  const latest = takeWhile(
+    recent.filter(({ movementIds }) => movementIds.length > 0),
+    ({ movementIds }) => !movementIds.some((id) => floorIds.has(id))
+  );
+  return floorIds.size > 0 ? latest.length : 0;
+}
+
 /**
  * The candidates on each route, the most promising route first. After the last it starts again,
  * leaving more to chance each time, so that no two drafts need be alike.
@@ -66,9 +94,10 @@ function stopFinder(positions: Position[]): (candidate: Candidate) => number {
 export function* routesFor(
   candidates: Candidate[],
   wishes: Wishes,
-  seed: number
+  { seed, recent }: Background
 ): Generator<Placed[]> {
   const { minutes, areas } = wishes;
+  const matPull = WEIGHTS.eachRoutineOffTheMat * routinesOffTheMat(candidates, recent);
   const routes = ROUTES.filter(({ suits }) => suits?.(wishes) ?? true)
     .map(({ positions, bother }, index) => {
       const stopOf = stopFinder(positions);
@@ -83,7 +112,11 @@ export function* routesFor(
         stopOf,
         onRoute,
         promise:
-          appeal - 5 * lacks - (1.5 * bother) / minutes + 0.5 * chance(-1 - index, seed),
+          appeal +
+          WEIGHTS.eachLack * lacks +
+          (WEIGHTS.bother * bother) / minutes +
+          WEIGHTS.chance * chance(-1 - index, seed) +
+          (positions.some(isDown) ? matPull : 0),
       };
     })
     .filter(({ onRoute }) => onRoute.length > 0)
