@@ -3,6 +3,7 @@ import { emptyContour, extend, type Shaded } from './contours';
 import { capsule, disc } from './outlines';
 import type { Posed } from './patches';
 import { closed } from './path';
+import { alignment, type Views } from './views';
 import { clamp } from '../body/vector';
 
 const SIDES = 12;
@@ -11,11 +12,27 @@ const ROUND = Array.from({ length: SIDES }, (_, index) => ({
   y: Math.sin((index * 2 * Math.PI) / SIDES),
 }));
 
-export function drawBump({ body, views: { waist, chest } }: Posed): Shaded {
+/** From 0, standing, to 1, when the belly rests on the thighs. */
+export function onLap({ waist, leftLeg, rightLeg }: Views): number {
+  return clamp(
+    1 - (alignment(leftLeg.upper, waist) + alignment(rightLeg.upper, waist)) / 2,
+    0,
+    1
+  );
+}
+
+export function drawBump({ body, views }: Posed): Shaded {
+  const { waist, chest } = views;
+  const lap = onLap(views);
   const { right, down, near } = waist;
   // From behind it draws up, so that it never lies over the hips.
   const hidden = clamp((-near.z - 0.25) * 2, 0, 1);
-  const ball = waist.at(0, 3.6 + hidden * 6, 8 + body.belly * 2, 13 - hidden * 2);
+  const ball = waist.at(
+    0,
+    3.6 + Math.max(hidden * 6, lap * 3.6),
+    8 + lap * 1.2 + body.belly * 2,
+    13 - Math.max(hidden * 2, lap * 1.2)
+  );
   const reach = ball.radius / Math.cos(Math.PI / SIDES);
   const faceOn = clamp(near.z * 2 - 0.8, 0, 1);
   const contour = emptyContour();

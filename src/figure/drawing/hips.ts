@@ -1,11 +1,13 @@
 /** Draws the leggings from the hem of the top, round the seat, to the tops of the thighs. */
 import { emptyContour, extend, type Shaded } from './contours';
 import { thighRoot } from './leg';
-import { disc, heading, hull, partWay } from './outlines';
+import { asideOf, disc, heading, hull, partWay } from './outlines';
 import type { Posed } from './patches';
-import { closed } from './path';
+import { closed, open } from './path';
 import { courseOf } from './profiles';
 import { corner, type Ring } from './rings';
+import { alignment, type Views } from './views';
+import type { Build } from '../body/builds';
 import { clamp } from '../body/vector';
 
 const SIDES = 16;
@@ -15,6 +17,31 @@ const TURNS = Array.from({ length: SIDES }, (_, index) => ({
   cos: Math.cos((index + 0.5) * STEP),
   sin: Math.sin((index + 0.5) * STEP),
 }));
+
+/** An arch between the tops of standing thighs, where the hull would leave a square gap. */
+function inseam({ pelvis, leftLeg, rightLeg }: Views, { legs }: Build): string {
+  const straightness = Math.min(
+    alignment(leftLeg.upper, pelvis),
+    alignment(rightLeg.upper, pelvis)
+  );
+  const length = 18 * Math.min(1, straightness * 1.6) * Math.abs(pelvis.near.z);
+  if (length < 11) {
+    return '';
+  }
+  const left = leftLeg.upper.at(-6.8 - legs * 0.7, -length, 0);
+  const right = rightLeg.upper.at(6.8 + legs * 0.7, -length, 0);
+  const fork = pelvis.at(0, -3.5, 0);
+  const points = [
+    left,
+    fork,
+    right,
+    right,
+    rightLeg.upper.origin,
+    rightLeg.upper.origin,
+    leftLeg.upper.origin,
+  ];
+  return open(asideOf(left, heading(left, right), fork) < 0 ? points : points.reverse());
+}
 
 export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded {
   const view = views.pelvis;
@@ -52,5 +79,8 @@ export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded 
     extend(contour, point, x, y, seat, clamp(0.85 - toThigh * 4.5, 0, 1));
   });
   const fill = closed(contour.edge);
-  return { fill, shade: fill + closed(contour.inner.reverse()) };
+  return {
+    fill: fill + inseam(views, build),
+    shade: fill + closed(contour.inner.reverse()),
+  };
 }

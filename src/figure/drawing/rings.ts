@@ -26,6 +26,7 @@ export function ring(
   const { right, down, near } = view;
   const ahead = front - widestAt;
   const behind = back - widestAt;
+  const backDip = dip * 0.24 * near.z * near.z;
   // The outline lies where the skin turns away from the viewer.
   const rimX = near.z * halfWidth;
   const rimY = (near.x * (back - front)) / 2;
@@ -39,8 +40,8 @@ export function ring(
       z: near.z * ahead,
     },
     back: {
-      x: right.z * behind - right.y * dip * 0.24,
-      y: down.z * behind - down.y * dip * 0.24,
+      x: right.z * behind - right.y * backDip,
+      y: down.z * behind - down.y * backDip,
     },
     rim: { x: rimX / size, y: rimY / size },
   };

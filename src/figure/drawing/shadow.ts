@@ -140,7 +140,7 @@ function softShadow({ pelvis, neck }: Skeleton, { view }: Ground): Patch {
   const from = { x: pelvis.at.x, y: pelvis.at.z };
   const to = { x: neck.at.x, y: neck.at.z };
   const { x, y: z } = heading(from, to);
-  const long = 30 + gap(from, to) / 2;
+  const long = Math.max(30, 21 + gap(from, to) / 2);
   const centre = view.at(middle.x, 0, middle.z);
   const ahead = view.at(x * long, 0, z * long);
   const aside = view.at(z * 30, 0, -x * 30);

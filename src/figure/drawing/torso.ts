@@ -1,5 +1,5 @@
 /** Draws the trunk: the hips, the top and the neck. */
-import { drawBump } from './bump';
+import { drawBump, onLap } from './bump';
 import type { Camera } from './camera';
 import { emptyContour, extend, shaded, type Shaded } from './contours';
 import { drawHips } from './hips';
@@ -34,7 +34,7 @@ function ringsOf({ body, camera, views, guide: { build } }: Posed): Ring[] {
       14.3 + (hips + waist) / 2,
       -9.1 - back - build.seat * 0.3,
       8.2 + belly * 0.85 + breath * 2.4,
-      isPregnant ? 8.2 : 1 + belly * 0.3
+      isPregnant ? 8 - onLap(views) * 5 : 1 + belly * 0.3
     ),
     ring(
       views.waist,
@@ -112,6 +112,22 @@ function sideShade(points: Point[], hem: Point[], which: Sign, weight: number): 
   return shaded(contour).shade;
 }
 
+/** Seen from its end, a stack's outline is its widest ring. That grows in as the chest turns end on. */
+function endOn({ views: { chest }, guide: { build } }: Posed): string {
+  const share = Math.min(1, 0.4 + Math.abs(chest.near.y) * 0.7);
+  if (share < 0.7) {
+    return '';
+  }
+  const widest = ring(
+    chest,
+    8,
+    (12.4 + build.ribs) * share,
+    (-9 - build.back) * share,
+    (11 + build.bust) * share
+  );
+  return closed(whole(widest));
+}
+
 function top(posed: Posed, rings: Ring[], neckline: Ring): Shaded {
   const { views, guide } = posed;
   const { build } = guide;
@@ -121,23 +137,13 @@ function top(posed: Posed, rings: Ring[], neckline: Ring): Shaded {
   const leftEdge = edge(rings, 1);
   const rightEdge = edge(rings, -1);
   const hem = nearHalf(rings[0]);
-  let fill =
+  const fill =
     open(
       leftEdge.concat([left, left, underNeck, underNeck, right, right], rightEdge, hem)
     ) +
     shoulder(posed, 1) +
-    shoulder(posed, -1);
-  // Seen from its end, a stack's outline is its widest rings.
-  if (Math.abs(views.chest.near.y) > 0.3) {
-    fill += closed(
-      whole(ring(views.chest, 10, 12.2 + build.ribs, -8.9 - build.back, 11 + build.bust))
-    );
-    fill += closed(
-      whole(
-        ring(views.chest, 1, 11 + build.ribs, -7.4 - build.back, 7.4 + build.bust * 0.7)
-      )
-    );
-  }
+    shoulder(posed, -1) +
+    endOn(posed);
   // The belly has its own shade, on whichever side it stands out.
   const frontIsLeft = build.isPregnant ? rings[1].rim.y * 4 : 0;
   let shade =

@@ -41,7 +41,7 @@ export const PADDING: Record<Padding['item'], Kind> = {
   rolledTowel: { halfWidth: 22, halfDepth: 5, thickness: 9, fills: [3, 18], give: 1.5, tones: TOWEL },
 };
 
-const SIDES = 28;
+const SIDES = 24;
 const EDGE_WIDTH = 0.3 * UNITS;
 const CORNERS = [
   [1, 1],

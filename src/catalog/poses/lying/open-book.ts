@@ -1,4 +1,4 @@
-/** On the right side, the left arm arcs over and the head follows it. */
+/** On the right side, the left arm arcs over and the head follows it. The hips stay stacked. */
 import { KNEES_ROUND_PILLOW } from './parts';
 import type { ArmPose, Pose, Scene } from '../../../types/figure';
 
@@ -11,8 +11,7 @@ const lowerArm = (x: number): ArmPose => ({
 });
 
 const LIFTING: Pose = {
-  pelvis: { bend: -90, lean: 2 },
-  waist: { turn: 0 },
+  waist: { turn: 0, bend: -2.5, lean: 3 },
   chest: { turn: 8 },
   head: { turn: 8, lean: -4, bend: 0 },
   leftShoulder: { forward: 2 },
@@ -21,8 +20,7 @@ const LIFTING: Pose = {
 };
 
 const OVERHEAD: Pose = {
-  pelvis: { bend: -92.5, lean: 6 },
-  waist: { turn: 8 },
+  waist: { turn: 8, bend: -7.5, lean: 0 },
   chest: { turn: 24 },
   head: { turn: 30, lean: 0, bend: 0, glide: 0 },
   leftShoulder: { forward: 0 },
@@ -46,8 +44,7 @@ export const openBook: Scene = {
       LIFTING,
       OVERHEAD,
       {
-        pelvis: { bend: -97, lean: 9 },
-        waist: { turn: 20 },
+        waist: { turn: 20, bend: -11, lean: -6 },
         chest: { turn: 46 },
         head: { turn: 24, lean: -8, bend: 12, glide: 2 },
         rightArm: lowerArm(-63),
@@ -74,8 +71,7 @@ export const openBook: Scene = {
     },
     steps: [
       {
-        pelvis: { bend: -93, lean: 3 },
-        waist: { turn: 8 },
+        waist: { turn: 8, bend: -4, lean: -1 },
         chest: { turn: 26 },
         head: { turn: 5, lean: -6 },
         leftShoulder: { forward: -3 },
