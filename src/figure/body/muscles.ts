@@ -38,7 +38,7 @@ export const MUSCLES: Record<CentralLandmark | PairedLandmark, Muscle> = {
   nape: [[0, 9.5, 1.5], 4.8, NECK],
   Neck: [[-6, 6.8, 0], 3.8, COLLAR, 0.05],
   BackOfNeck: [[-3.5, 10, 2], 4, NECK],
-  ShoulderTop: [[10.5, -4, 0], 4.2, COLLAR],
+  ShoulderTop: [[7.5, -3.2, 0], 4.4, COLLAR, 0.1],
   chest: [[18, 0, 0], 5.6, COLLAR],
   Chest: [[11, 2.5, -4], 5.8, COLLAR],
   belly: [along(13), 8, WAIST, 0.1],

@@ -8,9 +8,11 @@ import memoize from 'lodash-es/memoize';
 import { goldOn, mix } from './colour';
 import type { Patch, Posed } from './patches';
 import { type Point, UNITS } from './path';
+import { liftOf } from './shoulders';
 import type { BoneView, LimbViews, Views } from './views';
 import type { Gradient, Landmark } from '../../types/figure';
 import type { Build } from '../body/builds';
+import { LIMB_PARTS } from '../body/bulk';
 import { placeOf, type Site, SITES } from '../body/landmarks';
 import { MUSCLES } from '../body/muscles';
 import type { SpineBone } from '../body/skeleton';
@@ -56,12 +58,24 @@ function viewUnder({ limb, bone }: Site, views: Views): BoneView {
   return limb ? views[limb][bone as keyof LimbViews] : views[bone as SpineBone];
 }
 
-/** How far the thigh has swung in the picture, for a hip muscle, which bends round with it. */
-function bendOf({ bone, side }: Site, { pelvis, leftLeg, rightLeg }: Views): Point {
-  const thigh = (side === 'left' ? leftLeg : rightLeg).upper;
-  return bone === 'pelvis' && side
-    ? { x: thigh.right.y - pelvis.right.y, y: thigh.down.y - pelvis.down.y }
-    : { x: 0, y: 0 };
+/** How a joint's movement carries a muscle's middle (`shift`) and its end (`swing`) across the picture. */
+type Pull = Record<'shift' | 'swing', Point>;
+const NO_PULL: Pull = { shift: { x: 0, y: 0 }, swing: { x: 0, y: 0 } };
+
+/** A hip's muscles bend round with the thigh, and the top of a shoulder rises with it. */
+function pullOn({ name, bone, side }: Site, views: Views): Pull {
+  if (name === 'ShoulderTop') {
+    const lift = liftOf(views, side === 'left' ? 1 : -1) * 0.55;
+    const shift = { x: views.chest.right.y * lift, y: views.chest.down.y * lift };
+    return { shift, swing: shift };
+  }
+  if (bone !== 'pelvis' || !side) {
+    return NO_PULL;
+  }
+  const thigh = views[side === 'left' ? 'leftLeg' : 'rightLeg'].upper;
+  const x = thigh.right.y - views.pelvis.right.y;
+  const y = thigh.down.y - views.pelvis.down.y;
+  return { shift: { x: -2.5 * x, y: -2.5 * y }, swing: { x: 6.3 * x, y: 6.3 * y } };
 }
 
 /** The glow fades out this far along, where 1 is the end of the muscle. */
@@ -84,12 +98,13 @@ function lightOf(
     (showsAllRound ? 0 : (depth * (1 - sideways)) / sideways) -
     halfWidth * 0.22 * (1 - away);
   const { x, y } = view.at(centre.x, centre.y, centre.z);
-  const bend = bendOf(site, views);
-  const runX = dot(run, right) + bend.x * run.y * 0.45;
-  const runY = dot(run, down) + bend.y * run.y * 0.45;
+  const { shift, swing } = pullOn(site, views);
+  const runX = dot(run, right) + swing.x;
+  const runY = dot(run, down) + swing.y;
   const seen = Math.hypot(runX, runY) + 1e-6;
   const long =
-    (Math.max(seen * FADE, halfWidth * (1.4 + Math.hypot(bend.x, bend.y) * 0.6)) / seen) *
+    (Math.max(seen * FADE, halfWidth * (1.4 + Math.hypot(swing.x, swing.y) / 10)) /
+      seen) *
     UNITS;
   const wide = (halfWidth / seen) * UNITS * (0.65 + 0.35 * glow);
   const { round } = Math;
@@ -99,8 +114,8 @@ function lightOf(
       round(runY * long),
       round(-runY * wide),
       round((runX + 1e-6) * wide),
-      round((x - bend.x * 2.5 + dot(facing, right) * toEdge) * UNITS),
-      round((y - bend.y * 2.5 + dot(facing, down) * toEdge) * UNITS),
+      round((x + shift.x + dot(facing, right) * toEdge) * UNITS),
+      round((y + shift.y + dot(facing, down) * toEdge) * UNITS),
     ],
     strength: (0.4 + 0.6 * glow) * (showsAllRound ? 1 : clamp((0.97 - away) * 6, 0, 1)),
     regions,
@@ -133,15 +148,23 @@ const stopsOf = memoize(
   (glow, ground, isOver) => `${glow} ${ground} ${isOver}`
 );
 
+/** A glow on the trunk runs on into a sleeve beside it, but not into one that has come in front. */
+function shareFor(region: string, { site }: Source, views: Views): number {
+  if (site.limb || !region.endsWith('Arm.upper')) {
+    return 1;
+  }
+  const arm = region === LIMB_PARTS.leftArm.upper ? views.leftArm : views.rightArm;
+  return clamp(2.6 + arm.upper.near.y * 4, 0, 1);
+}
+
 /** A shape's first light becomes its fill. A further one takes a copy laid over it. */
 export function withGlow(
   patches: Patch[],
   { body, views }: Posed,
   landmarks: Landmark[]
 ): Patch[] {
-  const lights = sourcesOf(landmarks, body.build).map((source) =>
-    lightOf(source, views, body.glow)
-  );
+  const sources = sourcesOf(landmarks, body.build);
+  const lights = sources.map((source) => lightOf(source, views, body.glow));
   const shapes: Patch[] = [];
   for (let index = 0; index < patches.length; index++) {
     const patch = patches[index];
@@ -150,7 +173,8 @@ export function withGlow(
     for (let which = 0; region && which < lights.length; which++) {
       const { matrix, strength, regions } = lights[which];
       if (strength && regions.includes(region)) {
-        const level = Math.round(strength * GLOW_LEVELS) / GLOW_LEVELS;
+        const share = shareFor(region, sources[which], views);
+        const level = Math.round(strength * share * GLOW_LEVELS) / GLOW_LEVELS;
         if (patch.gradient) {
           shapes.push({
             d,

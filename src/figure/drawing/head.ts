@@ -58,12 +58,10 @@ function pair(view: BoneView, { points, facing }: Feature, trace = open): string
   const { near } = view;
   // In true perspective, the brows would scowl from above and droop from below.
   const levelling = near.y * Math.max(0, near.z);
-  // An ear stands out from the head, and so still shows from behind.
-  const toFront = points === FEATURES.ear.points ? Math.max(near.z, -0.2) : near.z;
   const firstZ = points[0][2];
   let path = '';
   for (let side = -1; side <= 1; side += 2) {
-    if (near.x * facing[0] * side + near.y * facing[1] + toFront * facing[2] > 0.08) {
+    if (near.x * facing[0] * side + near.y * facing[1] + near.z * facing[2] > 0.08) {
       path += trace(
         points.map((point) =>
           view.at(point[0] * side, point[1] + levelling * (point[2] - firstZ), point[2])

@@ -42,14 +42,20 @@ function outOf({ right, down, near }: BoneView, arm: BoneView, side: Sign): numb
 const ROUNDING = 3.8;
 
 /** It touches the sleeve's outer edge from inside, so the two share one long curve. */
-function shoulderBall(chest: BoneView, arm: BoneView, root: Disc, side: Sign): Disc {
+function shoulderBall(
+  chest: BoneView,
+  arm: BoneView,
+  root: Disc,
+  side: Sign,
+  lift: number
+): Disc {
   const { right, down } = chest;
   const out = outOf(chest, arm, side);
   const hanging = alignment(arm, chest);
   const extra =
     ROUNDING * clamp(1.3 - Math.abs(out) * 1.7, 0, 1) * clamp(0.6 + hanging, 0, 1);
   const seen = extra * Math.hypot(right.x, down.x);
-  const drop = seen * clamp(out + 0.7 * (1 - hanging), 0, 1);
+  const drop = seen * clamp(out + 1.1 * (1 - hanging) + Math.max(0, lift) * 0.13, 0, 1.1);
   return {
     x: root.x - right.x * extra * side - right.y * drop,
     y: root.y - down.x * extra * side - down.y * drop,
@@ -86,7 +92,8 @@ export function shoulder({ views, guide: { build } }: Posed, side: Sign): string
   const { chest } = views;
   const arm = armOn(views, side);
   const root = sleeveRoot(arm, chest, build, side);
-  const rise = liftOf(views, side) * 0.42 + build.neck * 0.8;
+  const lift = liftOf(views, side);
+  const rise = lift * 0.42 + build.neck * 0.8;
   const neck = chest.at(
     (5.1 + build.neck * 1.7 - rise * 0.9) * side,
     22.2 + rise,
@@ -100,7 +107,7 @@ export function shoulder({ views, guide: { build } }: Posed, side: Sign): string
   );
   const raised = clamp(0.35 - alignment(arm, chest), 0.35, 1);
   const path =
-    closed(capsule(neck, shoulderBall(chest, arm, root, side))) +
+    closed(capsule(neck, shoulderBall(chest, arm, root, side, lift))) +
     (alignment(arm, chest) > 0.9
       ? ''
       : closed(

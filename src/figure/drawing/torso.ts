@@ -137,7 +137,7 @@ function top(posed: Posed, rings: Ring[], neckline: Ring): Shaded {
   const leftEdge = edge(rings, 1);
   const rightEdge = edge(rings, -1);
   const hem = nearHalf(rings[0]);
-  const fill =
+  let fill =
     open(
       leftEdge.concat([left, left, underNeck, underNeck, right, right], rightEdge, hem)
     ) +
