@@ -12,7 +12,7 @@ test('a piece that runs anticlockwise cuts a hole', () => {
   expect(holeArea(closed(outer) + closed(inner.reverse())) / Math.PI).toBeCloseTo(4, 0);
 });
 
-test('the top has no holes, wherever the arms and the camera are', () => {
+test('the trunk has no holes, wherever the arms and the camera are', () => {
   const degrees = (min, max) => fc.integer({ min, max });
   fc.assert(
     fc.property(
@@ -38,8 +38,10 @@ test('the top has no holes, wherever the arms and the camera are', () => {
           progress: 1,
           round: 0,
         });
-        const parts = shapes.filter(({ region }) => /top|neck|Arm\.upper/.test(region));
-        expect(parts).toHaveLength(6);
+        const parts = shapes.filter(({ region }) =>
+          /top|hips|neck|Arm\.upper/.test(region)
+        );
+        expect(parts).toHaveLength(7);
         parts.forEach(({ d }) => expect(holeArea(d)).toBeLessThan(0.1));
       }
     ),

@@ -80,6 +80,8 @@ function pullOn({ name, bone, side }: Site, views: Views): Pull {
 
 /** The glow fades out this far along, where 1 is the end of the muscle. */
 const FADE = 1.2;
+/** From the spine to just beyond the side of the trunk. */
+const TRUNK_EDGE = 15;
 
 /** A muscle that has turned away shows only along the edge nearest to it, and then not at all. */
 function lightOf(
@@ -91,7 +93,8 @@ function lightOf(
   const { right, down, near } = view;
   const away = Math.max(0, -dot(facing, near));
   const sideways = Math.sqrt(1 - away * away) + 0.01;
-  const depth = Math.hypot(centre.x, centre.z);
+  const depth =
+    site.limb || site.bone === 'neck' ? Math.hypot(centre.x, centre.z) : TRUNK_EDGE;
   // An arm is thin enough for its muscles to wrap round it.
   const showsAllRound = site.limb?.endsWith('Arm');
   const toEdge =

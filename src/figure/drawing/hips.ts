@@ -1,13 +1,11 @@
 /** Draws the leggings from the hem of the top, round the seat, to the tops of the thighs. */
 import { emptyContour, extend, type Shaded } from './contours';
 import { thighRoot } from './leg';
-import { asideOf, disc, heading, hull, partWay } from './outlines';
+import { disc, heading, hull, partWay } from './outlines';
 import type { Posed } from './patches';
-import { closed, open } from './path';
+import { closed } from './path';
 import { courseOf } from './profiles';
 import { corner, type Ring } from './rings';
-import { alignment, type Views } from './views';
-import type { Build } from '../body/builds';
 import { clamp } from '../body/vector';
 
 const SIDES = 16;
@@ -18,36 +16,13 @@ const TURNS = Array.from({ length: SIDES }, (_, index) => ({
   sin: Math.sin((index + 0.5) * STEP),
 }));
 
-/** An arch between the tops of standing thighs, where the hull would leave a square gap. */
-function inseam({ pelvis, leftLeg, rightLeg }: Views, { legs }: Build): string {
-  const straightness = Math.min(
-    alignment(leftLeg.upper, pelvis),
-    alignment(rightLeg.upper, pelvis)
-  );
-  const length = 18 * Math.min(1, straightness * 1.6) * Math.abs(pelvis.near.z);
-  if (length < 11) {
-    return '';
-  }
-  const left = leftLeg.upper.at(-6.8 - legs * 0.7, -length, 0);
-  const right = rightLeg.upper.at(6.8 + legs * 0.7, -length, 0);
-  const fork = pelvis.at(0, -3.5, 0);
-  const points = [
-    left,
-    fork,
-    right,
-    right,
-    rightLeg.upper.origin,
-    rightLeg.upper.origin,
-    leftLeg.upper.origin,
-  ];
-  return open(asideOf(left, heading(left, right), fork) < 0 ? points : points.reverse());
-}
-
 export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded {
   const view = views.pelvis;
+  // Face on, it stops above the place where the thighs part, which leaves no square gap there.
+  const faceOn = view.near.z * view.near.z;
   const seat = 8.4 + build.seat * 0.7;
   const seatX = 6.3 + build.hips * 0.45;
-  const seatY = -0.8 + build.seat * 0.2;
+  const seatY = -0.8 + build.seat * 0.2 + faceOn * 2;
   const seatZ = -3.5 - build.seat * 0.3;
   const crest = 7.2 + (build.hips + build.waist) / 2;
   // From the side, the seat runs on down into the back of the thigh.
@@ -63,8 +38,8 @@ export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded 
     view.at(0, 7.5, 1 + Math.min(build.belly, 5) * 0.85, 6.9),
     view.at(seatX, seatY, seatZ, seat),
     view.at(-seatX, seatY, seatZ, seat),
-    thighRoot(views.leftLeg.upper, build, 1),
-    thighRoot(views.rightLeg.upper, build, -1),
+    thighRoot(views.leftLeg.upper, build, 1, faceOn * 2.6),
+    thighRoot(views.rightLeg.upper, build, -1, faceOn * 2.6),
   ];
   const down = heading(hem.centre, view.origin);
   const left = courseOf(views.leftLeg.upper);
@@ -80,7 +55,7 @@ export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded 
   });
   const fill = closed(contour.edge);
   return {
-    fill: fill + inseam(views, build),
+    fill,
     shade: fill + closed(contour.inner.reverse()),
   };
 }

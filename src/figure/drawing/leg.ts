@@ -20,9 +20,16 @@ const SHIN: Profile = [
   [5, 4.6, -0.2, 0.36], [12, 5.3, -0.9, 0.48], [23, 3.6, -0.4, 0.28], [31, 2.85, 0, 0.14],
 ];
 
-/** The top of a thigh, which the hips wrap. */
-export const thighRoot = (view: BoneView, { hips, legs }: Build, side: Sign): Disc =>
-  view.at((hips - legs) * side, -THIGH[0][0], THIGH[0][2], THIGH[0][1] + legs);
+/** The top of a thigh, which the hips wrap. `less` shrinks it towards its outer edge. */
+export function thighRoot(
+  view: BoneView,
+  { hips, legs }: Build,
+  side: Sign,
+  less: number
+): Disc {
+  const top = THIGH[0];
+  return view.at((hips - legs + less) * side, -top[0], top[2], top[1] + legs - less);
+}
 
 const knee = (upper: BoneView, lower: BoneView, { legs }: Build): Disc =>
   jointBall(upper, lower, 4.65 + legs * 0.36, -0.7);

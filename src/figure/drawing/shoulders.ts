@@ -53,12 +53,16 @@ function shoulderBall(
   const out = outOf(chest, arm, side);
   const hanging = alignment(arm, chest);
   const extra =
-    ROUNDING * clamp(1.3 - Math.abs(out) * 1.7, 0, 1) * clamp(0.6 + hanging, 0, 1);
+    ROUNDING *
+    clamp(1.3 - Math.abs(out) * 1.7, 0, 1) *
+    clamp(0.55 + hanging * 0.5 - Math.max(0, lift) * 0.09, 0, 1);
   const seen = extra * Math.hypot(right.x, down.x);
-  const drop = seen * clamp(out + 1.1 * (1 - hanging) + Math.max(0, lift) * 0.13, 0, 1.1);
+  // The sine and cosine of how far above the side of the sleeve the two touch.
+  const below = clamp(out + 0.7 * (1 - hanging), 0, 0.8);
+  const inward = Math.sqrt(1 - below * below) * extra * side;
   return {
-    x: root.x - right.x * extra * side - right.y * drop,
-    y: root.y - down.x * extra * side - down.y * drop,
+    x: root.x - right.x * inward - right.y * below * seen,
+    y: root.y - down.x * inward - down.y * below * seen,
     radius: root.radius + seen,
   };
 }
