@@ -4,14 +4,15 @@ import type { Scene } from '../../../types/figure';
 export const chinTuck: Scene = {
   base: 'either',
   eyesOpen: true,
+  seat: { at: [0, 10] },
   camera: { turn: 82, tilt: 2, crop: 'neck' },
   start: {
     head: { glide: 2.5 },
     leftArm: {
-      on: 'chest',
-      offset: [2, 4.8, 3.8],
+      on: 'leftShoulderTop',
+      offset: [-7, -5.5, 16.5],
       palm: [-0.4, 0, -1],
-      fingers: [-0.15, 1, -0.3],
+      fingers: [-0.15, 1, -0.38],
       elbow: 'down',
       grip: 0.2,
     },
@@ -23,17 +24,30 @@ export const chinTuck: Scene = {
     { follow: 'upperBack', toward: 'back', shift: [-12, 24] },
     { follow: 'upperBack', toward: 'forward', steps: [3], shift: [-12, 24] },
   ],
+  gentler: {
+    range: 0.45,
+    arrows: [
+      { follow: 'upperBack', toward: 'back', length: 7, shift: [-10, 24] },
+      { follow: 'upperBack', toward: 'forward', length: 7, steps: [3], shift: [-10, 24] },
+    ],
+  },
   lying: {
     base: 'backLying',
-    camera: { turn: 86, tilt: 10, crop: 'upper' },
-    start: { head: { glide: 3, bend: -4 } },
-    steps: [{ head: { glide: 0, bend: 12 } }, 'start'],
+    camera: { turn: 86, tilt: 10, crop: 'neck' },
+    start: { head: { bend: -3 } },
+    steps: [{ head: { glide: -0.5, bend: 10 } }, 'start'],
     keyStep: 2,
     glow: ['nape'],
     arrows: [
-      { follow: 'chin', toward: 'down', shift: [0, 16] },
-      { follow: 'chin', toward: 'up', steps: [3], shift: [0, 16] },
+      { follow: 'chin', toward: 'down', shift: [0, 13] },
+      { follow: 'chin', toward: 'up', steps: [3], shift: [0, 13] },
     ],
-    gentler: { range: 0.5 },
+    gentler: {
+      range: 0.5,
+      arrows: [
+        { follow: 'chin', toward: 'down', length: 7, shift: [0, 11] },
+        { follow: 'chin', toward: 'up', length: 7, steps: [3], shift: [0, 11] },
+      ],
+    },
   },
 };

@@ -1,21 +1,29 @@
-/** She looks down to her right armpit, and her right hand rests on her head. */
-import type { Scene } from '../../../types/figure';
+/** The figure looks down to the right armpit, with the right hand resting on the head. */
+import type { Pose, Scene } from '../../../types/figure';
+import { HANGING } from '../bases';
+
+const HAND_BESIDE_HEAD: Pose = {
+  rightArm: { raise: 72, toward: 45, bend: 100, twist: 30 },
+};
 
 export const diagonalNeckStretch: Scene = {
   base: 'either',
-  camera: { turn: -4, tilt: 2, crop: 'upper' },
+  eyesOpen: true,
+  camera: { turn: -6, tilt: 2, crop: 'upper' },
+
   start: {
-    leftArm: { on: 'lowerBack', offset: [0, -8, -6], palm: 'back', elbow: [1, 0, -0.5] },
+    leftArm: { on: 'lowerBack', offset: [0, -6, -4], palm: 'back', elbow: [1, 0, -0.5] },
+    rightArm: HANGING,
     leftShoulder: { lift: -1 },
   },
   steps: [
-    { head: { turn: -42, bend: 34, lean: -8 } },
+    { head: { turn: -40, bend: 32, lean: -8 } },
     [
-      { rightArm: { raise: 50, toward: 55, bend: 118, twist: 45 } },
+      HAND_BESIDE_HEAD,
       {
         rightArm: {
           on: 'crown',
-          offset: [0, 0.5, 1],
+          offset: [-0.5, 0, 1],
           palm: [0.3, -0.8, -0.6],
           elbow: [-1, 0, 0.3],
           grip: 0.3,
@@ -23,10 +31,10 @@ export const diagonalNeckStretch: Scene = {
       },
     ],
     {},
-    'start',
+    [HAND_BESIDE_HEAD, { rightArm: { ...HANGING, twist: 0 } }, 'start'],
   ],
   keyStep: 3,
-  glow: ['leftNeck'],
+  glow: ['leftNeck', 'leftBackOfNeck'],
   arrows: [
     {
       follow: 'crown',
@@ -37,4 +45,25 @@ export const diagonalNeckStretch: Scene = {
       shift: [16, 7],
     },
   ],
+  gentler: {
+    camera: { crop: 'neck' },
+    start: { arms: HANGING },
+    steps: [
+      { head: { turn: -30 } },
+      { head: { bend: 20 } },
+      {},
+      [{ head: { bend: 0 } }, 'start'],
+    ],
+    arrows: [
+      {
+        follow: 'forehead',
+        toward: 'right',
+        bow: -40,
+        length: 11,
+        steps: [2],
+        shift: [15, 0],
+      },
+      { follow: 'forehead', toward: [-0.3, -1, 0], bow: 40, length: 11, shift: [12, -3] },
+    ],
+  },
 };

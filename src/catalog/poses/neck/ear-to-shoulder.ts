@@ -4,13 +4,14 @@ import { HANGING } from '../bases';
 
 export const earToShoulder: Scene = {
   base: 'either',
-  camera: { turn: 0, tilt: 3, crop: 'upper' },
+  eyesOpen: true,
+  camera: { turn: 10, tilt: 3, crop: 'upper' },
   start: { arms: HANGING },
   steps: [
-    { head: { lean: -36 } },
+    { head: { lean: -32 } },
     { leftArm: { raise: 22, toward: 90, bend: 2 }, leftShoulder: { lift: -1.5 } },
     {},
-    'start',
+    [{ leftArm: HANGING, leftShoulder: { lift: 0 } }, 'start'],
   ],
   keyStep: 3,
   glow: ['leftNeck'],
@@ -21,8 +22,22 @@ export const earToShoulder: Scene = {
       bow: 60,
       length: 19,
       steps: [2, 3],
-      shift: [14, 3],
+      shift: [14, 1],
     },
     { follow: 'leftElbow', toward: [0.4, -1, 0], shift: [-9, 2] },
   ],
+  gentler: {
+    steps: [{ head: { lean: -16 } }, { leftShoulder: { lift: -1.5 } }, {}, 'start'],
+    arrows: [
+      {
+        follow: 'crown',
+        toward: [-1, -0.8, 0],
+        bow: 35,
+        length: 12,
+        steps: [2, 3],
+        shift: [14, 1],
+      },
+      { follow: 'leftShoulder', toward: 'down', length: 9, shift: [-9, 0] },
+    ],
+  },
 };

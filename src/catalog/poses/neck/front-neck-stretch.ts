@@ -1,25 +1,37 @@
-/** Her hands anchor her left collarbone as her chin lifts away to the right. */
+/** Both hands anchor the left collarbone as the chin lifts away to the right. */
 import type { Scene } from '../../../types/figure';
 
 export const frontNeckStretch: Scene = {
   base: 'either',
-  camera: { turn: 28, tilt: 4, crop: 'neck' },
+  eyesOpen: true,
+  camera: { turn: 20, tilt: 4, crop: 'neck' },
   start: {
+    leftShoulder: { forward: -1.5 },
     rightArm: {
       on: 'leftChest',
-      offset: [-2, -5, 3],
+      offset: [-6, -4.5, 3.4],
       fingers: [1, 0.8, -0.3],
       elbow: 'down out',
     },
     leftArm: {
       on: 'leftChest',
-      offset: [0, -5, 5.5],
-      fingers: [-0.8, 0.9, -0.2],
-      elbow: [0.35, -1, 0],
+      offset: [-1.5, -4.5, 5.6],
+      fingers: [-1, 0.6, -0.1],
+      elbow: [0.6, -1, 0],
     },
   },
-  steps: [{ head: { turn: -48, bend: -26, lean: 5 } }, {}, 'start'],
+  steps: [
+    { head: { turn: -50, bend: -24, lean: 3 } },
+    {},
+    [{ head: { bend: 0, lean: 0 } }, 'start'],
+  ],
   keyStep: 2,
-  glow: ['leftNeck', 'throat'],
-  arrows: [{ follow: 'chin', toward: [-0.7, 1, 0], bow: -45, shift: [10, 5] }],
+  glow: ['leftNeck'],
+  arrows: [{ follow: 'chin', toward: [-0.7, 1, 0], bow: -45, shift: [11, 6] }],
+  gentler: {
+    steps: { 2: { head: { turn: -20, bend: -8 } } },
+    arrows: [
+      { follow: 'chin', toward: [-1, 0.7, 0], bow: -30, length: 10, shift: [14, 4] },
+    ],
+  },
 };

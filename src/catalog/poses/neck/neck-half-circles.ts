@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const neckHalfCircles: Scene = {
   base: 'either',
+  eyesOpen: true,
   camera: { turn: 0, tilt: -3, crop: 'neck' },
   start: { head: { bend: 36, glide: 1.5 } },
   steps: [
@@ -17,18 +18,45 @@ export const neckHalfCircles: Scene = {
     {
       follow: 'chest',
       toward: 'left',
-      bow: 170,
-      length: 60,
+      bow: 140,
+      length: 52,
       steps: [2, 5],
-      shift: [0, 8.5],
+      shift: [0, 4],
     },
     {
       follow: 'chest',
       toward: 'right',
-      bow: -170,
-      length: 60,
+      bow: -140,
+      length: 52,
       steps: [3, 4],
-      shift: [0, 8.5],
+      shift: [0, 4],
     },
   ],
+  gentler: {
+    start: { head: { bend: 18 } },
+    steps: [
+      { head: { bend: 13, lean: 11, turn: 18 } },
+      { head: { bend: 18, lean: 0, turn: 0 } },
+      { head: { bend: 13, lean: -11, turn: -18 } },
+      'start',
+    ],
+    arrows: [
+      {
+        follow: 'chest',
+        toward: 'left',
+        bow: 80,
+        length: 22,
+        steps: [2, 5],
+        shift: [0, -1],
+      },
+      {
+        follow: 'chest',
+        toward: 'right',
+        bow: -80,
+        length: 22,
+        steps: [3, 4],
+        shift: [0, -1],
+      },
+    ],
+  },
 };

@@ -7,17 +7,16 @@ export const sideNeckPress: Scene = {
   start: {
     leftArm: {
       on: 'leftTemple',
-      offset: [1.5, 1, 0],
+      offset: [1, 0, 0],
       fingers: [-0.3, 1, -0.3],
       palm: [-1, -0.4, -0.35],
       elbow: [1, -0.7, 0.5],
-      grip: 0.3,
     },
   },
   steps: [
     [
       {
-        leftArm: { offset: [0.3, 1, 0], elbow: [1, -0.5, 0.25], grip: 0.2 },
+        leftArm: { offset: [0.2, 0, 0], elbow: [1, -0.5, 0.25] },
         head: { lean: 1 },
       },
       {},
@@ -30,4 +29,22 @@ export const sideNeckPress: Scene = {
     { follow: 'leftTemple', toward: 'in', shift: [-17, 4] },
     { follow: 'rightTemple', toward: 'in', shift: [12, 4] },
   ],
+  gentler: {
+    eyesOpen: true,
+    camera: { turn: -12 },
+    start: {
+      leftArm: {
+        on: 'leftTemple',
+        offset: [2.5, -7.5, 8],
+        palm: 'in',
+        elbow: [0.45, -1, 0.5],
+        grip: 0.2,
+      },
+    },
+    steps: { 2: [{ leftArm: { offset: [2.2, -7.5, 8] }, head: { lean: 1 } }, {}] },
+    arrows: [
+      { follow: 'leftTemple', toward: 'in', length: 8, shift: [-15, 0] },
+      { follow: 'rightTemple', toward: 'in', length: 8, shift: [10, 0] },
+    ],
+  },
 };

@@ -23,4 +23,22 @@ export const bellyBreathing: Scene = {
     { follow: 'belly', toward: 'forward', shift: [24, -3] },
     { follow: 'belly', toward: 'back', steps: [3], shift: [24, -3] },
   ],
+  gentler: {
+    eyesOpen: true,
+    start: {
+      leftArm: { on: 'belly', offset: [3, -0.5, 0], elbow: [1, -1, 0] },
+      rightArm: { on: 'belly', offset: [-2, 8, 0], elbow: [-0.6, -1, 0] },
+    },
+    steps: {
+      2: {
+        breath: { belly: 0.5 },
+        leftArm: { offset: [3, -0.5, 2] },
+        rightArm: { offset: [-2, 8, 1.5] },
+      },
+    },
+    arrows: [
+      { follow: 'belly', toward: 'forward', length: 8, shift: [24, -3] },
+      { follow: 'belly', toward: 'back', length: 8, steps: [3], shift: [24, -3] },
+    ],
+  },
 };

@@ -1,18 +1,19 @@
-/** From behind: her elbows draw back and her shoulder blades meet. */
+/** From behind: the elbows draw back and the shoulder blades meet. */
 import type { Scene } from '../../../types/figure';
+import { HANGING } from '../bases';
 
 export const bladeSqueeze: Scene = {
   base: 'either',
   seat: { at: [0, -11] },
-  camera: { turn: 172, tilt: 7, crop: 'upper' },
+  camera: { turn: 176, tilt: 14, crop: 'upper' },
   start: {
-    arms: { raise: 24, toward: 48, bend: 72, twist: 14, palm: 'up' },
+    arms: { raise: 18, toward: 60, bend: 80, twist: 18, palm: 'up' },
     shoulders: { forward: 2.5 },
   },
   steps: [
     {
-      arms: { raise: 30, toward: 168, bend: 114, twist: 40 },
-      shoulders: { forward: -5.5, lift: -0.5 },
+      arms: { raise: 30, toward: 150, bend: 110, twist: 24 },
+      shoulders: { forward: -5, lift: -0.5 },
       chest: { bend: -4 },
       head: { bend: 4 },
     },
@@ -21,7 +22,24 @@ export const bladeSqueeze: Scene = {
   keyStep: 2,
   glow: ['upperBack'],
   arrows: [
-    { follow: 'leftBlade', toward: 'in', shift: [-25, 4] },
-    { follow: 'rightBlade', toward: 'in', shift: [25, 4] },
+    { follow: 'upperBack', toward: 'right', shift: [-32, 6] },
+    { follow: 'upperBack', toward: 'left', shift: [32, 6] },
+    { follow: 'upperBack', toward: 'left', steps: [3], shift: [-32, 6] },
+    { follow: 'upperBack', toward: 'right', steps: [3], shift: [32, 6] },
   ],
+  gentler: {
+    start: { arms: { ...HANGING, twist: 35 }, shoulders: { forward: 1.5 } },
+    steps: {
+      2: {
+        arms: { raise: 12, toward: 125, twist: 50 },
+        shoulders: { forward: -3.5 },
+        chest: { bend: -2 },
+        head: { bend: 2 },
+      },
+    },
+    arrows: [
+      { follow: 'leftBlade', toward: 'in', length: 9, shift: [-20, 4] },
+      { follow: 'rightBlade', toward: 'in', length: 9, shift: [20, 4] },
+    ],
+  },
 };

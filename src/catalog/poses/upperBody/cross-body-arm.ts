@@ -1,22 +1,30 @@
-/** Her left arm sweeps across her chest, and her right hand draws it in. */
-import type { Scene } from '../../../types/figure';
+/** The left arm sweeps across the chest, and the right hand draws it in. */
+import type { Pose, Scene } from '../../../types/figure';
+
+const IN_FRONT: Pose = { leftArm: { raise: 88, toward: 0, twist: -25, palm: 'in' } };
+const ACROSS: Pose = {
+  leftArm: { raise: 81, toward: -48, twist: -72, palm: 'back in' },
+  leftShoulder: { forward: 3 },
+};
+const HAND_READY: Pose = { rightArm: { raise: 22, toward: 30, bend: 75, twist: -25 } };
+const HAND_READY_LOW: Pose = {
+  rightArm: { raise: 22, toward: 25, bend: 55, twist: -30 },
+};
+const LOW_ACROSS: Pose = {
+  leftArm: { raise: 54, toward: -28, bend: 44, twist: -62, palm: 'back in' },
+  leftShoulder: { forward: 4 },
+};
 
 export const crossBodyArm: Scene = {
   base: 'either',
-  camera: { turn: 6, tilt: 5, crop: 'upper' },
-  start: { leftArm: { raise: 86, toward: 62, bend: 5, twist: 55, palm: 'forward in' } },
+  camera: { turn: 8, tilt: 5, crop: 'upper' },
+  start: { leftArm: { raise: 86, toward: 45, bend: 5, twist: 35, palm: 'forward in' } },
   steps: [
+    [IN_FRONT, ACROSS],
     [
-      { leftArm: { raise: 92, toward: 5, twist: -25, palm: 'in' } },
+      HAND_READY,
       {
-        leftArm: { raise: 81, toward: -52, twist: -75, palm: 'back in' },
-        leftShoulder: { forward: 3 },
-      },
-    ],
-    [
-      { rightArm: { raise: 22, toward: 30, bend: 75, twist: -25 } },
-      {
-        leftArm: { toward: -66, twist: -85, bend: 10, palm: 'back' },
+        leftArm: { toward: -60, twist: -82, bend: 12, palm: 'back' },
         leftShoulder: { forward: 6, lift: -1 },
         rightArm: {
           on: 'leftElbow',
@@ -24,14 +32,35 @@ export const crossBodyArm: Scene = {
           offset: [0, 0, 1],
           palm: 'back',
           fingers: [0.7, 1, 0],
-          grip: 0.3,
         },
       },
     ],
     {},
-    'start',
+    [{ ...ACROSS, ...HAND_READY }, IN_FRONT, 'start'],
   ],
   keyStep: 3,
   glow: ['leftShoulder'],
   arrows: [{ follow: 'leftHand', toward: 'right', steps: [2, 3], shift: [0, 13] }],
+  gentler: {
+    start: { leftArm: { raise: 40, toward: 25, bend: 45, twist: 15, palm: 'in' } },
+    steps: [
+      LOW_ACROSS,
+      [
+        HAND_READY_LOW,
+        {
+          rightArm: {
+            on: 'leftElbow',
+            offset: [-1, -1.5, 2],
+            palm: [-0.2, 0.6, -1],
+            elbow: [-0.2, -1, 0],
+          },
+        },
+      ],
+      {},
+      [HAND_READY_LOW, 'start'],
+    ],
+    arrows: [
+      { follow: 'leftHand', toward: 'right', length: 12, steps: [2, 3], shift: [8, 12] },
+    ],
+  },
 };

@@ -1,48 +1,62 @@
-/** Her laced hands rise in front of her and turn their palms to the ceiling. */
-import type { Scene } from '../../../types/figure';
+/** Laced hands rise in front of the figure and turn their palms to the ceiling. */
+import type { Pose, Scene } from '../../../types/figure';
+import { HANGING } from '../bases';
+
+const AT_CHEST: Pose = {
+  arms: { offset: [0, 0, 45], palm: 'back down', elbow: 'out down' },
+};
+const AT_FOREHEAD: Pose = {
+  arms: { offset: [0, 33, 30], palm: [0, -0.5, 1], elbow: 'out' },
+};
 
 export const overheadReach: Scene = {
   base: 'either',
-  camera: { turn: 10, tilt: 3, crop: 'upper' },
+  eyesOpen: true,
+  camera: { turn: 8, tilt: 3, crop: 'upper' },
   start: {
     arms: {
-      on: 'chest',
-      offset: [4.5, -29, 10],
-      palm: [0, 0.6, -1],
-      fingers: 'in',
+      on: 'throat',
+      offset: [0, -34, 25],
+      palm: [0, 0.4, -1],
       elbow: 'out down',
-      grip: 0.15,
+      interlace: true,
     },
   },
   steps: [
     [
-      { arms: { offset: [4.5, 17, 38], palm: 'back down', fingers: [-1, 0, 0.4] } },
-      {
-        arms: {
-          offset: [4.5, 50, 18],
-          palm: 'forward down',
-          fingers: [-1, 0.2, 0.2],
-          elbow: 'out',
-        },
-      },
-      {
-        arms: {
-          offset: [4.5, 60.3, -9],
-          palm: [0, 1, 0.6],
-          fingers: [-1, 0.5, 0],
-          grip: 0,
-        },
-        breath: { ribs: 0.6 },
-        head: { bend: -5 },
-      },
+      AT_CHEST,
+      AT_FOREHEAD,
+      { arms: { offset: [0, 48.3, 4], palm: [0, 1, 0.3] }, breath: { ribs: 0.6 } },
     ],
     {},
-    'start',
+    [AT_FOREHEAD, AT_CHEST, 'start'],
   ],
   keyStep: 2,
-  glow: ['leftWaist', 'rightWaist'],
+  glow: ['leftRibs', 'rightRibs'],
   arrows: [
     { follow: 'leftElbow', toward: 'up', shift: [-14, 14] },
     { follow: 'rightElbow', toward: 'up', shift: [14, 14] },
   ],
+  gentler: {
+    start: { arms: HANGING },
+    steps: [
+      {
+        arms: {
+          raise: 136,
+          toward: 42,
+          bend: 20,
+          twist: 30,
+          palm: 'forward in',
+          grip: 0.08,
+        },
+        breath: { ribs: 0.4 },
+      },
+      {},
+      'start',
+    ],
+    arrows: [
+      { follow: 'leftElbow', toward: [0.5, 1, 0], length: 16, shift: [-17, 4] },
+      { follow: 'rightElbow', toward: [-0.5, 1, 0], length: 16, shift: [17, 4] },
+    ],
+  },
 };

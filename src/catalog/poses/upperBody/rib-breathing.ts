@@ -33,4 +33,26 @@ export const ribBreathing: Scene = {
     { follow: 'leftLowRibs', toward: 'in', steps: [3], shift: [-17, -11] },
     { follow: 'rightLowRibs', toward: 'in', steps: [3], shift: [17, -11] },
   ],
+  gentler: {
+    eyesOpen: true,
+    start: {
+      leftArm: { raise: 36, toward: 20, bend: 98, twist: -80, palm: 'back' },
+      rightArm: { raise: 27, toward: 22, bend: 92, twist: -78, palm: 'back' },
+      shoulders: { forward: 2 },
+    },
+    steps: {
+      2: {
+        breath: { ribs: 0.6 },
+        leftArm: { raise: 38, toward: 26 },
+        rightArm: { raise: 29, toward: 29 },
+        chest: { bend: -2 },
+      },
+    },
+    arrows: [
+      { follow: 'leftLowRibs', toward: 'out', length: 9, shift: [-21, 0] },
+      { follow: 'rightLowRibs', toward: 'out', length: 9, shift: [23, 0] },
+      { follow: 'leftLowRibs', toward: 'in', length: 9, steps: [3], shift: [-21, 0] },
+      { follow: 'rightLowRibs', toward: 'in', length: 9, steps: [3], shift: [23, 0] },
+    ],
+  },
 };

@@ -1,18 +1,24 @@
 /** Her open arms wrap round to the opposite shoulders, and her chin dips. */
-import type { Scene } from '../../../types/figure';
+import type { Pose, Scene } from '../../../types/figure';
+
+const WRAPPING: Pose = {
+  leftArm: { raise: 66, toward: 15, bend: 70, twist: -45 },
+  rightArm: { raise: 46, toward: 5, bend: 88, twist: -50 },
+};
+const WRAPPING_LOW: Pose = {
+  leftArm: { raise: 48, toward: 20, bend: 55, twist: -45 },
+  rightArm: { raise: 30, toward: 10, bend: 70, twist: -55 },
+};
 
 export const selfHug: Scene = {
   base: 'either',
   camera: { turn: 3, tilt: 3, crop: 'upper' },
   start: {
-    arms: { raise: 62, toward: 62, bend: 42, twist: 20, palm: 'forward in', grip: 0.05 },
+    arms: { raise: 62, toward: 54, bend: 48, twist: 20, palm: 'forward in', grip: 0.05 },
   },
   steps: [
     [
-      {
-        leftArm: { raise: 62, toward: 15, bend: 70, twist: -45 },
-        rightArm: { raise: 48, toward: 5, bend: 88, twist: -50 },
-      },
+      WRAPPING,
       {
         leftArm: {
           on: 'rightChest',
@@ -31,9 +37,9 @@ export const selfHug: Scene = {
         shoulders: { forward: 3 },
       },
     ],
-    { head: { bend: 20, lean: 9 }, chest: { bend: 4 } },
+    { head: { bend: 20 }, chest: { bend: 4 } },
     {},
-    'start',
+    [{ head: { bend: 0 }, chest: { bend: 0 } }, WRAPPING, 'start'],
   ],
   keyStep: 3,
   glow: ['leftShoulder', 'rightShoulder'],
@@ -42,4 +48,50 @@ export const selfHug: Scene = {
     { follow: 'rightWaist', toward: 'in', bow: 50, steps: [2], shift: [24, 0] },
     { follow: 'forehead', toward: 'down', bow: 45, shift: [16, 0] },
   ],
+  gentler: {
+    eyesOpen: true,
+    start: {
+      arms: {
+        raise: 32,
+        toward: 55,
+        bend: 66,
+        twist: 25,
+        palm: 'forward in',
+        grip: 0.05,
+      },
+    },
+    steps: [
+      [
+        WRAPPING_LOW,
+        {
+          leftArm: {
+            on: 'rightRibs',
+            offset: [4, -1.5, 7.5],
+            palm: [0.7, 0, -1],
+            fingers: [-1, 0, -0.8],
+            elbow: [0.6, -0.6, 1],
+            grip: 0.35,
+          },
+          rightArm: {
+            on: 'leftLowRibs',
+            offset: [-3.5, -3.5, 7],
+            palm: [-0.7, 0, -1],
+            fingers: [1, 0, -0.8],
+            elbow: [-0.6, -1, 1],
+            grip: 0.35,
+          },
+          shoulders: { forward: 3, lift: 1 },
+        },
+      ],
+      { shoulders: { lift: -1.5 }, chest: { bend: -2 }, head: { bend: 2 } },
+      {},
+      [WRAPPING_LOW, 'start'],
+    ],
+    arrows: [
+      { follow: 'leftWaist', toward: 'in', bow: -50, steps: [2], shift: [-22, -10] },
+      { follow: 'rightWaist', toward: 'in', bow: 50, steps: [2], shift: [22, -10] },
+      { follow: 'leftShoulder', toward: 'down', length: 11, shift: [-11, 2] },
+      { follow: 'rightShoulder', toward: 'down', length: 11, shift: [11, 2] },
+    ],
+  },
 };

@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const sweepingBreath: Scene = {
   base: 'either',
+  eyesOpen: true,
   camera: { turn: 8, tilt: 3, crop: 'lap' },
   start: { arms: { raise: 16, toward: 85, bend: 8, twist: 70, palm: 'forward' } },
   steps: [
@@ -10,12 +11,12 @@ export const sweepingBreath: Scene = {
       arms: { raise: 164, bend: 22, twist: 85, palm: [-1, 0, 0.6] },
       breath: { ribs: 1 },
       chest: { bend: -4 },
-      head: { bend: -10 },
+      head: { bend: -4 },
     },
     'start',
   ],
   keyStep: 2,
-  keyShare: 0.7,
+  keyShare: 0.63,
   glow: ['chest'],
   arrows: [
     { follow: 'chest', toward: [-1, 0.65, 0], bow: 35, length: 32, shift: [-54, 70] },
@@ -37,4 +38,28 @@ export const sweepingBreath: Scene = {
       shift: [52, 70],
     },
   ],
+  gentler: {
+    steps: { 2: { arms: { raise: 64, toward: 70, bend: 14 }, breath: { ribs: 0.5 } } },
+    keyShare: 1,
+    arrows: [
+      { follow: 'chest', toward: [0.6, 1, 0], bow: 30, length: 20, shift: [-65, -35] },
+      { follow: 'chest', toward: [-0.6, 1, 0], bow: -30, length: 20, shift: [65, -35] },
+      {
+        follow: 'chest',
+        toward: [-0.6, -1, 0],
+        bow: -30,
+        length: 20,
+        steps: [3],
+        shift: [-65, -35],
+      },
+      {
+        follow: 'chest',
+        toward: [0.6, -1, 0],
+        bow: 30,
+        length: 20,
+        steps: [3],
+        shift: [65, -35],
+      },
+    ],
+  },
 };

@@ -4,16 +4,17 @@ import type { Scene } from '../../../types/figure';
 export const wristStretch: Scene = {
   eyesOpen: true,
   base: 'either',
-  camera: { turn: 70, tilt: 6, crop: 'upper' },
+  seat: { at: [0, 10] },
+  camera: { turn: 82, tilt: 10, crop: 'upper' },
   start: {
-    leftArm: { raise: 74, toward: -17, bend: 12, palm: 'down', fingers: 'forward' },
-    rightArm: { raise: 25, toward: 0, bend: 80, twist: -30 },
+    leftArm: { raise: 74, toward: -19, bend: 12, palm: 'down', fingers: 'forward' },
+    rightArm: { raise: 25, toward: 10, bend: 58, twist: -10 },
   },
   steps: [
     {
-      leftArm: { palm: [0, -0.3, 1], fingers: [0, 1, 0.3] },
-      rightShoulder: { forward: 5 },
-      leftShoulder: { forward: -2 },
+      leftArm: { palm: [0, -0.3, 1], fingers: [0, 1, 0.3], grip: 0 },
+      rightShoulder: { forward: 6 },
+
       rightArm: {
         on: 'leftHand',
         offset: [-3, 5, 2],
@@ -37,4 +38,27 @@ export const wristStretch: Scene = {
     { follow: 'leftHand', toward: 'back', shift: [-2, 20] },
     { follow: 'leftHand', toward: 'back', steps: [4], shift: [-2, -20] },
   ],
+  gentler: {
+    start: {
+      leftArm: { raise: 16, toward: 35, bend: 86, palm: 'down', fingers: 'forward' },
+    },
+    steps: [
+      { leftArm: { palm: 'forward down', fingers: [0, 1.2, 1], grip: 0.05 } },
+      {},
+      { leftArm: { palm: 'back down', fingers: [0, -0.6, 1], grip: 0.15 } },
+      {},
+      'start',
+    ],
+    arrows: [
+      { follow: 'leftHand', toward: 'up', bow: -50, length: 12, shift: [15, 5] },
+      {
+        follow: 'leftHand',
+        toward: 'down',
+        bow: 50,
+        length: 12,
+        steps: [4],
+        shift: [17, 0],
+      },
+    ],
+  },
 };
