@@ -41,6 +41,10 @@ export function drawFigure(
   const { hairBehind, face, overFace } = drawHead(views.head, camera, guide, eyesOpen);
   const facesAway = views.head.near.z < -0.45;
   const behindNeck = facesAway ? [hairBehind, face] : [hairBehind];
+  // From straight behind, a sliver of cheek would show inside the hair.
+  if (views.head.near.z < -0.8) {
+    behindNeck.reverse();
+  }
   layers[order.indexOf('trunk')] = top.concat(behindNeck, neck);
   layers[order.indexOf('head')] = facesAway ? overFace : [face].concat(overFace);
 

@@ -120,7 +120,7 @@ function lightOf(
       round((x + shift.x + dot(facing, right) * toEdge) * UNITS),
       round((y + shift.y + dot(facing, down) * toEdge) * UNITS),
     ],
-    strength: (0.4 + 0.6 * glow) * (showsAllRound ? 1 : clamp((0.97 - away) * 6, 0, 1)),
+    strength: (0.4 + 0.6 * glow) * (showsAllRound ? 1 : clamp((0.985 - away) * 14, 0, 1)),
     regions,
   };
 }

@@ -105,24 +105,17 @@ export function shoulder({ views, guide: { build } }: Posed, side: Sign): string
     4
   );
   const ribs = chest.at((7.2 + build.ribs) * side, 7.5, -0.5, 5.2);
-  const armpit = disc(
-    partWay(arm.origin, root, clamp(-alignment(arm, chest), 0, 1)),
-    root.radius
+  const hanging = alignment(arm, chest);
+  const ball = shoulderBall(chest, arm, root, side, lift);
+  const raised = clamp(0.35 - hanging, 0.35, 1);
+  // Under an arm that is out to the side, the flank narrows and leaves an armpit.
+  const fullness = clamp(1 - outOf(chest, arm, side) * 1.6, raised, 1);
+  const flank = disc(
+    partWay(arm.origin, ball, fullness * fullness),
+    ball.radius * fullness
   );
-  const raised = clamp(0.35 - alignment(arm, chest), 0.35, 1);
   const path =
-    closed(capsule(neck, shoulderBall(chest, arm, root, side, lift))) +
-    (alignment(arm, chest) > 0.9
-      ? ''
-      : closed(
-          capsule(
-            ribs,
-            disc(
-              armpit,
-              armpit.radius * clamp(1 - outOf(chest, arm, side) * 1.4, raised, 1)
-            )
-          )
-        ));
+    closed(capsule(neck, ball)) + (hanging > 0.93 ? '' : closed(capsule(ribs, flank)));
   const faceOn = Math.abs(chest.near.z) - 0.4;
   if (faceOn < 0) {
     return path;
