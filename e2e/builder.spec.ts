@@ -135,7 +135,6 @@ test('she starts from a built-in routine in one tap, within the free limit', asy
   expect(await itemNames(phone)).toEqual(items.map((item) => movementOf(item).name));
 
   await phone.tap('Back');
-  await openRoutine(phone, title);
   await phone.tap('Make my own from this, locked');
   await expect(phone.control('Lissom Premium', 'heading')).toBeVisible();
 });

@@ -62,7 +62,7 @@ export function BuilderScreen({
       return;
     }
     if (copyOf) {
-      navigation.popTo('RoutineDetail', { routineId: draft.id });
+      navigation.replace('RoutineDetail', { routineId: draft.id });
     } else {
       navigation.goBack();
     }

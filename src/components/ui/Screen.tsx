@@ -120,7 +120,7 @@ const useStyles = themedStyles((colors) => ({
   bar: { minHeight: 56, paddingHorizontal: spacing.md },
   topHeading: { paddingTop: spacing.xl },
   listHeading: { paddingBottom: spacing.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
   subtitle: { marginTop: spacing.xs },
   body: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xl },
   footer: { borderTopWidth: 1, borderColor: colors.divider },

@@ -6,7 +6,12 @@ import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { cardShadow, radii, spacing, touch } from '../../theme';
-import { themedStyles, useColors, useTypeStyle } from '../../theme/useTheme';
+import {
+  themedStyles,
+  useColors,
+  useIsCramped,
+  useTypeStyle,
+} from '../../theme/useTheme';
 
 interface Props {
   label: string;
@@ -18,6 +23,7 @@ interface Props {
 export function SearchField({ label, value, onChange, onFocus }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cramped = useIsCramped();
   const colors = useColors();
   const { fontFamily, fontSize } = useTypeStyle('body');
   return (
@@ -25,7 +31,7 @@ export function SearchField({ label, value, onChange, onFocus }: Props): ReactEl
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={cramped ? t('browse.searchShort') : label}
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChange}

@@ -2,6 +2,7 @@
 export const browse = {
   newRoutine: 'New routine',
   search: 'Search routines',
+  searchShort: 'Search',
   areas: 'Body areas',
   noFloor: 'No floor needed',
   moreFilters: 'More filters',
@@ -30,5 +31,6 @@ export const browse = {
     strength: 'Strength and balance',
     exercise: 'Walks and sport',
   },
-  unsuited: 'Doesn’t suit you as written',
+  unsuited: 'Doesn’t suit you',
+  mostly: 'Mostly {{areas}}',
 };

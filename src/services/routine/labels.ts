@@ -1,10 +1,14 @@
 /** The short lines under a routine's or a movement's name. */
+import countBy from 'lodash-es/countBy';
+import sortBy from 'lodash-es/sortBy';
+
 import { aidsOf, minutesOf, propsOf } from './facts';
-import { defaultItem } from '../../catalog';
+import { AREAS } from '../../../contract/values';
+import { defaultItem, movementOf, workedAreas } from '../../catalog';
 import { i18n } from '../../i18n';
-import { areasLabel } from '../../i18n/format/areas';
+import { areasLabel, areasText } from '../../i18n/format/areas';
 import { commaList, dottedLine } from '../../i18n/format/lists';
-import type { Movement, Place } from '../../types/movement';
+import type { Area, Movement, Place } from '../../types/movement';
 import type { AnyItem } from '../../types/plan';
 import type { Routine } from '../../types/records';
 
@@ -37,6 +41,21 @@ export const movementLine = (movement: Movement, place?: Place): string =>
     ),
   ]);
 
+const MOST_AREAS_NAMED = 3;
+
+/** Of many areas, it names the two that are worked most. */
+function briefAreasLabel(areas: readonly Area[], items: readonly AnyItem[]): string {
+  if (areas.length <= MOST_AREAS_NAMED || areas.length === AREAS.length) {
+    return areasLabel(areas);
+  }
+  // A movement's main area counts twice.
+  const work = countBy(
+    items.map((item) => workedAreas(movementOf(item))).flatMap((all) => [all[0], ...all])
+  );
+  const main = sortBy(areas, (area) => -work[area]).slice(0, 2);
+  return i18n.t('browse.mostly', { areas: areasText(main) });
+}
+
 export const routineLine = (
   { kind, items, areas, needsFloor, place }: Routine & { place?: Place },
   restSeconds: number
@@ -44,6 +63,6 @@ export const routineLine = (
   dottedLine([
     kind === 'custom' && i18n.t('routine.yours'),
     i18n.t('common.minutes', { count: minutesOf(items, restSeconds) }),
-    areasLabel(areas),
+    briefAreasLabel(areas, items),
     needsLabel(items, whereLabel(needsFloor, place)),
   ]);

@@ -17,7 +17,7 @@ export const posture = {
     blurb: 'Open your chest and wake the muscles between your shoulder blades.',
   },
   openYourWings: {
-    title: 'Rounded shoulders',
+    title: 'Open your chest and shoulders',
     blurb: 'Draw your shoulder blades back, and let your head float on top.',
   },
   openAndUpright: {

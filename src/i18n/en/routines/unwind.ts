@@ -17,7 +17,7 @@ export const unwind = {
     blurb: 'Ease your neck and ribs, and let the breath get longer.',
   },
   quietMind: {
-    title: 'Neck and shoulders under stress',
+    title: 'Unwind your neck and shoulders',
     blurb: 'Long, slow stretches for the places where worry settles.',
   },
   shoesOff: {
