@@ -179,10 +179,8 @@ test('nothing on Routine Detail takes away what she built', async ({ phone }) =>
   await phone.tap('Swap Chin tuck');
   await phone.tap(/^Never suggest this/);
   await phone.tap('Make it no-floor');
-  await phone.tap('Undo');
+  await expect.poll(() => itemNames(phone)).not.toContain('Bridge');
+  await phone.tap('Reset');
   await expect.poll(() => itemNames(phone)).toEqual(THREE);
-
-  await phone.tap('Make it no-floor');
-  await phone.tap('More: Chin tuck');
-  await expect(phone.control('Undo')).toBeHidden();
+  await expect(phone.text('You left this one out')).toBeVisible();
 });

@@ -32,5 +32,5 @@ export const browse = {
     exercise: 'Walks and sport',
   },
   unsuited: 'Doesn’t suit you',
-  mostly: 'Mostly {{areas}}',
+  mainAreas: '{{areas}} and more',
 };

@@ -6,7 +6,7 @@ import { aidsOf, minutesOf, propsOf } from './facts';
 import { AREAS } from '../../../contract/values';
 import { defaultItem, movementOf, workedAreas } from '../../catalog';
 import { i18n } from '../../i18n';
-import { areasLabel, areasText } from '../../i18n/format/areas';
+import { areasLabel } from '../../i18n/format/areas';
 import { commaList, dottedLine } from '../../i18n/format/lists';
 import type { Area, Movement, Place } from '../../types/movement';
 import type { AnyItem } from '../../types/plan';
@@ -48,12 +48,9 @@ function briefAreasLabel(areas: readonly Area[], items: readonly AnyItem[]): str
   if (areas.length <= MOST_AREAS_NAMED || areas.length === AREAS.length) {
     return areasLabel(areas);
   }
-  // A movement's main area counts twice.
-  const work = countBy(
-    items.map((item) => workedAreas(movementOf(item))).flatMap((all) => [all[0], ...all])
-  );
-  const main = sortBy(areas, (area) => -work[area]).slice(0, 2);
-  return i18n.t('browse.mostly', { areas: areasText(main) });
+  const mainCounts = countBy(items, (item) => workedAreas(movementOf(item))[0]);
+  const main = sortBy(areas, (area) => mainCounts[area] ?? 0).slice(-2);
+  return i18n.t('browse.mainAreas', { areas: areasLabel(main.reverse()) });
 }
 
 export const routineLine = (

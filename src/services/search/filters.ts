@@ -111,6 +111,7 @@ export function applyFilters<Entry extends Findable>(
           isUnsuited,
           (entry) => group && rankIn(group, entry),
           (entry) => -overlap(entry, areas),
+          (entry) => findBuiltin(entry.id)?.place !== filters.place,
         ]),
     hidden,
     hiddenBy: FILTER_NAMES.filter((name) =>

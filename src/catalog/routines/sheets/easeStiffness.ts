@@ -21,7 +21,7 @@ export const easeStiffness: RoutineSheet[] = [
     situations: ['stiffness', 'desk'],
     cover: 'ear-to-shoulder',
     sequence: `shoulder-rolls neck-half-circles ear-to-shoulder diagonal-neck-stretch
-      self-hug`,
+      chest-opener`,
   },
   {
     id: 'b3aa621c-fb72-45bf-a326-30f40ca15900',

@@ -54,6 +54,11 @@ test.each(PLACES.filter(isNoFloor))(
   }
 );
 
+test.each(['seated', 'standing', 'desk', 'bed'])(
+  'the place %s leads with a routine that is written for it',
+  (place) => expect(found({ place })[0].place).toBe(place)
+);
+
 test('an area chip puts routines for that area before whole-body ones', () => {
   const listed = found({ areas: ['feet'] });
   expect(listed[0].areas.length).toBeLessThan(listed.at(-1).areas.length);
