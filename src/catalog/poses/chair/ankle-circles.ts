@@ -40,7 +40,7 @@ export const ankleCircles: Scene = {
   },
   lying: {
     base: 'backLying',
-    camera: { turn: -32, tilt: 18, crop: 'legs' },
+    camera: { turn: -56, tilt: 26, crop: 'legs' },
     start: { leftLeg: { raise: 58, toward: 10, bend: 52, point: 42 } },
     steps: CIRCLES,
     keyStep: 2,

@@ -9,7 +9,7 @@ export const seatedBackArch: Scene = {
   start: {
     arms: {
       on: 'backOfHead',
-      offset: [0, -2, 0],
+      offset: [0, 3, 0],
       elbow: [1, 0, 0.35],
       palm: 'forward',
       interlace: true,

@@ -3,7 +3,8 @@ import type { Scene } from '../../../types/figure';
 
 export const seatedCatCow: Scene = {
   eyesOpen: true,
-  base: 'chairEdge',
+  base: 'chair',
+  chair: { at: [0, -5] },
   camera: { turn: 80, tilt: 5, crop: 'lap' },
   start: {
     pelvis: { bend: 3 },

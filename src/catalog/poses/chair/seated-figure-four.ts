@@ -5,7 +5,7 @@ import { HOLDING_SEAT_BEHIND, SITTING_TALL, UPRIGHT } from '../sitting';
 const FOOT_LIFTED: Pose = {
   leftLeg: { raise: 122, toward: 20, bend: 85, twist: 58 },
   leftArm: { on: 'leftKnee' },
-  rightArm: { on: 'rightThigh', offset: [-3, 1, -4] },
+  rightArm: { ...HOLDING_SEAT_BEHIND, offset: [-1, 1, -4] },
 };
 
 const ABOVE_ANKLE: LegPose = { at: [5, 22, 64], knee: [0.25, 1, 0], point: 10 };
@@ -13,7 +13,7 @@ const ABOVE_ANKLE: LegPose = { at: [5, 22, 64], knee: [0.25, 1, 0], point: 10 };
 export const seatedFigureFour: Scene = {
   eyesOpen: true,
   base: 'chairEdge',
-  camera: { turn: -22, tilt: 19 },
+  camera: { turn: -25, tilt: 24 },
   start: { rightLeg: { floor: [-8, 42] } },
   steps: [
     [
@@ -21,22 +21,16 @@ export const seatedFigureFour: Scene = {
       {
         leftLeg: {
           on: 'rightKnee',
-          offset: [-4, 0.5, -1],
-          knee: [1, 0.42, 0.3],
-          toes: [-0.55, 0.6, 0.55],
+          offset: [-3, 0.5, 1],
+          knee: [1, 0.34, 0.3],
+          toes: [-0.62, 0.6, 0.45],
           sole: [-0.8, -0.3, -0.45],
         },
         leftArm: {
           on: 'leftKnee',
           palm: 'down',
           offset: [-2, 3.5, 3],
-          elbow: [0.4, -1, -0.6],
-        },
-        rightArm: {
-          on: 'leftAnkle',
-          palm: 'down',
-          offset: [7, 6, -3],
-          elbow: 'out back',
+          elbow: [0.7, -0.7, -0.7],
         },
       },
     ],
@@ -44,16 +38,24 @@ export const seatedFigureFour: Scene = {
       pelvis: { bend: 18 },
       chest: { bend: -4 },
       head: { bend: -12 },
-      leftLeg: { knee: [1, 0.32, 0.3] },
+      leftLeg: { knee: [1, 0.22, 0.3] },
     },
     {},
     [UPRIGHT, FOOT_LIFTED, 'start'],
   ],
   keyStep: 3,
   glow: ['leftOuterHip'],
-  arrows: [{ follow: 'forehead' }],
+  arrows: [
+    {
+      follow: 'forehead',
+      toward: [0.3, -0.25, 1],
+      bow: -50,
+      length: 16,
+      shift: [-16, 16],
+    },
+  ],
   gentler: {
-    camera: { turn: -18, tilt: 14 },
+    camera: { turn: -36, tilt: 14 },
     chair: { at: [0, -14] },
     start: { arms: HOLDING_SEAT_BEHIND, legs: { floor: [7, 68], toesUp: 35 } },
     steps: [
@@ -61,7 +63,7 @@ export const seatedFigureFour: Scene = {
         { leftLeg: ABOVE_ANKLE },
         { leftLeg: { at: [-8, 19, 62], knee: [0.25, 1, 0], point: 10 } },
       ],
-      { ...SITTING_TALL, leftLeg: { at: [-10, 22, 59], knee: [1, 0.65, 0], point: 30 } },
+      { ...SITTING_TALL, leftLeg: { at: [-10, 22, 59], knee: [1, 0.65, 0], point: 14 } },
       {},
       [
         { ...UPRIGHT, leftLeg: { knee: [0.25, 1, 0] } },

@@ -57,7 +57,7 @@ export const seatedFold: Scene = {
   ],
   gentler: {
     eyesOpen: true,
-    chair: { at: [0, 7] },
+    chair: { at: [0, 3] },
     camera: { turn: 78 },
     start: {},
     steps: [

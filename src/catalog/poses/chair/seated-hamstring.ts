@@ -31,7 +31,7 @@ export const seatedHamstring: Scene = {
   ],
   keyStep: 3,
   glow: ['leftHamstring'],
-  arrows: [{ follow: 'chest' }],
+  arrows: [{ follow: 'chest', shift: [22, -8] }],
   gentler: {
     steps: [
       {

@@ -22,10 +22,11 @@ export const seatedMarch: Scene = {
   ],
   gentler: {
     camera: { turn: 72 },
-    steps: { 2: { leftLeg: { heelUp: 30 } }, 4: { rightLeg: { heelUp: 30 } } },
+
+    steps: { 2: { leftLeg: { heelUp: 21 } }, 4: { rightLeg: { heelUp: 21 } } },
     glow: ['leftCalf', 'rightCalf'],
     arrows: [
-      { follow: 'leftHeel', toward: 'up', length: 12, shift: [-8, 2] },
+      { follow: 'leftHeel', toward: 'up', length: 12, shift: [-6, 2] },
       { follow: 'rightHeel', toward: 'up', length: 12, steps: [4], shift: [-14, 2] },
     ],
   },

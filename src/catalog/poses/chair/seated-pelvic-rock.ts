@@ -2,12 +2,13 @@
 import type { Scene } from '../../../types/figure';
 
 export const seatedPelvicRock: Scene = {
-  base: 'chairEdge',
-  camera: { turn: 86, tilt: 4, crop: 'lap' },
+  base: 'chair',
+  chair: { at: [0, -6] },
+  camera: { turn: 92, tilt: 4, crop: 'lap' },
   start: {
     arms: {
       on: 'leftHip',
-      elbow: [1, 0, -0.25],
+      elbow: [1, 0, 0.05],
       fingers: [-0.4, -0.5, 0.8],
       palm: [-0.8, -0.4, -0.4],
       offset: [0, 3, 2],
@@ -34,9 +35,9 @@ export const seatedPelvicRock: Scene = {
   glow: ['lowerBack'],
   arrows: [
     { follow: 'belly', steps: [2], shift: [14, 6] },
-    { follow: 'tailbone', steps: [2], shift: [-8, 7] },
+    { follow: 'tailbone', steps: [2], length: 11, shift: [-3, 14] },
     { follow: 'belly', shift: [21, 2] },
-    { follow: 'tailbone', shift: [-11, 15] },
+    { follow: 'tailbone', toward: [0, -1, 0.15], bow: -50, length: 11, shift: [-8, 22] },
   ],
   gentler: {
     range: 0.45,

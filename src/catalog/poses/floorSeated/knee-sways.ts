@@ -43,7 +43,7 @@ export const kneeSways: Scene = {
   ],
   gentler: {
     cushion: 'underHips',
-    camera: { turn: 20 },
+    camera: { turn: 22, tilt: 23 },
     start: {
       hips: HIPS_ON_CUSHION,
       arms: {

@@ -45,17 +45,17 @@ export const oneLegReach: Scene = {
   arrows: [{ follow: 'forehead' }],
   gentler: {
     eyesOpen: true,
-    camera: { turn: 40, tilt: 16 },
+    camera: { turn: 46, tilt: 14 },
     cushion: 'underHips',
     start: { hips: HIPS_ON_CUSHION, legs: { at: [17, 6, 78.5], point: 5 } },
     steps: [
-      { rightLeg: { floor: [-24, 64] }, leftLeg: { at: [17, 6.5, 76], point: 5 } },
+      { rightLeg: { floor: [-28, 67] }, leftLeg: { at: [17, 6.5, 76], point: 5 } },
       {
         pelvis: { bend: 11 },
         chest: { turn: 9 },
         head: { bend: -11 },
         leftArm: { on: 'leftThigh', offset: [4, -3, 12] },
-        rightArm: { on: 'leftThigh', offset: [-3, -2, 13], elbow: [-1, 0.3, -0.5] },
+        rightArm: { on: 'leftThigh', offset: [-3, 0, 13], elbow: [-1, 0.1, -0.1] },
       },
       {},
       [{ ...UPRIGHT, arms: { on: 'leftThigh' } }, 'start'],

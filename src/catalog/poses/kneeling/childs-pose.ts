@@ -54,10 +54,15 @@ export const childsPose: Scene = {
       arms: { at: [11, 41.5, 47], palm: 'down', elbow: [0.9, -1, 0] },
     },
     steps: [
-      { hips: { z: -29 }, pelvis: { bend: 42 }, waist: { bend: 8 } },
-      { chest: { bend: 4 }, head: { bend: 22 } },
+      {
+        hips: { z: -29.5 },
+        pelvis: { bend: 35 },
+        waist: { bend: 13 },
+        chest: { bend: 5 },
+      },
+      { chest: { bend: 10 }, head: { bend: 18 } },
       {},
-      [{ chest: { bend: 0 }, head: { bend: -14 } }, 'start'],
+      [{ chest: { bend: 5 }, head: { bend: -14 } }, 'start'],
     ],
     arrows: [{ follow: 'tailbone', steps: [2, 3], shift: [-6, 20] }],
   },

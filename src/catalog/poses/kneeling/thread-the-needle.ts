@@ -39,7 +39,7 @@ const BEHIND_WRIST: Pose = {
 
 export const threadTheNeedle: Scene = {
   base: 'allFours',
-  camera: { turn: -12, tilt: 26 },
+  camera: { turn: -14, tilt: 28 },
   start: {
     pelvis: { bend: 82 },
     head: { bend: -18 },

@@ -3,7 +3,7 @@ import type { MovementText } from '../../../../types/movement';
 export const seatedPelvicRock: MovementText = {
   name: 'Seated pelvic rock',
   steps: [
-    'Perch on the front of the chair, hands on your hips.',
+    'Sit clear of the backrest, hands on your hips.',
     'Roll your hips forwards, hollowing your back.',
     'Roll them back, tucking your tailbone under.',
     'Find the middle.',
