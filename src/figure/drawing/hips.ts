@@ -16,7 +16,12 @@ const TURNS = Array.from({ length: SIDES }, (_, index) => ({
   sin: Math.sin((index + 0.5) * STEP),
 }));
 
-export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded {
+/** They carry on up under the top, as far as the ring of the `belly`. */
+export function drawHips(
+  { views, guide: { build } }: Posed,
+  hem: Ring,
+  belly: Ring
+): Shaded {
   const view = views.pelvis;
   // Face on, it stops above the place where the thighs part, which leaves no square gap there.
   const faceOn = view.near.z * view.near.z;
@@ -30,9 +35,10 @@ export function drawHips({ views, guide: { build } }: Posed, hem: Ring): Shaded 
   const below = -11 * view.near.x * view.near.x;
   const discs = [
     nearThigh.at(0, below, -4.4, 4.8 + build.legs),
-    disc(partWay(corner(hem, 1), hem.centre, 0.07), 0.4),
-    disc(partWay(corner(hem, -1), hem.centre, 0.07), 0.4),
-    view.at(0, 12, 0, 7),
+    disc(partWay(corner(hem, 1), hem.centre, 0.055), 0.4),
+    disc(partWay(corner(hem, -1), hem.centre, 0.055), 0.4),
+    disc(partWay(corner(belly, 1), belly.centre, 0.3), 1),
+    disc(partWay(corner(belly, -1), belly.centre, 0.3), 1),
     view.at(crest, 5, -1, 8),
     view.at(-crest, 5, -1, 8),
     view.at(0, 7.5, 1 + Math.min(build.belly, 5) * 0.85, 6.9),

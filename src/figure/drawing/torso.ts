@@ -164,7 +164,7 @@ export function drawTorso(posed: Posed): Record<'hips' | 'top' | 'neck', Patch[]
   const { guide } = posed;
   const rings = ringsOf(posed);
   const neck = drawNeck(posed);
-  const hips = drawHips(posed, rings[0]);
+  const hips = drawHips(posed, rings[0], rings[1]);
   const cloth = top(posed, rings, neck.neckline);
   return {
     hips: [
