@@ -1,23 +1,37 @@
 /** Her outstretched arms draw small circles, forwards and then backwards. */
-import type { Pose, Scene } from '../../../types/figure';
+import type { Form, Pose, Scene } from '../../../types/figure';
 
-const UP: Pose = { arms: { raise: 101, toward: 84 } };
-const FRONT: Pose = { arms: { raise: 88, toward: 71 } };
-const DOWN: Pose = { arms: { raise: 75, toward: 84 } };
-const BACK: Pose = { arms: { raise: 88, toward: 97 } };
+/** Each arm circles `radius` degrees round a line that is raised this far to her side. */
+function circling(
+  raise: number,
+  toward: number,
+  radius: number
+): Pick<Form, 'start' | 'steps'> {
+  const across = radius / Math.sin((raise * Math.PI) / 180);
+  const up: Pose = { arms: { raise: raise + radius, toward } };
+  const front: Pose = { arms: { raise, toward: toward - across } };
+  const down: Pose = { arms: { raise: raise - radius, toward } };
+  const back: Pose = { arms: { raise, toward: toward + across } };
+  return {
+    start: {
+      arms: { ...back.arms, bend: 3, palm: 'down', grip: 0 },
+      legs: { floor: [13, 0] },
+    },
+    steps: [
+      { laps: 3, circle: [up, front, down, back] },
+      { laps: 3, circle: [down, front, up, back] },
+    ],
+  };
+}
+
+/** From the front a hand's own path is too narrow to read as a circle. */
+const SAUCER = { toward: 'up', length: 36 } as const;
 
 export const armCircles: Scene = {
   base: 'standing',
   eyesOpen: true,
   camera: { turn: 32, tilt: 4 },
-  start: {
-    arms: { ...BACK.arms, bend: 3, palm: 'down', grip: 0 },
-    legs: { floor: [12, 0] },
-  },
-  steps: [
-    { laps: 3, circle: [UP, FRONT, DOWN, BACK] },
-    { laps: 3, circle: [DOWN, FRONT, UP, BACK] },
-  ],
+  ...circling(88, 84, 13),
   keyStep: 2,
   glow: ['leftShoulder', 'rightShoulder'],
   arrows: [
@@ -26,4 +40,16 @@ export const armCircles: Scene = {
     { follow: 'leftHand', steps: [3], shift: [4, 30] },
     { follow: 'rightHand', steps: [3], shift: [0, 30] },
   ],
+  gentler: {
+    support: 'worktop',
+    chair: { at: [0, -40], turn: 180 },
+    camera: { turn: 14 },
+    ...circling(48, 72, 7),
+    arrows: [
+      { ...SAUCER, follow: 'leftHand', bow: 290, shift: [-20, 0] },
+      { ...SAUCER, follow: 'rightHand', bow: -290, shift: [18, 0] },
+      { ...SAUCER, follow: 'leftHand', bow: -290, steps: [3], shift: [-20, 0] },
+      { ...SAUCER, follow: 'rightHand', bow: 290, steps: [3], shift: [18, 0] },
+    ],
+  },
 };

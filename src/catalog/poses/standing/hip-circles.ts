@@ -48,4 +48,17 @@ export const hipCircles: Scene = {
     { follow: 'tailbone', shift: [-48, -6] },
     { follow: 'tailbone', steps: [3], shift: [50, -6] },
   ],
+  gentler: {
+    base: 'behindChair',
+    support: 'worktop',
+    chair: { at: [0, 62] },
+    camera: { turn: 156, tilt: 20 },
+    start: { legs: { floor: [11, 0], turnOut: 0 } },
+    range: 0.45,
+    glow: ['leftOuterHip', 'lowerBack'],
+    arrows: [
+      { follow: 'tailbone', shift: [42, -6] },
+      { follow: 'tailbone', steps: [3], shift: [42, -6] },
+    ],
+  },
 };

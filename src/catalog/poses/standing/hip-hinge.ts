@@ -13,13 +13,13 @@ export const hipHinge: Scene = {
   },
   steps: [
     {
-      hips: { y: 82.5, z: -17 },
-      pelvis: { bend: 68 },
+      hips: { y: 83, z: -16 },
+      pelvis: { bend: 56 },
       waist: { bend: -3 },
       chest: { bend: -5 },
       head: { bend: -6 },
-      leftArm: { offset: [2, -4.5, -2], elbow: [0.6, -0.75, -0.7] },
-      rightArm: { offset: [1, -2, -1], elbow: [-0.6, -0.75, -0.7] },
+      leftArm: { offset: [2, -4.7, -1.5], elbow: [0.6, -0.8, -0.6] },
+      rightArm: { offset: [1, -2, -1], elbow: [-0.6, -0.8, -0.6] },
     },
     'start',
   ],
@@ -30,4 +30,19 @@ export const hipHinge: Scene = {
     { follow: 'crown' },
     { follow: 'tailbone', toward: 'forward', steps: [3], shift: [-46, -4] },
   ],
+  gentler: {
+    base: 'behindChair',
+    support: 'worktop',
+    chair: { at: [0, 62] },
+    camera: { turn: 80 },
+    start: { hips: { y: 86.3 }, legs: { floor: [10, 0], turnOut: 0 } },
+    steps: {
+      2: {
+        hips: { y: 84.5, z: -11 },
+        pelvis: { bend: 29 },
+        chest: { bend: -3 },
+        head: { bend: -8 },
+      },
+    },
+  },
 };

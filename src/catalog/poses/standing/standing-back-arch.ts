@@ -8,9 +8,9 @@ export const standingBackArch: Scene = {
   start: {
     arms: {
       on: 'leftLowerBack',
-      offset: [0, -2, -1],
+      offset: [0, -3, -1],
       fingers: [-0.3, -1, 0],
-      elbow: [0.35, 0, -1],
+      elbow: [0.5, 0, -1],
       grip: 0.05,
     },
     shoulders: { forward: -2 },
@@ -33,4 +33,25 @@ export const standingBackArch: Scene = {
   arrows: [
     { follow: 'chest', toward: [0, 1, -0.5], bow: -50, length: 28, shift: [17, 14] },
   ],
+  gentler: {
+    base: 'behindChair',
+    support: 'worktop',
+    chair: { at: [0, 60] },
+    start: {
+      legs: { floor: [10, 0], turnOut: 0 },
+      chest: { bend: 8 },
+      head: { bend: -7 },
+      shoulders: { forward: 1.5 },
+    },
+    steps: {
+      2: {
+        waist: { bend: 2 },
+        chest: { bend: -7 },
+        head: { bend: 4 },
+        shoulders: { forward: -1 },
+        breath: { ribs: 0.8 },
+      },
+    },
+    arrows: [{ follow: 'chest', toward: 'up', shift: [17, 2] }],
+  },
 };

@@ -1,21 +1,25 @@
 /** She turns from side to side over planted feet, and her loose arms wrap round her. */
-import type { ArmPose, Scene } from '../../../types/figure';
+import type { ArmPose, Pose, Scene } from '../../../types/figure';
 
-const LOOSE: ArmPose = { raise: 30, toward: 72, bend: 30 };
-const IN_FRONT: ArmPose = { raise: 52, toward: 10, bend: 92, twist: -68, palm: 'back' };
-const BEHIND: ArmPose = { raise: 44, toward: 105, bend: 62, twist: -105 };
+const LOOSE: ArmPose = { raise: 18, toward: 80, bend: 18 };
+const IN_FRONT: ArmPose = { raise: 28, toward: 40, bend: 40, twist: -45 };
+const BEHIND: ArmPose = { raise: 30, toward: 88, bend: 24, twist: -20 };
+
+function shouldersTurned(turn: number): Pose {
+  return { chest: { turn }, head: { turn } };
+}
 
 export const standingTwist: Scene = {
   base: 'standing',
   eyesOpen: true,
-  camera: { turn: 0, tilt: 8 },
+  camera: { turn: 8, tilt: 8 },
   start: { arms: LOOSE, legs: { floor: [19, 0], turnOut: 12 }, hips: { y: 84.5 } },
   steps: [
     {
       pelvis: { turn: 8 },
       waist: { turn: 14 },
       chest: { turn: 22 },
-      head: { turn: 22 },
+      head: { turn: 14 },
       leftArm: BEHIND,
       rightArm: IN_FRONT,
     },
@@ -25,13 +29,13 @@ export const standingTwist: Scene = {
         waist: { turn: 0 },
         chest: { turn: 0 },
         head: { turn: 0 },
-        arms: { ...LOOSE, raise: 42, twist: -20 },
+        arms: { ...LOOSE, raise: 28, twist: -20 },
       },
       {
         pelvis: { turn: -8 },
         waist: { turn: -14 },
         chest: { turn: -22 },
-        head: { turn: -22 },
+        head: { turn: -14 },
         leftArm: IN_FRONT,
         rightArm: BEHIND,
       },
@@ -39,7 +43,7 @@ export const standingTwist: Scene = {
     'start',
   ],
   keyStep: 2,
-  glow: ['lowerBack'],
+  glow: ['leftWaist', 'rightWaist'],
   arrows: [
     { follow: 'belly', toward: [1, 0.35, 0], bow: 80, length: 30, shift: [-42, 33] },
     {
@@ -51,4 +55,24 @@ export const standingTwist: Scene = {
       shift: [42, 33],
     },
   ],
+  gentler: {
+    base: 'behindChair',
+    support: 'worktop',
+    chair: { at: [0, 57] },
+    camera: { turn: 140, tilt: 10 },
+    start: { legs: { floor: [10, 0], turnOut: 0 }, hips: { y: 86.3 } },
+    steps: [shouldersTurned(17), shouldersTurned(-17), 'start'],
+    glow: ['upperBack'],
+    arrows: [
+      { follow: 'upperBack', toward: [1, 0, 0], bow: 70, length: 24, shift: [-38, 18] },
+      {
+        follow: 'upperBack',
+        toward: [-1, 0, 0],
+        bow: -70,
+        length: 24,
+        steps: [3],
+        shift: [32, 18],
+      },
+    ],
+  },
 };

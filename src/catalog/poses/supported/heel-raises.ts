@@ -5,13 +5,13 @@ export const heelRaises: Scene = {
   eyesOpen: true,
   base: 'behindChair',
   camera: { turn: 82, tilt: 5 },
-  chair: { at: [0, 58] },
-  steps: [{ legs: { heelUp: 44 }, hips: { z: 11 } }, 'start'],
+  chair: { at: [0, 61] },
+  steps: [{ legs: { heelUp: 38 }, hips: { z: 10 }, pelvis: { bend: 2 } }, 'start'],
   keyStep: 2,
   glow: ['leftCalf', 'rightCalf'],
   arrows: [
     { follow: 'leftHeel', toward: 'up' },
     { follow: 'leftHeel', toward: 'down', steps: [3] },
   ],
-  gentler: { support: 'worktop', range: 0.5 },
+  gentler: { support: 'worktop', range: 0.45 },
 };

@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const heelToeRock: Scene = {
   eyesOpen: true,
   base: 'behindChair',
-  chair: { at: [0, 54] },
+  chair: { at: [0, 60] },
   camera: { turn: 80, crop: 'legs' },
   steps: [
     { legs: { heelUp: 30 }, hips: { z: 9 } },
@@ -13,5 +13,16 @@ export const heelToeRock: Scene = {
   ],
   keyStep: 3,
   glow: ['leftShin', 'leftSole'],
-  arrows: [{ follow: 'leftHeel', toward: 'up', steps: [2] }, { follow: 'leftToes' }],
+  arrows: [
+    { follow: 'leftHeel', toward: 'up', steps: [2] },
+    { follow: 'leftToes', toward: 'up', shift: [0, 14] },
+  ],
+  gentler: {
+    support: 'worktop',
+    range: 0.45,
+    arrows: [
+      { follow: 'leftHeel', toward: 'up', length: 10, steps: [2] },
+      { follow: 'leftToes', toward: 'up', length: 10, shift: [1, 12] },
+    ],
+  },
 };

@@ -1,13 +1,13 @@
 /** Upright beside the chair, she lifts her straight left leg out to the side. */
 import type { Scene } from '../../../types/figure';
-import { handOnHip } from '../bases';
+import { LEFT_HAND_ON_WAIST } from '../bases';
 
 export const hipAbduction: Scene = {
   eyesOpen: true,
   base: 'besideChair',
-  camera: { turn: 8 },
+  camera: { turn: 16 },
   start: {
-    leftArm: handOnHip('left'),
+    leftArm: LEFT_HAND_ON_WAIST,
     legs: { floor: [7, 0] },
   },
   steps: [
@@ -15,11 +15,22 @@ export const hipAbduction: Scene = {
       hips: { x: -5 },
       pelvis: { lean: -4 },
       waist: { lean: 4 },
-      leftLeg: { raise: 32, toward: 92, bend: 0 },
+      leftLeg: { raise: 24, toward: 92, bend: 0 },
     },
     'start',
   ],
   keyStep: 2,
-  glow: ['leftOuterThigh'],
+  glow: ['leftOuterHip'],
   arrows: [{ follow: 'leftAnkle' }, { follow: 'leftAnkle', steps: [3] }],
+  gentler: {
+    support: 'worktop',
+    adjust: { 1: { leftLeg: { slide: true } } },
+    steps: {
+      2: { hips: { x: -2 }, leftLeg: { floor: [30, -1], heelUp: 28, turnOut: 0 } },
+    },
+    arrows: [
+      { follow: 'leftAnkle', toward: 'out', length: 16, shift: [-18, 0] },
+      { follow: 'leftAnkle', toward: 'in', length: 16, steps: [3], shift: [-40, 4] },
+    ],
+  },
 };

@@ -12,15 +12,32 @@ export const legSwings: Scene = {
     leftArm: LEFT_HAND_ON_WAIST,
   },
   steps: [
-    { leftLeg: { raise: 42, toward: 0, bend: 6, point: 12 } },
+    { leftLeg: { raise: 32, toward: 0, bend: 6, point: 12 } },
     {
-      leftLeg: { raise: 24, toward: 180, bend: 10, point: 8 },
+      leftLeg: { raise: 16, toward: 180, bend: 10, point: 8 },
       pelvis: { bend: 5 },
       waist: { bend: -3 },
     },
     'start',
   ],
   keyStep: 2,
-  glow: ['leftOuterThigh'],
+  glow: ['leftOuterHip'],
   arrows: [{ follow: 'leftToes' }, { follow: 'leftHeel', toward: 'back up', steps: [3] }],
+  gentler: {
+    support: 'worktop',
+    chair: { at: [-64, -4], turn: -90 },
+    camera: { turn: 80 },
+    adjust: {
+      1: { legs: { turnOut: 0, slide: true }, rightArm: { offset: [0, 0, 16] } },
+    },
+    steps: [
+      { leftLeg: { floor: [9, 24], heelUp: 22, turnOut: 0, slide: true } },
+      { leftLeg: { floor: [9, -24], heelUp: 30, turnOut: 0, slide: true } },
+      'start',
+    ],
+    arrows: [
+      { follow: 'leftToes', toward: 'forward', length: 16, shift: [14, 0] },
+      { follow: 'leftHeel', toward: 'back', length: 16, steps: [3], shift: [-14, -6] },
+    ],
+  },
 };

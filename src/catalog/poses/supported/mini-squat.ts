@@ -8,8 +8,8 @@ export const miniSquat: Scene = {
   start: { legs: { floor: [14, 0] } },
   steps: [
     {
-      hips: { y: 74, z: -16 },
-      pelvis: { bend: 27 },
+      hips: { y: 78, z: -13 },
+      pelvis: { bend: 24 },
       chest: { bend: -5 },
       head: { bend: -12 },
     },
@@ -18,4 +18,16 @@ export const miniSquat: Scene = {
   keyStep: 2,
   glow: ['leftThigh', 'leftButtock'],
   arrows: [{ follow: 'tailbone' }, { follow: 'tailbone', steps: [3] }],
+  gentler: {
+    support: 'worktop',
+    start: { legs: { floor: [10, 0], turnOut: 0 } },
+    steps: {
+      2: {
+        hips: { y: 83.5, z: -5 },
+        pelvis: { bend: 12 },
+        chest: { bend: -3 },
+        head: { bend: -9 },
+      },
+    },
+  },
 };

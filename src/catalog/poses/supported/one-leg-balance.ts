@@ -1,20 +1,34 @@
 /** She stands on her left leg, one hand on the chair and the other arm floating out. */
-import type { Scene } from '../../../types/figure';
+import type { Pose, Scene } from '../../../types/figure';
+
+const FOOT_DOWN: Pose = { hips: { x: 0 }, rightLeg: { floor: [-9, 0] } };
 
 export const oneLegBalance: Scene = {
   eyesOpen: true,
   base: 'besideChair',
   camera: { turn: 26 },
   steps: [
-    { hips: { x: 6 }, rightLeg: { raise: 46, toward: 8, bend: 84, point: 8 } },
+    { hips: { x: 6 }, rightLeg: { raise: 38, toward: 4, bend: 76, point: 8 } },
     { leftArm: { raise: 82, toward: 88, bend: 10, palm: 'down' } },
     {},
-    'start',
+    [FOOT_DOWN, 'start'],
   ],
   keyStep: 3,
-  glow: ['leftHip', 'leftAnkle'],
+  glow: ['leftOuterHip', 'leftAnkle'],
   arrows: [
     { follow: 'leftHand', shift: [-8, -24] },
     { follow: 'rightKnee', toward: 'up', steps: [2] },
   ],
+  gentler: {
+    support: 'worktop',
+    camera: { turn: 36 },
+    steps: {
+      2: { hips: { x: 4 }, rightLeg: { heelUp: 42 } },
+      3: { leftArm: { raise: 32, toward: 92, bend: 10 } },
+    },
+    arrows: [
+      { follow: 'leftHand', length: 16, bow: 25, shift: [-6, -14] },
+      { follow: 'rightHeel', toward: 'up', length: 16, steps: [2], shift: [20, 4] },
+    ],
+  },
 };

@@ -1,5 +1,6 @@
 /** With a hand on the chair, she lifts each knee in turn. */
 import type { Scene } from '../../../types/figure';
+import { LEFT_HAND_ON_WAIST } from '../bases';
 
 export const slowMarch: Scene = {
   eyesOpen: true,
@@ -8,13 +9,13 @@ export const slowMarch: Scene = {
   camera: { turn: -40, tilt: 6 },
   start: {
     legs: { floor: [7, 0] },
-    leftArm: { on: 'leftHip', elbow: 'out', fingers: 'forward down', offset: [0, 3, 0] },
+    leftArm: LEFT_HAND_ON_WAIST,
     rightArm: { on: 'chairBack', elbow: 'in back' },
   },
   steps: [
-    { hips: { x: -4 }, leftLeg: { raise: 82, bend: 86, point: 20 } },
+    { hips: { x: -4 }, leftLeg: { raise: 68, bend: 78, point: 20 } },
     'start',
-    { hips: { x: 4 }, rightLeg: { raise: 82, bend: 86, point: 20 } },
+    { hips: { x: 4 }, rightLeg: { raise: 68, bend: 78, point: 20 } },
     'start',
   ],
   keyStep: 2,
@@ -23,4 +24,20 @@ export const slowMarch: Scene = {
     { follow: 'leftKnee', toward: 'up' },
     { follow: 'rightKnee', toward: 'up', steps: [4] },
   ],
+  gentler: {
+    support: 'worktop',
+    camera: { turn: 78 },
+    adjust: {
+      1: {
+        legs: { floor: [10, 0], turnOut: 0 },
+        rightArm: { offset: [0, 0, 20], elbow: 'down back' },
+      },
+    },
+    steps: [{ leftLeg: { heelUp: 42 } }, 'start', { rightLeg: { heelUp: 42 } }, 'start'],
+    glow: ['leftCalf', 'rightCalf'],
+    arrows: [
+      { follow: 'leftHeel', toward: 'up', length: 16, shift: [-12, 4] },
+      { follow: 'rightHeel', toward: 'up', length: 16, steps: [4], shift: [-18, 4] },
+    ],
+  },
 };

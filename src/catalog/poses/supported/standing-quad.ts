@@ -1,15 +1,27 @@
 /** Holding the chair, she catches her left ankle behind her. */
-import type { Scene } from '../../../types/figure';
+import type { Pose, Scene } from '../../../types/figure';
 import { HANGING } from '../bases';
+
+const HEEL_UP: Pose = {
+  hips: { x: -4 },
+  leftLeg: { raise: 4, toward: 0, bend: 118, point: 30 },
+};
+
+const TOES_BEHIND: Pose = {
+  hips: { x: -3, y: 'auto', z: 1 },
+  pelvis: { bend: 2 },
+  waist: { bend: 0 },
+  leftLeg: { floor: [9, -32], heelUp: 54, turnOut: 0 },
+};
 
 export const standingQuad: Scene = {
   eyesOpen: true,
   base: 'behindChair',
-  chair: { at: [-10, 54] },
+  chair: { at: [-10, 58] },
   camera: { turn: 80 },
   start: { leftArm: HANGING },
   steps: [
-    { hips: { x: -4 }, leftLeg: { raise: 4, bend: 122, point: 30 } },
+    HEEL_UP,
     {
       leftLeg: { raise: 8, toward: 180, bend: 146, point: 50 },
       pelvis: { bend: 4 },
@@ -18,9 +30,35 @@ export const standingQuad: Scene = {
       leftArm: { on: 'leftAnkle', offset: [3, 3, 1], palm: 'in forward', grip: 0.75 },
     },
     {},
-    'start',
+    [
+      {
+        ...HEEL_UP,
+        pelvis: { bend: 0 },
+        chest: { bend: 0 },
+        leftShoulder: { forward: 0 },
+        leftArm: HANGING,
+      },
+      'start',
+    ],
   ],
   keyStep: 3,
   glow: ['leftThigh'],
   arrows: [{ follow: 'leftAnkle', steps: [2, 3] }],
+  gentler: {
+    support: 'worktop',
+    start: { leftArm: { raise: 13, toward: 140, bend: 8 } },
+    steps: [
+      TOES_BEHIND,
+      {
+        hips: { y: 85, z: 3 },
+        pelvis: { bend: -8 },
+        waist: { bend: 9 },
+        leftLeg: { heelUp: 62 },
+      },
+      {},
+      [TOES_BEHIND, 'start'],
+    ],
+    camera: { turn: 88 },
+    arrows: [{ follow: 'tailbone', toward: [0, -1, 0.35], bow: -70, shift: [-16, 0] }],
+  },
 };

@@ -4,10 +4,24 @@ import type { Scene } from '../../../types/figure';
 export const tandemStand: Scene = {
   eyesOpen: true,
   base: 'besideChair',
-  camera: { turn: 52 },
-  start: { legs: { floor: [7, 0] } },
-  steps: [{ hips: { x: -5, z: 13 }, leftLeg: { floor: [-6, 25] } }, {}, 'start'],
+  chair: { at: [-66, 34], turn: -90 },
+  camera: { turn: 66, tilt: 12 },
+  start: { legs: { floor: [7, 0], turnOut: 0 } },
+  always: { rightArm: { at: [-42, 88, 26], palm: 'down', grip: 0.4 } },
+  steps: [
+    { hips: { x: -5, z: 13 }, leftLeg: { floor: [-7, 24], turnOut: 0 } },
+    {},
+    'start',
+  ],
   keyStep: 2,
   glow: ['leftAnkle', 'rightAnkle'],
-  arrows: [{ follow: 'leftToes', toward: 'forward' }],
+  arrows: [{ follow: 'leftToes', toward: 'forward', shift: [-10, -9] }],
+  gentler: {
+    support: 'worktop',
+    chair: { at: [-66, 14], turn: -90 },
+    camera: { turn: 84, tilt: 16 },
+    always: { rightArm: { at: [-42, 88, 28], palm: 'down', grip: 0.05 } },
+    start: { legs: { floor: [9, 0], turnOut: 0 } },
+    steps: { 2: { hips: { z: 10 }, leftLeg: { floor: [9, 18], turnOut: 0 } } },
+  },
 };

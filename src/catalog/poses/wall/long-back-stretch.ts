@@ -1,8 +1,10 @@
 /** She walks away from the wall and hinges until her arms and back make one line. */
 import type { Scene } from '../../../types/figure';
+import { FOREARM_ON_WALL } from '../wallArms';
 
 export const longBackStretch: Scene = {
   base: 'facingWall',
+  eyesOpen: true,
   camera: { turn: 96, tilt: 5 },
   start: {
     hips: { z: 8 },
@@ -20,15 +22,41 @@ export const longBackStretch: Scene = {
       },
     ],
     {
-      hips: { z: -45.5, y: 85.5 },
-      pelvis: { bend: 75 },
+      hips: { z: -43, y: 85.5 },
+      pelvis: { bend: 68 },
       chest: { bend: -4 },
       head: { bend: -4 },
     },
     {},
-    'start',
+    [
+      { hips: { z: -38, y: 81 }, pelvis: { bend: 60 } },
+      { leftLeg: { floor: [10, 6] }, hips: { z: -18, y: 81 }, pelvis: { bend: 42 } },
+      { rightLeg: { floor: [-10, 6] }, hips: { z: -1, y: 84 }, pelvis: { bend: 22 } },
+      'start',
+    ],
   ],
   keyStep: 3,
-  glow: ['leftBlade', 'leftHamstring'],
-  arrows: [{ follow: 'tailbone', toward: 'back' }],
+  glow: ['leftRibs', 'leftHamstring'],
+  arrows: [{ follow: 'tailbone', toward: 'back', shift: [-26, -2] }],
+  gentler: {
+    start: {
+      hips: { z: 19 },
+      pelvis: { bend: 8 },
+      head: { bend: -6 },
+      legs: { floor: [10, 16] },
+      arms: FOREARM_ON_WALL,
+    },
+    steps: [
+      [
+        { leftLeg: { floor: [10, -2] }, hips: { z: 11 }, pelvis: { bend: 17 } },
+        { rightLeg: { floor: [-10, -2] }, hips: { z: 5 }, pelvis: { bend: 24 } },
+      ],
+      { hips: { z: -6, y: 85.5 }, pelvis: { bend: 39 }, head: { bend: -12 } },
+      {},
+      [
+        { leftLeg: { floor: [10, 16] }, hips: { z: 7, y: 'auto' }, pelvis: { bend: 22 } },
+        'start',
+      ],
+    ],
+  },
 };

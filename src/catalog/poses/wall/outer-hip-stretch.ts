@@ -1,6 +1,18 @@
 /** Her left foot crosses behind, and that hip sinks towards the wall. */
-import type { Scene } from '../../../types/figure';
+import type { Pose, Scene } from '../../../types/figure';
 import { handOnHip } from '../bases';
+import { looseFist } from '../wallArms';
+
+const UPRIGHT: Pose = {
+  pelvis: { lean: 0 },
+  waist: { lean: 0 },
+  chest: { lean: 0 },
+  head: { lean: 0 },
+};
+const FOOT_BEHIND: Pose = {
+  hips: { x: -4, z: 0 },
+  leftLeg: { floor: [4, -25], heelUp: 20 },
+};
 
 export const outerHipStretch: Scene = {
   eyesOpen: true,
@@ -13,10 +25,7 @@ export const outerHipStretch: Scene = {
     legs: { floor: [7, 0] },
   },
   steps: [
-    [
-      { hips: { x: -4, z: 0 }, leftLeg: { floor: [2, -22], heelUp: 20 } },
-      { hips: { x: -6, z: -5 }, leftLeg: { floor: [-24, -17], turnOut: 0 } },
-    ],
+    [FOOT_BEHIND, { hips: { x: -6, z: -5 }, leftLeg: { floor: [-24, -17], turnOut: 0 } }],
     {
       hips: { x: 9, z: -8 },
       pelvis: { lean: 7 },
@@ -25,9 +34,29 @@ export const outerHipStretch: Scene = {
       head: { lean: 2 },
     },
     {},
-    'start',
+    [{ ...UPRIGHT, hips: { x: -6, z: -5 } }, FOOT_BEHIND, 'start'],
   ],
   keyStep: 3,
-  glow: ['leftHip', 'leftOuterThigh'],
-  arrows: [{ follow: 'leftHip', toward: 'left' }],
+  glow: ['leftOuterHip', 'leftOuterThigh'],
+  arrows: [{ follow: 'leftHip', toward: 'left', length: 18, shift: [-15, -2] }],
+  gentler: {
+    wall: { side: 'left', distance: 60 },
+    start: {
+      leftArm: { ...looseFist([55, 105, 4], 'forward'), elbow: 'down back' },
+      legs: { floor: [7, 0] },
+    },
+    steps: [
+      { leftLeg: { floor: [13, 0] }, hips: { x: 3 } },
+      {
+        hips: { x: 9 },
+        pelvis: { lean: -4 },
+        waist: { lean: -2 },
+        chest: { lean: 3 },
+        head: { lean: 3 },
+      },
+      {},
+      [{ ...UPRIGHT, hips: { x: 3 } }, 'start'],
+    ],
+    arrows: [{ follow: 'leftOuterHip', toward: 'left', length: 16, shift: [-16, -6] }],
+  },
 };

@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const wallAngel: Scene = {
   base: 'backToWall',
+  eyesOpen: true,
   camera: { turn: 12, tilt: 6 },
   start: {
     arms: { raise: 52, toward: 100, bend: 112, twist: 98, palm: 'forward', grip: 0 },
@@ -16,4 +17,29 @@ export const wallAngel: Scene = {
     { follow: 'leftElbow', toward: 'down', steps: [3], shift: [-27, 22] },
     { follow: 'rightElbow', toward: 'down', steps: [3], shift: [27, 22] },
   ],
+  gentler: {
+    camera: { turn: 20 },
+    start: {
+      arms: { raise: 18, toward: 72, bend: 122, twist: 48, palm: 'forward', grip: 0.05 },
+    },
+    steps: { 2: { arms: { raise: 48, toward: 78, bend: 108, twist: 64 } } },
+    arrows: [
+      { follow: 'leftElbow', toward: 'up out', length: 16, shift: [-14, -10] },
+      { follow: 'rightElbow', toward: 'up out', length: 16, shift: [14, -10] },
+      {
+        follow: 'leftElbow',
+        toward: 'down in',
+        length: 16,
+        steps: [3],
+        shift: [-22, -6],
+      },
+      {
+        follow: 'rightElbow',
+        toward: 'down in',
+        length: 16,
+        steps: [3],
+        shift: [22, -6],
+      },
+    ],
+  },
 };

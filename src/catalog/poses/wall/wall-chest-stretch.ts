@@ -1,13 +1,26 @@
 /** Her left palm stays on the wall behind her as her chest turns away. */
-import type { Scene } from '../../../types/figure';
+import type { Pose, Scene } from '../../../types/figure';
+import { looseFist } from '../wallArms';
+
+const HAND_OFF_WALL: Pose = {
+  leftArm: { at: [42, 110, 14], palm: 'out forward', elbow: 'down back' },
+};
+const FACING_FRONT: Pose = {
+  pelvis: { turn: 0 },
+  waist: { turn: 0 },
+  chest: { turn: 0, bend: 0 },
+  head: { turn: 0 },
+  leftShoulder: { forward: 0 },
+};
 
 export const wallChestStretch: Scene = {
   base: 'standing',
+  eyesOpen: true,
   wall: { side: 'left', distance: 62 },
-  camera: { turn: -12, tilt: 10, crop: 'upper' },
+  camera: { turn: -12, tilt: 10, crop: 'lap' },
   steps: [
     [
-      { leftArm: { at: [42, 110, 14], palm: 'out forward', elbow: 'down back' } },
+      HAND_OFF_WALL,
       {
         chest: { turn: 8 },
         head: { turn: 36 },
@@ -18,13 +31,30 @@ export const wallChestStretch: Scene = {
       pelvis: { turn: -17 },
       waist: { turn: -8 },
       chest: { turn: -10, bend: -3 },
-      head: { turn: -26 },
+      head: { turn: -16 },
       leftShoulder: { forward: -3 },
     },
     {},
-    'start',
+    [FACING_FRONT, HAND_OFF_WALL, 'start'],
   ],
   keyStep: 3,
   glow: ['leftChest'],
-  arrows: [{ follow: 'chest', shift: [26, 10] }],
+  arrows: [{ follow: 'chest', toward: 'right', bow: -60, length: 20, shift: [28, 6] }],
+  gentler: {
+    steps: [
+      {
+        head: { turn: 20 },
+        leftArm: { ...looseFist([57, 101, -12], 'forward'), elbow: 'down back' },
+      },
+      {
+        pelvis: { turn: -6 },
+        waist: { turn: -4 },
+        chest: { turn: -8, bend: -2 },
+        head: { turn: -14 },
+        leftShoulder: { forward: -2 },
+      },
+      {},
+      [FACING_FRONT, 'start'],
+    ],
+  },
 };

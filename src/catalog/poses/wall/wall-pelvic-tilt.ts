@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const wallPelvicTilt: Scene = {
   base: 'backToWall',
+  eyesOpen: true,
   camera: { turn: 88, tilt: 2 },
   start: {
     hips: { y: 81, z: 0.5 },
@@ -26,4 +27,11 @@ export const wallPelvicTilt: Scene = {
   keyStep: 2,
   glow: ['lowerBack'],
   arrows: [{ follow: 'leftHipFront' }, { follow: 'leftHipFront', steps: [3] }],
+  gentler: {
+    range: 0.6,
+    arrows: [
+      { follow: 'leftHipFront', length: 13, bow: -30 },
+      { follow: 'leftHipFront', length: 13, bow: 30, steps: [3] },
+    ],
+  },
 };

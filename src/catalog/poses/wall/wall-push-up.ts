@@ -1,5 +1,6 @@
 /** She leans to the wall in one straight line, and pushes away. */
 import type { Scene } from '../../../types/figure';
+import { looseFist } from '../wallArms';
 
 export const wallPushUp: Scene = {
   eyesOpen: true,
@@ -15,4 +16,13 @@ export const wallPushUp: Scene = {
   keyStep: 2,
   glow: ['leftChest', 'leftUpperArm'],
   arrows: [{ follow: 'upperBack' }, { follow: 'upperBack', steps: [3] }],
+  gentler: {
+    wall: { side: 'front', distance: 60 },
+    start: {
+      hips: { z: 3 },
+      pelvis: { bend: 2 },
+      arms: { ...looseFist([18, 119, 55], 'in'), elbow: [0.2, -1, 0] },
+    },
+    steps: { 2: { hips: { z: 9 }, pelvis: { bend: 7 }, head: { bend: -3 } } },
+  },
 };

@@ -3,6 +3,7 @@ import type { Scene } from '../../../types/figure';
 
 export const wallSoleStretch: Scene = {
   base: 'facingWall',
+  eyesOpen: true,
   wall: { side: 'front', distance: 44 },
   camera: { turn: 94, tilt: 4, crop: 'legs' },
   start: { arms: { wall: [19, 138] } },
@@ -13,9 +14,26 @@ export const wallSoleStretch: Scene = {
     },
     { hips: { z: 17, y: 85 } },
     {},
-    'start',
+    [{ hips: { z: 8, y: 'auto' } }, 'start'],
   ],
   keyStep: 3,
   glow: ['leftSole'],
-  arrows: [{ follow: 'leftKnee', toward: 'forward', shift: [7, 18] }],
+  arrows: [{ follow: 'leftKnee', toward: 'forward', length: 10, shift: [8, 4] }],
+  gentler: {
+    start: {
+      hips: { z: 3 },
+      legs: { floor: [9, 1], slide: true },
+      arms: { wall: [19, 134] },
+    },
+    steps: [
+      {
+        leftLeg: { floor: [9, 28.5], toesUp: 18, toeBend: 42, turnOut: 0 },
+        hips: { z: 9 },
+      },
+      { hips: { z: 10.5 } },
+      {},
+      'start',
+    ],
+    arrows: [{ follow: 'leftHeel', toward: 'down', length: 12, shift: [-6, 16] }],
+  },
 };
