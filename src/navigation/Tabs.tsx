@@ -6,6 +6,7 @@ import {
 import { type ReactElement, useEffect } from 'react';
 
 import { TabBar } from './TabBar';
+import { usePlayerPreload } from './usePlayerPreload';
 import { useDevice } from '../hooks/device/useDevice';
 import { useOnActive } from '../hooks/device/useOnActive';
 import { useAppDispatch } from '../hooks/store/useStore';
@@ -18,6 +19,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
+  usePlayerPreload();
   const { notifications } = useDevice();
   useEffect(
     () =>

@@ -2,7 +2,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlayerValue } from '../../hooks/player/usePlayer';
+import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
 import { usePreference } from '../../hooks/store/usePreference';
 import { isEnding } from '../../services/player/display';
 import type { SoundMode } from '../../types/player';
@@ -18,6 +18,7 @@ const ICONS: Record<SoundMode, IconName> = {
 
 export function SoundButton(): ReactElement {
   const { t } = useTranslation();
+  const { night } = usePlayer();
   const [sound] = usePreference('sound');
   const [open, setOpen] = useState(false);
   const ending = usePlayerValue(isEnding);
@@ -33,7 +34,7 @@ export function SoundButton(): ReactElement {
       {open && !ending && (
         <Sheet title={t('player.settings.title')} onClose={() => setOpen(false)}>
           <SoundChoice />
-          <WaitSwitch />
+          {!night && <WaitSwitch />}
         </Sheet>
       )}
     </>

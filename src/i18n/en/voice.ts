@@ -4,6 +4,7 @@ export const voice = {
     onScreen: 'If you have anything to go easy on, tap the question on screen.',
     inSettings: 'If you have anything to go easy on, add it in Settings.',
   },
+  aids: 'Have nearby: {{aids}}.',
   first: 'First: {{name}}.',
   next: 'Next: {{name}}.',
   last: 'Lastly: {{name}}.',

@@ -142,7 +142,9 @@ export function createPlayer(
     }
     const elapsed = Math.round(clock.monotonic()) - countedUntil;
     countedUntil += elapsed;
-    return advance(state.get(), elapsed, host.settings().preferences.waitAfterReps);
+    // In bed she may have dozed off, and the session must still end by itself.
+    const waits = host.settings().preferences.waitAfterReps && !night;
+    return advance(state.get(), elapsed, waits);
   }
 
   function tick(): void {

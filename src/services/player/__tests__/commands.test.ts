@@ -120,6 +120,12 @@ describe('reps', () => {
     expect(sessions()).toMatchObject([{ status: 'completed', activeSeconds: 44 }]);
   });
 
+  test('never wait in bed', () => {
+    const { sessions } = play([twoReps], { ...waiting, place: 'bed' });
+    wait(30);
+    expect(sessions()).toMatchObject([{ status: 'completed' }]);
+  });
+
   test('two minutes of waiting pause it, and she is told', () => {
     const { player, device, spoken } = play([twoReps], waiting);
     wait(22 + 200);

@@ -54,6 +54,29 @@ test('every built-in routine is spoken whole, within a few seconds of its stated
   }
 });
 
+test('the default rest never has to grow before any movement, with any one caution', () => {
+  for (const { id, adapt, needsFloor, position } of movements) {
+    const upright = position === 'standing' ? 'heel-raises' : 'toe-lifts';
+    const before = item(needsFloor ? 'pelvic-tilt' : upright, { target: 1 });
+    for (const concerns of [[], ...adapt.map((concern) => [concern])]) {
+      const items = [before, item(id, { side: 'left' })];
+      const [, { gapSeconds }] = timelineOf(planOf(items, { concerns }).items);
+      const lines = transcript(items, { concerns });
+      const index = lines.findIndex(({ text }) => text.includes('Lastly:'));
+      const { steps } = wordsFor(id, { gentler: concerns.length > 0 });
+      const start = lines.slice(index).find(({ text }) => text === steps[1]);
+      expect([id, start.at - lines[index].at]).toEqual([id, expect.closeTo(gapSeconds)]);
+    }
+  }
+});
+
+test('what she will need to fetch is said once, at the start', () => {
+  const lines = texts(transcript([hold(10), item('side-lying-rest')]));
+  expect(lines.filter((line) => line.includes('Have nearby: 2 pillows.'))).toEqual([
+    lines[0],
+  ]);
+});
+
 test('with any targets, rest and detail, nothing overlaps and no name or side is lost', () => {
   const anyItem = fc
     .tuple(

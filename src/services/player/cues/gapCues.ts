@@ -3,7 +3,8 @@ import pickBy from 'lodash-es/pickBy';
 import round from 'lodash-es/round';
 
 import { i18n } from '../../../i18n';
-import { sentences } from '../../../i18n/format/lists';
+import { sentenceList, sentences } from '../../../i18n/format/lists';
+import { aidNames } from '../../routine/labels';
 import { SECOND } from '../../time/units';
 import { movingAdvice } from '../advice';
 import { elapsedOf, isSwitching, type Playhead, segmentOf } from '../progress';
@@ -21,6 +22,7 @@ const SETTLING_SECONDS = 4;
 /** In spoken order. A caution comes before the starting position, which may itself be the risk. */
 const BEFORE_MOVING = [
   'invitation',
+  'aids',
   'release',
   'form',
   'heading',
@@ -59,11 +61,15 @@ function neededParts(at: Playhead, heard: Heard, { care, detail }: Listener): Pa
   const [startingPosition] = wordsOf(segment).steps;
   const isFirstWords = !heard.segment && position === null;
   const isGuided = detail !== 'brief';
+  const aids =
+    isFirstWords && isGuided ? aidNames(at.timeline.map(({ item }) => item)) : [];
   return {
     invitation:
       isFirstWords &&
       care.answeredAt === null &&
       i18n.t(`voice.invitation.${care.dismissed ? 'inSettings' : 'onScreen'}`),
+    aids:
+      aids.length > 0 && i18n.t('voice.aids', { aids: sentenceList(aids).toLowerCase() }),
     form: hasChangedForm(segment, heard) && formName(segment),
     heading: headingOf(at),
     move: movingAdvice(position, segment, care.concerns),
