@@ -1,10 +1,10 @@
-/** From the side: her head bows while her back stays tall. */
+/** From the side: the head bows while the back stays tall. */
 import type { Scene } from '../../../types/figure';
 
 export const chinToChest: Scene = {
   base: 'either',
   eyesOpen: true,
-  seat: { at: [0, 10] },
+  seat: { at: [0, 8] },
   camera: { turn: 78, tilt: 2, crop: 'neck' },
   start: { chest: { bend: -3 }, head: { bend: 2 } },
   steps: [{ head: { bend: 45, glide: 1 } }, {}, 'start'],

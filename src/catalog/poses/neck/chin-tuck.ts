@@ -1,18 +1,18 @@
-/** From the side: her head glides back from fingertips that stay put. */
+/** From the side: the head glides back from fingertips that stay put. */
 import type { Scene } from '../../../types/figure';
 
 export const chinTuck: Scene = {
   base: 'either',
   eyesOpen: true,
-  seat: { at: [0, 10] },
+  seat: { at: [0, 8] },
   camera: { turn: 82, tilt: 2, crop: 'neck' },
   start: {
     head: { glide: 2.5 },
     leftArm: {
       on: 'leftShoulderTop',
-      offset: [-7, -5.5, 16.5],
+      offset: [-7, -4, 15.8],
       palm: [-0.4, 0, -1],
-      fingers: [-0.15, 1, -0.38],
+      fingers: [-0.15, 1, -0.55],
       elbow: 'down',
       grip: 0.2,
     },
@@ -21,14 +21,14 @@ export const chinTuck: Scene = {
   keyStep: 2,
   glow: ['nape'],
   arrows: [
-    { follow: 'upperBack', toward: 'back', shift: [-12, 24] },
-    { follow: 'upperBack', toward: 'forward', steps: [3], shift: [-12, 24] },
+    { follow: 'upperBack', toward: 'back', shift: [33, 26] },
+    { follow: 'upperBack', toward: 'forward', steps: [3], shift: [33, 26] },
   ],
   gentler: {
     range: 0.45,
     arrows: [
-      { follow: 'upperBack', toward: 'back', length: 7, shift: [-10, 24] },
-      { follow: 'upperBack', toward: 'forward', length: 7, steps: [3], shift: [-10, 24] },
+      { follow: 'upperBack', toward: 'back', length: 7, shift: [31, 26] },
+      { follow: 'upperBack', toward: 'forward', length: 7, steps: [3], shift: [31, 26] },
     ],
   },
   lying: {

@@ -46,10 +46,10 @@ export const diagonalNeckStretch: Scene = {
     },
   ],
   gentler: {
-    camera: { crop: 'neck' },
+    camera: { turn: 10, crop: 'neck' },
     start: { arms: HANGING },
     steps: [
-      { head: { turn: -30 } },
+      { head: { turn: -24 } },
       { head: { bend: 20 } },
       {},
       [{ head: { bend: 0 } }, 'start'],

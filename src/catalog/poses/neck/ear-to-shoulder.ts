@@ -1,4 +1,4 @@
-/** From the front: her head tips to the right as her left arm reaches down. */
+/** From the front: the head tips to the right as the left arm reaches down. */
 import type { Scene } from '../../../types/figure';
 import { HANGING } from '../bases';
 
@@ -22,7 +22,7 @@ export const earToShoulder: Scene = {
       bow: 60,
       length: 19,
       steps: [2, 3],
-      shift: [14, 1],
+      shift: [16, 0],
     },
     { follow: 'leftElbow', toward: [0.4, -1, 0], shift: [-9, 2] },
   ],
@@ -35,7 +35,7 @@ export const earToShoulder: Scene = {
         bow: 35,
         length: 12,
         steps: [2, 3],
-        shift: [14, 1],
+        shift: [16, 0],
       },
       { follow: 'leftShoulder', toward: 'down', length: 9, shift: [-9, 0] },
     ],

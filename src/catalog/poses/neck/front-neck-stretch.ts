@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const frontNeckStretch: Scene = {
   base: 'either',
   eyesOpen: true,
-  camera: { turn: 20, tilt: 4, crop: 'neck' },
+  camera: { turn: 22, tilt: 4, crop: 'neck' },
   start: {
     leftShoulder: { forward: -1.5 },
     rightArm: {
@@ -21,7 +21,7 @@ export const frontNeckStretch: Scene = {
     },
   },
   steps: [
-    { head: { turn: -50, bend: -24, lean: 3 } },
+    { head: { turn: -54, bend: -24, lean: 3 } },
     {},
     [{ head: { bend: 0, lean: 0 } }, 'start'],
   ],
@@ -29,7 +29,7 @@ export const frontNeckStretch: Scene = {
   glow: ['leftNeck'],
   arrows: [{ follow: 'chin', toward: [-0.7, 1, 0], bow: -45, shift: [11, 6] }],
   gentler: {
-    steps: { 2: { head: { turn: -20, bend: -8 } } },
+    steps: { 2: { head: { turn: -17, bend: -8 } } },
     arrows: [
       { follow: 'chin', toward: [-1, 0.7, 0], bow: -30, length: 10, shift: [14, 4] },
     ],

@@ -1,5 +1,7 @@
-/** From the front: her lowered head rolls from one shoulder to the other. */
-import type { Scene } from '../../../types/figure';
+/** From the front: the lowered head rolls from one shoulder to the other. */
+import type { Arrow, Scene } from '../../../types/figure';
+
+const SHORT_ARC: Arrow = { follow: 'upperBack', length: 10 };
 
 export const neckHalfCircles: Scene = {
   base: 'either',
@@ -41,22 +43,10 @@ export const neckHalfCircles: Scene = {
       'start',
     ],
     arrows: [
-      {
-        follow: 'chest',
-        toward: 'left',
-        bow: 80,
-        length: 22,
-        steps: [2, 5],
-        shift: [0, -1],
-      },
-      {
-        follow: 'chest',
-        toward: 'right',
-        bow: -80,
-        length: 22,
-        steps: [3, 4],
-        shift: [0, -1],
-      },
+      { ...SHORT_ARC, toward: [1, 0.5, 0], bow: 35, steps: [2, 5], shift: [-17, 16] },
+      { ...SHORT_ARC, toward: [1, -0.5, 0], bow: 35, steps: [2, 5], shift: [17, 16] },
+      { ...SHORT_ARC, toward: [-1, -0.5, 0], bow: -35, steps: [3, 4], shift: [-17, 16] },
+      { ...SHORT_ARC, toward: [-1, 0.5, 0], bow: -35, steps: [3, 4], shift: [17, 16] },
     ],
   },
 };

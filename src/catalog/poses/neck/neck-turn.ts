@@ -1,4 +1,4 @@
-/** From the front: her head turns to the left over still shoulders. */
+/** From the front: the head turns to the left over still shoulders. */
 import type { Scene } from '../../../types/figure';
 
 export const neckTurn: Scene = {
@@ -9,26 +9,26 @@ export const neckTurn: Scene = {
   keyStep: 2,
   glow: ['rightNeck'],
   arrows: [
-    { follow: 'crown', toward: 'left', bow: 80, length: 24, shift: [0, 9.5] },
+    { follow: 'crown', toward: 'left', bow: 60, length: 20, shift: [-14, 7] },
     {
       follow: 'crown',
       toward: 'right',
-      bow: -80,
-      length: 24,
-      shift: [2, 9.5],
+      bow: -60,
+      length: 20,
+      shift: [-16, 7],
       steps: [3],
     },
   ],
   gentler: {
     range: 0.5,
     arrows: [
-      { follow: 'crown', toward: 'left', bow: 45, length: 13, shift: [-3, 9] },
+      { follow: 'crown', toward: 'left', bow: 45, length: 13, shift: [-13, 5] },
       {
         follow: 'crown',
         toward: 'right',
         bow: -45,
         length: 13,
-        shift: [-2, 9],
+        shift: [-14.5, 5],
         steps: [3],
       },
     ],

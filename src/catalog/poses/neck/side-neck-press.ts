@@ -1,4 +1,4 @@
-/** From the front: her left palm and her upright head press against each other. */
+/** From the front: the left palm and the upright head press against each other. */
 import type { Scene } from '../../../types/figure';
 
 export const sideNeckPress: Scene = {
@@ -35,13 +35,13 @@ export const sideNeckPress: Scene = {
     start: {
       leftArm: {
         on: 'leftTemple',
-        offset: [2.5, -7.5, 8],
-        palm: 'in',
-        elbow: [0.45, -1, 0.5],
+        offset: [3, -8.5, 7.5],
+        palm: [-1, -0.25, 0],
+        elbow: [0.36, -1, 0.5],
         grip: 0.2,
       },
     },
-    steps: { 2: [{ leftArm: { offset: [2.2, -7.5, 8] }, head: { lean: 1 } }, {}] },
+    steps: { 2: [{ leftArm: { offset: [2.7, -8.5, 7.5] }, head: { lean: 1 } }, {}] },
     arrows: [
       { follow: 'leftTemple', toward: 'in', length: 8, shift: [-15, 0] },
       { follow: 'rightTemple', toward: 'in', length: 8, shift: [10, 0] },

@@ -1,4 +1,4 @@
-/** Her lower hand rides out and in on her belly. */
+/** The lower hand rides out and in on the belly. */
 import type { Scene } from '../../../types/figure';
 
 export const bellyBreathing: Scene = {

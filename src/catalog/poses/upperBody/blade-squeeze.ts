@@ -5,14 +5,14 @@ import { HANGING } from '../bases';
 export const bladeSqueeze: Scene = {
   base: 'either',
   seat: { at: [0, -11] },
-  camera: { turn: 176, tilt: 14, crop: 'upper' },
+  camera: { turn: 175, tilt: 13, crop: 'upper' },
   start: {
-    arms: { raise: 18, toward: 60, bend: 80, twist: 18, palm: 'up' },
+    arms: { raise: 22, toward: 62, bend: 74, twist: 16, palm: 'up' },
     shoulders: { forward: 2.5 },
   },
   steps: [
     {
-      arms: { raise: 30, toward: 150, bend: 110, twist: 24 },
+      arms: { raise: 30, toward: 150, bend: 106, twist: 32 },
       shoulders: { forward: -5, lift: -0.5 },
       chest: { bend: -4 },
       head: { bend: 4 },

@@ -1,11 +1,11 @@
-/** Her upright forearms close in front of her, and open like double doors. */
+/** The upright forearms close in front, and open like double doors. */
 import type { Pose, Scene } from '../../../types/figure';
 
 const OPEN: Pose = {
   arms: { raise: 86, toward: 90, bend: 92, twist: 90, palm: 'forward', grip: 0.05 },
   shoulders: { forward: -2 },
 };
-/** Keeps her elbows level on the way round. */
+/** Keeps the elbows level on the way round. */
 const HALFWAY: Pose = {
   arms: { raise: 88, toward: 38, twist: 38, palm: 'forward in' },
   shoulders: { forward: 0.5 },
@@ -22,7 +22,7 @@ const LOW_OPEN: Pose = {
 
 export const goalpostArms: Scene = {
   base: 'either',
-  camera: { turn: 18, tilt: 4, crop: 'upper' },
+  camera: { turn: 10, tilt: 4, crop: 'upper' },
   start: OPEN,
   steps: [
     [HALFWAY, CLOSED],

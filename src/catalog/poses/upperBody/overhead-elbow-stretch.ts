@@ -14,9 +14,9 @@ const HAND_ON_SHOULDER: Pose = {
 };
 const UNDER_ELBOW: ArmPose = {
   on: 'leftElbow',
-  offset: [0, 0.5, 4],
-  palm: [-0.2, 1, -0.6],
-  elbow: 'down out',
+  offset: [-1.5, -0.5, 3.5],
+  palm: [-0.2, 1, -0.5],
+  elbow: [-1, -0.6, 0],
   grip: 0.35,
 };
 
@@ -52,7 +52,7 @@ export const overheadElbowStretch: Scene = {
   ],
   gentler: {
     eyesOpen: true,
-    camera: { turn: 56 },
+    camera: { turn: 38 },
     start: { leftArm: { raise: 34, toward: 10, bend: 50, palm: 'up' } },
     steps: [
       HAND_ON_SHOULDER,
@@ -60,10 +60,10 @@ export const overheadElbowStretch: Scene = {
         { rightArm: { raise: 20, toward: 20, bend: 60, twist: -35 } },
         {
           leftArm: {
-            raise: 68,
-            toward: -4,
-            twist: -10,
-            bend: 144,
+            raise: 72,
+            toward: 0,
+            twist: -4,
+            bend: 146,
             palm: 'down',
             fingers: [0, 0.05, -1],
           },
@@ -89,7 +89,7 @@ export const overheadElbowStretch: Scene = {
         steps: [2],
         shift: [30, -2],
       },
-      { follow: 'leftElbow', toward: 'up', bow: -35, length: 13, shift: [17, 4] },
+      { follow: 'leftElbow', toward: 'up', bow: -35, length: 13, shift: [26, 8] },
     ],
   },
 };

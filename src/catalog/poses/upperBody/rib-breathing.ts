@@ -1,4 +1,4 @@
-/** From the front: her ribs widen into the hands that cup them. */
+/** From the front: the ribs widen into the hands that cup them. */
 import type { Scene } from '../../../types/figure';
 
 export const ribBreathing: Scene = {

@@ -1,4 +1,4 @@
-/** Her open arms wrap round to the opposite shoulders, and her chin dips. */
+/** The open arms wrap round to the opposite shoulders, and the chin dips. */
 import type { Pose, Scene } from '../../../types/figure';
 
 const WRAPPING: Pose = {
@@ -12,7 +12,7 @@ const WRAPPING_LOW: Pose = {
 
 export const selfHug: Scene = {
   base: 'either',
-  camera: { turn: 3, tilt: 3, crop: 'upper' },
+  camera: { turn: 9, tilt: 3, crop: 'upper' },
   start: {
     arms: { raise: 62, toward: 54, bend: 48, twist: 20, palm: 'forward in', grip: 0.05 },
   },

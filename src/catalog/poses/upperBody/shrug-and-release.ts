@@ -1,4 +1,4 @@
-/** From the front: both shoulders rise towards her ears, and drop. */
+/** From the front: both shoulders rise towards the ears, and drop. */
 import type { Scene } from '../../../types/figure';
 import { HANGING } from '../bases';
 
@@ -7,7 +7,7 @@ export const shrugAndRelease: Scene = {
   camera: { turn: 10, tilt: 3, crop: 'upper' },
   start: { arms: HANGING, shoulders: { lift: -1 } },
   // The drop takes half its beat, and the figure rests for the remainder.
-  steps: [{ shoulders: { lift: 4 }, breath: { ribs: 0.4 } }, ['start', 'start']],
+  steps: [{ shoulders: { lift: 5.2 }, breath: { ribs: 0.4 } }, ['start', 'start']],
   keyStep: 2,
   glow: ['leftShoulderTop', 'rightShoulderTop'],
   arrows: [
@@ -17,7 +17,7 @@ export const shrugAndRelease: Scene = {
     { follow: 'rightShoulder', toward: 'down', steps: [3] },
   ],
   gentler: {
-    range: 0.55,
+    range: 0.5,
     steps: { 3: 'start' },
     arrows: [
       { follow: 'leftShoulder', toward: 'up', length: 8 },

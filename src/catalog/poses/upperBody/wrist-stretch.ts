@@ -1,11 +1,12 @@
 /** The right hand eases the left one up and back, then down. */
 import type { Scene } from '../../../types/figure';
+import { HANGING } from '../bases';
 
 export const wristStretch: Scene = {
   eyesOpen: true,
   base: 'either',
-  seat: { at: [0, 10] },
-  camera: { turn: 82, tilt: 10, crop: 'upper' },
+  seat: { at: [0, 7] },
+  camera: { turn: 62, tilt: 8, crop: 'upper' },
   start: {
     leftArm: { raise: 74, toward: -19, bend: 12, palm: 'down', fingers: 'forward' },
     rightArm: { raise: 25, toward: 10, bend: 58, twist: -10 },
@@ -17,7 +18,7 @@ export const wristStretch: Scene = {
 
       rightArm: {
         on: 'leftHand',
-        offset: [-3, 5, 2],
+        offset: [-4, 4, 1.5],
         palm: 'back',
         fingers: 'left',
         grip: 0.4,
@@ -25,10 +26,16 @@ export const wristStretch: Scene = {
       },
     },
     {},
-    {
-      leftArm: { palm: [0, -0.2, -1], fingers: [0, -1, 0.2] },
-      rightArm: { offset: [-3, -1, 3] },
-    },
+    [
+      {
+        leftArm: { palm: 'down', fingers: 'forward' },
+        rightArm: { offset: [-17, 3, -2], grip: 0.2 },
+      },
+      {
+        leftArm: { palm: [0, -0.2, -1], fingers: [0, -1, 0.2], grip: 0.15 },
+        rightArm: { offset: [-3, -3.5, 4], grip: 0.4 },
+      },
+    ],
     {},
     'start',
   ],
@@ -36,28 +43,30 @@ export const wristStretch: Scene = {
   glow: ['leftForearm'],
   arrows: [
     { follow: 'leftHand', toward: 'back', shift: [-2, 20] },
-    { follow: 'leftHand', toward: 'back', steps: [4], shift: [-2, -20] },
+    { follow: 'leftHand', toward: 'down', bow: 60, steps: [4], shift: [17, 4] },
   ],
   gentler: {
+    camera: { turn: 74 },
     start: {
-      leftArm: { raise: 16, toward: 35, bend: 86, palm: 'down', fingers: 'forward' },
+      leftArm: { raise: 26, toward: 25, bend: 76, palm: 'down', fingers: 'forward' },
+      rightArm: HANGING,
     },
     steps: [
       { leftArm: { palm: 'forward down', fingers: [0, 1.2, 1], grip: 0.05 } },
       {},
-      { leftArm: { palm: 'back down', fingers: [0, -0.6, 1], grip: 0.15 } },
+      { leftArm: { palm: 'back down', fingers: [0, -0.7, 1], grip: 0.15 } },
       {},
       'start',
     ],
     arrows: [
-      { follow: 'leftHand', toward: 'up', bow: -50, length: 12, shift: [15, 5] },
+      { follow: 'leftHand', toward: 'up', bow: -50, length: 12, shift: [18, 5] },
       {
         follow: 'leftHand',
         toward: 'down',
         bow: 50,
         length: 12,
         steps: [4],
-        shift: [17, 0],
+        shift: [19, 0],
       },
     ],
   },
