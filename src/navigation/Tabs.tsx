@@ -6,10 +6,10 @@ import {
 import { type ReactElement, useEffect } from 'react';
 
 import { TabBar } from './TabBar';
-import { usePlayerPreload } from './usePlayerPreload';
 import { useDevice } from '../hooks/device/useDevice';
 import { useOnActive } from '../hooks/device/useOnActive';
-import { useAppDispatch } from '../hooks/store/useStore';
+import { useScenePreload } from '../hooks/player/useScenePreload';
+import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
 import { TodayScreen } from '../screens/TodayScreen';
 import { takeWaitingFinish } from '../store/thunks/finish';
 import type { ScreenProps, TabRoutes } from '../types/routes';
@@ -19,7 +19,10 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
-  usePlayerPreload();
+  useScenePreload(
+    useAppSelector((state) => state.suggestion?.routine.items[0]?.movementId)
+  );
+
   const { notifications } = useDevice();
   useEffect(
     () =>
