@@ -16,6 +16,8 @@ const WEIGHTS = {
   needsWarmth: -6,
   /** For each position nearer to that end of the route. */
   outermost: 3,
+  /** The same, on a route with so few movements that it needs all its positions. */
+  outermostIfScarce: 25,
   restful: 2,
   /** A longer routine has time to end on a breath. This offsets its working no area. */
   closingBreath: 23,
@@ -24,21 +26,19 @@ const WEIGHTS = {
 const OPENING_KINDS: MovementKind[] = ['mobility', 'stretch', 'breathing', 'strength'];
 const ENDING_KINDS: MovementKind[] = ['breathing', 'stretch', 'mobility', 'strength'];
 
-const appealAsOpening = ({ movement: { id, kind }, stop }: Placed): number =>
-  WEIGHTS.wrongKind * OPENING_KINDS.indexOf(kind) -
-  WEIGHTS.outermost * stop +
+const appealAsOpening = ({ movement: { id, kind } }: Placed): number =>
+  WEIGHTS.wrongKind * OPENING_KINDS.indexOf(kind) +
   (NEEDS_WARMTH.includes(id) ? WEIGHTS.needsWarmth : 0);
 
 /** To unwind, or in bed, she ends on a breath. Otherwise a stretch will do as well. */
 function appealAsEnding(
-  { movement: { id, kind }, stop }: Placed,
+  { movement: { id, kind } }: Placed,
   { focus, minutes, limits }: Wishes
 ): number {
   const willDo =
     kind === 'stretch' && focus !== 'unwind' && (limits.place !== 'bed' || minutes < 10);
   return (
     (willDo ? 0 : WEIGHTS.wrongKind * ENDING_KINDS.indexOf(kind)) +
-    WEIGHTS.outermost * stop +
     (RESTFUL.includes(id) ? WEIGHTS.restful : 0) +
     (kind === 'breathing' && minutes >= 10 ? WEIGHTS.closingBreath : 0)
   );
@@ -49,13 +49,19 @@ export function chooseAlong(
   wishes: Wishes,
   lastIds: ReadonlySet<string>
 ): Placed[] {
+  const isScarce =
+    route.filter(({ distance }) => distance <= 1).length < wishes.minutes + 5;
+  const outermost = isScarce ? WEIGHTS.outermostIfScarce : WEIGHTS.outermost;
   const first = appealAfter([], wishes, lastIds);
   const opening =
-    maxBy(route, (next) => first.appealOf(next) + appealAsOpening(next)) ?? route[0];
+    maxBy(
+      route,
+      (next) => first.appealOf(next) + appealAsOpening(next) - outermost * next.stop
+    ) ?? route[0];
   const second = appealAfter([opening], wishes, lastIds);
   const ending = maxBy(
     route.filter((next) => next !== opening && next.stop >= opening.stop),
-    (next) => second.appealOf(next) + appealAsEnding(next, wishes)
+    (next) => second.appealOf(next) + appealAsEnding(next, wishes) + outermost * next.stop
   );
   if (!ending) {
     return [opening];

@@ -6,6 +6,7 @@ import takeWhile from 'lodash-es/takeWhile';
 import { type Background, type Candidate, chance } from './candidates';
 import type { Wishes } from './types';
 import { AREAS } from '../../../contract/values';
+import type { Concern } from '../../types/care';
 import type { MovementKind, Position } from '../../types/movement';
 import { DOWNWARDS, isDown, isUnsteady } from '../plan/positions';
 import { isCalm } from '../plan/substitution';
@@ -50,10 +51,14 @@ const WEIGHTS = {
   chance: 0.5,
   /** An area that it cannot work, or a minute that it cannot fill. */
   eachLack: -5,
-  /** Divided by her minutes. */
+  /** These two are divided by her minutes. */
   bother: -1.5,
+  hardToGetDown: -8,
   eachRoutineOffTheMat: 0.25,
 };
+
+/** With these, getting down and up again is an effort that a short routine seldom repays. */
+const FLOOR_IS_HARD: Concern[] = ['pregnant', 'pelvic_pain', 'knees', 'hip_replacement'];
 
 const MOST_DRAFTS = 6;
 
@@ -97,7 +102,12 @@ export function* routesFor(
   { seed, recent }: Background
 ): Generator<Placed[]> {
   const { minutes, areas } = wishes;
-  const matPull = WEIGHTS.eachRoutineOffTheMat * routinesOffTheMat(candidates, recent);
+  const isFloorHard = wishes.limits.concerns.some((concern) =>
+    FLOOR_IS_HARD.includes(concern)
+  );
+  const matPull =
+    WEIGHTS.eachRoutineOffTheMat * routinesOffTheMat(candidates, recent) +
+    (isFloorHard ? WEIGHTS.hardToGetDown / minutes : 0);
   const routes = ROUTES.filter(({ suits }) => suits?.(wishes) ?? true)
     .map(({ positions, bother }, index) => {
       const stopOf = stopFinder(positions);
