@@ -194,7 +194,7 @@ test('a new phone signs in from onboarding, and asks before a deleted account’
   await signIn(phone, email);
   await expectSynced(phone);
 
-  await tablet.open();
+  await tablet.install();
   await tablet.tap('I already have an account');
   await enterAddressAndCode(tablet, email);
   await expectSessions(tablet, 1);

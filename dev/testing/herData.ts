@@ -12,6 +12,7 @@ import { planFor } from '../../src/store/thunks/plans';
 import { saveAnswers } from '../../src/store/thunks/profile';
 import { saveRoutine } from '../../src/store/thunks/routines';
 import { startSession } from '../../src/store/thunks/startSession';
+import { refreshSuggestion } from '../../src/store/thunks/suggestion';
 
 export const READING = {
   photoSizes: { front: OUTLINE_FRAME, side: OUTLINE_FRAME },
@@ -59,6 +60,7 @@ export async function fillEverySlice(dispatch) {
     })
   );
   dispatch(sessionStored(sessionOn('2027-01-05', { note: 'Private' })));
+  dispatch(refreshSuggestion({ day: '2027-01-07', premium: false }));
   dispatch(playTwoMinutes);
   await dispatch(checkIn);
 }

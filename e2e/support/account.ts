@@ -41,7 +41,7 @@ export async function signIn(phone, email) {
 }
 
 export const expectSynced = (phone) =>
-  expect(phone.text(/^Last synced today at [\d:]+ am$/)).toBeVisible();
+  expect(phone.text(/^Last synced today at [\d:]+\sam$/)).toBeVisible();
 
 export async function syncNow(phone) {
   await phone.openTab('Settings');

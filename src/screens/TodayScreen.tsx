@@ -30,9 +30,8 @@ export function TodayScreen(): ReactElement {
 
   return (
     <Screen tab title={t(`today.greeting.${part}`)} subtitle={formatDay(today, 'long')}>
-      <DataNotices />
       <ResumeCard />
-      <CareOffer />
+      <DataNotices otherwise={<CareOffer />} />
       {done && <DoneCard sessions={sessions} />}
       <SuggestionCard done={done} />
       <UnservedAreasNotice />

@@ -28,10 +28,18 @@ interface Props {
   onBack(): void;
 }
 
-const Line = ({ icon, text }: { icon: IconName; text: string }): ReactElement => (
+const Line = ({
+  icon,
+  text,
+  detail,
+}: {
+  icon: IconName;
+  text: string;
+  detail?: string;
+}): ReactElement => (
   <Row gap="md">
     <Icon name={icon} color="primary" />
-    <RowText title={text} />
+    <RowText title={text} detail={detail} />
   </Row>
 );
 
@@ -73,6 +81,8 @@ export function RecordsQuestion({
             icon="calendar-heart"
             text={t('account.records.sessions', {
               count: sessions.length,
+            })}
+            detail={t('account.records.latest', {
               day: formatDay(sessions[0].localDay, 'dated'),
             })}
           />

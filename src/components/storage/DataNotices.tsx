@@ -1,7 +1,7 @@
 /** Tells her once of anything that happened to her data, one thing at a time. */
 import type { TFunction } from 'i18next';
 import uniq from 'lodash-es/uniq';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -32,14 +32,15 @@ function messageOf(notice: DataNotice, isSignedIn: boolean, t: TFunction): strin
   }
 }
 
-export function DataNotices(): ReactElement | null {
+/** `otherwise` waits its turn, so that Today never has two things to say. */
+export function DataNotices({ otherwise }: { otherwise?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const notice = useAppSelector((state) => state.dataNotices.at(0));
   const isSignedIn = useAppSelector(selectAccountId) !== null;
   if (!notice) {
-    return null;
+    return otherwise;
   }
   const offersSignIn = notice.kind === 'backupStopped';
   return (

@@ -88,8 +88,9 @@ export const account = {
   records: {
     title: 'On this phone',
     answers: 'Answers and settings',
-    sessions_one: '1 session, on {{day}}',
-    sessions_other: '{{count}} sessions, the last on {{day}}',
+    sessions_one: '1 session',
+    sessions_other: '{{count}} sessions',
+    latest: 'The latest on {{day}}',
     routines_one: '1 saved routine',
     routines_other: '{{count}} saved routines',
     checkins_one: '1 posture check-in',

@@ -5,8 +5,8 @@ import type { Change, Edit, Marker } from '../../../contract/ranking';
 import { KINDS, SYNCED, type Kind } from '../../../contract/records';
 import type { CustomRoutine, Profile, Syncable } from '../../types/records';
 
-/** Takes under 4 seconds at 256 kbit/s, so a slow link stays inside the timeout. */
-export const BYTES_A_REQUEST = 120_000;
+/** Takes under 5 seconds at 256 kbit/s, so a slow link stays inside the timeout. */
+export const BYTES_A_REQUEST = 150_000;
 
 export const isUnsent = ({ syncedAt, resend }: Syncable): boolean =>
   syncedAt === null || resend === true;

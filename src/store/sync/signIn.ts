@@ -3,10 +3,12 @@ import { connect, revokeToken, signOut } from './account';
 import { selectHasRecords } from './selectors';
 import {
   signInQuestion,
+  UNKNOWN_OWNER,
   type Identity,
   type SignInQuestion,
 } from '../../services/sync/ownership';
 import { keepToken } from '../../services/sync/token';
+import { loadData } from '../persistence/loadData';
 import { saveNow } from '../persistence/saveNow';
 import type { StorageManager } from '../persistence/storageManager';
 import { signedIn } from '../slices/accountSlice';
@@ -27,7 +29,9 @@ export const verifyCode =
     code: string
   ): AppThunk<Promise<VerifiedSignIn>> =>
   async (_dispatch, getState, device) => {
-    const others = await storage.listSetAside();
+    const others = await storage
+      .listSetAside()
+      .catch(() => [{ id: '', owner: UNKNOWN_OWNER }]);
     const { accountId: id, token } = await (await connect(device)).verify(email, code);
     const state = getState();
     const question = selectHasRecords(state)
@@ -37,12 +41,15 @@ export const verifyCode =
           others.map(({ owner }) => owner)
         )
       : null;
+    const hers = others.find(({ owner }) => owner?.id === id);
+    // Records that cannot be read must not keep her from those in her account.
+    const opens = hers && (await loadData(device.storage, hers.id).catch(() => null));
     return {
       id,
       email,
       token,
       question,
-      setAsideId: others.find(({ owner }) => owner?.id === id)?.id,
+      setAsideId: opens ? hers.id : undefined,
     };
   };
 

@@ -158,6 +158,19 @@ describe('on a shared phone', () => {
     expect([phone.content, phone.state.checkins.length]).toEqual([content, 1]);
   });
 
+  test('set-aside records that cannot be read do not keep her from her account', async () => {
+    const { setId } = phone.app.opened();
+    await phone.dispatch(signOutAndHide(phone.storage));
+    const { backedUp } = phone.device.storage;
+    const { getMany } = backedUp;
+    backedUp.getMany = (keys) =>
+      keys.includes(`${setId}/profile/`)
+        ? Promise.reject(new Error('I/O'))
+        : getMany(keys);
+    await phone.signInAndSync(first);
+    expect(phone.sessions).toMatchObject([{ id: sessionId }]);
+  });
+
   test('records that cannot be saved are not set aside', async () => {
     await phone.signOut();
     jest
