@@ -71,7 +71,7 @@ export const MUSCLES: Record<CentralLandmark | PairedLandmark, Muscle> = {
   Hamstring: [[0, 18.5, -2.5], 6.8, HIP, 0.12],
   Knee: [along(9), 5.5, ['Leg.upper', 'Leg.lower']],
   Shin: [[0, 14.5, 1.5], 4.2, SHIN, -0.45],
-  Calf: [[0, 13, -1], 5.4, SHIN, -0.05],
+  Calf: [[0, 11.5, -1], 5.2, SHIN, -0.2],
   LowCalf: [[0, 13, -2], 4.2, SHIN],
   Ankle: [along(8), 5, SHIN],
   Heel: [along(8), 4, SHIN],

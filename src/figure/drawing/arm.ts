@@ -119,7 +119,11 @@ function wristCurve(lower: BoneView, hand: BoneView): string {
     : '';
 }
 
-export function drawArm({ body, views, guide }: Posed, name: LimbName): LimbPatches {
+export function drawArm(
+  { body, views, guide }: Posed,
+  name: LimbName,
+  isElbowHidden: boolean
+): LimbPatches {
   const { upper, lower, end } = views[name];
   const { side } = LIMBS[name];
   const regions = LIMB_PARTS[name];
@@ -127,6 +131,7 @@ export function drawArm({ body, views, guide }: Posed, name: LimbName): LimbPatc
   const above = upperArm(upper, lower, views.chest, guide, side);
   const below = forearm(lower, upper, guide.build);
   const hand = drawHand(end, body[name].curl, side, body.interlace);
+  const joint = isElbowHidden ? closed(circle(elbow(upper, lower, guide.build))) : '';
   const wrist = wristCurve(lower, end);
   const skin = filled(above.skin, guide.skin, far, regions.upper);
   const sleeve = filled(above.sleeve, guide.top, far, regions.upper);
@@ -135,7 +140,7 @@ export function drawArm({ body, views, guide }: Posed, name: LimbName): LimbPatc
     upper: above.pointsAtViewer ? [sleeve, skin, shade] : [skin, sleeve, shade],
     lower: [
       outline(wrist + hand.fill, guide.skin),
-      filled(below.fill + wrist + hand.fill, guide.skin, far, regions.lower),
+      filled(joint + below.fill + wrist + hand.fill, guide.skin, far, regions.lower),
       shading(below.shade + hand.shade, guide.skin),
     ],
   };

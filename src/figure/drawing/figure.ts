@@ -6,6 +6,7 @@ import { joined } from '../lists';
 import { drawArm } from './arm';
 import { withGlow } from './glow';
 import { drawHead } from './head';
+import { isJointHidden } from './joints';
 import { layerOrder } from './layers';
 import { drawLeg } from './leg';
 import type { Patch, Posed } from './patches';
@@ -52,7 +53,12 @@ export function drawFigure(
     const upper = order.indexOf(LIMB_PARTS[name].upper);
     const lower = order.indexOf(LIMB_PARTS[name].lower);
     const draw = LIMBS[name].isArm ? drawArm : drawLeg;
-    const limb = draw(posed, name);
+    const between = order.slice(upper + 1, lower);
+    const limb = draw(
+      posed,
+      name,
+      isJointHidden(views[name].lower.origin, between, views)
+    );
     layers[upper] = limb.upper;
     layers[lower] = limb.lower;
   }

@@ -54,7 +54,7 @@ const hindfoot = keptWhileStill(
   }
 );
 
-function drawToes(view: BoneView, side: Sign): Shaded {
+function drawToes(foot: BoneView, view: BoneView, side: Sign): Shaded {
   // The lines between them fade as they turn edge on, and from behind the foot hides them.
   const line =
     view.near.z > -0.55
@@ -65,7 +65,12 @@ function drawToes(view: BoneView, side: Sign): Shaded {
   for (let index = 0; index < TOES.length; index++) {
     const { out, length, radius } = TOES[index];
     const y = TOE_PADS + radius;
-    const root = view.at(out * side * 0.9, y + 0.45, length * 0.35 - 2.2, radius + 0.3);
+    const root = foot.at(
+      out * side * 0.9,
+      BALL.y + y + 0.45,
+      BALL.z + length * 0.35 - 2.2,
+      radius + 0.3
+    );
     const tip = view.at(out * side, y, length, radius);
     fill += open(strand([root, tip, tip]));
     if (index && line > 0) {
@@ -86,7 +91,7 @@ function drawToes(view: BoneView, side: Sign): Shaded {
 /** All that stays put when the shin moves over a planted foot. */
 const forefoot = keptWhileStill(
   (foot: BoneView, curl: number, side: Sign, camera: Camera): Shaded => {
-    const toes = drawToes(viewOf(camera, toesOf({ end: foot.bone, curl })), side);
+    const toes = drawToes(foot, viewOf(camera, toesOf({ end: foot.bone, curl })), side);
     const arch = foot.at(0, -3.7, 4.4, 2.45);
     const inner = foot.at(-2 * side, BALL.y - 0.1, BALL.z - 0.7, 1.9);
     const outer = foot.at(2.6 * side, BALL.y - 0.65, BALL.z - 2, 1.35);

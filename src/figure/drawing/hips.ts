@@ -41,7 +41,7 @@ export function drawHips(
     disc(partWay(corner(belly, -1), belly.centre, 0.3), 1),
     view.at(crest, 5, -1, 8),
     view.at(-crest, 5, -1, 8),
-    view.at(0, 7.5, 1 + Math.min(build.belly, 5) * 0.85, 6.9),
+    view.at(0, 7.5, 1 + (build.isPregnant ? 3 : build.belly) * 0.85, 6.9),
     view.at(seatX, seatY, seatZ, seat),
     view.at(-seatX, seatY, seatZ, seat),
     thighRoot(views.leftLeg.upper, build, 1, faceOn * 2.6),

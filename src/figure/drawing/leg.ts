@@ -70,7 +70,11 @@ const shin = keptWhileStill((view: BoneView, above: BoneView, build: Build): Sha
   return { fill: fill + calf, shade };
 });
 
-export function drawLeg(posed: Posed, name: LimbName): LimbPatches {
+export function drawLeg(
+  posed: Posed,
+  name: LimbName,
+  isKneeHidden: boolean
+): LimbPatches {
   const { views, guide } = posed;
   const { skin, leggings, build } = guide;
   const { upper, lower } = views[name];
@@ -79,9 +83,10 @@ export function drawLeg(posed: Posed, name: LimbName): LimbPatches {
   const far = farness(views[name], side > 0 ? views.rightLeg : views.leftLeg);
   const above = thigh(upper, lower, views.pelvis, build, side);
   const below = shin(lower, upper, build);
+  const joint = isKneeHidden ? closed(circle(knee(upper, lower, build))) : '';
   const foot = drawFoot(posed, name);
   const bare = [outline(foot.fill, skin), filled(foot.fill, skin, far, regions.lower)];
-  const cloth = filled(below.fill, leggings, far, regions.lower);
+  const cloth = filled(joint + below.fill, leggings, far, regions.lower);
   const pointsAtViewer = lower.near.y < -0.75;
   return {
     upper: [

@@ -104,7 +104,7 @@ export function shoulder({ views, guide: { build } }: Posed, side: Sign): string
     -1.9 - build.back / 2,
     4
   );
-  const ribs = chest.at((7.2 + build.ribs) * side, 7.5, -0.5, 5.2);
+  const ribs = chest.at((7.2 + build.ribs) * side, 7.5, 1.2 + build.bust * 0.4, 5.1);
   const hanging = alignment(arm, chest);
   const ball = shoulderBall(chest, arm, root, side, lift);
   const raised = clamp(0.35 - hanging, 0.35, 1);

@@ -9,7 +9,7 @@ import { filled, type Patch, type Posed, shading } from './patches';
 import { closed, open, type Point } from './path';
 import { corner, edge, nearHalf, ring, type Ring, whole } from './rings';
 import { blade, shoulder } from './shoulders';
-import { type BoneView, viewOf } from './views';
+import { alignment, type BoneView, viewOf } from './views';
 import { turnBetween } from '../body/rotation';
 import type { Bone } from '../body/skeleton';
 import { clamp, type Sign } from '../body/vector';
@@ -24,7 +24,9 @@ function ringsOf({ body, camera, views, guide: { build } }: Posed): Ring[] {
   const { belly: breath, ribs: swell } = body;
   const { hips, waist, ribs, bust, back, isPregnant } = build;
   // The rest of a pregnant belly is a ball of its own.
-  const belly = isPregnant ? 5 : build.belly;
+  const belly = isPregnant ? 3.2 : build.belly;
+  // The top hangs clear of the ribs as the chest bends.
+  const drape = Math.min(2.5, (1 - alignment(views.chest, views.waist)) * 20);
   const lowBack = jointView(camera, body.pelvis, body.waist);
   const midBack = jointView(camera, body.waist, body.chest);
   return [
@@ -55,7 +57,7 @@ function ringsOf({ body, camera, views, guide: { build } }: Posed): Ring[] {
       2.5,
       11.8 + ribs * 1.15 + swell * 2.2,
       -8.1 - back,
-      8.7 + (build.belly + bust) * 0.42 + breath + swell * 1.8,
+      8.7 + (build.belly + bust) * 0.42 + drape + breath + swell * 1.8,
       bust * 0.2
     ),
     ring(
