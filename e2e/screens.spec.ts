@@ -71,10 +71,12 @@ const TOURS = {
     await phone.tap('Skip');
     await phone.openTab('Browse');
     await see('browse', 'New routine');
+    await phone.tap('More filters');
+    await see('filters', 'Close');
+    await phone.tap('Close');
     await openRoutine(phone, onTheFloor.title);
     await see('paywall', /^Subscribe for/);
     await phone.tap(/^Subscribe for/);
-    await openRoutine(phone, onTheFloor.title);
     await see('routine', 'Make it no-floor');
     await phone
       .control(/^Swap /)

@@ -22,5 +22,6 @@ export const movementFacts: MovementFacts[] = [
   ...lying,
 ];
 
-export const isKnownMovement = (id: string): boolean =>
-  movementFacts.some((facts) => facts.id === id);
+const knownIds = new Set(movementFacts.map(({ id }) => id));
+
+export const isKnownMovement = (id: string): boolean => knownIds.has(id);
