@@ -3,7 +3,6 @@ import clamp from 'lodash-es/clamp';
 
 import type { SuggestedItem, Wishes } from './types';
 import { TARGET_LIMITS } from '../../../contract/values';
-import { defaultItem } from '../../catalog';
 import type { Movement } from '../../types/movement';
 import { LEVELS } from '../learning/level';
 import { isPlayedGentler } from '../plan/limits';
@@ -73,7 +72,8 @@ export function dosedItem(movement: Movement, dosing: Dosing): SuggestedItem {
   const { min, max } = rangeFor(movement, dosing);
   const wanted = wantedTarget(movement, dosing);
   return {
-    ...defaultItem(movement),
+    movementId: movement.id,
+    targetType: movement.defaultTargetType,
     target: clamp(Math.round(wanted / step) * step, min, max),
     side: dosing.ownTargets[movement.id]?.side ?? 'both',
     gentler: dosing.level === LEVELS.lowest,

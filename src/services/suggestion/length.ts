@@ -18,7 +18,7 @@ export const timelineFor = (
 ): Segment[] =>
   timelineOf(
     planItems(
-      items.map((item) => ({ ...item, id: item.movementId })),
+      items.map((item) => ({ id: item.movementId, ...item })),
       limits
     ),
     restSeconds

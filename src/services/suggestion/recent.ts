@@ -41,7 +41,7 @@ export function recentRoutines(
     [...given, ...done],
     ({ day, movementIds, title }) => `${day} ${title} ${movementIds}`
   )
-    .map((past) => ({ ...past, daysAgo: daysBetween(past.day, today) }))
+    .map((past) => ({ daysAgo: daysBetween(past.day, today), ...past }))
     .filter(({ daysAgo }) => daysAgo >= 0 && daysAgo <= DAYS_REMEMBERED);
   return sortBy(recent, ({ daysAgo }) => daysAgo);
 }

@@ -134,9 +134,9 @@ export function* routesFor(
   for (let draft = 0; draft < MOST_DRAFTS && routes.length > 0; draft++) {
     const { onRoute, stopOf } = routes[draft % routes.length];
     yield onRoute.map((candidate, index) => ({
+      stop: stopOf(candidate),
       ...candidate,
       appeal: candidate.appeal + draft * chance(index, seed + draft),
-      stop: stopOf(candidate),
     }));
   }
 }

@@ -20,8 +20,8 @@ export const closeSession =
     if (session) {
       dispatch(
         sessionStored({
-          ...session,
           id: checkpoint.sessionId,
+          ...session,
           ...editMarks(null, timestamp(clock)),
         })
       );
