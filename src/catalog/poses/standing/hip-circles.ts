@@ -51,14 +51,17 @@ export const hipCircles: Scene = {
   gentler: {
     base: 'behindChair',
     support: 'worktop',
-    chair: { at: [0, 62] },
-    camera: { turn: 156, tilt: 20 },
-    start: { legs: { floor: [11, 0], turnOut: 0 } },
+    chair: { at: [0, 60] },
+    camera: { turn: 166, tilt: 13 },
+    start: {
+      arms: { at: [27, 88, 36], palm: 'down', grip: 0.05 },
+      legs: { floor: [11, 0], turnOut: 0 },
+    },
     range: 0.45,
-    glow: ['leftOuterHip', 'lowerBack'],
+    glow: ['leftOuterHip', 'rightOuterHip'],
     arrows: [
-      { follow: 'tailbone', shift: [42, -6] },
-      { follow: 'tailbone', steps: [3], shift: [42, -6] },
+      { follow: 'pelvicFloor', shift: [52, -10] },
+      { follow: 'pelvicFloor', steps: [3], shift: [52, -10] },
     ],
   },
 };

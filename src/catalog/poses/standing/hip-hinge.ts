@@ -4,12 +4,22 @@ import type { Scene } from '../../../types/figure';
 export const hipHinge: Scene = {
   base: 'standing',
   eyesOpen: true,
-  camera: { turn: 70, tilt: 5 },
+  camera: { turn: 62, tilt: 5 },
   start: {
     hips: { y: 86.3 },
     legs: { floor: [11, 0] },
-    leftArm: { on: 'rightChest', offset: [2, -4, 3], elbow: [0.6, -1, 0.3] },
-    rightArm: { on: 'leftChest', offset: [1, -2, 1], elbow: [-0.6, -1, 0.3] },
+    leftArm: {
+      on: 'rightChest',
+      offset: [-1, -5, 2],
+      fingers: [-1, 0.6, -0.4],
+      elbow: [0.6, -1, 0.7],
+    },
+    rightArm: {
+      on: 'leftChest',
+      offset: [2, -4, 1],
+      fingers: [1, 0.6, -0.4],
+      elbow: [-0.6, -1, 0.4],
+    },
   },
   steps: [
     {
@@ -18,8 +28,16 @@ export const hipHinge: Scene = {
       waist: { bend: -3 },
       chest: { bend: -5 },
       head: { bend: -6 },
-      leftArm: { offset: [2, -4.7, -1.5], elbow: [0.6, -0.8, -0.6] },
-      rightArm: { offset: [1, -2, -1], elbow: [-0.6, -0.8, -0.6] },
+      leftArm: {
+        offset: [-1, -4.5, -3],
+        fingers: [-1, 0.67, 0.27],
+        elbow: [0.6, -1.14, -0.44],
+      },
+      rightArm: {
+        offset: [2, -3, -2.8],
+        fingers: [1, 0.67, 0.27],
+        elbow: [-0.6, -0.9, -0.6],
+      },
     },
     'start',
   ],

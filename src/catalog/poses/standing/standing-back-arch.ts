@@ -4,13 +4,13 @@ import type { Scene } from '../../../types/figure';
 export const standingBackArch: Scene = {
   base: 'standing',
   eyesOpen: true,
-  camera: { turn: 80, tilt: 5 },
+  camera: { turn: 100, tilt: 5 },
   start: {
     arms: {
       on: 'leftLowerBack',
-      offset: [0, -3, -1],
+      offset: [0, 1, -1],
       fingers: [-0.3, -1, 0],
-      elbow: [0.5, 0, -1],
+      elbow: [0.8, 0, -1],
       grip: 0.05,
     },
     shoulders: { forward: -2 },
@@ -18,7 +18,7 @@ export const standingBackArch: Scene = {
   },
   steps: [
     {
-      hips: { z: 9 },
+      hips: { z: 8 },
       pelvis: { bend: -5 },
       waist: { bend: -10 },
       chest: { bend: -11 },
@@ -31,7 +31,7 @@ export const standingBackArch: Scene = {
   keyStep: 2,
   glow: ['midBack'],
   arrows: [
-    { follow: 'chest', toward: [0, 1, -0.5], bow: -50, length: 28, shift: [17, 14] },
+    { follow: 'chest', toward: [0, 1, -0.5], bow: -50, length: 28, shift: [21, 12] },
   ],
   gentler: {
     base: 'behindChair',

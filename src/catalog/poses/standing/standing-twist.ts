@@ -2,7 +2,7 @@
 import type { ArmPose, Pose, Scene } from '../../../types/figure';
 
 const LOOSE: ArmPose = { raise: 18, toward: 80, bend: 18 };
-const IN_FRONT: ArmPose = { raise: 28, toward: 40, bend: 40, twist: -45 };
+const IN_FRONT: ArmPose = { raise: 38, toward: 26, bend: 64, twist: -58 };
 const BEHIND: ArmPose = { raise: 30, toward: 88, bend: 24, twist: -20 };
 
 function shouldersTurned(turn: number): Pose {
@@ -60,8 +60,12 @@ export const standingTwist: Scene = {
     support: 'worktop',
     chair: { at: [0, 57] },
     camera: { turn: 140, tilt: 10 },
-    start: { legs: { floor: [10, 0], turnOut: 0 }, hips: { y: 86.3 } },
-    steps: [shouldersTurned(17), shouldersTurned(-17), 'start'],
+    start: {
+      arms: { offset: [8, 0, 0] },
+      legs: { floor: [10, 0], turnOut: 0 },
+      hips: { y: 86.3 },
+    },
+    steps: [shouldersTurned(20), shouldersTurned(-20), 'start'],
     glow: ['upperBack'],
     arrows: [
       { follow: 'upperBack', toward: [1, 0, 0], bow: 70, length: 24, shift: [-38, 18] },

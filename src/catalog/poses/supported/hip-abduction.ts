@@ -26,7 +26,10 @@ export const hipAbduction: Scene = {
     support: 'worktop',
     adjust: { 1: { leftLeg: { slide: true } } },
     steps: {
-      2: { hips: { x: -2 }, leftLeg: { floor: [30, -1], heelUp: 28, turnOut: 0 } },
+      2: {
+        hips: { x: -2 },
+        leftLeg: { floor: [30, -1], heelUp: 24, turnOut: 0, slide: true },
+      },
     },
     arrows: [
       { follow: 'leftAnkle', toward: 'out', length: 16, shift: [-18, 0] },

@@ -12,7 +12,7 @@ export const legSwings: Scene = {
     leftArm: LEFT_HAND_ON_WAIST,
   },
   steps: [
-    { leftLeg: { raise: 32, toward: 0, bend: 6, point: 12 } },
+    { leftLeg: { raise: 32, toward: 0, bend: 6, point: 22 } },
     {
       leftLeg: { raise: 16, toward: 180, bend: 10, point: 8 },
       pelvis: { bend: 5 },
@@ -22,7 +22,10 @@ export const legSwings: Scene = {
   ],
   keyStep: 2,
   glow: ['leftOuterHip'],
-  arrows: [{ follow: 'leftToes' }, { follow: 'leftHeel', toward: 'back up', steps: [3] }],
+  arrows: [
+    { follow: 'leftToes', toward: [0, 0.6, 1], bow: -35, length: 28, shift: [6, -6] },
+    { follow: 'leftHeel', toward: 'back up', steps: [3] },
+  ],
   gentler: {
     support: 'worktop',
     chair: { at: [-64, -4], turn: -90 },

@@ -17,7 +17,10 @@ export const miniSquat: Scene = {
   ],
   keyStep: 2,
   glow: ['leftThigh', 'leftButtock'],
-  arrows: [{ follow: 'tailbone' }, { follow: 'tailbone', steps: [3] }],
+  arrows: [
+    { follow: 'tailbone', toward: [0, -1, -0.6], shift: [-16, -4] },
+    { follow: 'tailbone', toward: [0, 1, 0.6], steps: [3], shift: [-30, -8] },
+  ],
   gentler: {
     support: 'worktop',
     start: { legs: { floor: [10, 0], turnOut: 0 } },

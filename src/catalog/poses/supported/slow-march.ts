@@ -1,6 +1,6 @@
 /** With a hand on the chair, she lifts each knee in turn. */
 import type { Scene } from '../../../types/figure';
-import { LEFT_HAND_ON_WAIST } from '../bases';
+import { handOnHip, LEFT_HAND_ON_WAIST } from '../bases';
 
 export const slowMarch: Scene = {
   eyesOpen: true,
@@ -9,7 +9,7 @@ export const slowMarch: Scene = {
   camera: { turn: -40, tilt: 6 },
   start: {
     legs: { floor: [7, 0] },
-    leftArm: LEFT_HAND_ON_WAIST,
+    leftArm: { ...handOnHip('left'), elbow: 'out' },
     rightArm: { on: 'chairBack', elbow: 'in back' },
   },
   steps: [
@@ -30,6 +30,7 @@ export const slowMarch: Scene = {
     adjust: {
       1: {
         legs: { floor: [10, 0], turnOut: 0 },
+        leftArm: LEFT_HAND_ON_WAIST,
         rightArm: { offset: [0, 0, 20], elbow: 'down back' },
       },
     },

@@ -23,11 +23,11 @@ export const standingQuad: Scene = {
   steps: [
     HEEL_UP,
     {
-      leftLeg: { raise: 8, toward: 180, bend: 146, point: 50 },
+      leftLeg: { raise: 8, toward: 180, bend: 145, point: 45 },
       pelvis: { bend: 4 },
       chest: { bend: -5 },
       leftShoulder: { forward: -2 },
-      leftArm: { on: 'leftAnkle', offset: [3, 3, 1], palm: 'in forward', grip: 0.75 },
+      leftArm: { on: 'leftAnkle', offset: [2.5, 0, 0], palm: 'in forward', grip: 0.5 },
     },
     {},
     [
@@ -43,7 +43,16 @@ export const standingQuad: Scene = {
   ],
   keyStep: 3,
   glow: ['leftThigh'],
-  arrows: [{ follow: 'leftAnkle', steps: [2, 3] }],
+  arrows: [
+    {
+      follow: 'leftAnkle',
+      toward: 'up',
+      bow: 70,
+      length: 36,
+      steps: [2, 3],
+      shift: [-32, -20],
+    },
+  ],
   gentler: {
     support: 'worktop',
     start: { leftArm: { raise: 13, toward: 140, bend: 8 } },

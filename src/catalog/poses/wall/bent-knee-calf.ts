@@ -23,13 +23,13 @@ export const bentKneeCalf: Scene = {
       hips: { z: 5 },
       pelvis: { bend: 4 },
     },
-    { hips: { y: 78.5, z: 0 }, pelvis: { bend: 10 }, head: { bend: -6 } },
+    { hips: { y: 77.5, z: -1 }, pelvis: { bend: 10 }, head: { bend: -6 } },
     {},
     [{ hips: { y: 'auto', z: 5 }, pelvis: { bend: 4 }, head: { bend: 0 } }, 'start'],
   ],
   keyStep: 3,
   glow: ['leftLowCalf'],
-  arrows: [{ follow: 'tailbone', toward: 'down' }],
+  arrows: [{ follow: 'tailbone', toward: 'down', shift: [-12, -6] }],
   gentler: {
     start: {
       hips: { z: 19 },
@@ -40,7 +40,7 @@ export const bentKneeCalf: Scene = {
     },
     steps: [
       { ...ON_FOREARMS, leftLeg: { floor: [9, -9], turnOut: 0, slide: true } },
-      { hips: { y: 81.5, z: 8 }, pelvis: { bend: 19 }, head: { bend: -14 } },
+      { hips: { y: 83, z: 9 }, pelvis: { bend: 18 }, head: { bend: -14 } },
       {},
       [ON_FOREARMS, 'start'],
     ],

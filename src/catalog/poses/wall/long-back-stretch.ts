@@ -22,10 +22,10 @@ export const longBackStretch: Scene = {
       },
     ],
     {
-      hips: { z: -43, y: 85.5 },
-      pelvis: { bend: 68 },
+      hips: { z: -45, y: 85.5 },
+      pelvis: { bend: 72 },
       chest: { bend: -4 },
-      head: { bend: -4 },
+      head: { bend: 0 },
     },
     {},
     [
@@ -51,7 +51,7 @@ export const longBackStretch: Scene = {
         { leftLeg: { floor: [10, -2] }, hips: { z: 11 }, pelvis: { bend: 17 } },
         { rightLeg: { floor: [-10, -2] }, hips: { z: 5 }, pelvis: { bend: 24 } },
       ],
-      { hips: { z: -6, y: 85.5 }, pelvis: { bend: 39 }, head: { bend: -12 } },
+      { hips: { z: -4, y: 86 }, pelvis: { bend: 35 }, head: { bend: -12 } },
       {},
       [
         { leftLeg: { floor: [10, 16] }, hips: { z: 7, y: 'auto' }, pelvis: { bend: 22 } },

@@ -47,13 +47,7 @@ export const outerHipStretch: Scene = {
     },
     steps: [
       { leftLeg: { floor: [13, 0] }, hips: { x: 3 } },
-      {
-        hips: { x: 9 },
-        pelvis: { lean: -4 },
-        waist: { lean: -2 },
-        chest: { lean: 3 },
-        head: { lean: 3 },
-      },
+      { hips: { x: 11 }, pelvis: { lean: -7 }, chest: { lean: 3 }, head: { lean: 4 } },
       {},
       [{ ...UPRIGHT, hips: { x: 3 } }, 'start'],
     ],

@@ -9,7 +9,7 @@ const STEP_BACK: Pose = {
   waist: { bend: -7 },
 };
 const HALF_STEP_BACK: Pose = {
-  leftLeg: { floor: [9, -33], heelUp: 16, turnOut: 0 },
+  leftLeg: { floor: [9, -34], heelUp: 9, turnOut: 0 },
   hips: { y: 'auto', z: -11 },
   pelvis: { bend: 5 },
   waist: { bend: -4 },
@@ -19,10 +19,10 @@ export const standingHipFlexor: Scene = {
   eyesOpen: true,
   base: 'besideWall',
   wall: { side: 'right', distance: 44 },
-  camera: { turn: 80, tilt: 6 },
+  camera: { turn: 90, tilt: 6 },
   start: {
     leftArm: LEFT_HAND_ON_WAIST,
-    rightArm: { wall: [20, 122], elbow: 'down' },
+    rightArm: { wall: [24, 122], elbow: 'down' },
     legs: { turnOut: 0 },
   },
   steps: [
@@ -43,8 +43,8 @@ export const standingHipFlexor: Scene = {
     steps: [
       HALF_STEP_BACK,
       {
-        leftLeg: { heelUp: 20 },
-        hips: { y: 85.5, z: -9 },
+        leftLeg: { heelUp: 13 },
+        hips: { y: 85.4, z: -9 },
         pelvis: { bend: -6 },
         waist: { bend: 6 },
       },

@@ -12,13 +12,12 @@ export const wallAngel: Scene = {
   keyStep: 2,
   glow: ['leftShoulder', 'rightShoulder'],
   arrows: [
-    { follow: 'leftElbow', toward: 'up', shift: [-28, -6] },
-    { follow: 'rightElbow', toward: 'up', shift: [28, -6] },
-    { follow: 'leftElbow', toward: 'down', steps: [3], shift: [-27, 22] },
-    { follow: 'rightElbow', toward: 'down', steps: [3], shift: [27, 22] },
+    { follow: 'leftElbow', toward: 'up', shift: [-34, -6] },
+    { follow: 'rightElbow', toward: 'up', shift: [34, -6] },
+    { follow: 'leftElbow', toward: 'down', steps: [3], shift: [-33, 22] },
+    { follow: 'rightElbow', toward: 'down', steps: [3], shift: [33, 22] },
   ],
   gentler: {
-    camera: { turn: 20 },
     start: {
       arms: { raise: 18, toward: 72, bend: 122, twist: 48, palm: 'forward', grip: 0.05 },
     },

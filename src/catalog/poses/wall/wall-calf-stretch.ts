@@ -23,7 +23,7 @@ export const wallCalfStretch: Scene = {
   ],
   keyStep: 3,
   glow: ['leftCalf'],
-  arrows: [{ follow: 'tailbone', toward: 'forward' }],
+  arrows: [{ follow: 'tailbone', toward: 'forward', shift: [-28, 4] }],
   gentler: {
     wall: { side: 'front', distance: 52 },
     start: {

@@ -17,14 +17,14 @@ export const wallChestStretch: Scene = {
   base: 'standing',
   eyesOpen: true,
   wall: { side: 'left', distance: 62 },
-  camera: { turn: -12, tilt: 10, crop: 'lap' },
+  camera: { turn: -14, tilt: 10, crop: 'lap' },
   steps: [
     [
       HAND_OFF_WALL,
       {
         chest: { turn: 8 },
         head: { turn: 36 },
-        leftArm: { wall: [-17, 130], fingers: [0, 1, -0.7], elbow: [-0.3, -1, -0.8] },
+        leftArm: { wall: [-17, 130], fingers: [0, 1, -1.1], elbow: [-0.3, -1, -0.8] },
       },
     ],
     {
@@ -39,8 +39,9 @@ export const wallChestStretch: Scene = {
   ],
   keyStep: 3,
   glow: ['leftChest'],
-  arrows: [{ follow: 'chest', toward: 'right', bow: -60, length: 20, shift: [28, 6] }],
+  arrows: [{ follow: 'chest', toward: 'right', bow: -60, length: 20, shift: [32, 6] }],
   gentler: {
+    camera: { turn: -9 },
     steps: [
       {
         head: { turn: 20 },

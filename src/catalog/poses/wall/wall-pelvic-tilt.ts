@@ -6,13 +6,13 @@ export const wallPelvicTilt: Scene = {
   eyesOpen: true,
   camera: { turn: 88, tilt: 2 },
   start: {
-    hips: { y: 81, z: 0.5 },
+    hips: { y: 82.5, z: 0.5 },
     legs: { floor: [10, 22] },
     pelvis: { bend: 21 },
     waist: { bend: -28 },
     chest: { bend: -6 },
     head: { bend: 16, glide: 1 },
-    arms: { on: 'leftHip', elbow: 'out', fingers: 'forward down', offset: [0, 2, 2] },
+    arms: { on: 'leftThigh', elbow: 'out', offset: [1, 9, -3.5] },
   },
   steps: [
     {

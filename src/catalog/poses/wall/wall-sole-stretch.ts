@@ -20,20 +20,21 @@ export const wallSoleStretch: Scene = {
   glow: ['leftSole'],
   arrows: [{ follow: 'leftKnee', toward: 'forward', length: 10, shift: [8, 4] }],
   gentler: {
+    camera: { turn: 96, crop: 'whole' },
     start: {
       hips: { z: 3 },
       legs: { floor: [9, 1], slide: true },
-      arms: { wall: [19, 134] },
+      arms: { wall: [19, 126], elbow: [0.3, -1, 0] },
     },
     steps: [
       {
-        leftLeg: { floor: [9, 28.5], toesUp: 18, toeBend: 42, turnOut: 0 },
+        leftLeg: { floor: [9, 29], toesUp: 20, toeBend: 52, turnOut: 0 },
         hips: { z: 9 },
       },
       { hips: { z: 10.5 } },
       {},
       'start',
     ],
-    arrows: [{ follow: 'leftHeel', toward: 'down', length: 12, shift: [-6, 16] }],
+    arrows: [{ follow: 'leftHeel', toward: 'down', length: 14, shift: [-5, 14] }],
   },
 };
