@@ -8,6 +8,6 @@ import type { ArmPose, RoomPoint } from '../../types/figure';
 export const FOREARM_ON_WALL: ArmPose = { wall: [16, 145], elbow: [0.05, -1, 1] };
 
 /** The knuckles are 5 beyond `at`, in line with the forearm. */
-export function looseFist(at: RoomPoint, palm: ArmPose['palm']): ArmPose {
-  return { at, palm, grip: 0.92 };
+export function looseFist(at: RoomPoint, elbow: ArmPose['elbow']): ArmPose {
+  return { at, elbow, grip: 0.92 };
 }

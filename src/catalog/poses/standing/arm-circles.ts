@@ -46,10 +46,10 @@ export const armCircles: Scene = {
     camera: { turn: 14 },
     ...circling(48, 72, 7),
     arrows: [
-      { ...SAUCER, follow: 'leftHand', bow: 290, shift: [-20, 0] },
-      { ...SAUCER, follow: 'rightHand', bow: -290, shift: [18, 0] },
-      { ...SAUCER, follow: 'leftHand', bow: -290, steps: [3], shift: [-20, 0] },
-      { ...SAUCER, follow: 'rightHand', bow: 290, steps: [3], shift: [18, 0] },
+      { ...SAUCER, follow: 'leftHand', bow: 290, shift: [-23, 0] },
+      { ...SAUCER, follow: 'rightHand', bow: -290, shift: [21, 0] },
+      { ...SAUCER, follow: 'leftHand', bow: -290, steps: [3], shift: [-23, 0] },
+      { ...SAUCER, follow: 'rightHand', bow: 290, steps: [3], shift: [21, 0] },
     ],
   },
 };

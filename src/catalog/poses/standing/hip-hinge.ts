@@ -10,13 +10,14 @@ export const hipHinge: Scene = {
     legs: { floor: [11, 0] },
     leftArm: {
       on: 'rightChest',
-      offset: [-1, -5, 2],
+      grip: 0.25,
+      offset: [-1, -8, 2.5],
       fingers: [-1, 0.6, -0.4],
       elbow: [0.6, -1, 0.7],
     },
     rightArm: {
       on: 'leftChest',
-      offset: [2, -4, 1],
+      offset: [3, -3, 0.5],
       fingers: [1, 0.6, -0.4],
       elbow: [-0.6, -1, 0.4],
     },
@@ -29,12 +30,12 @@ export const hipHinge: Scene = {
       chest: { bend: -5 },
       head: { bend: -6 },
       leftArm: {
-        offset: [-1, -4.5, -3],
+        offset: [-1, -6.5, -5.2],
         fingers: [-1, 0.67, 0.27],
         elbow: [0.6, -1.14, -0.44],
       },
       rightArm: {
-        offset: [2, -3, -2.8],
+        offset: [3, -2.1, -2.2],
         fingers: [1, 0.67, 0.27],
         elbow: [-0.6, -0.9, -0.6],
       },

@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const standingBackArch: Scene = {
   base: 'standing',
   eyesOpen: true,
-  camera: { turn: 100, tilt: 5 },
+  camera: { turn: 84, tilt: 5 },
   start: {
     arms: {
       on: 'leftLowerBack',
@@ -34,6 +34,7 @@ export const standingBackArch: Scene = {
     { follow: 'chest', toward: [0, 1, -0.5], bow: -50, length: 28, shift: [21, 12] },
   ],
   gentler: {
+    camera: { turn: 100 },
     base: 'behindChair',
     support: 'worktop',
     chair: { at: [0, 60] },

@@ -27,7 +27,7 @@ export const oneLegBalance: Scene = {
       3: { leftArm: { raise: 32, toward: 92, bend: 10 } },
     },
     arrows: [
-      { follow: 'leftHand', length: 16, bow: 25, shift: [-6, -14] },
+      { follow: 'leftHand', length: 16, bow: 25, shift: [-7, -18] },
       { follow: 'rightHeel', toward: 'up', length: 16, steps: [2], shift: [20, 4] },
     ],
   },

@@ -9,7 +9,7 @@ export const longBackStretch: Scene = {
   start: {
     hips: { z: 8 },
     legs: { floor: [10, 6] },
-    arms: { wall: [19, 116], elbow: [0.2, -1, 0] },
+    arms: { wall: [19, 119], elbow: [0.2, -1, 0] },
   },
   steps: [
     [
@@ -22,14 +22,14 @@ export const longBackStretch: Scene = {
       },
     ],
     {
-      hips: { z: -45, y: 85.5 },
-      pelvis: { bend: 72 },
-      chest: { bend: -4 },
-      head: { bend: 0 },
+      hips: { z: -44, y: 85 },
+      pelvis: { bend: 73 },
+      chest: { bend: 0 },
+      head: { bend: 8, glide: 2.5 },
     },
     {},
     [
-      { hips: { z: -38, y: 81 }, pelvis: { bend: 60 } },
+      { hips: { z: -38, y: 81 }, pelvis: { bend: 60 }, head: { bend: -4, glide: 0 } },
       { leftLeg: { floor: [10, 6] }, hips: { z: -18, y: 81 }, pelvis: { bend: 42 } },
       { rightLeg: { floor: [-10, 6] }, hips: { z: -1, y: 84 }, pelvis: { bend: 22 } },
       'start',

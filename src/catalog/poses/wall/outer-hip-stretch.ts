@@ -42,7 +42,7 @@ export const outerHipStretch: Scene = {
   gentler: {
     wall: { side: 'left', distance: 60 },
     start: {
-      leftArm: { ...looseFist([55, 105, 4], 'forward'), elbow: 'down back' },
+      leftArm: looseFist([55, 105, 4], [0, -1, -0.4]),
       legs: { floor: [7, 0] },
     },
     steps: [

@@ -3,7 +3,11 @@ import type { Pose, Scene } from '../../../types/figure';
 import { FOREARM_ON_WALL } from '../wallArms';
 
 const LONG_STANCE: Pose = { hips: { z: -8 }, pelvis: { bend: 18 }, head: { bend: -8 } };
-const SHORT_STANCE: Pose = { hips: { z: 6 }, pelvis: { bend: 22 }, head: { bend: -14 } };
+const SHORT_STANCE: Pose = {
+  hips: { z: 6.5 },
+  pelvis: { bend: 22 },
+  head: { bend: -14 },
+};
 
 export const wallCalfStretch: Scene = {
   base: 'facingWall',
@@ -27,7 +31,7 @@ export const wallCalfStretch: Scene = {
   gentler: {
     wall: { side: 'front', distance: 52 },
     start: {
-      hips: { z: 19 },
+      hips: { z: 19.5 },
       pelvis: { bend: 8 },
       head: { bend: -6 },
       legs: { floor: [9, 16], turnOut: 0 },

@@ -45,7 +45,7 @@ export const wallChestStretch: Scene = {
     steps: [
       {
         head: { turn: 20 },
-        leftArm: { ...looseFist([57, 101, -12], 'forward'), elbow: 'down back' },
+        leftArm: looseFist([57, 101, -12], 'down back'),
       },
       {
         pelvis: { turn: -6 },

@@ -21,7 +21,7 @@ export const wallPushUp: Scene = {
     start: {
       hips: { z: 3 },
       pelvis: { bend: 2 },
-      arms: { ...looseFist([18, 119, 55], 'in'), elbow: [0.2, -1, 0] },
+      arms: looseFist([18, 119, 55], [0.2, -1, 0]),
     },
     steps: { 2: { hips: { z: 9 }, pelvis: { bend: 7 }, head: { bend: -3 } } },
   },

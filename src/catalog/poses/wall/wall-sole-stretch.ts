@@ -20,11 +20,10 @@ export const wallSoleStretch: Scene = {
   glow: ['leftSole'],
   arrows: [{ follow: 'leftKnee', toward: 'forward', length: 10, shift: [8, 4] }],
   gentler: {
-    camera: { turn: 96, crop: 'whole' },
     start: {
       hips: { z: 3 },
       legs: { floor: [9, 1], slide: true },
-      arms: { wall: [19, 126], elbow: [0.3, -1, 0] },
+      arms: { wall: [19, 138] },
     },
     steps: [
       {
@@ -35,6 +34,6 @@ export const wallSoleStretch: Scene = {
       {},
       'start',
     ],
-    arrows: [{ follow: 'leftHeel', toward: 'down', length: 14, shift: [-5, 14] }],
+    arrows: [{ follow: 'leftHeel', toward: 'down', length: 11, shift: [-5, 13] }],
   },
 };
