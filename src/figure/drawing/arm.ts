@@ -57,7 +57,8 @@ const upperArm = keptWhileStill(
     below: BoneView,
     chest: BoneView,
     { build, sleeves }: Guide,
-    side: Sign
+    side: Sign,
+    isFlat: boolean
   ) => {
     const along = courseOf(view);
     const cloth = [sleeveRoot(view, chest, build, side)].concat(
@@ -68,7 +69,7 @@ const upperArm = keptWhileStill(
     );
     const pointsAtViewer = view.near.y < -LEAST_BOW;
     const hem = pointsAtViewer ? 0 : view.near.y;
-    const sleeve = shaded(tube(cloth, along, { left: 0, right: 0, hem }));
+    const sleeve = shaded(tube(cloth, along, { left: 0, right: 0, hem }), isFlat);
     const bare = tube(flesh, along, { left: 1, right: 1 });
     const root = rootCap(
       bare,
@@ -76,7 +77,7 @@ const upperArm = keptWhileStill(
       along,
       pointsAtViewer ? -view.near.y : 2 * LEAST_BOW
     );
-    const skin = shaded(bare);
+    const skin = shaded(bare, isFlat);
     return {
       skin: skin.fill + root,
       sleeve: sleeve.fill + closed(circle(cloth[0])),
@@ -87,7 +88,7 @@ const upperArm = keptWhileStill(
 );
 
 const forearm = keptWhileStill(
-  (view: BoneView, above: BoneView, build: Build): Shaded => {
+  (view: BoneView, above: BoneView, build: Build, isFlat: boolean): Shaded => {
     const along = courseOf(view);
     const ends = belowJoint(above.origin, view.origin, along);
     const contour = tube(
@@ -100,7 +101,7 @@ const forearm = keptWhileStill(
     for (let index = wrist; index < contour.edge.length - wrist; index++) {
       contour.inner[index] = contour.edge[index];
     }
-    return shaded(contour);
+    return shaded(contour, isFlat);
   }
 );
 
@@ -128,20 +129,21 @@ export function drawArm(
   const { side } = LIMBS[name];
   const regions = LIMB_PARTS[name];
   const far = farness(views[name], side > 0 ? views.rightArm : views.leftArm);
-  const above = upperArm(upper, lower, views.chest, guide, side);
-  const below = forearm(lower, upper, guide.build);
-  const hand = drawHand(end, body[name].curl, side, body.interlace);
+  const isFlat = far === 1;
+  const above = upperArm(upper, lower, views.chest, guide, side, isFlat);
+  const below = forearm(lower, upper, guide.build, isFlat);
+  const hand = drawHand(end, body[name].curl, side, body.interlace, isFlat);
   const joint = isElbowHidden ? closed(circle(elbow(upper, lower, guide.build))) : '';
   const wrist = wristCurve(lower, end);
   const skin = filled(above.skin, guide.skin, far, regions.upper);
   const sleeve = filled(above.sleeve, guide.top, far, regions.upper);
-  const shade = shading(above.shade, guide.skin);
+  const shade = shading(above.shade, guide.skin, far);
   return {
     upper: above.pointsAtViewer ? [sleeve, skin, shade] : [skin, sleeve, shade],
     lower: [
       outline(wrist + hand.fill, guide.skin),
       filled(joint + below.fill + wrist + hand.fill, guide.skin, far, regions.lower),
-      shading(below.shade + hand.shade, guide.skin),
+      shading(below.shade + hand.shade, guide.skin, far),
     ],
   };
 }

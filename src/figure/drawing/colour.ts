@@ -49,7 +49,7 @@ export interface Material {
 export const WASH_OPACITY = 0.2;
 const TONES = 12;
 /** How much of the wash is in the farthest tone. */
-const FARTHEST = 0.14;
+const FARTHEST = 0.15;
 
 export function material(
   lit: string,

@@ -39,9 +39,9 @@ export function extend(
   inner.push({ x: point.x - outX * depth, y: point.y - outY * depth });
 }
 
-export function shaded({ edge, inner }: Contour): Shaded {
+export function shaded({ edge, inner }: Contour, isFlat = false): Shaded {
   const fill = open(edge);
-  return { fill, shade: fill + continued(inner.reverse()) };
+  return { fill, shade: isFlat ? '' : fill + continued(inner.reverse()) };
 }
 
 /** A brush stroke through these controls, which is `width` wide and pointed at both ends. */

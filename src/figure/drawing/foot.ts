@@ -54,7 +54,7 @@ const hindfoot = keptWhileStill(
   }
 );
 
-function drawToes(foot: BoneView, view: BoneView, side: Sign): Shaded {
+function drawToes(foot: BoneView, view: BoneView, side: Sign, isFlat: boolean): Shaded {
   // The lines between them fade as they turn edge on, and from behind the foot hides them.
   const line =
     view.near.z > -0.55
@@ -73,7 +73,7 @@ function drawToes(foot: BoneView, view: BoneView, side: Sign): Shaded {
     );
     const tip = view.at(out * side, y, length, radius);
     fill += open(strand([root, tip, tip]));
-    if (index && line > 0) {
+    if (index && line > 0 && !isFlat) {
       const x = (out - radius * 0.92) * side;
       shade += stroke(
         [
@@ -90,8 +90,13 @@ function drawToes(foot: BoneView, view: BoneView, side: Sign): Shaded {
 
 /** All that stays put when the shin moves over a planted foot. */
 const forefoot = keptWhileStill(
-  (foot: BoneView, curl: number, side: Sign, camera: Camera): Shaded => {
-    const toes = drawToes(foot, viewOf(camera, toesOf({ end: foot.bone, curl })), side);
+  (foot: BoneView, curl: number, side: Sign, camera: Camera, isFlat: boolean): Shaded => {
+    const toes = drawToes(
+      foot,
+      viewOf(camera, toesOf({ end: foot.bone, curl })),
+      side,
+      isFlat
+    );
     const arch = foot.at(0, -3.7, 4.4, 2.45);
     const inner = foot.at(-2 * side, BALL.y - 0.1, BALL.z - 0.7, 1.9);
     const outer = foot.at(2.6 * side, BALL.y - 0.65, BALL.z - 2, 1.35);
@@ -110,9 +115,13 @@ const forefoot = keptWhileStill(
   }
 );
 
-export function drawFoot({ body, camera, views }: Posed, name: LimbName): Shaded {
+export function drawFoot(
+  { body, camera, views }: Posed,
+  name: LimbName,
+  isFlat: boolean
+): Shaded {
   const { lower: shin, end: foot } = views[name];
   const back = hindfoot(shin, foot, body.build.legs * 0.13);
-  const front = forefoot(foot, body[name].curl, LIMBS[name].side, camera);
-  return { fill: back.fill + front.fill, shade: back.shade + front.shade };
+  const front = forefoot(foot, body[name].curl, LIMBS[name].side, camera, isFlat);
+  return { fill: back.fill + front.fill, shade: isFlat ? '' : back.shade + front.shade };
 }

@@ -119,7 +119,13 @@ function wovenFingers(view: BoneView, side: Sign): string {
 
 /** `interlace` runs from 0 to 1 as the fingers weave into the other hand's. */
 export const drawHand = keptWhileStill(
-  (view: BoneView, curl: number, side: Sign, interlace: number): Shaded => {
+  (
+    view: BoneView,
+    curl: number,
+    side: Sign,
+    interlace: number,
+    isFlat: boolean
+  ): Shaded => {
     const isLaced = interlace > 0.9;
     const digits = digitsAt(Math.round(clamp(curl, 0, 90)), isLaced).map((joints) =>
       joints.map((joint) => view.at(-side * joint[0], -joint[1], joint[2], joint[3]))
@@ -131,11 +137,11 @@ export const drawHand = keptWhileStill(
       view.at(-0.3 * side, -8.7, 0.2, 1.12),
       view.at(-0.3 * side, -7.6, -2, 1.05),
     ];
-    const showsWeave = isLaced && view.near.x * side > 0.35;
+    const showsWeave = !isFlat && isLaced && view.near.x * side > 0.35;
     return {
       fill: closed(hull(palm, courseOf(view), 12)) + digits.map(digit).join(''),
       shade:
-        (showsWeave && curl > 40 ? '' : partings(digits)) +
+        (isFlat || (showsWeave && curl > 40) ? '' : partings(digits)) +
         (showsWeave ? wovenFingers(view, side) : ''),
     };
   }

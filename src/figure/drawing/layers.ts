@@ -5,7 +5,7 @@ import type { Insert } from './patches';
 import { type Ball, bulkOf, LIMB_PARTS, type PartName } from '../body/bulk';
 import { rotate } from '../body/rotation';
 import { type Limb, LIMB_NAMES, LIMBS, type Skeleton } from '../body/skeleton';
-import { clamp, distance, dot, subtract } from '../body/vector';
+import { distance, dot, subtract } from '../body/vector';
 
 /** Outweighs any overlap. */
 const CERTAIN = 1000;
@@ -80,7 +80,10 @@ function frontness(first: Part, second: Part): number {
       if (byY < reach && byY > -reach) {
         const byX = x - other.x;
         const overlap = 1 - (byX * byX + byY * byY) / (reach * reach);
-        sum += overlap > 0 ? overlap * clamp(z + favour - other.z, -6, 6) : 0;
+        if (overlap > 0) {
+          const nearer = z + favour - other.z;
+          sum += overlap * (nearer > 6 ? 6 : nearer < -6 ? -6 : nearer);
+        }
       }
     }
   }
@@ -151,9 +154,13 @@ export function layerOrder(
   inserts: Insert[] = []
 ): PartName[] {
   const covers = coversOf(body, camera, inserts);
-  const left = covers.map((row) =>
-    row.reduce((sum, weight) => (weight > 0 ? sum + weight : sum), 0)
-  );
+  const left = covers.map((row) => {
+    let sum = 0;
+    for (let index = 0; index < row.length; index++) {
+      sum += row[index] > 0 ? row[index] : 0;
+    }
+    return sum;
+  });
   // Taking the part that covers least of what is left also breaks any cycle cheaply.
   const waiting = NAMES.map((_, index) => index);
   return NAMES.map(() => {

@@ -40,7 +40,8 @@ const thigh = keptWhileStill(
     below: BoneView,
     pelvis: BoneView,
     build: Build,
-    side: Sign
+    side: Sign,
+    isFlat: boolean
   ): Shaded => {
     const along = courseOf(view);
     const discs = discsOf(
@@ -53,22 +54,24 @@ const thigh = keptWhileStill(
     // A raised thigh is round where it lies over the top. A straight one stops short of the hem.
     const roundness = 1.3 - alignment(view, pelvis) - Math.max(0, pelvis.near.z) * 0.9;
     const cap = rootCap(contour, discs[0], along, clamp(roundness, 0.3, 0.95));
-    const { fill, shade } = shaded(contour);
+    const { fill, shade } = shaded(contour, isFlat);
     return { fill: fill + cap, shade };
   }
 );
 
-const shin = keptWhileStill((view: BoneView, above: BoneView, build: Build): Shaded => {
-  const along = courseOf(view);
-  const discs = [knee(above, view, build)].concat(discsOf(view, SHIN, build.legs));
-  const ends = belowJoint(above.origin, view.origin, along, view.near.y);
-  const { fill, shade } = shaded(tube(discs, along, ends));
-  const isEndOn = Math.abs(view.near.y) > 0.85;
-  const calf = isEndOn
-    ? closed(circle(view.at(0, -12, -0.7, discs[2].radius - 0.4)))
-    : '';
-  return { fill: fill + calf, shade };
-});
+const shin = keptWhileStill(
+  (view: BoneView, above: BoneView, build: Build, isFlat: boolean): Shaded => {
+    const along = courseOf(view);
+    const discs = [knee(above, view, build)].concat(discsOf(view, SHIN, build.legs));
+    const ends = belowJoint(above.origin, view.origin, along, view.near.y);
+    const { fill, shade } = shaded(tube(discs, along, ends), isFlat);
+    const isEndOn = Math.abs(view.near.y) > 0.85;
+    const calf = isEndOn
+      ? closed(circle(view.at(0, -12, -0.7, discs[2].radius - 0.4)))
+      : '';
+    return { fill: fill + calf, shade };
+  }
+);
 
 export function drawLeg(
   posed: Posed,
@@ -81,23 +84,24 @@ export function drawLeg(
   const { side } = LIMBS[name];
   const regions = LIMB_PARTS[name];
   const far = farness(views[name], side > 0 ? views.rightLeg : views.leftLeg);
-  const above = thigh(upper, lower, views.pelvis, build, side);
-  const below = shin(lower, upper, build);
+  const isFlat = far === 1;
+  const above = thigh(upper, lower, views.pelvis, build, side, isFlat);
+  const below = shin(lower, upper, build, isFlat);
   const joint = isKneeHidden ? closed(circle(knee(upper, lower, build))) : '';
-  const foot = drawFoot(posed, name);
+  const foot = drawFoot(posed, name, isFlat);
   const bare = [outline(foot.fill, skin), filled(foot.fill, skin, far, regions.lower)];
   const cloth = filled(joint + below.fill, leggings, far, regions.lower);
   const pointsAtViewer = lower.near.y < -0.75;
   return {
     upper: [
       filled(above.fill, leggings, far, regions.upper),
-      shading(above.shade, leggings),
+      shading(above.shade, leggings, far),
     ],
     lower: pointsAtViewer
-      ? [cloth, shading(below.shade, leggings)].concat(
+      ? [cloth, shading(below.shade, leggings, far)].concat(
           bare,
-          shading(foot.shade, leggings, true)
+          shading(foot.shade, leggings, far, true)
         )
-      : bare.concat(cloth, shading(below.shade + foot.shade, leggings)),
+      : bare.concat(cloth, shading(below.shade + foot.shade, leggings, far)),
   };
 }

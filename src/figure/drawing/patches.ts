@@ -70,6 +70,11 @@ export function outline(d: string, { line }: Material): Patch {
 }
 
 /** A thin wash, through which the colours and the glow beneath it show. */
-export function shading(d: string, { wash }: Material, isDetail?: boolean): Patch {
-  return { d, fill: wash, opacity: WASH_OPACITY, isDetail };
+export function shading(
+  d: string,
+  { wash }: Material,
+  far = 0,
+  isDetail?: boolean
+): Patch {
+  return { d, fill: wash, opacity: WASH_OPACITY * Math.min(1, 3 - 3 * far), isDetail };
 }

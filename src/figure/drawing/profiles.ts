@@ -50,11 +50,11 @@ export function jointBall(
   };
 }
 
-/** The limb on the far side is darker, the more so as the figure turns side on. */
+/** The limb on the far side darkens as the figure turns side on. At 1 it is one flat tone. */
 export function farness(limb: LimbViews, twin: LimbViews): number {
   const { origin } = limb.upper;
   const across = twin.upper.origin;
-  return clamp(((across.z - origin.z) / distance(across, origin)) * 9 - 7.8, 0, 1);
+  return clamp(((across.z - origin.z) / distance(across, origin)) * 11 - 9.45, 0, 1);
 }
 
 /** The way that a limb's bone runs in the picture. */

@@ -171,7 +171,7 @@ export function drawTorso(posed: Posed): Record<'hips' | 'top' | 'neck', Patch[]
   return {
     hips: [
       filled(hips.fill, guide.leggings, 0, 'hips'),
-      shading(hips.shade, guide.leggings, true),
+      shading(hips.shade, guide.leggings, 0, true),
     ],
     top: [filled(cloth.fill, guide.top, 0, 'top')],
     neck: [
