@@ -73,7 +73,7 @@ export const MUSCLES: Record<CentralLandmark | PairedLandmark, Muscle> = {
   Shin: [[0, 14.5, 1.5], 4.2, SHIN, -0.45],
   Calf: [[0, 11.5, -1], 5.2, SHIN, -0.2],
   LowCalf: [[0, 13, -2], 4.2, SHIN],
-  Ankle: [along(8), 5, SHIN],
+  Ankle: [along(7), 3.7, SHIN],
   Heel: [along(8), 4, SHIN],
   Instep: [[0, -4.5, 10], 3.8, SHIN],
   Sole: [[0, 0, 12], 4, SHIN],

@@ -1,7 +1,7 @@
 /** The picture's own colours. Each reads on both the light and the dark stage. */
 import { clamp } from '../body/vector';
 
-export const GLOW = { gold: '#FFD563', onLightSkin: '#FFB52E' };
+export const GLOW = { gold: '#FFD563', onLightSkin: '#FFC233' };
 export const SHADOW = '#16221F';
 export const ARROW = '#D2713C';
 export const MAT = { top: '#B7D3C7', edge: '#94B8AA' };
@@ -54,7 +54,7 @@ const FARTHEST = 0.15;
 export function material(
   lit: string,
   wash: string,
-  line = mix(lit, wash, 0.3)
+  line = mix(lit, wash, 0.37)
 ): Material {
   return {
     tones: Array.from({ length: TONES + 1 }, (_, tone) =>

@@ -208,6 +208,9 @@ export function hairPaths(
     const isInFront = dot(bun, view.near) > 0;
     over += isInFront ? outline : '';
     behind += outline;
+    // Over the rest of the hair, only a line under it shows that it is there.
+    strands +=
+      isInFront && !style.isCurly ? swirl(disc(centre, centre.radius * 1.7), down) : '';
     if (isInFront || gap(view.origin, centre) > radius) {
       const outwards = heading(view.origin, centre);
       const twists = style.isCurly

@@ -116,7 +116,7 @@ export const HAIRSTYLES: Record<
       line([-36, 44], [-54, 24], [-88, 14], [-128, 18]),
       ...paired(line([116, -20], [140, -12], [160, 6])),
     ],
-    bun: tuft([180, 30], 11.2, 4.3),
+    bun: tuft([180, 40], 11.4, 4.4),
   },
   ponytail: {
     radius: 9.4,

@@ -6,6 +6,7 @@ import type { Posed } from './patches';
 import { closed } from './path';
 import { courseOf } from './profiles';
 import { corner, type Ring } from './rings';
+import { alignment } from './views';
 import { clamp } from '../body/vector';
 
 const SIDES = 16;
@@ -25,13 +26,14 @@ export function drawHips(
   const view = views.pelvis;
   // Face on, it stops above the place where the thighs part, which leaves no square gap there.
   const faceOn = view.near.z * view.near.z;
-  const seat = 8.4 + build.seat * 0.7;
+  const nearThigh = (view.near.x > 0 ? views.leftLeg : views.rightLeg).upper;
+  const upright = Math.max(0, alignment(nearThigh, view)) * (1 - faceOn);
+  const seat = 8.4 + build.seat * 0.7 + upright * 1.4;
   const seatX = 6.3 + build.hips * 0.45;
-  const seatY = -0.8 + build.seat * 0.2 + faceOn * 2;
-  const seatZ = -3.5 - build.seat * 0.3;
+  const seatY = -0.8 + build.seat * 0.2 + faceOn * 2 - upright * 1.3;
+  const seatZ = -3.5 - build.seat * 0.3 + upright * 1.5;
   const crest = 7.2 + (build.hips + build.waist) / 2;
   // From the side, the seat runs on down into the back of the thigh.
-  const nearThigh = (view.near.x > 0 ? views.leftLeg : views.rightLeg).upper;
   const below = -11 * view.near.x * view.near.x;
   const discs = [
     nearThigh.at(0, below, -4.4, 4.8 + build.legs),

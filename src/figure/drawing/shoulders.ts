@@ -52,9 +52,11 @@ function shoulderBall(
   const { right, down } = chest;
   const out = outOf(chest, arm, side);
   const hanging = alignment(arm, chest);
+  // Under an arm that is seen out to the side, the ball would be a lump in the armpit.
+  const seemsOut = -side * (arm.right.y * right.x + arm.down.y * down.x);
   const extra =
     ROUNDING *
-    clamp(1.3 - Math.abs(out) * 1.7, 0, 1) *
+    clamp(1.3 - Math.max(Math.abs(out) * 1.7, seemsOut * (4 - 2.3 * hanging)), 0, 1) *
     clamp(0.55 + hanging * 0.5 - Math.max(0, lift) * 0.09, 0, 1);
   const seen = extra * Math.hypot(right.x, down.x);
   // The sine and cosine of how far above the side of the sleeve the two touch.
