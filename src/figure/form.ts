@@ -77,7 +77,7 @@ export const sceneIn = (scene: Scene, place: Showing['place']): Scene =>
 export function setupFor(scene: Scene, showing: Showing): Setup {
   const { gentler, place, base: either = 'standing' } = showing;
   const full = sceneIn(scene, place);
-  const form = gentler && full.gentler ? changedForm(full, full.gentler) : full;
+  const form = gentler ? changedForm(full, full.gentler) : full;
   const base = BASES[form.base === 'either' ? either : form.base];
 
   const chair = form.chair ?? (base.chair && (form.seat ?? base.chair));

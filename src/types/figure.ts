@@ -236,7 +236,7 @@ export interface FormChanges extends Partial<Omit<Form, 'camera' | 'steps'>> {
 }
 
 export interface Scene extends Form {
-  gentler?: FormChanges;
+  gentler: FormChanges;
   /** Shown in bed, for a movement that is otherwise done upright. */
   lying?: Omit<Scene, 'lying'>;
 }
