@@ -1,4 +1,4 @@
-/** A word on the stage, bold enough to read across a room. */
+/** A word on the stage. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,23 +6,28 @@ import { type ColorName, radii, spacing } from '../../theme';
 import { useColors, useScheme } from '../../theme/useTheme';
 import { Text } from '../ui';
 
-export function Badge({
-  label,
-  color,
-}: {
+interface Props {
   label: string;
   color: ColorName;
-}): ReactElement {
+  small: boolean;
+}
+
+export function Badge({ label, color, small }: Props): ReactElement {
   const colors = useColors();
   const dim = useScheme() === 'night';
   return (
     <View
       style={[
         styles.badge,
+        small && styles.small,
         { backgroundColor: colors[dim ? 'ground' : color], borderColor: colors.stage },
       ]}
     >
-      <Text preset="emphasis" tone={dim ? color : 'onFill'} maxScale={1}>
+      <Text
+        preset={small ? 'small' : 'emphasis'}
+        tone={dim ? color : 'onFill'}
+        maxScale={1}
+      >
         {label}
       </Text>
     </View>
@@ -37,4 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  small: { paddingHorizontal: spacing.sm },
 });

@@ -10,12 +10,13 @@ import { useRestAdvice } from '../../hooks/player/useRestAdvice';
 import { isBeforeMovement, litStep, statusOf } from '../../services/player/display';
 import { phaseOf, segmentOf } from '../../services/player/progress';
 import { wordsOf } from '../../services/player/timeline';
-import { spacing, type TextPreset, typeStyle } from '../../theme';
+import { spacing, type TextPreset, typeStyle, typography } from '../../theme';
 import { useColors, useScheme } from '../../theme/useTheme';
 import { Row, Text } from '../ui';
 
 /** Type follows the size of the screen here, and not her text size: it is as large as fits. */
 const STANDARD_PHONE = { short: 390, long: 760 };
+const LEAST_FONT_SIZE = 16;
 const WORDS_HEIGHT = 120;
 /** Longer texts are set smaller, so that the panel, and with it the stage, holds its size. */
 const LETTERS_A_LINE = 22;
@@ -38,7 +39,13 @@ export function FarPanel({ landscape }: { landscape: boolean }): ReactElement {
     Math.max(width, height) / STANDARD_PHONE.long
   );
   const line = (text: string | number, preset: TextPreset, scale = 1): ReactElement => (
-    <Text tone={filled ? 'onFill' : 'text'} style={typeStyle(preset, zoom * scale)}>
+    <Text
+      tone={filled ? 'onFill' : 'text'}
+      style={typeStyle(
+        preset,
+        Math.max(zoom * scale, LEAST_FONT_SIZE / typography[preset].fontSize)
+      )}
+    >
       {text}
     </Text>
   );

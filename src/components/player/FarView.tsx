@@ -52,7 +52,7 @@ export function FarView({ onAskCare }: { onAskCare?: () => void }): ReactElement
             />
           </Row>
           <Row spread style={styles.buttons}>
-            <Pill {...easier} />
+            <View>{!easier.disabled && <Pill {...easier} />}</View>
             {resting && onAskCare ? <CareOffer onPress={onAskCare} /> : <DoneButton />}
           </Row>
         </View>

@@ -35,27 +35,25 @@ export function Guidance({
   const advice = useRestAdvice();
   // What keeps her safe must fit without scrolling. Paused, it is at her full text size.
   const maxScale = steps === 1 && !paused ? 1 : undefined;
-  const notes = resting && (
-    <>
-      {advice !== '' && (
-        <Text preset="label" tone="accent" maxScale={maxScale}>
-          {advice}
-        </Text>
-      )}
-      {(withNotice || atFirstChair) && (
-        <Text preset="caption" tone="textSecondary" maxScale={maxScale}>
-          {t(withNotice ? 'settings.wellness' : 'movement.steadyChair')}
-        </Text>
-      )}
-    </>
+  const note = resting && (withNotice || atFirstChair) && (
+    <Text preset="caption" tone="textSecondary" maxScale={maxScale}>
+      {t(withNotice ? 'settings.wellness' : 'movement.steadyChair')}
+    </Text>
   );
-  const notesFirst = steps < 3 && !paused;
+  const caution = resting && advice !== '' && (
+    <Text preset="label" tone="accent" maxScale={maxScale}>
+      {advice}
+    </Text>
+  );
+  const noteFirst = withNotice && steps < 3 && !paused;
   // The key takes her back to the top whenever there is something new to read.
   return (
     <HintedScroll key={`${segmentIndex} ${paused} ${resting}`}>
-      {notesFirst && notes}
+      {!paused && caution}
+      {noteFirst && note}
       <Steps most={paused ? Infinity : resting ? 1 : steps} compact={paused} />
-      {!notesFirst && notes}
+      {paused && caution}
+      {!noteFirst && note}
       {paused && (
         <>
           <PausedTips />

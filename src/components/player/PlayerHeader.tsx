@@ -27,7 +27,12 @@ export function PlayerHeader({ narrow }: { narrow: boolean }): ReactElement {
   return (
     <Row style={styles.bar}>
       {narrow ? <IconButton {...end} /> : <Button variant="text" {...end} />}
-      <Text preset="caption" tone="textSecondary" maxScale={1} style={styles.place}>
+      <Text
+        preset={narrow ? 'small' : 'caption'}
+        tone="textSecondary"
+        maxScale={1}
+        style={styles.place}
+      >
         {placeText(timeline, segment, left)}
       </Text>
       <SoundButton />

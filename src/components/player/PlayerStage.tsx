@@ -29,8 +29,12 @@ export function PlayerStage({ narrow, hidden }: Props): ReactElement {
       <PlayerFigure />
       <Row spread style={styles.top}>
         <View style={styles.badges}>
-          {side && <Badge label={t(`player.side.${side}`)} color="primary" />}
-          {status && <Badge label={t(`player.status.${status}`)} color="accent" />}
+          {side && (
+            <Badge small={narrow} label={t(`player.side.${side}`)} color="primary" />
+          )}
+          {status && (
+            <Badge small={narrow} label={t(`player.status.${status}`)} color="accent" />
+          )}
         </View>
         {status === 'paused'
           ? !hidden && <SwapButton />
