@@ -2,7 +2,7 @@
 import { v4 as uuid } from 'uuid';
 
 import { builtinRoutines } from '../src/catalog';
-import { upsertSessions } from '../src/services/history/sessions';
+import { withSessions } from '../src/services/history/sessions';
 import { REST_SECONDS } from '../src/services/player/rests';
 import { minutesOf } from '../src/services/routine/facts';
 import { shiftDay } from '../src/services/time/days';
@@ -85,6 +85,6 @@ export async function addSampleHistory(
   count: number
 ): Promise<void> {
   const loaded = await loadData(storage);
-  const sessions = upsertSessions(loaded.state.sessions, sampleSessions(clock, count));
+  const sessions = withSessions(loaded.state.sessions, sampleSessions(clock, count));
   await createWriter(storage, loaded)({ ...loaded.state, sessions });
 }

@@ -2,15 +2,19 @@
 import { createAction } from '@reduxjs/toolkit';
 import mapValues from 'lodash-es/mapValues';
 import orderBy from 'lodash-es/orderBy';
+import pickBy from 'lodash-es/pickBy';
 import union from 'lodash-es/union';
 import unionBy from 'lodash-es/unionBy';
 
 import type { Adjustments } from './slices/adjustmentsSlice';
+import { guideSlice, type GuideChoice } from './slices/guideSlice';
+import { preferencesSlice } from './slices/preferencesSlice';
 import { startOver, type SyncedSlices } from './sync/reducer';
 import { KINDS } from '../../contract/records';
 import { LOCAL } from '../services/sync/library';
 import { mergeRecords } from '../services/sync/merge';
 import type { Care } from '../types/care';
+import type { Preferences } from '../types/player';
 import type { PostureCheckin } from '../types/posture';
 
 interface Combinable extends SyncedSlices {
@@ -18,7 +22,19 @@ interface Combinable extends SyncedSlices {
   strayPhotos: string[];
   care: Care;
   adjustments: Adjustments;
+  preferences: Preferences;
+  guide: GuideChoice;
 }
+
+/** A setting that is still at its default here gives way. */
+const chosenOver = <Settings extends object>(
+  other: Settings,
+  here: Settings,
+  defaults: Settings
+): Settings => ({
+  ...other,
+  ...pickBy(here, (value, name) => value !== defaults[name as keyof Settings]),
+});
 
 export const recordsBroughtBack = createAction<Combinable>('storage/recordsBroughtBack');
 
@@ -47,6 +63,16 @@ export function combine<State extends Combinable>(
       (slice, name) => slice ?? other[name as keyof Combinable]
     ) as State),
     account: { ...merged.account, asks: merged.account.asks + 1 },
+    preferences: chosenOver(
+      other.preferences,
+      state.preferences,
+      preferencesSlice.getInitialState()
+    ),
+    guide: chosenOver(other.guide, state.guide, guideSlice.getInitialState()),
+    dataNotices: [
+      ...state.dataNotices,
+      ...other.dataNotices.filter(({ kind }) => kind === 'damaged'),
+    ],
     checkins: orderBy(unionBy(state.checkins, other.checkins, 'id'), 'takenAt', 'desc'),
     strayPhotos: union(state.strayPhotos, other.strayPhotos),
     care: {

@@ -6,9 +6,9 @@ import type { StorageManager } from '../../store/persistence/storageManager';
 export const StorageManagerContext = createContext<StorageManager | null>(null);
 
 export function useStorageManager(): StorageManager {
-  const keeper = useContext(StorageManagerContext);
-  if (!keeper) {
+  const storage = useContext(StorageManagerContext);
+  if (!storage) {
     throw new Error('useStorageManager needs a StoreProvider above it');
   }
-  return keeper;
+  return storage;
 }

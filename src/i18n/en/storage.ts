@@ -60,6 +60,7 @@ export const storage = {
     lost: {
       sessions_one: 'one session',
       sessions_other: '{{count}} sessions',
+      history: 'part of your history',
       routines: 'some of your own routines',
       checkins: 'some of your check-ins',
       profile: 'your focus and left-out movements',

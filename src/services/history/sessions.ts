@@ -31,10 +31,15 @@ export function sessionsBetween(
 export const findSession = (history: Session[], id: string): Session | undefined =>
   history.find((session) => session.id === id);
 
-/** Adds sessions, in place of any that have the same ids. */
-export function upsertSessions(history: Session[], sessions: Session[]): Session[] {
-  const byId = new Map(sessions.map((session) => [session.id, session]));
-  return [...byId.values(), ...history.filter(({ id }) => !byId.has(id))].sort(
-    newestFirst
-  );
+/** Adds sessions that it lacks. Each is put in its place, as sorting years of them again is slow. */
+export function withSessions(history: Session[], sessions: Session[]): Session[] {
+  const newest: Session[] = [];
+  let passed = 0;
+  for (const session of [...sessions].sort(newestFirst)) {
+    while (passed < history.length && newestFirst(history[passed], session) < 0) {
+      newest.push(history[passed++]);
+    }
+    newest.push(session);
+  }
+  return newest.concat(history.slice(passed));
 }

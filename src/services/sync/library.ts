@@ -9,7 +9,7 @@ import { uncheckedChangeSchema } from '../../../contract/sync';
 import { isKnownMovement } from '../../catalog/movements/facts';
 import { withCurrentMovement } from '../../catalog/movements/retired';
 import type { CustomRoutine, Profile, Session, Syncable } from '../../types/records';
-import { newestFirst } from '../history/sessions';
+import { withSessions } from '../history/sessions';
 
 /** Kept after it was sent: a server restored from a backup must be told again. */
 export const deletionSchema = z.object({
@@ -37,7 +37,8 @@ export interface Library {
 
 interface LocalKind<Kept extends Syncable> {
   list(library: Library): Kept[];
-  slice(records: Kept[]): Partial<Library>;
+  /** `untouched` are in the order of `list`. */
+  slice(changed: Kept[], untouched: Kept[]): Partial<Library>;
   /** What the phone keeps of a record from this account. Null if it cannot use it. */
   fromServer(record: Kept, accountId: string): Kept | null;
 }
@@ -50,7 +51,7 @@ const profile: LocalKind<Profile> = {
 
 const routine: LocalKind<CustomRoutine> = {
   list: ({ routines }) => Object.values(routines),
-  slice: (records) => ({ routines: keyBy(records, 'id') }),
+  slice: (changed, untouched) => ({ routines: keyBy([...untouched, ...changed], 'id') }),
   fromServer(record, ownerId) {
     const items = record.items.map(withCurrentMovement);
     return items.every(({ movementId }) => isKnownMovement(movementId))
@@ -61,7 +62,7 @@ const routine: LocalKind<CustomRoutine> = {
 
 const session: LocalKind<Session> = {
   list: ({ sessions }) => sessions,
-  slice: (records) => ({ sessions: [...records].sort(newestFirst) }),
+  slice: (changed, untouched) => ({ sessions: withSessions(untouched, changed) }),
   fromServer: (record) => record,
 };
 
@@ -75,6 +76,9 @@ export const toBeResent = (library: Library): Library =>
       parked: [],
     },
     ...Object.values(LOCAL).map(({ list, slice }) =>
-      slice(list(library).map((record) => ({ ...record, resend: true })))
+      slice(
+        list(library).map((record) => ({ ...record, resend: true })),
+        []
+      )
     )
   );

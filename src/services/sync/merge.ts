@@ -1,4 +1,5 @@
 /** Takes the server's changes into her library. Only this marks anything as sent. */
+import partition from 'lodash-es/partition';
 import * as z from 'zod/mini';
 
 import { keptCopy, wouldBeLost } from './keptCopy';
@@ -48,9 +49,12 @@ export function mergeRecords(
   if (changes.length === 0) {
     return { library, rescues: [] };
   }
-  const records = new Map(
-    LOCAL[kind].list(library).map((record) => [keyOf(kind, record), record])
+  const ids = new Set(changes.map(({ id }) => id));
+  const [named, untouched] = partition(
+    LOCAL[kind].list(library),
+    ({ id }) => SYNCED[kind].single || ids.has(id)
   );
+  const records = new Map(named.map((record) => [keyOf(kind, record), record]));
   const deletions = new Map(
     library.deletions.map((each) => [keyOf(each.kind, each), each])
   );
@@ -81,10 +85,13 @@ export function mergeRecords(
   const rescues: Rescue[] = [];
   if (kind === 'routine') {
     for (const [hers, winner] of replaced as [CustomRoutine, CustomRoutine | Marker][]) {
-      const copy =
-        wouldBeLost(hers, winner) &&
-        keptCopy(hers, [...records.values()] as CustomRoutine[]);
-      if (copy && !records.has(keyOf(kind, copy)) && !deletions.has(keyOf(kind, copy))) {
+      const all = [...untouched, ...records.values()] as CustomRoutine[];
+      const copy = wouldBeLost(hers, winner) && keptCopy(hers, all);
+      if (
+        copy &&
+        !all.some(({ id }) => id === copy.id) &&
+        !deletions.has(keyOf(kind, copy))
+      ) {
         records.set(keyOf(kind, copy), copy);
         rescues.push({
           title: copy.title,
@@ -96,7 +103,7 @@ export function mergeRecords(
   return {
     library: {
       ...library,
-      ...LOCAL[kind].slice([...records.values()]),
+      ...LOCAL[kind].slice([...records.values()], untouched),
       deletions: changes.some(isMarker) ? [...deletions.values()] : library.deletions,
     },
     rescues,

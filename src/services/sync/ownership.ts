@@ -16,6 +16,12 @@ export type Owner = z.infer<typeof ownerSchema>;
 
 export const UNKNOWN_OWNER: Owner = { id: null, email: null };
 
+/** For records whose account cannot be read. Sync notes its id in the profile too. */
+export const likelyOwner = (profile?: { userId: string | null } | null): Owner => ({
+  id: profile?.userId ?? null,
+  email: null,
+});
+
 /** `whose`: are these records hers? `again`: may a deleted account's records go up again? */
 export type SignInQuestion = 'whose' | 'again';
 

@@ -1,6 +1,8 @@
 /** Writes the pages that changed, in one atomic call to each store. An unchanged slice costs nothing. */
+import union from 'lodash-es/union';
+
 import { encodePage } from './encoding';
-import { FORMAT_KEY, pageKey, STORE_NAMES, writeAll } from './keys';
+import { countsKey, pageKey, STORE_NAMES, writeAll } from './keys';
 import type { LoadedData } from './loadData';
 import { SLICE_NAMES, SLICES, type SliceName } from './slices';
 import type { StoreName, Stores } from '../../types/device';
@@ -22,11 +24,15 @@ const areSame = (records: unknown[], stored: unknown[] | null | undefined): bool
 /** It keeps `loaded` up to date with what it has written. */
 export function createWriter(
   stores: Stores,
-  { setId, stored, pages, due }: LoadedData
+  { setId, stored, pages, counts, due, isNew }: LoadedData
 ): Write {
   function changedPages(slice: SliceName, value: unknown): ChangedPage[] {
-    const wanted = SLICES[slice].split(value);
-    return [...new Set([...Object.keys(wanted), ...pages[slice].keys()])]
+    const { split, narrow } = SLICES[slice];
+    const [before, after] =
+      narrow && slice in stored ? narrow(stored[slice], value) : [undefined, value];
+    const wanted = split(after);
+    const held = before ? Object.keys(split(before)) : [...pages[slice].keys()];
+    return union(Object.keys(wanted), held)
       .map((page) => ({ slice, page, records: wanted[page] ?? [] }))
       .filter(({ page, records }) => !areSame(records, pages[slice].get(page)));
   }
@@ -43,6 +49,10 @@ export function createWriter(
       entries[pageKey(setId, slice, page)] = encodePage(records);
       pages[slice].set(page, null);
     }
+    if (slices.length > 0) {
+      slices.forEach((name) => (counts[store][name] = SLICES[name].count(state[name])));
+      entries[countsKey(setId)] = JSON.stringify(counts[store]);
+    }
 
     await writeAll(stores[store], entries);
 
@@ -52,9 +62,10 @@ export function createWriter(
   }
 
   return async (state) => {
-    // Backed-up data beside an empty phone-only store would pass for a restored phone.
-    if (due.phoneOnly[FORMAT_KEY] && due.backedUp[FORMAT_KEY]) {
-      await writeAll(stores.phoneOnly, due.phoneOnly);
+    // A data set with nothing in the phone-only store would pass for a restored one.
+    if (isNew && SLICE_NAMES.some((name) => state[name] !== stored[name])) {
+      await stores.phoneOnly.setMany({ [countsKey(setId)]: '{}' });
+      isNew = false;
     }
     for (const store of STORE_NAMES) {
       await writeStore(store, state);

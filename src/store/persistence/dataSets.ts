@@ -10,13 +10,15 @@ import {
   listKeys,
   pageKey,
   parseKey,
+  readAll,
   removeAll,
   STORE_NAMES,
   type StoredKeys,
 } from './keys';
 import { SLICES } from './slices';
-import { UNKNOWN_OWNER, type Owner } from '../../services/sync/ownership';
+import { likelyOwner, type Owner } from '../../services/sync/ownership';
 import type { Stores } from '../../types/device';
+import type { Profile } from '../../types/records';
 import type { AccountState } from '../slices/accountSlice';
 
 export interface SetAside {
@@ -29,15 +31,26 @@ export const newSetId = (): string => uuid().slice(0, 8);
 
 const SET_ID = /\b([\da-f]{8}|old\d+-\d+)\b/;
 
-/** The id is written twice, so that damage to one copy does not hide her data. */
-export const makeCurrent = ({ backedUp }: Stores, id: string): Promise<void> =>
-  backedUp.setMany({ [CURRENT_SET_KEY]: JSON.stringify([id, id]) });
+/** For when no copy of the name can be read. It is the same at each launch, so what she adds stays. */
+const SPARE_SET_ID = '00000000';
 
-/** Until one has been set aside, none is named, and only such a launch can have left a second. */
+/** The id is written twice in each store, so that no damage shows her another person's data. */
+export async function makeCurrent(stores: Stores, id: string): Promise<void> {
+  const entry = { [CURRENT_SET_KEY]: JSON.stringify([id, id]) };
+  await stores.backedUp.setMany(entry);
+  // The switch has happened by now, whatever becomes of this copy.
+  await stores.phoneOnly.setMany(entry).catch(() => undefined);
+}
+
+/** None is named until one has been set aside. Before that, only a wrongly empty launch leaves a second. */
 export async function currentSetId(stores: Stores, keys: StoredKeys): Promise<string> {
-  const named = (await stores.backedUp.getMany([CURRENT_SET_KEY]))[CURRENT_SET_KEY];
-  if (named || keys.backedUp.includes(CURRENT_SET_KEY)) {
-    return named?.match(SET_ID)?.[0] ?? newSetId();
+  const copies = await Promise.all(
+    STORE_NAMES.filter((name) => keys[name].includes(CURRENT_SET_KEY)).map(
+      async (name) => (await readAll(stores[name], [CURRENT_SET_KEY]))[CURRENT_SET_KEY]
+    )
+  );
+  if (copies.length > 0) {
+    return copies.join().match(SET_ID)?.[0] ?? SPARE_SET_ID;
   }
   const sizes = countBy(
     Object.values(keys)
@@ -61,14 +74,17 @@ export async function listSetAside(
       )
       .map(({ setId }) => setId)
   );
-  const accounts = await backedUp.getMany(ids.map((id) => pageKey(id, 'account')));
+  const texts = await backedUp.getMany(
+    ids.flatMap((id) => [pageKey(id, 'account'), pageKey(id, 'profile')])
+  );
   return ids.map((id) => {
-    const text = accounts[pageKey(id, 'account')];
-    if (text === null) {
-      return { id, owner: null };
-    }
-    const [account] = decodePage(text, SLICES.account.isRecord).records as AccountState[];
-    return { id, owner: account ? account.owner : UNKNOWN_OWNER };
+    const [accounts, profiles] = (['account', 'profile'] as const).map((slice) =>
+      decodePage(texts[pageKey(id, slice)], SLICES[slice].isRecord)
+    );
+    const [account] = accounts.records as AccountState[];
+    const likely = likelyOwner((profiles.records as Profile[]).at(0));
+    const hadAccount = accounts.unread.length > 0 || likely.id !== null;
+    return { id, owner: account ? account.owner : hadAccount ? likely : null };
   });
 }
 
@@ -77,9 +93,10 @@ export async function removeSet(stores: Stores, id: string): Promise<void> {
   const keys = await listKeys(stores);
   const isPage = (key: string): boolean => {
     const place = parseKey(key);
-    return place?.setId === id && place.slice in SLICES;
+    return place?.setId === id && place.slice !== 'damaged';
   };
-  for (const name of STORE_NAMES) {
+  // Only the backed-up store says that it is there, so after a kill it is still offered.
+  for (const name of ['phoneOnly', 'backedUp'] as const) {
     await removeAll(stores[name], keys[name].filter(isPage));
   }
 }

@@ -8,13 +8,17 @@ export interface Encoding<Value> {
   split(value: Value): Record<string, unknown[]>;
   /** Takes one record or more. */
   join(records: unknown[]): Value;
+  count(value: Value): number;
   /** It only checks, so fields that the schema does not name are kept. */
   isRecord(value: unknown): boolean;
+  /** Both values, less any pages that are sure to be alike in them. */
+  narrow?(before: Value, after: Value): Value[];
 }
 
 export const single = <Value>(schema: z.ZodMiniType<Value>): Encoding<Value> => ({
   split: (value) => ({ '': [value] }),
   join: ([value]) => value as Value,
+  count: () => 1,
   isRecord: (value) => z.validate(schema, value),
 });
 
@@ -28,13 +32,46 @@ export function paged<Item, Value extends Item[] | Record<string, Item>>(
   return {
     split: (value) => groupBy(Object.values(value), pageOf),
     join,
+    count: (value) => (Array.isArray(value) ? value : Object.keys(value)).length,
     isRecord: (value) => z.validate(compiled(), value),
   };
 }
 
-/** The number of records, then a line of JSON for each. Damage costs only the lines that it touches. */
+/** For a long list whose order keeps each page together. A save looks only at the pages around a change. */
+export const sorted = <Item>(
+  schema: z.ZodMiniType<Item>,
+  pageOf: (item: Item) => string,
+  order: (a: Item, b: Item) => number
+): Encoding<Item[]> => ({
+  ...paged(schema, pageOf, (items) => items.sort(order)),
+  narrow(before, after) {
+    const shorter = Math.min(before.length, after.length);
+    let [head, tail] = [0, 0];
+    while (head < shorter && before[head] === after[head]) {
+      head += 1;
+    }
+    while (
+      head + tail < shorter &&
+      before[before.length - 1 - tail] === after[after.length - 1 - tail]
+    ) {
+      tail += 1;
+    }
+    const lists = [before, after];
+    const cutsPage = (list: Item[], at: number): boolean =>
+      at > 0 && at < list.length && pageOf(list[at - 1]) === pageOf(list[at]);
+    while (lists.some((list) => cutsPage(list, head))) {
+      head -= 1;
+    }
+    while (lists.some((list) => cutsPage(list, list.length - tail))) {
+      tail -= 1;
+    }
+    return lists.map((list) => list.slice(head, list.length - tail));
+  },
+});
+
+/** A line of JSON for each record. Damage costs only the lines that it touches. */
 export const encodePage = (records: unknown[]): string =>
-  [records.length, ...records].map((record) => JSON.stringify(record)).join('\n');
+  records.map((record) => JSON.stringify(record)).join('\n');
 
 /** Undefined for anything that is not JSON. */
 export function parseJson(text: string): unknown {
@@ -45,23 +82,13 @@ export function parseJson(text: string): unknown {
   }
 }
 
-export interface DecodedPage {
-  records: unknown[];
-  intact: boolean;
-  /** The lines that could not be read, and how many records that cost. */
-  unread: string;
-  lost: number;
-}
-
 export function decodePage(
-  text: string,
+  text: string | null,
   isRecord: (value: unknown) => boolean
-): DecodedPage {
-  const [first, ...lines] = text.split('\n');
-  const count = parseJson(first);
+): { records: unknown[]; unread: string[] } {
   const records: unknown[] = [];
-  const unread = typeof count === 'number' ? [] : [first];
-  for (const line of lines) {
+  const unread: string[] = [];
+  for (const line of text ? text.split('\n') : []) {
     const record = parseJson(line);
     if (isRecord(record)) {
       records.push(record);
@@ -69,11 +96,5 @@ export function decodePage(
       unread.push(line);
     }
   }
-  const expected = typeof count === 'number' ? count : Math.max(1, lines.length);
-  return {
-    records,
-    intact: count === records.length && count === lines.length,
-    unread: unread.join('\n'),
-    lost: Math.max(0, expected - records.length),
-  };
+  return { records, unread };
 }

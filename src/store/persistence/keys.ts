@@ -9,11 +9,14 @@ export const FORMAT_VERSION = 2;
 export const STORE_NAMES = ['backedUp', 'phoneOnly'] as const;
 
 export const FORMAT_KEY = 'format';
-/** In the backed-up store: the id of the data set on show. */
+/** The id of the data set on show. */
 export const CURRENT_SET_KEY = 'current';
 
 export const pageKey = (setId: string, slice: string, page = ''): string =>
   `${setId}/${slice}/${page}`;
+
+/** How many records each slice has in that store. It shows a page that is gone, or cut between lines. */
+export const countsKey = (setId: string): string => pageKey(setId, 'counts');
 
 export function parseKey(
   key: string

@@ -3,13 +3,13 @@ import pickBy from 'lodash-es/pickBy';
 
 import type { SliceName } from './slices';
 import { findSession } from '../../services/history/sessions';
-import { UNKNOWN_OWNER } from '../../services/sync/ownership';
+import { likelyOwner } from '../../services/sync/ownership';
 import type { DataNotice } from '../slices/dataNoticesSlice';
 import { startOver } from '../sync/reducer';
 import type { RootState } from '../types';
 
-/** By damaged slice: how many of its records could not be read. */
-export type Losses = Partial<Record<SliceName, number>>;
+/** By damaged slice: how many of its records could not be read. `history` counts pages of unknown size. */
+export type Losses = Partial<Record<SliceName | 'history', number>>;
 
 /** These are made again or fetched again, so she misses nothing. */
 const REBUILT: string[] = [
@@ -35,7 +35,8 @@ export function repair(loaded: RootState, losses: Losses, restored: boolean): Ro
     state = { ...state, checkpoint: null };
   }
   if (losses.account) {
-    state = { ...state, account: { ...state.account, owner: UNKNOWN_OWNER } };
+    const owner = state.account.owner ?? likelyOwner(state.profile);
+    state = { ...state, account: { ...state.account, owner } };
   }
   if (state.account.owner && FETCHED.some((slice) => losses[slice])) {
     state = startOver(state);

@@ -3,7 +3,7 @@ import keyBy from 'lodash-es/keyBy';
 import orderBy from 'lodash-es/orderBy';
 import * as z from 'zod/mini';
 
-import { paged, single, type Encoding } from './encoding';
+import { paged, single, sorted, type Encoding } from './encoding';
 import {
   keptProfileSchema,
   keptRoutineSchema,
@@ -41,9 +41,7 @@ const thirdOfMonth = ({ localDay }: Session): string =>
   localDay[8] === '3' ? `${localDay.slice(0, 8)}2` : localDay.slice(0, 9);
 
 const table: { [Name in SliceName]: StoredSlice<RootState[Name]> } = {
-  sessions: backedUp(
-    paged(keptSessionSchema, thirdOfMonth, (all) => all.sort(newestFirst))
-  ),
+  sessions: backedUp(sorted(keptSessionSchema, thirdOfMonth, newestFirst)),
   routines: backedUp(
     paged(
       keptRoutineSchema,

@@ -10,6 +10,7 @@ import {
 } from './dataSets';
 import { cancelReminders, eraseEverything, isEraseUnfinished } from './erase';
 import { hasFormat1, migrateFormat1 } from './format1';
+import { STORE_NAMES, writeAll } from './keys';
 import { loadData, NewerDataError } from './loadData';
 import { openStore, type OpenStore } from './openStore';
 import { saveNow } from './saveNow';
@@ -18,6 +19,7 @@ import { NotSavedError } from '../../services/sync/failure';
 import type { Device, Signal } from '../../types/device';
 import { recordsBroughtBack } from '../combine';
 import { entitlementChecked } from '../slices/entitlementSlice';
+import { topUpReminders } from '../thunks/reminders';
 
 const SLOW_AFTER_MS = 8_000;
 
@@ -149,8 +151,12 @@ export function createStorageManager(device: Device): StorageManager {
     },
     async bringBack(setId) {
       const store = current()?.store;
-      const { state } = await loadData(device.storage, setId);
+      const { state, due } = await loadData(device.storage, setId);
+      for (const name of STORE_NAMES) {
+        await writeAll(device.storage[name], due[name]);
+      }
       store?.dispatch(recordsBroughtBack(state));
+      store?.dispatch(topUpReminders());
       if (!(await store?.dispatch(saveNow()))) {
         throw new NotSavedError();
       }

@@ -2,7 +2,11 @@
 import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { SESSION_FIELDS } from '../../../contract/records/session';
-import { findSession, upsertSessions } from '../../services/history/sessions';
+import {
+  findSession,
+  sessionsBetween,
+  withSessions,
+} from '../../services/history/sessions';
 import type { DateTime, Session } from '../../types/records';
 import { editFields } from '../edits';
 
@@ -20,7 +24,12 @@ export const sessionsSlice = createSlice({
   reducers: {
     /** Storing the same session again changes nothing. */
     sessionStored: withoutDraft((history, session: Session) =>
-      findSession(history, session.id) ? history : upsertSessions(history, [session])
+      findSession(
+        sessionsBetween(history, session.localDay, session.localDay),
+        session.id
+      )
+        ? history
+        : withSessions(history, [session])
     ),
     sessionRated: withoutDraft(
       (history, { id, at, ...rating }: Rating & { id: string; at: DateTime }) =>

@@ -43,8 +43,13 @@ export const changeReminder =
   };
 
 /** Plans afresh from today, in the time zone that she is in now. */
-export const topUpReminders = (): AppThunk => (dispatch, getState) => {
-  if (getState().reminder) {
-    void dispatch(schedule({}));
-  }
-};
+export const topUpReminders =
+  (): AppThunk =>
+  (dispatch, getState, { notifications, crashReports }) => {
+    if (getState().reminder) {
+      void dispatch(schedule({}));
+    } else {
+      // Some may be left from data that was deleted, damaged or set aside.
+      notifications.replaceAll([]).catch(crashReports.report);
+    }
+  };

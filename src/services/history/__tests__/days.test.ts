@@ -4,9 +4,9 @@ import { createTestClock } from '../../../../dev/testing/device';
 import { anySession, sessionOn } from '../../../../dev/testing/sessions';
 import { shiftDay } from '../../time/days';
 import { streakOn, weeklyMinutes, weekMarks } from '../days';
-import { upsertSessions, sessionsBetween } from '../sessions';
+import { withSessions, sessionsBetween } from '../sessions';
 
-const historyOf = (...sessions) => upsertSessions([], sessions);
+const historyOf = (...sessions) => withSessions([], sessions);
 const completedOn = (...days) => historyOf(...days.map((day) => sessionOn(day)));
 
 describe('the streak', () => {

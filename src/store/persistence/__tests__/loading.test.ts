@@ -135,7 +135,7 @@ test.each([
 ])(
   'a damaged %s starts again, and she is told unless it can be rebuilt',
   async (slice, store, dataNotices) => {
-    for (const text of ['', '1\n{"day":', '1\n{}']) {
+    for (const text of ['', '{"day":', '{}']) {
       saved[store].set(`${setId}/${slice}/`, text);
       expect(await stateIn(saved)).toEqual({
         ...whole,
@@ -147,7 +147,7 @@ test.each([
 );
 
 test('records whose account is damaged do not pass for nobody’s', async () => {
-  saved.backedUp.set(`${setId}/account/`, '1\n{"owner":{"id"');
+  saved.backedUp.set(`${setId}/account/`, '{"owner":{"id"');
   expect((await stateIn(saved)).account.owner).toEqual(UNKNOWN_OWNER);
 });
 

@@ -1,4 +1,9 @@
 /** The files in released/ are what the first release's own code left in storage. */
+import isEqual from 'lodash-es/isEqual';
+import mapValues from 'lodash-es/mapValues';
+import range from 'lodash-es/range';
+import size from 'lodash-es/size';
+
 import signedIn from './released/signedIn.json';
 import startedAfresh from './released/startedAfresh.json';
 import { HEALTH_DATA } from '../../../../dev/testing/herData';
@@ -14,6 +19,8 @@ import { timelineOf } from '../../../services/player/timeline';
 import { sessionStored } from '../../slices/sessionsSlice';
 import { planFor, planToResume } from '../../thunks/plans';
 import { closeSession } from '../../thunks/playing';
+import { splitByOwner } from '../format1/owners';
+import { readFormat1 } from '../format1/read';
 import { loadData } from '../loadData';
 
 const phoneWith = (values) => deviceWith({ phoneOnly: Object.entries(values) });
@@ -160,6 +167,38 @@ test.each(Object.keys(signedIn))(
     }
   }
 );
+
+test('whichever byte is cut, nothing goes without a word', () => {
+  const sizesOf = ({ data }) =>
+    splitByOwner(data).map((slices) => mapValues(slices, (slice) => size(slice) > 0));
+  const countOf = ({ data }) => splitByOwner(data).map(({ sessions }) => sessions.length);
+  const whole = readFormat1(signedIn, 1);
+  const unnoticed = Object.entries(signedIn).flatMap(([key, text]) =>
+    range(0, text.length, 5).flatMap((place) => {
+      const cut = text.slice(0, place) + text.slice(place + 1);
+      const read = readFormat1({ ...signedIn, [key]: cut }, 1);
+      const isWhole = [sizesOf, countOf].every((of) => isEqual(of(read), of(whole)));
+      return isWhole || size(read.losses) > 0 ? [] : cut.slice(place - 30, place + 10);
+    })
+  );
+  expect(unnoticed).toEqual([]);
+});
+
+test('a page of history that is missing does not pass for one session', async () => {
+  const app = await launch(phoneWith({ 'data1:root': signedIn['data1:root'] }));
+  expect(app.state().dataNotices).toContainEqual({
+    kind: 'damaged',
+    lost: { history: 1 },
+  });
+});
+
+test('with the root missing, the sessions of a phone’s only account stay on show', async () => {
+  const rows = JSON.parse(signedIn['data1:6']);
+  const hers = rows.filter(([, ownerId]) => ownerId === rows[0][1]);
+  const state = (await launch(phoneWith({ 'data1:6': JSON.stringify(hers) }))).state();
+  expect(notesIn(state)).toEqual(HER_NOTES);
+  expect(state.dataNotices).toMatchObject([{ kind: 'damaged' }]);
+});
 
 test('an erase that the first release left unfinished is finished', async () => {
   const app = await launch(phoneWith({ ...signedIn, clearing: 'wipe' }));

@@ -3,7 +3,7 @@ import pickBy from 'lodash-es/pickBy';
 import uniq from 'lodash-es/uniq';
 
 import type { Format1Data } from './slices';
-import { upsertSessions } from '../../../services/history/sessions';
+import { withSessions } from '../../../services/history/sessions';
 import { UNKNOWN_OWNER, type Owner } from '../../../services/sync/ownership';
 import { accountSlice, type AccountState } from '../../slices/accountSlice';
 import type { DataNotice } from '../../slices/dataNoticesSlice';
@@ -11,8 +11,10 @@ import { startOver, type SyncedSlices } from '../../sync/reducer';
 import type { RootState } from '../../types';
 
 /** Signing out forgot who she was, and deleting the account also cleared its id from the records. */
-function lastOwner({ account, profile }: Format1Data): Owner | null {
-  const id = account?.id ?? account?.lapsed?.id ?? profile?.userId;
+function lastOwner({ account, profile, sessions }: Format1Data): Owner | null {
+  const [first, ...others] = uniq(sessions.flatMap(({ ownerId }) => ownerId ?? []));
+  const onlyOneLeft = !account && others.length === 0 ? first : undefined;
+  const id = account?.id ?? account?.lapsed?.id ?? profile?.userId ?? onlyOneLeft;
   if (id) {
     return { id, email: account?.email ?? account?.lapsed?.email ?? null };
   }
@@ -42,7 +44,7 @@ export function splitByOwner(data: Format1Data): Partial<RootState>[] {
     const slices = {
       profile: profile && ownerIds.includes(profile.userId) ? profile : null,
       routines: pickBy(routines, isHers),
-      sessions: upsertSessions(
+      sessions: withSessions(
         [],
         sessions.filter(isHers).map(({ session }) => session)
       ),

@@ -7,7 +7,7 @@ import * as z from 'zod/mini';
 
 import { parseJson } from '../encoding';
 import type { Losses } from '../repair';
-import { format1Slices, type Format1Data } from './slices';
+import { accountIdSchema, format1Slices, type Format1Data } from './slices';
 import { keptSessionSchema } from '../schemas/records';
 
 const COLUMNS = [
@@ -32,6 +32,9 @@ const COLUMNS = [
 /** A quote inside a note is escaped, so this matches only where a row begins. */
 const ROW_START = /(?=\["[\da-f-]{36}",)/;
 
+/** What "Start afresh" wrote. Any other root has every slice. */
+const EMPTY_ROOT = '{"version":1,"slices":{"sessions":"[]"}}';
+
 const pieces = z.array(z.number());
 const placeSchema = z.union([z.string(), pieces]);
 
@@ -53,7 +56,6 @@ export function readFormat1(
   generation: number
 ): { data: Format1Data; losses: Losses } {
   const { [`data${generation}:root`]: root = '', ...parts } = texts;
-  const isRootWhole = parseJson(root) !== undefined;
   const joined = (numbers: number[]): string =>
     numbers.map((number) => parts[`data${generation}:${number}`] ?? '').join('');
   function valueOf(slice: string): unknown {
@@ -67,7 +69,7 @@ export function readFormat1(
     const slice = schema.safeParse(valueOf(name));
     if (slice.success) {
       Object.assign(data, { [name]: slice.data });
-    } else if (!isRootWhole || placeOf(root, name) !== undefined) {
+    } else if (root !== EMPTY_ROOT) {
       losses[name as keyof Losses] = 1;
     }
   }
@@ -75,9 +77,12 @@ export function readFormat1(
   const pages =
     z.array(pieces).safeParse(valueOf('sessions')).data?.map(joined) ??
     Object.values(parts).filter((text) => text.startsWith('[["'));
-  for (const row of pages.flatMap(rowsOf)) {
+  if (pages.includes('')) {
+    losses.history = pages.filter((page) => page === '').length;
+  }
+  for (const row of pages.filter(Boolean).flatMap(rowsOf)) {
     const { ownerId, ...session } = zipObject(COLUMNS, Array.isArray(row) ? row : []);
-    if (z.validate(keptSessionSchema, session)) {
+    if (z.validate(accountIdSchema, ownerId) && z.validate(keptSessionSchema, session)) {
       data.sessions.push({ ownerId, session });
     } else {
       losses.sessions = (losses.sessions ?? 0) + 1;

@@ -14,8 +14,11 @@ import type { Session } from '../../../types/records';
 import { reminderSchema } from '../../../types/reminder';
 import { keptProfileSchema, keptRoutineSchema } from '../schemas/records';
 
+/** One that is damaged would set her records aside for an account that does not exist. */
+export const accountIdSchema = z.nullable(z.guid());
+
 const routines = z.pipe(
-  z.record(z.string(), keptRoutineSchema),
+  z.record(z.string(), z.extend(keptRoutineSchema, { ownerId: accountIdSchema })),
   z.transform((all) =>
     mapValues(all, (routine) => ({
       ...routine,
@@ -26,14 +29,19 @@ const routines = z.pipe(
 
 export const format1Slices = {
   account: z.object({
-    id: z.nullable(z.string()),
+    id: accountIdSchema,
     email: z.nullable(z.string()),
     signIns: z.number(),
-    lapsed: z.nullable(z.object({ id: z.string(), email: z.string() })),
+    lapsed: z.nullable(z.object({ id: z.guid(), email: z.string() })),
     lastSyncedAt: z.nullable(z.string()),
   }),
-  deletions: z.array(z.extend(deletionSchema, { ownerId: z.string() })),
-  profile: z.nullable(z.pipe(keptProfileSchema, z.transform(withCurrentLeftOut))),
+  deletions: z.array(z.extend(deletionSchema, { ownerId: z.guid() })),
+  profile: z.nullable(
+    z.pipe(
+      z.extend(keptProfileSchema, { userId: accountIdSchema }),
+      z.transform(withCurrentLeftOut)
+    )
+  ),
   routines,
   adjustments: format1Adjustments,
   checkpoint: z.nullable(format1Checkpoint),
