@@ -12,7 +12,7 @@ async function serve(): Promise<void> {
     {},
     { mode: process.env.NODE_ENV ?? 'development' }
   );
-  const api = await createDevApi();
+  const api = await createDevApi(process.env.DATABASE_URL);
   const server = new WebpackDevServer(
     {
       host: HOST,

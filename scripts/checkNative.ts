@@ -1,14 +1,30 @@
-/** `npm run check:native`: every step of a phone build that needs no Apple or Android SDK. */
+/** `npm run check:native`: all that can be learnt of a phone build with no Apple or Android SDK. */
 import { mkdirSync, rmSync } from 'node:fs';
 
 import { checkBundle } from './native/bundle';
 import { checkCodegen } from './native/codegen';
+import { checkJourneys } from './native/journeys';
 import { checkLinking } from './native/linking';
+import { reportSpeed } from './native/speed';
+import { checkSyntax } from './native/syntax';
 import { OUTPUT, PLATFORMS } from './native/tools';
 
-rmSync(OUTPUT, { recursive: true, force: true });
-mkdirSync(OUTPUT, { recursive: true });
+const { HERMES_PATH, COMPARE_BUNDLE } = process.env;
 
-PLATFORMS.forEach(checkLinking);
-checkCodegen();
-PLATFORMS.forEach(checkBundle);
+async function checkNative(): Promise<void> {
+  rmSync(OUTPUT, { recursive: true, force: true });
+  mkdirSync(OUTPUT, { recursive: true });
+
+  checkSyntax();
+  PLATFORMS.forEach(checkLinking);
+  checkCodegen();
+  for (const platform of PLATFORMS) {
+    checkBundle(platform);
+    await checkJourneys(platform, HERMES_PATH);
+  }
+  if (HERMES_PATH) {
+    await reportSpeed(HERMES_PATH, COMPARE_BUNDLE);
+  }
+}
+
+void checkNative();

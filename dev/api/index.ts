@@ -1,5 +1,5 @@
 /**
- * The real routes for the preview: in memory, or on PostgreSQL when DATABASE_URL is set.
+ * The real routes for the preview: in memory, or on PostgreSQL when given its address.
  * Codes go to an outbox in place of a mail server.
  */
 import { randomUUID } from 'node:crypto';
@@ -47,13 +47,12 @@ const obeySwitches: RequestHandler = async (request, _response, next) => {
   next();
 };
 
-export async function createDevApi(): Promise<Express> {
+export async function createDevApi(databaseUrl?: string): Promise<Express> {
   const log = createLog('error');
-  const { DATABASE_URL } = process.env;
   let outbox: Letter[] = [];
 
-  const store = DATABASE_URL
-    ? await openPostgresStore(DATABASE_URL, log)
+  const store = databaseUrl
+    ? await openPostgresStore(databaseUrl, log)
     : createMemoryStore();
   const api = createApp({
     store,

@@ -3,17 +3,18 @@ import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { relative } from 'node:path';
 
-import { OUTPUT, type Platform, read, run } from './tools';
+import { BUILD_ENVIRONMENT, checkBuildVariables } from './buildVariables';
+import { compile } from './inHermes';
+import { bundleOf, OUTPUT, type Platform, read, runWith } from './tools';
 
 const MOST_MEGABYTES = 6.5;
 const NOT_FOR_RELEASE = /^(dev|e2e|scripts|server)\/|^src\/.*__tests__/;
-const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 
 const megabytesOf = (path: string): number => statSync(path).size / 1e6;
 
 export function checkBundle(platform: Platform): void {
-  const bundle = `${OUTPUT}/${platform}.jsbundle`;
-  run(
+  const bundle = bundleOf(platform);
+  runWith(BUILD_ENVIRONMENT)(
     'react-native',
     'bundle',
     '--entry-file=index.js',
@@ -30,15 +31,8 @@ export function checkBundle(platform: Platform): void {
   const strays = files.filter((file) => NOT_FOR_RELEASE.test(file));
   assert.equal(strays.length, 0, `The ${platform} release holds ${strays.join(', ')}`);
 
-  run(
-    HERMESC,
-    '-O',
-    '-w',
-    '-emit-binary',
-    '-output-source-map',
-    `-out=${bundle}.hbc`,
-    bundle
-  );
+  checkBuildVariables(read(bundle));
+  compile(bundle, `${bundle}.hbc`);
 
   const size = megabytesOf(bundle);
   const bytecode = megabytesOf(`${bundle}.hbc`);

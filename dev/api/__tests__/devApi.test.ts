@@ -7,7 +7,6 @@ import { cookieName } from '../switches';
 let server;
 
 beforeAll(async () => {
-  jest.replaceProperty(process, 'env', { ...process.env, DATABASE_URL: '' });
   server = await listen(await createDevApi());
 });
 

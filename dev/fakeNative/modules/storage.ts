@@ -1,0 +1,48 @@
+/** AsyncStorage's databases, the keychain and the file system. */
+import { constants, EMITTER, promised, resolving } from './replies';
+import { disk } from '../runtime/host';
+
+interface Entry {
+  service: string;
+}
+
+const rowsOf = (database: string): Record<string, string> =>
+  (disk.databases[database] ??= {});
+
+export const storageModules = {
+  RNAsyncStorage: {
+    getKeys: promised((database: string) => Object.keys(rowsOf(database))),
+    getValues: promised((database: string, keys: string[]) =>
+      keys.map((key) => ({ key, value: rowsOf(database)[key] ?? null }))
+    ),
+    setValues: promised((database: string, rows: { key: string; value: string }[]) => {
+      rows.forEach(({ key, value }) => (rowsOf(database)[key] = value));
+      return rows;
+    }),
+    removeValues: promised((database: string, keys: string[]) =>
+      keys.forEach((key) => delete rowsOf(database)[key])
+    ),
+  },
+  RNKeychainManager: {
+    getGenericPasswordForOptions: promised(
+      ({ service }: Entry) =>
+        service in disk.keychain && { service, password: disk.keychain[service] }
+    ),
+    setGenericPasswordForOptions: promised(
+      ({ service }: Entry, _username: string, password: string) => {
+        disk.keychain[service] = password;
+        return { service };
+      }
+    ),
+    resetGenericPasswordForOptions: promised(
+      ({ service }: Entry) => delete disk.keychain[service]
+    ),
+  },
+  // It holds no files.
+  ReactNativeFs: {
+    ...EMITTER,
+    ...constants({ DocumentDirectoryPath: '/files', TemporaryDirectoryPath: '/cache' }),
+    exists: resolving(false),
+    readDir: resolving([]),
+  },
+};
