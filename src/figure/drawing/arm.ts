@@ -30,7 +30,7 @@ export function sleeveRoot(
 }
 
 const elbow = (upper: BoneView, lower: BoneView, { arms }: Build): Disc =>
-  jointBall(upper, lower, 3 + arms * 0.55, 0.75);
+  jointBall(upper, lower, 3.2 + arms * 0.66, 0.6);
 
 /** A hem that bows towards the shoulder by less than this still lies over the arm. */
 const LEAST_BOW = 0.15;
@@ -48,7 +48,7 @@ const UPPER_ARM: Record<Guide['sleeves'], Record<'sleeve' | 'skin', Profile>> = 
 };
 // prettier-ignore
 const FOREARM: Profile = [
-  [7, 3.4, 0.3, 0.62], [15.5, 2.45, 0, 0.38], [21.5, 1.9, 0, 0.14], [24, 1.85, 0, 0.08],
+  [7, 3.3, 0.2, 0.62], [15.5, 2.5, 0, 0.4], [21.5, 2, 0, 0.16], [24, 1.95, 0, 0.08],
 ];
 
 const upperArm = keptWhileStill(

@@ -1,7 +1,7 @@
 /** The picture's own colours. Each reads on both the light and the dark stage. */
 import { clamp } from '../body/vector';
 
-export const GLOW = { gold: '#FFD563', onLightSkin: '#FFC233' };
+export const GLOW = { gold: '#FFD563', onLightSkin: '#FFD045' };
 export const SHADOW = '#16221F';
 export const ARROW = '#D2713C';
 export const MAT = { top: '#B7D3C7', edge: '#94B8AA' };

@@ -18,7 +18,7 @@ export type Shaded = Record<'fill' | 'shade', string>;
 /** The way that the light travels across the picture. */
 const LIGHT_X = 0.8;
 const LIGHT_Y = 0.6;
-const LINE = 0.27;
+const LINE = 0.34;
 /** The widest band, as a share of the radius. */
 const BAND = 0.3;
 

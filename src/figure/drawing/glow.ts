@@ -62,12 +62,28 @@ function viewUnder({ limb, bone }: Site, views: Views): BoneView {
 type Pull = Record<'shift' | 'swing', Point>;
 const NO_PULL: Pull = { shift: { x: 0, y: 0 }, swing: { x: 0, y: 0 } };
 
-/** A hip's muscles bend round with the thigh, and the top of a shoulder rises with it. */
+/**
+ * A hip's muscles bend round with the thigh, the top of a shoulder rises with it, and the side
+ * of the neck stays on the slope of the shoulder as the head turns.
+ */
 function pullOn({ name, bone, side }: Site, views: Views): Pull {
   if (name === 'ShoulderTop') {
     const lift = liftOf(views, side === 'left' ? 1 : -1) * 0.55;
     const shift = { x: views.chest.right.y * lift, y: views.chest.down.y * lift };
     return { shift, swing: shift };
+  }
+  if (name === 'Neck') {
+    const { chest, neck } = views;
+    const out = side === 'left' ? 4 : -4;
+    const x = (chest.right.x - neck.right.x) * out;
+    const y = (chest.down.x - neck.down.x) * out;
+    return {
+      shift: {
+        x: x + (chest.right.x * out) / 4 + chest.right.y * 2,
+        y: y + (chest.down.x * out) / 4 + chest.down.y * 2,
+      },
+      swing: { x: -x, y: -y },
+    };
   }
   if (bone !== 'pelvis' || !side) {
     return NO_PULL;
@@ -130,9 +146,9 @@ const GLOW_LEVELS = 20;
 
 /** Even along most of the muscle, with no hot centre, and then a long fade. */
 const FALLOFF = [
-  { offset: 0.3, strength: 0.92 },
-  { offset: 0.55, strength: 0.74 },
-  { offset: 0.8, strength: 0.22 },
+  { offset: 0.2, strength: 0.86 },
+  { offset: 0.48, strength: 0.68 },
+  { offset: 0.8, strength: 0.18 },
   { offset: 1, strength: 0 },
 ];
 

@@ -54,7 +54,7 @@ const digitsAt = memoize(
   (curl: number, isLaced: boolean): Joint[][] => {
     const flatness = clamp(1 - curl / 12, 0, 1);
     const looseness = isLaced ? 0 : clamp(1.5 - curl / 30, 0, 1);
-    const spread = isLaced ? 0.45 - curl / 100 : flatness * 0.9 + looseness * 0.25 - 0.15;
+    const spread = isLaced ? 0.45 - curl / 100 : flatness * 0.4 + looseness * 0.25 - 0.15;
     const fingers = FINGERS.map(({ across, knuckle, length, radius, fan, lag }) => {
       const joints: Joint[] = [[0.3, knuckle - 0.4, across, radius]];
       // Flat fingers slope down from the knuckles, so that their pads touch what the palm does.
@@ -112,7 +112,7 @@ function wovenFingers(view: BoneView, side: Sign): string {
   for (const { across, knuckle } of FINGERS) {
     const at = (down: number, aside: number): Disc =>
       view.at(side, down - knuckle, across * 0.9 + aside);
-    path += stroke([at(-2, 0.75), at(3, 0.7), at(3, -0.7), at(-2, -0.75)], 0.3);
+    path += stroke([at(-2, 0.75), at(3.4, 0.85), at(4.2, 0), at(3, -0.7)], 0.42);
   }
   return path;
 }

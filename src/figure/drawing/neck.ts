@@ -120,13 +120,16 @@ export function drawNeck(posed: Posed): Shaded & { neckline: Ring } {
   const { views, guide } = posed;
   const view = views.neck;
   const radius = 4.3 + guide.build.neck;
+  // Side on, the throat runs down towards the chest, unless the neck has bowed over it.
+  const throat =
+    3 * view.near.x ** 4 * clamp(alignment(view, views.chest) * 8 - 6.8, 0, 1);
   const base = ring(
     view,
     3.3 + rise * 0.7 + tuck * 4,
     radius + 0.1,
     -radius - 0.2,
     radius - 0.3,
-    3 * view.near.x ** 4
+    throat
   );
   const top = ring(views.head, 3, radius, -radius - 0.4, radius - 0.2);
   const rings = [base, ring(view, 8.6, radius, -radius, radius - 0.5, 1), top];

@@ -66,7 +66,7 @@ export function filled(
 
 /** Goes beneath a shape of several pieces, so that the line shows only round the whole. */
 export function outline(d: string, { line }: Material): Patch {
-  return { d, fill: 'none', stroke: line, strokeWidth: 1.6 * LINE_WIDTH };
+  return { d, fill: 'none', stroke: line, strokeWidth: 2.1 * LINE_WIDTH };
 }
 
 /** A thin wash, through which the colours and the glow beneath it show. */

@@ -127,7 +127,11 @@ export function shoulder({ views, guide: { build } }: Posed, side: Sign): string
   const hem = arm.at(0, -2 - Math.min(faceOn * 25, 7), 0, 4 + build.arms);
   return (
     path +
-    hollow(beside(neck, up, 3.8, -edge), { root, hem, edge }, raised * 2.2) +
+    hollow(
+      beside(neck, up, 3.8, -edge),
+      { root, hem, edge },
+      raised * raised * 3.4 + 0.35
+    ) +
     hollow(beside(ribs, up, 0, -ribs.radius * edge), { root, hem, edge: -edge }, -1.5)
   );
 }

@@ -87,7 +87,9 @@ function worktop({ at, block, near }: Painter): Shape[] {
     panel([2, face], [inner - 4, face]),
     panel([side, face + 6], [side, far - 8]),
   ];
-  const handles = [-7, 7].map((x) => straight(at([x, 60, face - 1], [x, 70, face - 1])));
+  const handles = [-18, 18].map((x) =>
+    straight(at([x - 4, 72, face - 1], [x + 4, 72, face - 1]))
+  );
   return [
     ...block([2 - inner, 0.5, face + 6], [inner - 2, 9, far - 3], {
       ...CUPBOARD,
