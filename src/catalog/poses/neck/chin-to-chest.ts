@@ -5,7 +5,7 @@ export const chinToChest: Scene = {
   base: 'either',
   eyesOpen: true,
   seat: { at: [0, 8] },
-  camera: { turn: 78, tilt: 2, crop: 'neck' },
+  camera: { turn: 84, tilt: 2, crop: 'neck' },
   start: { chest: { bend: -3 }, head: { bend: 2 } },
   steps: [{ head: { bend: 45, glide: 1 } }, {}, 'start'],
   keyStep: 2,

@@ -11,10 +11,10 @@ export const chinTuck: Scene = {
     leftArm: {
       on: 'leftShoulderTop',
       offset: [-7, -4, 15.8],
-      palm: [-0.4, 0, -1],
+      palm: [-1, 0, -0.7],
       fingers: [-0.15, 1, -0.55],
       elbow: 'down',
-      grip: 0.2,
+      grip: 0.24,
     },
   },
   steps: [{ head: { glide: -3, bend: 5 } }, 'start'],

@@ -34,7 +34,7 @@ export const diagonalNeckStretch: Scene = {
     [HAND_BESIDE_HEAD, { rightArm: { ...HANGING, twist: 0 } }, 'start'],
   ],
   keyStep: 3,
-  glow: ['leftNeck', 'leftBackOfNeck'],
+  glow: ['leftNeck'],
   arrows: [
     {
       follow: 'crown',

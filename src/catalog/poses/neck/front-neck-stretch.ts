@@ -9,15 +9,17 @@ export const frontNeckStretch: Scene = {
     leftShoulder: { forward: -1.5 },
     rightArm: {
       on: 'leftChest',
-      offset: [-6, -4.5, 3.4],
-      fingers: [1, 0.8, -0.3],
+      offset: [-4, -5, 3.2],
+      fingers: [1, 0.6, -0.3],
+      grip: 0.15,
       elbow: 'down out',
     },
     leftArm: {
       on: 'leftChest',
-      offset: [-1.5, -4.5, 5.6],
-      fingers: [-1, 0.6, -0.1],
-      elbow: [0.6, -1, 0],
+      offset: [-1, -7, 6.4],
+      fingers: [-1, 0.5, -0.1],
+      grip: 0.17,
+      elbow: [0.45, -1, 0],
     },
   },
   steps: [

@@ -1,7 +1,16 @@
 /** From the front: the lowered head rolls from one shoulder to the other. */
 import type { Arrow, Scene } from '../../../types/figure';
 
-const SHORT_ARC: Arrow = { follow: 'upperBack', length: 10 };
+/** The two ends of the chin's sweep, each `aside` from her middle. */
+function arcs(length: number, aside: number): Arrow[] {
+  return [-1, 1].flatMap((side): Arrow[] => {
+    const arc: Arrow = { follow: 'upperBack', length, shift: [side * aside, 16] };
+    return [
+      { ...arc, toward: [1, -side / 2, 0], bow: 35, steps: [2, 5] },
+      { ...arc, toward: [-1, side / 2, 0], bow: -35, steps: [3, 4] },
+    ];
+  });
+}
 
 export const neckHalfCircles: Scene = {
   base: 'either',
@@ -16,24 +25,7 @@ export const neckHalfCircles: Scene = {
   ],
   keyStep: 4,
   glow: ['leftNeck', 'rightNeck'],
-  arrows: [
-    {
-      follow: 'chest',
-      toward: 'left',
-      bow: 140,
-      length: 52,
-      steps: [2, 5],
-      shift: [0, 4],
-    },
-    {
-      follow: 'chest',
-      toward: 'right',
-      bow: -140,
-      length: 52,
-      steps: [3, 4],
-      shift: [0, 4],
-    },
-  ],
+  arrows: arcs(14, 20),
   gentler: {
     start: { head: { bend: 18 } },
     steps: [
@@ -42,11 +34,6 @@ export const neckHalfCircles: Scene = {
       { head: { bend: 13, lean: -11, turn: -18 } },
       'start',
     ],
-    arrows: [
-      { ...SHORT_ARC, toward: [1, 0.5, 0], bow: 35, steps: [2, 5], shift: [-17, 16] },
-      { ...SHORT_ARC, toward: [1, -0.5, 0], bow: 35, steps: [2, 5], shift: [17, 16] },
-      { ...SHORT_ARC, toward: [-1, -0.5, 0], bow: -35, steps: [3, 4], shift: [-17, 16] },
-      { ...SHORT_ARC, toward: [-1, 0.5, 0], bow: -35, steps: [3, 4], shift: [17, 16] },
-    ],
+    arrows: arcs(10, 17),
   },
 };

@@ -43,8 +43,8 @@ export const armCircles: Scene = {
   gentler: {
     support: 'worktop',
     chair: { at: [0, -40], turn: 180 },
-    camera: { turn: 14 },
-    ...circling(48, 72, 7),
+    camera: { turn: 4, tilt: 2 },
+    ...circling(56, 76, 7),
     arrows: [
       { ...SAUCER, follow: 'leftHand', bow: 290, shift: [-23, 0] },
       { ...SAUCER, follow: 'rightHand', bow: -290, shift: [21, 0] },

@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const hipHinge: Scene = {
   base: 'standing',
   eyesOpen: true,
-  camera: { turn: 62, tilt: 5 },
+  camera: { turn: 74, tilt: 5 },
   start: {
     hips: { y: 86.3 },
     legs: { floor: [11, 0] },
@@ -25,9 +25,9 @@ export const hipHinge: Scene = {
   steps: [
     {
       hips: { y: 83, z: -16 },
-      pelvis: { bend: 56 },
-      waist: { bend: -3 },
-      chest: { bend: -5 },
+      pelvis: { bend: 50 },
+      waist: { bend: 7 },
+      chest: { bend: -8 },
       head: { bend: -6 },
       leftArm: {
         offset: [-1, -6.5, -5.2],

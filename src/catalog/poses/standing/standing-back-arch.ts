@@ -4,12 +4,13 @@ import type { Scene } from '../../../types/figure';
 export const standingBackArch: Scene = {
   base: 'standing',
   eyesOpen: true,
-  camera: { turn: 84, tilt: 5 },
+  camera: { turn: 88, tilt: 5 },
   start: {
     arms: {
       on: 'leftLowerBack',
-      offset: [0, 1, -1],
-      fingers: [-0.3, -1, 0],
+      offset: [4, 1, -0.5],
+      palm: [-0.9, 0, 1],
+      fingers: [0, -1, 0],
       elbow: [0.8, 0, -1],
       grip: 0.05,
     },

@@ -59,9 +59,9 @@ export const standingTwist: Scene = {
     base: 'behindChair',
     support: 'worktop',
     chair: { at: [0, 57] },
-    camera: { turn: 140, tilt: 10 },
+    camera: { turn: 164, tilt: 10 },
     start: {
-      arms: { offset: [8, 0, 0] },
+      arms: { at: [26, 88, 32], palm: 'down', grip: 0.05 },
       legs: { floor: [10, 0], turnOut: 0 },
       hips: { y: 86.3 },
     },

@@ -1,13 +1,13 @@
 /** Upright beside the chair, she lifts her straight left leg out to the side. */
 import type { Scene } from '../../../types/figure';
-import { LEFT_HAND_ON_WAIST } from '../bases';
+import { handOnHip } from '../bases';
 
 export const hipAbduction: Scene = {
   eyesOpen: true,
   base: 'besideChair',
   camera: { turn: 16 },
   start: {
-    leftArm: LEFT_HAND_ON_WAIST,
+    leftArm: handOnHip('left'),
     legs: { floor: [7, 0] },
   },
   steps: [

@@ -16,7 +16,7 @@ export const oneLegBalance: Scene = {
   keyStep: 3,
   glow: ['leftOuterHip', 'leftAnkle'],
   arrows: [
-    { follow: 'leftHand', shift: [-8, -24] },
+    { follow: 'leftHand', length: 26, bow: 35, shift: [-17, -16] },
     { follow: 'rightKnee', toward: 'up', steps: [2] },
   ],
   gentler: {

@@ -1,6 +1,6 @@
 /** With a hand on the chair, she lifts each knee in turn. */
 import type { Scene } from '../../../types/figure';
-import { handOnHip, LEFT_HAND_ON_WAIST } from '../bases';
+import { LEFT_HAND_ON_WAIST } from '../bases';
 
 export const slowMarch: Scene = {
   eyesOpen: true,
@@ -9,7 +9,7 @@ export const slowMarch: Scene = {
   camera: { turn: -40, tilt: 6 },
   start: {
     legs: { floor: [7, 0] },
-    leftArm: { ...handOnHip('left'), elbow: 'out' },
+    leftArm: { raise: 42, toward: 80, bend: 22, palm: 'back down' },
     rightArm: { on: 'chairBack', elbow: 'in back' },
   },
   steps: [

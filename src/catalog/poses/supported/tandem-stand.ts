@@ -4,10 +4,10 @@ import type { Scene } from '../../../types/figure';
 export const tandemStand: Scene = {
   eyesOpen: true,
   base: 'besideChair',
-  chair: { at: [-66, 34], turn: -90 },
-  camera: { turn: 66, tilt: 12 },
+  chair: { at: [-63, 43], turn: -90 },
+  camera: { turn: 73, tilt: 9 },
   start: { legs: { floor: [7, 0], turnOut: 0 } },
-  always: { rightArm: { at: [-42, 88, 26], palm: 'down', grip: 0.4 } },
+  always: { rightArm: { at: [-39, 88, 30], palm: 'down', grip: 0.4 } },
   steps: [
     { hips: { x: -5, z: 13 }, leftLeg: { floor: [-7, 24], turnOut: 0 } },
     {},

@@ -7,7 +7,14 @@ export const bladeSqueeze: Scene = {
   seat: { at: [0, -11] },
   camera: { turn: 175, tilt: 13, crop: 'upper' },
   start: {
-    arms: { raise: 22, toward: 62, bend: 74, twist: 16, palm: 'up' },
+    arms: {
+      raise: 22,
+      toward: 62,
+      bend: 74,
+      twist: 16,
+      palm: 'forward',
+      fingers: [1, 0.3, 0.4],
+    },
     shoulders: { forward: 2.5 },
   },
   steps: [

@@ -13,7 +13,7 @@ export const forwardReach: Scene = {
   base: 'either',
   eyesOpen: true,
   seat: { at: [0, 7] },
-  camera: { turn: 84, tilt: 8, crop: 'upper' },
+  camera: { turn: 88, tilt: 5, crop: 'upper' },
   start: {
     arms: {
       on: 'throat',
@@ -28,8 +28,8 @@ export const forwardReach: Scene = {
     {
       arms: { offset: [0, -7, 54.5] },
       shoulders: { forward: 5 },
-      waist: { bend: -7 },
-      chest: { bend: 23 },
+      waist: { bend: 2 },
+      chest: { bend: 13 },
       head: { bend: 20 },
     },
     {},

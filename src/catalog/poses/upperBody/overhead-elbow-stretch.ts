@@ -14,9 +14,9 @@ const HAND_ON_SHOULDER: Pose = {
 };
 const UNDER_ELBOW: ArmPose = {
   on: 'leftElbow',
-  offset: [-1.5, -0.5, 3.5],
-  palm: [-0.2, 1, -0.5],
-  elbow: [-1, -0.6, 0],
+  offset: [3, -1.5, 0],
+  palm: [-0.7, 1, -0.3],
+  elbow: [-0.8, -1, 0.3],
   grip: 0.35,
 };
 
@@ -35,9 +35,10 @@ export const overheadElbowStretch: Scene = {
       {
         rightArm: {
           on: 'leftElbow',
-          offset: [-5.5, 5, -1],
-          palm: [0.3, -1, 0],
+          offset: [-4, 6.5, -1],
+          palm: [0.1, -1, 0.5],
           elbow: [-1, 0.6, 0.6],
+          grip: 0.3,
         },
       },
     ],
@@ -52,7 +53,7 @@ export const overheadElbowStretch: Scene = {
   ],
   gentler: {
     eyesOpen: true,
-    camera: { turn: 38 },
+    camera: { turn: 67, tilt: 0 },
     start: { leftArm: { raise: 34, toward: 10, bend: 50, palm: 'up' } },
     steps: [
       HAND_ON_SHOULDER,
@@ -89,7 +90,7 @@ export const overheadElbowStretch: Scene = {
         steps: [2],
         shift: [30, -2],
       },
-      { follow: 'leftElbow', toward: 'up', bow: -35, length: 13, shift: [26, 8] },
+      { follow: 'leftElbow', toward: 'up', bow: -35, length: 13, shift: [16, 6] },
     ],
   },
 };

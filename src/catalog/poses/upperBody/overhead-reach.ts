@@ -26,7 +26,7 @@ export const overheadReach: Scene = {
     [
       AT_CHEST,
       AT_FOREHEAD,
-      { arms: { offset: [0, 48.3, 4], palm: [0, 1, 0.3] }, breath: { ribs: 0.6 } },
+      { arms: { offset: [0, 48.3, 4], palm: [0, 1, 0.8] }, breath: { ribs: 0.6 } },
     ],
     {},
     [AT_FOREHEAD, AT_CHEST, 'start'],

@@ -6,19 +6,19 @@ export const wristStretch: Scene = {
   eyesOpen: true,
   base: 'either',
   seat: { at: [0, 7] },
-  camera: { turn: 62, tilt: 8, crop: 'upper' },
+  camera: { turn: 78, tilt: 10, crop: 'upper' },
   start: {
     leftArm: { raise: 74, toward: -19, bend: 12, palm: 'down', fingers: 'forward' },
     rightArm: { raise: 25, toward: 10, bend: 58, twist: -10 },
   },
   steps: [
     {
-      leftArm: { palm: [0, -0.3, 1], fingers: [0, 1, 0.3], grip: 0 },
+      leftArm: { palm: [-0.6, -0.3, 1], fingers: [0, 1, 0.3], grip: 0 },
       rightShoulder: { forward: 6 },
 
       rightArm: {
         on: 'leftHand',
-        offset: [-4, 4, 1.5],
+        offset: [-5, 5, 2],
         palm: 'back',
         fingers: 'left',
         grip: 0.4,
@@ -52,9 +52,9 @@ export const wristStretch: Scene = {
       rightArm: HANGING,
     },
     steps: [
-      { leftArm: { palm: 'forward down', fingers: [0, 1.2, 1], grip: 0.05 } },
+      { leftArm: { palm: [-0.7, -1, 1], fingers: [0, 1.2, 1], grip: 0.05 } },
       {},
-      { leftArm: { palm: 'back down', fingers: [0, -0.7, 1], grip: 0.15 } },
+      { leftArm: { palm: [-0.6, -1, -1], fingers: [0, -0.7, 1], grip: 0.15 } },
       {},
       'start',
     ],

@@ -41,8 +41,9 @@ export const outerHipStretch: Scene = {
   arrows: [{ follow: 'leftHip', toward: 'left', length: 18, shift: [-15, -2] }],
   gentler: {
     wall: { side: 'left', distance: 60 },
+    camera: { turn: -18 },
     start: {
-      leftArm: looseFist([55, 105, 4], [0, -1, -0.4]),
+      leftArm: looseFist([55, 105, 10], [0, -1, -0.4]),
       legs: { floor: [7, 0] },
     },
     steps: [

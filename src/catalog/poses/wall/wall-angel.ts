@@ -10,7 +10,7 @@ export const wallAngel: Scene = {
   },
   steps: [{ arms: { raise: 132, toward: 100, bend: 14, twist: 90 } }, 'start'],
   keyStep: 2,
-  glow: ['leftShoulder', 'rightShoulder'],
+  glow: ['leftShoulderTop', 'rightShoulderTop'],
   arrows: [
     { follow: 'leftElbow', toward: 'up', shift: [-34, -6] },
     { follow: 'rightElbow', toward: 'up', shift: [34, -6] },

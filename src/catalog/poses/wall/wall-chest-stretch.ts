@@ -41,17 +41,17 @@ export const wallChestStretch: Scene = {
   glow: ['leftChest'],
   arrows: [{ follow: 'chest', toward: 'right', bow: -60, length: 20, shift: [32, 6] }],
   gentler: {
-    camera: { turn: -9 },
+    camera: { turn: -16 },
     steps: [
       {
         head: { turn: 20 },
-        leftArm: looseFist([57, 101, -12], 'down back'),
+        leftArm: looseFist([57, 101, -8], 'back'),
       },
       {
         pelvis: { turn: -6 },
         waist: { turn: -4 },
         chest: { turn: -8, bend: -2 },
-        head: { turn: -14 },
+        head: { turn: -22 },
         leftShoulder: { forward: -2 },
       },
       {},

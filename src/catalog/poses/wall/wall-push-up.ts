@@ -14,7 +14,7 @@ export const wallPushUp: Scene = {
   },
   steps: [{ hips: { z: 26 }, pelvis: { bend: 19 }, head: { bend: -4 } }, 'start'],
   keyStep: 2,
-  glow: ['leftChest', 'leftUpperArm'],
+  glow: ['leftUpperArm'],
   arrows: [{ follow: 'upperBack' }, { follow: 'upperBack', steps: [3] }],
   gentler: {
     wall: { side: 'front', distance: 60 },
