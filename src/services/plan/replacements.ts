@@ -45,7 +45,7 @@ export function replaceRuledOut(
       options.find(({ id }) => id === seen) ??
       options.find((movement) => movement.id === counterpart && keepsEnding(movement)) ??
       options.find(({ id }) => !later.some((next) => next.counterpart === id));
-    items.splice(index, 1, ...(chosen ? [swappedItem(item, chosen)] : []));
+    items.splice(index, 1, ...(chosen ? [swappedItem(item, chosen, source.dose)] : []));
     return { itemId: item.id, from: item.movementId, to: chosen?.id ?? null, reason };
   });
   return { items, replacements };

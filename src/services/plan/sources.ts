@@ -4,6 +4,7 @@ import { areasOf, findBuiltin, knownItems, movementOf } from '../../catalog';
 import type { Area, Place } from '../../types/movement';
 import type { Objection, RoutineChanges, SourceItem, StoredPlan } from '../../types/plan';
 import type { Origin, Routine, Session } from '../../types/records';
+import type { Dose } from '../routine/targets';
 
 export interface PlanSource extends RoutineChanges {
   routineId: string;
@@ -13,6 +14,8 @@ export interface PlanSource extends RoutineChanges {
   place: Place;
   /** The areas that replacements should go on working. */
   areas: readonly Area[];
+  /** For a movement that is swapped in. Without this it has its usual target. */
+  dose?: Dose;
   /** Its order is hers, or she is part of the way through it. */
   keepsOrder: boolean;
   /** Whether she has chosen an item in spite of an objection. It is then marked, not replaced. */

@@ -11,6 +11,7 @@ import type { MovementTarget } from '../../types/records';
 /** What counts against a substitute. Likeness, worth up to 1, settles the rest. */
 const COSTS = {
   unlikeKind: 1,
+  missesMainArea: 1,
   otherPosition: 2,
   dropsBreathing: 2,
   livelyEnding: 4,
@@ -67,6 +68,7 @@ export function substitutesFor(
     const keepsLevel = fitting.some((near) => isDown(near) === isDown(position));
     return (
       (movement.kind === original.kind ? 0 : COSTS.unlikeKind) +
+      (movement.areas.includes(original.areas[0]) ? 0 : COSTS.missesMainArea) +
       (fitting.includes(position) ? 0 : COSTS.otherPosition) +
       (endsCalmly && !isCalm(movement) ? COSTS.livelyEnding : 0) +
       (original.kind === 'breathing' && movement.kind !== 'breathing'

@@ -6,7 +6,7 @@ import { keptOffFloor } from './limits';
 import { limitsWithin } from './makePlan';
 import type { PlanSource } from './sources';
 import { substitutesFor } from './substitution';
-import { areasOf } from '../../catalog';
+import { movementOf } from '../../catalog';
 import type { Movement } from '../../types/movement';
 import type { Limits, Plan, PlanItem } from '../../types/plan';
 import { swappedItem } from '../routine/targets';
@@ -22,7 +22,7 @@ const indexIn = (plan: Plan, seen: SeenItem): number =>
 export const findItem = (plan: Plan, seen: SeenItem): PlanItem | undefined =>
   plan.items[indexIn(plan, seen)];
 
-/** Best first. Empty once the plan no longer holds the item. */
+/** Best first, which keeps the area that the item is mainly for. Empty once the plan no longer holds the item. */
 export function swapsFor(plan: Plan, seen: SeenItem, limits: Limits): Movement[] {
   const index = indexIn(plan, seen);
   return index < 0
@@ -31,7 +31,7 @@ export function swapsFor(plan: Plan, seen: SeenItem, limits: Limits): Movement[]
         plan.items,
         index,
         keptOffFloor(limitsWithin(plan, limits), plan.items),
-        areasOf(plan.items)
+        plan.items.map((item) => movementOf(item).areas[0])
       );
 }
 
@@ -47,7 +47,7 @@ export function swapChanges(
   return (
     movement && {
       items: source.items.map((item) =>
-        item.id === seen.id ? swappedItem({ ...item, side }, movement) : item
+        item.id === seen.id ? swappedItem({ ...item, side }, movement, source.dose) : item
       ),
       swappedAway: union(without(plan.swappedAway, movementId), [seen.movementId]),
     }

@@ -25,7 +25,7 @@ export function markText(objections: readonly Objection[]): string {
   return objections.includes('left_out') ? i18n.t('routine.mark.leftOut') : '';
 }
 
-/** "2 movements changed for your knees." Empty when nothing was replaced. */
+/** "2 movements changed for your knees.", a line for each reason. Empty when nothing was replaced. */
 export function changesText(plan: Plan): string {
   const { replacements } = plan;
   const concerns = concernsText(replacements.map(({ reason }) => reason));
@@ -51,7 +51,7 @@ export function changesText(plan: Plan): string {
       i18n.t('routine.changed.dropped', { names: sentenceList(uniq(dropped)) }),
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }
 
 /** "Instead of Low lunge · Gentler form" */

@@ -20,6 +20,12 @@ export function changedItem<Item extends MovementTarget>(
   };
 }
 
+/** Gives a movement the target and the form with which it joins a routine. */
+export type Dose = (movement: Movement) => Omit<SourceItem, 'id'>;
+
 /** The new movement brings its own target and form. If she was sparing one side, she still is. */
-export const swappedItem = ({ id, side }: SourceItem, movement: Movement): SourceItem =>
-  changedItem({ id, ...defaultItem(movement) }, { side });
+export const swappedItem = (
+  { id, side }: SourceItem,
+  movement: Movement,
+  dose: Dose = defaultItem
+): SourceItem => changedItem({ id, ...dose(movement) }, { side });

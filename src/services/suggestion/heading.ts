@@ -59,6 +59,9 @@ function partName(areas: readonly Area[]): string {
   return i18n.t(`today.part.${areas.join() === LOWER_BODY.join() ? 'lower' : 'whole'}`);
 }
 
+/** Titles that end alike, as "Whole-body mobility" and "All-over mobility" do, read as the same. */
+const lastWord = (title: string): string => title.slice(title.lastIndexOf(' ') + 1);
+
 export function titleFor(
   items: readonly MovementTarget[],
   source: CatalogRoutine | undefined,
@@ -87,7 +90,7 @@ export function titleFor(
     .map((title) => upperFirst(title));
   return sortBy(titles, [
     (title) => title.length > MAX_TITLE_LENGTH,
-    (title) => -routinesSince(recent, (past) => past.title === title),
+    (title) => -routinesSince(recent, (past) => lastWord(past.title) === lastWord(title)),
   ])[0];
 }
 

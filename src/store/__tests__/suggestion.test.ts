@@ -15,7 +15,7 @@ import {
 } from '../selectors/suggestion';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import { sessionStored } from '../slices/sessionsSlice';
-import { swapItem } from '../thunks/adjustments';
+import { leaveOut, swapItem } from '../thunks/adjustments';
 import { answerCare } from '../thunks/care';
 import { deleteSession } from '../thunks/deleteSession';
 import {
@@ -92,6 +92,11 @@ describe('"Try another"', () => {
     app.answer(changes);
     expect(app.getState().suggestion).toEqual(named);
   });
+});
+
+test('what is offered after "Whole-body mobility" is not called mobility too', () => {
+  const done = sessionOn(THURSDAY, { routineTitle: 'Whole-body mobility' });
+  expect(run(sessionStored(done)).title).not.toMatch(/mobility$/);
 });
 
 describe('just for today', () => {
@@ -194,6 +199,23 @@ describe('what she said on Finish', () => {
   ])('on %s, %j, gives "%s"', (day, fields, line) => {
     run(sessionStored(sessionOn(day, fields)));
     expect(cardLine()).toBe(line);
+  });
+
+  test('holds for a movement that she swaps in, or that replaces one she left out', () => {
+    const before = run(
+      ...[3, 4, 5, 6].map((day) =>
+        sessionStored(sessionOn(`2027-01-0${day}`, { effort: 'much' }))
+      )
+    );
+    swapSecond();
+    const added = run(leaveOut(before.items[2].movementId, TODAYS)).items.filter(
+      ({ movementId }) => !idsOf(before.items).includes(movementId)
+    );
+    expect(added).toHaveLength(2);
+    for (const item of added) {
+      expect(item.gentler).toBe(true);
+      expect(item.target).toBeLessThan(movementOf(item).defaultTarget);
+    }
   });
 
   test.each([

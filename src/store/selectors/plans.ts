@@ -13,6 +13,9 @@ import {
   suggestionSource,
   unfinishedSource,
 } from '../../services/plan/sources';
+import type { Dose } from '../../services/routine/targets';
+import { dosedItem } from '../../services/suggestion/dose';
+import { usualChoices } from '../../services/suggestion/justToday';
 import type { Limits, Plan, PlanRef, Refusal, RoutineRef } from '../../types/plan';
 import type { RootState } from '../types';
 
@@ -37,6 +40,27 @@ export const selectAccess = createSelector(
   (routines, premium): Access => ({ premium, customRoutines: Object.values(routines) })
 );
 
+/** What is swapped into the suggestion follows her level, as the rest of it does. */
+export const selectSuggestionDose = createSelector(
+  [
+    (state: RootState) => state.suggestion,
+    (state: RootState) => state.profile,
+    selectLimits,
+    (state: RootState) => state.adjustments.movements,
+  ],
+  (suggestion, profile, limits, ownTargets): Dose | undefined => {
+    if (!suggestion || !profile) {
+      return undefined;
+    }
+    const { level, sessionsDone } = suggestion.basis;
+    const { minutes } = {
+      ...usualChoices(profile, sessionsDone > 0),
+      ...suggestion.justToday,
+    };
+    return (movement) => dosedItem(movement, { level, minutes, limits, ownTargets });
+  }
+);
+
 const selectSuggestionSource = createSelector(
   [
     (state: RootState) => state.suggestion,
@@ -44,10 +68,11 @@ const selectSuggestionSource = createSelector(
     ({ suggestion, adjustments }: RootState) =>
       suggestion && adjustments.routines[suggestion.routine.id],
     (state: RootState) => state.adjustments.movements,
+    selectSuggestionDose,
   ],
-  (suggestion, areas, changes, targets) =>
+  (suggestion, areas, changes, targets, dose): PlanSource | undefined =>
     suggestion
-      ? suggestionSource(suggestion, areas ?? [], { ...changes, targets })
+      ? { ...suggestionSource(suggestion, areas ?? [], { ...changes, targets }), dose }
       : undefined
 );
 

@@ -4,7 +4,7 @@ import { makePlan } from '../../services/plan/makePlan';
 import { unfinishedSource } from '../../services/plan/sources';
 import { type SeenItem, swapChanges } from '../../services/plan/swaps';
 import type { Player } from '../../services/player/player';
-import { selectLimits } from '../selectors/plans';
+import { selectLimits, selectSuggestionDose } from '../selectors/plans';
 import type { AppThunk } from '../types';
 
 /** Brings the session within her limits as they are now, with her swap if she made one. */
@@ -12,7 +12,10 @@ export const revisePlayer =
   (player: Player, swap?: { seen: SeenItem; movementId: string }): AppThunk =>
   (_, getState) => {
     const limits = selectLimits(getState());
-    const source = unfinishedSource(player.plan());
-    const changes = swap && swapChanges(source, player.plan(), swap, limits);
+    const plan = player.plan();
+    const dose =
+      plan.origin.kind === 'suggested' ? selectSuggestionDose(getState()) : undefined;
+    const source = { ...unfinishedSource(plan), dose };
+    const changes = swap && swapChanges(source, plan, swap, limits);
     player.revise(makePlan({ ...source, ...changes }, limits, FULL_ACCESS));
   };

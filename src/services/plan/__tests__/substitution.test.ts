@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 
+import { planOf } from '../../../../dev/samplePlan';
 import { idsOf, itemsOf } from '../../../../dev/testing/plans';
 import { builtinRoutines, movementOf, movements } from '../../../catalog';
 import { NO_LIMITS } from '../limits';
 import { substitutesFor } from '../substitution';
+import { swapsFor } from '../swaps';
 
 const ALL_IDS = movements.map(({ id }) => id);
 const only = (...kept) => ({ leftOut: ALL_IDS.filter((id) => !kept.includes(id)) });
@@ -16,6 +18,14 @@ test('the closest match comes first', () => {
   expect(offered('shoulder-rolls ear-to-shoulder self-hug', 1)[0]).toBe(
     'diagonal-neck-stretch'
   );
+});
+
+test('a swap keeps to the area that a movement is for, before one that it touches on', () => {
+  const plan = planOf(
+    itemsOf('shrug-and-release chin-tuck ear-to-shoulder wall-calf-stretch')
+  );
+  const offers = swapsFor(plan, plan.items[1], NO_LIMITS).slice(0, 4);
+  expect(offers.filter(({ areas }) => !areas.includes('neck'))).toEqual([]);
 });
 
 test('the kind gives way before the position, and the area never does', () => {
