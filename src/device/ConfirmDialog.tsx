@@ -35,6 +35,8 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   const colors = useColors();
   const { height } = useWindowDimensions();
+  const panel = { backgroundColor: colors.surface };
+  const ink = { color: colors.text };
   const confirm = singleTap(onConfirm, screenReader);
   const cancel = singleTap(onCancel, screenReader);
   // The library's fade-out would also close a question that is asked while it runs.
@@ -49,15 +51,16 @@ export function ConfirmDialog({
       visible
       onBackdropPress={cancel}
       onRequestClose={onCancel}
-      contentStyle={{ ...styles.content, maxHeight: height * 0.9 }}
+      contentStyle={{ ...styles.content, ...panel, maxHeight: height * 0.9 }}
+      blurStyle={panel}
       headerStyle={styles.header}
       footerStyle={styles.footer}
     >
-      <Dialog.Title {...TEXT} role="heading">
+      <Dialog.Title {...TEXT} role="heading" style={ink}>
         {title}
       </Dialog.Title>
       <ScrollView style={styles.scroller}>
-        <Dialog.Description {...TEXT} style={styles.message}>
+        <Dialog.Description {...TEXT} style={[styles.message, ink]}>
           {message}
         </Dialog.Description>
       </ScrollView>

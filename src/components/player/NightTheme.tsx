@@ -1,8 +1,9 @@
-/** Gives what is inside it the night colours, and hides the bright status bar. */
+/** Gives what is inside it, and its dialogs, the night colours, and hides the bright status bar. */
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StatusBar } from 'react-native';
 
 import { type Theme, ThemeContext, useTextScale } from '../../theme/useTheme';
+import { ConfirmProvider } from '../app/ConfirmProvider';
 
 export function NightTheme({ children }: { children: ReactNode }): ReactElement {
   const textScale = useTextScale();
@@ -10,7 +11,7 @@ export function NightTheme({ children }: { children: ReactNode }): ReactElement 
   return (
     <ThemeContext value={theme}>
       <StatusBar hidden />
-      {children}
+      <ConfirmProvider>{children}</ConfirmProvider>
     </ThemeContext>
   );
 }

@@ -7,6 +7,7 @@ import { builtinRoutines, movements, wordsFor } from '../../catalog';
 import { hold, item } from '../../services/player/__tests__/fixtures';
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
 import { leaveOut } from '../../store/thunks/adjustments';
+import { palettes } from '../../theme';
 
 const control = (name, role = 'button') => screen.queryByRole(role, { name });
 
@@ -123,6 +124,16 @@ test.each(['comes back', 'launches the app'])(
     expect((await stored()).preferences.finishWaiting).toBeNull();
   }
 );
+
+test('in bed, the question before ending is as dim as the Player', async () => {
+  await openPlayer(planOf([item('bridge')], { place: 'bed' }));
+  await press('End');
+  expect(await screen.findByText('End this session?')).toHaveStyle({
+    color: palettes.night.text,
+  });
+  await press('End session');
+  expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
+});
 
 describe('a session that cannot be resumed says why', () => {
   test('when it has become locked', async () => {

@@ -92,7 +92,7 @@ describe('until she has answered', () => {
           answeredAt: concerns ? '2027-01-01T09:00:00.000Z' : null,
         }
       );
-    expect(shown('sphinx')).toBe('Skip with pregnancy.');
+    expect(shown('sphinx')).toBe('Skip if you are pregnant.');
     expect(shown('sphinx', [])).toBe('');
     expect(shown('seated-twist', ['knees'])).toBe('');
     expect(shown('seated-twist', ['bones'])).toBe(cautionsOf('seated-twist').bones);
