@@ -15,6 +15,7 @@ import { useStartRoutine } from '../hooks/routine/useStartRoutine';
 import { useAppSelector } from '../hooks/store/useStore';
 import { suitsHer } from '../services/plan/listing';
 import { changesText } from '../services/plan/wording';
+import { areasAmong } from '../services/routine/facts';
 import { selectSource } from '../store/selectors/plans';
 import type { ScreenProps } from '../types/routes';
 
@@ -26,7 +27,8 @@ export function RoutineDetailScreen({
   const { t } = useTranslation();
   const start = useStartRoutine();
   const plan = usePlan(routine);
-  const title = useAppSelector((state) => selectSource(state, routine)?.title);
+  const { title, areas = [] } =
+    useAppSelector((state) => selectSource(state, routine)) ?? {};
   const changes = plan.refused ? '' : changesText(plan);
   useAnnouncement(changes);
 
@@ -80,7 +82,12 @@ export function RoutineDetailScreen({
         <Button icon="play" label={t('common.start')} onPress={() => start(routine)} />
       }
     >
-      <RoutineTags plan={plan} />
+      <RoutineTags
+        plan={plan}
+        areas={
+          plan.origin.kind === 'suggested' ? areasAmong(plan.items, areas) : undefined
+        }
+      />
       {changes !== '' && <Notice icon="swap-horizontal" message={changes} />}
       <PlaceActions routine={routine} plan={plan} />
       <RoutineItems routine={routine} plan={plan} />

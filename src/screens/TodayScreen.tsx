@@ -1,6 +1,7 @@
 /** Today: one routine, one sentence on why, and one tap to start it. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CareOffer } from '../components/care/CareOffer';
 import { StreakCard } from '../components/history/StreakCard';
@@ -10,7 +11,7 @@ import { DoneCard } from '../components/today/DoneCard';
 import { LastNote } from '../components/today/LastNote';
 import { SuggestionCard } from '../components/today/SuggestionCard';
 import { UnservedAreasNotice } from '../components/today/UnservedAreasNotice';
-import { Button, Screen } from '../components/ui';
+import { Button, Row, Screen, Text } from '../components/ui';
 import { useClockValue, useToday } from '../hooks/device/useClock';
 import { useAppNavigation } from '../hooks/navigation/useAppNavigation';
 import { useAppSelector } from '../hooks/store/useStore';
@@ -18,6 +19,11 @@ import { useFreshSuggestion } from '../hooks/today/useFreshSuggestion';
 import { formatDay } from '../i18n/format/dates';
 import { partOfDay } from '../services/time/partOfDay';
 import { selectSessionsOfDay } from '../store/selectors/sessions';
+import { spacing, touch } from '../theme';
+import { useTextScale } from '../theme/useTheme';
+
+/** From this width, at her text size, "Change focus" fits beside the date. */
+const WIDTH_FOR_DATE_AND_FOCUS = 375;
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,22 +32,43 @@ export function TodayScreen(): ReactElement {
   const part = useClockValue((clock) => partOfDay(clock.localTime().time));
   const sessions = useAppSelector((state) => selectSessionsOfDay(state, today));
   const done = sessions.some(({ status }) => status === 'completed');
+  const isWide = useWindowDimensions().width / useTextScale() >= WIDTH_FOR_DATE_AND_FOCUS;
   useFreshSuggestion();
 
+  const changeFocus = (
+    <Button
+      variant="text"
+      label={t('today.changeFocus')}
+      onPress={() => navigation.navigate('ChangeFocus')}
+    />
+  );
   return (
-    <Screen tab title={t(`today.greeting.${part}`)} subtitle={formatDay(today, 'long')}>
+    <Screen tab title={t(`today.greeting.${part}`)}>
+      <Row spread style={styles.day}>
+        <Text tone="textSecondary" style={styles.date}>
+          {formatDay(today, 'long')}
+        </Text>
+        {isWide && changeFocus}
+      </Row>
       <ResumeCard />
       <DataNotices otherwise={<CareOffer />} />
       {done && <DoneCard sessions={sessions} />}
       <SuggestionCard done={done} />
       <UnservedAreasNotice />
+      {!isWide && changeFocus}
       <StreakCard />
       <LastNote />
-      <Button
-        variant="text"
-        label={t('today.changeFocus')}
-        onPress={() => navigation.navigate('ChangeFocus')}
-      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A touch target's height, pulled in to stand where a subtitle would.
+  day: {
+    minHeight: touch.min,
+    marginTop: -spacing.xl,
+    marginBottom: -spacing.md,
+    marginRight: -spacing.sm,
+  },
+  date: { flexShrink: 1 },
+});

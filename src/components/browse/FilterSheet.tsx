@@ -25,7 +25,13 @@ export function FilterSheet({
   const { t } = useTranslation();
   const concerns = useAppSelector((state) => state.care.concerns);
   return (
-    <Sheet title={t('browse.moreFilters')} onClose={onClose}>
+    <Sheet
+      title={t('browse.moreFilters')}
+      onClose={onClose}
+      footer={
+        <Button label={t('browse.showFound', { found: countText })} onPress={onClose} />
+      }
+    >
       {withLength && (
         <>
           <Text preset="label" tone="textSecondary">
@@ -53,7 +59,6 @@ export function FilterSheet({
         value={filters.place}
         onChange={(place) => change({ place })}
       />
-      <Button label={t('browse.showFound', { found: countText })} onPress={onClose} />
     </Sheet>
   );
 }

@@ -23,16 +23,21 @@ export function CareSheet({ onClose }: { onClose: () => void }): ReactElement {
     onClose();
   };
   return (
-    <Sheet title={t('care.question')} onClose={onClose}>
+    <Sheet
+      title={t('care.question')}
+      onClose={onClose}
+      footer={
+        <Button
+          variant={answer ? 'primary' : 'secondary'}
+          label={t(answer ? 'common.done' : 'care.notNow')}
+          onPress={finish}
+        />
+      }
+    >
       <Text tone="textSecondary">{t('care.explanation')}</Text>
       <ConcernChoice
         value={answer}
         onChange={(concerns) => dispatch(answerCare(concerns))}
-      />
-      <Button
-        variant={answer ? 'primary' : 'secondary'}
-        label={t(answer ? 'common.done' : 'care.notNow')}
-        onPress={finish}
       />
     </Sheet>
   );

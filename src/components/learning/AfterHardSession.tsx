@@ -11,7 +11,7 @@ import { wasHard } from '../../services/learning/level';
 import { selectSessions } from '../../store/selectors/sessions';
 import { spacing } from '../../theme';
 import type { Session } from '../../types/records';
-import { ActionRow, Card, Notice, Sheet, Text } from '../ui';
+import { ActionRow, Button, Card, Notice, Sheet, Text } from '../ui';
 
 export function AfterHardSession({ session }: { session: Session }): ReactElement | null {
   const { t } = useTranslation();
@@ -25,6 +25,7 @@ export function AfterHardSession({ session }: { session: Session }): ReactElemen
   if (!wasHard(session)) {
     return null;
   }
+  const close = (): void => setOpen(false);
   const movements = movementsTried(session);
   return (
     <>
@@ -40,7 +41,11 @@ export function AfterHardSession({ session }: { session: Session }): ReactElemen
         </Card>
       )}
       {isOpen && (
-        <Sheet title={t('today.hard.offer')} onClose={() => setOpen(false)}>
+        <Sheet
+          title={t('today.hard.offer')}
+          onClose={close}
+          footer={<Button label={t('common.done')} onPress={close} />}
+        >
           <Text preset="caption" tone="textSecondary">
             {t('today.hard.detail')}
           </Text>

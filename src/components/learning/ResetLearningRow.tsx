@@ -1,4 +1,4 @@
-/** A row of Settings: what her sessions have changed in the daily routine, and the way to reset it. */
+/** A row of Settings, once her sessions have changed the daily routine: how, and the way to reset it. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,13 +11,17 @@ import { selectLearnt } from '../../store/selectors/suggestion';
 import { resetLearning } from '../../store/thunks/suggestion';
 import { ActionRow } from '../ui';
 
-export function ResetLearningRow(): ReactElement {
+export function ResetLearningRow(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const today = useToday();
   const { level, rested } = useAppSelector((state) => selectLearnt(state, today));
   const direction = level > LEVELS.usual ? 'longer' : 'easier';
+  const learnt = dottedLine([
+    level !== LEVELS.usual && t(`today.reset.${direction}`),
+    rested.length > 0 && t('today.reset.rested', { count: rested.length }),
+  ]);
 
   async function reset(): Promise<void> {
     const isSure = await confirm({
@@ -30,14 +34,11 @@ export function ResetLearningRow(): ReactElement {
     }
   }
 
-  return (
+  return learnt === '' ? null : (
     <ActionRow
       icon="restore"
       title={t('today.reset.title')}
-      detail={dottedLine([
-        t(`today.reset.${level === LEVELS.usual ? 'usual' : direction}`),
-        rested.length > 0 && t('today.reset.rested', { count: rested.length }),
-      ])}
+      detail={learnt}
       trailing={null}
       onPress={() => void reset()}
     />

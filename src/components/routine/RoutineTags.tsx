@@ -8,13 +8,22 @@ import { areasLabel } from '../../i18n/format/areas';
 import { commaList } from '../../i18n/format/lists';
 import { listedAreas, minutesOf } from '../../services/routine/facts';
 import { aidNames, needsLabel } from '../../services/routine/labels';
+import type { Area } from '../../types/movement';
 import type { Plan } from '../../types/plan';
 import { Row, Tag } from '../ui';
 
-export function RoutineTags({ plan }: { plan: Plan }): ReactElement {
+interface Props {
+  plan: Plan;
+  /** Those to name. By default, the ones that Browse lists it under. */
+  areas?: Area[];
+}
+
+export function RoutineTags({
+  plan,
+  areas = listedAreas(plan.items, plan.origin.kind),
+}: Props): ReactElement {
   const { t } = useTranslation();
   const restSeconds = useAppSelector((state) => state.preferences.restSeconds);
-  const areas = listedAreas(plan.items, plan.origin.kind);
   const needs = commaList(
     [needsLabel(plan.items), ...aidNames(plan.items)].filter(Boolean)
   );

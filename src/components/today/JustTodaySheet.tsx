@@ -2,7 +2,6 @@
 import xor from 'lodash-es/xor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AREAS, PLACES } from '../../../contract/values';
 import { useAppSelector } from '../../hooks/store/useStore';
@@ -29,20 +28,21 @@ export function JustTodaySheet({
   const choose = (choice: JustToday): void =>
     change(changeJustToday({ ...justToday, ...choice }));
   return (
-    <Sheet title={t('today.justToday.title')} onClose={onClose}>
+    <Sheet
+      title={t('today.justToday.title')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
       <Text preset="emphasis">{t('today.justToday.length')}</Text>
-      <Row role="radiogroup" aria-label={t('today.justToday.length')} wrap>
-        {TODAYS_LENGTHS.map((minutes) => (
-          <Chip
-            key={minutes}
-            role="radio"
-            label={t('common.minutes', { count: minutes })}
-            checked={minutes === wishes.minutes}
-            onPress={() => choose({ minutes })}
-            style={styles.third}
-          />
-        ))}
-      </Row>
+      <Choice
+        label={t('today.justToday.length')}
+        options={TODAYS_LENGTHS.map((count) => ({
+          value: count,
+          label: t('common.minutes', { count }),
+        }))}
+        value={wishes.minutes}
+        onChange={(minutes) => choose({ minutes })}
+      />
       <Text preset="emphasis">{t('today.justToday.areas')}</Text>
       <Row role="group" aria-label={t('today.justToday.areas')} wrap>
         {AREAS.map((area) => (
@@ -66,11 +66,6 @@ export function JustTodaySheet({
       <Text preset="caption" tone="textSecondary">
         {t('today.justToday.detail')}
       </Text>
-      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  third: { minWidth: '31%', justifyContent: 'center' },
-});

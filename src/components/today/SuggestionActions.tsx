@@ -1,7 +1,7 @@
 /** Start, and beneath it the quiet ways to look at the routine or get a different one. */
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { JustTodaySheet } from './JustTodaySheet';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
@@ -10,8 +10,12 @@ import { useAppSelector } from '../../hooks/store/useStore';
 import { useChangeSuggestion } from '../../hooks/today/useChangeSuggestion';
 import { backToFirst, tryAnother } from '../../store/thunks/suggestion';
 import { spacing } from '../../theme';
+import { useTextScale } from '../../theme/useTheme';
 import type { Plan } from '../../types/plan';
 import { Button, Icon, type IconName, Row, Text, Touchable } from '../ui';
+
+/** Below this width, at her text size, each quiet action takes a line of its own. */
+const WIDTH_FOR_THREE = 320;
 
 interface QuietActionProps {
   icon: IconName;
@@ -20,8 +24,13 @@ interface QuietActionProps {
 }
 
 function QuietAction({ icon, label, onPress }: QuietActionProps): ReactElement {
+  const isAbreast = useWindowDimensions().width / useTextScale() >= WIDTH_FOR_THREE;
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={isAbreast ? styles.action : styles.line}
+    >
       <Icon name={icon} size={22} color="primary" />
       <Text preset="small" tone="primary" align="center">
         {label}
@@ -90,6 +99,13 @@ const styles = StyleSheet.create({
   // These bring their own padding, which would double the card's.
   actions: { gap: spacing.sm, marginBottom: -spacing.sm },
   quiet: { marginHorizontal: -spacing.sm },
+  line: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   action: {
     flexGrow: 1,
     minWidth: '30%',

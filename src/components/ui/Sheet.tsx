@@ -14,10 +14,12 @@ import { themedStyles } from '../../theme/useTheme';
 interface Props {
   title: string;
   onClose: () => void;
+  /** Pinned at the bottom: the main action. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -49,9 +51,13 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={[styles.body, !footer && styles.end]}
+          >
             {children}
           </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </View>
     </Modal>
@@ -75,5 +81,12 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  body: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  body: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  end: { paddingBottom: spacing.xl },
+  footer: {
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
 }));

@@ -1,31 +1,24 @@
-/** A small fact with its icon, such as "10 min". It is not a control. */
+/** A small fact with its icon, such as "10 min". It has no frame, so that it cannot pass for a control. */
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
-import { radii, spacing } from '../../theme';
-import { themedStyles } from '../../theme/useTheme';
+import { spacing } from '../../theme';
 
 export function Tag({ icon, label }: { icon: IconName; label: string }): ReactElement {
-  const styles = useStyles();
   return (
     <Row gap="xs" style={styles.tag}>
-      <Icon name={icon} size={18} />
-      <Text preset="small" style={styles.label}>
+      <Icon name={icon} size={18} color="textSecondary" />
+      <Text preset="small" tone="textSecondary" style={styles.label}>
         {label}
       </Text>
     </Row>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  tag: {
-    maxWidth: '100%',
-    paddingVertical: 6,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.sm,
-    backgroundColor: colors.muted,
-  },
+const styles = StyleSheet.create({
+  tag: { maxWidth: '100%', paddingRight: spacing.xs },
   label: { flexShrink: 1 },
-}));
+});

@@ -19,7 +19,7 @@ export const today = {
   more: 'If you feel like more',
   leftOut: {
     title: 'Left-out movements',
-    subtitle: 'These are never part of your daily routine.',
+    subtitle: 'Lissom replaces these in every routine but your own.',
     bringBack: 'Bring back',
     broughtBack: '{{name}} can be suggested again',
     none: 'Nothing left out',
@@ -114,7 +114,6 @@ export const today = {
   },
   reset: {
     title: 'Reset what Lissom has learnt',
-    usual: 'Your daily routine has its usual targets',
     longer: 'Your holds are longer than usual',
     easier: 'Your holds are shorter than usual',
     rested_one: '1 movement is resting',

@@ -94,6 +94,12 @@ export const listedAreas = (
   kind: Routine['kind']
 ): Area[] => areasOf(items, kind === 'custom' ? 1 : itemsPerArea(minutesOf(items)));
 
+/** Those of `wanted` that the items work, head to toe. */
+export const areasAmong = (
+  items: readonly MovementTarget[],
+  wanted: readonly Area[]
+): Area[] => areasOf(items).filter((area) => wanted.includes(area));
+
 /** The routine with other items, and the fields that follow from them. */
 export function withItems<Changed extends Routine>(
   routine: Changed,

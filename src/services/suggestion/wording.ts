@@ -2,7 +2,7 @@
 import { dosedItem } from './dose';
 import type { JustToday } from './justToday';
 import type { Wishes } from './types';
-import { areasOf, movementById, movementOf } from '../../catalog';
+import { movementById, movementOf } from '../../catalog';
 import { i18n } from '../../i18n';
 import { areasText } from '../../i18n/format/areas';
 import { formatDay } from '../../i18n/format/dates';
@@ -10,11 +10,12 @@ import { sentenceList } from '../../i18n/format/lists';
 import type { LocalDay, MovementTarget } from '../../types/records';
 import type { Learnt } from '../learning/learn';
 import { COMFORTABLE_RUN, LEVELS } from '../learning/level';
+import { areasAmong } from '../routine/facts';
 import { daysBetween } from '../time/days';
 
 /** "For your neck and shoulders, with posture in mind." */
 export function purposeText(items: readonly MovementTarget[], wishes: Wishes): string {
-  const areas = areasOf(items).filter((area) => wishes.areas.includes(area));
+  const areas = areasAmong(items, wishes.areas);
   return areas.length === 0
     ? i18n.t('today.reason.elsewhere')
     : i18n.t(`today.reason.${wishes.focus}`, { areas: areasText(areas) });
