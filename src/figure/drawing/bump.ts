@@ -39,7 +39,11 @@ export function drawBump({ body, views }: Posed): Shaded {
   for (const { x, y } of ROUND) {
     const forward = x * right.z + y * down.z;
     const upward = x * right.y + y * down.y;
-    const weight = clamp(forward * 2 - Math.max(upward, 0) * 2 + faceOn * 1.3, 0, 1);
+    const weight = clamp(
+      forward * 2 - Math.max(upward, 0) * 2 + faceOn * (x * 0.7 - upward * 0.5),
+      0,
+      1
+    );
     extend(
       contour,
       { x: ball.x + x * reach, y: ball.y + y * reach },

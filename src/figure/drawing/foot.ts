@@ -10,11 +10,11 @@ import type { Sign } from '../body/vector';
 
 /** From the big toe outwards. */
 const TOES = [
-  { out: -2.45, length: 4.2, radius: 1.2 },
-  { out: -0.5, length: 4.5, radius: 0.84 },
-  { out: 1, length: 3.9, radius: 0.8 },
-  { out: 2.3, length: 3, radius: 0.76 },
-  { out: 3.4, length: 1.8, radius: 0.72 },
+  { out: -2.45, length: 3.8, radius: 1.2 },
+  { out: -0.5, length: 4, radius: 0.84 },
+  { out: 1, length: 3.4, radius: 0.8 },
+  { out: 2.3, length: 2.6, radius: 0.76 },
+  { out: 3.4, length: 1.5, radius: 0.72 },
 ];
 /** The underside of the toes, from the joint that they bend at. */
 const TOE_PADS = -2;
@@ -42,13 +42,13 @@ function fromShin(top: Disc, ankle: Disc, end: Disc): string {
 
 const hindfoot = keptWhileStill(
   (shin: BoneView, foot: BoneView, added: number): Shaded => {
-    const top = shin.at(0, -28.5, 0, 2.85 + added);
+    const top = shin.at(0, -28.5, 0, 2.7 + added);
     const heel = foot.at(0, HEEL.y - 0.2, HEEL.z + 0.3, 2.9);
-    const instep = foot.at(0, -3.9, 7, 2.3);
+    const instep = foot.at(0, -4, 7, 2.4);
     return {
       fill:
         fromShin(top, shin.at(0, -37.5, 0, 2.15 + added * 0.6), heel) +
-        fromShin(top, foot.at(0, -0.9, 0.5, 2.7 + added * 0.6), instep),
+        fromShin(top, foot.at(0, -0.8, 0.5, 2.75 + added * 0.6), instep),
       shade: ankleBone(shin),
     };
   }
@@ -67,9 +67,9 @@ function drawToes(foot: BoneView, view: BoneView, side: Sign, isFlat: boolean): 
     const y = TOE_PADS + radius;
     const root = foot.at(
       out * side * 0.9,
-      BALL.y + y + 0.45,
+      BALL.y + y + 0.55,
       BALL.z + length * 0.35 - 2.2,
-      radius + 0.3
+      radius * 1.45
     );
     const tip = view.at(out * side, y, length, radius);
     fill += open(strand([root, tip, tip]));
@@ -97,8 +97,8 @@ const forefoot = keptWhileStill(
       side,
       isFlat
     );
-    const arch = foot.at(0, -3.7, 4.4, 2.45);
-    const inner = foot.at(-2 * side, BALL.y - 0.1, BALL.z - 0.7, 1.9);
+    const arch = foot.at(0, -3.8, 4.4, 2.6);
+    const inner = foot.at(-2 * side, BALL.y - 0.25, BALL.z - 0.7, 1.75);
     const outer = foot.at(2.6 * side, BALL.y - 0.65, BALL.z - 2, 1.35);
     const sole = [
       foot.at(0, HEEL.y - 0.4, HEEL.z + 0.6, 2.7),

@@ -6,9 +6,9 @@ import { beside, circle, disc, type Disc, gap, heading, hull, strand } from './o
 import { closed, open, type Point } from './path';
 import type { BoneView } from './views';
 import type { Ball } from '../body/bulk';
-import { rotate } from '../body/rotation';
+import { unrotate } from '../body/rotation';
 import { type Bone, pointOn } from '../body/skeleton';
-import { add, between, clamp, dot, scale, type Vector } from '../body/vector';
+import { add, between, clamp, dot, scale, vector, type Vector } from '../body/vector';
 
 const FULL_TURN = 2 * Math.PI;
 const STRAND_WIDTH = 0.36;
@@ -171,15 +171,36 @@ const PONYTAIL_AT_REST = [
   { sway: 20, up: 16 },
 ];
 
+/** The same parts when they lie down the back of a bowed head, and on along the neck. */
+const PONYTAIL_BOWED = [
+  vector(0, 5.6, -5.8),
+  vector(0.5, 8.5, -10),
+  vector(2, 1, -14),
+  vector(5, -11, -10),
+  vector(8, -22, -6),
+];
+
 /** It hangs straight down, follows the neck if the head bows, and lies on the mat beside a head that is on it. */
 function ponytail(camera: Camera, skull: Bone, tie: Vector): string {
-  const bowed = clamp(-3 * rotate(skull.turn, 0, 0, 1).y, 0, 0.7);
-  const resting = clamp((34 - skull.at.y) / 12, 0, 1) * (1 - bowed / 0.7);
+  const up = unrotate(skull.turn, vector(0, 1, 0));
+  // Once the crown is lowest, it falls forwards over it.
+  const bowed = clamp(-2.5 * up.z, 0, 1) * clamp(1.5 + up.y * 5, 0, 1);
+  const resting = clamp((36 - skull.at.y) / 10, 0, 1) * (1 - bowed);
   const discs = PONYTAIL.map(({ out, sway, fall, radius }, index) => {
-    const hanging = pointOn(skull, sway, tie.y * out - fall * bowed, tie.z * out);
+    const held = between(
+      vector(sway, tie.y * out, tie.z * out),
+      PONYTAIL_BOWED[index],
+      bowed
+    );
+    const hanging = pointOn(skull, held.x, held.y, held.z);
     hanging.y -= fall * (1 - bowed);
     const rest = PONYTAIL_AT_REST[index];
-    const lying = pointOn(skull, rest.sway, rest.up, tie.z * 0.6);
+    const lying = pointOn(
+      skull,
+      rest.sway * up.z,
+      rest.up,
+      tie.z * 0.6 - rest.sway * up.x
+    );
     lying.y -= fall * 0.7;
     const { x, y, z } = between(hanging, lying, resting);
     return camera.project({ x, y: Math.max(radius * 0.8, y), z }, radius);

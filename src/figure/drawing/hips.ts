@@ -26,17 +26,21 @@ export function drawHips(
   const view = views.pelvis;
   // Face on, it stops above the place where the thighs part, which leaves no square gap there.
   const faceOn = view.near.z * view.near.z;
-  const nearThigh = (view.near.x > 0 ? views.leftLeg : views.rightLeg).upper;
-  const upright = Math.max(0, alignment(nearThigh, view)) * (1 - faceOn);
+  const nearSide = view.near.x > 0 ? 1 : -1;
+  const nearThigh = (nearSide > 0 ? views.leftLeg : views.rightLeg).upper;
+  const farThigh = (nearSide > 0 ? views.rightLeg : views.leftLeg).upper;
+  const straight = Math.max(0, alignment(nearThigh, view));
+  const upright = straight * (1 - faceOn);
+  const parting = faceOn * straight * 2.6;
   const seat = 8.4 + build.seat * 0.7 + upright * 1.4;
   const seatX = 6.3 + build.hips * 0.45;
   const seatY = -0.8 + build.seat * 0.2 + faceOn * 2 - upright * 1.3;
   const seatZ = -3.5 - build.seat * 0.3 + upright * 1.5;
   const crest = 7.2 + (build.hips + build.waist) / 2;
   // From the side, the seat runs on down into the back of the thigh.
-  const below = -11 * view.near.x * view.near.x;
+  const sideOn = view.near.x * view.near.x;
   const discs = [
-    nearThigh.at(0, below, -4.4, 4.8 + build.legs),
+    nearThigh.at(0, -11 * sideOn, -4.4, 4.8 + build.legs),
     disc(partWay(corner(hem, 1), hem.centre, 0.055), 0.4),
     disc(partWay(corner(hem, -1), hem.centre, 0.055), 0.4),
     disc(partWay(corner(belly, 1), belly.centre, 0.3), 1),
@@ -46,8 +50,9 @@ export function drawHips(
     view.at(0, 7.5, 1 + (build.isPregnant ? 3 : build.belly) * 0.85, 6.9),
     view.at(seatX, seatY, seatZ, seat),
     view.at(-seatX, seatY, seatZ, seat),
-    thighRoot(views.leftLeg.upper, build, 1, faceOn * 2.6),
-    thighRoot(views.rightLeg.upper, build, -1, faceOn * 2.6),
+    thighRoot(nearThigh, build, nearSide, parting),
+    // Side on, the far thigh is darker, and the hips would be a pale patch on it.
+    thighRoot(farThigh, build, nearSide > 0 ? -1 : 1, parting + sideOn * sideOn * 6),
   ];
   const down = heading(hem.centre, view.origin);
   const left = courseOf(views.leftLeg.upper);

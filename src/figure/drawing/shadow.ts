@@ -87,7 +87,9 @@ function spread(radius: number, { near, down }: BoneView): number {
 /** `low` and `high` give each end's gap above the ground as their y. */
 function contactOf({ view, half }: Ground, low: Ball, high: Ball): string {
   const end =
-    high.y > TOUCHING ? between(low, high, (TOUCHING - low.y) / (high.y - low.y)) : high;
+    high.y > TOUCHING
+      ? between(low, high, ((TOUCHING - low.y) / (high.y - low.y)) ** 1.5)
+      : high;
   const { x, y: z } = heading({ x: low.x, y: low.z }, { x: end.x, y: end.z });
   // It shrinks away as the part lifts.
   const size = Math.min(1, (TOUCHING - low.y) / 1.5);

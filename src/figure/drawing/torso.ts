@@ -9,7 +9,7 @@ import { filled, type Patch, type Posed, shading } from './patches';
 import { closed, open, type Point } from './path';
 import { corner, edge, nearHalf, ring, type Ring, whole } from './rings';
 import { blade, shoulder } from './shoulders';
-import { alignment, type BoneView, viewOf } from './views';
+import { type BoneView, viewOf } from './views';
 import { turnBetween } from '../body/rotation';
 import type { Bone } from '../body/skeleton';
 import { clamp, type Sign } from '../body/vector';
@@ -19,14 +19,21 @@ function jointView(camera: Camera, below: Bone, above: Bone): BoneView {
   return viewOf(camera, { at: above.at, turn: turnBetween(below.turn, above.turn, 0.5) });
 }
 
+/** The sine of the angle by which the chest bends forwards from the pelvis. */
+function curlOf({ right, down, near }: BoneView, chest: BoneView): number {
+  return chest.right.y * right.z + chest.down.y * down.z + chest.near.y * near.z;
+}
+
 /** From the hem up: the belly, the waist, the lowest ribs, the bust and the upper chest. */
 function ringsOf({ body, camera, views, guide: { build } }: Posed): Ring[] {
   const { belly: breath, ribs: swell } = body;
   const { hips, waist, ribs, bust, back, isPregnant } = build;
   // The rest of a pregnant belly is a ball of its own.
   const belly = isPregnant ? 3.2 : build.belly;
-  // The top hangs clear of the ribs as the chest bends.
-  const drape = Math.min(2.5, (1 - alignment(views.chest, views.waist)) * 20);
+  // As the spine curls, the hollow of the back fills and the top hangs clear of the ribs.
+  const curl = curlOf(views.pelvis, views.chest);
+  const drape = clamp(curl * 6, 0, 3.4);
+  const filling = back + Math.abs(curl) * 2.6;
   const lowBack = jointView(camera, body.pelvis, body.waist);
   const midBack = jointView(camera, body.waist, body.chest);
   return [
@@ -42,15 +49,15 @@ function ringsOf({ body, camera, views, guide: { build } }: Posed): Ring[] {
       views.waist,
       4,
       12.2 + waist * 1.05 + breath * 0.5,
-      -7.3 - back * 1.2,
-      8 + belly * 1.1 + breath * 4.4
+      -7.7 - back * 0.2 - filling,
+      8 + belly * 1.1 + drape * 0.3 + breath * 4.4
     ),
     ring(
       views.waist,
       9.5,
       10.7 + waist * 0.85 + breath + swell * 0.6,
-      -6.6 - back,
-      7.5 + belly * 0.9 + breath * 4
+      -7.1 - filling,
+      7.5 + belly * 0.9 + drape + breath * 4
     ),
     ring(
       midBack,
@@ -97,7 +104,7 @@ function sideShade(points: Point[], hem: Point[], which: Sign, weight: number): 
       points[index < last ? index + 1 : last]
     );
     const fromTop = which > 0 ? last - index : index;
-    const share = fromTop < 2 ? fromTop * 0.5 : fromTop > 2 ? weight : 1;
+    const share = fromTop < 2 ? fromTop * 0.5 : weight;
     extend(contour, points[index], y, -x, 9, share);
   }
   // The band ends on the curve of the hem.

@@ -45,7 +45,13 @@ const NAMED: Record<NamedPlacement, Placement> = {
   underHips: { under: ['leftButtock', 'rightButtock', 'pelvicFloor'] },
   underKnees: { under: ['leftKnee', 'rightKnee', 'leftShin', 'rightShin'] },
   underHands: { under: ['leftWrist', 'rightWrist'] },
-  betweenKnees: { on: 'rightInnerThigh', along: -16, turn: 20, size: 0.7 },
+  betweenKnees: {
+    on: 'rightInnerThigh',
+    along: -16,
+    offset: [5, 0, 0],
+    turn: 20,
+    size: 0.68,
+  },
   behindBack: { against: 'lowerBack', along: 4 },
 };
 
