@@ -11,7 +11,7 @@ export const pointAndFlex: Scene = {
   },
   steps: [{ leftLeg: { point: 56, toeBend: -14 } }, 'start'],
   keyStep: 2,
-  glow: ['leftShin', 'leftCalf'],
+  glow: ['leftShin'],
   arrows: [
     { follow: 'leftToes', shift: [4, 14] },
     { follow: 'leftToes', steps: [3], shift: [17, -5] },
@@ -28,7 +28,7 @@ export const pointAndFlex: Scene = {
     start: { leftLeg: { raise: 52, bend: 48, point: -15, toeBend: 15 } },
     steps: [{ leftLeg: { point: 56, toeBend: -14 } }, 'start'],
     keyStep: 2,
-    glow: ['leftShin', 'leftCalf'],
+    glow: ['leftShin'],
     arrows: [{ follow: 'leftToes' }, { follow: 'leftToes', steps: [3] }],
     gentler: {
       range: 0.5,

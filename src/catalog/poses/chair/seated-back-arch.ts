@@ -26,12 +26,11 @@ export const seatedBackArch: Scene = {
     'start',
   ],
   keyStep: 2,
-  glow: ['leftBlade', 'chest'],
+  glow: ['chest'],
   arrows: [{ follow: 'chest', toward: [0, 1, -0.2], bow: -50, shift: [24, -10] }],
   gentler: {
     chair: { at: [0, 10] },
     camera: { turn: 22 },
-    glow: ['chest'],
     start: {
       leftArm: {
         on: 'belly',

@@ -13,7 +13,7 @@ const ABOVE_ANKLE: LegPose = { at: [5, 22, 64], knee: [0.25, 1, 0], point: 10 };
 export const seatedFigureFour: Scene = {
   eyesOpen: true,
   base: 'chairEdge',
-  camera: { turn: -25, tilt: 24 },
+  camera: { turn: -24, tilt: 18 },
   start: { rightLeg: { floor: [-8, 42] } },
   steps: [
     [
@@ -21,10 +21,10 @@ export const seatedFigureFour: Scene = {
       {
         leftLeg: {
           on: 'rightKnee',
-          offset: [-3, 0.5, 1],
+          offset: [-3, 0.5, 3],
           knee: [1, 0.34, 0.3],
-          toes: [-0.62, 0.6, 0.45],
-          sole: [-0.8, -0.3, -0.45],
+          toes: [-0.66, 0.58, 0.42],
+          sole: [-0.76, -0.38, -0.45],
         },
         leftArm: {
           on: 'leftKnee',
@@ -35,7 +35,7 @@ export const seatedFigureFour: Scene = {
       },
     ],
     {
-      pelvis: { bend: 18 },
+      pelvis: { bend: 16 },
       chest: { bend: -4 },
       head: { bend: -12 },
       leftLeg: { knee: [1, 0.22, 0.3] },
@@ -55,7 +55,7 @@ export const seatedFigureFour: Scene = {
     },
   ],
   gentler: {
-    camera: { turn: -36, tilt: 14 },
+    camera: { turn: -16, tilt: 14 },
     chair: { at: [0, -14] },
     start: { arms: HOLDING_SEAT_BEHIND, legs: { floor: [7, 68], toesUp: 35 } },
     steps: [
@@ -63,7 +63,7 @@ export const seatedFigureFour: Scene = {
         { leftLeg: ABOVE_ANKLE },
         { leftLeg: { at: [-8, 19, 62], knee: [0.25, 1, 0], point: 10 } },
       ],
-      { ...SITTING_TALL, leftLeg: { at: [-10, 22, 59], knee: [1, 0.65, 0], point: 14 } },
+      { ...SITTING_TALL, leftLeg: { at: [-12, 23, 58], knee: [1, 0.65, 0], point: 30 } },
       {},
       [
         { ...UPRIGHT, leftLeg: { knee: [0.25, 1, 0] } },

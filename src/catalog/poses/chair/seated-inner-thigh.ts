@@ -38,7 +38,8 @@ export const seatedInnerThigh: Scene = {
     { follow: 'rightKnee', toward: 'out', length: 15, steps: [2, 3], shift: [20, -6] },
   ],
   gentler: {
-    start: { legs: FOOT_IN },
+    camera: { tilt: 20 },
+    start: { legs: FOOT_IN, arms: { on: 'leftThigh', offset: [5, 0, 8] } },
     steps: [
       [
         { leftLeg: { floor: [24, 39], knee: [0.1, 0.7, 0.7] } },

@@ -6,12 +6,12 @@ export const seatedMarch: Scene = {
   eyesOpen: true,
   base: 'chair',
   chair: { at: [0, -3] },
-  camera: { turn: 62 },
-  start: { arms: HOLDING_SEAT },
+  camera: { turn: 72 },
+  start: { arms: HOLDING_SEAT, legs: { floor: [11, 38] } },
   steps: [
-    { leftLeg: { at: [11, 25, 44], point: 12 } },
+    { leftLeg: { at: [11, 28, 47], point: 12 } },
     'start',
-    { rightLeg: { at: [-11, 25, 44], point: 12 } },
+    { rightLeg: { at: [-11, 28, 47], point: 12 } },
     'start',
   ],
   keyStep: 2,
@@ -21,8 +21,6 @@ export const seatedMarch: Scene = {
     { follow: 'rightKnee', toward: 'up', steps: [4], shift: [16, 6] },
   ],
   gentler: {
-    camera: { turn: 72 },
-
     steps: { 2: { leftLeg: { heelUp: 21 } }, 4: { rightLeg: { heelUp: 21 } } },
     glow: ['leftCalf', 'rightCalf'],
     arrows: [

@@ -25,7 +25,7 @@ export const seatedTwist: Scene = {
       pelvis: { bend: 0 },
       waist: { turn: 17 },
       chest: { turn: 30 },
-      head: { turn: 40 },
+      head: { turn: 42 },
       rightShoulder: { forward: 0 },
       leftArm: { at: [21, 42, -15], palm: [-1, -0.35, 0], grip: 0.5, elbow: 'back in' },
     },
@@ -55,16 +55,22 @@ export const seatedTwist: Scene = {
   ],
   gentler: {
     chair: { at: [0, 2] },
-    camera: { turn: -9 },
+    camera: { turn: 42 },
     steps: [
-      { arms: { offset: [1, 0, -1], elbow: [0.55, -0.5, -1] } },
+      { arms: { offset: [3, 0, 0], elbow: [0.8, -0.3, -1] } },
       { waist: { turn: 3 }, chest: { turn: 24 } },
       {},
       [{ waist: { turn: 0 }, chest: { turn: 0 } }, 'start'],
     ],
-    glow: ['rightRibs'],
+    glow: ['rightLowRibs'],
     arrows: [
-      { follow: 'leftShoulder', toward: 'left', bow: 75, length: 14, shift: [-12, 8] },
+      {
+        follow: 'leftShoulder',
+        toward: [1, 0, -0.7],
+        bow: 75,
+        length: 14,
+        shift: [-10, 12],
+      },
     ],
   },
 };

@@ -24,7 +24,7 @@ const ON_THIGH: ArmPose = {
 
 export const butterfly: Scene = {
   base: 'longSitting',
-  camera: { turn: 6, tilt: 17 },
+  camera: { turn: 4, tilt: 27 },
   start: {
     pelvis: { bend: -4 },
     waist: { bend: 10 },
@@ -48,10 +48,10 @@ export const butterfly: Scene = {
       },
     },
     {
-      pelvis: { bend: 10 },
-      waist: { bend: 3 },
+      pelvis: { bend: 6 },
+      waist: { bend: 4 },
       chest: { bend: -2 },
-      head: { bend: -8 },
+      head: { bend: -14 },
       legs: { knee: [1, 0.85, 0] },
     },
     {},
@@ -66,7 +66,7 @@ export const butterfly: Scene = {
       toward: 'out down',
       bow: -45,
       length: 14,
-      shift: [-15, 0],
+      shift: [-17, 5],
     },
     {
       follow: 'rightKnee',
@@ -74,10 +74,11 @@ export const butterfly: Scene = {
       toward: 'out down',
       bow: 45,
       length: 14,
-      shift: [15, 0],
+      shift: [17, 5],
     },
   ],
   gentler: {
+    camera: { tilt: 20 },
     cushion: 'underHips',
     pillow: [
       { under: 'leftKnee', step: 2, turn: 80, size: 0.85, height: 15 },

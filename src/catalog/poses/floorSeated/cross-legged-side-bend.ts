@@ -45,7 +45,9 @@ export const crossLeggedSideBend: Scene = {
   ],
   keyStep: 3,
   glow: ['leftWaist'],
-  arrows: [{ follow: 'leftElbow' }],
+  arrows: [
+    { follow: 'crown', toward: [-1, -0.9, 0], bow: 45, length: 20, shift: [20, -8] },
+  ],
   gentler: {
     camera: { turn: 15, tilt: 10 },
     cushion: 'underHips',

@@ -4,12 +4,12 @@ import { HIPS_ON_CUSHION } from '../sitting';
 
 export const kneeSways: Scene = {
   base: 'longSitting',
-  camera: { turn: 36, tilt: 16 },
+  camera: { turn: 16, tilt: 22 },
   start: {
     pelvis: { bend: -28 },
     chest: { bend: 4 },
     head: { bend: 12 },
-    arms: { floor: [30, -32], fingers: 'out back', elbow: 'back' },
+    arms: { floor: [33, -29], fingers: 'out back', elbow: 'back' },
     legs: { at: [23, 7, 52], knee: [0.15, 1, 0], point: 42 },
   },
   steps: [

@@ -14,7 +14,7 @@ const HANDS_ON_LEFT_THIGH: Pose = {
 
 export const oneLegReach: Scene = {
   base: 'longSitting',
-  camera: { turn: 48, tilt: 20 },
+  camera: { turn: -52, tilt: 24 },
   start: { legs: { point: 0 }, leftLeg: { at: [18, 6, 79.2], point: 0 } },
   steps: [
     [

@@ -34,12 +34,12 @@ const BEHIND_WRIST: Pose = {
   pelvis: { bend: 94 },
   chest: { turn: -12 },
   head: { bend: -22, turn: 10, lean: 0 },
-  leftArm: { at: [-12, 4.5, 38], elbow: 'out', palm: 'up', grip: 0.1 },
+  leftArm: { at: [-12, 4.5, 34], elbow: 'out', palm: 'up', grip: 0.1 },
 };
 
 export const threadTheNeedle: Scene = {
   base: 'allFours',
-  camera: { turn: -14, tilt: 28 },
+  camera: { turn: 34, tilt: 24 },
   start: {
     pelvis: { bend: 82 },
     head: { bend: -18 },
@@ -51,7 +51,7 @@ export const threadTheNeedle: Scene = {
       pelvis: { bend: 127 },
       waist: { turn: -22 },
       chest: { turn: -45 },
-      head: { turn: -42, lean: -30, bend: -8 },
+      head: { turn: -48, lean: -30, bend: -22 },
       leftArm: { at: [-48, 3, 25], elbow: [0, -1, -0.8], palm: 'up' },
       rightArm: { elbow: [-1, 0.8, -0.3] },
     },
@@ -61,11 +61,11 @@ export const threadTheNeedle: Scene = {
   keyStep: 3,
   glow: ['leftBlade'],
   arrows: [
-    { follow: 'leftHand', toward: 'right', steps: [2, 3], length: 18, shift: [6, -11] },
+    { follow: 'leftHand', toward: 'right', steps: [2, 3], length: 18, shift: [12, 12] },
   ],
   gentler: {
     eyesOpen: true,
-    camera: { turn: 52, tilt: 14 },
+    camera: { turn: 46, tilt: 12 },
     cushion: 'underKnees',
     start: {
       pelvis: { bend: 88 },
@@ -78,8 +78,9 @@ export const threadTheNeedle: Scene = {
         pelvis: { bend: 107 },
         chest: { turn: -24 },
         head: { bend: -30, turn: 22, lean: -8 },
-        leftArm: { at: [-19, 3, 38], elbow: 'out down', palm: 'up', grip: 0.1 },
+        leftArm: { at: [-19, 3, 30], elbow: 'out down', palm: 'up', grip: 0.1 },
         rightArm: { elbow: 'out back' },
+        rightShoulder: { forward: 4, lift: -2 },
       },
       {},
       [BEHIND_WRIST, LIFTED_FROM_CUSHION, 'start'],

@@ -30,13 +30,13 @@ export const fullBodyReach: Scene = {
   glow: ['leftRibs'],
   arrows: [
     { follow: 'rightHand', steps: [2] },
-    { follow: 'rightHand', toward: 'back', shift: [8, 13] },
+    { follow: 'rightHand', toward: 'back', shift: [22, 6] },
     { follow: 'rightToes', toward: 'forward', shift: [-2, 20] },
   ],
   gentler: {
     base: 'backLying',
     eyesOpen: true,
-    camera: { turn: 74, tilt: 40 },
+    camera: { turn: 68, tilt: 52 },
     pillow: [
       'underHead',
       { under: ['leftWrist', 'rightWrist'], step: 3, offset: [0, 0, -8], height: 15 },
@@ -47,7 +47,7 @@ export const fullBodyReach: Scene = {
     },
     arrows: [
       { follow: 'rightHand', steps: [2] },
-      { follow: 'rightHand', toward: 'back', length: 16, shift: [4, 16] },
+      { follow: 'rightHand', toward: 'back', length: 16, shift: [16, 12] },
     ],
   },
 };

@@ -3,15 +3,15 @@ import type { Scene } from '../../../types/figure';
 
 export const heelSlide: Scene = {
   base: 'backLying',
-  camera: { turn: 78, tilt: 14 },
+  camera: { turn: 74, tilt: 32 },
+  start: { rightLeg: { floor: [-15, 44] } },
   steps: [
     { leftLeg: { at: [10, 6.5, 79.5], point: 15 } },
     [{ leftLeg: { point: 50 } }, { leftLeg: { point: -15 } }],
     'start',
   ],
   keyStep: 2,
-  keyShare: 0.85,
-  glow: ['leftThigh', 'leftCalf'],
+  glow: ['leftThigh'],
   arrows: [
     { follow: 'leftHeel', toward: 'forward' },
     { follow: 'leftHeel', toward: 'back', steps: [4] },
@@ -19,7 +19,6 @@ export const heelSlide: Scene = {
   gentler: {
     eyesOpen: true,
     pillow: 'underHead',
-    keyShare: 1,
     steps: {
       2: { leftLeg: { at: [10, 7.5, 68], point: 15 } },
       3: [{ leftLeg: { point: 42 } }, { leftLeg: { point: -10 } }],

@@ -5,7 +5,7 @@ import type { Pose, Scene } from '../../../types/figure';
 const CROSSING: Pose = { leftLeg: { raise: 90, toward: 15, bend: 85, twist: 25 } };
 
 const CROSSED: Pose = {
-  leftLeg: { on: 'rightKnee', offset: [-3, 0, 0], point: -5, knee: [1, 0.4, -0.2] },
+  leftLeg: { on: 'rightKnee', offset: [-3, -3, 1.5], point: -5, knee: [1, 0.4, -0.2] },
   rightLeg: plantedFoot('right'),
   arms: restingArm('left'),
   shoulders: { forward: 0 },
@@ -27,7 +27,7 @@ const ON_SHIN: Pose = {
 
 export const lyingFigureFour: Scene = {
   base: 'backLying',
-  camera: { turn: 59, tilt: 23 },
+  camera: { turn: 56, tilt: 24 },
   steps: [
     [CROSSING, CROSSED],
     [
@@ -51,14 +51,14 @@ export const lyingFigureFour: Scene = {
   gentler: {
     eyesOpen: true,
     pillow: 'underHead',
-    camera: { turn: 98, tilt: 50 },
-    start: { legs: { floor: [10, 63] } },
+    camera: { turn: 76, tilt: 60 },
+    start: { legs: { floor: [10, 63] }, arms: { floor: [30, 8] } },
     steps: [
       [OVER_SHIN, ON_SHIN],
       { leftLeg: { knee: [1, 0.45, 0] } },
       {},
       [ON_SHIN, OVER_SHIN, 'start'],
     ],
-    arrows: [{ follow: 'leftKnee' }],
+    arrows: [{ follow: 'leftKnee', toward: 'left', length: 16, shift: [8, -18] }],
   },
 };

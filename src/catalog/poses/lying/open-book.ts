@@ -31,7 +31,7 @@ const OVERHEAD: Pose = {
 export const openBook: Scene = {
   base: 'sideLying',
   eyesOpen: true,
-  camera: { turn: -128, tilt: 38 },
+  camera: { turn: -58, tilt: 44 },
   start: {
     rightArm: lowerArm(-55),
     leftShoulder: { forward: 5 },
@@ -48,7 +48,7 @@ export const openBook: Scene = {
         chest: { turn: 46 },
         head: { turn: 24, lean: -8, bend: 12, glide: 2 },
         rightArm: lowerArm(-63),
-        leftArm: { toward: 102 },
+        leftArm: { toward: 102, twist: -35 },
       },
     ],
     [OVERHEAD, LIFTING, 'start'],

@@ -23,7 +23,7 @@ export const wLift: Scene = {
   arrows: [
     { follow: 'rightHand', toward: 'up', shift: [-17, 2] },
     { follow: 'leftHand', toward: 'up', shift: [-19, -4] },
-    { follow: 'rightHand', toward: 'down', steps: [3], shift: [-13, 14] },
+    { follow: 'rightHand', toward: 'down', steps: [3], shift: [-19, 14] },
     { follow: 'leftHand', toward: 'down', steps: [3], shift: [-16, 9] },
   ],
   gentler: {
