@@ -2,11 +2,12 @@
 import type { ZodMiniType } from 'zod/mini';
 
 import { mergeFields } from '../merging/fieldByField';
+import { mergeSessions } from '../merging/notes';
 import { laterVersion } from '../merging/versions';
 import { isMarker, outranks, type Change, type Edit } from '../ranking';
 import { PROFILE_FIELDS, profileSchema } from './profile';
 import { routineSchema } from './routine';
-import { SESSION_FIELDS, sessionSchema } from './session';
+import { sessionSchema } from './session';
 
 export { markerSchema } from './fields';
 export type { ProfileEdit } from './profile';
@@ -40,7 +41,7 @@ export const SYNCED = {
     schema: sessionSchema,
     name: 'sessions',
     single: false,
-    merge: (holder, challenger) => mergeFields(holder, challenger, SESSION_FIELDS),
+    merge: mergeSessions,
   },
 } as const satisfies Record<string, SyncedKind>;
 

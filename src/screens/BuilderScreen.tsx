@@ -30,6 +30,7 @@ export function BuilderScreen({
     routineId ? state.routines[routineId] : undefined
   );
   const copied = useAppSelector((state) => copyOf && selectPlan(state, copyOf, premium));
+  const [opened] = useState(saved);
   const [defaultValues] = useState(() =>
     copied && !copied.refused ? draftFrom(copied) : draftOf(saved)
   );
@@ -55,7 +56,7 @@ export function BuilderScreen({
   });
 
   const save = handleSubmit((draft) => {
-    dispatch(saveRoutine(draft));
+    dispatch(saveRoutine(draft, opened));
     allowLeaving();
     // A second quick tap finds the screen already closing.
     if (!navigation.isFocused()) {

@@ -101,8 +101,8 @@ export class SyncPhone {
     return session.id;
   }
 
-  writeNote(id, note) {
-    this.dispatch(sessionRated({ id, note, at: this.at }));
+  writeNote(id, note, visit = randomUUID()) {
+    this.dispatch(sessionRated({ id, note, at: this.at, visit }));
   }
 
   deleteSession(id) {

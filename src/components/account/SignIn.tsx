@@ -28,15 +28,17 @@ export function SignIn({ onLeave }: { onLeave(): void }): ReactElement {
   });
   const [asking, setAsking] = useState<VerifiedSignIn>();
   const unanswered = useRef<VerifiedSignIn>(undefined);
+  const hasLeft = useRef(false);
 
-  useEffect(
-    () => () => {
+  useEffect(() => {
+    hasLeft.current = false;
+    return () => {
+      hasLeft.current = true;
       if (unanswered.current) {
         void dispatch(abandonSignIn(unanswered.current));
       }
-    },
-    [dispatch]
-  );
+    };
+  }, [dispatch]);
 
   async function finish(verified: VerifiedSignIn, keepRecords: boolean): Promise<void> {
     unanswered.current = undefined;
@@ -48,7 +50,9 @@ export function SignIn({ onLeave }: { onLeave(): void }): ReactElement {
   async function verify(code: string): Promise<void> {
     const verified = await dispatch(verifyCode(storage, email, code));
     awaitedCode.forget();
-    if (verified.question) {
+    if (hasLeft.current) {
+      await dispatch(abandonSignIn(verified));
+    } else if (verified.question) {
       unanswered.current = verified;
       setAsking(verified);
     } else {

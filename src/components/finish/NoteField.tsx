@@ -1,10 +1,10 @@
 /** Her note on a session. Text over the limit stays in the field, so that she can choose what to cut. */
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { visibleLength } from '../../../contract/text';
+import { firstCharacters, visibleLength } from '../../../contract/text';
 import { MAX_NOTE_LENGTH as max } from '../../../contract/values';
 import { TextField } from '../ui';
 
@@ -14,12 +14,14 @@ export interface NoteForm {
 
 interface Props {
   control: Control<NoteForm>;
+  /** It replaces the text when it is not what she typed, as after a sync. */
+  stored: string | null | undefined;
   onType: (note: string) => void;
   /** The keyboard has opened, and may be covering the field. */
   onKeyboard: () => void;
 }
 
-export function NoteField({ control, onType, onKeyboard }: Props): ReactElement {
+export function NoteField({ control, stored, onType, onKeyboard }: Props): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({
     control,
@@ -31,6 +33,15 @@ export function NoteField({ control, onType, onKeyboard }: Props): ReactElement 
       },
     },
   });
+
+  const { onChange } = field;
+  const typed = useRef(field.value);
+  useEffect(() => {
+    if (stored !== undefined && (stored ?? '') !== firstCharacters(typed.current, max)) {
+      typed.current = stored ?? '';
+      onChange(typed.current);
+    }
+  }, [stored, onChange]);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', onKeyboard);
@@ -47,7 +58,8 @@ export function NoteField({ control, onType, onKeyboard }: Props): ReactElement 
       error={fieldState.error?.message}
       value={field.value}
       onChangeText={(note) => {
-        field.onChange(note);
+        typed.current = note;
+        onChange(note);
         onType(note);
       }}
       onBlur={field.onBlur}

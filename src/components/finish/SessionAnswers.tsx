@@ -1,5 +1,6 @@
 /** Her feeling, effort and note for a session, on Finish and in History. Each is kept as she gives it. */
-import type { ReactElement, ReactNode } from 'react';
+import { nanoid } from '@reduxjs/toolkit';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -32,6 +33,7 @@ export function SessionAnswers({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const session = useAppSelector((state) => selectSession(state, sessionId));
+  const [visit] = useState(() => nanoid(6));
   const tooLong = useFormState({ control: note.control }).errors.note !== undefined;
   useLeaveGuard(tooLong && session !== undefined, {
     title: t('player.finish.leave.title'),
@@ -58,7 +60,11 @@ export function SessionAnswers({
         onChange={(effort) => dispatch(rateSession(sessionId, { effort }))}
       />
       {children}
-      <NoteField {...note} onType={(typed) => dispatch(keepNote(sessionId, typed))} />
+      <NoteField
+        {...note}
+        stored={session?.note}
+        onType={(typed) => dispatch(keepNote(sessionId, typed, visit))}
+      />
     </>
   );
 }

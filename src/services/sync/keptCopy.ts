@@ -13,13 +13,16 @@ const contentOf = ({ title, items }: CustomRoutine): unknown => [
   items.map(({ movementId, target, side }) => [movementId, target, side]),
 ];
 
+export const areAlike = (one: CustomRoutine, other: CustomRoutine): boolean =>
+  isEqual(contentOf(one), contentOf(other));
+
 export function wouldBeLost(
   hers: CustomRoutine,
   winner: CustomRoutine | Marker
 ): boolean {
   // Where the versions cannot tell, one that had reached the server is taken to have been seen.
   const wasSeen = builtOn(winner, hers) ?? hers.syncedAt !== null;
-  return !wasSeen && (isMarker(winner) || !isEqual(contentOf(hers), contentOf(winner)));
+  return !wasSeen && (isMarker(winner) || !areAlike(hers, winner));
 }
 
 function unusedTitle(title: string, others: CustomRoutine[], number = 1): string {

@@ -1,6 +1,7 @@
 /** Her history, newest first. */
 import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 
+import { stampVisit } from '../../../contract/merging/notes';
 import { SESSION_FIELDS } from '../../../contract/records/session';
 import {
   findSession,
@@ -11,6 +12,21 @@ import type { DateTime, Session } from '../../types/records';
 import { editFields } from '../edits';
 
 export type Rating = Partial<Pick<Session, 'feeling' | 'note' | 'effort'>>;
+
+interface RatingGiven extends Rating {
+  id: string;
+  at: DateTime;
+  /** With a note: see `stampVisit`. */
+  visit?: string;
+}
+
+function rated(
+  session: Session,
+  { at, visit, ...rating }: Omit<RatingGiven, 'id'>
+): Session {
+  const edited = editFields<Session>(session, rating, at, SESSION_FIELDS);
+  return visit ? stampVisit(edited, visit) : edited;
+}
 
 /** Keeps Immer from wrapping every session in a proxy, and from walking through the result. */
 const withoutDraft =
@@ -31,13 +47,8 @@ export const sessionsSlice = createSlice({
         ? history
         : withSessions(history, [session])
     ),
-    sessionRated: withoutDraft(
-      (history, { id, at, ...rating }: Rating & { id: string; at: DateTime }) =>
-        history.map((session) =>
-          session.id === id
-            ? editFields<Session>(session, rating, at, SESSION_FIELDS)
-            : session
-        )
+    sessionRated: withoutDraft((history, { id, ...rating }: RatingGiven) =>
+      history.map((session) => (session.id === id ? rated(session, rating) : session))
     ),
     sessionDeleted: withoutDraft((history, deleted: Session) =>
       history.filter(({ id }) => id !== deleted.id)

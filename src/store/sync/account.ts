@@ -107,6 +107,9 @@ export const fetchOperator =
 /** If the answer is lost, the next refusal of her token shows that the account did go. */
 export const deleteAccount =
   (): AppThunk<Promise<void>> => async (dispatch, getState, device) => {
+    if (!device.online.get()) {
+      throw new ApiFailure('unreachable');
+    }
     const isRepeat = getState().account.deletionUnconfirmed;
     dispatch(deletionAwaited(true));
     await dispatch(saveNow());

@@ -2,8 +2,10 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { Cursor } from '../../../contract/sync';
+import { keptCopy } from '../../services/sync/keptCopy';
 import { toBeResent, type Library } from '../../services/sync/library';
 import { mergeArrival, type Arrival } from '../../services/sync/merge';
+import type { CustomRoutine } from '../../types/records';
 import { signedIn, type AccountState } from '../slices/accountSlice';
 import type { DataNotice } from '../slices/dataNoticesSlice';
 
@@ -11,6 +13,10 @@ export const changesArrived = createAction<Arrival & { cursor: Cursor }>(
   'sync/changesArrived'
 );
 export const cursorRefused = createAction('sync/cursorRefused');
+/** She has saved over this version from another phone, without having seen it. */
+export const unseenVersionReplaced = createAction<CustomRoutine>(
+  'sync/unseenVersionReplaced'
+);
 
 export interface SyncedSlices extends Library {
   account: AccountState;
@@ -41,6 +47,17 @@ export function syncReducer<State extends SyncedSlices>(
       account: { ...state.account, cursor: action.payload.cursor },
       dataNotices:
         notices.length > 0 ? [...state.dataNotices, ...notices] : state.dataNotices,
+    };
+  }
+  if (unseenVersionReplaced.match(action)) {
+    const copy = keptCopy(action.payload, Object.values(state.routines));
+    return {
+      ...state,
+      routines: { ...state.routines, [copy.id]: copy },
+      dataNotices: [
+        ...state.dataNotices,
+        { kind: 'routineKept', title: copy.title, otherPhone: 'changed' },
+      ],
     };
   }
   const isNewAccount = signedIn.match(action) && state.account.cursor.revision === 0;

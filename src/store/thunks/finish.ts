@@ -21,21 +21,18 @@ export const takeWaitingFinish =
   };
 
 export const rateSession =
-  (
-    id: string,
-    changes: Partial<Pick<Session, 'feeling' | 'effort' | 'note'>>
-  ): AppThunk =>
+  (id: string, changes: Partial<Pick<Session, 'feeling' | 'effort'>>): AppThunk =>
   (dispatch, _, { clock }) => {
     dispatch(sessionRated({ id, ...changes, at: timestamp(clock) }));
   };
 
 /** Stores as much of her note as fits, and at once, as the app may be about to close. */
 export const keepNote =
-  (id: string, typed: string): AppThunk =>
-  (dispatch, getState) => {
+  (id: string, typed: string, visit: string): AppThunk =>
+  (dispatch, getState, { clock }) => {
     const note = firstCharacters(typed, MAX_NOTE_LENGTH) || null;
     if (note !== selectSession(getState(), id)?.note) {
-      dispatch(rateSession(id, { note }));
+      dispatch(sessionRated({ id, note, visit, at: timestamp(clock) }));
       void dispatch(saveNow());
     }
   };

@@ -3,21 +3,28 @@ import { v4 as uuid } from 'uuid';
 
 import { areasOf, movementOf, needsFloor } from '../../catalog';
 import { tidyTitle } from '../../services/builder/draft';
+import { areAlike } from '../../services/sync/keptCopy';
 import { timestamp } from '../../services/time/clock';
 import type { SourceItem } from '../../types/plan';
+import type { CustomRoutine } from '../../types/records';
 import { routineSaved } from '../slices/routinesSlice';
+import { unseenVersionReplaced } from '../sync/reducer';
 import type { AppThunk } from '../types';
 
+/** `opened` is the routine as it was when she began to edit it. */
 export const saveRoutine =
-  ({
-    id: draftId,
-    title,
-    items,
-  }: {
-    id: string;
-    title: string;
-    items: SourceItem[];
-  }): AppThunk =>
+  (
+    {
+      id: draftId,
+      title,
+      items,
+    }: {
+      id: string;
+      title: string;
+      items: SourceItem[];
+    },
+    opened?: CustomRoutine
+  ): AppThunk =>
   (dispatch, getState, { clock }) => {
     // Her other phone may have deleted it meanwhile, and a deleted id never comes back.
     const isDeleted = getState().deletions.some((deletion) => deletion.id === draftId);
@@ -32,7 +39,12 @@ export const saveRoutine =
       needsFloor: needsFloor(items),
       items: items.map((item, position) => ({ ...item, routineId: id, position })),
     };
+    const replaced = getState().routines[id];
     dispatch(
       routineSaved({ content, accountId: getState().account.id, at: timestamp(clock) })
     );
+    const seen = [opened ?? replaced, getState().routines[id]];
+    if (replaced && !seen.some((version) => areAlike(version, replaced))) {
+      dispatch(unseenVersionReplaced(replaced));
+    }
   };

@@ -56,6 +56,14 @@ test('a first sign-in asks nothing, and uploads what she has', async () => {
   });
 });
 
+test('deleting the account with no connection leaves no doubt that it is still there', async () => {
+  phone.device.online = { get: () => false };
+  await expect(phone.dispatch(deleteAccount())).rejects.toMatchObject({
+    code: 'unreachable',
+  });
+  expect(phone.state.account).toMatchObject({ email: first, deletionUnconfirmed: false });
+});
+
 test('no concern or dot is in any push', async () => {
   const sent = [];
   const spy = intercept('push', (push) => (kind, changes) => {

@@ -86,6 +86,48 @@ describe('on one account', () => {
     expect(a.sessions).toMatchObject([{ feeling: 5, note: 'Looser' }]);
   });
 
+  test.each([
+    ['Hip tight', 'Slept well', ['Hip tight', 'Slept well']],
+    ['Looser\nHip tight', 'Looser\nSlept well', ['Hip tight', 'Looser', 'Slept well']],
+    ['Looser today', 'Looser today, mostly', ['Looser today, mostly']],
+    ['Hip tight', null, ['Hip tight']],
+  ])(
+    'a note changed to %j and to %j keeps the words of both',
+    async (one, other, lines) => {
+      const sessionId = a.logSession({ note: 'Looser' });
+      await syncUntilAlike();
+      a.writeNote(sessionId, one);
+      b.writeNote(sessionId, other);
+      await syncUntilAlike();
+      expect(a.sessions[0].note.split('\n').sort()).toEqual(lines);
+
+      a.writeNote(sessionId, 'Tidied');
+      await syncUntilAlike();
+      expect(b.sessions[0].note).toBe('Tidied');
+    }
+  );
+
+  test('what she types over on one phone stays gone', async () => {
+    const sessionId = a.logSession();
+    a.writeNote(sessionId, 'Tihgt', 'one visit');
+    await a.sync();
+    a.writeNote(sessionId, 'Tight', 'one visit');
+    await syncUntilAlike();
+    expect(b.sessions[0].note).toBe('Tight');
+  });
+
+  test('a change that arrives while she has the routine in the builder is kept too', async () => {
+    const [opened] = b.routines;
+    a.saveRoutine('Evening', id);
+    await syncUntilAlike();
+    b.dispatch(saveRoutine({ ...opened, title: 'Noon' }, opened));
+    await syncUntilAlike();
+    expect(titlesOn(a)).toEqual(['Evening', 'Noon']);
+    expect(b.state.routines[id].title).toBe('Noon');
+    expect(b.state.dataNotices).toMatchObject([{ title: 'Evening' }]);
+    expect(refusalsOn(a)).toEqual([undefined, undefined]);
+  });
+
   test('a routine changed on both is kept twice, with a word and no paywall', async () => {
     [9, 10].forEach((target) =>
       a.saveRoutine('Morning', id, [{ ...itemOf(id), target }])
