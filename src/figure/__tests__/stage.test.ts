@@ -1,4 +1,5 @@
 import { animationFor, skeletonAt } from '../animation';
+import { SHADOW } from '../drawing/colour';
 import { boxAround } from '../drawing/outlines';
 import { stillFraming } from '../stage/crop';
 
@@ -52,4 +53,14 @@ test('the mat lies under a foot that she plants out to her side', () => {
   const start = { leftLeg: { floor: [78, -4] } };
   const { scenery, body, seen } = staged('allFours', { turn: 0 }, start);
   expect(seen(body.leftLeg.end).x).toBeGreaterThan(boxAround(scenery.extent).left);
+});
+
+test('only a palm that rests on a wall facing the viewer casts a shadow on it', () => {
+  const shadows = (turn, start) =>
+    staged('besideWall', { turn }, start).scenery.behind.filter(
+      ({ fill }) => fill === SHADOW
+    );
+  expect(shadows(85, {})).toHaveLength(1);
+  expect(shadows(10, {})).toHaveLength(0);
+  expect(shadows(85, { rightArm: { raise: 10 } })).toHaveLength(0);
 });

@@ -6,6 +6,7 @@ import { allBalls, flattened } from './bounds';
 import { chair } from './chair';
 import { fingersOnRail } from './fingers';
 import { cornersOf, isScenery, type PlacedPadding } from './padding';
+import { palmShadows } from './palmShadows';
 import { polygon, type Scenery, slab } from './scenery';
 import { support } from './support';
 import type { Props } from '../../types/figure';
@@ -76,7 +77,12 @@ function mat(camera: Camera, balls: Ball[], start: Skeleton, wall?: Wall): Scene
   };
 }
 
-function wallPanel(camera: Camera, wall: Wall, balls: Ball[]): Scenery {
+function wallPanel(
+  camera: Camera,
+  wall: Wall,
+  balls: Ball[],
+  bodies: Skeleton[]
+): Scenery {
   const toward = towardWall(wall);
   const face = boxAround(
     balls.map(({ x, y, z, radius }) => ({ x: toward.x ? z : x, y, radius }))
@@ -97,6 +103,7 @@ function wallPanel(camera: Camera, wall: Wall, balls: Ball[]): Scenery {
     behind: [
       { d: polygon(panel), fill: ROOM, opacity: 0.3 },
       { d: polygon(end) + polygon(upright(far, near, 8)), fill: ROOM, opacity: 0.5 },
+      ...palmShadows(camera, wall, bodies),
     ],
     inFront: [],
     extent: [...panel, ...end].map((corner) => disc(corner, -3)),
@@ -133,7 +140,7 @@ export function sceneryFor(
       : shadow(camera, balls, furniture?.feet);
   }
   const pieces: Scenery[] = compact([
-    props.wall && wallPanel(camera, props.wall, balls),
+    props.wall && wallPanel(camera, props.wall, balls, bodies),
     props.mat && furniture && shadow(camera, [], furniture.feet),
     ground(),
     furniture,

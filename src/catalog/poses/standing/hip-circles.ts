@@ -34,10 +34,10 @@ const FRONT: Pose = {
 export const hipCircles: Scene = {
   eyesOpen: true,
   base: 'standing',
-  camera: { turn: 6, tilt: 16 },
+  camera: { turn: 0, tilt: 16 },
   start: {
     ...FRONT,
-    arms: { ...handOnHip('left'), elbow: [1, 0, -0.5] },
+    arms: { ...handOnHip('left'), elbow: [1, 0, -0.25] },
     legs: { floor: [16, 0], turnOut: 10 },
   },
   steps: [{ circle: [LEFT, BACK, RIGHT, FRONT] }, { circle: [RIGHT, BACK, LEFT, FRONT] }],

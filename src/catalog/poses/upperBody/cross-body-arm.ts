@@ -17,7 +17,7 @@ const LOW_ACROSS: Pose = {
 
 export const crossBodyArm: Scene = {
   base: 'either',
-  camera: { turn: 8, tilt: 5, crop: 'upper' },
+  camera: { turn: 0, tilt: 5, crop: 'upper' },
   start: { leftArm: { raise: 86, toward: 45, bend: 5, twist: 35, palm: 'forward in' } },
   steps: [
     [IN_FRONT, ACROSS],
@@ -25,7 +25,7 @@ export const crossBodyArm: Scene = {
       HAND_READY,
       {
         leftArm: { toward: -60, twist: -82, bend: 12, palm: 'back' },
-        leftShoulder: { forward: 6, lift: -1 },
+        leftShoulder: { forward: 6 },
         rightArm: {
           on: 'leftElbow',
           elbow: [-0.65, -1, 0],

@@ -14,9 +14,9 @@ const HAND_ON_SHOULDER: Pose = {
 };
 const UNDER_ELBOW: ArmPose = {
   on: 'leftElbow',
-  offset: [3, -1.5, 0],
+  offset: [-3, -3.5, 3.5],
   palm: [-0.7, 1, -0.3],
-  elbow: [-0.8, -1, 0.3],
+  elbow: [-0.9, -1, 0],
   grip: 0.35,
 };
 
@@ -35,7 +35,7 @@ export const overheadElbowStretch: Scene = {
       {
         rightArm: {
           on: 'leftElbow',
-          offset: [-4, 6.5, -1],
+          offset: [-4.5, 6, 1.5],
           palm: [0.1, -1, 0.5],
           elbow: [-1, 0.6, 0.6],
           grip: 0.3,
@@ -53,7 +53,7 @@ export const overheadElbowStretch: Scene = {
   ],
   gentler: {
     eyesOpen: true,
-    camera: { turn: 67, tilt: 0 },
+    camera: { turn: 82, tilt: 2 },
     start: { leftArm: { raise: 34, toward: 10, bend: 50, palm: 'up' } },
     steps: [
       HAND_ON_SHOULDER,
@@ -61,10 +61,10 @@ export const overheadElbowStretch: Scene = {
         { rightArm: { raise: 20, toward: 20, bend: 60, twist: -35 } },
         {
           leftArm: {
-            raise: 72,
-            toward: 0,
-            twist: -4,
-            bend: 146,
+            raise: 74,
+            toward: -8,
+            twist: 8,
+            bend: 150,
             palm: 'down',
             fingers: [0, 0.05, -1],
           },

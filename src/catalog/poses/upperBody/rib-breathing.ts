@@ -3,14 +3,14 @@ import type { Scene } from '../../../types/figure';
 
 export const ribBreathing: Scene = {
   base: 'either',
-  camera: { turn: 8, tilt: 3, crop: 'upper' },
+  camera: { turn: 2, tilt: 3, crop: 'upper' },
   start: {
     arms: {
       on: 'leftLowRibs',
-      offset: [0, -2, 2],
+      offset: [-0.5, -2, 4],
       palm: [-0.9, 0, -0.4],
       fingers: [-0.4, -0.25, 0.9],
-      elbow: [1, -0.4, -0.7],
+      elbow: [1, -0.4, -0.5],
       grip: 0.3,
     },
     chest: { bend: 2 },
@@ -19,7 +19,7 @@ export const ribBreathing: Scene = {
   steps: [
     {
       breath: { ribs: 1 },
-      arms: { offset: [3, -1.5, 2], elbow: [1, -0.3, -0.45] },
+      arms: { offset: [2.5, -1.5, 4.5], elbow: [1, -0.3, -0.3] },
       chest: { bend: -3 },
       head: { bend: -3 },
     },

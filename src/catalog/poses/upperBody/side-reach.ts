@@ -10,10 +10,10 @@ const ARM_HALFWAY: Pose = {
 export const sideReach: Scene = {
   base: 'either',
   eyesOpen: true,
-  camera: { turn: 8, tilt: 4, crop: 'upper' },
+  camera: { turn: 0, tilt: 4, crop: 'upper' },
   start: {
     leftArm: HANGING,
-    rightArm: { ...handOnHip('right'), elbow: [-1, 0, -0.5] },
+    rightArm: { ...handOnHip('right'), elbow: [-1, 0, -0.35] },
   },
   steps: [
     [
@@ -47,9 +47,9 @@ export const sideReach: Scene = {
       2: {
         leftArm: {
           on: 'leftLowRibs',
-          offset: [-6, 0, 10],
+          offset: [-7, 0, 11],
           palm: [-0.4, 0, -1],
-          elbow: [0.6, -1, -0.3],
+          elbow: [0.6, -1, 0.1],
           grip: 0.1,
         },
       },
