@@ -62,7 +62,10 @@ describe('a gentler form', () => {
   it.each([
     ['pregnant', /on your (back|front)|face (up|down)|\bfold\b|as far as you can/i],
     ['recent_birth', /both (knees|legs) up|feet wide|lean \w* ?backwards/i],
-    ['pelvic_pain', /\bcross|feet wide|(long|big) step|stand on your \w+ leg/i],
+    [
+      'pelvic_pain',
+      /\bcross|feet wide|(long|big) step|stand on your \w+ leg|foot just hovers/i,
+    ],
     [
       'bones',
       /\bround(ing)? your|\bfold\b|swing|\bpull\b|roll (slowly )?(up|down)|head hang/i,
@@ -77,10 +80,32 @@ describe('a gentler form', () => {
       'shoulders',
       /overhead|shoulder[ -]h(eight|igh)|behind your (back|head)|top of your head/i,
     ],
-    ['balance', /eyes closed?|\bcross|swing/i],
+    ['balance', /eyes closed?|\bcross|swing|through the wobbles/i],
     ['dizziness', /eyes closed?|head hang|look(ing)? up|(big|deep|full)\b.* breath/i],
   ])('asks for nothing that goes against its caution for %s', (concern, pattern) => {
     expect(textsMatching(adaptedFor(concern), pattern, teachingOf)).toEqual([]);
+  });
+
+  it('has a name that does not ask for the full form’s shape', () => {
+    expect(
+      idsWhere(({ name }) => /round-back|clasped|crossed|knee-over/i.test(name))
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['pregnant', /tip (your chest )?forwards, keeping|lean well forwards/i],
+    ['recent_birth', /clasp your \w+ thigh|hug both/i],
+    ['bones', /lean in|(tip|lean) (\w+ ){0,2}forwards|hold behind the thigh/i],
+    ['knees', /ease your knees apart|onto your heels/i],
+    ['hip_replacement', /long step|heels near your bottom|roll your hips forwards/i],
+    ['shoulders', /overhead|shoulder[ -]h(eight|igh)|arm out in front/i],
+    ['balance', /long step|front edge|chair back/i],
+    ['dizziness', /chair back|head hang/i],
+  ])('is given for %s wherever the full form says %s', (concern, pattern) => {
+    const leftAlone = variants.filter(
+      ({ movement: { avoid, adapt } }) => ![...avoid, ...adapt].includes(concern)
+    );
+    expect(textsMatching(leftAlone, pattern, teachingOf)).toEqual([]);
   });
 
   it('stands at something that cannot tip, when it is adapted for balance', () => {
@@ -111,6 +136,11 @@ describe('cautions', () => {
     const telling =
       /pregnan|bump|baby|birth|scar|pelvi|osteo|\bbones|replace|surg|dizz|vertigo|balance|\bfall|pain|sore|if you (are|have)|skip|leave (it|this) out/i;
     expect(textsMatching(variants, telling, cautionsOf)).toEqual([]);
+  });
+
+  it('are about the work, since the Player says how to get into position and out of it', () => {
+    const untimely = /afterwards|get up|lie down|roll over|take hold|head raised/i;
+    expect(textsMatching(variants, untimely, cautionsOf)).toEqual([]);
   });
 
   it('all differ, so that she never hears the same words twice running', () => {

@@ -59,3 +59,13 @@ test.each([
 test('the standing twist is never swung', () => {
   expect(textsOf(wordsFor('standing-twist')).join()).not.toMatch(/swing|all the way/i);
 });
+
+test('a lying movement begins by telling her to lie down', () => {
+  expect(
+    labelsWhere(
+      ({ movement, words: { steps } }) =>
+        movement.position.endsWith('_lying') &&
+        !/\b(lie|settle)\b(?! on your pillow)/i.test(steps[0])
+    )
+  ).toEqual([]);
+});

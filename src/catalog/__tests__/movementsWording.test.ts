@@ -22,12 +22,13 @@ describe('speaking time', () => {
     expect(
       labelsWhere(({ movement, variant, words: { name, steps, cautions = {} } }) => {
         const opening = countWords(steps[0]);
+        const side = movement.position === 'side_lying' ? 3 : 2;
         const caution = variant.gentler
           ? Math.max(0, ...Object.values(cautions).map(countWords))
           : 0;
         return (
           opening > 13 ||
-          countWords(name) + (movement.sided ? 2 : 0) + opening + caution > 23
+          countWords(name) + (movement.sided ? side : 0) + opening + caution > 23
         );
       })
     ).toEqual([]);

@@ -15,7 +15,15 @@ export const chair: MovementFacts[] = [
     beats: [1.5, 2, 2.5],
     places: [],
     avoid: [],
-    adapt: ['pelvic_pain', 'bones', 'knees', 'hip_replacement', 'balance', 'dizziness'],
+    adapt: [
+      'pregnant',
+      'pelvic_pain',
+      'bones',
+      'knees',
+      'hip_replacement',
+      'balance',
+      'dizziness',
+    ],
     gentlerAids: { cushion: 1 },
   },
   {
@@ -113,7 +121,7 @@ export const chair: MovementFacts[] = [
     beats: [3, 3, 1.5],
     places: ['seated', 'desk'],
     avoid: [],
-    adapt: ['bones'],
+    adapt: ['bones', 'hip_replacement'],
   },
   {
     id: 'pelvic-floor-lift',
@@ -157,8 +165,8 @@ export const chair: MovementFacts[] = [
     rhythm: 'hold',
     beats: [4, 3, 4, 4],
     places: ['seated'],
-    avoid: ['hip_replacement'],
-    adapt: ['pregnant', 'pelvic_pain', 'bones', 'knees', 'wrists'],
+    avoid: ['pelvic_pain', 'hip_replacement'],
+    adapt: ['pregnant', 'bones', 'knees', 'wrists'],
   },
   {
     id: 'seated-hamstring',
@@ -173,7 +181,7 @@ export const chair: MovementFacts[] = [
     beats: [4, 4, 4, 5],
     places: ['seated'],
     avoid: [],
-    adapt: ['bones', 'hip_replacement'],
+    adapt: ['pregnant', 'bones', 'hip_replacement'],
   },
   {
     id: 'seated-leg-straighten',
@@ -203,7 +211,7 @@ export const chair: MovementFacts[] = [
     beats: [3.5, 4.5, 4, 5],
     places: ['seated'],
     avoid: ['pelvic_pain'],
-    adapt: ['pregnant', 'recent_birth', 'hip_replacement'],
+    adapt: ['pregnant', 'recent_birth', 'bones', 'knees', 'hip_replacement', 'balance'],
   },
   {
     id: 'ankle-circles',

@@ -117,7 +117,14 @@ export const lying: MovementFacts[] = [
     withoutFloor: 'sit-to-stand',
     places: ['bed'],
     avoid: ['pregnant'],
-    adapt: ['recent_birth', 'pelvic_pain', 'bones', 'knees', 'dizziness'],
+    adapt: [
+      'recent_birth',
+      'pelvic_pain',
+      'bones',
+      'knees',
+      'hip_replacement',
+      'dizziness',
+    ],
     gentlerAids: { pillow: 1 },
   },
   {
@@ -213,7 +220,7 @@ export const lying: MovementFacts[] = [
     withoutFloor: 'seated-figure-four',
     places: ['bed'],
     avoid: ['pregnant', 'pelvic_pain', 'hip_replacement'],
-    adapt: ['bones', 'knees', 'wrists', 'dizziness'],
+    adapt: ['recent_birth', 'bones', 'knees', 'wrists', 'dizziness'],
     gentlerAids: { pillow: 1 },
   },
   {
@@ -229,7 +236,7 @@ export const lying: MovementFacts[] = [
     withoutFloor: 'seated-hamstring',
     places: ['bed'],
     avoid: ['pregnant'],
-    adapt: ['pelvic_pain', 'hip_replacement', 'wrists', 'dizziness'],
+    adapt: ['pelvic_pain', 'bones', 'hip_replacement', 'wrists', 'dizziness'],
     gentlerAids: { pillow: 1, towel: 1 },
   },
   {

@@ -14,7 +14,7 @@ export const standing: MovementFacts[] = [
     beats: [7.5, 7.5],
     places: [],
     avoid: ['shoulders'],
-    adapt: ['balance'],
+    adapt: ['balance', 'dizziness'],
     gentlerProp: 'worktop',
   },
   {

@@ -15,7 +15,14 @@ export const supported: MovementFacts[] = [
     beats: [4.5, 4, 4],
     places: [],
     avoid: ['pelvic_pain'],
-    adapt: ['pregnant', 'recent_birth', 'knees', 'hip_replacement', 'balance'],
+    adapt: [
+      'pregnant',
+      'recent_birth',
+      'knees',
+      'hip_replacement',
+      'balance',
+      'dizziness',
+    ],
     gentlerProp: 'worktop',
   },
   {
@@ -65,7 +72,7 @@ export const supported: MovementFacts[] = [
     beats: [3.5, 2.5],
     places: ['desk'],
     avoid: [],
-    adapt: ['pelvic_pain', 'hip_replacement', 'balance'],
+    adapt: ['pregnant', 'pelvic_pain', 'hip_replacement', 'balance', 'dizziness'],
     gentlerProp: 'worktop',
   },
   {
@@ -114,7 +121,7 @@ export const supported: MovementFacts[] = [
     beats: [3, 3],
     places: ['desk'],
     avoid: [],
-    adapt: ['balance'],
+    adapt: ['balance', 'dizziness'],
     gentlerProp: 'worktop',
   },
   {
@@ -130,7 +137,7 @@ export const supported: MovementFacts[] = [
     beats: [3, 3],
     places: [],
     avoid: [],
-    adapt: ['pelvic_pain', 'knees', 'balance'],
+    adapt: ['pelvic_pain', 'knees', 'balance', 'dizziness'],
     gentlerProp: 'worktop',
   },
   {

@@ -168,7 +168,7 @@ export const upperBody: MovementFacts[] = [
     beats: [4, 9, 4.5, 9.5, 3],
     places: ['seated', 'desk'],
     avoid: [],
-    adapt: ['wrists'],
+    adapt: ['wrists', 'shoulders'],
   },
   {
     id: 'belly-breathing',

@@ -139,7 +139,7 @@ export const wall: MovementFacts[] = [
     beats: [4, 4, 4, 4],
     places: [],
     avoid: [],
-    adapt: ['pelvic_pain', 'wrists'],
+    adapt: ['pelvic_pain', 'hip_replacement', 'wrists', 'balance'],
   },
   {
     id: 'bent-knee-calf',

@@ -8,7 +8,7 @@ export const pelvicFloorLift: MovementText = {
     'Let go completely, and feel everything soften.',
   ],
   feel: 'Feel a lift inside, then a full release.',
-  breath: 'Breathe out to lift, and in to let go.',
+  breath: 'Breathe out to lift, then let go fully.',
   slip: 'Your bottom and thighs clench, or your breath stops. Keep them soft, as nothing moves on the outside.',
   easier: 'Lean on the backrest, and lift half as strongly.',
   description:

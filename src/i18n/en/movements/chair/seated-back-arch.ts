@@ -27,7 +27,7 @@ export const seatedBackArch: MovementText = {
   cautions: {
     pregnant: 'Keep your lower back resting on the chair.',
     recent_birth: 'Arch only a little, without stretching your belly.',
-    bones: 'Lift upwards, without levering over the backrest.',
+    bones: 'Lift upwards, without bending over the backrest.',
     shoulders: 'Keep your arms folded low, elbows relaxed.',
     dizziness: 'Look straight ahead, without tipping your head back.',
   },

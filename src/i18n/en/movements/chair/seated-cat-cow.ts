@@ -27,7 +27,7 @@ export const seatedCatCow: MovementText = {
       'Seen from the side, a woman on a chair looks ahead, lifts her chest into a small arch and returns to upright.',
   },
   cautions: {
-    bones: 'Come back to upright, leaving out the rounding.',
+    bones: 'Your back stays long, and never slumps.',
     hip_replacement: 'Stay upright, without leaning over your thighs.',
     dizziness: 'Move your chest, and leave your head level.',
   },

@@ -3,7 +3,7 @@ import type { MovementText } from '../../../../types/movement';
 export const seatedHamstring: MovementText = {
   name: 'Seated hamstring stretch',
   steps: [
-    'Perch on the chair, hands on your {{other}} thigh.',
+    'Sit a little forwards, hands on your {{other}} thigh.',
     'Straighten your {{side}} leg, heel down and toes up.',
     'Tip your chest forwards, keeping your back long.',
     'Stay where you first feel the stretch.',
@@ -26,6 +26,7 @@ export const seatedHamstring: MovementText = {
       'Seen from the side, a woman sits tall on the edge of a chair, with her {{side}} heel out in front and that knee a little bent.',
   },
   cautions: {
+    pregnant: 'Stay upright, so that your belly has space.',
     bones: 'Keep your back straight, without reaching down.',
     hip_replacement: 'Sit tall rather than leaning, toes pointing up.',
   },

@@ -29,6 +29,9 @@ export const seatedInnerThigh: MovementText = {
   cautions: {
     pregnant: 'Open partway, without pushing on your knees.',
     recent_birth: 'Go only as wide as feels easy today.',
-    hip_replacement: 'Open a little, without leaning or turning out.',
+    bones: 'Your back stays tall, with no leaning in.',
+    knees: 'Let your hands rest, never pushing your knees.',
+    hip_replacement: 'Open only a little, with your toes forwards.',
+    balance: 'Keep your whole bottom on the seat.',
   },
 };

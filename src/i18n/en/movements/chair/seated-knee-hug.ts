@@ -23,12 +23,12 @@ export const seatedKneeHug: MovementText = {
     },
     breath: 'Breathe easily, leaving the knee where it is.',
     slip: 'You curl down to reach your leg. Hold nearer your hip, so that your back stays long.',
+    feel: 'Feel a mild ease behind your {{side}} hip.',
     description:
       'Seen from the side, a woman sits upright on a chair with her hands under her {{side}} thigh and that foot just off the floor.',
   },
   cautions: {
     pregnant: 'Keep your thigh well clear of your belly.',
-    pelvic_pain: 'Lift a little, sitting evenly on both sides.',
     bones: 'Stay against the backrest, without curling or pulling.',
     knees: 'Hold under your thigh, letting the shin hang.',
     wrists: 'Make a loose cradle, rather than a grip.',

@@ -27,7 +27,7 @@ export const seatedMarch: MovementText = {
       'A woman sits tall on a chair, holding its sides, and lifts one heel and then the other.',
   },
   cautions: {
-    pelvic_pain: 'Sit evenly, and leave your toes down.',
+    pelvic_pain: 'Your toes stay down and your hips level.',
     hip_replacement: 'Keep each knee no higher than your hip.',
   },
   desk: {

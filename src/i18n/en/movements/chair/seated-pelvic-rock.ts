@@ -23,6 +23,9 @@ export const seatedPelvicRock: MovementText = {
     description:
       'Seen from the side, a seated woman with her hands on her hips tips them a little forwards and returns to upright.',
   },
-  cautions: { bones: 'Stay tall, without slumping as you roll back.' },
+  cautions: {
+    bones: 'Stay tall, without slumping as you roll back.',
+    hip_replacement: 'Keep the rock small and your chest upright.',
+  },
   desk: { steps: { 1: 'Sit fully on your seat, feet planted and hands on your hips.' } },
 };

@@ -9,7 +9,7 @@ export const sitToStand: MovementText = {
     'Sit back down slowly.',
   ],
   feel: 'Feel your thighs and bottom lift you.',
-  breath: 'Breathe out as you rise, and in as you sit.',
+  breath: 'Breathe out each time you rise.',
   slip: 'You drop the last little way. Reach your hips back, and land as if on a box of eggs.',
   easier: 'Raise the seat with a firm cushion, and push off with your hands.',
   description:
@@ -18,7 +18,7 @@ export const sitToStand: MovementText = {
     steps: {
       1: 'Sit on a firm cushion on the chair, feet hip-width, hands beside you.',
       2: 'Lean forwards slightly.',
-      3: 'Push up, looking ahead.',
+      3: 'Stand up, looking ahead.',
       4: 'Reach back, and sit slowly.',
     },
     slip: 'You hurry to keep up. Take as long as you need, and rest between rises.',
@@ -26,10 +26,11 @@ export const sitToStand: MovementText = {
       'Seen from the side, a woman on a chair with a cushion pushes off with her hands, stands with a long back, and sits down again.',
   },
   cautions: {
+    pregnant: 'A slight lean leaves room for your belly.',
     pelvic_pain: 'Push evenly through both feet, knees hip-width.',
     bones: 'Keep your back long, and land softly.',
     knees: 'Let your hands share the work.',
-    hip_replacement: 'Sit high, with your knees below your hips.',
+    hip_replacement: 'Your knees stay apart, lower than your hips.',
     balance: 'Feel the chair behind you before you sit.',
     dizziness: 'Rise slowly, and rest whenever you need to.',
   },

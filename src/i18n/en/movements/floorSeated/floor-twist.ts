@@ -1,7 +1,7 @@
 import type { MovementText } from '../../../../types/movement';
 
 export const floorTwist: MovementText = {
-  name: 'Knee-over twist',
+  name: 'Bent-knee twist',
   steps: [
     'Sit on the floor, legs long, hands just behind you.',
     'Step your {{side}} foot over your {{other}} knee.',

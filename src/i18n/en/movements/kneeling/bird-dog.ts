@@ -8,7 +8,7 @@ export const birdDog: MovementText = {
     'Bring both down together.',
   ],
   feel: 'Feel your back, belly and {{side}} hip working.',
-  breath: 'Breathe out as you reach, and in as you lower.',
+  breath: 'Breathe out each time you reach.',
   slip: 'One hip tips up with the leg. Reach long and low, as if balancing a cup on your back.',
   easier: 'Keep both hands down, and slide one foot back along the floor.',
   description:
@@ -17,7 +17,7 @@ export const birdDog: MovementText = {
     steps: {
       1: 'Come onto all fours, eyes open, knees just behind your hips.',
       2: 'Hands down, slide your {{side}} toes straight back.',
-      3: 'Slide the knee home again.',
+      3: 'Slide that knee in again.',
     },
     breath: 'Breathe out to slide away, and in to return.',
     slip: 'Your hips tilt as the leg moves. Slide less far, with your eyes on one spot below.',

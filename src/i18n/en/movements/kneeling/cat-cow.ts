@@ -27,8 +27,8 @@ export const catCow: MovementText = {
   },
   cautions: {
     pregnant: 'Keep your back from sagging as you move.',
-    recent_birth: 'Dip very little, and breathe out to tuck.',
-    bones: 'Keep your back long, without humping it up.',
+    recent_birth: 'Keep it small, without letting your belly sag.',
+    bones: 'Keep your back long and the movement small.',
     knees: 'Settle both knees well onto the cushion.',
     hip_replacement: 'Keep your hips ahead of your knees.',
     wrists: 'Lean on loose fists instead of flat palms.',

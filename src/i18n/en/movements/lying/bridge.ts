@@ -8,7 +8,7 @@ export const bridge: MovementText = {
     'Roll slowly down, with your tailbone last.',
   ],
   feel: 'Feel your bottom and thighs do the lifting.',
-  breath: 'Breathe out as your hips rise, in as they lower.',
+  breath: 'Breathe out as your hips rise.',
   slip: 'You push so high that your back arches. Stop at a straight line from knees to shoulders.',
   easier: 'Squeeze your bottom, and only just clear the {{surface}}.',
   description:
@@ -28,6 +28,7 @@ export const bridge: MovementText = {
     pelvic_pain: 'Lift both hips together, knees hip-width apart.',
     bones: 'Stay low, and keep your back straight.',
     knees: 'Set your feet further away, for less bend.',
+    hip_replacement: 'Keep your knees apart, and your toes forwards.',
     dizziness: 'Keep your hips low and your eyes open.',
   },
 };

@@ -24,8 +24,8 @@ export const clamshell: MovementText = {
   },
   cautions: {
     pelvic_pain: 'Open no wider than your hips.',
-    hip_replacement: 'Keep your knees well away from your chest.',
-    shoulders: 'Bring your lower arm forwards, out from underneath.',
-    dizziness: 'Keep your head supported, and roll over slowly.',
+    hip_replacement: 'Keep your knees away from your chest.',
+    shoulders: 'Your lower arm rests out in front.',
+    dizziness: 'Rest your head, without watching your knee.',
   },
 };

@@ -28,7 +28,7 @@ export const fullBodyReach: MovementText = {
       'A woman lies with her knees bent and her head on a pillow, and rests both arms on another pillow beyond her head.',
   },
   cautions: {
-    recent_birth: 'Afterwards, roll onto your side to get up.',
+    recent_birth: 'Stop short of any pull across your belly.',
     dizziness: 'Keep your chin level as your arms lift.',
   },
   bed: {

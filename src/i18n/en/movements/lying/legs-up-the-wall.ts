@@ -16,7 +16,7 @@ export const legsUpTheWall: MovementText = {
     'Seen from the side, a woman lies on her back with her legs resting straight up a wall and her arms loose on the floor.',
   gentler: {
     steps: {
-      1: 'Lie back on your pillow, knees bent, toes at the wall.',
+      1: 'Lie back, head pillowed, knees bent, toes at the wall.',
       2: 'Step one foot onto the wall, then the other, knees bent and hip-width.',
       3: 'Rest here, with your back long and hips down.',
       4: 'Step down one foot at a time. To get up, roll onto your side first.',
@@ -27,7 +27,7 @@ export const legsUpTheWall: MovementText = {
   },
   cautions: {
     recent_birth: 'Lift one leg at a time, breathing out.',
-    pelvic_pain: 'Take small steps, with your knees hip-width apart.',
-    bones: 'Lie down by way of your side.',
+    pelvic_pain: 'Keep the steps small and your knees hip-width.',
+    bones: 'Your tailbone stays down as you step.',
   },
 };

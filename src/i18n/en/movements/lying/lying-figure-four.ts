@@ -28,6 +28,7 @@ export const lyingFigureFour: MovementText = {
       'A woman lies with her head on a pillow and her arms by her sides, her {{side}} ankle resting on her other shin and that knee turned out.',
   },
   cautions: {
+    recent_birth: 'Your lower foot stays down the whole time.',
     bones: 'Leave your back flat and your foot down.',
     knees: 'Cross low, and never push on the knee.',
     wrists: 'Leave your hands resting by your sides.',

@@ -3,7 +3,7 @@ import type { MovementText } from '../../../../types/movement';
 export const lyingHamstring: MovementText = {
   name: 'Lying hamstring stretch',
   steps: [
-    'Lie face up, with both feet standing on the {{surface}}.',
+    'Lie face up, knees bent, with both feet on the {{surface}}.',
     'Lift your {{side}} leg and hold behind the thigh.',
     'Unfold the knee until you feel a mild pull.',
     'Hold here. A bent knee is fine.',
@@ -17,7 +17,7 @@ export const lyingHamstring: MovementText = {
     'Seen from the side, a woman lies on her back with her {{side}} leg raised, its knee still bent and her hands behind the thigh.',
   gentler: {
     steps: {
-      1: 'Lie on your pillow, towel behind your {{side}} thigh.',
+      1: 'Lie down, head pillowed, towel behind your {{side}} thigh.',
       2: 'Hold it loosely, knees bent, and lift that foot.',
       3: 'Keeping that thigh low, unfold the knee partway.',
       4: 'Stay here, letting the towel carry your leg.',
@@ -28,6 +28,7 @@ export const lyingHamstring: MovementText = {
   },
   cautions: {
     pelvic_pain: 'Lift only a little, with your hips still.',
+    bones: 'Keep your head, shoulders and tailbone down.',
     hip_replacement: 'Stop your thigh well short of upright.',
     wrists: 'Hold the towel loosely, with your wrists straight.',
     dizziness: 'Let your head rest while your leg lifts.',

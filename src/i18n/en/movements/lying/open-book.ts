@@ -16,7 +16,7 @@ export const openBook: MovementText = {
     'A woman lies on her side with her head on a pillow and her knees bent, and opens her {{side}} arm in a wide arc up and behind her.',
   gentler: {
     steps: {
-      1: 'Lie on your {{other}} side, pillows under head and top knee.',
+      1: 'Lie on your {{other}} side, pillows under head and knee.',
       2: 'Hand on ribs, roll your {{side}} shoulder halfway back.',
       3: 'Roll forwards again, until your shoulders are stacked.',
     },

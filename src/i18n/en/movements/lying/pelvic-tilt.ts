@@ -24,5 +24,7 @@ export const pelvicTilt: MovementText = {
     description:
       'Seen from the side, a woman lies with her head on a pillow and her knees bent, and rolls her hips a very little.',
   },
-  cautions: { dizziness: 'Lie down slowly, and keep your head raised.' },
+  cautions: {
+    dizziness: 'Let your head lie still on the pillow.',
+  },
 };

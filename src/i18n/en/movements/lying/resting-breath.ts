@@ -22,5 +22,7 @@ export const restingBreath: MovementText = {
     description:
       'A woman lies still on her back, with pillows under her head and knees. Her belly rises and falls as she breathes.',
   },
-  cautions: { dizziness: 'Afterwards, sit for a moment before you stand.' },
+  cautions: {
+    dizziness: 'Keep your eyes open and your breaths light.',
+  },
 };

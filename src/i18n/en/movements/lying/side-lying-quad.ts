@@ -17,7 +17,7 @@ export const sideLyingQuad: MovementText = {
     'A woman lies on her side with her head on a pillow, holding her {{side}} ankle behind her so that the heel nears her bottom.',
   gentler: {
     steps: {
-      1: 'On your {{other}} side, pillows under head and top knee.',
+      1: 'Lie on your {{other}} side, pillows beneath head and knee.',
       2: 'Draw your {{side}} heel back, leaving your hands resting.',
       3: 'Tuck your tailbone a little way under.',
       5: 'Relax the tuck, and let your foot drift forwards again.',
@@ -29,9 +29,9 @@ export const sideLyingQuad: MovementText = {
   },
   cautions: {
     pregnant: 'Keep your lower back long, without arching.',
-    pelvic_pain: 'Leave your top knee resting on the pillow.',
-    wrists: 'There is no need to hold your foot.',
-    shoulders: 'Rest both arms in front of your chest.',
-    dizziness: 'Take your time whenever you roll over.',
+    pelvic_pain: 'Your top knee stays on the pillow.',
+    wrists: 'You need not hold your foot.',
+    shoulders: 'Both arms rest in front of you.',
+    dizziness: 'Keep your head resting, eyes open.',
   },
 };

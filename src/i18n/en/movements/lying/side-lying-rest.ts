@@ -15,7 +15,7 @@ export const sideLyingRest: MovementText = {
     'A woman rests on her side with her knees bent, one pillow under her head and another between her knees.',
   gentler: {
     steps: {
-      1: 'On your side, hug a pillow, with others under head and top knee.',
+      1: 'Lie on your side, hugging a pillow, others under head and top knee.',
       2: 'Take an easy breath, without filling right up.',
       3: 'Let it go, and let the pillows carry you.',
     },
@@ -25,7 +25,7 @@ export const sideLyingRest: MovementText = {
   },
   cautions: {
     hip_replacement: 'Knees only slightly bent, with the pillow between.',
-    shoulders: 'Lie on whichever shoulder is more comfortable.',
-    dizziness: 'When you get up, sit a moment first.',
+    shoulders: 'Your more comfortable shoulder goes underneath.',
+    dizziness: 'Breathe lightly, with your head quite still.',
   },
 };

@@ -24,6 +24,6 @@ export const wLift: MovementText = {
   },
   cautions: {
     recent_birth: 'Lift only your arms, and keep breathing.',
-    dizziness: 'Leave your head resting, and get up slowly.',
+    dizziness: 'Leave your head resting the whole time.',
   },
 };

@@ -4,11 +4,11 @@ export const sideNeckPress: MovementText = {
   name: 'Side neck press',
   steps: [
     'Place your {{side}} palm just above your {{side}} ear.',
-    'Press head and hand gently together, staying upright.',
+    'Breathing out, press head and hand gently together.',
     'Let the pressure go.',
   ],
   feel: 'Feel the {{side}} side of your neck working.',
-  breath: 'Breathe out all through the press, never holding your breath.',
+  breath: 'Breathe out all through the press.',
   slip: 'Your head wins and tips sideways. Match it with your hand, so that neither moves.',
   easier: 'Keep your elbow low, and press lightly with your fingertips.',
   description:
@@ -16,7 +16,7 @@ export const sideNeckPress: MovementText = {
   gentler: {
     steps: {
       1: 'Elbow low, touch your {{side}} fingertips to your temple.',
-      2: 'Looking ahead, press very lightly into your fingers.',
+      2: 'Breathing out, press very lightly into your fingers.',
     },
     description:
       'With her elbow low and her wrist straight, a woman presses her head lightly against her {{side}} fingertips.',

@@ -22,5 +22,8 @@ export const armCircles: MovementText = {
     description:
       'A woman stands with her back against a {{prop}} and her arms low and wide, drawing small circles with her hands.',
   },
-  cautions: { balance: 'Stay against the {{prop}} while your arms circle.' },
+  cautions: {
+    balance: 'Stay against the {{prop}} while your arms circle.',
+    dizziness: 'Keep your head still, without watching your hands.',
+  },
 };

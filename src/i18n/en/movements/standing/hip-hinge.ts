@@ -8,7 +8,7 @@ export const hipHinge: MovementText = {
     'Squeeze your bottom to stand.',
   ],
   feel: 'Feel it in your bottom and behind your thighs.',
-  breath: 'Breathe in as you tip, and out as you stand.',
+  breath: 'Breathe out each time you straighten up.',
   slip: 'Your back rounds into a bow. Keep it long, and imagine nudging a door shut behind you.',
   easier: 'Hold a worktop, and tip half as far.',
   description:
@@ -25,7 +25,7 @@ export const hipHinge: MovementText = {
     pregnant: 'Tip a short way, leaving your belly room.',
     pelvic_pain: 'Send both hips back evenly, feet level.',
     bones: 'Bend at your hips, never at your waist.',
-    hip_replacement: 'Stop well before your body is level.',
+    hip_replacement: 'Tip only a little, with your toes forwards.',
     balance: 'Keep hold of the {{prop}} as you tip.',
   },
 };

@@ -19,7 +19,7 @@ export const standingBackArch: MovementText = {
       2: 'Looking ahead, lift your chest without leaning back.',
       3: 'Let your chest settle again.',
     },
-    feel: 'Feel a slight arch through your back.',
+    feel: 'Feel your upper back lift and lengthen.',
     slip: 'Your hips push towards the {{prop}}. Keep them over your heels, and lift from your breastbone.',
     description:
       'Seen from the side, a woman stands with her hands resting on a {{prop}}, looks ahead and lifts her chest a little.',

@@ -27,7 +27,7 @@ export const standingTwist: MovementText = {
   },
   cautions: {
     pregnant: 'Turn from your shoulders, belly facing forwards.',
-    pelvic_pain: 'Hips stay still, standing evenly on both feet.',
+    pelvic_pain: 'Keep your hips still, and stand evenly.',
     knees: 'Keep your knees facing ahead as you turn.',
     balance: 'Keep both hands on the {{prop}} while turning.',
   },

@@ -18,7 +18,10 @@ export const heelRaises: MovementText = {
     description:
       'Seen from the side, a woman holds a {{prop}} with both hands and lifts her heels just clear of the floor.',
   },
-  cautions: { balance: 'Hold the {{prop}} firmly before your heels lift.' },
+  cautions: {
+    balance: 'Hold the {{prop}} firmly before your heels lift.',
+    dizziness: 'Rest your eyes on one spot ahead.',
+  },
   desk: {
     steps: {
       1: 'Move your chair aside and stand holding your desk, feet under your hips.',

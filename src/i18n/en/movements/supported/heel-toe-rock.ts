@@ -24,7 +24,7 @@ export const heelToeRock: MovementText = {
       'Holding a {{prop}} with both hands, a woman stands tall and lifts her heels a little, and then her toes.',
   },
   cautions: {
-    bones: 'Stay tall, and land your heels softly.',
+    bones: 'Let your heels land softly each time.',
     balance: 'Keep a firm hold, without leaning back.',
     dizziness: 'Rock slowly, with your gaze on something still.',
   },

@@ -8,7 +8,7 @@ export const hipAbduction: MovementText = {
     'Lower it with control.',
   ],
   feel: 'Feel your outer {{side}} hip working.',
-  breath: 'Breathe out to lift the leg, and in to lower.',
+  breath: 'Breathe out as your leg lifts.',
   slip: 'You lean towards the {{prop}} to get higher. Stay upright, with your toes facing forwards.',
   easier: 'Hold a worktop, and tap your toes out to the side instead of lifting.',
   description:

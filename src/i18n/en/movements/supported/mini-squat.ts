@@ -8,7 +8,7 @@ export const miniSquat: MovementText = {
     'Push the floor away to stand.',
   ],
   feel: 'Feel your thighs and bottom working.',
-  breath: 'Breathe in as you sink, and out as you rise.',
+  breath: 'Breathe out on the way up.',
   slip: 'Your knees knock inwards. Keep each one in line with its middle toes.',
   easier: 'Hold a worktop, and dip only a few centimetres.',
   description:
@@ -25,5 +25,6 @@ export const miniSquat: MovementText = {
     pelvic_pain: 'Dip evenly, with your knees hip-width apart.',
     knees: 'Keep the dip shallow and your hips back.',
     balance: 'Hold on all the way down and up.',
+    dizziness: 'Keep your head up, and rise smoothly.',
   },
 };

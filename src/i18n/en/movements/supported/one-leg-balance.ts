@@ -21,6 +21,7 @@ export const oneLegBalance: MovementText = {
       3: 'Ease your free arm out, low down.',
       5: 'Lower your heel, and let your arm rest.',
     },
+    breath: 'Breathe steadily, and hold on as firmly as you like.',
     description:
       'A woman stands on her {{side}} leg with the toes of her other foot touching the floor, one hand on a {{prop}} and her free arm low.',
   },

@@ -28,6 +28,7 @@ export const sideLungeStretch: MovementText = {
     recent_birth: 'Keep your stance modest and the stretch mild.',
     knees: 'Bend a little, knee over your toes.',
     hip_replacement: 'Stay high, with both feet pointing ahead.',
-    balance: 'Take hold before you step your feet apart.',
+    balance: 'Keep hold with both hands as you shift.',
+    dizziness: 'Shift slowly, looking at something still.',
   },
 };

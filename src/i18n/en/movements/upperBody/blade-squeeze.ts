@@ -8,7 +8,7 @@ export const bladeSqueeze: MovementText = {
     'Let them glide apart again.',
   ],
   feel: 'Feel the work between your shoulder blades.',
-  breath: 'Breathe out for the squeeze, and in for the release.',
+  breath: 'Breathe out with each squeeze.',
   slip: 'Your shoulders ride up. Aim your shoulder blades towards your back pockets.',
   easier: 'Let your arms hang, and squeeze half as hard.',
   description:

@@ -1,7 +1,7 @@
 import type { MovementText } from '../../../../types/movement';
 
 export const chestOpener: MovementText = {
-  name: 'Clasped-hands chest opener',
+  name: 'Chest opener',
   steps: [
     'Leave room behind you, and link your fingers at your lower back.',
     'Roll your shoulders back and straighten your arms.',
@@ -24,6 +24,7 @@ export const chestOpener: MovementText = {
       5: 'Let your arms drift back to your sides.',
     },
     slip: 'Your ribs push forwards as your arms go back. Keep them over your hips, and move less.',
+    breath: 'Let easy breaths widen your chest.',
     description:
       'A woman holds her arms low and a little behind her, with her hands apart, her palms forwards and her chest open.',
   },

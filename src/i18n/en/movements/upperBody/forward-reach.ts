@@ -1,7 +1,7 @@
 import type { MovementText } from '../../../../types/movement';
 
 export const forwardReach: MovementText = {
-  name: 'Round-back forward reach',
+  name: 'Forward reach',
   steps: [
     'Link your fingers in front of your chest.',
     'Push your hands forwards until your arms straighten.',

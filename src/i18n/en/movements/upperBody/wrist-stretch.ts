@@ -28,5 +28,8 @@ export const wristStretch: MovementText = {
     description:
       'With her elbow bent at her waist, a woman tips her {{side}} hand gently up and then down, without touching it.',
   },
-  cautions: { wrists: 'No pressing, and stop for tingling or numbness.' },
+  cautions: {
+    wrists: 'No pressing, and stop for tingling or numbness.',
+    shoulders: 'Your elbow stays down by your side.',
+  },
 };

@@ -1,7 +1,7 @@
 import type { MovementText } from '../../../../types/movement';
 
 export const outerHipStretch: MovementText = {
-  name: 'Crossed-leg outer hip stretch',
+  name: 'Outer hip stretch',
   steps: [
     'Stand side-on, with your {{side}} hand on the wall.',
     'Cross your {{side}} foot behind your {{other}}.',

@@ -27,9 +27,9 @@ export const standingHipFlexor: MovementText = {
       'With one hand on a wall beside her, a woman stands tall with her {{side}} foot half a step back and her knees almost straight.',
   },
   cautions: {
-    pelvic_pain: 'Take a short step, with your hips level.',
+    pelvic_pain: 'Keep the step short and your hips level.',
     knees: 'Soften your knees, without sinking into them.',
-    hip_replacement: 'Step back only a little, toes pointing forwards.',
+    hip_replacement: 'Keep the step small, with your toes forwards.',
     balance: 'Keep your feet hip-width, as if on rails.',
     dizziness: 'Settle your eyes ahead before you step back.',
   },

@@ -26,6 +26,8 @@ export const wallCalfStretch: MovementText = {
   },
   cautions: {
     pelvic_pain: 'Step short, and keep your feet hip-width apart.',
+    hip_replacement: 'A short step is plenty, toes forwards.',
     wrists: 'Let your forearms take the lean.',
+    balance: 'Stay on the wall as you step.',
   },
 };

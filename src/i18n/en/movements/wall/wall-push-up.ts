@@ -8,7 +8,7 @@ export const wallPushUp: MovementText = {
     'Push the wall away again.',
   ],
   feel: 'Feel your chest and arms working.',
-  breath: 'Breathe in towards the wall, and out as you push.',
+  breath: 'Breathe out as you push away.',
   slip: 'Your hips sag towards the wall. Move in one straight line from head to heels.',
   easier: 'Stand closer, on loose fists at chest height, and bend your elbows less.',
   description:

@@ -27,5 +27,7 @@ export const wallSoleStretch: MovementText = {
     description:
       'A woman’s {{side}} heel is on the floor, with her toes resting low on a wall and her knee still.',
   },
-  cautions: { balance: 'Have both hands on the wall first.' },
+  cautions: {
+    balance: 'Both hands stay on the wall throughout.',
+  },
 };
