@@ -1,4 +1,6 @@
 /** Lays a routine's items out in time: what the Player does when she never touches it. */
+import findLast from 'lodash-es/findLast';
+
 import { REST_SECONDS } from './rests';
 import { movementById, propFor, wordsFor } from '../../catalog/movements';
 import { cycleSeconds, easeInSeconds, wayOutSeconds } from '../../figure/beats';
@@ -17,8 +19,13 @@ const READY_SECONDS = 10;
 export const FLOOR_CHANGE_SECONDS = 15;
 /** Once a routine, to say what kind of chair is safe. */
 const CHAIR_SECONDS = 3;
+/** To walk to a support or change position on the floor, for someone with a caution. */
+const UNHURRIED_SECONDS = 6;
 const SWITCH_SECONDS = 5;
 const TURNING_SWITCH_SECONDS = 10;
+
+/** Her position or, where she stands at something fixed, that support. */
+type Spot = Position | 'wall' | 'worktop';
 
 /** One side of one item, with the gap that leads up to it. */
 export interface Segment<Item extends AnyItem = PlanItem> {
@@ -30,6 +37,8 @@ export interface Segment<Item extends AnyItem = PlanItem> {
   side: BodySide | null;
   gap: 'ready' | 'rest' | 'switch';
   gapSeconds: number;
+  /** Where the gap gives her extra time to get to. */
+  movesTo: Spot | null;
   /** The part of the work that is counted: her seconds, or her reps at their pace. */
   targetSeconds: number;
   /** For a hold, this adds easing in and the way out. */
@@ -53,6 +62,29 @@ export const needsSteadyChair = ({
   place !== 'desk' &&
   (position === 'chair' || propFor(movement, { gentler, place }) === 'chair');
 
+export function spotOf({ item: { gentler, place }, movement, position }: Placed): Spot {
+  const prop = position === 'standing' && propFor(movement, { gentler, place });
+  return prop === 'wall' || prop === 'worktop' ? prop : position;
+}
+
+/**
+ * She is taken to start on a chair, and stays by a support when she lets go of it. Getting down or
+ * up has its own time, and at a desk all is in reach.
+ */
+function newSpot(before: readonly Placed[], to: Placed): Spot | null {
+  const spot = spotOf(to);
+  const from = findLast(
+    before,
+    (placed) => spot === 'chair' || spotOf(placed) !== 'standing'
+  );
+  const isNew =
+    spot !== 'standing' &&
+    spot !== (from ? spotOf(from) : 'chair') &&
+    isDown(before.at(-1)?.position) === isDown(to.position) &&
+    to.item.place !== 'desk';
+  return isNew ? spot : null;
+}
+
 export const variantOf = ({ item, side }: Segment): Required<Variant> => ({
   side: side ?? 'left',
   gentler: item.gentler,
@@ -74,14 +106,18 @@ export function timelineOf<Item extends AnyItem>(
   restSeconds: number = REST_SECONDS.default
 ): Segment<Item>[] {
   const positions = positionsOf(items);
+  const isUnhurried = items.some(({ cautions }) => cautions?.length);
   const segments: Segment<Item>[] = [];
   items.forEach((item, itemIndex) => {
     const movement = movementById(item.movementId);
     const position = item.bodyPosition ?? positions[itemIndex];
     const opening = itemIndex === 0 ? 'ready' : 'rest';
+    const placed = { item, movement, position };
+    const movesTo = isUnhurried ? newSpot(segments, placed) : null;
     const openingSeconds =
       (itemIndex === 0 ? READY_SECONDS : restSeconds) +
-      floorChangeSeconds(segments.at(-1)?.position ?? null, { item, movement, position });
+      (movesTo ? UNHURRIED_SECONDS : 0) +
+      floorChangeSeconds(segments.at(-1)?.position ?? null, placed);
     const switchSeconds = movement.turnsToSwitch
       ? TURNING_SWITCH_SECONDS
       : SWITCH_SECONDS;
@@ -96,6 +132,7 @@ export function timelineOf<Item extends AnyItem>(
         side,
         gap: sideIndex === 0 ? opening : 'switch',
         gapSeconds: sideIndex === 0 ? openingSeconds : switchSeconds,
+        movesTo: sideIndex === 0 ? movesTo : null,
         targetSeconds,
         workSeconds: easeInSeconds(movement) + targetSeconds + wayOutSeconds(movement),
       })

@@ -1,4 +1,4 @@
-import { hold, item, play, transcript, wait } from './fixtures';
+import { hold, item, play, said, wait } from './fixtures';
 import { planOf } from '../../../../dev/samplePlan';
 import { movements, wordsFor } from '../../../catalog';
 import { careDismissed } from '../../../store/slices/careSlice';
@@ -6,13 +6,6 @@ import { CONCERNS } from '../../../types/care';
 import { restAdvice } from '../advice';
 import { timelineOf } from '../timeline';
 
-const said = (ids, options) =>
-  transcript(
-    ids.map((id) => item(id)),
-    options
-  )
-    .map(({ text }) => text)
-    .join(' ');
 const timesIn = (text, words) => text.split(words).length - 1;
 const cautionsOf = (id) => wordsFor(id, { gentler: true }).cautions ?? {};
 
@@ -20,7 +13,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 describe('cautions', () => {
-  test('hers is said once a movement, before its first step, and nobody else’s ever', () => {
+  test('hers is said once a movement, once she is in position, and nobody else’s ever', () => {
     for (const { id, adapt, avoid } of movements) {
       const harmless = CONCERNS.filter((concern) => !avoid.includes(concern));
       for (const concerns of [[], harmless, ...adapt.map((concern) => [concern])]) {
@@ -32,8 +25,8 @@ describe('cautions', () => {
         for (const [concern, words] of heard) {
           expect(concerns).toContain(concern);
           expect(timesIn(text, words)).toBe(1);
-          expect(text.split(wordsFor(id, { gentler: true }).steps[0])[0]).toContain(
-            words
+          expect(text).toContain(
+            `${wordsFor(id, { gentler: true }).steps[0]} Remember: ${words}`
           );
         }
       }
@@ -48,6 +41,12 @@ describe('cautions', () => {
     expect(timesIn(text, 'Take the same care here.')).toBe(1);
   });
 
+  test('with several concerns, each has its turn', () => {
+    const text = said(['sit-to-stand', 'side-reach'], { concerns: ['bones', 'balance'] });
+    expect(text).toContain(cautionsOf('sit-to-stand').bones);
+    expect(text).toContain(cautionsOf('side-reach').balance);
+  });
+
   test('a movement that she chose against a concern gets a short one', () => {
     expect(said(['seated-fold'], { concerns: ['bones'] })).toContain('Go carefully');
   });
@@ -58,7 +57,7 @@ describe('cautions', () => {
     player.send('startNow');
     wait(16);
     expect(spoken.slice(1, 5).map(({ text }) => text)).toEqual([
-      cautionsOf('seated-twist').bones,
+      `Remember: ${cautionsOf('seated-twist').bones}`,
       ...wordsFor('seated-twist', { gentler: true }).steps.slice(1, -1),
     ]);
   });
@@ -97,18 +96,6 @@ describe('until she has answered', () => {
     expect(shown('seated-twist', ['knees'])).toBe('');
     expect(shown('seated-twist', ['bones'])).toBe(cautionsOf('seated-twist').bones);
   });
-});
-
-test.each([
-  ['recent_birth', ['bridge', 'heel-raises'], 'roll onto your side'],
-  ['recent_birth', ['bridge'], 'Well done. To get up, roll onto your side'],
-  ['pregnant', ['side-lying-rest'], 'stay on your side'],
-  ['dizziness', ['bridge', 'heel-raises'], 'Sit for a moment before you stand.'],
-  ['dizziness', ['toe-lifts', 'heel-raises'], 'Pause for a moment before you stand.'],
-])('with %s, %j says "%s"', (concern, ids, words) => {
-  expect(said(ids, { concerns: [concern] })).toContain(words);
-  expect(said(ids, { concerns: [concern], voiceDetail: 'brief' })).toContain(words);
-  expect(said(ids)).not.toContain(words);
 });
 
 test.each([

@@ -77,6 +77,34 @@ test('what she will need to fetch is said once, at the start', () => {
   ]);
 });
 
+test('a chair that she will need later is among them', () => {
+  const [{ text }] = transcript([item('cat-cow'), item('childs-pose')], {
+    concerns: ['pregnant'],
+  });
+  expect(text).toContain('Have nearby: chair and cushion.');
+});
+
+test('every strength exercise tells her how to breathe, on its first side', () => {
+  const silent = movements.filter(
+    ({ id, isStrength }) =>
+      isStrength &&
+      [false, true].some(
+        (gentler) =>
+          !/breath/i.test(texts(transcript([item(id, { side: 'left', gentler })])).join())
+      )
+  );
+  expect(silent.map(({ id }) => id)).toEqual([]);
+});
+
+test('a remark changes its words from one movement to the next', () => {
+  const ids = ['shoulder-rolls', 'hip-circles', 'standing-twist'];
+  const steps = ids.flatMap((id) => wordsFor(id).steps);
+  const remarks = texts(transcript(ids.map((id) => item(id)))).filter(
+    (text) => !steps.includes(text)
+  );
+  expect(remarks).toEqual([...new Set(remarks)]);
+});
+
 test('with any targets, rest and detail, nothing overlaps and no name or side is lost', () => {
   const anyItem = fc
     .tuple(
@@ -151,7 +179,8 @@ test('the brief voice gives only names, sides, her cautions and changes', () => 
     [
       'First: Heel raises. Do this standing.',
       'Begin.',
-      `And rest. Lastly: Seated twist. Left side. ${cautions.bones} Do this seated.`,
+      'And rest. Lastly: Seated twist. Left side. Move to your chair.',
+      `Do this seated. Remember: ${cautions.bones}`,
       'Ease in.',
       steps.at(-1),
       'Switch: right side.',

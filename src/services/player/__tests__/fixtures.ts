@@ -38,6 +38,15 @@ export const transcript = (
     preferences: { voiceDetail, restSeconds },
   });
 
+/** All that is spoken for these movements, as one text. */
+export const said = (ids, options) =>
+  transcript(
+    ids.map((id) => item(id)),
+    options
+  )
+    .map(({ text }) => text)
+    .join(' ');
+
 /** Opens the Player on the store's session. Needs Jest's fake timers. */
 export function attachTo(store) {
   const player = store.dispatch(openPlayer());

@@ -19,7 +19,7 @@ test.each([
   ['Back', ['skip', 'skip', 'back']],
   ['a pause that cut the voice off', ['skip', 2000, 'pause', 'resume']],
 ])(
-  'after %s, she hears the caution and then the position before any work',
+  'after %s, she hears the position and then the caution before any work',
   (_, events) => {
     for (const { id, needsFloor, adapt } of movements) {
       // No change of level, which would lengthen the gap anyway.
@@ -52,7 +52,7 @@ test.each([
         spoken.filter((cue) => endOf(cue) <= clock.monotonic() / 1000)
       );
       expect(heard).toContain(steps[0]);
-      expect(heard.split(steps[0])[0]).toContain(cautions?.[adapt[0]] ?? '');
+      expect(heard.split(steps[0])[1]).toContain(cautions?.[adapt[0]] ?? '');
     }
   }
 );

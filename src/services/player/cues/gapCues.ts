@@ -6,11 +6,11 @@ import { i18n } from '../../../i18n';
 import { sentenceList, sentences } from '../../../i18n/format/lists';
 import { aidNames } from '../../routine/labels';
 import { SECOND } from '../../time/units';
-import { movingAdvice } from '../advice';
+import { clearingAdvice, movingAdvice, turningAdvice, walkingAdvice } from '../moving';
 import { elapsedOf, isSwitching, type Playhead, segmentOf } from '../progress';
 import { needsSteadyChair, wordsOf } from '../timeline';
 import { type Cue, endOf, type Heard, type Listener, speakingSeconds } from './cue';
-import { dueCaution, formName, hasChangedForm } from './news';
+import { concernsIn, dueCaution, formName, hasChangedForm, spokenCaution } from './news';
 
 /** After this long a silence, she is warned that the work is about to start. */
 const LONG_SILENCE = 5;
@@ -19,7 +19,7 @@ const WARNING_SECONDS = 2;
 const MOVING_SECONDS = 4;
 const SETTLING_SECONDS = 4;
 
-/** In spoken order. A caution comes before the starting position, which may itself be the risk. */
+/** In spoken order. A caution is about the work, so it comes once she has hold of her support. */
 const BEFORE_MOVING = [
   'invitation',
   'aids',
@@ -27,9 +27,11 @@ const BEFORE_MOVING = [
   'form',
   'heading',
   'target',
+  'turn',
+  'clear',
   'move',
 ] as const;
-const AFTER_MOVING = ['caution', 'seat', 'chair', 'startingPosition', 'backIn'] as const;
+const AFTER_MOVING = ['seat', 'chair', 'startingPosition', 'caution', 'backIn'] as const;
 const ALL_PARTS = [...BEFORE_MOVING, ...AFTER_MOVING];
 
 type Part = (typeof ALL_PARTS)[number];
@@ -40,9 +42,11 @@ const textOf = (parts: Parts, order: readonly Part[]): string =>
 
 function headingOf(at: Playhead): string {
   const { timeline, progress } = at;
-  const { movement, side, gap, itemIndex } = segmentOf(at);
+  const { movement, position, side, gap, itemIndex } = segmentOf(at);
+  // She lies on one side to work the other.
+  const context = position === 'side_lying' ? 'lying' : undefined;
   if (side && isSwitching(at)) {
-    return i18n.t(`voice.switch.${side}`);
+    return i18n.t(`voice.switch.${side}`, { context });
   }
   const isLast = itemIndex === timeline.at(-1)?.itemIndex;
   const planned = gap === 'ready' ? 'first' : isLast ? 'last' : 'next';
@@ -50,9 +54,15 @@ function headingOf(at: Playhead): string {
     i18n.t(`voice.${progress.gap.kind === 'planned' ? planned : 'name'}`, {
       name: movement.name,
     }),
-    side && i18n.t(`voice.side.${side}`)
+    side && i18n.t(`voice.side.${side}`, { context })
   );
 }
+
+/** A chair that the first movement needs is asked for with that movement. */
+const thingsToFetch = ({ timeline }: Playhead): string[] => [
+  ...(timeline.findIndex(needsSteadyChair) > 0 ? [i18n.t('movement.prop.chair')] : []),
+  ...aidNames(timeline.map(({ item }) => item)),
+];
 
 /** What she must hear, however short the gap. */
 function neededParts(at: Playhead, heard: Heard, { care, detail }: Listener): Parts {
@@ -61,8 +71,8 @@ function neededParts(at: Playhead, heard: Heard, { care, detail }: Listener): Pa
   const [startingPosition] = wordsOf(segment).steps;
   const isFirstWords = !heard.segment && position === null;
   const isGuided = detail !== 'brief';
-  const aids =
-    isFirstWords && isGuided ? aidNames(at.timeline.map(({ item }) => item)) : [];
+  const isNewPosition = startingPosition !== heard.startingPosition;
+  const aids = isFirstWords && isGuided ? thingsToFetch(at) : [];
   return {
     invitation:
       isFirstWords &&
@@ -72,7 +82,11 @@ function neededParts(at: Playhead, heard: Heard, { care, detail }: Listener): Pa
       aids.length > 0 && i18n.t('voice.aids', { aids: sentenceList(aids).toLowerCase() }),
     form: hasChangedForm(segment, heard) && formName(segment),
     heading: headingOf(at),
-    move: movingAdvice(position, segment, care.concerns),
+    turn: isSwitching(at) && turningAdvice(segment),
+    move: sentences(
+      movingAdvice(position, segment, concernsIn(at, care)),
+      isNewPosition && worked === 0 && walkingAdvice(segment)
+    ),
     // Any other movement's first step names its position.
     seat:
       (segment.movement.position === 'either' || !isGuided) &&
@@ -84,8 +98,7 @@ function neededParts(at: Playhead, heard: Heard, { care, detail }: Listener): Pa
       !heard.steadyChair &&
       needsSteadyChair(segment) &&
       i18n.t('movement.steadyChair'),
-    startingPosition:
-      isGuided && startingPosition !== heard.startingPosition && startingPosition,
+    startingPosition: isGuided && isNewPosition && startingPosition,
     backIn: worked > 0 && segment.movement.rhythm === 'hold' && i18n.t('voice.backIn'),
   };
 }
@@ -103,6 +116,7 @@ function extraParts(at: Playhead, { detail }: Listener): Parts[] {
     at.timeline[segmentIndex - 1]?.movement.rhythm === 'cycle';
   return [
     { startingPosition: detail === 'full' && isNewItem && wordsOf(segment).steps[0] },
+    { clear: isNewItem && clearingAdvice(at.timeline[segmentIndex - 1], segment) },
     { release: hasJustStopped && i18n.t('voice.release') },
     {
       target:
@@ -119,9 +133,9 @@ export function gapCues(at: Playhead, heard: Heard, listener: Listener): Cue[] {
   const segment = segmentOf(at);
   const [now, end] = [elapsedOf(at) / SECOND, length / SECOND];
   const caution = dueCaution(segment, heard);
-  const needed = { ...neededParts(at, heard, listener), caution: caution?.text };
-  // Rounded, so that the few milliseconds of a tick cost her no word.
-  const room = Math.round(left / SECOND) - (needed.move ? MOVING_SECONDS : 0);
+  const needed = { ...neededParts(at, heard, listener), caution: spokenCaution(caution) };
+  // Rounded, so that the few milliseconds of a tick cost her no word. A second cue can be a tick late.
+  const room = Math.round(left / SECOND) - (needed.move ? MOVING_SECONDS + 1 : 0);
   const parts = extraParts(at, listener).reduce<Parts>((chosen, extra) => {
     const fuller = { ...chosen, ...pickBy(extra) };
     return speakingSeconds(textOf(fuller, ALL_PARTS)) <= room ? fuller : chosen;

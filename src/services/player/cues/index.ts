@@ -4,13 +4,13 @@ import difference from 'lodash-es/difference';
 import { i18n } from '../../../i18n';
 import { sentences } from '../../../i18n/format/lists';
 import { SECOND } from '../../time/units';
-import { gettingUpAdvice } from '../advice';
+import { standingUpAdvice } from '../moving';
 import { elapsedOf, marksOf, phaseOf, type Playhead, segmentOf } from '../progress';
 import { isNight } from '../session';
 import { wordsOf } from '../timeline';
 import { type Cue, endOf, type Heard, type Listener } from './cue';
 import { gapCues } from './gapCues';
-import { dueCaution, formName, hasChangedForm } from './news';
+import { concernsIn, dueCaution, formName, hasChangedForm, spokenCaution } from './news';
 import { workCues } from './workCues';
 
 /** A cue that cannot be started within this many seconds of its time is dropped. */
@@ -61,7 +61,7 @@ function cuesFromHere(at: Playhead, heard: Heard, listener: Listener): Cue[] {
   const caution = dueCaution(segment, heard);
   const news = sentences(
     hasChangedForm(segment, heard) && formChange(at, heard),
-    caution?.text
+    spokenCaution(caution)
   );
   if (news) {
     return afterNews({ at: now, text: news, tells: caution && { caution } }, cues, at);
@@ -91,6 +91,6 @@ export function closingWords(at: Playhead, { care }: Pick<Listener, 'care'>): st
     ? i18n.t('voice.finishedInBed')
     : sentences(
         i18n.t('voice.finished'),
-        position && gettingUpAdvice(position, care.concerns)
+        position && standingUpAdvice(position, concernsIn(at, care))
       );
 }

@@ -1,7 +1,11 @@
 /** What she has yet to hear about this movement, in a gap or in the work. */
+import union from 'lodash-es/union';
+
 import { i18n } from '../../../i18n';
+import type { Care, Concern } from '../../../types/care';
 import { isConcern } from '../../plan/limits';
 import { herCautions } from '../advice';
+import type { Playhead } from '../progress';
 import type { Segment } from '../timeline';
 import type { Heard } from './cue';
 
@@ -19,6 +23,16 @@ export function dueCaution(segment: Segment, { caution: last }: Heard): Heard['c
   const text = hers.find((caution) => caution !== last?.text) ?? i18n.t('voice.sameCare');
   return { segment, text };
 }
+
+/** Her own caution has a lead-in, so that it cannot be taken for a step to do now. */
+export const spokenCaution = (caution: Heard['caution']): string | undefined =>
+  caution && herCautions(caution.segment).includes(caution.text)
+    ? i18n.t('voice.caution', { caution: caution.text })
+    : caution?.text;
+
+/** Hers, and any that the routine was written for. */
+export const concernsIn = ({ timeline }: Playhead, care: Care): Concern[] =>
+  union(care.concerns, ...timeline.map(({ item }) => item.cautions));
 
 /** She has switched this item to its gentler form, or back, since the voice last spoke of it. */
 export const hasChangedForm = (segment: Segment, heard: Heard): boolean =>

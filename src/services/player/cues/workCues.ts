@@ -17,6 +17,16 @@ const HALFWAY_FROM = 60;
 const mannerOf = ({ movement }: Segment): 'breathing' | 'moving' =>
   movement.kind === 'breathing' ? 'breathing' : 'moving';
 
+/** A remark that comes in most movements changes its words from one segment to the next. */
+function remarkFor(segment: Segment, remark: 'keepGoing' | 'nearlyThere'): string {
+  const wordings = i18n.t(`voice.${remark}.${mannerOf(segment)}`, {
+    returnObjects: true,
+  });
+  return wordings[
+    (2 * segment.itemIndex + Number(segment.gap === 'switch')) % wordings.length
+  ];
+}
+
 /** How many times over a cycle's steps are spoken before she is left to it. */
 function guidedRounds(segment: Segment): number {
   if (segment.gap === 'switch') {
@@ -60,7 +70,10 @@ function cycleCues(segment: Segment, countEnd: number, night: boolean): Cue[] {
     .filter((cue) => endOf(cue) <= countEnd);
   const keepGoing = {
     at: rounds * cycle,
-    text: i18n.t(`voice.keepGoing.${night && manner === 'moving' ? 'inBed' : manner}`),
+    text:
+      night && manner === 'moving'
+        ? i18n.t('voice.keepGoing.inBed')
+        : remarkFor(segment, 'keepGoing'),
   };
   return keepGoing.at + cycle <= countEnd ? [...steps, keepGoing] : steps;
 }
@@ -87,7 +100,7 @@ function timeChecks(segment: Segment, countEnd: number): Cue[] {
   const isPacedBreath = manner === 'breathing' && movement.rhythm === 'cycle';
   const nearlyThere = {
     at: isPacedBreath ? (Math.floor(countEnd / cycle) - 1) * cycle : countEnd - 5,
-    text: i18n.t(`voice.nearlyThere.${manner}`),
+    text: remarkFor(segment, 'nearlyThere'),
   };
   const halfway = { at: countEnd - counted / 2, text: i18n.t('voice.halfway') };
   return [
