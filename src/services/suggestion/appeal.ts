@@ -26,8 +26,11 @@ const WEIGHTS = {
   areaAlreadyServed: -1,
   newPosition: -0.7,
   newProp: -1,
+  /** A hold at the worktop would bring her back from the wall, perhaps from another room. */
+  backToTheWorktop: -8,
   coldHold: -1.5,
-  strengthAfterHold: -2,
+  /** Strength or a lively movement, once she has begun to wind down. */
+  effortAfterHold: -3,
   sameFamily: -3,
   stretchedEnough: -4,
   tooLikeTheLast: -6,
@@ -59,7 +62,7 @@ interface Totals {
   /** The earliest stop at which she moves each area. */
   warmedAt: ByArea;
   firstHoldAt: number;
-  lastStrengthAt: number;
+  lastEffortAt: number;
 }
 
 export const wantsStrength = ({ focus, minutes, limits }: Wishes): boolean =>
@@ -78,13 +81,14 @@ function totalsOf(chosen: readonly Placed[]): Totals {
     othersFor: {},
     warmedAt: {},
     firstHoldAt: Infinity,
-    lastStrengthAt: -1,
+    lastEffortAt: -1,
   };
   const count = (counts: ByArea, area: Area): number =>
     (counts[area] = (counts[area] ?? 0) + 1);
   for (const {
     movement: { kind, areas },
     herAreas,
+    isEffort,
     stop,
     workSeconds,
     seconds,
@@ -104,12 +108,15 @@ function totalsOf(chosen: readonly Placed[]): Totals {
         (area) => (totals.warmedAt[area] = Math.min(totals.warmedAt[area] ?? stop, stop))
       );
     }
-    if (kind === 'strength') {
-      totals.lastStrengthAt = Math.max(totals.lastStrengthAt, stop);
+    if (isEffort) {
+      totals.lastEffortAt = Math.max(totals.lastEffortAt, stop);
     }
   }
   return totals;
 }
+
+const isWorktopHold = ({ prop, movement }: Placed): boolean =>
+  prop === 'worktop' && movement.kind === 'stretch';
 
 interface Outlook {
   secondsLeft: number;
@@ -126,12 +133,13 @@ export function appealAfter(
 ): Outlook {
   const { areas, focus, minutes, restSeconds } = wishes;
   const totals = totalsOf(chosen);
-  const { kinds, holdsFor, othersFor, warmedAt, firstHoldAt, lastStrengthAt } = totals;
+  const { kinds, holdsFor, othersFor, warmedAt, firstHoldAt, lastEffortAt } = totals;
   const count = Math.max(1, chosen.length);
   const blend = BLENDS[focus];
   const families = new Set(chosen.map(({ family }) => family));
   const stops = new Set(chosen.map(({ stop }) => stop));
-  const props = new Set(chosen.map(({ movement }) => movement.prop)).add(undefined);
+  const props = new Set(chosen.map(({ prop }) => prop)).add(undefined);
+  const hasWorktopHold = chosen.some(isWorktopHold);
   const secondsLeft = minutes * 60 - totals.seconds;
   const itemsLeft = Math.max(1, Math.floor(secondsLeft / TYPICAL_SECONDS));
   const missed = areas.filter(
@@ -179,14 +187,10 @@ export function appealAfter(
         return (
           forBlend +
           ((warmedAt[worked[0]] ?? Infinity) > stop ? WEIGHTS.coldHold : 0) +
-          (stop < lastStrengthAt ? WEIGHTS.strengthAfterHold : 0)
+          (stop < lastEffortAt ? WEIGHTS.effortAfterHold : 0)
         );
       case 'strength':
-        return (
-          forBlend +
-          (lacksStrength ? WEIGHTS.firstStrength : 0) +
-          (stop > firstHoldAt ? WEIGHTS.strengthAfterHold : 0)
-        );
+        return forBlend + (lacksStrength ? WEIGHTS.firstStrength : 0);
       default:
         return forBlend;
     }
@@ -194,13 +198,17 @@ export function appealAfter(
 
   function appealOf(next: Placed): number {
     const { movement } = next;
+    const walksBack =
+      next.prop === 'wall' ? hasWorktopHold : isWorktopHold(next) && props.has('wall');
     return (
       next.appeal +
       forHerAreas(next) +
       forItsKind(next) +
+      (next.isEffort && next.stop > firstHoldAt ? WEIGHTS.effortAfterHold : 0) +
       (wantsMat && movement.needsFloor ? WEIGHTS.fillsTheMat : 0) +
       (stops.has(next.stop) ? 0 : WEIGHTS.newPosition) +
-      (props.has(movement.prop) ? 0 : WEIGHTS.newProp) +
+      (props.has(next.prop) ? 0 : WEIGHTS.newProp) +
+      (walksBack ? WEIGHTS.backToTheWorktop : 0) +
       (families.has(next.family)
         ? WEIGHTS[chosen.includes(next) ? 'secondRound' : 'sameFamily']
         : 0) +

@@ -4,12 +4,13 @@ import sumBy from 'lodash-es/sumBy';
 
 import { areasUnserved, distanceFrom, worksAny } from './coverage';
 import { dosedItem } from './dose';
-import { EXTENSIONS, FAMILIES, INCIDENTAL, LIVELY } from './traits';
+import { EXTENSIONS, FAMILIES, INCIDENTAL, LIVELY, PELVIC_FLOOR } from './traits';
 import type { RecentRoutine, SuggestedItem, Wishes } from './types';
 import { AREAS } from '../../../contract/values';
 import { workedAreas } from '../../catalog';
-import type { Area, Movement } from '../../types/movement';
-import { allowedMovements } from '../plan/limits';
+import { propFor } from '../../catalog/movements';
+import type { Area, Movement, Prop } from '../../types/movement';
+import { allowedMovements, isPlayedGentler } from '../plan/limits';
 import { positionOf } from '../plan/positions';
 import { secondsOf, timelineOf } from '../player/timeline';
 
@@ -17,6 +18,10 @@ export interface Candidate {
   movement: Movement;
   item: SuggestedItem;
   position: Movement['position'];
+  /** Of the form that she would get. */
+  prop: Prop | undefined;
+  /** Strength, or a lively movement. */
+  isEffort: boolean;
   workSeconds: number;
   /** With its rest and its change of sides. */
   seconds: number;
@@ -56,6 +61,8 @@ const WEIGHTS = {
   areaServedLately: -4,
   incidental: -5,
   goodForBones: 1.5,
+  /** It outweighs being incidental, and being strength work. */
+  pelvicFloorAroundBirth: 11,
   standingToUnwind: -0.7,
   livelyToUnwind: -2,
 };
@@ -129,6 +136,8 @@ export function candidatesFor(wishes: Wishes, background: Background): Candidate
   const staleness = tally(recent, (daysAgo) => 1 / Math.max(daysAgo, 0.75));
   const timesLastWeek = tally(recent, (daysAgo) => (daysAgo < 7 ? 1 : 0));
   const hasThinBones = limits.concerns.includes('bones');
+  const isAroundBirth =
+    limits.concerns.includes('pregnant') || limits.concerns.includes('recent_birth');
 
   const candidates = suitableMovements(wishes, keptIds).map(
     (movement, index): Candidate => {
@@ -142,6 +151,10 @@ export function candidatesFor(wishes: Wishes, background: Background): Candidate
         movement,
         item,
         position: positionOf(movement, limits),
+        prop: propFor(movement, {
+          gentler: isPlayedGentler(movement, limits, item.gentler),
+        }),
+        isEffort: isStrength || LIVELY.includes(id),
         workSeconds: times.work,
         seconds: times.whole + wishes.restSeconds,
         herAreas,
@@ -160,6 +173,7 @@ export function candidatesFor(wishes: Wishes, background: Background): Candidate
           (swappedInIds.includes(id) ? WEIGHTS.swappedIn : 0) +
           (sourceIds.includes(id) ? WEIGHTS.inSource : 0) +
           (isIncidental ? WEIGHTS.incidental : 0) +
+          (isAroundBirth && id === PELVIC_FLOOR ? WEIGHTS.pelvicFloorAroundBirth : 0) +
           (focus === 'unwind' && LIVELY.includes(id) ? WEIGHTS.livelyToUnwind : 0) +
           (hasThinBones && !isIncidental && (isStrength || EXTENSIONS.includes(id))
             ? WEIGHTS.goodForBones

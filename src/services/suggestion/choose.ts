@@ -19,6 +19,8 @@ const WEIGHTS = {
   /** The same, on a route with so few movements that it needs all its positions. */
   outermostIfScarce: 25,
   restful: 2,
+  /** She may well have gone on to the wall by then. */
+  endsAtWorktop: -6,
   /** A longer routine has time to end on a breath. This offsets its working no area. */
   closingBreath: 23,
 };
@@ -32,7 +34,7 @@ const appealAsOpening = ({ movement: { id, kind } }: Placed): number =>
 
 /** To unwind, or in bed, she ends on a breath. Otherwise a stretch will do as well. */
 function appealAsEnding(
-  { movement: { id, kind } }: Placed,
+  { movement: { id, kind }, prop }: Placed,
   { focus, minutes, limits }: Wishes
 ): number {
   const willDo =
@@ -40,6 +42,7 @@ function appealAsEnding(
   return (
     (willDo ? 0 : WEIGHTS.wrongKind * ENDING_KINDS.indexOf(kind)) +
     (RESTFUL.includes(id) ? WEIGHTS.restful : 0) +
+    (prop === 'worktop' ? WEIGHTS.endsAtWorktop : 0) +
     (kind === 'breathing' && minutes >= 10 ? WEIGHTS.closingBreath : 0)
   );
 }

@@ -153,9 +153,11 @@ export const inTeachingOrder = (chosen: Placed[], opening: Placed): Placed[] =>
       ({ placed }) => isCalm(placed.movement),
       ({ placed }) => placed.movement.kind === 'breathing',
       ({ isRepeat }) => isRepeat,
+      // She goes to the wall once: for the last of her moving and the first of her holds.
+      ({ placed }) => (placed.prop === 'wall') !== isCalm(placed.movement),
       ({ placed }) => KIND_ORDER.indexOf(placed.movement.kind),
       ({ placed }) => placed.position === 'either' && isCalm(placed.movement),
-      ({ placed }) => placed.movement.prop ?? '',
+      ({ placed }) => placed.prop ?? '',
       ({ placed }) => AREAS.indexOf(placed.movement.areas[0]),
     ]
   ).map(({ placed }) => placed);

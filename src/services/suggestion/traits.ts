@@ -44,5 +44,8 @@ export const RESTFUL =
 export const EXTENSIONS = idsIn(`standing-back-arch seated-back-arch sphinx chest-opener
   wall-angel goalpost-arms blade-squeeze w-lift bridge hip-extension bird-dog chin-tuck`);
 
+/** Every woman is advised to train it, in pregnancy and after a birth. */
+export const PELVIC_FLOOR = 'pelvic-floor-lift';
+
 /** Listed under the nearest areas, though no one stiff there would call them a stretch for it. */
 export const INCIDENTAL = idsIn('wrist-stretch pelvic-floor-lift');
