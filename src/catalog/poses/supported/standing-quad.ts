@@ -27,7 +27,7 @@ export const standingQuad: Scene = {
       pelvis: { bend: 4 },
       chest: { bend: -5 },
       leftShoulder: { forward: -2 },
-      leftArm: { on: 'leftAnkle', offset: [2.5, 0, 0], palm: 'in forward', grip: 0.5 },
+      leftArm: { on: 'leftAnkle', offset: [4, -1, 2], palm: [-1, 0, 0.3], grip: 0.35 },
     },
     {},
     [

@@ -88,7 +88,7 @@ export const overheadElbowStretch: Scene = {
         bow: -50,
         length: 16,
         steps: [2],
-        shift: [30, -2],
+        shift: [42, 4],
       },
       { follow: 'leftElbow', toward: 'up', bow: -35, length: 13, shift: [16, 6] },
     ],

@@ -1,9 +1,10 @@
 /** The open arms wrap round to the opposite shoulders, and the chin dips. */
-import type { Pose, Scene } from '../../../types/figure';
+import type { ArmPose, Pose, Scene } from '../../../types/figure';
 
+const INWARDS: ArmPose = { palm: 'back in', fingers: 'forward in' };
 const WRAPPING: Pose = {
-  leftArm: { raise: 66, toward: 15, bend: 70, twist: -45 },
-  rightArm: { raise: 46, toward: 5, bend: 88, twist: -50 },
+  leftArm: { raise: 66, toward: 15, bend: 70, twist: -45, ...INWARDS },
+  rightArm: { raise: 46, toward: 5, bend: 88, twist: -50, ...INWARDS },
 };
 const WRAPPING_LOW: Pose = {
   leftArm: { raise: 48, toward: 20, bend: 55, twist: -45 },
@@ -14,7 +15,14 @@ export const selfHug: Scene = {
   base: 'either',
   camera: { turn: 9, tilt: 3, crop: 'upper' },
   start: {
-    arms: { raise: 62, toward: 54, bend: 48, twist: 20, palm: 'forward in', grip: 0.05 },
+    arms: {
+      raise: 56,
+      toward: 50,
+      bend: 54,
+      twist: 20,
+      palm: 'forward',
+      fingers: [1, 0.35, 0.8],
+    },
   },
   steps: [
     [
@@ -57,7 +65,6 @@ export const selfHug: Scene = {
         bend: 66,
         twist: 25,
         palm: 'forward in',
-        grip: 0.05,
       },
     },
     steps: [

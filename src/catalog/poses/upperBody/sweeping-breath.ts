@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const sweepingBreath: Scene = {
   base: 'either',
   eyesOpen: true,
-  camera: { turn: 8, tilt: 3, crop: 'lap' },
+  camera: { turn: 14, tilt: 10, crop: 'lap' },
   start: { arms: { raise: 16, toward: 85, bend: 8, twist: 70, palm: 'forward' } },
   steps: [
     {

@@ -19,7 +19,7 @@ export const standingHipFlexor: Scene = {
   eyesOpen: true,
   base: 'besideWall',
   wall: { side: 'right', distance: 44 },
-  camera: { turn: 87, tilt: 6 },
+  camera: { turn: 97, tilt: 6 },
   start: {
     leftArm: LEFT_HAND_ON_WAIST,
     rightArm: { wall: [24, 122], elbow: 'down' },
