@@ -16,7 +16,7 @@ for (const [width, height, textScale] of SCREENS) {
     await phone.page.setViewportSize({ width, height });
     await openAndStart(phone, { textScale });
     await expect(phone.text(/general wellness only/)).toBeInViewport({ ratio: 1 });
-    const whoShouldSkip = phone.text(/^Skip with/);
+    const whoShouldSkip = phone.text(/^Skip if you/);
     await skipTo(phone, whoShouldSkip);
     await expect(whoShouldSkip).toBeInViewport({ ratio: 1 });
 

@@ -5,14 +5,17 @@ import { enterAddress, newAddress } from './support/account';
 import { takePhoto } from './support/posture';
 import { openRoutine, pickMovements } from './support/routines';
 
+/** axe is the slow part, so it runs once in each theme: on roomy layouts and on cramped ones. */
 const LOOKS = [
-  { width: 390, height: 844, colorScheme: 'light', textScale: 1 },
-  { width: 390, height: 844, colorScheme: 'dark', textScale: 1.6 },
+  { width: 390, height: 844, colorScheme: 'light', textScale: 1, axe: true },
+  { width: 390, height: 844, colorScheme: 'dark', textScale: 1.6, axe: true },
   { width: 320, height: 568, colorScheme: 'dark', textScale: 1 },
   { width: 320, height: 568, colorScheme: 'light', textScale: 1.6 },
   { width: 820, height: 1180, colorScheme: 'light', textScale: 1 },
 ];
 
+/** Today has the most to show then, as it also offers a routine in bed. */
+const LATE_EVENING = '2027-09-29T21:30:00Z';
 const LONGEST_TITLE = 'Wednesday evening after swimming lessons';
 const onTheFloor = builtinRoutines.find(
   ({ needsFloor, premium }) => needsFloor && premium
@@ -53,18 +56,57 @@ const TOURS = {
     await see('get-ready', 'Pause');
     await phone.page.clock.fastForward(17_000);
     await see('player');
-    await phone.page.clock.fastForward(60_000);
+    await phone.tap('Far view');
+    await see('far', 'Near view');
+    await phone.tap('Near view');
+    await phone.page.clock.fastForward(90_000);
     await phone.tap('Pause');
     await see('paused', 'Resume');
     await phone.tap('End');
     await see('confirm', 'End session');
     await phone.answer('End session');
-    await phone.tap(/^Good/, 'radio');
+    await phone.tap(/^Rough/, 'radio');
     await see('finish');
+    await phone.tap(/^Was it one movement/);
+    await see('one-movement', 'Done');
+    await phone.tap('Done');
     await phone.tap('Save');
     await see('history', /Ended early/);
     await phone.tap(/Ended early/);
     await see('session', /^Delete/);
+  },
+
+  async 'her own evening'(phone, see) {
+    await phone.tap('Skip');
+    await see('today', 'Preview');
+    await phone.tap('Anything to go easy on?');
+    await see('care', 'Not now');
+    await phone.tap('Pregnancy', 'checkbox');
+    await see('advice', 'Got it');
+    await phone.tap('Got it');
+    await phone.tap('Pregnancy', 'checkbox');
+    await phone.tap('Osteoporosis', 'checkbox');
+    await phone.tap('Got it');
+    await phone.tap('Done');
+    await phone.openTab('Settings');
+    await phone.tap(/^What to go easy on/);
+    await see('care-settings', 'Back');
+    await phone.tap('Back');
+    await phone.tap(/^Your guide/);
+    await see('guide', 'Close');
+    await phone.tap('Close');
+    await phone.openTab('Today');
+    await phone.tap('Just for today');
+    await phone.tap('Lower back', 'checkbox');
+    await phone.tap('In bed', 'radio');
+    await see('just-for-today', 'Done');
+    await phone.tap('Done');
+    await phone.tap('Try another');
+    await see('changed', 'Back to the first one');
+    await phone.tap('Start');
+    await see('night', 'Pause');
+    await phone.tap(/^Sound/);
+    await see('sound', 'Close');
   },
 
   async routines(phone, see) {
@@ -134,15 +176,18 @@ const TOURS = {
   },
 };
 
-for (const { width, height, colorScheme, textScale } of LOOKS) {
+for (const { width, height, colorScheme, textScale, axe } of LOOKS) {
   const look = `${width}x${height}-${colorScheme}-${textScale * 100}`;
   test.describe(look, () => {
     test.use({ viewport: { width, height }, colorScheme });
 
     for (const [name, tour] of Object.entries(TOURS)) {
-      test(`${name}: every screen is whole and accessible`, async ({ phone, page }) => {
+      test(`${name}: every screen is whole${axe ? ' and accessible' : ''}`, async ({
+        phone,
+        page,
+      }) => {
         let count = 10;
-        await phone.install({ textScale });
+        await phone.install({ textScale, time: LATE_EVENING });
         await tour(phone, async (screen, button) => {
           if (button) {
             await phone.control(button).waitFor();
@@ -152,7 +197,9 @@ for (const { width, height, colorScheme, textScale } of LOOKS) {
             path: `test-results/screens/${look}/${name}-${count++}-${screen}.png`,
           });
           expect.soft(await spilledText(page), screen).toEqual([]);
-          await phone.expectAccessible();
+          if (axe) {
+            await phone.expectAccessible();
+          }
         });
       });
     }

@@ -19,7 +19,7 @@ import { useFreshSuggestion } from '../hooks/today/useFreshSuggestion';
 import { formatDay } from '../i18n/format/dates';
 import { partOfDay } from '../services/time/partOfDay';
 import { selectSessionsOfDay } from '../store/selectors/sessions';
-import { spacing, touch } from '../theme';
+import { spacing } from '../theme';
 import { useTextScale } from '../theme/useTheme';
 
 /** From this width, at her text size, "Change focus" fits beside the date. */
@@ -35,6 +35,7 @@ export function TodayScreen(): ReactElement {
   const isWide = useWindowDimensions().width / useTextScale() >= WIDTH_FOR_DATE_AND_FOCUS;
   useFreshSuggestion();
 
+  const date = formatDay(today, 'long');
   const changeFocus = (
     <Button
       variant="text"
@@ -43,13 +44,15 @@ export function TodayScreen(): ReactElement {
     />
   );
   return (
-    <Screen tab title={t(`today.greeting.${part}`)}>
-      <Row spread style={styles.day}>
-        <Text tone="textSecondary" style={styles.date}>
-          {formatDay(today, 'long')}
-        </Text>
-        {isWide && changeFocus}
-      </Row>
+    <Screen tab title={t(`today.greeting.${part}`)} subtitle={isWide ? undefined : date}>
+      {isWide && (
+        <Row spread style={styles.day}>
+          <Text tone="textSecondary" style={styles.date}>
+            {date}
+          </Text>
+          {changeFocus}
+        </Row>
+      )}
       <ResumeCard />
       <DataNotices otherwise={<CareOffer />} />
       {done && <DoneCard sessions={sessions} />}
@@ -65,7 +68,6 @@ export function TodayScreen(): ReactElement {
 const styles = StyleSheet.create({
   // A touch target's height, pulled in to stand where a subtitle would.
   day: {
-    minHeight: touch.min,
     marginTop: -spacing.xl,
     marginBottom: -spacing.md,
     marginRight: -spacing.sm,

@@ -11,6 +11,7 @@ export const glyphs = {
   'arrow-left': 0xf004d,
   'arrow-right': 0xf0054,
   'arrow-up': 0xf005d,
+  'basket-outline': 0xf1181,
   'bed-outline': 0xf0099,
   'bed-single-outline': 0xf106e,
   'bell-outline': 0xf009c,

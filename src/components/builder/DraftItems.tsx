@@ -9,6 +9,7 @@ import { MAX_ROUTINE_ITEMS } from '../../../contract/values';
 import type { DragScroll } from '../../hooks/builder/useListScroll';
 import { useDevice } from '../../hooks/device/useDevice';
 import { useAppSelector } from '../../hooks/store/useStore';
+import { useToast } from '../../hooks/ui/useToast';
 import { repeated } from '../../services/builder/draft';
 import { dropIndex, moved } from '../../services/builder/order';
 import { planItems } from '../../services/plan/makePlan';
@@ -26,6 +27,7 @@ interface Props {
 
 export function DraftItems({ items, scroll, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const toast = useToast();
   const { screenReader } = useDevice();
   const restSeconds = useAppSelector((state) => state.preferences.restSeconds);
   const limits = useAppSelector(selectLimits);
@@ -79,7 +81,7 @@ export function DraftItems({ items, scroll, onChange }: Props): ReactElement {
             }
             onRepeat={() => {
               onChange(repeated(items, item.id));
-              screenReader.announce(t('builder.repeated', { number: index + 2 }));
+              toast(t('builder.repeated', { number: index + 2 }));
             }}
             onRemove={() => onChange(items.filter(({ id }) => id !== item.id))}
           />

@@ -6,18 +6,18 @@ import { useWindowDimensions, View } from 'react-native';
 import { useToday } from '../../hooks/device/useClock';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { selectStreak } from '../../store/selectors/sessions';
+import { selectGuide } from '../../store/slices/guideSlice';
 import { radii, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 import type { Session } from '../../types/records';
-import { Still } from '../figure/Still';
+import { GuidePortrait } from '../guide/GuidePortrait';
 import { Text, Card, Stage } from '../ui';
-
-const PICTURE = 'side-reach';
 
 export function FinishSummary({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const guide = useAppSelector(selectGuide);
   const today = useToday();
   const streak = useAppSelector((state) => selectStreak(state, today));
   const { activeSeconds, itemsCompleted } = session;
@@ -32,7 +32,7 @@ export function FinishSummary({ session }: { session: Session }): ReactElement {
     <>
       <View style={styles.top}>
         <Stage aria-hidden size={Math.round(height / 9)} style={styles.picture}>
-          <Still movementId={PICTURE} />
+          <GuidePortrait guide={guide} />
         </Stage>
         <Text role="heading" preset="display" maxScale={1.25} align="center">
           {t(`player.finish.${session.status}`)}

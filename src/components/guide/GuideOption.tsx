@@ -1,11 +1,9 @@
 /** A guide to choose, with her portrait. */
-import { type ComponentProps, type ReactElement, useMemo } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { portrait } from '../../catalog/poses/portrait';
-import { animationFor } from '../../figure/animation';
+import { GuidePortrait } from './GuidePortrait';
 import type { GuideId } from '../../types/figure';
-import { KeyPose } from '../figure/KeyPose';
 import { PictureRow } from '../ui';
 
 interface Props extends Omit<ComponentProps<typeof PictureRow>, 'title' | 'picture'> {
@@ -16,10 +14,9 @@ interface Props extends Omit<ComponentProps<typeof PictureRow>, 'title' | 'pictu
 
 export function GuideOption({ guide, ...rest }: Props): ReactElement {
   const { t } = useTranslation();
-  const animation = useMemo(() => animationFor(portrait, { guide }), [guide]);
   return (
     <PictureRow
-      picture={<KeyPose animation={animation} />}
+      picture={<GuidePortrait guide={guide} />}
       pictureSize={104}
       title={t(`guide.look.${guide}.title`)}
       detail={t(`guide.look.${guide}.detail`)}

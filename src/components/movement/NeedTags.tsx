@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Prop } from '../../types/movement';
 import { type IconName, Tag } from '../ui';
 
-const PROP_ICONS: Record<Prop, IconName> = {
+export const PROP_ICONS: Record<Prop, IconName> = {
   chair: 'seat-outline',
   wall: 'wall',
   worktop: 'countertop-outline',

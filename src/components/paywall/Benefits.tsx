@@ -1,22 +1,24 @@
 /** What Premium adds: routines that suit her, by name, and the rest. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store/useStore';
 import { premiumRoutinesFor } from '../../services/billing/offer';
 import { coverOf, minutesOf } from '../../services/routine/facts';
 import { selectLimits } from '../../store/selectors/plans';
 import { selectAllRoutines } from '../../store/selectors/routines';
-import { useIsCramped } from '../../theme/useTheme';
+import { useIsCramped, useTextScale } from '../../theme/useTheme';
 import { Still } from '../figure/Still';
 import { Text, Card, Icon, Row, RowText, Stage } from '../ui';
 
-const NAMED_ROUTINES = 3;
+/** Below this height, at her text size, a third routine would push the plans out of sight. */
+const HEIGHT_FOR_THREE = 800;
 
 export function Benefits({ wantedId }: { wantedId?: string }): ReactElement {
   const { t } = useTranslation();
   const cramped = useIsCramped();
+  const named = useWindowDimensions().height / useTextScale() < HEIGHT_FOR_THREE ? 2 : 3;
   const routines = useAppSelector(selectAllRoutines);
   const profile = useAppSelector((state) => state.profile);
   const { place } = useAppSelector(selectLimits);
@@ -24,7 +26,7 @@ export function Benefits({ wantedId }: { wantedId?: string }): ReactElement {
   const suited = profile
     ? premiumRoutinesFor(routines, { ...profile, place, wantedId })
     : [];
-  const others = suited.length - NAMED_ROUTINES;
+  const others = suited.length - named;
   const benefits = [
     ...(others > 0 ? [t('paywall.benefits.routines', { count: others })] : []),
     t('paywall.benefits.builder'),
@@ -32,10 +34,10 @@ export function Benefits({ wantedId }: { wantedId?: string }): ReactElement {
   ];
   return (
     <Card>
-      {suited.slice(0, NAMED_ROUTINES).map((routine) => (
+      {suited.slice(0, named).map((routine) => (
         <Row key={routine.id} gap="md">
           {!cramped && (
-            <Stage aria-hidden size={60}>
+            <Stage aria-hidden size={52}>
               <Still movementId={coverOf(routine)} />
             </Stage>
           )}

@@ -53,5 +53,5 @@ export function ReminderTimes({
 }
 
 const styles = StyleSheet.create({
-  day: { minWidth: '23%', justifyContent: 'center', paddingHorizontal: 6 },
+  day: { minWidth: '23%', justifyContent: 'center' },
 });

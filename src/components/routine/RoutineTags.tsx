@@ -6,10 +6,11 @@ import { PlaceTag } from './PlaceTag';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { areasLabel } from '../../i18n/format/areas';
 import { commaList } from '../../i18n/format/lists';
-import { listedAreas, minutesOf } from '../../services/routine/facts';
+import { listedAreas, minutesOf, propsOf } from '../../services/routine/facts';
 import { aidNames, needsLabel } from '../../services/routine/labels';
 import type { Area } from '../../types/movement';
 import type { Plan } from '../../types/plan';
+import { PROP_ICONS } from '../movement/NeedTags';
 import { Row, Tag } from '../ui';
 
 interface Props {
@@ -24,6 +25,7 @@ export function RoutineTags({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const restSeconds = useAppSelector((state) => state.preferences.restSeconds);
+  const prop = propsOf(plan.items).at(0);
   const needs = commaList(
     [needsLabel(plan.items), ...aidNames(plan.items)].filter(Boolean)
   );
@@ -34,7 +36,9 @@ export function RoutineTags({
         label={t('common.minutes', { count: minutesOf(plan.items, restSeconds) })}
       />
       <PlaceTag plan={plan} />
-      {needs !== '' && <Tag icon="seat-outline" label={needs} />}
+      {needs !== '' && (
+        <Tag icon={prop ? PROP_ICONS[prop] : 'basket-outline'} label={needs} />
+      )}
       {areas.length > 0 && <Tag icon="target" label={areasLabel(areas)} />}
     </Row>
   );

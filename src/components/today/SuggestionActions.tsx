@@ -20,16 +20,20 @@ const WIDTH_FOR_THREE = 320;
 interface QuietActionProps {
   icon: IconName;
   label: string;
+  /** On a line of its own, under the others. */
+  alone?: boolean;
   onPress: () => void;
 }
 
-function QuietAction({ icon, label, onPress }: QuietActionProps): ReactElement {
+function QuietAction({ icon, label, alone, onPress }: QuietActionProps): ReactElement {
   const isAbreast = useWindowDimensions().width / useTextScale() >= WIDTH_FOR_THREE;
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={isAbreast ? styles.action : styles.line}
+      style={
+        isAbreast && !alone ? styles.action : [styles.line, isAbreast && styles.centred]
+      }
     >
       <Icon name={icon} size={22} color="primary" />
       <Text preset="small" tone="primary" align="center">
@@ -81,15 +85,15 @@ export function SuggestionActions({
           label={t('today.justToday.title')}
           onPress={() => setChoosing(true)}
         />
+        {hasTried && (
+          <QuietAction
+            alone
+            icon="undo-variant"
+            label={t('today.backToFirst')}
+            onPress={() => change(backToFirst())}
+          />
+        )}
       </Row>
-      {hasTried && (
-        <Button
-          variant="text"
-          icon="undo-variant"
-          label={t('today.backToFirst')}
-          onPress={() => change(backToFirst())}
-        />
-      )}
       {isChoosing && <JustTodaySheet onClose={() => setChoosing(false)} />}
     </View>
   );
@@ -106,6 +110,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
+  centred: { justifyContent: 'center' },
   action: {
     flexGrow: 1,
     minWidth: '30%',

@@ -1,5 +1,6 @@
 /** A choice that is on or off. A tick, and not only colour, shows which. */
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -30,7 +31,11 @@ export function Chip({
       style={[styles.chip, checked && styles.checked, style]}
       {...rest}
     >
-      {checked && <Icon name="check" size={18} color="primary" />}
+      {checked && (
+        <View style={styles.tick}>
+          <Icon name="check" size={14} color="onFill" />
+        </View>
+      )}
       <Text preset="label" tone={checked ? 'primary' : 'text'} style={styles.label}>
         {label}
       </Text>
@@ -42,7 +47,6 @@ const useStyles = themedStyles((colors) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderRadius: radii.md,
@@ -50,5 +54,14 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   checked: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
+  // On the corner, so that no chip changes width and moves the others under her finger.
+  tick: {
+    position: 'absolute',
+    top: -1,
+    right: -1,
+    padding: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
   label: { flexShrink: 1 },
 }));

@@ -52,6 +52,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView
+            key={title}
             tabIndex={0}
             contentContainerStyle={[styles.body, !footer && styles.end]}
           >

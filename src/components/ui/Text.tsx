@@ -19,7 +19,15 @@ interface Props extends TextProps {
 /** Texts that look alike share one style object, which React then need not compare. */
 const sharedStyle = memoize(
   (preset: TextPreset, scale: number, color: string, textAlign?: Alignment) =>
-    StyleSheet.create({ text: { ...typeStyle(preset, scale), color, textAlign } }).text,
+    StyleSheet.create({
+      text: {
+        ...typeStyle(preset, scale),
+        color,
+        textAlign,
+        // Lets a browser break a long word inside a row, as a phone does.
+        minWidth: 0,
+      },
+    }).text,
   (...look) => look.join()
 );
 

@@ -38,7 +38,7 @@ export const history = {
     felt: 'How did you feel?',
     items: 'Movements',
     showAll: 'Show all {{count}} movements',
-    outcome: { skipped: 'Skipped', swapped: 'Swapped out', not_reached: 'Not reached' },
+    outcome: { skipped: 'Skipped', swapped: 'Swapped out', not_reached: 'Not done' },
     unknownItems_one: 'Update Lissom to see {{count}} more movement.',
     unknownItems_other: 'Update Lissom to see {{count}} more movements.',
     delete: 'Delete session',
