@@ -18,8 +18,8 @@ async function checkNative(): Promise<void> {
   checkSyntax();
   PLATFORMS.forEach(checkLinking);
   checkCodegen();
+  PLATFORMS.forEach(checkBundle);
   for (const platform of PLATFORMS) {
-    checkBundle(platform);
     await checkJourneys(platform, HERMES_PATH);
   }
   if (HERMES_PATH) {

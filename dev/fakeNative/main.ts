@@ -10,22 +10,22 @@ import { callJavaScript } from './runtime/callableModules';
 import { wait } from './runtime/clock';
 import { faults, noteFault } from './runtime/faults';
 import { disk, launch, microtasksDone, print } from './runtime/host';
-import { SETTLING_MS } from './user/actions';
+import { settle } from './user/actions';
 import { timed, times } from './user/stopwatch';
 import { name } from '../../app.json';
 
 /** Longer than the app takes to save, and than Hermes takes to call a rejection unhandled. */
 const CLOSING_MS = 5000;
 
-async function openApp(): Promise<void> {
+async function openApp(): Promise<number> {
   // The bundle runs meanwhile.
-  await microtasksDone();
+  const loading = await timed(microtasksDone);
   callJavaScript('AppRegistry', 'runApplication', name, { rootTag: 1, fabric: true });
-  await wait(SETTLING_MS);
+  return loading + (await settle());
 }
 
 async function takeJourney(): Promise<void> {
-  times.Launch = await timed(openApp);
+  times.Launch = await openApp();
   await JOURNEYS[launch.journey]();
   await wait(CLOSING_MS);
 }

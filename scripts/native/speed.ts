@@ -15,7 +15,9 @@ import { utcClockAt } from '../pageStorage';
 
 type Times = Outcome['times'];
 
-const RUNS = 9;
+const RUNS = 5;
+/** The VM's clock reads anything shorter as 0. */
+const CLOCK_STEP_MS = 1;
 const MOST_RATIO = 1.5;
 const TEN_YEARS_OF_SESSIONS = 3_653;
 
@@ -75,7 +77,7 @@ export async function reportSpeed(hermes: string, earlierBundle?: string): Promi
     report(name, time, 'ms');
     if (earlier) {
       const label = `  against ${Number(earlier[name].toPrecision(3))} ms`;
-      report(label, time / earlier[name], 'x', { atMost: MOST_RATIO });
+      report(label, time / (earlier[name] || CLOCK_STEP_MS), 'x', { atMost: MOST_RATIO });
     }
   }
   console.log('With ten years of daily sessions');

@@ -20,6 +20,8 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
+  // The default. Unless it is given, i18next tests each key for being a sentence.
+  keySeparator: '.',
   react: { bindI18n: `languageChanged ${REGION_CHANGED}` },
   // Text is drawn by React Native, never parsed as HTML.
   interpolation: { escapeValue: false },

@@ -1,6 +1,6 @@
 /** Journeys that are timed. Each tap is her first of its kind since launch, which is its slowest. */
 import { wait } from '../runtime/clock';
-import { enter, tap } from '../user/actions';
+import { enter, focus, tap } from '../user/actions';
 import { find } from '../user/screen';
 import { timed, times } from '../user/stopwatch';
 
@@ -21,6 +21,7 @@ export async function skipOnboarding(): Promise<void> {
 export async function everydayTaps(): Promise<void> {
   find('button', 'Start');
   await time('Opening Browse', () => tap('tab', 'Browse'));
+  await time('Opening the keyboard', () => focus('searchbox', /^Search/));
   await time('The first keystroke', () => enter('searchbox', /^Search/, 'h'));
   await time('A later keystroke', () => enter('searchbox', /^Search/, 'he'));
   await enter('searchbox', /^Search/, '');

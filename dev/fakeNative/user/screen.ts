@@ -16,7 +16,7 @@ const withDescendants = (view: View): View[] =>
   isHidden(view) ? [] : [view, ...shownChildren(view).flatMap(withDescendants)];
 
 /** A dialog or a sheet covers everything else. */
-export function shownViews(): View[] {
+function shownViews(): View[] {
   const views = rootViews().flatMap(withDescendants);
   const modal = views.filter(({ type }) => type.endsWith('ModalHostView')).pop();
   return modal ? withDescendants(modal) : views;
@@ -39,7 +39,7 @@ export const nameOf = (view: View): string =>
 const matches = (text: string, name: Name): boolean =>
   typeof name === 'string' ? text === name : name.test(text);
 
-const shownTexts = (): string[] =>
+export const shownTexts = (): string[] =>
   shownViews()
     .filter(({ type }) => type === 'RCTText')
     .map(textOf);
