@@ -1,7 +1,6 @@
 /** The 96 movements: their facts, joined with their words. */
 import { movementFacts } from './facts';
-import { wordsFor } from './words';
-import { i18n } from '../../i18n';
+import { nameOf, wordsFor } from './words';
 import type { Movement, MovementFacts } from '../../types/movement';
 
 export { aidsFor, propFor } from './needs';
@@ -11,7 +10,7 @@ const OFF_THE_FLOOR: MovementFacts['position'][] = ['either', 'standing', 'chair
 
 export const movements: Movement[] = movementFacts.map((facts) => ({
   get name() {
-    return i18n.t(`${facts.id}.name`, { ns: 'movements' });
+    return nameOf(facts.id);
   },
   get steps() {
     return wordsFor(facts.id).steps;

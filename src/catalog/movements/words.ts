@@ -16,6 +16,10 @@ import type {
 
 i18n.addResourceBundle('en', 'movements', movementWords);
 
+export const nameOf = memoize((id: string): string =>
+  i18n.t(`${id}.name`, { ns: 'movements' })
+);
+
 const withChanges = (words: MovementWords, changes: WordChanges): MovementWords => ({
   ...words,
   ...pick(changes, 'feel', 'breath', 'slip', 'easier', 'description'),
