@@ -1,6 +1,7 @@
 /** Builds the browser preview: the same app, through react-native-web. */
 const path = require('node:path');
 
+const { inlineRequiresPlugin } = require('metro-transform-plugins');
 const MinimizerPlugin = require('minimizer-webpack-plugin');
 const { DefinePlugin } = require('webpack');
 
@@ -8,9 +9,16 @@ const { DefinePlugin } = require('webpack');
 const UNCOMPILED =
   /node_modules[\\/](expo[^\\/]*|@react-native[\\/]assets-registry|react-native-(reanimated|worklets|gesture-handler|circular-progress))[\\/]/;
 
+/** As on a phone, what the app imports is evaluated when it is first used. */
+const INLINE_REQUIRES = [
+  'react-native-web',
+  ['@babel/plugin-transform-modules-commonjs', { importInterop: 'none' }],
+  inlineRequiresPlugin,
+];
+
 module.exports = (_env, { mode }) => {
   const development = mode === 'development';
-  const babelRule = (files, presets) => ({
+  const babelRule = (files, presets, plugins = []) => ({
     test: /\.(js|tsx?)$/,
     ...files,
     loader: 'babel-loader',
@@ -19,7 +27,7 @@ module.exports = (_env, { mode }) => {
       sourceType: 'unambiguous',
       envName: mode,
       presets,
-      plugins: ['react-native-worklets/plugin'],
+      plugins: [...plugins, 'react-native-worklets/plugin'],
     },
   });
   return {
@@ -46,14 +54,17 @@ module.exports = (_env, { mode }) => {
       // In development all is in one bundle, as on a phone, so that it works offline.
       parser: { javascript: { dynamicImportMode: development ? 'eager' : 'lazy' } },
       rules: [
-        // Importing from an index then loads only the files that are used.
-        { include: path.join(__dirname, 'src'), sideEffects: false },
         // Several libraries mix require() into ES modules and leave out file extensions.
         { test: /\.js$/, type: 'javascript/auto', resolve: { fullySpecified: false } },
-        babelRule({ exclude: /node_modules/ }, [
-          '@babel/preset-typescript',
-          ['@babel/preset-react', { runtime: 'automatic' }],
-        ]),
+        babelRule(
+          {
+            exclude: /node_modules/,
+            // Its requires were imports, and must get the build that libraries import.
+            resolve: { conditionNames: ['browser', 'module', 'import'] },
+          },
+          ['@babel/preset-typescript', ['@babel/preset-react', { runtime: 'automatic' }]],
+          INLINE_REQUIRES
+        ),
         babelRule({ include: UNCOMPILED }, [
           [
             'module:@react-native/babel-preset',

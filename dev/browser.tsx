@@ -1,7 +1,7 @@
 /** The browser's entry point: the app on stand-ins, inside a phone frame on a wide window. */
 import { AppRegistry } from 'react-native';
 
-import app from '../app.json';
+import { name } from '../app.json';
 import { App } from '../src/App';
 import { registerFonts } from './preview/fonts';
 import { createBrowserDevice } from './standIns';
@@ -14,8 +14,8 @@ registerFonts();
 if (matchMedia('(min-width: 1000px) and (not (pointer: coarse))').matches) {
   void import('./preview/Workbench').then(({ showWorkbench }) => showWorkbench(rootTag));
 } else {
-  AppRegistry.registerComponent(app.name, () => App);
-  AppRegistry.runApplication(app.name, {
+  AppRegistry.registerComponent(name, () => App);
+  AppRegistry.runApplication(name, {
     rootTag,
     initialProps: { device: createBrowserDevice() },
   });

@@ -2,6 +2,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignIn } from '../components/account/SignIn';
 import { Questions } from '../components/onboarding/Questions';
 import { SetAsideRow } from '../components/storage/SetAsideRow';
 import { Button, EmptyState, Notice, Screen } from '../components/ui';
@@ -18,10 +19,6 @@ export function OnboardingScreen(): ReactElement {
   useSystemBack(signingIn, () => setSigningIn(false));
 
   if (signingIn) {
-    // Its form code stays out of a launch that does not need it.
-    const {
-      SignIn,
-    }: typeof import('../components/account/SignIn') = require('../components/account/SignIn');
     return <SignIn onLeave={() => setSigningIn(false)} />;
   }
   if (email !== null && status === 'asked' && online) {
