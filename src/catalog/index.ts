@@ -1,6 +1,7 @@
 /** The content that ships with the app. */
 export { movementById, movements, wordsFor } from './movements';
 export {
+  blurbOf,
   builtinRoutines,
   findBuiltin,
   isForOccasion,

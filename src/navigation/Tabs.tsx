@@ -8,8 +8,7 @@ import { type ReactElement, useEffect } from 'react';
 import { TabBar } from './TabBar';
 import { useDevice } from '../hooks/device/useDevice';
 import { useOnActive } from '../hooks/device/useOnActive';
-import { useScenePreload } from '../hooks/player/useScenePreload';
-import { useAppDispatch, useAppSelector } from '../hooks/store/useStore';
+import { useAppDispatch } from '../hooks/store/useStore';
 import { TodayScreen } from '../screens/TodayScreen';
 import { takeWaitingFinish } from '../store/thunks/finish';
 import type { ScreenProps, TabRoutes } from '../types/routes';
@@ -19,10 +18,6 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
-  useScenePreload(
-    useAppSelector((state) => state.suggestion?.routine.items[0]?.movementId)
-  );
-
   const { notifications } = useDevice();
   useEffect(
     () =>

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findBuiltin } from '../catalog';
+import { blurbOf } from '../catalog';
 import { CopyRoutineButton } from '../components/builder/CopyRoutineButton';
 import { PlaceActions } from '../components/routine/PlaceActions';
 import { ResetButton } from '../components/routine/ResetButton';
@@ -76,7 +76,7 @@ export function RoutineDetailScreen({
   return (
     <Screen
       title={title}
-      subtitle={isAsWritten ? findBuiltin(routineId)?.blurb : undefined}
+      subtitle={isAsWritten ? blurbOf(routineId) : undefined}
       bar={bar}
       footer={
         <Button icon="play" label={t('common.start')} onPress={() => start(routine)} />

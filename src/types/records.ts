@@ -57,8 +57,6 @@ export interface Routine extends Pick<
 export interface BuiltinRoutine extends Routine {
   kind: 'builtin';
   focus: Focus;
-  /** One line on when or why to do it. */
-  blurb: string;
 }
 
 export interface CustomRoutine extends Routine, Omit<RoutineEdit, 'items'>, Syncable {

@@ -1,6 +1,6 @@
 import { validate } from 'uuid';
 
-import { builtinRoutines, movementOf, movements } from '..';
+import { blurbOf, builtinRoutines, movementOf, movements } from '..';
 import { AREAS, FOCUSES, LENGTHS, MAX_TITLE_LENGTH } from '../../../contract/values';
 import { idsOf } from '../../../dev/testing/suggestion/plans';
 import { teachingFaults } from '../../../dev/testing/suggestion/teaching';
@@ -40,14 +40,14 @@ describe('the collection', () => {
   });
 
   test('repeats no title or blurb', () => {
-    const words = builtinRoutines.flatMap(({ title, blurb }) => [title, blurb]);
+    const words = builtinRoutines.flatMap(({ id, title }) => [title, blurbOf(id)]);
     expect(repeatsIn(words)).toEqual([]);
   });
 
   test('promises no cure', () => {
     const claim =
       /\b(cure|heal|fix|treat|relie[fv]|prevent|reverse|correct|banish|pain-free|no more)/i;
-    const words = builtinRoutines.flatMap(({ title, blurb }) => [title, blurb]);
+    const words = builtinRoutines.flatMap(({ id, title }) => [title, blurbOf(id)]);
     expect(words.filter((text) => claim.test(text))).toEqual([]);
   });
 

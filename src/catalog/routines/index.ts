@@ -1,4 +1,6 @@
 /** The built-in routines: their sheets, written out in full and joined with their words. */
+import once from 'lodash-es/once';
+
 import { i18n } from '../../i18n';
 import type { BuiltinRoutine, MovementTarget, Minutes } from '../../types/records';
 import { movementById } from '../movements';
@@ -24,13 +26,11 @@ function readItem(word: string): MovementTarget {
 
 function readSheet(sheet: RoutineSheet): CatalogRoutine {
   const items = numberedItems(sheet.id, sheet.sequence.split(/\s+/).map(readItem));
+  const title = once(() => i18n.t(`routines.${sheet.name}.title`));
   return {
     id: sheet.id,
     get title() {
-      return i18n.t(`routines.${sheet.name}.title`);
-    },
-    get blurb() {
-      return i18n.t(`routines.${sheet.name}.blurb`);
+      return title();
     },
     kind: 'builtin',
     focus: sheet.focus,
@@ -56,6 +56,12 @@ const byId = new Map<string | null, CatalogRoutine>(
 
 export const findBuiltin = (id: string | null): CatalogRoutine | undefined =>
   byId.get(id);
+
+/** Undefined for a routine that is not built in. */
+export function blurbOf(routineId: string): string | undefined {
+  const sheet = sheets.find(({ id }) => id === routineId);
+  return sheet && i18n.t(`routines.${sheet.name}.blurb`);
+}
 
 /** Whether its title speaks of a time, an activity or a state of health. */
 export const isForOccasion = ({ situations }: CatalogRoutine): boolean =>

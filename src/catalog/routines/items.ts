@@ -43,8 +43,11 @@ export const workedAreas = ({ kind, areas }: Movement): Area[] =>
 
 /** The areas that at least so many of the items work, head to toe. */
 export function areasOf(items: readonly MovementTarget[], leastItems = 1): Area[] {
-  const worked = items.map((item) => workedAreas(movementOf(item)));
-  return AREAS.filter(
-    (area) => worked.filter((areas) => areas.includes(area)).length >= leastItems
-  );
+  const counts: Partial<Record<Area, number>> = {};
+  for (const item of items) {
+    for (const area of workedAreas(movementOf(item))) {
+      counts[area] = (counts[area] ?? 0) + 1;
+    }
+  }
+  return AREAS.filter((area) => (counts[area] ?? 0) >= leastItems);
 }

@@ -13,31 +13,29 @@ interface Props extends Pick<Filters, 'areas'> {
   onChange: (changes: Partial<Filters>) => void;
 }
 
-export const AreaFilter = memo(
-  ({ areas, onChange }: Props): ReactElement => {
-    const { t } = useTranslation();
-    return (
-        <ScrollView
-          horizontal
-          role="group"
-          aria-label={t('browse.areas')}
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.toTheEdges}
-          contentContainerStyle={styles.chips}
-        >
-          {AREAS.map((area) => (
-            <Chip
-              key={area}
-              label={t(`common.area.${area}`)}
-              checked={areas.includes(area)}
-              onPress={() => onChange({ areas: toggle(AREAS, areas, area) })}
-            />
-          ))}
-        </ScrollView>
-    );
-  }
-);
+export const AreaFilter = memo(({ areas, onChange }: Props): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('browse.areas')}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.toTheEdges}
+      contentContainerStyle={styles.chips}
+    >
+      {AREAS.map((area) => (
+        <Chip
+          key={area}
+          label={t(`common.area.${area}`)}
+          checked={areas.includes(area)}
+          onPress={() => onChange({ areas: toggle(AREAS, areas, area) })}
+        />
+      ))}
+    </ScrollView>
+  );
+});
 
 const styles = StyleSheet.create({
   toTheEdges: { marginHorizontal: -spacing.xl },

@@ -3,8 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AreaAndFloorFilters } from './AreaAndFloorFilters';
+import { AreaFilter } from './AreaFilter';
 import { FilterSheet, type FilterSheetProps } from './FilterSheet';
+import { FloorFilter } from './FloorFilter';
 import { contentColumn, spacing } from '../../theme';
 import { IconButton, Row, SearchField } from '../ui';
 
@@ -34,11 +35,8 @@ export function FilterBar({ searchLabel, ...sheet }: FilterBarProps): ReactEleme
           onPress={() => setChoosing(true)}
         />
       </Row>
-      <AreaAndFloorFilters
-        areas={filters.areas}
-        place={filters.place}
-        onChange={change}
-      />
+      <AreaFilter areas={filters.areas} onChange={change} />
+      <FloorFilter place={filters.place} onChange={change} />
       {choosing && <FilterSheet {...sheet} onClose={() => setChoosing(false)} />}
     </View>
   );

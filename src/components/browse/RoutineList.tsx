@@ -10,8 +10,8 @@ import { useIsLocked } from '../../hooks/billing/usePremium';
 import { useFilters } from '../../hooks/browse/useFilters';
 import { useSystemBack } from '../../hooks/navigation/useSystemBack';
 import { useAppSelector } from '../../hooks/store/useStore';
-import type { Listed } from '../../services/plan/listing';
 import { isLooking } from '../../services/search/filters';
+import type { FindableRoutine } from '../../services/search/relevance';
 import { browseSections } from '../../services/search/sections';
 import { selectFindableRoutines } from '../../store/selectors/browse';
 import { Text } from '../ui';
@@ -19,15 +19,15 @@ import { Text } from '../ui';
 type Row = { id: string } & (
   | { type: 'heading'; text: string }
   | { type: 'groups' }
-  | { type: 'routine'; routine: Listed }
+  | { type: 'routine'; routine: FindableRoutine }
 );
 
 const heading = (id: string, text: string): Row => ({ type: 'heading', id, text });
 
-const routineRows = (routines: Listed[], idPrefix = ''): Row[] =>
+const routineRows = (routines: FindableRoutine[], idPrefix = ''): Row[] =>
   routines.map((routine) => ({ type: 'routine', id: idPrefix + routine.id, routine }));
 
-const section = (id: string, text: string, routines: Listed[]): Row[] =>
+const section = (id: string, text: string, routines: FindableRoutine[]): Row[] =>
   routines.length > 0 ? [heading(id, text), ...routineRows(routines, id)] : [];
 
 export function RoutineList(): ReactElement {

@@ -5,10 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useDeleteRoutine } from '../../hooks/routine/useDeleteRoutine';
-import { useAppSelector } from '../../hooks/store/useStore';
-import type { Listed } from '../../services/plan/listing';
 import { coverOf } from '../../services/routine/facts';
 import { routineLine } from '../../services/routine/labels';
+import type { FindableRoutine } from '../../services/search/relevance';
 import type { Place } from '../../types/movement';
 import type { AnyItem } from '../../types/plan';
 import { Still } from '../figure/Still';
@@ -16,19 +15,30 @@ import { Mark } from '../routine/Mark';
 import { IconButton, PictureRow, Row } from '../ui';
 
 interface Props {
-  routine: Listed;
+  routine: FindableRoutine;
   locked: boolean;
   /** The place that she has filtered by. */
   place: Place;
 }
 
+function DeleteButton({ routine }: Pick<Props, 'routine'>): ReactElement {
+  const { t } = useTranslation();
+  const deleteRoutine = useDeleteRoutine();
+  return (
+    <IconButton
+      icon="trash-can-outline"
+      color="danger"
+      label={t('builder.delete.named', { title: routine.title })}
+      onPress={() => deleteRoutine(routine)}
+    />
+  );
+}
+
 export const RoutineRow = memo(({ routine, locked, place }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const deleteRoutine = useDeleteRoutine();
-  const restSeconds = useAppSelector((state) => state.preferences.restSeconds);
   const { id: routineId, title } = routine;
-  const detail = routineLine(routine, restSeconds);
+  const detail = routineLine(routine);
   const mark = routine.suitsHer ? '' : t('browse.unsuited');
   const label = [title, detail, mark].filter(Boolean).join(', ');
   const cover = coverOf(routine);
@@ -57,14 +67,7 @@ export const RoutineRow = memo(({ routine, locked, place }: Props): ReactElement
       >
         {mark !== '' && <Mark text={mark} />}
       </PictureRow>
-      {locked && routine.kind === 'custom' && (
-        <IconButton
-          icon="trash-can-outline"
-          color="danger"
-          label={t('builder.delete.named', { title })}
-          onPress={() => deleteRoutine(routine)}
-        />
-      )}
+      {locked && routine.kind === 'custom' && <DeleteButton routine={routine} />}
     </Row>
   );
 });

@@ -1,5 +1,5 @@
 /** A Material Design icon. The package's own component needs expo-font, so this draws its font. */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import type { ColorName } from '../../theme';
@@ -14,7 +14,7 @@ interface Props {
   color?: ColorName;
 }
 
-export function Icon({ name, size = 24, color = 'text' }: Props): ReactElement {
+export const Icon = memo(({ name, size = 24, color = 'text' }: Props): ReactElement => {
   const colors = useColors();
   return (
     <Text
@@ -28,7 +28,7 @@ export function Icon({ name, size = 24, color = 'text' }: Props): ReactElement {
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glyph: { fontFamily: 'MaterialDesignIcons', textAlign: 'center', userSelect: 'none' },

@@ -1,6 +1,4 @@
 /** The position that each item is done in, and the order that keeps those together. */
-import sortBy from 'lodash-es/sortBy';
-
 import { NO_LIMITS } from './limits';
 import { movementOf } from '../../catalog';
 import type { Movement, Position } from '../../types/movement';
@@ -21,8 +19,10 @@ export const DOWNWARDS: Position[] = [
   'back_lying',
 ];
 
+const DOWN = new Set<Movement['position'] | undefined>(DOWNWARDS);
+
 export const isDown = (position: Movement['position'] | undefined): boolean =>
-  DOWNWARDS.some((down) => down === position);
+  DOWN.has(position);
 
 /** With these she sits wherever she can, and is kept off the floor unless she says otherwise. */
 export const isUnsteady = (concerns: Limits['concerns']): boolean =>
@@ -104,8 +104,13 @@ export function regrouped<Item extends MovementTarget>(
       index === last || (position === positions[last] && position !== positions[0]);
     return closes ? items.length : positions.indexOf(position);
   };
-  return sortBy(
-    items.map((_, index) => index),
-    [(index) => isDown(positions[index]), turnOf]
-  ).map((index) => items[index]);
+  return items
+    .map((item, index) => ({
+      item,
+      level: Number(isDown(positions[index])),
+      turn: turnOf(index),
+      index,
+    }))
+    .sort((a, b) => a.level - b.level || a.turn - b.turn || a.index - b.index)
+    .map(({ item }) => item);
 }

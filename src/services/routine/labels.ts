@@ -2,7 +2,7 @@
 import countBy from 'lodash-es/countBy';
 import sortBy from 'lodash-es/sortBy';
 
-import { aidsOf, minutesOf, propsOf } from './facts';
+import { aidsOf, propsOf } from './facts';
 import { AREAS } from '../../../contract/values';
 import { defaultItem, movementOf, workedAreas } from '../../catalog';
 import { i18n } from '../../i18n';
@@ -53,13 +53,17 @@ function briefAreasLabel(areas: readonly Area[], items: readonly AnyItem[]): str
   return i18n.t('browse.mainAreas', { areas: areasLabel(main.reverse()) });
 }
 
-export const routineLine = (
-  { kind, items, areas, needsFloor, place }: Routine & { place?: Place },
-  restSeconds: number
-): string =>
+export const routineLine = ({
+  kind,
+  items,
+  areas,
+  needsFloor,
+  place,
+  minutes,
+}: Routine & { place?: Place; minutes: number }): string =>
   dottedLine([
     kind === 'custom' && i18n.t('routine.yours'),
-    i18n.t('common.minutes', { count: minutesOf(items, restSeconds) }),
+    i18n.t('common.minutes', { count: minutes }),
     briefAreasLabel(areas, items),
     needsLabel(items, whereLabel(needsFloor, place)),
   ]);

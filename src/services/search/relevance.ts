@@ -1,4 +1,5 @@
 /** How much a routine or a movement has to do with each topic. */
+import memoize from 'lodash-es/memoize';
 import minBy from 'lodash-es/minBy';
 
 import type { Topic } from './topics';
@@ -39,7 +40,7 @@ export const nearestLength = (minutes: number): Minutes =>
   minBy(LENGTHS, (length) => Math.abs(length - minutes)) ?? LENGTHS[0];
 
 /** What a movement brings to any routine that holds it. */
-function workOf(movement: Movement): Relevance {
+const workOf = memoize((movement: Movement): Relevance => {
   const areas = workedAreas(movement);
   // Whoever names a part of her body most often wants it stretched.
   const weight = movement.kind === 'stretch' ? 2 : 1.5;
@@ -56,7 +57,7 @@ function workOf(movement: Movement): Relevance {
       weight
     ),
   ];
-}
+});
 
 const bodyPart = (areas: readonly Area[]): Relevance =>
   facts(
@@ -110,8 +111,8 @@ export function routineRelevance(routine: FindableRoutine): Relevance {
   // For "shoulders", a free one for any day comes before "Before a swim".
   const share =
     (builtin && (builtin.premium || isForOccasion(builtin)) ? 0.8 : 1) / played.length;
-  const unlisted = AREAS.filter((area) => !routine.areas.includes(area)).map(
-    (area) => `area:${area}`
+  const unlisted = new Set(
+    AREAS.filter((area) => !routine.areas.includes(area)).map((area) => `area:${area}`)
   );
   return [
     [`title:${routine.title}`, routine.kind === 'custom' ? 6 : 2],
@@ -121,7 +122,7 @@ export function routineRelevance(routine: FindableRoutine): Relevance {
     ),
     ...played
       .flatMap(workOf)
-      .filter(([topic]) => !unlisted.includes(topic))
+      .filter(([topic]) => !unlisted.has(topic))
       .map(([topic, weight]): Relevance[number] => [topic, weight * share]),
     ...bodyPart(routine.areas),
     ...facts([...placesFor(played), ...props.map((prop): Topic => `prop:${prop}`)], 0.5),

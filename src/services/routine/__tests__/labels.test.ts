@@ -1,4 +1,4 @@
-import { builtinRoutines } from '../../../catalog';
+import { ROUTINES } from '../../../../dev/testing/findable';
 import { routineLine } from '../labels';
 
 test.each([
@@ -6,10 +6,5 @@ test.each([
   ['Standing stretches', '10 min · Whole body · Wall'],
   ['After a day on your feet', '10 min · Feet, legs and more · Chair, wall'],
 ])('the line under "%s" stays short', (name, line) => {
-  expect(
-    routineLine(
-      builtinRoutines.find(({ title }) => title === name),
-      10
-    )
-  ).toBe(line);
+  expect(routineLine(ROUTINES.find(({ title }) => title === name))).toBe(line);
 });
