@@ -48,7 +48,8 @@ function resolveWords(id: string, variant: Variant = {}): MovementWords {
     return compact([gentler, there, there?.gentler]).reduce(withChanges, full);
   }
   // Cautions are about the gentler form, so they must name that form's support.
-  const { cautions } = wordsFor(id, { ...variant, gentler: true });
+  const eased = { ...variant, gentler: true };
+  const { cautions } = propFor(facts, eased) === prop ? full : wordsFor(id, eased);
   return { ...withChanges(full, there ?? {}), cautions };
 }
 

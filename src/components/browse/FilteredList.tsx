@@ -8,8 +8,7 @@ import { FilterBar, type FilterBarProps } from './FilterBar';
 import { FilterSummary } from './FilterSummary';
 import { useAnnouncement } from '../../hooks/device/useAnnouncement';
 import { contentColumn, spacing } from '../../theme';
-import { Button, EmptyState } from '../ui';
-import { LongList } from '../ui/LongList';
+import { Button, EmptyState, LongList } from '../ui';
 
 interface Keyed {
   id: string;

@@ -10,7 +10,7 @@ import { WeeklyChart } from './WeeklyChart';
 import { useToday } from '../../hooks/device/useClock';
 import type { HistoryEntry } from '../../services/history/byDate';
 import { contentColumn, spacing } from '../../theme';
-import { LongList } from '../ui/LongList';
+import { LongList } from '../ui';
 
 const keyOf = (entry: HistoryEntry): string =>
   typeof entry === 'string' ? entry : entry.id;

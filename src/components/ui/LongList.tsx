@@ -1,4 +1,4 @@
-/** A list that draws only the rows in view. Not in the kit's index, so that launch does not load it. */
+/** A list that draws only the rows in view. */
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type RefAttributes, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';

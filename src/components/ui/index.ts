@@ -10,6 +10,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ActionRow } from './ActionRow';
 export { Loading } from './Loading';
+export { LongList } from './LongList';
 export { Notice } from './Notice';
 export { PictureRow } from './PictureRow';
 export { Row } from './Row';

@@ -24,6 +24,9 @@ export function replaceRuledOut(
       ? [{ item, reason, seen: source.substitutes?.[item.id], counterpart }]
       : [];
   });
+  if (ruledOut.length === 0) {
+    return { items: source.items, replacements: [] };
+  }
 
   const asSeen = source.items.map((item) => ({
     ...item,
