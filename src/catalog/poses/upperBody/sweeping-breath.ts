@@ -42,15 +42,15 @@ export const sweepingBreath: Scene = {
     steps: { 2: { arms: { raise: 64, toward: 70, bend: 14 }, breath: { ribs: 0.5 } } },
     keyShare: 1,
     arrows: [
-      { follow: 'chest', toward: [0.6, 1, 0], bow: 30, length: 20, shift: [-74, -42] },
-      { follow: 'chest', toward: [-0.6, 1, 0], bow: -30, length: 20, shift: [74, -42] },
+      { follow: 'chest', toward: [0.6, 1, 0], bow: 30, length: 20, shift: [-67, -46] },
+      { follow: 'chest', toward: [-0.6, 1, 0], bow: -30, length: 20, shift: [67, -46] },
       {
         follow: 'chest',
         toward: [-0.6, -1, 0],
         bow: -30,
         length: 20,
         steps: [3],
-        shift: [-74, -42],
+        shift: [-67, -46],
       },
       {
         follow: 'chest',
@@ -58,7 +58,7 @@ export const sweepingBreath: Scene = {
         bow: 30,
         length: 20,
         steps: [3],
-        shift: [74, -42],
+        shift: [67, -46],
       },
     ],
   },
