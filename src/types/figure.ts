@@ -21,7 +21,7 @@ export type PairedLandmark =
   | 'Temple' | 'Neck' | 'Chest' | 'Blade' | 'Ribs' | 'LowRibs' | 'Waist' | 'LowerBack'
   | 'Hip' | 'HipFront' | 'Buttock' | 'Shoulder' | 'UpperArm' | 'Elbow' | 'Forearm' | 'Hand'
   | 'Thigh' | 'InnerThigh' | 'OuterThigh' | 'Hamstring' | 'Knee' | 'Shin' | 'Calf'
-  | 'BackOfNeck' | 'ShoulderTop' | 'ShoulderFront' | 'ShoulderBack'
+  | 'ShoulderTop' | 'ShoulderFront' | 'ShoulderBack'
   | 'InnerForearm' | 'Wrist' | 'OuterHip' | 'LowCalf'
   | 'Ankle' | 'Heel' | 'Instep' | 'Sole' | 'Toes';
 

@@ -38,7 +38,7 @@ describe.each(['full', 'gentler'])('the %s form', (formName) => {
 
   test('of the lying head roll glows on the neck muscles, clear of the throat', async () => {
     const { form } = await drawn('lying-head-roll');
-    expect(form.glow).toEqual(['leftBackOfNeck', 'rightBackOfNeck']);
+    expect(form.glow).toEqual(['leftNeck', 'rightNeck']);
   });
 
   test.each(['clamshell', 'open-book'])(

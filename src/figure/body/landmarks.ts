@@ -51,7 +51,6 @@ const CENTRAL: Record<CentralLandmark, Row> = {
 const PAIRED: Record<PairedLandmark, Row> = {
   Temple: ['head', [8.5, 9, 2], OUT],
   Neck: ['neck', [5, 2, -1], OUT, 'neck'],
-  BackOfNeck: ['neck', [2.6, 3, -3.2], [1, 0, -0.6], 'neck'],
   ShoulderTop: ['chest', [9, 24, -2], [0.3, 1, 0], 'neck'],
   ShoulderFront: ['chest', [13, 18, 3.5], FRONT, 'arms'],
   ShoulderBack: ['chest', [13, 17, -5.5], BACK, 'arms'],

@@ -39,7 +39,7 @@ const tuft = (bearing: Bearing, out: number, radius: number): Ball =>
 
 const ROUND_THE_EAR = line([64, 0], [73, -17], [96, -27], [116, -50], [156, -60]);
 
-const OVER_THE_EAR = line([56, -10], [58, -34], [62, -56], [110, -58], [156, -58]);
+const OVER_THE_EAR = line([56, -10], [58, -34], [62, -56], [110, -64], [156, -70]);
 
 function hairline(...overTheBrow: Bearing[]): Vector[] {
   return [...mirror(ROUND_THE_EAR), ...line(...overTheBrow), ...ROUND_THE_EAR];

@@ -34,7 +34,7 @@ export function drawHips(
   const parting = faceOn * straight * 2.6;
   const seat = 8.4 + build.seat * 0.7 + upright * 1.4;
   const seatX = 6.3 + build.hips * 0.45;
-  const seatY = -0.8 + build.seat * 0.2 + faceOn * 2 - upright * 1.3;
+  const seatY = -0.8 + build.seat * 0.2 + parting * 0.77 - upright * 1.3;
   const seatZ = -3.5 - build.seat * 0.3 + upright * 1.5;
   const crest = 7.2 + (build.hips + build.waist) / 2;
   // From the side, the seat runs on down into the back of the thigh.

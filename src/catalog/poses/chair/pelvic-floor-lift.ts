@@ -7,9 +7,10 @@ export const pelvicFloorLift: Scene = {
   start: {
     breath: { belly: 0.7 },
     legs: { floor: [13, 42] },
-    leftArm: { on: 'belly', offset: [2, 0, 3], elbow: 'out' },
+    rightArm: { offset: [-2, 0, 6] },
+    leftArm: { on: 'belly', offset: [2, 2, 3], elbow: 'out' },
   },
-  steps: [{ breath: { belly: 0 }, leftArm: { offset: [2, 0, 0] } }, 'start'],
+  steps: [{ breath: { belly: 0 }, leftArm: { offset: [2, 2, 0] } }, 'start'],
   keyStep: 2,
   glow: ['pelvicFloor'],
   arrows: [

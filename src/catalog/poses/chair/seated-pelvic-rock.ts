@@ -4,11 +4,11 @@ import type { Scene } from '../../../types/figure';
 export const seatedPelvicRock: Scene = {
   base: 'chair',
   chair: { at: [0, -6] },
-  camera: { turn: 93, tilt: 4, crop: 'lap' },
+  camera: { turn: 91, tilt: 4, crop: 'lap' },
   start: {
     arms: {
       on: 'leftHip',
-      elbow: [1, 0, -0.14],
+      elbow: [1, 0, -0.08],
       fingers: [-0.4, -0.5, 0.8],
       palm: [-0.8, -0.4, -0.4],
       offset: [0, 3, 2],

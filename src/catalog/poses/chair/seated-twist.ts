@@ -62,7 +62,7 @@ export const seatedTwist: Scene = {
       {},
       [{ waist: { turn: 0 }, chest: { turn: 0 } }, 'start'],
     ],
-    glow: ['rightLowRibs'],
+    glow: ['rightRibs'],
     arrows: [
       {
         follow: 'leftShoulder',

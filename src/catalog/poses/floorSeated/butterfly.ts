@@ -3,15 +3,15 @@ import type { ArmPose, LegPose, Scene } from '../../../types/figure';
 import { HIPS_ON_CUSHION, SITTING_TALL, UPRIGHT } from '../sitting';
 
 const KNEE_UP: LegPose = {
-  at: [6, 7, 46],
-  knee: [0.12, 1, 0],
+  at: [6, 7, 52],
+  knee: [0.3, 1, 0],
   toes: 'forward',
   sole: 'down',
 };
 const KNEE_UP_FOOT_FAR: LegPose = { ...KNEE_UP, at: [7, 7, 61] };
 const OUTSIDE_KNEE: ArmPose = {
   on: 'leftKnee',
-  offset: [3, -2, -2],
+  offset: [3, 1, 4],
   palm: 'in',
   elbow: [0.7, -0.6, -1],
 };
@@ -24,20 +24,20 @@ const ON_THIGH: ArmPose = {
 
 export const butterfly: Scene = {
   base: 'longSitting',
-  camera: { turn: 4, tilt: 27 },
+  camera: { turn: 4, tilt: 26 },
   start: {
     pelvis: { bend: -4 },
     waist: { bend: 10 },
     chest: { bend: 6 },
     head: { bend: -10 },
     legs: KNEE_UP,
-    arms: { on: 'leftShin', offset: [4, -6, 1], palm: 'in', elbow: [0.7, -1, -0.3] },
+    arms: { on: 'leftShin', offset: [4, -3, 1], palm: 'in', elbow: [0.7, -1, -0.3] },
   },
   steps: [
     {
       legs: {
-        at: [7.2, 6.5, 43],
-        knee: [1, 0.95, 0],
+        at: [7.2, 6.5, 48],
+        knee: [1, 0.82, 0],
         toes: [0.02, 0, 1],
         sole: [-1, -0.5, 0],
       },
@@ -51,11 +51,15 @@ export const butterfly: Scene = {
       pelvis: { bend: 6 },
       waist: { bend: 4 },
       chest: { bend: -2 },
-      head: { bend: -14 },
-      legs: { knee: [1, 0.85, 0] },
+      head: { bend: -17 },
+      legs: { knee: [1, 0.7, 0] },
     },
     {},
-    [{ ...UPRIGHT, arms: OUTSIDE_KNEE }, { legs: KNEE_UP }, 'start'],
+    [
+      { ...UPRIGHT, arms: { offset: [2, 2, 1], palm: 'in down' } },
+      { legs: KNEE_UP },
+      'start',
+    ],
   ],
   keyStep: 3,
   glow: ['leftInnerThigh', 'rightInnerThigh'],

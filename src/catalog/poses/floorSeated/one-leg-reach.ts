@@ -3,13 +3,13 @@ import type { Pose, Scene } from '../../../types/figure';
 import { HIPS_ON_CUSHION, UPRIGHT } from '../sitting';
 
 const LEG_HALF_BENT: Pose = {
-  rightLeg: { at: [-8, 7, 56], knee: [-0.5, 1, 0], point: 30 },
-  rightArm: { on: 'rightThigh', palm: 'down', offset: [0, 3, 3] },
+  rightLeg: { at: [-8, 7, 56], knee: [-1, 0.7, 0], point: 30 },
+  rightArm: { on: 'rightThigh', palm: 'down', offset: [4, 6, -5] },
 };
 
 const HANDS_ON_LEFT_THIGH: Pose = {
   leftArm: { on: 'leftThigh', offset: [4, -1, 2] },
-  rightArm: { on: 'leftThigh', offset: [-3, 0, 2], elbow: 'out' },
+  rightArm: { on: 'leftThigh', offset: [-3, 1, 2], elbow: 'out' },
 };
 
 export const oneLegReach: Scene = {

@@ -11,11 +11,13 @@ const footOnWall = (x: number, y: number, z: number): LegPose => ({
 
 const lifted = (x: number): LegPose => ({ at: [x, 28, 35] });
 
+const ARM_ACROSS: ArmPose = { raise: 30, toward: 0, bend: 100, twist: -65 };
+
 const ROLLING: Pose = {
   neckAt: [7, 15, -50],
   pelvis: { turn: 45 },
   leftArm: { at: [55, 4, -14], palm: 'up', elbow: 'down', grip: 0.12 },
-  rightArm: { raise: 28, toward: 0, bend: 50, twist: -40 },
+  rightArm: ARM_ACROSS,
 };
 
 const ON_SIDE: Pose = {
@@ -42,8 +44,8 @@ export const legsUpTheWall: Scene = {
     ],
     {},
     [
-      { leftLeg: footOnWall(9, 62, 27) },
-      { rightLeg: footOnWall(-9, 46, 27) },
+      { leftLeg: footOnWall(9, 62, 27), rightArm: { raise: 20, toward: 80, bend: 110 } },
+      { rightLeg: footOnWall(-9, 46, 27), rightArm: ARM_ACROSS },
       { leftLeg: footOnWall(9, 46, 27) },
       { ...ROLLING, legs: { raise: 118, bend: 125, point: 20 } },
       { ...ON_SIDE, head: { lean: 30 } },

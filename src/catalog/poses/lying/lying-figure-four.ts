@@ -11,6 +11,11 @@ const CROSSED: Pose = {
   shoulders: { forward: 0 },
 };
 
+/** Above the belly, from where it can pass between the thighs. */
+const HAND_RAISED: Pose = {
+  leftArm: { at: [24, 30, -28], elbow: 'out down', palm: 'in' },
+};
+
 const REACHING: Pose = {
   pelvis: { bend: -90 },
   waist: { bend: 0 },
@@ -31,6 +36,7 @@ export const lyingFigureFour: Scene = {
   steps: [
     [CROSSING, CROSSED],
     [
+      HAND_RAISED,
       REACHING,
       {
         rightLeg: { raise: 92, toward: -4, bend: 100, point: 20 },
@@ -43,7 +49,7 @@ export const lyingFigureFour: Scene = {
       },
     ],
     {},
-    [REACHING, CROSSED, CROSSING, 'start'],
+    [REACHING, { ...CROSSED, ...HAND_RAISED }, CROSSED, CROSSING, 'start'],
   ],
   keyStep: 3,
   glow: ['leftButtock'],

@@ -14,7 +14,7 @@ export const lyingHeadRoll: Scene = {
   camera: { turn: 80, tilt: 88, crop: 'neck' },
   steps: [{ head: { turn: 52 } }, 'start', { head: { turn: -52 } }, 'start'],
   keyStep: 2,
-  glow: ['leftBackOfNeck', 'rightBackOfNeck'],
+  glow: ['leftNeck', 'rightNeck'],
   arrows: [
     TO_LEFT,
     {

@@ -31,7 +31,7 @@ const OVERHEAD: Pose = {
 export const openBook: Scene = {
   base: 'sideLying',
   eyesOpen: true,
-  camera: { turn: -58, tilt: 44 },
+  camera: { turn: -60, tilt: 47 },
   start: {
     rightArm: lowerArm(-55),
     leftShoulder: { forward: 5 },
@@ -55,7 +55,10 @@ export const openBook: Scene = {
   ],
   keyStep: 2,
   glow: ['leftChest'],
-  arrows: [{ follow: 'leftHand' }, { follow: 'leftHand', steps: [3] }],
+  arrows: [
+    { follow: 'leftHand', shift: [10, 28] },
+    { follow: 'leftHand', steps: [3], shift: [34, 44] },
+  ],
   gentler: {
     pillow: 'betweenKnees',
     camera: { turn: -72, tilt: 28 },

@@ -5,7 +5,7 @@ export const sphinx: Scene = {
   base: 'frontLying',
   eyesOpen: true,
   camera: { turn: 80, tilt: 14 },
-  start: { arms: { floor: [22, 62], elbow: [0.6, -0.4, -1] } },
+  start: { arms: { floor: [21, 65], elbow: [1, -0.4, -0.8], slide: true } },
   steps: [
     {
       pelvis: { bend: 82 },
@@ -15,13 +15,7 @@ export const sphinx: Scene = {
       arms: { floor: [16, 67], elbow: 'down back', slide: true },
     },
     {},
-    {
-      pelvis: { bend: 90 },
-      waist: { bend: 0 },
-      chest: { bend: -5 },
-      head: { bend: 0 },
-      arms: { floor: [16, 74], fingers: 'forward in', elbow: 'out', slide: true },
-    },
+    'start',
   ],
   keyStep: 2,
   glow: ['lowerBack'],
