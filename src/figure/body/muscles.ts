@@ -17,7 +17,6 @@ export type Muscle = [
 
 const along = (length: number): RoomPoint => [0, length, 0];
 
-const NECK: GlowPart[] = ['neck', 'top'];
 const COLLAR: GlowPart[] = ['neck', 'top', 'Arm.upper'];
 const TOP: GlowPart[] = ['top'];
 const WAIST: GlowPart[] = ['top', 'hips'];

@@ -55,15 +55,18 @@ export const seatedFigureFour: Scene = {
     },
   ],
   gentler: {
-    camera: { turn: -16, tilt: 14 },
+    camera: { turn: -36, tilt: 14 },
     chair: { at: [0, -14] },
-    start: { arms: HOLDING_SEAT_BEHIND, legs: { floor: [7, 68], toesUp: 35 } },
+    start: {
+      arms: { ...HOLDING_SEAT_BEHIND, offset: [2, 1, 4], elbow: 'out' },
+      legs: { floor: [7, 68], toesUp: 35 },
+    },
     steps: [
       [
         { leftLeg: ABOVE_ANKLE },
         { leftLeg: { at: [-8, 19, 62], knee: [0.25, 1, 0], point: 10 } },
       ],
-      { ...SITTING_TALL, leftLeg: { at: [-12, 23, 58], knee: [1, 0.65, 0], point: 30 } },
+      { ...SITTING_TALL, leftLeg: { at: [-12, 25, 55], knee: [1, 0.55, 0], point: 6 } },
       {},
       [
         { ...UPRIGHT, leftLeg: { knee: [0.25, 1, 0] } },

@@ -4,12 +4,12 @@ import { HIPS_ON_CUSHION } from '../sitting';
 
 export const kneeSways: Scene = {
   base: 'longSitting',
-  camera: { turn: 16, tilt: 22 },
+  camera: { turn: 29, tilt: 20 },
   start: {
     pelvis: { bend: -28 },
     chest: { bend: 4 },
     head: { bend: 12 },
-    arms: { floor: [33, -29], fingers: 'out back', elbow: 'back' },
+    arms: { floor: [37, -24], fingers: 'out back', elbow: 'back' },
     legs: { at: [23, 7, 52], knee: [0.15, 1, 0], point: 42 },
   },
   steps: [
@@ -37,7 +37,7 @@ export const kneeSways: Scene = {
       bow: -70,
       length: 28,
       steps: [2],
-      shift: [22, 22],
+      shift: [34, 26],
     },
     { follow: 'rightKnee', toward: [-1, -0.6, 0], bow: 70, length: 28, shift: [2, 16] },
   ],

@@ -13,8 +13,8 @@ export const heelSlide: Scene = {
   keyStep: 2,
   glow: ['leftThigh'],
   arrows: [
-    { follow: 'leftHeel', toward: 'forward', shift: [-8, -18] },
-    { follow: 'leftHeel', toward: 'back', steps: [4], shift: [28, -24] },
+    { follow: 'leftHeel', toward: 'forward', shift: [-8, -13] },
+    { follow: 'leftHeel', toward: 'back', steps: [4], shift: [28, -19] },
   ],
   gentler: {
     eyesOpen: true,
