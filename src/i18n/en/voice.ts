@@ -24,6 +24,7 @@ export const voice = {
   turn: {
     round: 'Turn round.',
     over: 'Roll over.',
+    slowly: 'Roll slowly, without twisting.',
     withPillow: 'Roll over with the pillow between your knees.',
   },
   release: 'And rest.',

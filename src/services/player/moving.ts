@@ -20,12 +20,16 @@ const NEEDS_A_HANDHOLD: Concerns = [
   'dizziness',
 ];
 const ROLLS_WITH_A_PILLOW: Concerns = ['pelvic_pain', 'hip_replacement'];
+const ROLLS_SLOWLY: Concerns = [...ROLLS_WITH_A_PILLOW, 'bones', 'dizziness'];
 
 const hasAny = (hers: Concerns, these: Concerns): boolean =>
   these.some((concern) => hers.includes(concern));
 
 const isFlat = (position: Position | null): boolean =>
   position === 'back_lying' || position === 'front_lying';
+
+const isLying = (position: Position | null): boolean =>
+  isFlat(position) || position === 'side_lying';
 
 /** Empty unless one of her concerns changes how she gets up from this position. */
 export function gettingUpAdvice(from: Position, concerns: Concerns): string {
@@ -58,8 +62,8 @@ export function movingAdvice(
   to: Segment,
   concerns: Concerns
 ): string {
-  const isLyingBack =
-    to.position === 'back_lying' && !isFlat(from) && from !== 'side_lying';
+  const isLyingBack = to.position === 'back_lying' && !isLying(from);
+  const isRolling = isLying(from) && isLying(to.position) && from !== to.position;
   if (isGettingUp(from, to)) {
     return standingUpAdvice(from, concerns);
   }
@@ -69,7 +73,8 @@ export function movingAdvice(
       i18n.t(
         `voice.toFloor.${hasAny(concerns, NEEDS_A_HANDHOLD) ? 'holding' : 'freely'}`
       ),
-    isLyingBack && hasAny(concerns, GOES_BY_HER_SIDE) && i18n.t('voice.lieBack')
+    isLyingBack && hasAny(concerns, GOES_BY_HER_SIDE) && i18n.t('voice.lieBack'),
+    isRolling && hasAny(concerns, ROLLS_SLOWLY) && i18n.t('voice.turn.slowly')
   );
 }
 
@@ -78,12 +83,13 @@ export const walkingAdvice = ({ movesTo }: Segment): string =>
     ? i18n.t(`voice.walkTo.${movesTo}`)
     : '';
 
-/** Her arms need room when she goes on to stand freely. */
+/** She needs room when she goes on to stand freely, unless only her neck moves. */
 export function clearingAdvice(from: Segment | undefined, to: Segment): string {
   const spot = from && spotOf(from);
   return (spot === 'wall' || spot === 'worktop') &&
     spotOf(to) === 'standing' &&
-    !to.movement.prop
+    !to.movement.prop &&
+    to.movement.areas[0] !== 'neck'
     ? i18n.t('voice.stepClear', { support: i18n.t(`movement.placeholder.prop.${spot}`) })
     : '';
 }

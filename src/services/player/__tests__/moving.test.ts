@@ -14,6 +14,7 @@ test.each([
   ['pelvic_pain', ['bridge'], 'roll onto your side'],
   ['pelvic_pain', ['clamshell'], 'Roll over with the pillow between your knees.'],
   ['hip_replacement', ['open-book'], 'Roll over with the pillow between your knees.'],
+  ['hip_replacement', ['sphinx', 'heel-slide'], 'without twisting.'],
   ['pregnant', ['side-lying-rest'], 'stay on your side'],
   ['knees', ['heel-slide'], 'to the floor slowly, holding something steady.'],
   ['balance', ['heel-slide'], 'Hold something steady on your way up.'],
@@ -69,6 +70,7 @@ test('at a desk she is sent nowhere', () => {
 });
 
 test('she steps clear of the wall before her arms sweep', () => {
+  expect(said(['wall-push-up', 'chin-tuck'])).not.toContain('Step clear');
   expect(said(['wall-push-up', 'sweeping-breath'])).toContain(
     `Step clear of the wall. ${wordsFor('sweeping-breath').steps[0]}`
   );

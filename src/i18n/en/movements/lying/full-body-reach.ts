@@ -35,7 +35,7 @@ export const fullBodyReach: MovementText = {
     steps: { 1: 'Shuffle down the bed and lie flat, arms by your sides.' },
     gentler: {
       steps: {
-        1: 'Lie lower down, knees bent, with pillows under and beyond your head.',
+        1: 'Shuffle down and lie, knees bent, pillows under and beyond your head.',
       },
     },
   },
