@@ -69,9 +69,14 @@ export const sorted = <Item>(
   },
 });
 
-/** A line of JSON for each record. Damage costs only the lines that it touches. */
+const withLength = (json: string): string => `${json.length} ${json}`;
+
+/**
+ * A line for each record, so damage costs only the lines that it touches. The length shows a cut
+ * that leaves valid JSON, such as one inside an id.
+ */
 export const encodePage = (records: unknown[]): string =>
-  records.map((record) => JSON.stringify(record)).join('\n');
+  records.map((record) => withLength(JSON.stringify(record))).join('\n');
 
 /** Undefined for anything that is not JSON. */
 export function parseJson(text: string): unknown {
@@ -89,8 +94,9 @@ export function decodePage(
   const records: unknown[] = [];
   const unread: string[] = [];
   for (const line of text ? text.split('\n') : []) {
-    const record = parseJson(line);
-    if (isRecord(record)) {
+    const json = line.slice(line.indexOf(' ') + 1);
+    const record = parseJson(json);
+    if (json.length === parseInt(line, 10) && isRecord(record)) {
       records.push(record);
     } else {
       unread.push(line);

@@ -5,16 +5,18 @@ import * as z from 'zod/mini';
 
 import { paged, single, sorted, type Encoding } from './encoding';
 import {
+  keptCheckpointSchema,
   keptProfileSchema,
   keptRoutineSchema,
   keptSessionSchema,
-} from './schemas/records';
+  keptSuggestionSchema,
+} from './schemas';
 import { newestFirst } from '../../services/history/sessions';
 import { deletionSchema, parkedSchema } from '../../services/sync/library';
 import { entitlementSchema } from '../../types/billing';
 import { careSchema } from '../../types/care';
 import type { StoreName } from '../../types/device';
-import { checkpointSchema, preferencesSchema } from '../../types/player';
+import { preferencesSchema } from '../../types/player';
 import { checkinSchema } from '../../types/posture';
 import type { Session } from '../../types/records';
 import { reminderSchema } from '../../types/reminder';
@@ -22,7 +24,6 @@ import { accountSchema } from '../slices/accountSlice';
 import { adjustmentsSchema } from '../slices/adjustmentsSlice';
 import { dataNoticeSchema } from '../slices/dataNoticesSlice';
 import { guideSchema } from '../slices/guideSlice';
-import { suggestionSchema } from '../slices/suggestionSlice';
 import type { RootState } from '../types';
 
 export type SliceName = keyof RootState;
@@ -81,8 +82,8 @@ const table: { [Name in SliceName]: StoredSlice<RootState[Name]> } = {
   strayPhotos: phoneOnly(single(z.array(z.string()))),
   care: phoneOnly(single(careSchema)),
   guide: phoneOnly(single(guideSchema)),
-  checkpoint: phoneOnly(single(z.nullable(checkpointSchema))),
-  suggestion: phoneOnly(single(z.nullable(suggestionSchema))),
+  checkpoint: phoneOnly(single(z.nullable(keptCheckpointSchema))),
+  suggestion: phoneOnly(single(z.nullable(keptSuggestionSchema))),
   dataNotices: phoneOnly(single(z.array(dataNoticeSchema))),
 };
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import intersectionBy from 'lodash-es/intersectionBy';
 
 import { addSampleHistory } from '../../../../dev/sampleHistory';
 import { fillEverySlice } from '../../../../dev/testing/herData';
@@ -117,7 +118,11 @@ test('a byte cut anywhere costs at most two records, and she is told of them', (
         const lost = COUNT - sessions.length;
         expect(lost).toBeLessThanOrEqual(2);
         expect(dataNotices[0]?.lost.sessions ?? 0).toBe(lost);
-        delete others[key.split('/')[1]];
+        expect(sessions).toEqual(intersectionBy(whole.sessions, sessions, 'id'));
+        const slice = key.split('/')[1];
+        if (slice === 'suggestion' || dataNotices.length > 0) {
+          delete others[slice];
+        }
         expect(whole).toMatchObject(others);
         const kept = textOf(diskOf(device)[store]);
         expect(cut.split('\n').filter((line) => !kept.includes(line))).toEqual([]);
@@ -143,6 +148,18 @@ test.each([
         dataNotices,
       });
     }
+  }
+);
+
+test.each(['checkpoint', 'suggestion'])(
+  'a %s that names an unknown movement is dropped, as Today could not show it',
+  async (slice) => {
+    const key = `${setId}/${slice}/`;
+    saved.phoneOnly.set(
+      key,
+      saved.phoneOnly.get(key).replace(/(?<="movementId":")./g, '?')
+    );
+    expect((await stateIn(saved))[slice]).toBeNull();
   }
 );
 

@@ -8,7 +8,7 @@ import * as z from 'zod/mini';
 import { parseJson } from '../encoding';
 import type { Losses } from '../repair';
 import { accountIdSchema, format1Slices, type Format1Data } from './slices';
-import { keptSessionSchema } from '../schemas/records';
+import { keptSessionSchema } from '../schemas';
 
 const COLUMNS = [
   'id',

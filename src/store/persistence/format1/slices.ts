@@ -12,7 +12,7 @@ import { entitlementSchema } from '../../../types/billing';
 import { checkinSchema } from '../../../types/posture';
 import type { Session } from '../../../types/records';
 import { reminderSchema } from '../../../types/reminder';
-import { keptProfileSchema, keptRoutineSchema } from '../schemas/records';
+import { keptProfileSchema, keptRoutineSchema } from '../schemas';
 
 /** One that is damaged would set her records aside for an account that does not exist. */
 export const accountIdSchema = z.nullable(z.guid());
