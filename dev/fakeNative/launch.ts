@@ -22,6 +22,8 @@ export interface Exchange {
 /** What the phone keeps while the app is closed. */
 export interface Disk {
   databases: Record<string, Record<string, string>>;
+  /** The paths of files and folders. */
+  files: string[];
   keychain: Record<string, string>;
   /** The time of each pending notification, by its id. */
   notifications: Record<string, number>;

@@ -35,7 +35,13 @@ export async function installOnFakePhone(
   let launches = 0;
 
   const phone: FakePhone = {
-    disk: { databases: {}, keychain: {}, notifications: {}, subscriptions: [] },
+    disk: {
+      databases: {},
+      files: [],
+      keychain: {},
+      notifications: {},
+      subscriptions: [],
+    },
     async open(journey) {
       const exchanges: Exchange[] = [];
       const startsAt = INSTALLED_AT + DAY * launches++;

@@ -3,7 +3,7 @@ import { installOnFakePhone } from './fakePhone';
 import { bundleOf, type Platform } from './tools';
 import type { Journey } from '../../dev/fakeNative/journeys';
 
-const IN_ORDER: Journey[] = ['firstDay', 'nextDay', 'builderAndCamera'];
+const IN_ORDER: Journey[] = ['firstDay', 'nextDay', 'builderAndCheckin'];
 
 export async function checkJourneys(platform: Platform, hermes?: string): Promise<void> {
   const phone = await installOnFakePhone(bundleOf(platform), platform);

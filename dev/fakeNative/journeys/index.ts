@@ -1,5 +1,5 @@
 /** A journey is what she does in one launch, with what must be true along the way. */
-import { builderAndCamera } from './builderAndCamera';
+import { builderAndCheckin } from './builderAndCheckin';
 import { firstDay } from './firstDay';
 import { nextDay } from './nextDay';
 import { everydayTaps, skipOnboarding, tapsThatReadHistory } from './timing';
@@ -7,7 +7,7 @@ import { everydayTaps, skipOnboarding, tapsThatReadHistory } from './timing';
 export const JOURNEYS = {
   firstDay,
   nextDay,
-  builderAndCamera,
+  builderAndCheckin,
   skipOnboarding,
   everydayTaps,
   tapsThatReadHistory,

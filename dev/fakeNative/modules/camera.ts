@@ -1,6 +1,8 @@
-/** The host object of Nitro, with as much of VisionCamera as its preview needs. */
+/** The host object of Nitro, with as much of VisionCamera as a photo needs. */
 import { ignoring, neverEmitted, promised, resolving } from './replies';
 import { dependencies } from '../../../package.json';
+import { uptime } from '../runtime/clock';
+import { disk } from '../runtime/host';
 
 interface Connection {
   outputs: { mirrorMode: string }[];
@@ -22,6 +24,15 @@ const session = {
   addOnErrorListener: neverEmitted,
 };
 
+const photo = {
+  ...ignoring('dispose'),
+  saveToTemporaryFileAsync: promised(() => {
+    const path = `/cache/VisionCamera_${Math.floor(uptime())}.jpg`;
+    disk.files.push(path);
+    return path;
+  }),
+};
+
 const CameraFactory = {
   createDeviceFactory: resolving({
     cameraDevices: [],
@@ -31,7 +42,7 @@ const CameraFactory = {
     ignoring('startOrientationUpdates', 'stopOrientationUpdates'),
   createCameraSession: resolving(session),
   createPreviewOutput: () => ({}),
-  createPhotoOutput: () => ({}),
+  createPhotoOutput: () => ({ capturePhoto: resolving(photo) }),
 };
 
 export const NitroModulesProxy: object = {

@@ -78,7 +78,6 @@ const onBoth = {
     getColorScheme: () => 'light',
   },
   I18nManager: constants({ isRTL: false, doLeftAndRightSwapInRTL: true }),
-  ImageLoader: {},
   StatusBarManager: {
     ...EMITTER,
     ...constants({ HEIGHT: INSETS.top, DEFAULT_BACKGROUND_COLOR: 0 }),
@@ -107,6 +106,7 @@ const onIos = {
     ...ignoring('announceForAccessibilityWithOptions'),
   },
   NativeAnimatedTurboModule: animated,
+  ImageLoader: { getSize: resolving([1440, 1920]) },
   KeyboardObserver: EMITTER,
   LinkingManager: { ...EMITTER, getInitialURL: resolving(null) },
 };
@@ -120,6 +120,7 @@ const onAndroid = {
     ...ignoring('announceForAccessibility'),
   },
   DeviceEventManager: ignoring('invokeDefaultBackPressHandler'),
+  ImageLoader: { getSize: resolving({ width: 1440, height: 1920 }) },
   IntentAndroid: { getInitialURL: resolving(null) },
   NativeAnimatedModule: animated,
   SoundManager: ignoring('playTouchSound'),

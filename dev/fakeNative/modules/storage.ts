@@ -38,11 +38,20 @@ export const storageModules = {
       ({ service }: Entry) => delete disk.keychain[service]
     ),
   },
-  // It holds no files.
   ReactNativeFs: {
     ...EMITTER,
     ...constants({ DocumentDirectoryPath: '/files', TemporaryDirectoryPath: '/cache' }),
-    exists: resolving(false),
-    readDir: resolving([]),
+    getFSInfo: resolving({ freeSpace: 1e10 }),
+    exists: promised((path: string) => disk.files.includes(path)),
+    readDir: promised((folder: string) =>
+      disk.files
+        .filter((path) => path.startsWith(`${folder}/`))
+        .map((path) => ({ path, name: path.slice(folder.length + 1) }))
+    ),
+    mkdir: promised((path: string) => disk.files.push(path)),
+    copyFile: promised((_from: string, path: string) => disk.files.push(path)),
+    unlink: promised((path: string) => {
+      disk.files = disk.files.filter((file) => !file.startsWith(path));
+    }),
   },
 };
