@@ -186,9 +186,11 @@ function ponytail(camera: Camera, skull: Bone, tie: Vector): string {
   // Once the crown is lowest, it falls forwards over it.
   const bowed = clamp(-2.5 * up.z, 0, 1) * clamp(1.5 + up.y * 5, 0, 1);
   const resting = clamp((36 - skull.at.y) / 10, 0, 1) * (1 - bowed);
+  // It sways to the camera's side, or from the front the head would hide it.
+  const side = camera.near.x < 0 ? -1 : 1;
   const discs = PONYTAIL.map(({ out, sway, fall, radius }, index) => {
     const held = between(
-      vector(sway, tie.y * out, tie.z * out),
+      vector(sway * side, tie.y * out, tie.z * out),
       PONYTAIL_BOWED[index],
       bowed
     );

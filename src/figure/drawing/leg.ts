@@ -50,7 +50,9 @@ const thigh = keptWhileStill(
       build.legs,
       (build.hips - build.legs) * side
     ).concat(knee(view, below, build));
-    const contour = tube(discs, along, { left: 0, right: 0 });
+    // Seen end on, it is a plain cone, or its fullest part would be a lump.
+    const seen = view.near.y < -0.93 ? [discs[0], discs[3], discs[4]] : discs;
+    const contour = tube(seen, along, { left: 0, right: 0 });
     // A raised thigh is round where it lies over the top. A straight one stops short of the hem.
     const roundness = 1.3 - alignment(view, pelvis) - Math.max(0, pelvis.near.z) * 0.9;
     const cap = rootCap(contour, discs[0], along, clamp(roundness, 0.3, 0.95));
