@@ -38,6 +38,7 @@ export const seatedInnerThigh: Scene = {
     { follow: 'rightKnee', toward: 'out', length: 15, steps: [2, 3], shift: [20, -6] },
   ],
   gentler: {
+    eyesOpen: true,
     camera: { tilt: 20 },
     start: { legs: FOOT_IN, arms: { on: 'leftThigh', offset: [5, 0, 8] } },
     steps: [

@@ -15,14 +15,14 @@ export const kneeSways: Scene = {
   steps: [
     {
       pelvis: { turn: 12 },
-      chest: { turn: -10 },
+      waist: { turn: -12 },
       leftLeg: { at: [23, 6, 52], knee: [1, 0.5, 0], point: 24, sway: -14 },
       rightLeg: { knee: [1, 0.8, 0.3], point: 22 },
     },
     'start',
     {
       pelvis: { turn: -12 },
-      chest: { turn: 10 },
+      waist: { turn: 12 },
       rightLeg: { at: [-23, 6, 52], knee: [-1, 0.5, 0], point: 24, sway: -14 },
       leftLeg: { knee: [-1, 0.8, 0.3], point: 22 },
     },
