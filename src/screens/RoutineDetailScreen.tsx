@@ -8,7 +8,7 @@ import { PlaceActions } from '../components/routine/PlaceActions';
 import { ResetButton } from '../components/routine/ResetButton';
 import { RoutineItems } from '../components/routine/RoutineItems';
 import { RoutineTags } from '../components/routine/RoutineTags';
-import { BackButton, Button, EmptyState, Notice, Screen } from '../components/ui';
+import { BackButton, Button, EmptyState, Notice, Row, Screen } from '../components/ui';
 import { useAnnouncement } from '../hooks/device/useAnnouncement';
 import { usePlan } from '../hooks/routine/usePlan';
 import { useStartRoutine } from '../hooks/routine/useStartRoutine';
@@ -35,14 +35,16 @@ export function RoutineDetailScreen({
   const bar = (
     <>
       <BackButton />
-      <ResetButton routine={routine} />
-      {!plan.refused && plan.origin.kind === 'custom' && (
-        <Button
-          variant="text"
-          label={t('routine.edit')}
-          onPress={() => navigation.navigate('Builder', { routineId })}
-        />
-      )}
+      <Row>
+        <ResetButton routine={routine} />
+        {!plan.refused && plan.origin.kind === 'custom' && (
+          <Button
+            variant="text"
+            label={t('routine.edit')}
+            onPress={() => navigation.navigate('Builder', { routineId })}
+          />
+        )}
+      </Row>
     </>
   );
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Tip } from './Tip';
-import type { Cautions } from '../../services/movement/cautions';
+import { type Cautions, skipText } from '../../services/movement/cautions';
 import type { MovementWords } from '../../types/movement';
 import { Card, Text } from '../ui';
 
@@ -23,13 +23,8 @@ export function MovementCautions({
   if (!avoid.length && !adapt.length) {
     return null;
   }
-  const names = avoid.map((one) => t(`movement.cautions.having.${one}`));
-  const last = names.pop();
-  const concerns = names.length
-    ? t('movement.cautions.anyOf', { others: names.join(', '), last })
-    : last;
   const sentences = [
-    ...(avoid.length ? [t(`movement.cautions.${whose}.skip`, { concerns })] : []),
+    ...(avoid.length ? [skipText(avoid, whose)] : []),
     ...(adapt.length ? [t(`movement.cautions.${whose}.adapt`)] : []),
   ];
   return (

@@ -8,6 +8,7 @@ import { useChangeSuggestion } from '../../hooks/today/useChangeSuggestion';
 import { isPlaceOffered } from '../../services/plan/limits';
 import { isBedtime } from '../../services/suggestion/justToday';
 import { justTodayText } from '../../services/suggestion/wording';
+import { selectSuggestionPlace } from '../../store/selectors/suggestion';
 import { changeJustToday } from '../../store/thunks/suggestion';
 import { radii, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
@@ -18,12 +19,13 @@ export function JustTodayLine(): ReactElement | null {
   const styles = useStyles();
   const change = useChangeSuggestion();
   const suggestion = useAppSelector((state) => state.suggestion);
+  const place = useAppSelector(selectSuggestionPlace);
   const isBedOffered = useAppSelector(({ care }) => isPlaceOffered('bed', care.concerns));
   const isLate = useClockValue((clock) => isBedtime(clock.localTime().time));
   if (!suggestion) {
     return null;
   }
-  const { justToday, place } = suggestion;
+  const { justToday } = suggestion;
   const changes = justTodayText(justToday);
   return (
     <>

@@ -9,6 +9,7 @@ import { useChangeSuggestion } from '../../hooks/today/useChangeSuggestion';
 import { useWishes } from '../../hooks/today/useWishes';
 import { isPlaceOffered } from '../../services/plan/limits';
 import { type JustToday, TODAYS_LENGTHS } from '../../services/suggestion/justToday';
+import { selectSuggestionPlace } from '../../store/selectors/suggestion';
 import { changeJustToday } from '../../store/thunks/suggestion';
 import { Button, Chip, Choice, Row, Sheet, Text } from '../ui';
 
@@ -21,12 +22,13 @@ export function JustTodaySheet({
   const change = useChangeSuggestion();
   const wishes = useWishes();
   const justToday = useAppSelector((state) => state.suggestion?.justToday);
-  if (!wishes) {
+  const present = useAppSelector(selectSuggestionPlace);
+  if (!wishes || !present) {
     return null;
   }
   const stiff = justToday?.areas ?? [];
   const choose = (choice: JustToday): void =>
-    change(changeJustToday({ ...justToday, ...choice }));
+    change(changeJustToday({ ...justToday, place: present, ...choice }));
   return (
     <Sheet
       title={t('today.justToday.title')}
@@ -35,6 +37,7 @@ export function JustTodaySheet({
     >
       <Text preset="emphasis">{t('today.justToday.length')}</Text>
       <Choice
+        tight
         label={t('today.justToday.length')}
         options={TODAYS_LENGTHS.map((count) => ({
           value: count,
@@ -60,7 +63,7 @@ export function JustTodaySheet({
         options={PLACES.filter((place) =>
           isPlaceOffered(place, wishes.limits.concerns)
         ).map((place) => ({ value: place, label: t(`common.place.${place}`) }))}
-        value={wishes.limits.place}
+        value={present}
         onChange={(place) => choose({ place })}
       />
       <Text preset="caption" tone="textSecondary">

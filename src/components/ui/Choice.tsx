@@ -11,6 +11,8 @@ interface Props<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** Less room around each label, so that more fit on a line. */
+  tight?: boolean;
 }
 
 export function Choice<Value extends string | number>({
@@ -18,6 +20,7 @@ export function Choice<Value extends string | number>({
   options,
   value,
   onChange,
+  tight,
 }: Props<Value>): ReactElement {
   return (
     <Row role="radiogroup" aria-label={label} wrap>
@@ -28,11 +31,14 @@ export function Choice<Value extends string | number>({
           label={option.label}
           checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.option}
+          style={[styles.option, tight && styles.tight]}
         />
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ option: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  option: { flexGrow: 1, justifyContent: 'center' },
+  tight: { paddingHorizontal: 2 },
+});

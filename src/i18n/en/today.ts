@@ -57,7 +57,7 @@ export const today = {
       '{{part}} flow',
       '{{part}} limber-up',
       'Easy {{part}} moves',
-      'Smooth {{part}} moves',
+      'Smooth {{part}} sequence',
     ],
     unwind: [
       '{{part}} wind-down',

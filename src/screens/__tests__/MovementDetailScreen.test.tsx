@@ -111,7 +111,7 @@ it('does not ask for a chair without wheels at a desk', async () => {
 it('gives every caution, hers first, and opens on the form that she needs', async () => {
   await open('bridge', { concerns: ['knees'] });
   expect(screen.getByRole('switch', { name: 'Gentler form' })).toBeChecked();
-  expect(screen.getByText(/Best skipped with pregnancy/)).toBeOnTheScreen();
+  expect(screen.getByText(/Skip if you are pregnant/)).toBeOnTheScreen();
   const names = /^(For you|Who should take care|Knees|Recent birth)$/;
   expect(textsMatching(names)).toEqual([
     'For you',
@@ -126,9 +126,7 @@ it('gives every caution, hers first, and opens on the form that she needs', asyn
 
 it('tells her to skip one that she should avoid, and offers no counterpart to avoid', async () => {
   await open('childs-pose', { concerns: ['bones', 'wrists'] });
-  expect(
-    screen.getByText(/With osteoporosis, this one is best skipped/)
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/best skipped if you have osteoporosis/)).toBeOnTheScreen();
   expect(screen.queryByText(/Your routines use|Without the floor/)).toBeNull();
 });
 

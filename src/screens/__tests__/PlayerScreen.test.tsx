@@ -109,7 +109,7 @@ test.each(['comes back', 'launches the app'])(
       planOf([item('bridge')], { place: 'bed' })
     );
     await pass(90);
-    expect(screen.getByText('Saved. Rest well.')).toBeOnTheScreen();
+    expect(screen.getByText('Saved. No need to move.')).toBeOnTheScreen();
     expect(screen.queryByText('Nicely done')).toBeNull();
     expect(device.keepAwake).toHaveBeenLastCalledWith(false);
     expect((await stored()).sessions).toMatchObject([{ status: 'completed' }]);

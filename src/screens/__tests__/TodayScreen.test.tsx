@@ -76,3 +76,20 @@ it('shows what it has learnt and her last note', async () => {
   expect(await screen.findByText(/^A little longer today/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Left calf is tight/ })).toBeOnTheScreen();
 });
+
+it('names the pillows that she will need', async () => {
+  await open({ areas: ['neck', 'lower_back'], place: 'bed' });
+  expect(await screen.findByText(/pillow/i)).toBeOnTheScreen();
+});
+
+it('stays in the place that she chose in the preview when she changes the length', async () => {
+  await open({ noFloor: false });
+  await press('Preview');
+  await press('Change place');
+  await press(/^Seated/, 'radio');
+  await press('Back');
+  await press('Just for today');
+  await press('10 min', 'radio');
+  await press('Done');
+  expect(await screen.findByText('Just for today: 10 min, seated')).toBeOnTheScreen();
+});

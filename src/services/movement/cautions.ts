@@ -1,10 +1,21 @@
-/** Sorts a movement's cautions into hers and everyone else's. */
+/** Sorts a movement's cautions into hers and everyone else's, and says who should skip it. */
 import partition from 'lodash-es/partition';
 
+import { i18n } from '../../i18n';
 import type { Concern } from '../../types/care';
 import type { MovementFacts } from '../../types/movement';
 
 export type Cautions = Pick<MovementFacts, 'avoid' | 'adapt'>;
+
+/** "Skip if you are pregnant or get dizzy." Empty for no concerns. */
+export function skipText(avoid: readonly Concern[], whose: 'hers' | 'others'): string {
+  const names = avoid.map((concern) => i18n.t(`movement.cautions.having.${concern}`));
+  const last = names.pop();
+  const concerns = names.length
+    ? i18n.t('movement.cautions.anyOf', { others: names.join(', '), last })
+    : last;
+  return concerns ? i18n.t(`movement.cautions.${whose}.skip`, { concerns }) : '';
+}
 
 export function sortedCautions(
   movement: Cautions,

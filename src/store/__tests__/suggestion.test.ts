@@ -1,8 +1,10 @@
 /** The suggestion through her day: her changes to it, and what renews or refits it. */
+import { FOCUSES } from '../../../contract/values';
 import { createPlanStore, idsOf, TODAYS } from '../../../dev/testing/plans';
 import { sessionOn } from '../../../dev/testing/sessions';
 import { ALL_PROFILES } from '../../../dev/testing/suggestion/sweep';
 import { areasOf, findBuiltin, movementOf } from '../../catalog';
+import { today } from '../../i18n/en/today';
 import { swapsFor } from '../../services/plan/swaps';
 import { withDefaults } from '../../services/profile/answers';
 import { minutesOf } from '../../services/routine/facts';
@@ -15,7 +17,7 @@ import {
 } from '../selectors/suggestion';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import { sessionStored } from '../slices/sessionsSlice';
-import { leaveOut, swapItem } from '../thunks/adjustments';
+import { leaveOut, moveToPlace, swapItem } from '../thunks/adjustments';
 import { answerCare } from '../thunks/care';
 import { deleteSession } from '../thunks/deleteSession';
 import {
@@ -58,6 +60,11 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 describe('"Try another"', () => {
+  test('keeps to the place that she moved the first one to', () => {
+    expect(run(moveToPlace(TODAYS, 'seated'), tryAnother()).place).toBe('seated');
+    expect(run(changeJustToday({})).place).toBe('anywhere');
+  });
+
   test('gives other movements, another title and another picture each time', () => {
     for (let tries = 0; tries < 8; tries++) {
       const [before, { cover }] = [app.plan(), app.getState().suggestion];
@@ -94,12 +101,27 @@ describe('"Try another"', () => {
   });
 });
 
+test.each(FOCUSES)(
+  'the plain titles for %s end differently, so each gets its turn',
+  (focus) => {
+    const titles = today.titles[focus];
+    expect(new Set(titles.map((title) => title.split(' ').pop())).size).toBe(
+      titles.length
+    );
+  }
+);
+
 test('what is offered after "Whole-body mobility" is not called mobility too', () => {
   const done = sessionOn(THURSDAY, { routineTitle: 'Whole-body mobility' });
   expect(run(sessionStored(done)).title).not.toMatch(/mobility$/);
 });
 
 describe('just for today', () => {
+  test('her usual place can be chosen again after a move in the preview', () => {
+    run(moveToPlace(TODAYS, 'seated'));
+    expect(run(changeJustToday({ place: 'anywhere' })).place).toBe('anywhere');
+  });
+
   test.each([2, 5, 15, 20])('she can have %i minutes', (minutes) => {
     expect(minutesOf(run(changeJustToday({ minutes })).items)).toBe(minutes);
   });

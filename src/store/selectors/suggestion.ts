@@ -13,6 +13,7 @@ import { asPast, isRemembered, recentRoutines } from '../../services/suggestion/
 import { suggest } from '../../services/suggestion/suggest';
 import type { Wishes } from '../../services/suggestion/types';
 import type { Concern } from '../../types/care';
+import type { Place } from '../../types/movement';
 import type { Answers, LocalDay, Profile } from '../../types/records';
 import { answersSaved, profileSlice } from '../slices/profileSlice';
 import type { KeptSuggestion, Offer } from '../slices/suggestionSlice';
@@ -75,6 +76,15 @@ function wishesOf(
 /** Those behind the kept suggestion. A new object each time, so compare it deeply. */
 export const selectWishes = (state: RootState): Wishes | null =>
   state.suggestion && isOnboarded(state) ? wishesOf(state, state.suggestion) : null;
+
+/** The place that the suggestion was made for, or that she has moved it to in its preview. */
+export const selectSuggestionPlace = ({
+  suggestion,
+  adjustments,
+}: RootState): Place | undefined =>
+  suggestion
+    ? (adjustments.routines[suggestion.routine.id]?.place ?? suggestion.place)
+    : undefined;
 
 /** The kept suggestion as she sees it, with her swaps and any place that she has moved it to. */
 export function asShown(state: RootState, kept: KeptSuggestion): Offer {

@@ -14,6 +14,8 @@ import {
   dueSuggestion,
   newSuggestion,
   type Occasion,
+  selectSuggestionPlace,
+  selectWishes,
 } from '../selectors/suggestion';
 import { profileChanged } from '../slices/profileSlice';
 import { type KeptSuggestion, suggestionMade } from '../slices/suggestionSlice';
@@ -50,13 +52,27 @@ const revise =
     }
   };
 
+const unusual = (
+  wanted: JustToday,
+  ...[kept, { profile }, now]: Parameters<Revision>
+): JustToday =>
+  profile
+    ? differences(wanted, usualChoices(profile, kept.basis.sessionsDone > 0), now.time)
+    : {};
+
+/** If she has moved this one to another place, the next is for there too. */
 export const tryAnother = (): AppThunk =>
-  revise((kept, state, now) =>
-    newSuggestion(state, now, {
+  revise((kept, state, now) => {
+    const place = selectSuggestionPlace(state);
+    const isMoved = place !== selectWishes(state)?.limits.place;
+    return newSuggestion(state, now, {
       ...kept,
+      justToday: isMoved
+        ? unusual({ ...kept.justToday, place }, kept, state, now)
+        : kept.justToday,
       passedOver: [...kept.passedOver, asShown(state, kept)],
-    })
-  );
+    });
+  });
 
 export const backToFirst = (): AppThunk =>
   revise((kept) => ({ ...kept, ...kept.passedOver[0], passedOver: [] }));
@@ -64,14 +80,9 @@ export const backToFirst = (): AppThunk =>
 /** With no changes, she gets back the routine that she had. */
 export const changeJustToday = (wanted: JustToday): AppThunk =>
   revise((kept, state, now) => {
-    const justToday = state.profile
-      ? differences(
-          wanted,
-          usualChoices(state.profile, kept.basis.sessionsDone > 0),
-          now.time
-        )
-      : {};
-    if (isEqual(justToday, kept.justToday)) {
+    const justToday = unusual(wanted, kept, state, now);
+    const staysPut = !wanted.place || wanted.place === selectSuggestionPlace(state);
+    if (staysPut && isEqual(justToday, kept.justToday)) {
       return null;
     }
     const changed = { ...kept, justToday, passedOver: [] };
@@ -79,7 +90,10 @@ export const changeJustToday = (wanted: JustToday): AppThunk =>
       return { ...changed, ...kept.usual, usual: null };
     }
     const usual = isEmpty(kept.justToday) ? asShown(state, kept) : kept.usual;
-    return newSuggestion(state, now, { ...changed, usual });
+    return newSuggestion(state, now, {
+      ...changed,
+      usual: isEmpty(justToday) ? null : usual,
+    });
   });
 
 /** The mark is part of her profile, so that her other phones forget too. */

@@ -1,4 +1,6 @@
 /** Every built-in routine's sheet, in the order of Browse. */
+import sortBy from 'lodash-es/sortBy';
+
 import { easeStiffness } from './easeStiffness';
 import { exercise } from './exercise';
 import { longDay } from './longDay';
@@ -10,15 +12,20 @@ import { unwind } from './unwind';
 import { womensHealth } from './womensHealth';
 import { work } from './work';
 
-export const sheets = [
-  ...easeStiffness,
-  ...posture,
-  ...moveFreely,
-  ...unwind,
-  ...work,
-  ...morningAndNight,
-  ...longDay,
-  ...womensHealth,
-  ...strength,
-  ...exercise,
-];
+const FIRST = ['standingStretches', 'neckAndShoulders', 'dayOnYourFeet'];
+
+export const sheets = sortBy(
+  [
+    ...easeStiffness,
+    ...posture,
+    ...moveFreely,
+    ...unwind,
+    ...work,
+    ...morningAndNight,
+    ...longDay,
+    ...womensHealth,
+    ...strength,
+    ...exercise,
+  ],
+  ({ name }) => !FIRST.includes(name)
+);
