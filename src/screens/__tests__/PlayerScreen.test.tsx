@@ -55,6 +55,7 @@ test('the session waits while she says what to go easy on, and then honours it',
   await press('Anything to go easy on?');
   expect(device.keepAwake).toHaveBeenLastCalledWith(false);
   await press(/^Osteoporosis/, 'checkbox');
+  await press('Got it');
   await press('Done');
   expect(
     await screen.findByText(wordsFor('seated-twist').cautions.bones)
