@@ -52,7 +52,7 @@ function footing({ end }: Limb): number {
 
 function mat(camera: Camera, balls: Ball[], start: Skeleton, wall?: Wall): Scenery {
   const plan = boxAround(
-    [...balls, ball(start.pelvis.at, 32)]
+    [...balls, ball(start.pelvis.at, 20)]
       .filter(({ y }) => y < 36)
       .map(({ x, z, radius }) => ({ x, y: z, radius: radius + 6 }))
   );
