@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SignIn } from '../components/account/SignIn';
 import { Questions } from '../components/onboarding/Questions';
+import { DamageNotice } from '../components/storage/DataNotices';
 import { SetAsideRow } from '../components/storage/SetAsideRow';
 import { Button, EmptyState, Notice, Screen } from '../components/ui';
 import { useDevice, useSignal } from '../hooks/device/useDevice';
@@ -34,6 +35,7 @@ export function OnboardingScreen(): ReactElement {
   }
   return (
     <Questions>
+      <DamageNotice />
       {email !== null && (
         <Notice
           icon="account-circle-outline"

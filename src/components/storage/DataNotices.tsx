@@ -32,6 +32,16 @@ function messageOf(notice: DataNotice, isSignedIn: boolean, t: TFunction): strin
   }
 }
 
+/** For onboarding, which would otherwise look as if everything had gone. */
+export function DamageNotice(): ReactNode {
+  const { t } = useTranslation();
+  const notice = useAppSelector((state) =>
+    state.dataNotices.find(({ kind }) => kind === 'damaged')
+  );
+  const isSignedIn = useAppSelector(selectAccountId) !== null;
+  return notice && <Notice message={messageOf(notice, isSignedIn, t)} />;
+}
+
 /** `otherwise` waits its turn, so that Today never has two things to say. */
 export function DataNotices({ otherwise }: { otherwise?: ReactNode }): ReactNode {
   const { t } = useTranslation();

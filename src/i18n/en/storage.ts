@@ -44,6 +44,7 @@ export const storage = {
     signIn: 'Sign in again',
     backupStopped:
       'You’ve been signed out, so backup has stopped. Everything is still on this phone.',
+    accountDeleted: 'Your account has been deleted. What is on this phone is still here.',
     restored:
       'Welcome back. Posture check-ins and what you go easy on never leave a phone, so they didn’t come with your backup.',
     othersSetAside:
@@ -78,7 +79,7 @@ export const storage = {
     title: 'Delete all data?',
     message:
       'Your history, routines, answers, posture photos and reminders will be deleted from this phone. This cannot be undone.',
-    setAside: 'So will the records that are set aside, whoever they belong to.',
+    setAside: 'Records that are set aside go too, whoever they belong to.',
     unsent: 'Some changes have not reached your account yet, and will be lost.',
     signedIn: 'You will be signed out.',
     accountStays:

@@ -5,7 +5,9 @@ import * as z from 'zod/mini';
 import { accountDeleted, signedIn, signInLapsed } from './accountSlice';
 
 export const dataNoticeSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.enum(['backupStopped', 'restored', 'othersSetAside']) }),
+  z.object({
+    kind: z.enum(['backupStopped', 'accountDeleted', 'restored', 'othersSetAside']),
+  }),
   z.object({
     kind: z.literal('routineKept'),
     title: z.string(),
@@ -20,6 +22,9 @@ export const dataNoticesSlice = createSlice({
   name: 'dataNotices',
   initialState: [] as DataNotice[],
   reducers: {
+    deletionConfirmedLate(notices) {
+      notices.push({ kind: 'accountDeleted' });
+    },
     noticeRead(notices) {
       notices.shift();
     },
@@ -30,8 +35,10 @@ export const dataNoticesSlice = createSlice({
         notices.push({ kind: 'backupStopped' });
       })
       .addMatcher(isAnyOf(signedIn, accountDeleted), (notices) =>
-        notices.filter(({ kind }) => kind !== 'backupStopped')
+        notices.filter(
+          ({ kind }) => kind !== 'backupStopped' && kind !== 'accountDeleted'
+        )
       ),
 });
 
-export const { noticeRead } = dataNoticesSlice.actions;
+export const { deletionConfirmedLate, noticeRead } = dataNoticesSlice.actions;

@@ -11,6 +11,7 @@ import {
   signedOut,
   signInLapsed,
 } from '../slices/accountSlice';
+import { deletionConfirmedLate } from '../slices/dataNoticesSlice';
 import type { AppThunk } from '../types';
 
 export async function connect(
@@ -66,11 +67,12 @@ export const withAccount =
       await work({ api: await connect(device, token, signal), accountId, isCurrent });
     } catch (error) {
       if (failedWith(error, 'unauthorised') && isCurrent()) {
-        dispatch(
-          getState().account.deletionUnconfirmed && token
-            ? accountDeleted()
-            : signInLapsed()
-        );
+        if (getState().account.deletionUnconfirmed && token) {
+          dispatch(accountDeleted());
+          dispatch(deletionConfirmedLate());
+        } else {
+          dispatch(signInLapsed());
+        }
         await discardToken(device);
       }
       throw error;
@@ -125,7 +127,11 @@ export const deleteAccount =
         await dispatch(saveNow());
         await discardToken(device);
       })
-    ).catch((error) =>
-      getState().account.owner?.deleted ? undefined : Promise.reject(error)
-    );
+    ).catch((error) => {
+      if (!getState().account.owner?.deleted) {
+        throw error;
+      }
+      // Her earlier try had worked. Settings tells her now, so this takes the notice off Today.
+      dispatch(accountDeleted());
+    });
   };

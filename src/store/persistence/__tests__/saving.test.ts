@@ -17,6 +17,7 @@ import {
 } from '../../../../dev/testing/launch';
 import { anySession, sessionOn } from '../../../../dev/testing/sessions';
 import { builtinRoutines } from '../../../catalog';
+import { shiftDay } from '../../../services/time/days';
 import { selectSessions } from '../../selectors/sessions';
 import { checkpointSaved } from '../../slices/checkpointSlice';
 import { routineSaved } from '../../slices/routinesSlice';
@@ -110,6 +111,38 @@ test('whichever writes fail and wherever it is killed, a save is whole and truly
       }
     ),
     { seed: 4, numRuns: 40 }
+  ));
+
+test('changes anywhere in a history of many pages are all saved', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.array(fc.tuple(fc.nat(2), fc.nat(70)), { maxLength: 3 }), {
+        minLength: 20,
+      }),
+      async (saves) => {
+        const device = deviceWith();
+        const app = await launch(device);
+        const change =
+          ([kind, n]) =>
+          (dispatch) => {
+            const { sessions } = app.state();
+            const chosen = sessions[n % sessions.length];
+            dispatch(
+              (chosen &&
+                [
+                  sessionDeleted(chosen),
+                  sessionRated({ id: chosen.id, note: String(n), at: AT }),
+                ][kind + (n % 2)]) ??
+                sessionStored(sessionOn(shiftDay('2026-11-01', n)))
+            );
+          };
+        for (const changes of saves) {
+          await app.save(...changes.map(change));
+        }
+        expect(settled(await stateIn(diskOf(device)))).toEqual(settled(app.state()));
+      }
+    ),
+    { seed: 4, numRuns: 50 }
   ));
 
 test('a session that is ending is in the checkpoint or in history, never both or neither', async () => {

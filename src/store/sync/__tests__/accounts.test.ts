@@ -5,6 +5,7 @@ import { SyncPhone } from '../../../../dev/testing/sync/phone';
 import * as calls from '../../../services/sync/api';
 import { mayBringBack } from '../../../services/sync/ownership';
 import { keepToken, readToken } from '../../../services/sync/token';
+import { deletionAwaited } from '../../slices/accountSlice';
 import { answerCare } from '../../thunks/care';
 import { closeSession } from '../../thunks/playing';
 import { deleteAccount } from '../account';
@@ -54,6 +55,15 @@ test('a first sign-in asks nothing, and uploads what she has', async () => {
     routines: [{ title: 'Morning' }],
     sessions: [{ id: sessionId }],
   });
+});
+
+test('when sync finds that the account did go, Today says so', async () => {
+  phone.dispatch(deletionAwaited(true));
+  await (await api.signIn(first)).http.delete('/account').expect(204);
+  await expect(phone.sync()).rejects.toMatchObject({ code: 'unauthorised' });
+  expect(phone.state.dataNotices).toEqual([{ kind: 'accountDeleted' }]);
+  await phone.signIn(first, true);
+  expect(phone.state.dataNotices).toEqual([]);
 });
 
 test('deleting the account with no connection leaves no doubt that it is still there', async () => {
