@@ -47,7 +47,7 @@ export function TodayScreen(): ReactElement {
     <Screen tab title={t(`today.greeting.${part}`)} subtitle={isWide ? undefined : date}>
       {isWide && (
         <Row spread style={styles.day}>
-          <Text tone="textSecondary" style={styles.date}>
+          <Text preset="caption" tone="textSecondary" style={styles.date}>
             {date}
           </Text>
           {changeFocus}

@@ -1,4 +1,5 @@
 /** Sorts a movement's cautions into hers and everyone else's, and says who should skip it. */
+import compact from 'lodash-es/compact';
 import partition from 'lodash-es/partition';
 
 import { i18n } from '../../i18n';
@@ -7,13 +8,24 @@ import type { MovementFacts } from '../../types/movement';
 
 export type Cautions = Pick<MovementFacts, 'avoid' | 'adapt'>;
 
-/** "Skip if you are pregnant or get dizzy." Empty for no concerns. */
+function anyOf(names: readonly string[]): string | undefined {
+  const [others, last] = [names.slice(0, -1).join(', '), names.at(-1)];
+  return others ? i18n.t('movement.cautions.anyOf', { others, last }) : last;
+}
+
+/** "Skip if you are pregnant or have sore knees." Empty for no concerns. */
 export function skipText(avoid: readonly Concern[], whose: 'hers' | 'others'): string {
-  const names = avoid.map((concern) => i18n.t(`movement.cautions.having.${concern}`));
-  const last = names.pop();
-  const concerns = names.length
-    ? i18n.t('movement.cautions.anyOf', { others: names.join(', '), last })
-    : last;
+  const had = anyOf(
+    avoid
+      .filter((concern) => concern !== 'pregnant')
+      .map((concern) => i18n.t(`movement.cautions.having.${concern}`))
+  );
+  const concerns = anyOf(
+    compact([
+      avoid.includes('pregnant') && i18n.t('movement.cautions.pregnant'),
+      had && i18n.t('movement.cautions.have', { concerns: had }),
+    ])
+  );
   return concerns ? i18n.t(`movement.cautions.${whose}.skip`, { concerns }) : '';
 }
 
