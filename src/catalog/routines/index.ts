@@ -10,7 +10,9 @@ import { sheets } from './sheets';
 import { EVERYDAY_AIMS } from './situations';
 
 export interface CatalogRoutine
-  extends BuiltinRoutine, Pick<RoutineSheet, 'situations' | 'place' | 'forConcern'> {
+  extends
+    BuiltinRoutine,
+    Pick<RoutineSheet, 'situations' | 'place' | 'forConcern' | 'gentler'> {
   /** The length it was written for. What she is shown follows her rests and changes. */
   plannedMinutes: Minutes;
   cover: string;
@@ -39,12 +41,13 @@ function readSheet(sheet: RoutineSheet): CatalogRoutine {
     cover: sheet.cover,
     place: sheet.place,
     forConcern: sheet.forConcern,
+    gentler: sheet.gentler,
     areas: areasOf(items, itemsPerArea(sheet.minutes)),
     needsFloor: needsFloor(items),
     premium: sheet.premium ?? false,
     ownerId: null,
     updatedAt: UPDATED_AT,
-    items: sheet.gentler ? items.map((item) => ({ ...item, gentler: true })) : items,
+    items,
   };
 }
 

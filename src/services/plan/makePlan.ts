@@ -5,7 +5,7 @@ import { adaptedFor, isPlayedGentler, objectionsTo, offeredPlace } from './limit
 import { positionsOf, regrouped } from './positions';
 import { replaceRuledOut } from './replacements';
 import type { PlanSource } from './sources';
-import { findBuiltin, movementOf } from '../../catalog';
+import { type CatalogRoutine, findBuiltin, movementOf } from '../../catalog';
 import type { Place } from '../../types/movement';
 import type {
   Limits,
@@ -15,8 +15,12 @@ import type {
   SourceItem,
   StoredPlan,
 } from '../../types/plan';
+import type { Origin } from '../../types/records';
 import { type Access, isOriginLocked } from '../billing/locks';
 import { changedItem } from '../routine/targets';
+
+const builtinOf = ({ kind, routineId }: Origin): CatalogRoutine | undefined =>
+  kind === 'builtin' ? findBuiltin(routineId) : undefined;
 
 /**
  * Her limits inside a routine. It has a place of its own, though her "no floor" holds in any,
@@ -26,7 +30,7 @@ export function limitsWithin(
   { place, origin }: Pick<StoredPlan, 'place' | 'origin'>,
   limits: Limits
 ): Limits {
-  const written = origin.kind === 'builtin' && findBuiltin(origin.routineId)?.forConcern;
+  const written = builtinOf(origin)?.forConcern;
   const concerns = written ? union(limits.concerns, [written]) : limits.concerns;
   const isOffFloor = place === 'anywhere' && limits.place !== 'anywhere';
   return {
@@ -76,8 +80,12 @@ export function makePlan(
   if (items.length === 0) {
     return { refused: 'empty' };
   }
+  const isWrittenGentler = builtinOf(source.origin)?.gentler;
   const targeted = (source.keepsOrder ? items : regrouped(items, limits)).map((item) =>
-    changedItem(item, source.targets?.[item.movementId] ?? {})
+    changedItem(
+      { ...item, gentler: isWrittenGentler ?? item.gentler },
+      source.targets?.[item.movementId] ?? {}
+    )
   );
   const place = offeredPlace(source.place, limits.concerns);
   const plan: StoredPlan = {

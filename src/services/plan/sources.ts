@@ -1,4 +1,6 @@
 /** What a plan can be made from: a routine of any kind, a past session, or an unfinished one. */
+import partition from 'lodash-es/partition';
+
 import { fitsPlace } from './limits';
 import { areasOf, findBuiltin, knownItems, movementOf } from '../../catalog';
 import type { Area, Place } from '../../types/movement';
@@ -78,9 +80,10 @@ export const suggestionSource = (
 /** Undefined for a session from before their movements were kept. */
 export function sessionSource(session: Session): PlanSource | undefined {
   const { routineId, routineTitle: title, origin, place = 'anywhere' } = session;
-  const items = knownItems(session.items ?? [])
-    .filter(({ outcome }) => outcome !== 'swapped')
-    .map((item, index) => ({ ...item, id: String(index) }));
+  const [swapped, kept] = partition(knownItems(session.items ?? []), {
+    outcome: 'swapped',
+  });
+  const items = kept.map((item, index) => ({ ...item, id: String(index) }));
   return (
     origin && {
       routineId,
@@ -89,6 +92,7 @@ export function sessionSource(session: Session): PlanSource | undefined {
       items,
       place,
       areas: areasOf(items),
+      swappedAway: swapped.map(({ movementId }) => movementId),
       keepsOrder: origin.kind === 'custom',
       accepts: () => false,
     }

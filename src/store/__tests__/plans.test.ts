@@ -1,5 +1,6 @@
 /** Her changes to routines of every kind, through the store. */
-import { createPlanStore, idsOf, TODAYS } from '../../../dev/testing/plans';
+import { createPlanStore, idsOf, itemsOf, TODAYS } from '../../../dev/testing/plans';
+import { sessionOn } from '../../../dev/testing/sessions';
 import { areasOf, builtinRoutines, needsFloor } from '../../catalog';
 import { swapsFor } from '../../services/plan/swaps';
 import { changesText, itemNote, markText } from '../../services/plan/wording';
@@ -7,6 +8,7 @@ import { selectResettable } from '../selectors/adjustments';
 import { selectLimits } from '../selectors/plans';
 import { selectAllRoutines } from '../selectors/routines';
 import { resetUndone, routineAdjusted } from '../slices/adjustmentsSlice';
+import { sessionStored } from '../slices/sessionsSlice';
 import {
   bringBack,
   changeItem,
@@ -218,6 +220,61 @@ describe('a built-in routine', () => {
     const suits = selectAllRoutines(app.getState()).map(({ suitsHer }) => suitsHer);
     expect(suits.indexOf(false)).toBe(suits.lastIndexOf(true) + 1);
   });
+});
+
+describe('a routine that is written in gentler forms', () => {
+  const { id: routineId, items: written } = builtinRoutines.find(
+    ({ title }) => title === 'Woke up with a stiff neck'
+  );
+  const inFullForm = (ref) =>
+    idsOf(app.plan(ref).items.filter(({ gentler }) => !gentler));
+
+  test('gives them to what is swapped in, and to a substitute', () => {
+    swap({ routineId }, written[0]);
+    app.dispatch(leaveOut(written[1].movementId));
+    expect(newIn(ids({ routineId }), idsOf(written))).toHaveLength(2);
+    expect(inFullForm({ routineId })).toEqual([]);
+  });
+
+  test('keeps them when she does it again from History', () => {
+    const session = sessionOn('2027-01-07', {
+      routineId,
+      origin: { kind: 'builtin', routineId },
+      items: itemsOf(idsOf(written).join(' ')).map((item) => ({
+        ...item,
+        outcome: 'done',
+      })),
+    });
+    app.dispatch(sessionStored(session));
+    expect(ids({ sessionId: session.id })).toEqual(idsOf(written));
+    expect(inFullForm({ sessionId: session.id })).toEqual([]);
+  });
+});
+
+test('a repeat does not bring back what she swapped away in that session', () => {
+  const storedWith = (day, items) => {
+    const session = sessionOn(day, {
+      origin: { kind: 'suggested', routineId: null },
+      items,
+    });
+    app.dispatch(sessionStored(session));
+    return { sessionId: session.id };
+  };
+  const done = { ...itemsOf('ear-to-shoulder')[0], outcome: 'done' };
+  app.dispatch(leaveOut(done.movementId));
+  const [substitute] = ids(storedWith('2027-01-06', [done]));
+  const swapped = { ...itemsOf(substitute)[0], outcome: 'swapped' };
+  expect(ids(storedWith('2027-01-07', [swapped, done]))).not.toContain(substitute);
+});
+
+test('the target that she saves in the builder beats one that she gave a substitute', () => {
+  const own = app.build('lying-hamstring');
+  app.dispatch(moveToPlace(own, 'no_floor'));
+  const [substitute] = app.plan(own).items;
+  app.dispatch(changeItem(own, substitute, { target: 100 }));
+  expect(app.plan(own).items[0].target).toBe(100);
+  app.build(substitute.movementId);
+  expect(app.plan(own).items[0].target).toBe(substitute.target);
 });
 
 test('a change to her own routine is an edit of it', () => {

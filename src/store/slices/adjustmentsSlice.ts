@@ -2,7 +2,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod/mini';
 
-import { routineDeleted } from './routinesSlice';
+import { routineDeleted, routineSaved } from './routinesSlice';
 import { suggestionMade } from './suggestionSlice';
 import {
   itemChangeSchema,
@@ -68,6 +68,12 @@ export const adjustmentsSlice = createSlice({
       // Swaps belong to the suggestion that they were made in.
       .addCase(suggestionMade, ({ routines }, { payload }) => {
         delete routines[payload.routine.id];
+      })
+      // Her own routine holds its items' targets. Only a substitute's is kept here.
+      .addCase(routineSaved, ({ routines }, { payload: { content } }) => {
+        content.items.forEach(
+          ({ movementId }) => delete routines[content.id]?.targets?.[movementId]
+        );
       })
       .addCase(routineDeleted, ({ routines }, { payload }) => {
         delete routines[payload.id];

@@ -1,5 +1,4 @@
 /** Her changes to a routine of any kind. Each is made to its plan as she sees it now. */
-import omit from 'lodash-es/omit';
 import pick from 'lodash-es/pick';
 import union from 'lodash-es/union';
 import without from 'lodash-es/without';
@@ -76,10 +75,7 @@ export const changeItem =
         }
         const isSubstitute = plan.replacements.some(({ itemId }) => itemId === id);
         return plan.origin.kind === 'custom' && !isSubstitute
-          ? {
-              items: items.map((own) => (own.id === id ? { ...own, ...change } : own)),
-              targets: omit(targets, movementId),
-            }
+          ? { items: items.map((own) => (own.id === id ? { ...own, ...change } : own)) }
           : {
               targets: {
                 ...targets,
