@@ -10,7 +10,6 @@ import { timelineOf } from './timeline';
 import type { Clock } from '../../types/device';
 import type { Plan, PlanItem } from '../../types/plan';
 import type { Checkpoint, ItemResult } from '../../types/player';
-import { isConcern } from '../plan/limits';
 import { findItem } from '../plan/swaps';
 import { timestamp } from '../time/clock';
 
@@ -64,7 +63,10 @@ export function withProgress(checkpoint: Checkpoint, at: Playhead): Checkpoint {
   };
 }
 
-/** A coming movement that goes for one of her concerns leaves no trace: a session syncs. */
+/**
+ * Notes as swapped only what she swapped or left out herself. A coming movement that goes for a
+ * concern, or because a concern took her off the floor, leaves no trace: a session syncs.
+ */
 export function withPlan(checkpoint: Checkpoint, plan: Plan): Checkpoint {
   const results = checkpoint.plan.items.reduce((noted, old, index) => {
     if (findItem(plan, old)) {
@@ -73,10 +75,10 @@ export function withPlan(checkpoint: Checkpoint, plan: Plan): Checkpoint {
     if (index < checkpoint.itemsPassed) {
       return withResult(noted, old, 'skipped');
     }
-    const isForCare = plan.replacements.some(
-      ({ itemId, reason }) => itemId === old.id && isConcern(reason)
+    const isRuledOut = plan.replacements.some(
+      ({ itemId, reason }) => itemId === old.id && reason !== 'left_out'
     );
-    return isForCare ? noted : withResult(noted, old, 'swapped');
+    return isRuledOut ? noted : withResult(noted, old, 'swapped');
   }, checkpoint.results);
   return { ...checkpoint, plan, results };
 }

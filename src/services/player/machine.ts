@@ -167,9 +167,15 @@ export function withTimeline(
       (other) =>
         other.item.id === item.id && other.movement === movement && other.side === side
     );
-  const done = progress.done
-    .map((index) => indexOfSame(old[index]))
-    .filter((index) => index >= 0);
+  // An item that she has completed stays so, though another movement has taken its place.
+  const completed = completedItems(state);
+  const completedIds = old
+    .filter(({ itemIndex }) => completed.includes(itemIndex))
+    .map(({ item }) => item.id);
+  const done = union(
+    progress.done.map((index) => indexOfSame(old[index])).filter((index) => index >= 0),
+    timeline.flatMap(({ item }, index) => (completedIds.includes(item.id) ? [index] : []))
+  );
   const segmentIndex = indexOfSame(segmentOf(state));
   if (segmentIndex >= 0) {
     return change({ ...state, timeline }, { done, segmentIndex });

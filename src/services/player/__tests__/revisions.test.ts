@@ -3,8 +3,11 @@ import { wordsFor } from '../../../catalog';
 import { selectLimits } from '../../../store/selectors/plans';
 import { formChosen } from '../../../store/slices/adjustmentsSlice';
 import { careAnswered } from '../../../store/slices/careSlice';
+import { answerCare } from '../../../store/thunks/care';
+import { saveAnswers } from '../../../store/thunks/profile';
 import { revisePlayer } from '../../../store/thunks/revisePlayer';
 import { swapsFor } from '../../plan/swaps';
+import { UNANSWERED } from '../../profile/answers';
 import { isRunning } from '../machine';
 import { segmentOf } from '../progress';
 
@@ -95,6 +98,28 @@ describe('an answer on what to go easy on', () => {
       `${substitute} done`,
       'seated-twist done',
     ]);
+  });
+
+  test('that takes her off the floor leaves no trace either', () => {
+    const phone = play([hold(10), item('butterfly')], { concerns: null });
+    phone.store.dispatch(saveAnswers({ ...UNANSWERED, noFloor: false }));
+    wait(5);
+    change(phone, answerCare(['balance']));
+    const substitute = phone.player.plan().items[1].movementId;
+    wait(400);
+    expect(substitute).not.toBe('butterfly');
+    expect(outcomes(phone.sessions()[0])).toEqual([
+      'chin-to-chest done',
+      `${substitute} done`,
+    ]);
+  });
+
+  test('that rules out the one movement that she did still lets her complete', () => {
+    const phone = play([item('seated-fold'), item('chin-tuck')], { sound: 'silent' });
+    wait(60);
+    change(phone, answer(['bones']));
+    phone.player.send('skip');
+    expect(phone.sessions()).toMatchObject([{ status: 'completed', itemsCompleted: 1 }]);
   });
 
   test('given before a resume, keeps what she really did and skipped', () => {

@@ -1,5 +1,6 @@
 import { createTestDevice } from '../../../../dev/testing/device';
 import { attachTo, place, wait } from '../../../services/player/__tests__/fixtures';
+import { SUGGESTED_ROUTINE_ID } from '../../../services/suggestion/suggest';
 import { createAppStore } from '../../index';
 import { checkpointOpened } from '../../slices/checkpointSlice';
 import { format1Checkpoint } from '../format1/checkpoint';
@@ -62,6 +63,15 @@ test.each([
     expect(place(resumed({ turnIndex, worked: 9000, done: [] }).player)).toBe(reached);
   }
 );
+
+test('a suggestion is not taken for a routine of her own', () => {
+  const old = stored({ turnIndex: 1, worked: 0, done: [] });
+  const routine = { ...old.routine, id: SUGGESTED_ROUTINE_ID };
+  expect(format1Checkpoint.parse({ ...old, routine }).plan.origin).toEqual({
+    kind: 'suggested',
+    routineId: null,
+  });
+});
 
 test('reps that were waiting for "Done" count, and the wait does not', () => {
   const { player, sessions } = resumed({

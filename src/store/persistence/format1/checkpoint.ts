@@ -15,11 +15,12 @@ import {
   type Segment,
   timelineOf,
 } from '../../../services/player/timeline';
+import { SUGGESTED_ROUTINE_ID } from '../../../services/suggestion/suggest';
 import { SECOND } from '../../../services/time/units';
 import type { Position } from '../../../types/movement';
 import type { StoredPlan } from '../../../types/plan';
 import type { Checkpoint, Progress } from '../../../types/player';
-import type { MovementTarget } from '../../../types/records';
+import type { MovementTarget, Origin } from '../../../types/records';
 
 const stored = z
   .object({
@@ -121,6 +122,11 @@ function upgradedProgress(
   };
 }
 
+const originOf = (routineId: string): Origin =>
+  routineId === SUGGESTED_ROUTINE_ID
+    ? { kind: 'suggested', routineId: null }
+    : { kind: findBuiltin(routineId) ? 'builtin' : 'custom', routineId };
+
 function upgraded(old: Stored): Checkpoint {
   const { routine, ...rest } = old;
   const items = planItems(
@@ -133,11 +139,7 @@ function upgraded(old: Stored): Checkpoint {
   const plan: StoredPlan = {
     routineId: routine.id,
     title: routine.title,
-    // A suggestion passes for a routine of her own that is gone, which locks nothing.
-    origin: {
-      kind: findBuiltin(routine.id) ? 'builtin' : 'custom',
-      routineId: routine.id,
-    },
+    origin: originOf(routine.id),
     place: 'anywhere',
     items,
     replacements: [],
