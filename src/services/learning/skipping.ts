@@ -1,4 +1,5 @@
 /** The movements that she keeps skipping, which the suggestion rests for a while. */
+import groupBy from 'lodash-es/groupBy';
 import takeRightWhile from 'lodash-es/takeRightWhile';
 
 import { knownItems } from '../../catalog';
@@ -30,8 +31,9 @@ export function restedAfter(
     const skipped = reached.filter(({ outcome }) => outcome !== 'done');
     // Skipping most of a session says that she was short of time, and nothing of its movements.
     const wasHurried = skipped.length > 2 && 2 * skipped.length > reached.length;
-    for (const { movementId, outcome } of reached) {
-      if (outcome === 'done') {
+    // A routine may hold several sets of a movement. Doing any one of them is doing it.
+    for (const [movementId, sets] of Object.entries(groupBy(reached, 'movementId'))) {
+      if (sets.some(({ outcome }) => outcome === 'done')) {
         skippedOn.delete(movementId);
       } else if (!wasHurried) {
         skippedOn.set(movementId, [localDay, ...(skippedOn.get(movementId) ?? [])]);

@@ -79,8 +79,24 @@ describe('a movement', () => {
     withOutcomes(outcome)
   );
 
+  const inSets = (...outcomes) => ({
+    items: outcomes.map((outcome) => ({ ...plansOf('bridge')[0], outcome })),
+  });
+
   test.each([
     ['skipped once stays', [SKIP], 1, []],
+    [
+      'with both sets skipped in one session stays',
+      [inSets('skipped', 'skipped')],
+      1,
+      [],
+    ],
+    [
+      'of which she did one set stays',
+      times(2, inSets('done', 'skipped', 'skipped')),
+      1,
+      [],
+    ],
     ['skipped twice running is rested', [SKIP, UNSAID, SWAP], 1, ['bridge']],
     ['done in between stays', [SKIP, DONE, SKIP], 1, []],
     ['comes back after a fortnight', [SKIP, SKIP], 15, []],
