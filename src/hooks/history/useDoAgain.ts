@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { changesText } from '../../services/plan/wording';
+import { SUGGESTED_ROUTINE_ID } from '../../services/suggestion/suggest';
 import { selectSession } from '../../store/selectors/sessions';
 import type { PlanRef } from '../../types/plan';
 import { usePlan } from '../routine/usePlan';
@@ -20,9 +21,13 @@ export function useDoAgain(sessionId: string): DoAgain {
   const { t } = useTranslation();
   const startRoutine = useStartRoutine();
   const session = useAppSelector((state) => selectSession(state, sessionId));
-  // The first release kept no movements, so its routine stands in for them.
+  // The first release kept no movements, so the routine stands in for them. A suggestion cannot:
+  // its id now names today's.
   const lacksItems = session !== undefined && !session.items;
-  const ref: PlanRef = lacksItems ? { routineId: session.routineId } : { sessionId };
+  const ref: PlanRef =
+    lacksItems && session.routineId !== SUGGESTED_ROUTINE_ID
+      ? { routineId: session.routineId }
+      : { sessionId };
   const plan = usePlan(ref);
   const locked = plan.refused === 'locked';
   const changes = plan.refused ? '' : changesText(plan);

@@ -5,6 +5,7 @@ import { launch } from '../../../dev/testing/launch';
 import { press, renderApp } from '../../../dev/testing/render';
 import { sessionOn } from '../../../dev/testing/sessions';
 import { builtinRoutines } from '../../catalog';
+import { SUGGESTED_ROUTINE_ID } from '../../services/suggestion/suggest';
 import { sessionStored } from '../../store/slices/sessionsSlice';
 
 async function open(fields) {
@@ -62,8 +63,11 @@ test('a session from the first release offers its routine', async () => {
   expect(button('Do it again')).toBeOnTheScreen();
 });
 
-test('one whose routine has gone says so', async () => {
-  await open();
+test.each([
+  ['has gone', {}],
+  ['was that day’s suggestion', { routineId: SUGGESTED_ROUTINE_ID }],
+])('one whose routine %s cannot be done again', async (_, fields) => {
+  await open(fields);
   expect(screen.getByText(/no longer here to do again/)).toBeOnTheScreen();
   expect(button('Do it again')).toBeNull();
 });
