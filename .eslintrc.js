@@ -65,6 +65,8 @@ module.exports = {
   },
   overrides: [
     { files: ['*.config.js'], env: { node: true } },
+    // On a phone, text outside a Text is an error, even a single space.
+    { files: ['src/**'], rules: { 'react-native/no-raw-text': 'error' } },
     {
       files: ['*.ts', '*.tsx'],
       rules: {

@@ -13,7 +13,6 @@ export function GuideRow(): ReactElement {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      {' '}
       <ActionRow
         icon="face-woman-outline"
         title={t('guide.title')}
