@@ -19,7 +19,9 @@ function formsOf(word: string): string[] {
   return stem === word ? [word] : [word, stem];
 }
 
-const phrases: IndexedPhrase[] = [];
+let nextId = 0;
+/** By id. */
+const phrases: Record<number, IndexedPhrase> = {};
 const titles = new Map<string, IndexedPhrase>();
 const index = new MiniSearch<IndexedPhrase>({
   fields: ['words'],
@@ -29,13 +31,13 @@ const index = new MiniSearch<IndexedPhrase>({
 
 function add({ topic, text, isName }: Phrase): IndexedPhrase {
   const phrase = {
-    id: phrases.length,
+    id: nextId++,
     topic,
     text,
     isName,
     words: keywordsOf(wordsOf(text)),
   };
-  phrases.push(phrase);
+  phrases[phrase.id] = phrase;
   index.add(phrase);
   return phrase;
 }
@@ -50,6 +52,7 @@ export function indexPhrases(routineTitles: readonly string[]): void {
     if (!wanted.has(title)) {
       index.remove(phrase);
       titles.delete(title);
+      delete phrases[phrase.id];
     }
   });
   wanted.forEach((title) => {
