@@ -3,11 +3,10 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
-import type { movementWords } from './en/movements';
+import { movementWords } from './en/movements';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    // The catalog adds `movements` when it loads: they outweigh all other text together.
     resources: { translation: typeof en; movements: typeof movementWords };
   }
 }
@@ -18,7 +17,15 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',
-  resources: { en: { translation: en } },
+  resources: {
+    en: {
+      translation: en,
+      // They outweigh all other text together, so they are evaluated only when first read.
+      get movements() {
+        return movementWords;
+      },
+    },
+  },
   initAsync: false,
   // The default. Unless it is given, i18next tests each key for being a sentence.
   keySeparator: '.',
@@ -26,3 +33,7 @@ void i18n.use(initReactI18next).init({
   // Text is drawn by React Native, never parsed as HTML.
   interpolation: { escapeValue: false },
 });
+
+/** A text with no placeholders. In Hermes `t` is too slow to read a whole catalog's names with. */
+export const plainText = (namespace: 'translation' | 'movements', key: string): string =>
+  i18n.getResource(i18n.language, namespace, key);

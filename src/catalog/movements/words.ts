@@ -5,8 +5,7 @@ import pick from 'lodash-es/pick';
 
 import { movementFacts } from './facts';
 import { propFor, specialPlace } from './needs';
-import { i18n } from '../../i18n';
-import { movementWords } from '../../i18n/en/movements';
+import { i18n, plainText } from '../../i18n';
 import type {
   MovementText,
   MovementWords,
@@ -14,10 +13,8 @@ import type {
   WordChanges,
 } from '../../types/movement';
 
-i18n.addResourceBundle('en', 'movements', movementWords);
-
 export const nameOf = memoize((id: string): string =>
-  i18n.t(`${id}.name`, { ns: 'movements' })
+  plainText('movements', `${id}.name`)
 );
 
 const withChanges = (words: MovementWords, changes: WordChanges): MovementWords => ({

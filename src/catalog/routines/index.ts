@@ -1,7 +1,6 @@
 /** The built-in routines: their sheets, written out in full and joined with their words. */
-import once from 'lodash-es/once';
 
-import { i18n } from '../../i18n';
+import { i18n, plainText } from '../../i18n';
 import type { BuiltinRoutine, MovementTarget, Minutes } from '../../types/records';
 import { movementById } from '../movements';
 import { areasOf, defaultItem, itemsPerArea, needsFloor, numberedItems } from './items';
@@ -28,12 +27,9 @@ function readItem(word: string): MovementTarget {
 
 function readSheet(sheet: RoutineSheet): CatalogRoutine {
   const items = numberedItems(sheet.id, sheet.sequence.split(/\s+/).map(readItem));
-  const title = once(() => i18n.t(`routines.${sheet.name}.title`));
   return {
     id: sheet.id,
-    get title() {
-      return title();
-    },
+    title: plainText('translation', `routines.${sheet.name}.title`),
     kind: 'builtin',
     focus: sheet.focus,
     situations: sheet.situations,

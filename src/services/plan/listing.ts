@@ -28,8 +28,13 @@ export function asListed<Shown extends Routine>(
 ): Listed<Shown> {
   const source = routineSource(routine, changes, { usual: limits.place });
   const plan = makePlan(source, limits, FULL_ACCESS);
+  const isAsWritten = !changes && !plan.refused && plan.replacements.length === 0;
   return {
-    ...withItems(routine, plan.refused ? source.items : plan.items),
+    ...withItems(
+      routine,
+      plan.refused ? source.items : plan.items,
+      isAsWritten ? routine.areas : undefined
+    ),
     place: (plan.refused ? source : plan).place,
     suitsHer: !plan.refused && suitsHer(plan),
   };

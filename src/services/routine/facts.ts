@@ -103,12 +103,13 @@ export const areasAmong = (
 /** The routine with other items, and the fields that follow from them. */
 export function withItems<Changed extends Routine>(
   routine: Changed,
-  items: readonly SourceItem[]
+  items: readonly SourceItem[],
+  areas: Area[] = listedAreas(items, routine.kind)
 ): Changed {
   return {
     ...routine,
     items: items.map((item, position) => ({ ...item, routineId: routine.id, position })),
-    areas: listedAreas(items, routine.kind),
+    areas,
     needsFloor: needsFloor(items),
   };
 }
