@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 import { PlaceSheet } from './PlaceSheet';
 import { useAppDispatch, useAppSelector } from '../../hooks/store/useStore';
 import { usesFloor } from '../../services/plan/limits';
+import { limitsWithin } from '../../services/plan/makePlan';
+import { selectLimits } from '../../store/selectors/plans';
 import { moveToPlace } from '../../store/thunks/adjustments';
 import type { Place } from '../../types/movement';
 import type { Plan, RoutineRef } from '../../types/plan';
@@ -19,7 +21,7 @@ interface Props {
 export function PlaceActions({ routine, plan }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const concerns = useAppSelector((state) => state.care.concerns);
+  const { concerns } = limitsWithin(plan, useAppSelector(selectLimits));
   const [choosing, setChoosing] = useState(false);
   const [impossible, setImpossible] = useState<Place | null>(null);
 

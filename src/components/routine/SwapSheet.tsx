@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { movementOf } from '../../catalog';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { isPlayedGentler } from '../../services/plan/limits';
+import { builtinOf, limitsWithin } from '../../services/plan/makePlan';
 import { swapsFor } from '../../services/plan/swaps';
 import { movementLine } from '../../services/routine/labels';
 import { selectLimits } from '../../store/selectors/plans';
@@ -49,7 +50,11 @@ export function SwapSheet({
           picture={
             <Still
               movementId={movement.id}
-              gentler={isPlayedGentler(movement, limits)}
+              gentler={isPlayedGentler(
+                movement,
+                limitsWithin(plan, limits),
+                builtinOf(plan.origin)?.gentler
+              )}
               place={plan.place}
             />
           }

@@ -19,7 +19,8 @@ import type { Origin } from '../../types/records';
 import { type Access, isOriginLocked } from '../billing/locks';
 import { changedItem } from '../routine/targets';
 
-const builtinOf = ({ kind, routineId }: Origin): CatalogRoutine | undefined =>
+/** Undefined for a suggestion, which takes only movements from the routine that it names. */
+export const builtinOf = ({ kind, routineId }: Origin): CatalogRoutine | undefined =>
   kind === 'builtin' ? findBuiltin(routineId) : undefined;
 
 /**
