@@ -8,6 +8,7 @@ export {
   type CatalogRoutine,
 } from './routines';
 export {
+  areaOverlap,
   areasOf,
   defaultItem,
   itemsPerArea,

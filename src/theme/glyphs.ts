@@ -1,7 +1,6 @@
 /** The icons that we use, by code point. The font's full map has 7,000 and slows launch. */
 export const glyphs = {
   'account-circle-outline': 0xf0b55,
-  'account-plus-outline': 0xf0801,
   'account-remove-outline': 0xf0aed,
   'alert-circle-outline': 0xf05d6,
   'arm-flex-outline': 0xf0fd6,

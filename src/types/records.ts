@@ -9,7 +9,6 @@ import type {
   SessionEdit,
   sessionItemSchema,
 } from '../../contract/records/session';
-import type { SIDES } from '../../contract/values';
 
 /** An instant in ISO 8601, in UTC. */
 export type DateTime = string;
@@ -18,7 +17,6 @@ export type LocalDay = string;
 
 export type Focus = Answers['focus'];
 export type Minutes = Answers['preferredMinutes'];
-export type Side = (typeof SIDES)[number];
 export type Feeling = NonNullable<Session['feeling']>;
 
 export const sentMarksSchema = z.object({
@@ -62,8 +60,6 @@ export interface BuiltinRoutine extends Routine {
 export interface CustomRoutine extends Routine, Omit<RoutineEdit, 'items'>, Syncable {
   kind: 'custom';
 }
-
-export type SessionStatus = 'in_progress' | 'paused' | 'completed' | 'ended_early';
 
 export type Origin = z.infer<typeof originSchema>;
 export type SessionItem = z.infer<typeof sessionItemSchema>;

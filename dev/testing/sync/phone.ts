@@ -1,7 +1,7 @@
 /** A phone for sync tests: the real store and thunks, with a clock and a disk of its own. */
 import { randomUUID } from 'node:crypto';
 
-import { answersSaved, leftOutChanged } from '../../../src/store/slices/profileSlice';
+import { answersSaved, profileChanged } from '../../../src/store/slices/profileSlice';
 import { routineDeleted, routineSaved } from '../../../src/store/slices/routinesSlice';
 import {
   sessionDeleted,
@@ -92,7 +92,7 @@ export class SyncPhone {
   }
 
   leaveOut(...leftOut) {
-    this.dispatch(leftOutChanged({ leftOut, at: this.at }));
+    this.dispatch(profileChanged({ changes: { leftOut }, at: this.at }));
   }
 
   logSession(fields = {}) {

@@ -22,10 +22,10 @@ export const defaultItem = (movement: Movement): MovementTarget => ({
 /** Numbers the items of a routine whose id ends in 00, so that their ids are fixed too. */
 export const numberedItems = (
   routineId: string,
-  plans: MovementTarget[]
+  items: MovementTarget[]
 ): RoutineItem[] =>
-  plans.map((plan, position) => ({
-    ...plan,
+  items.map((item, position) => ({
+    ...item,
     id: routineId.slice(0, -2) + String(position + 1).padStart(2, '0'),
     routineId,
     position,
@@ -40,6 +40,12 @@ export const itemsPerArea = (minutes: number): number => (minutes < 7.5 ? 1 : 2)
 /** Breathing is felt in an area, but does not work it. */
 export const workedAreas = ({ kind, areas }: Movement): Area[] =>
   kind === 'breathing' ? [] : areas;
+
+/** From 0 to 1: the share of the areas in either list that are in both. */
+export function areaOverlap(one: readonly Area[], other: readonly Area[]): number {
+  const shared = one.filter((area) => other.includes(area)).length;
+  return shared && shared / (one.length + other.length - shared);
+}
 
 /** The areas that at least so many of the items work, head to toe. */
 export function areasOf(items: readonly MovementTarget[], leastItems = 1): Area[] {

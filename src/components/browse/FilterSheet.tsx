@@ -2,10 +2,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LENGTHS, PLACES } from '../../../contract/values';
+import { LENGTHS } from '../../../contract/values';
 import type { Filtering } from '../../hooks/browse/useFilters';
 import { useAppSelector } from '../../hooks/store/useStore';
-import { isPlaceOffered } from '../../services/plan/limits';
+import { offeredPlaces } from '../../services/plan/limits';
 import { Button, Choice, Sheet, Text } from '../ui';
 
 export interface FilterSheetProps {
@@ -53,9 +53,10 @@ export function FilterSheet({
       </Text>
       <Choice
         label={t('browse.place')}
-        options={PLACES.filter((place) => isPlaceOffered(place, concerns)).map(
-          (value) => ({ value, label: t(`common.place.${value}`) })
-        )}
+        options={offeredPlaces(concerns).map((value) => ({
+          value,
+          label: t(`common.place.${value}`),
+        }))}
         value={filters.place}
         onChange={(place) => change({ place })}
       />

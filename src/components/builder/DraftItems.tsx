@@ -10,6 +10,7 @@ import type { DragScroll } from '../../hooks/builder/useListScroll';
 import { useDevice } from '../../hooks/device/useDevice';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { useToast } from '../../hooks/ui/useToast';
+import { dottedLine } from '../../i18n/format/lists';
 import { repeated } from '../../services/builder/draft';
 import { dropIndex, moved } from '../../services/builder/order';
 import { planItems } from '../../services/plan/makePlan';
@@ -49,7 +50,10 @@ export function DraftItems({ items, scroll, onChange }: Props): ReactElement {
   return (
     <View>
       <Text preset="label" tone="textSecondary">
-        {`${t('builder.count', { count: items.length })} · ${t('common.minutes', { count: minutesOf(items, restSeconds) })}`}
+        {dottedLine([
+          t('builder.count', { count: items.length }),
+          t('common.minutes', { count: minutesOf(items, restSeconds) }),
+        ])}
       </Text>
       <View role="list">
         {planItems(items, { ...limits, place: 'anywhere' }).map((item, index) => (

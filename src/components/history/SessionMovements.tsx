@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { knownItems, movementOf } from '../../catalog';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { dottedLine } from '../../i18n/format/lists';
+import { targetLabel } from '../../services/routine/labels';
 import { spacing } from '../../theme';
 import type { Place } from '../../types/movement';
 import type { SessionItem } from '../../types/records';
@@ -40,9 +41,7 @@ export function SessionMovements({ items, place }: Props): ReactElement {
             detail={
               outcome === 'done'
                 ? dottedLine([
-                    t(targetType === 'reps' ? 'routine.reps' : 'common.seconds', {
-                      count: target,
-                    }),
+                    targetLabel(targetType, target),
                     sided && t(`routine.side.${side}`),
                   ])
                 : t(`history.detail.outcome.${outcome}`)

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIDES, TARGET_LIMITS } from '../../../contract/values';
 import { movementOf } from '../../catalog';
+import { targetLabel } from '../../services/routine/labels';
 import type { ItemChange } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
 import { Text, Row, Stepper, Touchable } from '../ui';
@@ -42,9 +43,7 @@ export function ItemControls({ item, onChange }: Props): ReactElement {
           label={name}
           value={item.target}
           limits={TARGET_LIMITS[item.targetType]}
-          format={(count) =>
-            t(item.targetType === 'reps' ? 'routine.reps' : 'common.seconds', { count })
-          }
+          format={(count) => targetLabel(item.targetType, count)}
           onChange={(target) => onChange({ target })}
         />
       </View>

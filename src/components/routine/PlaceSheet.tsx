@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PLACE_ICONS } from './PlaceTag';
-import { PLACES } from '../../../contract/values';
-import { isPlaceOffered } from '../../services/plan/limits';
+import { offeredPlaces } from '../../services/plan/limits';
 import type { Concern } from '../../types/care';
 import type { Place } from '../../types/movement';
 import { ActionRow, Card, Icon, Sheet } from '../ui';
@@ -28,7 +27,7 @@ export function PlaceSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <Card role="radiogroup" aria-label={title}>
-        {PLACES.filter((place) => isPlaceOffered(place, concerns)).map((place) => (
+        {offeredPlaces(concerns).map((place) => (
           <ActionRow
             key={place}
             role="radio"

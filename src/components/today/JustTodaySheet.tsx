@@ -3,11 +3,11 @@ import xor from 'lodash-es/xor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AREAS, PLACES } from '../../../contract/values';
+import { AREAS } from '../../../contract/values';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { useChangeSuggestion } from '../../hooks/today/useChangeSuggestion';
 import { useWishes } from '../../hooks/today/useWishes';
-import { isPlaceOffered } from '../../services/plan/limits';
+import { offeredPlaces } from '../../services/plan/limits';
 import { type JustToday, TODAYS_LENGTHS } from '../../services/suggestion/justToday';
 import { selectSuggestionPlace } from '../../store/selectors/suggestion';
 import { changeJustToday } from '../../store/thunks/suggestion';
@@ -60,9 +60,10 @@ export function JustTodaySheet({
       <Text preset="emphasis">{t('today.justToday.place')}</Text>
       <Choice
         label={t('today.justToday.place')}
-        options={PLACES.filter((place) =>
-          isPlaceOffered(place, wishes.limits.concerns)
-        ).map((place) => ({ value: place, label: t(`common.place.${place}`) }))}
+        options={offeredPlaces(wishes.limits.concerns).map((place) => ({
+          value: place,
+          label: t(`common.place.${place}`),
+        }))}
         value={present}
         onChange={(place) => choose({ place })}
       />

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import { isPremium } from '../../services/billing/entitlement';
 import { isLocked, type Lockable } from '../../services/billing/locks';
+import { selectAccess } from '../../store/selectors/plans';
 import { useClockValue } from '../device/useClock';
 import { useAppSelector } from '../store/useStore';
 
@@ -13,9 +14,6 @@ export function usePremium(): boolean {
 
 export function useIsLocked(): (thing: Lockable) => boolean {
   const premium = usePremium();
-  const routines = useAppSelector((state) => state.routines);
-  return useCallback(
-    (thing) => isLocked(thing, { premium, customRoutines: Object.values(routines) }),
-    [premium, routines]
-  );
+  const access = useAppSelector((state) => selectAccess(state, premium));
+  return useCallback((thing) => isLocked(thing, access), [access]);
 }

@@ -1,6 +1,5 @@
 /** Words that several screens share. */
 export const common = {
-  appName: 'Lissom',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -19,7 +18,7 @@ export const common = {
   minutes: '{{count}} min',
   seconds: '{{count}} s',
   bodySide: { left: 'left', right: 'right' },
-  list: '{{others}} and {{last}}',
+  list: { and: '{{others}} and {{last}}', or: '{{others}} or {{last}}' },
   wholeBody: 'Whole body',
   area: {
     neck: 'Neck',

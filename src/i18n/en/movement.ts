@@ -48,7 +48,6 @@ export const movement = {
       skip: 'Skip if you {{concerns}}.',
       adapt: 'Choose the gentler form for:',
     },
-    anyOf: '{{others}} or {{last}}',
     pregnant: 'are pregnant',
     have: 'have {{concerns}}',
     having: {

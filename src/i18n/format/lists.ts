@@ -6,10 +6,13 @@ export const commaList = (names: readonly string[]): string =>
   names.map((name, index) => (index > 0 ? name.toLowerCase() : name)).join(', ');
 
 /** "neck, shoulders and hips", for the middle of a sentence. */
-export function sentenceList(names: readonly string[]): string {
+export function sentenceList(
+  names: readonly string[],
+  conjunction: 'and' | 'or' = 'and'
+): string {
   const last = names[names.length - 1];
   const others = names.slice(0, -1).join(', ');
-  return others ? i18n.t('common.list', { others, last }) : last;
+  return others ? i18n.t(`common.list.${conjunction}`, { others, last }) : last;
 }
 
 /** "5 min · Neck". Empty parts are left out. */

@@ -9,7 +9,7 @@ import { sessionOn } from '../../../dev/testing/sessions';
 import { movements } from '../../catalog';
 import { shiftDay } from '../../services/time/days';
 import { careAnswered } from '../../store/slices/careSlice';
-import { answersSaved, leftOutChanged } from '../../store/slices/profileSlice';
+import { answersSaved, profileChanged } from '../../store/slices/profileSlice';
 import { sessionStored } from '../../store/slices/sessionsSlice';
 import { CONCERNS } from '../../types/care';
 
@@ -33,8 +33,8 @@ async function open(changes, ...actions) {
 const openWithout = (unwanted) =>
   open(
     {},
-    leftOutChanged({
-      leftOut: ['from-a-newer-version', ...unwanted.map(({ id }) => id)],
+    profileChanged({
+      changes: { leftOut: ['from-a-newer-version', ...unwanted.map(({ id }) => id)] },
       at,
     })
   );

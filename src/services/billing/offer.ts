@@ -2,11 +2,10 @@
 import intersection from 'lodash-es/intersection';
 import sortBy from 'lodash-es/sortBy';
 
-import { movementOf } from '../../catalog';
 import type { PlanId, Product } from '../../types/billing';
 import type { Place } from '../../types/movement';
 import type { Answers, BuiltinRoutine, CustomRoutine } from '../../types/records';
-import { fitsPlace } from '../plan/limits';
+import { allFitPlace } from '../plan/limits';
 import type { Listed } from '../plan/listing';
 
 const WEEKS_IN_A_YEAR = 52;
@@ -36,9 +35,7 @@ export function premiumRoutinesFor(
     .filter((routine) => routine.kind === 'builtin')
     .filter(
       ({ id, premium, suitsHer, items }) =>
-        premium &&
-        suitsHer &&
-        (id === wantedId || items.every((item) => fitsPlace(movementOf(item), place)))
+        premium && suitsHer && (id === wantedId || allFitPlace(items, place))
     );
   return sortBy(suited, [
     ({ id }) => id !== wantedId,

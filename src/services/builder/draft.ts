@@ -9,6 +9,7 @@ import type { Concern } from '../../types/care';
 import type { Movement } from '../../types/movement';
 import type { Plan } from '../../types/plan';
 import type { Routine, RoutineItem } from '../../types/records';
+import { bareTarget } from '../routine/targets';
 
 export type Draft = Pick<Routine, 'id' | 'title' | 'items'>;
 
@@ -30,14 +31,11 @@ export function draftFrom({ title, items }: Plan): Draft {
   return {
     id: routineId,
     title: i18n.t('builder.copyTitle', { title }),
-    items: items.map(({ movementId, targetType, target, side }, position) => ({
+    items: items.map((item, position) => ({
       id: uuid(),
       routineId,
       position,
-      movementId,
-      targetType,
-      target,
-      side,
+      ...bareTarget(item),
     })),
   };
 }

@@ -1,5 +1,6 @@
 /** When to ask what to go easy on, and what an answer brings with it. */
 import { type Care, type Concern, CONCERNS } from '../../types/care';
+import { toggle } from '../lists/toggle';
 import { isUnsteady } from '../plan/positions';
 import { DAY } from '../time/units';
 
@@ -20,8 +21,7 @@ export function careQuestionDue(
 export const withConcernToggled = (
   chosen: readonly Concern[],
   toggled: Concern
-): Concern[] =>
-  CONCERNS.filter((concern) => chosen.includes(concern) !== (concern === toggled));
+): Concern[] => toggle(CONCERNS, chosen, toggled);
 
 export const turnsNoFloorOn = (
   before: readonly Concern[],

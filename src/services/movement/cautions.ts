@@ -3,15 +3,13 @@ import compact from 'lodash-es/compact';
 import partition from 'lodash-es/partition';
 
 import { i18n } from '../../i18n';
+import { sentenceList } from '../../i18n/format/lists';
 import type { Concern } from '../../types/care';
 import type { MovementFacts } from '../../types/movement';
 
 export type Cautions = Pick<MovementFacts, 'avoid' | 'adapt'>;
 
-function anyOf(names: readonly string[]): string | undefined {
-  const [others, last] = [names.slice(0, -1).join(', '), names.at(-1)];
-  return others ? i18n.t('movement.cautions.anyOf', { others, last }) : last;
-}
+const anyOf = (names: readonly string[]): string | undefined => sentenceList(names, 'or');
 
 /** "Skip if you are pregnant or have sore knees." Empty for no concerns. */
 export function skipText(avoid: readonly Concern[], whose: 'hers' | 'others'): string {

@@ -1,5 +1,6 @@
 /** What she has ruled out. A new kind of limit is one more line in `objectionsTo`. */
-import { movements, needsFloor } from '../../catalog';
+import { PLACES } from '../../../contract/values';
+import { movementOf, movements, needsFloor } from '../../catalog';
 import type { Concern } from '../../types/care';
 import type { Movement, Place } from '../../types/movement';
 import type { Limits, Objection } from '../../types/plan';
@@ -25,6 +26,9 @@ export function fitsPlace(movement: Movement, place: Place): boolean {
   }
 }
 
+export const allFitPlace = (items: readonly MovementTarget[], place: Place): boolean =>
+  items.every((item) => fitsPlace(movementOf(item), place));
+
 /** A bed is not the floor. */
 export const usesFloor = ({
   place,
@@ -43,6 +47,9 @@ export const keptOffFloor = (limits: Limits, seen: readonly MovementTarget[]): L
 /** Pregnancy leaves too few movements that can be done in bed. */
 export const isPlaceOffered = (place: Place, concerns: readonly Concern[]): boolean =>
   place !== 'bed' || !concerns.includes('pregnant');
+
+export const offeredPlaces = (concerns: readonly Concern[]): Place[] =>
+  PLACES.filter((place) => isPlaceOffered(place, concerns));
 
 /** A place that is not offered to her gives way to the plain no-floor filter. */
 export const offeredPlace = (place: Place, concerns: readonly Concern[]): Place =>

@@ -1,4 +1,7 @@
 /** The position that each item is done in, and the order that keeps those together. */
+import range from 'lodash-es/range';
+import sortBy from 'lodash-es/sortBy';
+
 import { NO_LIMITS } from './limits';
 import { movementOf } from '../../catalog';
 import type { Movement, Position } from '../../types/movement';
@@ -7,8 +10,6 @@ import type { MovementTarget } from '../../types/records';
 
 /** The limits that bear on a movement's position. */
 type Setting = Pick<Limits, 'place' | 'concerns'>;
-
-export const UPRIGHT: Position[] = ['standing', 'chair'];
 
 /** The order in which a teacher takes the floor: each is lower than the last. */
 export const DOWNWARDS: Position[] = [
@@ -75,19 +76,6 @@ export function positionsFitting(
   return index === 0 || isUp ? [...around, 'either'] : around;
 }
 
-/** Whether she never has to come back to a position that she has left. */
-export const isGrouped = (items: readonly MovementTarget[], setting?: Setting): boolean =>
-  positionsOf(items, setting).every(
-    (position, index, all) =>
-      position === all[index - 1] || all.indexOf(position) === index
-  );
-
-/** Whether she stays on the floor, once she has gone down to it. */
-export const staysDown = (items: readonly MovementTarget[], setting?: Setting): boolean =>
-  positionsOf(items, setting).every(
-    (position, index, all) => isDown(position) || !isDown(all[index - 1])
-  );
-
 /**
  * Gathers the items of each position. Standing and sitting come before the floor. Within
  * that, the opening's position comes first and the ending's last.
@@ -98,19 +86,14 @@ export function regrouped<Item extends MovementTarget>(
 ): Item[] {
   const positions = positionsOf(items, setting);
   const last = items.length - 1;
-  const turnOf = (index: number): number => {
+  const groupOrder = (index: number): number => {
     const position = positions[index];
     const closes =
       index === last || (position === positions[last] && position !== positions[0]);
     return closes ? items.length : positions.indexOf(position);
   };
-  return items
-    .map((item, index) => ({
-      item,
-      level: Number(isDown(positions[index])),
-      turn: turnOf(index),
-      index,
-    }))
-    .sort((a, b) => a.level - b.level || a.turn - b.turn || a.index - b.index)
-    .map(({ item }) => item);
+  return sortBy(range(items.length), [
+    (index) => isDown(positions[index]),
+    groupOrder,
+  ]).map((index) => items[index]);
 }

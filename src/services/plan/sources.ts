@@ -1,8 +1,8 @@
 /** What a plan can be made from: a routine of any kind, a past session, or an unfinished one. */
 import partition from 'lodash-es/partition';
 
-import { fitsPlace } from './limits';
-import { areasOf, findBuiltin, knownItems, movementOf } from '../../catalog';
+import { allFitPlace } from './limits';
+import { areasOf, findBuiltin, knownItems } from '../../catalog';
 import type { Area, Place } from '../../types/movement';
 import type { Objection, RoutineChanges, SourceItem, StoredPlan } from '../../types/plan';
 import type { Origin, Routine, Session } from '../../types/records';
@@ -30,10 +30,7 @@ export interface PlanSource extends RoutineChanges {
  */
 const placeOf = (items: readonly SourceItem[], wanted: (Place | undefined)[]): Place =>
   [...wanted, 'no_floor' as const].find(
-    (place) =>
-      place &&
-      place !== 'anywhere' &&
-      items.every((item) => fitsPlace(movementOf(item), place))
+    (place) => place && place !== 'anywhere' && allFitPlace(items, place)
   ) ?? 'anywhere';
 
 /** A built-in routine or one of her own. `places` are those that she may mean to do it in. */

@@ -3,7 +3,7 @@ import sortBy from 'lodash-es/sortBy';
 
 import { allowedMovements } from './limits';
 import { isDown, positionOf, positionsFitting, positionsOf } from './positions';
-import { areasOf, movementOf, workedAreas } from '../../catalog';
+import { areaOverlap, areasOf, movementOf, workedAreas } from '../../catalog';
 import type { Area, Movement } from '../../types/movement';
 import type { Limits } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
@@ -21,7 +21,7 @@ const COSTS = {
 };
 
 /** Held and moving stretches can stand in for each other, and for anything harder. */
-export const isStretching = ({ kind }: Movement): boolean =>
+const isStretching = ({ kind }: Movement): boolean =>
   kind === 'stretch' || kind === 'mobility';
 
 export const isCalm = ({ kind }: Movement): boolean =>
@@ -29,10 +29,8 @@ export const isCalm = ({ kind }: Movement): boolean =>
 
 /** From 0 to 1: how nearly it does the same for her. */
 function likenessOf(movement: Movement, original: Movement): number {
-  const shared = movement.areas.filter((area) => original.areas.includes(area)).length;
-  const overlap = shared / (movement.areas.length + original.areas.length - shared);
   return (
-    0.4 * overlap +
+    0.4 * areaOverlap(movement.areas, original.areas) +
     (movement.areas[0] === original.areas[0] ? 0.2 : 0) +
     (isStretching(movement) || movement.kind === original.kind ? 0.3 : 0) +
     (movement.prop === undefined || movement.prop === original.prop ? 0.1 : 0)

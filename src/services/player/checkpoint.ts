@@ -11,6 +11,7 @@ import type { Clock } from '../../types/device';
 import type { Plan, PlanItem } from '../../types/plan';
 import type { Checkpoint, ItemResult } from '../../types/player';
 import { findItem } from '../plan/swaps';
+import { bareTarget } from '../routine/targets';
 import { timestamp } from '../time/clock';
 
 export function openCheckpoint(
@@ -37,7 +38,7 @@ export function openCheckpoint(
 /** An item's slot keeps two results at most: the first movement swapped out, and how it ended. */
 function withResult(
   results: ItemResult[],
-  { id, movementId, targetType, target, side }: PlanItem,
+  { id, ...item }: PlanItem,
   outcome: ItemResult['outcome']
 ): ItemResult[] {
   const noted = results.filter((result) => result.id === id);
@@ -46,7 +47,7 @@ function withResult(
   }
   return [
     ...results.filter((result) => result.id !== id || result.outcome === 'swapped'),
-    { id, movementId, targetType, target, side, outcome },
+    { id, ...bareTarget(item), outcome },
   ];
 }
 

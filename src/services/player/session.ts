@@ -1,6 +1,7 @@
 /** When a session is over, and what History keeps of it. Runs at launch, without the catalog. */
 import type { Checkpoint, Outcome, Progress } from '../../types/player';
 import type { Session, SessionItem, Syncable } from '../../types/records';
+import { bareTarget } from '../routine/targets';
 import { MINUTE, SECOND } from '../time/units';
 
 const LONGEST_BREAK = 3 * 60 * MINUTE;
@@ -17,7 +18,7 @@ export const isNight = ({ place }: Pick<Session, 'place'>): boolean => place ===
 export const isAbandoned = ({ savedAt }: Checkpoint, now: number): boolean =>
   now - Date.parse(savedAt) >= LONGEST_BREAK;
 
-/** The form that she did them in is left out: a session syncs, and that would show her concerns. */
+/** Results of items that a revision dropped come first, then the plan's items in order. */
 function itemsOf(
   { plan, results, itemsPassed }: Checkpoint,
   status: Outcome
@@ -30,15 +31,10 @@ function itemsOf(
     const isSettled = noted.some((result) => result.outcome !== 'swapped');
     return isSettled ? noted : [...noted, { ...item, outcome }];
   });
-  return [...dropped, ...planned].map(
-    ({ movementId, targetType, target, side, outcome }) => ({
-      movementId,
-      targetType,
-      target,
-      side,
-      outcome,
-    })
-  );
+  return [...dropped, ...planned].map((item) => ({
+    ...bareTarget(item),
+    outcome: item.outcome,
+  }));
 }
 
 /** Null for an early end that is too short to keep. No end is early once the last item is done. */

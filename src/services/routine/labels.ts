@@ -8,9 +8,13 @@ import { defaultItem, movementOf, workedAreas } from '../../catalog';
 import { i18n } from '../../i18n';
 import { areasLabel } from '../../i18n/format/areas';
 import { commaList, dottedLine } from '../../i18n/format/lists';
-import type { Area, Movement, Place } from '../../types/movement';
+import type { Area, Movement, Place, TargetType } from '../../types/movement';
 import type { AnyItem } from '../../types/plan';
 import type { Routine } from '../../types/records';
+
+/** "30 s", "× 8" */
+export const targetLabel = (targetType: TargetType, count: number): string =>
+  i18n.t(targetType === 'reps' ? 'routine.reps' : 'common.seconds', { count });
 
 /** "Chair, wall". `where` goes first. */
 export const needsLabel = (items: readonly AnyItem[], where?: string): string =>

@@ -7,6 +7,14 @@ import type { Movement } from '../../types/movement';
 import type { ItemChange, SourceItem } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
 
+/** All of an item that may sync. Its form and cautions would show her concerns. */
+export const bareTarget = ({
+  movementId,
+  targetType,
+  target,
+  side,
+}: MovementTarget): MovementTarget => ({ movementId, targetType, target, side });
+
 /** The target lands on a step within its limits. Only a sided movement has one side. */
 export function changedItem<Item extends MovementTarget>(
   item: Item,

@@ -4,7 +4,7 @@ import sortBy from 'lodash-es/sortBy';
 
 import { nearestLength } from './relevance';
 import { type Findable, isUnsuited, search } from './search';
-import { findBuiltin, movementOf } from '../../catalog';
+import { areaOverlap, findBuiltin } from '../../catalog';
 import {
   type Situation,
   SITUATION_GROUPS,
@@ -12,7 +12,7 @@ import {
 } from '../../catalog/routines/situations';
 import type { Area, Place } from '../../types/movement';
 import type { Minutes } from '../../types/records';
-import { fitsPlace } from '../plan/limits';
+import { allFitPlace, fitsPlace } from '../plan/limits';
 
 export interface Filters {
   text: string;
@@ -63,20 +63,12 @@ const PASSES: Record<FilterName, (entry: Findable, filters: Filters) => boolean>
   areas: (entry, { areas }) =>
     areas.length === 0 || areas.some((area) => entry.areas.includes(area)),
   place: (entry, { place }) =>
-    ('items' in entry ? entry.items.map(movementOf) : [entry]).every((movement) =>
-      fitsPlace(movement, place)
-    ),
+    'items' in entry ? allFitPlace(entry.items, place) : fitsPlace(entry, place),
   minutes: (entry, { minutes }) =>
     !minutes || ('items' in entry && nearestLength(entry.minutes) === minutes),
 };
 
 const FILTER_NAMES = Object.keys(PASSES) as FilterName[];
-
-/** The share of its areas and the chosen ones that are in both. */
-function overlap(entry: Findable, areas: readonly Area[]): number {
-  const shared = entry.areas.filter((area) => areas.includes(area)).length;
-  return shared && shared / (entry.areas.length + areas.length - shared);
-}
 
 /** A search's order, or else the closest fits first. Routines that do not suit her go last. */
 export function applyFilters<Entry extends Findable>(
@@ -110,7 +102,7 @@ export function applyFilters<Entry extends Findable>(
       : sortBy(passing, [
           isUnsuited,
           (entry) => group && rankIn(group, entry),
-          (entry) => -overlap(entry, areas),
+          (entry) => -areaOverlap(entry.areas, areas),
           (entry) => findBuiltin(entry.id)?.place !== filters.place,
         ]),
     hidden,

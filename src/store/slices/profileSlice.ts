@@ -29,10 +29,6 @@ export const profileSlice = createSlice({
         payload: { answers, newId, at },
       }: PayloadAction<{ answers: Answers; newId: string; at: DateTime }>
     ) => edited(profile ? current(profile) : untouched(newId, at), answers, at),
-    leftOutChanged: (
-      profile,
-      { payload: { leftOut, at } }: PayloadAction<{ leftOut: string[]; at: DateTime }>
-    ) => profile && edited(current(profile), { leftOut }, at),
     profileChanged: (
       profile,
       {
@@ -42,4 +38,4 @@ export const profileSlice = createSlice({
   },
 });
 
-export const { answersSaved, leftOutChanged, profileChanged } = profileSlice.actions;
+export const { answersSaved, profileChanged } = profileSlice.actions;

@@ -21,7 +21,7 @@ import {
   type ResetChanges,
   routineAdjusted,
 } from '../slices/adjustmentsSlice';
-import { leftOutChanged } from '../slices/profileSlice';
+import { profileChanged } from '../slices/profileSlice';
 import type { AppThunk } from '../types';
 
 /**
@@ -127,7 +127,7 @@ const saveLeftOut =
     const before = getState().profile?.leftOut ?? [];
     const leftOut = change(before);
     if (leftOut.length !== before.length) {
-      dispatch(leftOutChanged({ leftOut, at: timestamp(clock) }));
+      dispatch(profileChanged({ changes: { leftOut }, at: timestamp(clock) }));
     }
   };
 

@@ -6,7 +6,7 @@ import { FULL_ACCESS } from '../../billing/locks';
 import { NO_LIMITS } from '../limits';
 import { suitsHer } from '../listing';
 import { makePlan } from '../makePlan';
-import { staysDown } from '../positions';
+import { isDown, positionsOf } from '../positions';
 import { routineSource } from '../sources';
 import { changesText, itemNote, markText } from '../wording';
 
@@ -109,6 +109,11 @@ describe('every built-in routine', () => {
     CONCERNS.slice(index + 1).map((second) => [first, second])
   );
   const alone = CONCERNS.map((concern) => [concern]);
+
+  const staysDown = (items, setting) =>
+    positionsOf(items, setting).every(
+      (position, index, all) => isDown(position) || !isDown(all[index - 1])
+    );
 
   function faultsOf(routine, concerns, place) {
     const plan = planOf(routine, { concerns }, { place });
