@@ -158,7 +158,7 @@ async function writeBlindLists(pictured: Subject[]): Promise<void> {
   await writeFile(`${FOLDER}/key.txt`, key.join(''));
 }
 
-/** Where her joints are at the end of each step, to place hands and feet by. */
+/** Where the figure's joints are at the end of each step, to place hands and feet by. */
 function printJoints({ drawing, variant }: Subject): void {
   const { track } = animationFor(drawing.scene, variant);
   track.forEach((_, step) => {

@@ -1,4 +1,4 @@
-/** Checks how she meets the floor, the wall and the chair. */
+/** Checks how the figure meets the floor, the wall and the chair. */
 import type { Finding } from './joints';
 import type { Animation } from '../../src/figure/animation';
 import { type Ball, bulkOf } from '../../src/figure/body/bulk';
@@ -93,7 +93,7 @@ export function slipFindings(body: Skeleton, { from, to, share }: Span): Finding
   });
 }
 
-/** Whether her knees, hips or back are down, or on a cushion: feet and fingertips do not count. */
+/** Whether the figure's knees, hips or back are down, or on a cushion: feet and fingertips do not count. */
 export function isOnFloor(body: Skeleton): boolean {
   const bulk = bulkOf(body);
   return [...bulk.trunk, ...bulk['leftLeg.upper'], ...bulk['rightLeg.upper']].some(

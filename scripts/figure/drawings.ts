@@ -30,7 +30,7 @@ export async function drawingsFor(names: string[]): Promise<Drawing[]> {
   return drawings;
 }
 
-/** The places that change the picture: a bed, or a desk in place of a chair that she holds. */
+/** The places that change the picture: a bed, or a desk in place of a chair that the figure holds. */
 function placesOf({ movement, scene }: Drawing, gentler: boolean): Showing['place'][] {
   const changed = movement.places.filter((place) => {
     const { bed, support } = setupFor(scene, { gentler, place }).props;

@@ -80,7 +80,7 @@ function limbFindings(body: Skeleton, name: LimbName): Finding[] {
   const along = rotate(upper, 0, -1, 0);
   const behind = degreesOf(-along.z, Math.hypot(along.x, along.y));
   if (kind.isArm) {
-    // An arm rolls further inwards when across her, and further outwards at her side.
+    // An arm rolls further inwards when across the figure, and further outwards at its side.
     const twistRange: Range = [-125 + Math.min(0, out) / 2, 110 + Math.max(0, out) / 2];
     // Overhead, twist has no clear zero. There the forearm must not fold outwards.
     const isOverhead = along.y > 0.8;

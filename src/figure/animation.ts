@@ -37,7 +37,7 @@ export interface Animation {
   padding: PlacedPadding[];
   track: Track;
   camera: Camera;
-  /** From behind her, or from above while she faces the floor. */
+  /** From behind the figure, or from above while it faces the floor. */
   showsBack: boolean;
   scenery: Scenery;
   /** The arrows to show during each written step. */
@@ -181,7 +181,7 @@ export function frameAt(animation: Animation, moment: StepMoment): Shape[] {
   );
 }
 
-/** The figure with her props and arrows, for a picture that does not move. */
+/** The figure with its props and arrows, for a picture that does not move. */
 export function pictureAt(animation: Animation, moment: StepMoment): Shape[] {
   const { scenery, arrows } = animation;
   return joined([
@@ -192,7 +192,7 @@ export function pictureAt(animation: Animation, moment: StepMoment): Shape[] {
   ]);
 }
 
-/** The time to draw. It stands still while she does, so that nothing is redrawn. */
+/** The time to draw. It stands still while the figure does, so that nothing is redrawn. */
 export function drawnSeconds(
   { track }: Animation,
   timing: Timing,
@@ -206,7 +206,7 @@ export function drawnSeconds(
   return track[step].keys.length ? stepEnds : stepEnds - timing.beats[step - 1] / 2;
 }
 
-/** Poses are written for the left. From behind she is no mirror image, so that flips too. */
+/** Poses are written for the left. Seen from behind, the figure is no mirror image, so that flips too. */
 export function isMirrored({ showsBack }: Animation, side: BodySide): boolean {
   return showsBack !== (side === 'right');
 }

@@ -8,7 +8,7 @@ export type Timing = Pick<MovementFacts, 'rhythm' | 'beats'>;
 export interface StepMoment {
   /** An index into the movement's steps. 0 is the starting position. */
   step: number;
-  /** How far through that step she is, from 0 to 1. */
+  /** How far through that step the figure is, from 0 to 1. */
   progress: number;
   /** Cycles finished so far. Always 0 for a hold. */
   round: number;

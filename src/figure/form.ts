@@ -43,7 +43,7 @@ function changedForm(full: Form, { steps, camera, ...fields }: FormChanges): For
   };
 }
 
-/** A desk or worktop would hide the figure, so the camera crosses to her side of it. */
+/** A desk or worktop would hide the figure, so the camera crosses to the figure's side of it. */
 function onHerSide(camera: Form['camera'], chairTurn = 0): Form['camera'] {
   return Math.cos((camera.turn - chairTurn) * RADIANS) > 0
     ? { ...camera, turn: 180 + 2 * chairTurn - camera.turn }

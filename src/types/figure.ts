@@ -3,7 +3,7 @@
  * are centimetres and angles degrees. docs/movements.md explains every field.
  */
 
-/** In the room: x is to her left, y is up from the floor, z is forward. */
+/** In the room: x is to the figure's left, y is up from the floor, z is forward. */
 export type RoomPoint = readonly [x: number, y: number, z: number];
 export type FloorSpot = readonly [x: number, z: number];
 
@@ -27,7 +27,7 @@ export type PairedLandmark =
 
 export type Landmark = CentralLandmark | `${'left' | 'right'}${PairedLandmark}`;
 
-/** Positive is forward for `bend`, and to her left for `lean` and `turn`. */
+/** Positive is forward for `bend`, and to the figure's left for `lean` and `turn`. */
 export interface Bend {
   bend?: number;
   lean?: number;
@@ -35,9 +35,9 @@ export interface Bend {
 }
 
 interface LimbPose {
-  /** A free limb: 0 hangs along her body, 90 is square to it, 180 is overhead. */
+  /** A free limb: 0 hangs along the figure's body, 90 is square to it, 180 is overhead. */
   raise?: number;
-  /** Where it is raised to: 0 her front, 90 her side, 180 behind, below 0 across. */
+  /** Where it is raised to: 0 the figure's front, 90 its side, 180 behind, below 0 across. */
   toward?: number;
   bend?: number;
   /** Rolls the whole limb outwards. */
@@ -91,9 +91,9 @@ export interface ShoulderPose {
 
 /** What differs from the pose before. Plural fields are written for the left. */
 export interface Pose {
-  /** `auto` is as high as her planted feet or knees allow. */
+  /** `auto` is as high as the figure's planted feet or knees allow. */
   hips?: { x?: number; y?: number | 'auto'; z?: number };
-  /** Pins the base of her neck, so that the hips follow the spine. Null lets go. */
+  /** Pins the base of the figure's neck, so that the hips follow the spine. Null lets go. */
   neckAt?: RoomPoint | null;
   pelvis?: Bend;
   waist?: Bend;
@@ -122,7 +122,7 @@ export interface Props {
   chair?: { at: FloorSpot; turn?: number };
   wall?: { side: 'front' | 'back' | 'left' | 'right'; distance: number };
   mat?: boolean;
-  /** Stands in for the chair that she holds. */
+  /** Stands in for the chair that the figure holds. */
   support?: 'worktop' | 'desk';
   /** Stands in for the mat. */
   bed?: boolean;
@@ -161,7 +161,7 @@ type Paddings = Partial<
   Record<Padding['item'], Padding['placement'] | Padding['placement'][]>
 >;
 
-/** A towel in her hands. */
+/** A towel in the figure's hands. */
 export interface Strap {
   /** What it loops round. Without this it runs from hand to hand. */
   round?: Landmark;
@@ -188,7 +188,7 @@ export type GuideId = 'slim' | 'average' | 'full' | 'older' | 'pregnant';
 export type Crop = 'whole' | 'lap' | 'upper' | 'neck' | 'legs' | 'feet';
 
 export interface Arrow {
-  /** The arrow copies this landmark's path, and stands clear of her body. */
+  /** The arrow copies this landmark's path, and stands clear of the figure's body. */
   follow: Landmark;
   /** A straight arrow instead, for an effort that hardly moves. */
   toward?: Direction;
@@ -204,11 +204,11 @@ export interface Arrow {
 /** One way of doing a movement, drawn. */
 export interface Form extends Omit<Props, 'bed'>, Paddings {
   base: BaseName | 'either';
-  /** Moves the chair of an `either` scene, which has none while she stands. */
+  /** Moves the chair of an `either` scene, which has none while the figure stands. */
   seat?: Props['chair'];
   strap?: Strap;
   eyesOpen?: boolean;
-  /** `turn` 0 sees her front, 90 her left and 180 her back. `tilt` looks down. */
+  /** `turn` 0 sees the figure's front, 90 its left and 180 its back. `tilt` looks down. */
   camera: { turn: number; tilt?: number; crop?: Crop };
   /** Written step 1, as a change to the base. */
   start?: Pose;
@@ -218,7 +218,7 @@ export interface Form extends Omit<Props, 'bed'>, Paddings {
   adjust?: Record<number, Pose>;
   /** Added to every pose. */
   always?: Pose;
-  /** The share of the way that she goes: from the start, or in the steps with these numbers. */
+  /** The share of the way that the figure goes: from the start, or in the steps with these numbers. */
   range?: number | Record<number, number>;
   /** The number of the written step that the still shows. */
   keyStep: number;

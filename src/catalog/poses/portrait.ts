@@ -1,4 +1,4 @@
-/** How a guide stands to be chosen: at ease, with a hand on her hip. */
+/** How a guide stands to be chosen: at ease, with a hand on one hip. */
 import { handOnHip } from './bases';
 import type { Scene } from '../../types/figure';
 

@@ -27,5 +27,5 @@ export const HOLDING_SEAT: ArmPose = {
   elbow: 'back',
 };
 
-/** From the chair's front edge, the seat is behind her shoulders. */
+/** From the chair's front edge, the seat is behind the shoulders. */
 export const HOLDING_SEAT_BEHIND: ArmPose = { ...HOLDING_SEAT, offset: [1, 1, -4] };

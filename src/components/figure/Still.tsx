@@ -28,7 +28,7 @@ export function Still({
         recyclingKey={name}
         accessibilityLabel=""
         contentFit="contain"
-        // A close-up keeps to the edge that cuts it, or she would end in mid air.
+        // A close-up keeps to the edge that cuts it, or the figure would end in mid air.
         contentPosition={cutEdge ?? 'center'}
         style={[styles.fill, side === 'right' && styles.mirrored]}
       />

@@ -1,4 +1,4 @@
-/** Her skeleton between two keys. A held limb stays put, and any other swings on an arc. */
+/** The figure's skeleton between two keys. A held limb stays put, and any other swings on an arc. */
 import { headroom, heldLimb, type Hold, type Holds, placingOrder } from './holds';
 import type { Key } from './keys';
 import { type Angles, clearOfFloor, swing, withLooseEnd } from '../body/limbs';

@@ -1,4 +1,4 @@
-/** A hold keeps a hand or foot in its place while the rest of her moves. */
+/** A hold keeps a hand or foot in its place while the rest of the figure moves. */
 import type { Landmark } from '../../types/figure';
 import { boneUnder, SITES } from '../body/landmarks';
 import { reach, withEnd } from '../body/limbs';
@@ -85,7 +85,7 @@ function slackOf(name: LimbName, spine: Spine, trunk: Trunk, hold?: Hold): numbe
   return y + Math.sqrt(Math.max(0, length * length - x * x - z * z));
 }
 
-/** How far her hips can rise before a foot or knee leaves the floor. */
+/** How far the figure's hips can rise before a foot or knee leaves the floor. */
 export function headroom(spine: Spine, trunk: Trunk, holds: Holds): number {
   return Math.min(
     slackOf('leftLeg', spine, trunk, holds.leftLeg),

@@ -15,7 +15,7 @@ export interface Key {
   trunk: Trunk;
   angles: Record<LimbName, Angles>;
   holds: Holds;
-  /** Her hips are as high as her legs allow. */
+  /** The figure's hips are as high as its legs allow. */
   isTall: boolean;
   neckAt?: Vector;
 }

@@ -1,9 +1,9 @@
-/** Her body at even times through a step, for fitting the stage and the arrows round her. */
+/** The figure's body at even times through a step, for fitting the stage and the arrows round it. */
 import { skeletonIn } from './blend';
 import { type Passage, spanAt, type Track } from './track';
 import type { Skeleton } from '../body/skeleton';
 
-/** Bodies for each key of a step: to find the room that she needs, and an arrow's trail. */
+/** Bodies for each key of a step: to find the room that the figure needs, and an arrow's trail. */
 export function samplesFor({ keys, laps }: Passage): { room: number; trail: number } {
   return laps ? { room: 2, trail: 4 } : { room: keys.length > 2 ? 3 : 4, trail: 6 };
 }

@@ -1,4 +1,4 @@
-/** Lays a scene's keys out along its written steps, and finds her place among them. */
+/** Lays a scene's keys out along its written steps, and finds the figure's place among them. */
 import type { Base, Form, Props, Step, Waypoint } from '../../types/figure';
 import type { StepMoment } from '../beats';
 import type { Span } from './blend';
@@ -7,7 +7,7 @@ import { type Key, keyFor } from './keys';
 import { shortened } from './range';
 import type { Build } from '../body/builds';
 
-/** The keys that one written step goes through. It has none if she stays still. */
+/** The keys that one written step goes through. It has none if the figure stays still. */
 export interface Passage {
   keys: Key[];
   /** 0 unless the keys go round a circle. */

@@ -19,7 +19,7 @@ import { beside, boxAround, disc, type Disc, heading } from '../drawing/outlines
 import { open, type Point, straight, UNITS } from '../drawing/path';
 
 const POINTS = 12;
-/** In a picture of her whole body. A close-up scales them down. */
+/** In a picture of the figure's whole body. A close-up scales them down. */
 const SIZES = {
   shortest: 22,
   longest: 48,

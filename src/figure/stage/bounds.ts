@@ -1,4 +1,4 @@
-/** The room that she takes up. */
+/** The room that the figure takes up. */
 import { ball, type Ball, bulkOf } from '../body/bulk';
 import { pointOn, type Skeleton } from '../body/skeleton';
 import type { Camera } from '../drawing/camera';

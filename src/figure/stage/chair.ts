@@ -1,4 +1,4 @@
-/** The chair. Its back and its near legs go in front of the figure where they would hide her. */
+/** The chair. Its back and its near legs go in front of the figure where they overlap it. */
 import { TIMBER } from './propColours';
 import { painterFor, polygon, type Scenery, slab } from './scenery';
 import type { Props } from '../../types/figure';
@@ -48,7 +48,7 @@ export function chair(
     slab(posts.map(straight).join(''), TIMBER.darker, 2.75),
     slab(polygon(rail), TIMBER.light, 4),
   ];
-  // The chair's back hides her only when it stands squarely between her and the viewer.
+  // The chair's back hides the figure only when it stands squarely between figure and viewer.
   const isBehindChair = unrotate(bone.turn, subtract(hips, bone.at)).z < backZ;
   const isHidden = unrotate(bone.turn, camera.near).z * (isBehindChair ? 1 : -1) > 0.55;
   const inFront = isHidden ? [...back, ...(isBehindChair ? base : base.slice(0, 1))] : [];

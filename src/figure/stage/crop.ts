@@ -15,7 +15,7 @@ interface Framing {
   cutEdge?: CutEdge;
 }
 
-/** Space round her, as a share of the picture's longer side. */
+/** Space round the figure, as a share of the picture's longer side. */
 const MARGIN = 0.05;
 const HIPS_AND_SEAT = 16;
 
@@ -92,7 +92,7 @@ export function stageBox(
   return padded(subjectBox(crop, camera, bodies, [...arrows, ...shown]));
 }
 
-/** Seated legs and a chair are too wide for a thumbnail, so her shins fill its corner. */
+/** Seated legs and a chair are too wide for a thumbnail, so the figure's shins fill its corner. */
 function cornerFraming(subject: Box, scene: Box, hips: Point): Framing {
   const { left, top, right } = padded(subject);
   const isLeft = hips.x < (left + right) / 2;
@@ -108,7 +108,7 @@ function cornerFraming(subject: Box, scene: Box, hips: Point): Framing {
 }
 
 /**
- * A still may be narrower than its card, so a close-up cuts her at one edge only, and
+ * A still may be narrower than its card, so a close-up cuts the figure at one edge only, and
  * takes in everything short of that edge.
  */
 export function stillFraming(
@@ -130,7 +130,7 @@ export function stillFraming(
   const cutEdge = edgeCut(subject, boxAround([...her, ...arrows]));
   const outwards = cutEdge === 'bottom' || cutEdge === 'right' ? 1 : -1;
   const axis = cutEdge === 'left' || cutEdge === 'right' ? 'x' : 'y';
-  // Feet hang from the top of a thumbnail, so they need her whole legs to fill it.
+  // Feet hang from the top of a thumbnail, so they need the figure's whole legs to fill it.
   const cut =
     cutEdge === 'top'
       ? Math.min(subject.top, camera.project(body.waist.at).y) - 3

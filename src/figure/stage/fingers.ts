@@ -1,4 +1,4 @@
-/** A chair in front of her would hide her grip, so her fingers are drawn over its rail. */
+/** A chair in front of the figure would hide its grip, so the fingers are drawn over the rail. */
 import type { Props, Shape } from '../../types/figure';
 import { CHAIR, chairBone } from '../body/furniture';
 import { unrotate } from '../body/rotation';

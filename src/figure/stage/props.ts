@@ -56,7 +56,7 @@ function mat(camera: Camera, balls: Ball[], start: Skeleton, wall?: Wall): Scene
       .filter(({ y }) => y < 36)
       .map(({ x, z, radius }) => ({ x, y: z, radius: radius + 6 }))
   );
-  // Sitting wide, she has it across her. Lying along it, only free limbs overhang it.
+  // The mat lies crosswise under a figure that sits wide. Otherwise only free limbs overhang it.
   const isAcross = plan.bottom - plan.top < Math.min(plan.right - plan.left, 120);
   const stance = Math.max(footing(start.leftLeg), footing(start.rightLeg));
   const widest = isAcross ? Infinity : Math.max(48, stance + 8);

@@ -1,4 +1,4 @@
-/** The figure sits still, a hand low on her belly, while arrows show the lift and release. */
+/** The figure sits still, a hand low on its belly, while arrows show the lift and release. */
 import type { Scene } from '../../../types/figure';
 
 export const pelvicFloorLift: Scene = {

@@ -1,4 +1,4 @@
-/** The figure's head lies in her hands, and her upper back arches over the backrest. */
+/** The figure's head lies in the hands, and the upper back arches over the backrest. */
 import type { Scene } from '../../../types/figure';
 
 export const seatedBackArch: Scene = {

@@ -1,4 +1,4 @@
-/** Hands on her knees, the figure arches her whole back under a level head, and then rounds it. */
+/** Hands on the knees, the figure arches its whole back under a level head, and then rounds it. */
 import type { Scene } from '../../../types/figure';
 
 export const seatedCatCow: Scene = {

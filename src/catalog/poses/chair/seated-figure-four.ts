@@ -1,4 +1,4 @@
-/** The figure's left ankle lies across her right thigh, and she tips forwards. */
+/** The figure's left ankle lies across the right thigh, and it tips forwards. */
 import type { LegPose, Pose, Scene } from '../../../types/figure';
 import { HOLDING_SEAT_BEHIND, SITTING_TALL, UPRIGHT } from '../sitting';
 

@@ -1,4 +1,4 @@
-/** The figure's hands slide down her shins until she hangs over her legs. She rolls up head last. */
+/** The figure's hands slide down the shins until it hangs over the legs. It rolls up head last. */
 import type { ArmPose, Scene } from '../../../types/figure';
 
 const ON_THIGH: ArmPose = { on: 'leftThigh', offset: [1, 0, 4], elbow: 'out back' };

@@ -1,4 +1,4 @@
-/** The figure's left leg is long on its heel, and she tips towards it with a flat back. */
+/** The figure's left leg is long on its heel, and it tips towards it with a flat back. */
 import type { Scene } from '../../../types/figure';
 import { SITTING_TALL, UPRIGHT } from '../sitting';
 

@@ -1,4 +1,4 @@
-/** The figure walks her feet wide, and her hands ease her knees apart. */
+/** The figure walks its feet wide, and its hands ease its knees apart. */
 import type { LegPose, Scene } from '../../../types/figure';
 import { SITTING_TALL, UPRIGHT } from '../sitting';
 

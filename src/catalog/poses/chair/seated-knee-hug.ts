@@ -1,4 +1,4 @@
-/** The figure lifts her left knee into both hands and draws it to her chest. */
+/** The figure lifts its left knee into both hands and draws it to its chest. */
 import type { Pose, Scene } from '../../../types/figure';
 import { UPRIGHT } from '../sitting';
 

@@ -1,4 +1,4 @@
-/** The figure holds the seat and raises her left foot until the leg is level. */
+/** The figure holds the seat and raises its left foot until the leg is level. */
 import type { Scene } from '../../../types/figure';
 import { HOLDING_SEAT } from '../sitting';
 

@@ -1,4 +1,4 @@
-/** The figure's left ankle lies on her right thigh, and her right hand bends the toes back. */
+/** The figure's left ankle lies on the right thigh, and the right hand bends the toes back. */
 import type { LegPose, Scene } from '../../../types/figure';
 
 const FOOT_AT_REST: LegPose = { toes: [-0.8, 0.35, 0.45], sole: [-0.5, -0.1, -0.8] };

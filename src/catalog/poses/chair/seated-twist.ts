@@ -1,4 +1,4 @@
-/** The figure's right hand crosses to her left knee, and she turns to the left. */
+/** The figure's right hand crosses to the left knee, and it turns to the left. */
 import type { Scene } from '../../../types/figure';
 
 export const seatedTwist: Scene = {

@@ -1,4 +1,4 @@
-/** The figure leans over her feet, stands up, and sits back down. */
+/** The figure leans over its feet, stands up, and sits back down. */
 import type { ArmPose, Scene } from '../../../types/figure';
 import { HANGING } from '../bases';
 

@@ -1,4 +1,4 @@
-/** The figure's knees open partway, and she leans in a little. */
+/** The figure's knees open partway, and it leans in a little. */
 import type { ArmPose, LegPose, Scene } from '../../../types/figure';
 import { HIPS_ON_CUSHION, SITTING_TALL, UPRIGHT } from '../sitting';
 

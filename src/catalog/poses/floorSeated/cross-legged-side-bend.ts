@@ -1,4 +1,4 @@
-/** The figure's right hand is on the floor, and her left arm curves over her head. */
+/** The figure's right hand is on the floor, and the left arm curves over the head. */
 import type { Pose, Scene } from '../../../types/figure';
 import { HIPS_ON_CUSHION, UPRIGHT } from '../sitting';
 

@@ -1,4 +1,4 @@
-/** The figure's left foot steps over her right knee, and she turns towards the raised leg. */
+/** The figure's left foot steps over the right knee, and it turns towards the raised leg. */
 import type { ArmPose, Pose, Scene } from '../../../types/figure';
 import { HIPS_ON_CUSHION, UPRIGHT } from '../sitting';
 

@@ -1,4 +1,4 @@
-/** The figure leans on her hands, and both knees tip to one side and then the other. */
+/** The figure leans on its hands, and both knees tip to one side and then the other. */
 import type { Scene } from '../../../types/figure';
 import { HIPS_ON_CUSHION } from '../sitting';
 

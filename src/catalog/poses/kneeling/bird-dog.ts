@@ -1,4 +1,4 @@
-/** The figure's left leg and right arm reach away, level with her back. */
+/** The figure's left leg and right arm reach away, level with the back. */
 import type { Scene } from '../../../types/figure';
 
 export const birdDog: Scene = {

@@ -1,4 +1,4 @@
-/** The figure's hips sink to her heels, and her arms slide long. */
+/** The figure's hips sink to the heels, and the arms slide long. */
 import type { Pose, Scene } from '../../../types/figure';
 
 const HALFWAY_BACK: Pose = {

@@ -1,4 +1,4 @@
-/** The figure's right foot steps forwards, and her hips glide after it. */
+/** The figure's right foot steps forwards, and the hips glide after it. */
 import type { LegPose, Pose, Scene } from '../../../types/figure';
 import { UPRIGHT } from '../sitting';
 

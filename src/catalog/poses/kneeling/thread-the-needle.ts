@@ -1,4 +1,4 @@
-/** The figure's left arm slides under her right, until that shoulder and ear are down. */
+/** The figure's left arm slides under the right, until that shoulder and ear are down. */
 import type { Pose, Scene } from '../../../types/figure';
 
 const HAND_LIFTED: Pose = {
@@ -27,7 +27,7 @@ const ARM_THROUGH: Pose = {
   rightArm: { elbow: [-0.6, 0.3, -1] },
 };
 
-/** A cushion raises her hips, so her back slopes further. */
+/** A cushion raises the hips, so the back slopes further. */
 const LIFTED_FROM_CUSHION: Pose = { ...HAND_LIFTED, pelvis: { bend: 89 } };
 
 const BEHIND_WRIST: Pose = {

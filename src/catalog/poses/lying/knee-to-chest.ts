@@ -1,4 +1,4 @@
-/** The figure gathers her left knee in, and her right leg stays long. */
+/** The figure gathers its left knee in, and its right leg stays long. */
 import {
   handBehindThigh,
   handOnShin,

@@ -1,4 +1,4 @@
-/** The figure walks her feet up a wall, rests, walks them down and rolls on to her side. */
+/** The figure walks its feet up a wall, rests, walks them down and rolls on to its side. */
 import type { ArmPose, LegPose, Pose, Scene } from '../../../types/figure';
 
 const LOOSE_ARM: ArmPose = { at: [38, 4, 6], palm: 'up', elbow: 'down', grip: 0.12 };

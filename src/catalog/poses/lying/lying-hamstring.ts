@@ -1,4 +1,4 @@
-/** The figure holds behind her left thigh, and unfolds that knee most of the way. */
+/** The figure holds behind its left thigh, and unfolds that knee most of the way. */
 import { handBehindThigh, KNEE_OVER_HIP, LIFTING_ARM } from './parts';
 import type { ArmPose, Scene } from '../../../types/figure';
 

@@ -1,4 +1,4 @@
-/** The figure lies long with her palms up, while her belly rises and falls. */
+/** The figure lies long with its palms up, while its belly rises and falls. */
 import type { Scene } from '../../../types/figure';
 
 export const restingBreath: Scene = {

@@ -1,4 +1,4 @@
-/** On her right side, the figure holds her left ankle and eases that knee back. */
+/** Lying on its right side, the figure holds its left ankle and eases that knee back. */
 import { KNEES_ROUND_PILLOW, TOP_HAND_ON_FLOOR } from './parts';
 import type { Pose, Scene } from '../../../types/figure';
 

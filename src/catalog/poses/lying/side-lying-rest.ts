@@ -1,4 +1,4 @@
-/** The figure rests on her right side, while her waist rises and falls. */
+/** The figure rests on its right side, while its waist rises and falls. */
 import { KNEES_ROUND_PILLOW, TOP_HAND_ON_FLOOR } from './parts';
 import type { Scene } from '../../../types/figure';
 

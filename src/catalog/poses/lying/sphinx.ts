@@ -1,4 +1,4 @@
-/** On her front, the figure props her chest up on her forearms. */
+/** Face down, the figure props its chest up on its forearms. */
 import type { Scene } from '../../../types/figure';
 
 export const sphinx: Scene = {

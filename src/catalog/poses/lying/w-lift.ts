@@ -1,4 +1,4 @@
-/** Face down, the figure floats her bent arms and her head. */
+/** Face down, the figure floats its bent arms and its head. */
 import type { Scene } from '../../../types/figure';
 
 export const wLift: Scene = {

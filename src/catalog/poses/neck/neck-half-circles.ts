@@ -1,7 +1,7 @@
 /** From the front: the lowered head rolls from one shoulder to the other. */
 import type { Arrow, Scene } from '../../../types/figure';
 
-/** The two ends of the chin's sweep, each `aside` from her middle. */
+/** The two ends of the chin's sweep, each `aside` from the middle. */
 function arcs(length: number, aside: number): Arrow[] {
   return [-1, 1].flatMap((side): Arrow[] => {
     const arc: Arrow = { follow: 'upperBack', length, shift: [side * aside, 16] };

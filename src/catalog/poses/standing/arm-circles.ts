@@ -1,7 +1,7 @@
-/** Her outstretched arms draw small circles, forwards and then backwards. */
+/** The outstretched arms draw small circles, forwards and then backwards. */
 import type { Form, Pose, Scene } from '../../../types/figure';
 
-/** Each arm circles `radius` degrees round a line that is raised this far to her side. */
+/** Each arm circles `radius` degrees round a line that is raised this far to the side. */
 function circling(
   raise: number,
   toward: number,

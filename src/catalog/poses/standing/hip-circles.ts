@@ -1,4 +1,4 @@
-/** Her hips stir a level circle each way, under a head that stays over her feet. */
+/** The hips stir a level circle each way, under a head that stays over the feet. */
 import type { Pose, Scene } from '../../../types/figure';
 import { handOnHip } from '../bases';
 

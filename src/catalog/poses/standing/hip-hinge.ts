@@ -1,4 +1,4 @@
-/** From the side: her hips go back and her long, flat back tips forwards. */
+/** From the side: the hips go back and the long, flat back tips forwards. */
 import type { Scene } from '../../../types/figure';
 
 export const hipHinge: Scene = {

@@ -1,4 +1,4 @@
-/** From the side: her palms support her lower back as her chest lifts and leans back. */
+/** From the side: the palms support the lower back as the chest lifts and leans back. */
 import type { Scene } from '../../../types/figure';
 
 export const standingBackArch: Scene = {

@@ -1,4 +1,4 @@
-/** She turns from side to side over planted feet, and her loose arms wrap round her. */
+/** The figure turns from side to side over planted feet, and its loose arms wrap round it. */
 import type { ArmPose, Pose, Scene } from '../../../types/figure';
 
 const LOOSE: ArmPose = { raise: 18, toward: 80, bend: 18 };

@@ -1,4 +1,4 @@
-/** Holding the chair, she rises on to the balls of her feet. */
+/** Holding the chair, the figure rises on to the balls of its feet. */
 import type { Scene } from '../../../types/figure';
 
 export const heelRaises: Scene = {

@@ -1,4 +1,4 @@
-/** She rocks up on to the balls of her feet, then back on to her heels. */
+/** The figure rocks up on to the balls of its feet, then back on to its heels. */
 import type { Scene } from '../../../types/figure';
 
 export const heelToeRock: Scene = {

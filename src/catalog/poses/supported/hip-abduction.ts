@@ -1,4 +1,4 @@
-/** Upright beside the chair, she lifts her straight left leg out to the side. */
+/** Upright beside the chair, the figure lifts its straight left leg out to the side. */
 import type { Scene } from '../../../types/figure';
 import { handOnHip } from '../bases';
 

@@ -1,4 +1,4 @@
-/** With both hands on the chair, she lifts her straight left leg behind her. */
+/** With both hands on the chair, the figure lifts its straight left leg behind it. */
 import type { Scene } from '../../../types/figure';
 
 export const hipExtension: Scene = {

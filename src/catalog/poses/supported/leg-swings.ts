@@ -1,4 +1,4 @@
-/** Tall beside the chair, she lets her left leg swing forwards and back. */
+/** Tall beside the chair, the figure lets its left leg swing forwards and back. */
 import type { Scene } from '../../../types/figure';
 import { LEFT_HAND_ON_WAIST } from '../bases';
 

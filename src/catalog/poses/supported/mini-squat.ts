@@ -1,4 +1,4 @@
-/** Holding the chair, she sits back into a shallow squat with her heels down. */
+/** Holding the chair, the figure sits back into a shallow squat with its heels down. */
 import type { Scene } from '../../../types/figure';
 
 export const miniSquat: Scene = {

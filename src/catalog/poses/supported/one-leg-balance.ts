@@ -1,4 +1,4 @@
-/** She stands on her left leg, one hand on the chair and the other arm floating out. */
+/** The figure stands on its left leg, one hand on the chair and the other arm floating out. */
 import type { Pose, Scene } from '../../../types/figure';
 
 const FOOT_DOWN: Pose = { hips: { x: 0 }, rightLeg: { floor: [-9, 0] } };

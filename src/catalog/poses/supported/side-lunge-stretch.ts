@@ -1,4 +1,4 @@
-/** From a wide stance she sits over her right foot, and her left leg stays long. */
+/** From a wide stance the figure sits over its right foot, and its left leg stays long. */
 import type { Scene } from '../../../types/figure';
 
 export const sideLungeStretch: Scene = {

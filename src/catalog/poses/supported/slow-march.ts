@@ -1,4 +1,4 @@
-/** With a hand on the chair, she lifts each knee in turn. */
+/** With a hand on the chair, the figure lifts each knee in turn. */
 import type { Scene } from '../../../types/figure';
 import { LEFT_HAND_ON_WAIST } from '../bases';
 

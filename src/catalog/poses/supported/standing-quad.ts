@@ -1,4 +1,4 @@
-/** Holding the chair, she catches her left ankle behind her. */
+/** Holding the chair, the figure catches its left ankle behind it. */
 import type { Pose, Scene } from '../../../types/figure';
 import { HANGING } from '../bases';
 

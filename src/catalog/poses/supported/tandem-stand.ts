@@ -1,4 +1,4 @@
-/** One hand on the chair, the figure sets her left heel against her right toes. */
+/** One hand on the chair, the figure sets its left heel against its right toes. */
 import type { Scene } from '../../../types/figure';
 
 export const tandemStand: Scene = {

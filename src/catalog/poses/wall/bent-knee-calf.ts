@@ -1,4 +1,4 @@
-/** With her left foot half a step back, she sinks straight down over both heels. */
+/** With the left foot half a step back, the figure sinks straight down over both heels. */
 import type { Pose, Scene } from '../../../types/figure';
 import { FOREARM_ON_WALL } from '../wallArms';
 

@@ -1,4 +1,4 @@
-/** She walks away from the wall and hinges until her arms and back make one line. */
+/** The figure walks away from the wall and hinges until its arms and back make one line. */
 import type { Scene } from '../../../types/figure';
 import { FOREARM_ON_WALL } from '../wallArms';
 

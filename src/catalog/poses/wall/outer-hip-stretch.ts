@@ -1,4 +1,4 @@
-/** Her left foot crosses behind, and that hip sinks towards the wall. */
+/** The left foot crosses behind, and that hip sinks towards the wall. */
 import type { Pose, Scene } from '../../../types/figure';
 import { handOnHip } from '../bases';
 import { looseFist } from '../wallArms';

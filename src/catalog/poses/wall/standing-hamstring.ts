@@ -1,4 +1,4 @@
-/** With her left heel out in front, she sits back and tips over a long leg. */
+/** With the left heel out in front, the figure sits back and tips over a long leg. */
 import type { Pose, Scene } from '../../../types/figure';
 import { HANGING } from '../bases';
 

@@ -1,4 +1,4 @@
-/** In a short, tall lunge with her left heel lifted, she tucks her hips under. */
+/** In a short, tall lunge with the left heel lifted, the figure tucks its hips under. */
 import type { Pose, Scene } from '../../../types/figure';
 import { LEFT_HAND_ON_WAIST } from '../bases';
 

@@ -1,4 +1,4 @@
-/** With her back to the wall, her arms slide from a W up into a V. */
+/** With the back to the wall, the arms slide from a W up into a V. */
 import type { Scene } from '../../../types/figure';
 
 export const wallAngel: Scene = {

@@ -1,4 +1,4 @@
-/** Her left foot steps far back, and its heel stays down as she leans in. */
+/** The left foot steps far back, and its heel stays down as the figure leans in. */
 import type { Pose, Scene } from '../../../types/figure';
 import { FOREARM_ON_WALL } from '../wallArms';
 

@@ -1,4 +1,4 @@
-/** Her left palm stays on the wall behind her as her chest turns away. */
+/** The left palm stays on the wall behind the figure as its chest turns away. */
 import type { Pose, Scene } from '../../../types/figure';
 import { looseFist } from '../wallArms';
 

@@ -1,4 +1,4 @@
-/** Leaning on the wall, she rolls her hips under until the hollow of her back closes. */
+/** Leaning on the wall, the figure rolls its hips under until the hollow of its back closes. */
 import type { Scene } from '../../../types/figure';
 
 export const wallPelvicTilt: Scene = {

@@ -1,4 +1,4 @@
-/** She leans to the wall in one straight line, and pushes away. */
+/** The figure leans to the wall in one straight line, and pushes away. */
 import type { Scene } from '../../../types/figure';
 import { looseFist } from '../wallArms';
 

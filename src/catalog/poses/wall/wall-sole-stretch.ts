@@ -1,4 +1,4 @@
-/** Her left toes are propped up the wall, and that knee eases towards it. */
+/** The left toes are propped up the wall, and that knee eases towards it. */
 import type { Scene } from '../../../types/figure';
 
 export const wallSoleStretch: Scene = {
