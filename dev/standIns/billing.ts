@@ -1,6 +1,10 @@
 /** A fake app store with fixed prices. It runs in the browser, on a phone and in tests. */
 import { createSignal } from '../../src/services/signal';
-import type { BillingService, Entitlement, PlanId } from '../../src/types/billing';
+import type {
+  BillingService,
+  Entitlement,
+  SubscriptionPlanId,
+} from '../../src/types/billing';
 import type { Clock, Unsubscribe } from '../../src/types/device';
 
 export const STORE_BEHAVIOURS = [
@@ -16,7 +20,7 @@ export type StoreBehaviour = (typeof STORE_BEHAVIOURS)[number];
 
 export interface StoreState {
   store: StoreBehaviour;
-  subscription: PlanId | 'none';
+  subscription: SubscriptionPlanId | 'none';
 }
 
 export interface StoreControls {
@@ -26,7 +30,10 @@ export interface StoreControls {
 }
 
 const DAY = 24 * 60 * 60_000;
-const PERIODS: Record<PlanId, number> = { weekly: 7 * DAY, yearly: 365 * DAY };
+const PERIODS: Record<SubscriptionPlanId, number> = {
+  weekly: 7 * DAY,
+  yearly: 365 * DAY,
+};
 
 export function controlsInMemory(): StoreControls {
   const state: StoreState = { store: 'succeed', subscription: 'none' };

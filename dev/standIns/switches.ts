@@ -1,7 +1,7 @@
 /** The stand-ins' switches. They live in localStorage, which the frame and its page share. */
 import type { StoreBehaviour } from './billing';
 import { createSignal } from '../../src/services/signal';
-import type { PlanId } from '../../src/types/billing';
+import type { SubscriptionPlanId } from '../../src/types/billing';
 import type { PermissionAnswer, Signal } from '../../src/types/device';
 
 const DEFAULTS = {
@@ -19,7 +19,7 @@ const DEFAULTS = {
   schedulingWorks: true,
   store: 'succeed' as StoreBehaviour,
   /** What her store account has paid for. It outlives the app's own data. */
-  subscription: 'none' as PlanId | 'none',
+  subscription: 'none' as SubscriptionPlanId | 'none',
 };
 
 export type Switches = typeof DEFAULTS;

@@ -1,16 +1,17 @@
 /** Subscriptions, with our own native module. */
 import { clock } from './clock';
 import { timestamp } from '../services/time/clock';
-import type { BillingService, Entitlement, PlanId } from '../types/billing';
+import type { BillingService, Entitlement, SubscriptionPlanId } from '../types/billing';
 import NativeBilling, { type StoreSubscription } from './specs/NativeBilling';
 
-const PLANS: PlanId[] = ['weekly', 'yearly'];
+const PLANS: SubscriptionPlanId[] = ['weekly', 'yearly'];
 
-/** The same in both stores. */
-const productIdOf = (planId: PlanId): string => `app.lissom.premium.${planId}`;
+/** The same in both app stores. */
+const productIdOf = (planId: SubscriptionPlanId): string =>
+  `app.lissom.premium.${planId}`;
 
 const entryFor = <Entry extends { productId: string }>(
-  planId: PlanId,
+  planId: SubscriptionPlanId,
   entries: Entry[]
 ): Entry | undefined =>
   entries.find(({ productId }) => productId === productIdOf(planId));
@@ -45,7 +46,7 @@ export const billing: BillingService = {
     if (outcome !== 'purchased') {
       return { outcome };
     }
-    // She has paid, even if the store's list is behind or cannot be read just now.
+    // She has paid, even if the app store's list is behind or cannot be read just now.
     const listed = await NativeBilling.getSubscriptions().catch(() => []);
     return { outcome, entitlement: entitlementOf([...listed, { productId }]) };
   },

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { createSignal } from '../services/signal';
 
-/** False until NetInfo answers, so that nothing trusts a store's cached "no" meanwhile. */
+/** False until NetInfo answers, so that nothing trusts an app store's cached "no" meanwhile. */
 export const online = createSignal(false);
 
 // On iOS NetInfo would otherwise call a server of Google's once a minute.

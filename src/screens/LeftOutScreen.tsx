@@ -1,4 +1,4 @@
-/** The movements that she has left out of her suggestions, latest first. */
+/** The movements that she has left out, latest first. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

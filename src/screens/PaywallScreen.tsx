@@ -21,7 +21,7 @@ export function PaywallScreen({
   const focused = useIsFocused();
   const wanted = route.params?.wanted;
 
-  // She has paid, but the store has not said so for too long. It stays set as the screen closes.
+  // She has paid, but the app store has not said so for too long. It stays set as the screen closes.
   const subscribed = useAppSelector((state) => state.entitlement?.premium ?? false);
   const [onHold, setOnHold] = useState(subscribed);
   if (onHold && !subscribed) {

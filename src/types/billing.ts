@@ -1,11 +1,11 @@
-/** Subscriptions: what the app asks of the phone's store. */
+/** Subscriptions: what the app asks of the phone's app store. */
 import * as z from 'zod/mini';
 
-export type PlanId = NonNullable<Entitlement['plan']>;
+export type SubscriptionPlanId = NonNullable<Entitlement['plan']>;
 
 export interface Product {
-  planId: PlanId;
-  /** As the store formats it, in her currency. */
+  planId: SubscriptionPlanId;
+  /** As the app store formats it, in her currency. */
   price: string;
   /** The same price as a number, to compare the plans. */
   amount: number;
@@ -24,13 +24,13 @@ export type PurchaseResult =
   | { outcome: 'purchased'; entitlement: Entitlement }
   | { outcome: 'cancelled' | 'pending' | 'refused' };
 
-/** Every call rejects when the store cannot be reached. */
+/** Every call rejects when the app store cannot be reached. */
 export interface BillingService {
   getProducts(): Promise<Product[]>;
-  purchase(planId: PlanId): Promise<PurchaseResult>;
-  /** Null when she cancels the store's sign-in. */
+  purchase(planId: SubscriptionPlanId): Promise<PurchaseResult>;
+  /** Null when she cancels the app store's sign-in. */
   restore(): Promise<Entitlement | null>;
   getEntitlement(): Promise<Entitlement>;
-  /** The store has news outside any call: an approval, a renewal or a refund. */
+  /** The app store has news outside any call: an approval, a renewal or a refund. */
   onChange(listener: () => void): () => void;
 }

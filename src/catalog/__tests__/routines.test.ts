@@ -11,7 +11,7 @@ import { routineSource } from '../../services/plan/sources';
 import { minutesOf } from '../../services/routine/facts';
 import { changedItem } from '../../services/routine/targets';
 import { shareOn } from '../../services/suggestion/coverage';
-import { doseOf } from '../../services/suggestion/dose';
+import { automaticRange } from '../../services/suggestion/dose';
 import { stills } from '../stills';
 
 const free = builtinRoutines.filter(({ premium }) => !premium);
@@ -180,7 +180,7 @@ test.each(builtinRoutines.map((routine) => [routine.title, routine]))(
       expect(working.length).toBeGreaterThanOrEqual(plannedMinutes === 5 ? 1 : 2);
     }
     for (const item of items) {
-      const { min, max } = doseOf(movementOf(item));
+      const { min, max } = automaticRange(movementOf(item));
       expect(item).toEqual(
         changedItem(item, { target: Math.min(max, Math.max(min, item.target)) })
       );

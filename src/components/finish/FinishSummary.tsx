@@ -21,7 +21,7 @@ export function FinishSummary({ session }: { session: Session }): ReactElement {
   const today = useToday();
   const streak = useAppSelector((state) => selectStreak(state, today));
   const { activeSeconds, itemsCompleted } = session;
-  const figures = [
+  const totals = [
     activeSeconds < 60
       ? (['seconds', activeSeconds] as const)
       : (['minutes', Math.round(activeSeconds / 60)] as const),
@@ -41,11 +41,11 @@ export function FinishSummary({ session }: { session: Session }): ReactElement {
           {session.routineTitle}
         </Text>
       </View>
-      <Card style={styles.figures}>
-        {figures
+      <Card style={styles.totals}>
+        {totals
           .filter(([, count]) => count > 0)
           .map(([name, count]) => (
-            <View key={name} accessible style={styles.figure}>
+            <View key={name} accessible style={styles.total}>
               <Text
                 preset="display"
                 tone={name === 'streak' ? 'accent' : 'primary'}
@@ -71,11 +71,11 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primarySoft,
   },
-  figures: {
+  totals: {
     flexDirection: 'row',
     gap: 0,
     marginVertical: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  figure: { flex: 1 },
+  total: { flex: 1 },
 }));

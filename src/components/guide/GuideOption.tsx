@@ -1,4 +1,4 @@
-/** A guide to choose, with her portrait. */
+/** A guide to choose, with a portrait. */
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,7 @@ import { PictureRow } from '../ui';
 
 interface Props extends Omit<ComponentProps<typeof PictureRow>, 'title' | 'picture'> {
   guide: GuideId;
-  /** How she looks, by default. */
+  /** The guide's description by default. */
   title?: string;
 }
 

@@ -1,4 +1,4 @@
-/** Her minutes in each of the last few weeks. Each bar has its figure as text. */
+/** Her minutes in each of the last few weeks. Each bar has its number as text. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -64,7 +64,7 @@ export function Questions({ onSaved, onCancel, children }: Props): ReactElement 
     }
   };
   const finish = (): void => {
-    // First, so that her own word on the floor is the last.
+    // A concern can turn "No floor" on, so her own answer to that is saved after it.
     if (concerns) {
       dispatch(answerCare(concerns));
     }

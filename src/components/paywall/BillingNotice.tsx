@@ -1,4 +1,4 @@
-/** Says how a request to the store ended, or that it is slow. */
+/** Says how a request to the app store ended, or that it is slow. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

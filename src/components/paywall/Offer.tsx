@@ -1,4 +1,4 @@
-/** What Premium adds for her, and its two plans at the store's prices. */
+/** What Premium adds for her, and its two plans at the app store's prices. */
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,13 +8,13 @@ import { useProducts } from '../../hooks/billing/useProducts';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useAppDispatch } from '../../hooks/store/useStore';
 import { yearlySaving } from '../../services/billing/offer';
-import { purchasePlan, restorePurchases } from '../../store/thunks/billing';
+import { purchaseSubscription, restorePurchases } from '../../store/thunks/billing';
 import { spacing } from '../../theme';
-import type { PlanId } from '../../types/billing';
+import type { SubscriptionPlanId } from '../../types/billing';
 import { Text, Button, Loading, Row, Screen } from '../ui';
 import { Benefits } from './Benefits';
 import { BillingNotice } from './BillingNotice';
-import { PlanOption } from './PlanOption';
+import { SubscriptionOption } from './SubscriptionOption';
 
 interface Props {
   close: ReactNode;
@@ -28,10 +28,10 @@ export function Offer({ close, wantedId }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { status, busy, run } = useBillingRequest();
   const { products, failed, retry } = useProducts();
-  const [planId, setPlanId] = useState<PlanId>('yearly');
+  const [planId, setPlanId] = useState<SubscriptionPlanId>('yearly');
   const chosen = products.find((product) => product.planId === planId) ?? products.at(0);
   const price = chosen && t(`paywall.price.${chosen.planId}`, { price: chosen.price });
-  // Play would bill her for both plans.
+  // Google Play would bill her for both, if she bought one while the other is pending.
   const canChangePlan = !busy && status !== 'pending';
 
   return (
@@ -58,7 +58,9 @@ export function Offer({ close, wantedId }: Props): ReactElement {
             <Button
               label={price ? t('paywall.subscribeFor', { price }) : t('common.loading')}
               busy={busy || !chosen}
-              onPress={() => chosen && run(() => dispatch(purchasePlan(chosen.planId)))}
+              onPress={() =>
+                chosen && run(() => dispatch(purchaseSubscription(chosen.planId)))
+              }
             />
           )}
         </>
@@ -69,7 +71,7 @@ export function Offer({ close, wantedId }: Props): ReactElement {
         <>
           <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.plans}>
             {products.map((product) => (
-              <PlanOption
+              <SubscriptionOption
                 key={product.planId}
                 product={product}
                 saving={product.planId === 'yearly' ? yearlySaving(products) : null}

@@ -1,4 +1,4 @@
-/** The Paywall for a subscriber whom the store has not confirmed for a week. It sells nothing. */
+/** The Paywall for a subscriber whom the app store has not confirmed for a week. It sells nothing. */
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-/** Her plan: free, premium, or premium that the store has not confirmed for too long. */
+/** Her plan: free, premium, or premium that the app store has not confirmed for too long. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

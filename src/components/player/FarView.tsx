@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { CareOffer } from './CareOffer';
+import { CareButton } from './CareButton';
 import { DoneButton } from './DoneButton';
 import { FarPanel } from './FarPanel';
 import { Pill } from './Pill';
@@ -53,7 +53,7 @@ export function FarView({ onAskCare }: { onAskCare?: () => void }): ReactElement
           </Row>
           <Row spread style={styles.buttons}>
             <View>{!easier.disabled && <Pill {...easier} />}</View>
-            {resting && onAskCare ? <CareOffer onPress={onAskCare} /> : <DoneButton />}
+            {resting && onAskCare ? <CareButton onPress={onAskCare} /> : <DoneButton />}
           </Row>
         </View>
       </SafeAreaView>

@@ -1,7 +1,7 @@
 /** The line above the controls: what is next and "Done", or in a rest the care question. */
 import type { ReactElement } from 'react';
 
-import { CareOffer } from './CareOffer';
+import { CareButton } from './CareButton';
 import { DoneButton } from './DoneButton';
 import { NextUp } from './NextUp';
 import { usePlayerValue } from '../../hooks/player/usePlayer';
@@ -23,9 +23,9 @@ export function Footer({ narrow, onAskCare }: Props): ReactElement | null {
   if (paused && !inReps) {
     return null;
   }
-  // What is next is all that a rest shows.
+  // A rest already shows the coming movement on the stage.
   if (resting) {
-    return onAskCare ? <CareOffer onPress={onAskCare} /> : null;
+    return onAskCare ? <CareButton onPress={onAskCare} /> : null;
   }
   return (
     <Row>

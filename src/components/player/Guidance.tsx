@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CareOffer } from './CareOffer';
+import { CareButton } from './CareButton';
 import { HintedScroll } from './HintedScroll';
 import { PausedTips } from './PausedTips';
 import { Steps } from './Steps';
@@ -58,7 +58,7 @@ export function Guidance({
         <>
           <PausedTips />
           {withSwap && <SwapButton />}
-          {onAskCare && <CareOffer onPress={onAskCare} />}
+          {onAskCare && <CareButton onPress={onAskCare} />}
         </>
       )}
     </HintedScroll>

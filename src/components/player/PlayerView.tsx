@@ -1,4 +1,4 @@
-/** The Player in the view that she chose, with its questions and its ways out. */
+/** The Player in the view that she chose, with its dialogs. */
 import type { ReactElement } from 'react';
 
 import { FarView } from './FarView';
@@ -6,7 +6,7 @@ import { NearView } from './NearView';
 import { NightEnding } from './NightEnding';
 import { useCareOffer } from '../../hooks/player/useCareOffer';
 import { useEndQuestions } from '../../hooks/player/useEndQuestions';
-import { useWaysOut } from '../../hooks/player/useWaysOut';
+import { usePlayerExit } from '../../hooks/player/usePlayerExit';
 import { usePreference } from '../../hooks/store/usePreference';
 import type { PlanRef } from '../../types/plan';
 import { CareSheet } from '../care/CareSheet';
@@ -14,7 +14,7 @@ import { CareSheet } from '../care/CareSheet';
 export function PlayerView({ instead }: { instead?: PlanRef }): ReactElement {
   const [farView] = usePreference('farView');
   const care = useCareOffer();
-  const { endedInBed } = useWaysOut();
+  const { endedInBed } = usePlayerExit();
   useEndQuestions(instead);
   const View = farView ? FarView : NearView;
   return (

@@ -1,4 +1,4 @@
-/** The section of Settings that shapes her day: focus, left-out movements and reminders. */
+/** The section of Settings for her focus, concerns, left-out movements, learning and reminders. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

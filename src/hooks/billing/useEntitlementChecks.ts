@@ -1,4 +1,4 @@
-/** Checks her subscription at launch, on return, on reconnecting and when the store has news. */
+/** Checks her subscription at launch, on return, on reconnecting and when the app store has news. */
 import { useEffect } from 'react';
 
 import { refreshEntitlement } from '../../store/thunks/billing';

@@ -1,4 +1,4 @@
-/** The plans at the store's prices. A failed load is tried again when she is back online. */
+/** The plans at the app store's prices. A failed load is tried again when she is back online. */
 import { useCallback, useEffect, useState } from 'react';
 
 import { SLOW_AFTER_MS } from './useBillingRequest';

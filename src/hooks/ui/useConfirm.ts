@@ -1,4 +1,4 @@
-/** Asks a yes-or-no question in the system's dialog. */
+/** Asks a yes-or-no question in a dialog. */
 import { createContext, useCallback, useContext, useEffect, useId } from 'react';
 
 import type { ConfirmDialogProps } from '../../types/device';

@@ -1,11 +1,11 @@
-/** How long the store's last answer is trusted. */
+/** How long the app store's last answer is trusted. */
 import type { Entitlement } from '../../types/billing';
 import { DAY } from '../time/units';
 
 const TRUSTED_FOR = 7 * DAY;
 
 /**
- * `expiresAt` plays no part, because the store may have renewed since. An answer from over
+ * `expiresAt` plays no part, because the app store may have renewed since. An answer from over
  * a day in the future means that the phone's date was turned back.
  */
 export function isPremium(entitlement: Entitlement | null, now: number): boolean {
@@ -17,8 +17,8 @@ export function isPremium(entitlement: Entitlement | null, now: number): boolean
 }
 
 /**
- * `overdue`: the store still said yes after the paid time had ended, which is its grace period.
- * `unknown`: the store gives no date, or has not been asked since that date.
+ * `overdue`: the app store still said yes after the paid time had ended, which is its grace period.
+ * `unknown`: the app store gives no date, or has not been asked since that date.
  */
 export function paymentStatus(
   { expiresAt, checkedAt }: Entitlement,

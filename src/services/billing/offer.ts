@@ -2,7 +2,7 @@
 import intersection from 'lodash-es/intersection';
 import sortBy from 'lodash-es/sortBy';
 
-import type { PlanId, Product } from '../../types/billing';
+import type { SubscriptionPlanId, Product } from '../../types/billing';
 import type { Place } from '../../types/movement';
 import type { Answers, BuiltinRoutine, CustomRoutine } from '../../types/records';
 import { allFitPlace } from '../plan/limits';
@@ -12,7 +12,7 @@ const WEEKS_IN_A_YEAR = 52;
 
 /** In whole percent, rounded down, against a year of the weekly plan. Null when it saves nothing. */
 export function yearlySaving(products: readonly Product[]): number | null {
-  const amountOf = (id: PlanId): number | undefined =>
+  const amountOf = (id: SubscriptionPlanId): number | undefined =>
     products.find(({ planId }) => planId === id)?.amount;
   const [weekly, yearly] = [amountOf('weekly'), amountOf('yearly')];
   const percent =

@@ -22,7 +22,7 @@ const indexIn = (plan: Plan, seen: SeenItem): number =>
 export const findItem = (plan: Plan, seen: SeenItem): PlanItem | undefined =>
   plan.items[indexIn(plan, seen)];
 
-/** Best first, which keeps the area that the item is mainly for. Empty once the plan no longer holds the item. */
+/** What she may swap an item for, best first. Empty if the plan does not hold that item. */
 export function swapsFor(plan: Plan, seen: SeenItem, limits: Limits): Movement[] {
   const index = indexIn(plan, seen);
   return index < 0

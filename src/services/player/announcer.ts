@@ -1,4 +1,4 @@
-/** Reaches her without the screen: by voice or chime, and by touch. */
+/** Plays a session's voice cues, chimes and haptics. */
 import { closingWords } from './cues';
 import { type PlayerState, withGapFor } from './machine';
 import { createNarrator, type VoiceSettings } from './narrator';
@@ -25,7 +25,7 @@ interface Announcer {
   follow(state: PlayerState): PlayerState;
   replan(state: PlayerState): void;
   /** Falls silent, so that whatever comes next is introduced afresh. */
-  hush(): void;
+  silence(): void;
   /** For a pause that she did not ask for. */
   sayPaused(): void;
   finish(state: PlayerState): void;
@@ -105,7 +105,7 @@ export function createAnnouncer(
       return withGapFor(state, cue.needsSeconds ?? 0);
     },
     replan: narrator.replan,
-    hush() {
+    silence() {
       marked = null;
       cutOff();
     },

@@ -93,7 +93,7 @@ const COMMANDS = {
 
 export type Command = keyof typeof COMMANDS;
 
-export function obey(state: PlayerState, command: Command): PlayerState {
+export function applyCommand(state: PlayerState, command: Command): PlayerState {
   const isAnswer = command === 'keepGoing' || command === 'end';
   const applies = command === 'pause' || isAnswer === state.confirming;
   return applies && !state.outcome ? COMMANDS[command](state) : state;

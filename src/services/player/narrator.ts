@@ -8,7 +8,7 @@ import type { Care } from '../../types/care';
 import type { Preferences } from '../../types/player';
 import { SECOND } from '../time/units';
 
-/** What the voice needs to know of her. The store's state is one. */
+/** What the voice needs to know of her. The Redux state has this shape. */
 export interface VoiceSettings {
   care: Care;
   preferences: Pick<Preferences, 'voiceDetail'>;
@@ -38,10 +38,10 @@ export function createNarrator(settings: () => VoiceSettings): Narrator {
   function plan(at: Playhead): Cue[] {
     const { care, preferences } = settings();
     const segment = segmentOf(at);
-    const isHushed = preferences.voiceDetail === 'full' && isNight(segment.item);
+    const isQuiet = preferences.voiceDetail === 'full' && isNight(segment.item);
     const listener: Listener = {
       care,
-      detail: isHushed ? 'night' : preferences.voiceDetail,
+      detail: isQuiet ? 'night' : preferences.voiceDetail,
     };
     const cues = planCues(at, heard, listener);
     heard = { ...heard, segment };

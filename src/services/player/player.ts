@@ -3,7 +3,7 @@ import isEqual from 'lodash-es/isEqual';
 
 import { createAnnouncer, type CueDevice, type PlayerSettings } from './announcer';
 import { withPlan, withProgress } from './checkpoint';
-import { type Command, obey } from './commands';
+import { type Command, applyCommand } from './commands';
 import { figureSeconds } from './figureClock';
 import {
   advance,
@@ -41,7 +41,7 @@ interface PlayerHost {
 
 export interface Player {
   sessionId: string;
-  /** As it was on opening, so that a revised plan never turns the lights on. */
+  /** Dark and quiet. Fixed on opening, so that a revised plan cannot brighten the screen. */
   night: boolean;
   plan(): Plan;
   state: Signal<PlayerState>;
@@ -50,7 +50,7 @@ export interface Player {
   send(command: Command): void;
   /** Goes on with a revised plan. A refusal ends the session, as nothing of it is left. */
   revise(plan: Plan | Refusal): void;
-  /** Time passes from now until the returned function is called. */
+  /** Starts the session's clock. The returned function stops it. */
   attach(): Unsubscribe;
 }
 
@@ -108,7 +108,7 @@ export function createPlayer(
       clearTimeout(timer);
       timer = null;
       device.keepAwake(false);
-      announcer.hush();
+      announcer.silence();
     }
   }
 
@@ -167,11 +167,11 @@ export function createPlayer(
 
   const send = (command: Command): void =>
     apply((before) => {
-      const after = obey(before, command);
+      const after = applyCommand(before, command);
       if (command === 'extend') {
         announcer.replan(after);
       } else if (after !== before) {
-        announcer.hush();
+        announcer.silence();
       }
       return after;
     });
@@ -184,7 +184,7 @@ export function createPlayer(
     checkpoint = withPlan(withProgress(checkpoint, before), plan);
     const after = withTimeline(before, timelineOf(plan.items, checkpoint.restSeconds));
     if (!isEqual(segmentOf(after).item, segmentOf(before).item)) {
-      announcer.hush();
+      announcer.silence();
     }
     return after;
   }

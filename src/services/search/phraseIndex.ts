@@ -4,7 +4,7 @@ import range from 'lodash-es/range';
 import MiniSearch, { type SearchOptions, type SearchResult } from 'minisearch';
 
 import { catalogPhrases, type Phrase } from './topics';
-import { stemOf, keywordsOf, wordsOf } from './words';
+import { stemOf, keywordsOf, splitWords } from './words';
 
 export interface IndexedPhrase extends Phrase {
   id: number;
@@ -35,7 +35,7 @@ function add({ topic, text, isName }: Phrase): IndexedPhrase {
     topic,
     text,
     isName,
-    words: keywordsOf(wordsOf(text)),
+    words: keywordsOf(splitWords(text)),
   };
   phrases[phrase.id] = phrase;
   index.add(phrase);

@@ -4,7 +4,7 @@ import range from 'lodash-es/range';
 
 import { type IndexedPhrase, phrasesNear, phrasesWith } from './phraseIndex';
 import type { Topic } from './topics';
-import { beginsStopWord, keywordsOf, wordsOf } from './words';
+import { beginsStopWord, keywordsOf, splitWords } from './words';
 
 export interface QueryWord {
   /** It ranks results, but hides none. */
@@ -83,7 +83,7 @@ function matchOf(word: string, isLast: boolean): Match {
 
 export function readQuery(text: string): QueryWord[] {
   const words = keywordsOf(
-    joined(wordsOf(text.trim().slice(0, MOST_CHARACTERS))).flatMap(parted)
+    joined(splitWords(text.trim().slice(0, MOST_CHARACTERS))).flatMap(parted)
   );
   const matches = words.map((word) => matchOf(word, word === words.at(-1)));
   const countIn = (some: Match[]): Record<number, number> =>

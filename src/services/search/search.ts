@@ -7,7 +7,7 @@ import { indexPhrases } from './phraseIndex';
 import { type QueryWord, readQuery } from './query';
 import { type FindableRoutine, movementRelevance, routineRelevance } from './relevance';
 import type { Topic } from './topics';
-import { wordsOf } from './words';
+import { splitWords } from './words';
 import type { Movement } from '../../types/movement';
 
 export type Findable = FindableRoutine | Movement;
@@ -37,7 +37,7 @@ function describe(entry: Findable): Description {
     relevance.forEach(([topic, weight]) =>
       weights.set(topic, weight + (weights.get(topic) ?? 0))
     );
-    description = { name: wordsOf(nameOf(entry)).join(''), weights };
+    description = { name: splitWords(nameOf(entry)).join(''), weights };
     descriptions.set(entry, description);
   }
   return description;
@@ -65,7 +65,7 @@ export function search<Entry extends Findable>(
     return entries;
   }
   prepareSearch(entries);
-  const typedName = wordsOf(text).join('');
+  const typedName = splitWords(text).join('');
   const words = readQuery(text);
   const required = words.filter(({ optional }) => !optional);
   const sureness = required.map(({ topics }) => Math.max(0, ...topics.values()));

@@ -6,7 +6,7 @@ const IGNORED = /[\u0300-\u036f]|['‘’ʼ`\u00ad\u200b\u200e\u200f\u2060]/g;
 const BETWEEN_WORDS = /[\s\-\u2010-\u2015\u2212_.,;:!?"“”()/+&]+/;
 
 /** Letters stand apart from digits and emoji, as in "5min". "3rd" and "70s" are numbers. */
-export const wordsOf = (text: string): string[] =>
+export const splitWords = (text: string): string[] =>
   text
     .replace(/´/g, '')
     .normalize('NFKD')
@@ -17,7 +17,7 @@ export const wordsOf = (text: string): string[] =>
     .split(BETWEEN_WORDS)
     .filter(Boolean);
 
-const stopWords = new Set(wordsOf(STOP_WORDS));
+const stopWords = new Set(splitWords(STOP_WORDS));
 
 /** Each once, without the stop words. */
 export const keywordsOf = (words: readonly string[]): string[] =>

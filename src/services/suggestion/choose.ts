@@ -2,7 +2,7 @@
 import maxBy from 'lodash-es/maxBy';
 
 import { appealAfter } from './appeal';
-import { roomToLinger, SLACK_SECONDS } from './length';
+import { addableSeconds, SLACK_SECONDS } from './length';
 import { inTeachingOrder, type Placed } from './routes';
 import { NEEDS_WARMTH, RESTFUL } from './traits';
 import type { Wishes } from './types';
@@ -99,7 +99,7 @@ export function chooseAlong(
       !next ||
       (isLastResort &&
         secondsLeft - SLACK_SECONDS <=
-          roomToLinger(
+          addableSeconds(
             chosen.map(({ item }) => item),
             wishes
           ))
@@ -109,7 +109,7 @@ export function chooseAlong(
     if (chosen.includes(next)) {
       supply = supply.filter((other) => other !== next);
       const order = [opening, ...inTeachingOrder([...middle, next], opening)];
-      // Twice running is no second round.
+      // A movement may come twice, but not twice in a row.
       if (order.some((placed, at) => placed === order[at - 1])) {
         continue;
       }

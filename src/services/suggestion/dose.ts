@@ -21,7 +21,7 @@ interface Range {
 }
 
 /** The targets that the app may set unasked. She can go further herself. */
-export function doseOf({
+export function automaticRange({
   defaultTarget: usual,
   defaultTargetType,
   kind,
@@ -51,7 +51,7 @@ export function rangeFor(
   if (own !== undefined) {
     return { min: own, max: own };
   }
-  const { min, max } = doseOf(movement);
+  const { min, max } = automaticRange(movement);
   const mayRise =
     !isPlayedGentler(movement, limits) &&
     (level >= LEVELS.usual || movement.kind === 'breathing');

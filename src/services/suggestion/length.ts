@@ -25,7 +25,7 @@ export const timelineFor = (
   );
 
 /** The seconds that longer easy movement and breathing could add. */
-export function roomToLinger(items: readonly SuggestedItem[], wishes: Wishes): number {
+export function addableSeconds(items: readonly SuggestedItem[], wishes: Wishes): number {
   const longest = items.map((item) => {
     const movement = movementOf(item);
     return followsLevel(movement)

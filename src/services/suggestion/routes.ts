@@ -19,29 +19,29 @@ export interface Placed extends Candidate {
 interface Route {
   positions: Position[];
   /** How much getting about, and fetching a chair or a mat, it asks of her. */
-  bother: number;
+  setUpEffort: number;
   suits?(wishes: Wishes): boolean;
 }
 
 const ROUTES: Route[] = [
-  { positions: ['standing'], bother: 0 },
-  { positions: ['chair'], bother: 0 },
-  { positions: ['standing', 'chair'], bother: 1 },
+  { positions: ['standing'], setUpEffort: 0 },
+  { positions: ['chair'], setUpEffort: 0 },
+  { positions: ['standing', 'chair'], setUpEffort: 1 },
   {
     positions: ['chair', 'standing'],
-    bother: 1.5,
+    setUpEffort: 1.5,
     suits: ({ focus }) => focus === 'posture' || focus === 'move_freely',
   },
-  { positions: ['standing', ...DOWNWARDS], bother: 3 },
+  { positions: ['standing', ...DOWNWARDS], setUpEffort: 3 },
   {
     positions: ['chair', ...DOWNWARDS],
-    bother: 3,
+    setUpEffort: 3,
     suits: ({ limits }) => isUnsteady(limits.concerns),
   },
-  { positions: DOWNWARDS, bother: 2 },
+  { positions: DOWNWARDS, setUpEffort: 2 },
   {
     positions: ['back_lying', 'front_lying', 'side_lying'],
-    bother: 2,
+    setUpEffort: 2,
     suits: ({ focus, limits }) => focus === 'unwind' || limits.place === 'bed',
   },
 ];
@@ -52,7 +52,7 @@ const WEIGHTS = {
   /** An area that it cannot work, or a minute that it cannot fill. */
   eachLack: -5,
   /** These two are divided by her minutes. */
-  bother: -1.5,
+  setUpEffort: -1.5,
   hardToGetDown: -8,
   eachRoutineOffTheMat: 0.25,
 };
@@ -109,7 +109,7 @@ export function* routesFor(
     WEIGHTS.eachRoutineOffTheMat * routinesOffTheMat(candidates, recent) +
     (isFloorHard ? WEIGHTS.hardToGetDown / minutes : 0);
   const routes = ROUTES.filter(({ suits }) => suits?.(wishes) ?? true)
-    .map(({ positions, bother }, index) => {
+    .map(({ positions, setUpEffort }, index) => {
       const stopOf = stopFinder(positions);
       const onRoute = candidates.filter((candidate) => stopOf(candidate) >= 0);
       // A movement takes about a minute.
@@ -121,16 +121,16 @@ export function* routesFor(
       return {
         stopOf,
         onRoute,
-        promise:
+        score:
           appeal +
           WEIGHTS.eachLack * lacks +
-          (WEIGHTS.bother * bother) / minutes +
+          (WEIGHTS.setUpEffort * setUpEffort) / minutes +
           WEIGHTS.chance * chance(-1 - index, seed) +
           (positions.some(isDown) ? matPull : 0),
       };
     })
     .filter(({ onRoute }) => onRoute.length > 0)
-    .sort((a, b) => b.promise - a.promise);
+    .sort((a, b) => b.score - a.score);
   for (let draft = 0; draft < MOST_DRAFTS && routes.length > 0; draft++) {
     const { onRoute, stopOf } = routes[draft % routes.length];
     yield onRoute.map((candidate, index) => ({

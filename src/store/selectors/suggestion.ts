@@ -20,7 +20,7 @@ import type { KeptSuggestion, Offer } from '../slices/suggestionSlice';
 import type { RootState } from '../types';
 
 /** Both depend on the time, so they are handed in. */
-export interface Occasion {
+export interface DayAndPremium {
   day: LocalDay;
   premium: boolean;
 }
@@ -97,7 +97,7 @@ export function asShown(state: RootState, kept: KeptSuggestion): Offer {
 /** A new suggestion. Null before onboarding. */
 export function newSuggestion(
   state: RootState,
-  now: Occasion,
+  now: DayAndPremium,
   memory: Memory
 ): KeptSuggestion | null {
   if (!isOnboarded(state)) {
@@ -116,7 +116,11 @@ export function newSuggestion(
 }
 
 /** The same routine, with her swaps, brought back to her length. */
-function refitted(state: Onboarded, now: Occasion, kept: KeptSuggestion): KeptSuggestion {
+function refitted(
+  state: Onboarded,
+  now: DayAndPremium,
+  kept: KeptSuggestion
+): KeptSuggestion {
   const shown = asShown(state, kept);
   const { limits, rested, ...wishes } = wishesOf(state, kept);
   const swappedAway = state.adjustments.routines[kept.routine.id]?.swappedAway ?? [];
@@ -137,7 +141,10 @@ function refitted(state: Onboarded, now: Occasion, kept: KeptSuggestion): KeptSu
  * The kept suggestion itself, for as long as it holds. Leaving a movement out does not renew it:
  * the plan replaces just that item.
  */
-export function dueSuggestion(state: RootState, now: Occasion): KeptSuggestion | null {
+export function dueSuggestion(
+  state: RootState,
+  now: DayAndPremium
+): KeptSuggestion | null {
   const kept = state.suggestion;
   const afresh = { justToday: {}, usual: null, passedOver: [], given: kept?.given ?? [] };
   if (!kept || !isOnboarded(state)) {
@@ -149,7 +156,8 @@ export function dueSuggestion(state: RootState, now: Occasion): KeptSuggestion |
     newSuggestion(state, now, { ...afresh, ...memory });
   const givenWithKept = (): Memory['given'] => {
     const past = asPast(asShown(state, kept), kept.day);
-    // An extra counts by its title and picture alone. If she did it, her history has the rest.
+    // The short suggestion that follows a session is remembered only by its title and picture.
+    // If she did it, her history has its movements.
     const entry =
       before.sessionsDone > 0 ? { ...past, sourceId: null, movementIds: [] } : past;
     return [entry, ...kept.given].filter(({ day }) => isRemembered(day, now.day));
@@ -183,7 +191,7 @@ export function dueSuggestion(state: RootState, now: Occasion): KeptSuggestion |
 export function suggestionAfterSaving(
   state: RootState,
   { answers, concerns }: { answers: Answers; concerns: Concern[] },
-  now: Occasion
+  now: DayAndPremium
 ): KeptSuggestion | null {
   const at = new Date(now.day).toISOString();
   return dueSuggestion(

@@ -1,4 +1,4 @@
-/** The store's last answer about her subscription. */
+/** The app store's last answer about her subscription. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Entitlement } from '../../types/billing';

@@ -1,5 +1,5 @@
-/** Asks the store about her subscription and keeps its answers. */
-import type { PlanId } from '../../types/billing';
+/** Asks the app store about her subscription and keeps its answers. */
+import type { SubscriptionPlanId } from '../../types/billing';
 import { entitlementChecked } from '../slices/entitlementSlice';
 import type { AppThunk } from '../types';
 
@@ -20,7 +20,7 @@ export const refreshEntitlement =
     const askedOnline = online.get();
     // After an error the last answer stands, for as long as it is trusted.
     const answer = await billing.getEntitlement().catch(() => null);
-    // A "no" may come from the store's offline cache, or predate a purchase made meanwhile.
+    // A "no" may come from the app store's offline cache, or predate a purchase made meanwhile.
     const current = askedOnline && online.get() && getState().entitlement === before;
     const believed = answer !== null && (answer.premium || current);
     if (believed) {
@@ -29,8 +29,8 @@ export const refreshEntitlement =
     return believed;
   };
 
-export const purchasePlan =
-  (planId: PlanId): AppThunk<Promise<BillingOutcome>> =>
+export const purchaseSubscription =
+  (planId: SubscriptionPlanId): AppThunk<Promise<BillingOutcome>> =>
   async (dispatch, _getState, { billing }) => {
     const result = await billing.purchase(planId).catch(() => null);
     if (result?.outcome !== 'purchased') {

@@ -13,7 +13,7 @@ import {
   asShown,
   dueSuggestion,
   newSuggestion,
-  type Occasion,
+  type DayAndPremium,
   selectSuggestionPlace,
   selectWishes,
 } from '../selectors/suggestion';
@@ -22,7 +22,7 @@ import { type KeptSuggestion, suggestionMade } from '../slices/suggestionSlice';
 import type { AppThunk, RootState } from '../types';
 
 export const refreshSuggestion =
-  (now: Occasion): AppThunk =>
+  (now: DayAndPremium): AppThunk =>
   (dispatch, getState) => {
     const due = dueSuggestion(getState(), now);
     if (due && due !== getState().suggestion) {
@@ -33,7 +33,7 @@ export const refreshSuggestion =
 type Revision = (
   kept: KeptSuggestion,
   state: RootState,
-  now: Occasion & { time: string }
+  now: DayAndPremium & { time: string }
 ) => KeptSuggestion | null;
 
 const revise =

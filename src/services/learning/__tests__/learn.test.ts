@@ -1,5 +1,5 @@
 import { sessionOn } from '../../../../dev/testing/sessions';
-import { plansOf } from '../../../../dev/testing/suggestion/plans';
+import { defaultItemsOf } from '../../../../dev/testing/suggestion/plans';
 import { shiftDay } from '../../time/days';
 import { keepsFeelingRough, learn } from '../learn';
 import { LEVELS } from '../level';
@@ -70,7 +70,7 @@ test('a reset forgets all before it', () => {
 
 describe('a movement', () => {
   const withOutcomes = (...outcomes) => ({
-    items: plansOf('bridge sphinx cat-cow butterfly').map((item, at) => ({
+    items: defaultItemsOf('bridge sphinx cat-cow butterfly').map((item, at) => ({
       ...item,
       outcome: outcomes[at] ?? 'done',
     })),
@@ -80,7 +80,7 @@ describe('a movement', () => {
   );
 
   const inSets = (...outcomes) => ({
-    items: outcomes.map((outcome) => ({ ...plansOf('bridge')[0], outcome })),
+    items: outcomes.map((outcome) => ({ ...defaultItemsOf('bridge')[0], outcome })),
   });
 
   test.each([

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { AREAS, FOCUSES, MAX_TITLE_LENGTH } from '../../../../contract/values';
-import { idsOf, plansOf } from '../../../../dev/testing/suggestion/plans';
+import { idsOf, defaultItemsOf } from '../../../../dev/testing/suggestion/plans';
 import {
   areasOf,
   builtinRoutines,
@@ -16,7 +16,7 @@ import { adaptedFor, allowedMovements, NO_LIMITS } from '../../plan/limits';
 import { changedItem } from '../../routine/targets';
 import { shiftDay } from '../../time/days';
 import { areasUnserved, shareOn } from '../coverage';
-import { doseOf } from '../dose';
+import { automaticRange } from '../dose';
 import { titleFor } from '../heading';
 import { bestSource } from '../ranking';
 import { suggest } from '../suggest';
@@ -66,7 +66,7 @@ test('targets keep to the dose, and an adapted movement never rises', () => {
   holds(anyWishes, fc.subarray([...CONCERNS]), (wishes, concerns) => {
     for (const item of itemsFor({ ...wishes, limits: { ...NO_LIMITS, concerns } })) {
       const movement = movementOf(item);
-      const { min, max } = doseOf(movement);
+      const { min, max } = automaticRange(movement);
       const isAdapted = adaptedFor(movement, concerns).length > 0;
       expect(changedItem(item, {})).toEqual(item);
       expect(item.target).toBeGreaterThanOrEqual(min);
@@ -151,13 +151,13 @@ describe('the title', () => {
 
   test('names only those of her areas that are worked', () => {
     const wishes = { ...WISHES, focus: 'unwind', areas: ['neck', 'shoulders', 'feet'] };
-    expect(titleFor(plansOf('ear-to-shoulder'), undefined, wishes, [])).toBe(
+    expect(titleFor(defaultItemsOf('ear-to-shoulder'), undefined, wishes, [])).toBe(
       'Neck and shoulder wind-down'
     );
   });
 
   test('changes each time, and always fits a session’s record', () => {
-    const items = plansOf('shoulder-rolls hip-hinge heel-raises');
+    const items = defaultItemsOf('shoulder-rolls hip-hinge heel-raises');
     holds(anyWishes, (wishes) => {
       const recent = [];
       for (let day = 0; day < 6; day++) {
@@ -192,7 +192,7 @@ describe('left-out movements', () => {
       fc.constantFrom(...AREAS),
       fc.nat(),
       (focus, area, at) => {
-        const ids = idsFor(area).filter((id) => areasOf(plansOf(id)).length > 0);
+        const ids = idsFor(area).filter((id) => areasOf(defaultItemsOf(id)).length > 0);
         const leftOut = ids.filter((id) => id !== ids[at % ids.length]);
         const items = itemsFor({
           focus,

@@ -1,6 +1,6 @@
 import { createAppStore } from '../..';
 import { createTestDevice } from '../../../../dev/testing/device';
-import { purchasePlan, refreshEntitlement, restorePurchases } from '../billing';
+import { purchaseSubscription, refreshEntitlement, restorePurchases } from '../billing';
 
 const paid = {
   premium: true,
@@ -42,7 +42,7 @@ test('a slow "no" does not undo a purchase made meanwhile', async () => {
   device.billing.getEntitlement = () => new Promise((resolve) => (answer = resolve));
   const check = dispatch(refreshEntitlement());
 
-  await dispatch(purchasePlan('weekly'));
+  await dispatch(purchaseSubscription('weekly'));
   answer({ ...paid, premium: false });
   await check;
 
@@ -56,6 +56,6 @@ test.each([
   ['fail', 'unreachable'],
 ])('a purchase that ends in "%s" changes nothing', async (store, outcome) => {
   const { dispatch, kept } = setUp(null, { store });
-  expect(await dispatch(purchasePlan('yearly'))).toBe(outcome);
+  expect(await dispatch(purchaseSubscription('yearly'))).toBe(outcome);
   expect(kept()).toBeNull();
 });

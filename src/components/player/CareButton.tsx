@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill } from './Pill';
 
-export function CareOffer({ onPress }: { onPress: () => void }): ReactElement {
+export function CareButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   return <Pill icon="hand-heart-outline" label={t('care.question')} onPress={onPress} />;
 }

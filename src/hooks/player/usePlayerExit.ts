@@ -1,4 +1,4 @@
-/** Every way out of the Player: ending, going back, being taken away, and finishing. */
+/** Leaves the Player when its session closes, and guards it against Back and a reminder's tap. */
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
@@ -16,7 +16,7 @@ const BACK_ACTIONS = ['GO_BACK', 'POP'];
 const LATE_TAP_MS = 5000;
 
 /** A session that ended in bed leaves the Player on screen, to fade out. */
-export function useWaysOut(): { endedInBed: boolean } {
+export function usePlayerExit(): { endedInBed: boolean } {
   const { clock } = useDevice();
   const { sessionId, send } = usePlayer();
   const navigation = useAppNavigation();

@@ -1,4 +1,4 @@
-/** One plan, at the store's price. */
+/** One plan, at the app store's price. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function PlanOption({
+export function SubscriptionOption({
   product: { planId, price },
   saving,
   ...choice

@@ -10,12 +10,12 @@ import { Provider } from 'react-redux';
 import { hold, play } from '../../../services/player/__tests__/fixtures';
 import { DeviceContext } from '../../device/useDevice';
 import { PlayerContext } from '../usePlayer';
-import { useWaysOut } from '../useWaysOut';
+import { usePlayerExit } from '../usePlayerExit';
 
 const Stack = createNativeStackNavigator();
 
 function Playing() {
-  useWaysOut();
+  usePlayerExit();
   return null;
 }
 
