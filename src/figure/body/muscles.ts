@@ -65,7 +65,8 @@ export const MUSCLES: Record<CentralLandmark | PairedLandmark, Muscle> = {
   Wrist: [along(7.5), 3.8, FOREARM],
   Hand: [along(8), 4, FOREARM],
   Thigh: [[0, 18.5, 1.5], 6.8, HIP, 0.12],
-  InnerThigh: [[-1.5, 18, 0], 6.4, HIP, 0.12],
+  // It stops well short of the groin, where it would read as a stain.
+  InnerThigh: [[-1.2, 15, 0], 4.8, HIP, -0.12],
   OuterThigh: [[1.5, 20, 0], 6, HIP],
   Hamstring: [[0, 18.5, -2.5], 6.8, HIP, 0.12],
   Knee: [along(9), 5.5, ['Leg.upper', 'Leg.lower']],

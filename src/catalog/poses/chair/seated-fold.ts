@@ -52,7 +52,7 @@ export const seatedFold: Scene = {
   keyStep: 3,
   glow: ['lowerBack'],
   arrows: [
-    { follow: 'crown', steps: [2, 3], shift: [16, 40] },
+    { follow: 'crown', steps: [2, 3], shift: [22, 48] },
     { follow: 'crown', toward: 'up', bow: -50, steps: [5], shift: [72, -14] },
   ],
   gentler: {

@@ -39,8 +39,8 @@ export const seatedInnerThigh: Scene = {
   ],
   gentler: {
     eyesOpen: true,
-    camera: { tilt: 20 },
-    start: { legs: FOOT_IN, arms: { on: 'leftThigh', offset: [5, 0, 8] } },
+    camera: { turn: 12, tilt: 13 },
+    start: { legs: FOOT_IN, arms: { on: 'leftThigh', offset: [8, -1, 8] } },
     steps: [
       [
         { leftLeg: { floor: [24, 39], knee: [0.1, 0.7, 0.7] } },

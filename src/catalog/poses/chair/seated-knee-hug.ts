@@ -47,7 +47,7 @@ export const seatedKneeHug: Scene = {
   arrows: [{ follow: 'leftKnee', steps: [2, 3], shift: [27, 3] }],
   gentler: {
     chair: { at: [0, 8] },
-    camera: { turn: 62 },
+    camera: { turn: 80, tilt: 4 },
     steps: [
       {
         rightShoulder: { forward: 2 },
@@ -62,10 +62,10 @@ export const seatedKneeHug: Scene = {
           on: 'leftHamstring',
           offset: [-7, 5, 1],
           palm: [1, 0.4, 0],
-          elbow: 'out',
+          elbow: 'out back',
         },
       },
-      { leftLeg: { at: [12, 17, 42], point: 8 } },
+      { leftLeg: { at: [12, 17, 48], point: 8 } },
       {},
       [{ leftLeg: { floor: [11, 42], heelUp: 20 } }, 'start'],
     ],

@@ -21,11 +21,12 @@ export const seatedMarch: Scene = {
     { follow: 'rightKnee', toward: 'up', steps: [4], shift: [16, 6] },
   ],
   gentler: {
+    camera: { turn: 62, crop: 'legs' },
     steps: { 2: { leftLeg: { heelUp: 21 } }, 4: { rightLeg: { heelUp: 21 } } },
     glow: ['leftCalf', 'rightCalf'],
     arrows: [
-      { follow: 'leftHeel', toward: 'up', length: 12, shift: [-6, 2] },
-      { follow: 'rightHeel', toward: 'up', length: 12, steps: [4], shift: [-14, 2] },
+      { follow: 'leftHeel', toward: 'up', length: 12, shift: [-13, 3] },
+      { follow: 'rightHeel', toward: 'up', length: 12, steps: [4], shift: [19, 9] },
     ],
   },
 };

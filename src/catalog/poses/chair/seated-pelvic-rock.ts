@@ -3,12 +3,12 @@ import type { Scene } from '../../../types/figure';
 
 export const seatedPelvicRock: Scene = {
   base: 'chair',
-  chair: { at: [0, -6] },
-  camera: { turn: 91, tilt: 4, crop: 'lap' },
+  chair: { at: [0, -11] },
+  camera: { turn: 82, tilt: 4, crop: 'lap' },
   start: {
     arms: {
       on: 'leftHip',
-      elbow: [1, 0, -0.08],
+      elbow: [1, 0, -0.7],
       fingers: [-0.4, -0.5, 0.8],
       palm: [-0.8, -0.4, -0.4],
       offset: [0, 3, 2],
@@ -35,9 +35,9 @@ export const seatedPelvicRock: Scene = {
   glow: ['lowerBack'],
   arrows: [
     { follow: 'belly', steps: [2], shift: [14, 6] },
-    { follow: 'tailbone', steps: [2], length: 11, shift: [-3, 14] },
+    { follow: 'tailbone', steps: [2], length: 11, shift: [-8, 4] },
     { follow: 'belly', shift: [21, 2] },
-    { follow: 'tailbone', toward: [0, -1, 0.15], bow: -50, length: 11, shift: [-8, 22] },
+    { follow: 'tailbone', toward: [0, -1, 0.15], bow: -50, length: 11, shift: [-10, 12] },
   ],
   gentler: {
     range: 0.45,

@@ -5,7 +5,7 @@ export const seatedTwist: Scene = {
   eyesOpen: true,
   base: 'chair',
   chair: { at: [0, -4] },
-  camera: { turn: 34, tilt: 10, crop: 'lap' },
+  camera: { turn: 44, tilt: 10, crop: 'lap' },
   steps: [
     [
       {

@@ -97,7 +97,7 @@ export const butterfly: Scene = {
           toes: [0.02, 0.1, 1],
           sole: [-1, -0.5, 0],
         },
-        arms: { offset: [-1, 4, 9] },
+        arms: { offset: [5, 2, 12] },
       },
       SITTING_TALL,
       {},

@@ -62,7 +62,7 @@ export const floorTwist: Scene = {
   ],
   keyStep: 3,
   glow: ['leftOuterHip', 'leftWaist'],
-  arrows: [{ follow: 'forehead', shift: [-21, -5] }],
+  arrows: [{ follow: 'forehead', shift: [-31, -5] }],
   gentler: {
     cushion: 'underHips',
     camera: { turn: 52, tilt: 20 },

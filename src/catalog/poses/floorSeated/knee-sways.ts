@@ -43,7 +43,7 @@ export const kneeSways: Scene = {
   ],
   gentler: {
     cushion: 'underHips',
-    camera: { turn: 22, tilt: 23 },
+    camera: { turn: 50, tilt: 16 },
     start: {
       hips: HIPS_ON_CUSHION,
       arms: {

@@ -39,7 +39,7 @@ const BEHIND_WRIST: Pose = {
 
 export const threadTheNeedle: Scene = {
   base: 'allFours',
-  camera: { turn: 34, tilt: 24 },
+  camera: { turn: 22, tilt: 26 },
   start: {
     pelvis: { bend: 82 },
     head: { bend: -18 },
@@ -51,7 +51,7 @@ export const threadTheNeedle: Scene = {
       pelvis: { bend: 127 },
       waist: { turn: -22 },
       chest: { turn: -45 },
-      head: { turn: -48, lean: -30, bend: -22 },
+      head: { turn: -68, lean: -30, bend: -28 },
       leftArm: { at: [-48, 3, 25], elbow: [0, -1, -0.8], palm: 'up' },
       rightArm: { elbow: [-1, 0.8, -0.3] },
     },
@@ -61,7 +61,7 @@ export const threadTheNeedle: Scene = {
   keyStep: 3,
   glow: ['leftBlade'],
   arrows: [
-    { follow: 'leftHand', toward: 'right', steps: [2, 3], length: 18, shift: [12, 12] },
+    { follow: 'leftHand', toward: 'right', steps: [2, 3], length: 18, shift: [10, 12] },
   ],
   gentler: {
     eyesOpen: true,

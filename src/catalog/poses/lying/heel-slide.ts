@@ -13,8 +13,8 @@ export const heelSlide: Scene = {
   keyStep: 2,
   glow: ['leftThigh'],
   arrows: [
-    { follow: 'leftHeel', toward: 'forward', shift: [-8, -13] },
-    { follow: 'leftHeel', toward: 'back', steps: [4], shift: [28, -19] },
+    { follow: 'leftHeel', toward: 'forward', shift: [4, 30] },
+    { follow: 'leftHeel', toward: 'back', steps: [4], shift: [38, 24] },
   ],
   gentler: {
     eyesOpen: true,

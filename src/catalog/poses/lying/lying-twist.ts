@@ -49,7 +49,7 @@ export const lyingTwist: Scene = {
   ],
   gentler: {
     eyesOpen: true,
-    camera: { turn: -72, tilt: 56 },
+    camera: { turn: 34, tilt: 52 },
     pillow: [
       'underHead',
       { under: 'rightKnee', offset: [-23, 0, 3], turn: 90, height: 14, size: 0.78 },
@@ -73,7 +73,13 @@ export const lyingTwist: Scene = {
     ],
     keyStep: 2,
     arrows: [
-      { follow: 'rightKnee', toward: 'right', bow: 40, length: 18, shift: [8, -17] },
+      {
+        follow: 'rightKnee',
+        toward: [-1, -0.9, 0],
+        bow: 60,
+        length: 22,
+        shift: [12, 17],
+      },
     ],
   },
 };

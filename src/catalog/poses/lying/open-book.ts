@@ -31,7 +31,7 @@ const OVERHEAD: Pose = {
 export const openBook: Scene = {
   base: 'sideLying',
   eyesOpen: true,
-  camera: { turn: -60, tilt: 47 },
+  camera: { turn: -55, tilt: 32 },
   start: {
     rightArm: lowerArm(-55),
     leftShoulder: { forward: 5 },
@@ -56,8 +56,15 @@ export const openBook: Scene = {
   keyStep: 2,
   glow: ['leftChest'],
   arrows: [
-    { follow: 'leftHand', shift: [10, 28] },
-    { follow: 'leftHand', steps: [3], shift: [34, 44] },
+    { follow: 'leftHand', shift: [2, 38] },
+    {
+      follow: 'leftHand',
+      toward: [-1, 0.1, 0],
+      bow: 70,
+      length: 30,
+      steps: [3],
+      shift: [-10, 102],
+    },
   ],
   gentler: {
     pillow: 'betweenKnees',

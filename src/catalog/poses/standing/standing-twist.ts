@@ -1,8 +1,8 @@
 /** The figure turns from side to side over planted feet, and its loose arms wrap round it. */
 import type { ArmPose, Pose, Scene } from '../../../types/figure';
 
-const LOOSE: ArmPose = { raise: 18, toward: 80, bend: 18 };
-const IN_FRONT: ArmPose = { raise: 38, toward: 26, bend: 64, twist: -58 };
+const LOOSE: ArmPose = { raise: 22, toward: 80, bend: 44 };
+const IN_FRONT: ArmPose = { raise: 40, toward: 34, bend: 78, twist: -50 };
 const BEHIND: ArmPose = { raise: 30, toward: 88, bend: 24, twist: -20 };
 
 function shouldersTurned(turn: number): Pose {

@@ -5,7 +5,7 @@ import { FOREARM_ON_WALL } from '../wallArms';
 export const longBackStretch: Scene = {
   base: 'facingWall',
   eyesOpen: true,
-  camera: { turn: 96, tilt: 5 },
+  camera: { turn: 99, tilt: 19 },
   start: {
     hips: { z: 8 },
     legs: { floor: [10, 6] },
@@ -25,11 +25,11 @@ export const longBackStretch: Scene = {
       hips: { z: -44, y: 85 },
       pelvis: { bend: 73 },
       chest: { bend: 0 },
-      head: { bend: 8, glide: 2.5 },
+      head: { bend: 0 },
     },
     {},
     [
-      { hips: { z: -38, y: 81 }, pelvis: { bend: 60 }, head: { bend: -4, glide: 0 } },
+      { hips: { z: -38, y: 81 }, pelvis: { bend: 60 }, head: { bend: -4 } },
       { leftLeg: { floor: [10, 6] }, hips: { z: -18, y: 81 }, pelvis: { bend: 42 } },
       { rightLeg: { floor: [-10, 6] }, hips: { z: -1, y: 84 }, pelvis: { bend: 22 } },
       'start',
@@ -39,6 +39,7 @@ export const longBackStretch: Scene = {
   glow: ['leftRibs', 'leftHamstring'],
   arrows: [{ follow: 'tailbone', toward: 'back', shift: [-26, -2] }],
   gentler: {
+    camera: { turn: 96, tilt: 5 },
     start: {
       hips: { z: 19 },
       pelvis: { bend: 8 },

@@ -45,7 +45,7 @@ export const wallChestStretch: Scene = {
     steps: [
       {
         head: { turn: 20 },
-        leftArm: looseFist([57, 101, -8], 'back'),
+        leftArm: { ...looseFist([57, 104, -6], 'down back'), palm: 'forward' },
       },
       {
         pelvis: { turn: -6 },
