@@ -9,6 +9,7 @@ export const chair: Record<string, StillImage> = {
   'seated-march': { source: require('../../../assets/stills/seated-march.webp') },
   'seated-march-gentler': {
     source: require('../../../assets/stills/seated-march-gentler.webp'),
+    cutEdge: 'top',
   },
   'seated-cat-cow': {
     source: require('../../../assets/stills/seated-cat-cow.webp'),
