@@ -4,7 +4,14 @@ import sumBy from 'lodash-es/sumBy';
 
 import { areasUnserved, distanceFrom, worksAny } from './coverage';
 import { dosedItem } from './dose';
-import { EXTENSIONS, FAMILIES, INCIDENTAL, LIVELY, PELVIC_FLOOR } from './traits';
+import {
+  BALANCES,
+  EXTENSIONS,
+  FAMILIES,
+  INCIDENTAL,
+  LIVELY,
+  PELVIC_FLOOR,
+} from './traits';
 import type { RecentRoutine, SuggestedItem, Wishes } from './types';
 import { AREAS } from '../../../contract/values';
 import { workedAreas } from '../../catalog';
@@ -61,6 +68,7 @@ const WEIGHTS = {
   areaServedLately: -4,
   incidental: -5,
   goodForBones: 1.5,
+  balanceForBones: 1,
   /** It outweighs being incidental, and being strength work. */
   pelvicFloorAroundBirth: 11,
   standingToUnwind: -0.7,
@@ -176,7 +184,7 @@ export function candidatesFor(wishes: Wishes, background: Background): Candidate
           (isAroundBirth && id === PELVIC_FLOOR ? WEIGHTS.pelvicFloorAroundBirth : 0) +
           (focus === 'unwind' && LIVELY.includes(id) ? WEIGHTS.livelyToUnwind : 0) +
           (hasThinBones && !isIncidental && (isStrength || EXTENSIONS.includes(id))
-            ? WEIGHTS.goodForBones
+            ? WEIGHTS.goodForBones + (BALANCES.includes(id) ? WEIGHTS.balanceForBones : 0)
             : 0) +
           (focus === 'unwind' && movement.position === 'standing'
             ? WEIGHTS.standingToUnwind

@@ -44,6 +44,9 @@ export const RESTFUL =
 export const EXTENSIONS = idsIn(`standing-back-arch seated-back-arch sphinx chest-opener
   wall-angel goalpost-arms blade-squeeze w-lift bridge hip-extension bird-dog chin-tuck`);
 
+/** Balance practice. With thinning bones it is a fall that does the harm. */
+export const BALANCES = idsIn('tandem-stand one-leg-balance');
+
 /** Every woman is advised to train it, in pregnancy and after a birth. */
 export const PELVIC_FLOOR = 'pelvic-floor-lift';
 

@@ -23,6 +23,7 @@ function fortnight(focus, areas, concerns) {
   for (const day of range(14)) {
     const recent = days.map((segments, daysAgo) => ({
       daysAgo: daysAgo + 1,
+      title: 'An earlier routine',
       movementIds: segments.map(({ movement }) => movement.id),
     }));
     const { items } = suggest({
