@@ -4,7 +4,7 @@ import { v4 as uuid } from 'uuid';
 import { builtinRoutines } from '../src/catalog';
 import { withSessions } from '../src/services/history/sessions';
 import { REST_SECONDS } from '../src/services/player/rests';
-import { minutesOf } from '../src/services/routine/facts';
+import { routineMinutes } from '../src/services/routine/facts';
 import { shiftDay } from '../src/services/time/days';
 import { createWriter } from '../src/store/persistence/createWriter';
 import { loadData } from '../src/store/persistence/loadData';
@@ -40,7 +40,7 @@ export function sampleSessions(clock: Clock, count: number): Session[] {
       target,
       side,
     })),
-    seconds: 60 * minutesOf(items, REST_SECONDS.default),
+    seconds: 60 * routineMinutes(items, REST_SECONDS.default),
   }));
 
   return Array.from({ length: count }, (_, index) => {

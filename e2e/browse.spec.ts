@@ -1,8 +1,8 @@
 import { expect, test } from './support';
-import { builtinRoutines, movementOf } from '../src/catalog';
+import { builtinRoutines, itemMovement } from '../src/catalog';
 import { buildRoutine, itemNames, openRoutine } from './support/routines';
 
-const hasFloorItem = ({ items }) => items.some((item) => movementOf(item).needsFloor);
+const hasFloorItem = ({ items }) => items.some((item) => itemMovement(item).needsFloor);
 const floorRoutine = builtinRoutines.find(
   (routine) => hasFloorItem(routine) && !routine.premium
 );
@@ -92,8 +92,8 @@ test('her own floor routine is never hidden without a word', async ({ phone }) =
 test('targets stop at their limits, the length follows, and changes last until reset', async ({
   phone,
 }) => {
-  const { name } = movementOf(
-    neck.items.find((item) => item.targetType === 'seconds' && movementOf(item).sided)
+  const { name } = itemMovement(
+    neck.items.find((item) => item.targetType === 'seconds' && itemMovement(item).sided)
   );
   await openRoutine(phone, neck.title);
   await expect(phone.text(/^5 min$/)).toBeVisible();
@@ -118,7 +118,7 @@ test('a floor routine becomes no-floor in one tap, and Browse follows', async ({
   await openRoutine(phone, floorRoutine.title);
   await phone.tap('Make it no-floor');
   const { name } = floorRoutine.items
-    .map(movementOf)
+    .map(itemMovement)
     .find(({ needsFloor }) => needsFloor);
   await expect(phone.text(`Instead of ${name}`)).toBeVisible();
   expect(await itemNames(phone)).not.toContain(name);
@@ -129,7 +129,7 @@ test('a floor routine becomes no-floor in one tap, and Browse follows', async ({
 });
 
 test('she swaps one movement and leaves another out for good', async ({ phone }) => {
-  const [first, second] = neck.items.map((item) => movementOf(item).name);
+  const [first, second] = neck.items.map((item) => itemMovement(item).name);
   await openRoutine(phone, neck.title);
   await phone.tap(`Swap ${first}`);
   await phone.expectAccessible();

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { builtinRoutines, movementOf, movements } from '../src/catalog';
+import { builtinRoutines, itemMovement, movements } from '../src/catalog';
 import { buildRoutine, itemNames, openRoutine, pickMovements } from './support/routines';
 
 const THREE = ['Chin tuck', 'Side reach', 'Bridge'];
@@ -132,7 +132,7 @@ test('she starts from a built-in routine in one tap, within the free limit', asy
   await phone.tap('Make my own from this');
   await phone.tap('Save');
   await expect(phone.control(`${title} (mine)`, 'heading')).toBeInViewport();
-  expect(await itemNames(phone)).toEqual(items.map((item) => movementOf(item).name));
+  expect(await itemNames(phone)).toEqual(items.map((item) => itemMovement(item).name));
 
   await phone.tap('Back');
   await phone.tap('Make my own from this, locked');

@@ -1,11 +1,11 @@
 /** What to go easy on: asking it, and what it changes. */
 import { expect, test } from './support';
 import { openRoutine } from './support/routines';
-import { builtinRoutines, movementOf } from '../src/catalog';
+import { builtinRoutines, itemMovement } from '../src/catalog';
 
 const QUESTION = 'Anything to go easy on?';
 const avoidedForKnees = ({ items }) =>
-  items.map(movementOf).filter(({ avoid }) => avoid.includes('knees'));
+  items.map(itemMovement).filter(({ avoid }) => avoid.includes('knees'));
 const KNEELING = builtinRoutines.find(
   (routine) =>
     !routine.premium && routine.items.length > 6 && avoidedForKnees(routine).length === 2

@@ -24,13 +24,13 @@ test('she reads a session, and deleting it changes her streak and minutes', asyn
 }) => {
   await openHistory(phone, 4);
   const thisWeek = phone.control(/^This week: \d+ minutes/, 'img');
-  const minutesOf = async (element) =>
+  const routineMinutes = async (element) =>
     Number((await element.getAttribute('aria-label')).match(/(\d+) min/)[1]);
   const newest = rowsOf(phone).first();
   await expect(phone.text('4 days in a row').last()).toBeVisible();
   await expect(phone.control('Yesterday', 'heading')).toBeVisible();
   await expect(newest).toHaveAccessibleName(/7:10 am · \d+ min, Completed, Good, 4 of 5/);
-  const minutesLeft = (await minutesOf(thisWeek)) - (await minutesOf(newest));
+  const minutesLeft = (await routineMinutes(thisWeek)) - (await routineMinutes(newest));
   await phone.expectAccessible();
 
   await newest.click();
@@ -44,7 +44,7 @@ test('she reads a session, and deleting it changes her streak and minutes', asyn
   await phone.answer('Delete');
   await expect(rowsOf(phone)).toHaveCount(3);
   await expect(phone.text('Start a streak today').last()).toBeVisible();
-  expect(await minutesOf(thisWeek)).toBe(minutesLeft);
+  expect(await routineMinutes(thisWeek)).toBe(minutesLeft);
 
   await expect.poll(() => keyOfNewestSample(phone.page)).toBeUndefined();
   await phone.reopen();

@@ -16,7 +16,7 @@ export const versionsOf = (record: Versioned<Edit>): string[] =>
 export const latestVersion = (record: Versioned<Edit>): string =>
   record.versions?.at(-1) ?? markOf(record);
 
-export const withVersion = (versions: string[], version: string): string[] =>
+export const addVersion = (versions: string[], version: string): string[] =>
   [...versions, version].slice(-MAX_VERSIONS);
 
 /** Undefined where the lists cannot tell: one is missing, or has dropped its oldest ids. */
@@ -51,5 +51,5 @@ export function laterVersion<Kept extends Versioned<Edit>>(
     challenger.editCount > holder.editCount
       ? holder.versions
       : holder.versions?.slice(0, -1);
-  return seen ? { ...edit, versions: withVersion(seen, markOf(challenger)) } : edit;
+  return seen ? { ...edit, versions: addVersion(seen, markOf(challenger)) } : edit;
 }

@@ -2,7 +2,7 @@
 import sumBy from 'lodash-es/sumBy';
 
 import type { LivedDay } from './live';
-import { findBuiltin, movementById, movementOf } from '../../src/catalog';
+import { findBuiltin, movementById, itemMovement } from '../../src/catalog';
 import { dottedLine } from '../../src/i18n/format/lists';
 import { secondsOf, timelineOf } from '../../src/services/player/timeline';
 import { transcriptOf } from '../../src/services/player/transcript';
@@ -60,10 +60,10 @@ export function asText(lived: LivedDay): string {
     ...plan.items.map(
       (item, index) =>
         `${String(index + 1).padStart(4)}. ${dottedLine([
-          movementOf(item).name,
+          itemMovement(item).name,
           item.gentler && 'gentler',
           item.bodyPosition.replace('_', ' '),
-          `${item.target} ${item.targetType}${movementOf(item).sided ? ' a side' : ''}`,
+          `${item.target} ${item.targetType}${itemMovement(item).sided ? ' a side' : ''}`,
           `${items[index].workSeconds} s of work`,
         ])}`
     ),

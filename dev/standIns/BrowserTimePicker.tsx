@@ -1,7 +1,7 @@
 /** The time picker, on the browser's own time field. */
 import type { ReactElement } from 'react';
 
-import { radii, spacing } from '../../src/theme';
+import { corners, spacing } from '../../src/theme';
 import { useColors, useTypeStyle } from '../../src/theme/useTheme';
 import type { TimePickerProps } from '../../src/types/device';
 
@@ -29,4 +29,4 @@ export function BrowserTimePicker({
   );
 }
 
-const FIELD = { border: 0, borderRadius: radii.md, padding: spacing.md };
+const FIELD = { border: 0, borderRadius: corners.md, padding: spacing.md };

@@ -2,11 +2,11 @@
 import { builtinRoutines } from '../../src/catalog';
 import { NO_LIMITS } from '../../src/services/plan/limits';
 import { asListed } from '../../src/services/plan/listing';
-import { minutesOf } from '../../src/services/routine/facts';
+import { routineMinutes } from '../../src/services/routine/facts';
 
 export function findable(routine, concerns = []) {
   const listed = asListed(routine, undefined, { ...NO_LIMITS, concerns });
-  return { ...listed, minutes: minutesOf(listed.items) };
+  return { ...listed, minutes: routineMinutes(listed.items) };
 }
 
 export const ROUTINES = builtinRoutines.map((routine) => findable(routine));

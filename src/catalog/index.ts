@@ -13,7 +13,7 @@ export {
   defaultItem,
   itemsPerArea,
   knownItems,
-  movementOf,
+  itemMovement,
   needsFloor,
   numberedItems,
   workedAreas,

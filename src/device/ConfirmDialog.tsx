@@ -11,7 +11,7 @@ import Dialog from 'react-native-dialog';
 
 import { screenReader } from './system';
 import { singleTap } from '../services/taps/singleTap';
-import { MAX_TEXT_SCALE, radii, touch, typography } from '../theme';
+import { MAX_TEXT_SCALE, corners, targetSize, typography } from '../theme';
 import { useColors } from '../theme/useTheme';
 import type { ConfirmDialogProps } from '../types/device';
 
@@ -86,7 +86,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  content: { borderRadius: radii.lg },
+  content: { borderRadius: corners.lg },
   header: { marginBottom: 0 },
   // In line with the library's own header.
   scroller: {
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   footer: { alignItems: 'stretch' },
   button: Platform.select({
     android: {
-      minHeight: touch.min,
+      minHeight: targetSize.min,
       textAlignVertical: 'center',
       textTransform: 'none',
       fontSize: typography.body.fontSize,

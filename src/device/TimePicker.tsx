@@ -8,7 +8,7 @@ import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { screenReader } from './system';
 import { formatTime } from '../i18n/format/dates';
 import { singleTap } from '../services/taps/singleTap';
-import { MAX_TEXT_SCALE, radii, spacing, touch, typography } from '../theme';
+import { MAX_TEXT_SCALE, corners, spacing, targetSize, typography } from '../theme';
 import { useColors } from '../theme/useTheme';
 import type { TimePickerProps } from '../types/device';
 
@@ -55,10 +55,10 @@ export function TimePicker({ label, value, onChange }: TimePickerProps): ReactEl
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: touch.min,
+    minHeight: targetSize.min,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
     overflow: 'hidden',
   },
 });

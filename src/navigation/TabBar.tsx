@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewProps } from 'react-native';
 
 import { Text, Icon, type IconName, Touchable } from '../components/ui';
-import { contentColumn, radii, spacing } from '../theme';
+import { contentColumn, corners, spacing } from '../theme';
 import { themedStyles } from '../theme/useTheme';
 import type { TabRoutes } from '../types/routes';
 
@@ -67,7 +67,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: 2,
     paddingVertical: 6,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
   },
   open: { backgroundColor: colors.primarySoft },
 }));

@@ -70,10 +70,10 @@ export type Scheme = keyof typeof palettes;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
 
-export const radii = { sm: 10, md: 16, lg: 22, pill: 999 } as const;
+export const corners = { sm: 10, md: 16, lg: 22, pill: 999 } as const;
 
 /** Any target suits a thumb; the main action can be hit mid-stretch. */
-export const touch = { min: 48, main: 64 } as const;
+export const targetSize = { min: 48, main: 64 } as const;
 
 /** On a tablet, lines stay short enough to read. */
 export const COLUMN_WIDTH = 640;

@@ -1,10 +1,10 @@
 /** What a teacher would object to in a sequence. */
-import { movementOf } from '../../../src/catalog';
+import { itemMovement } from '../../../src/catalog';
 import { isDown, positionsOf } from '../../../src/services/plan/positions';
 import type { AnyItem, PlanItem } from '../../../src/types/plan';
 
 export function teachingFaults(items: readonly AnyItem[]): string[] {
-  const played = items.map(movementOf);
+  const played = items.map(itemMovement);
   const ending = played[played.length - 1];
   const route = positionsOf(items)
     .map((position, at) => items[at].bodyPosition ?? position)
@@ -23,12 +23,12 @@ export function teachingFaults(items: readonly AnyItem[]): string[] {
 
 /** Whether it opens with anything but easy movement, or in one position holds and then moves. */
 export const holdsBeforeMoving = (items: readonly PlanItem[]): boolean =>
-  movementOf(items[0]).kind !== 'mobility' ||
+  itemMovement(items[0]).kind !== 'mobility' ||
   items
     .slice(1)
     .some(
       (item, before) =>
         item.bodyPosition === items[before].bodyPosition &&
-        movementOf(items[before]).kind === 'stretch' &&
-        ['mobility', 'strength'].includes(movementOf(item).kind)
+        itemMovement(items[before]).kind === 'stretch' &&
+        ['mobility', 'strength'].includes(itemMovement(item).kind)
     );

@@ -1,6 +1,6 @@
 import { validate } from 'uuid';
 
-import { blurbOf, builtinRoutines, movementOf, movements } from '..';
+import { blurbOf, builtinRoutines, itemMovement, movements } from '..';
 import { AREAS, FOCUSES, LENGTHS, MAX_TITLE_LENGTH } from '../../../contract/values';
 import { idsOf } from '../../../dev/testing/suggestion/plans';
 import { teachingFaults } from '../../../dev/testing/suggestion/teaching';
@@ -8,7 +8,7 @@ import { FULL_ACCESS } from '../../services/billing/locks';
 import { NO_LIMITS } from '../../services/plan/limits';
 import { makePlan } from '../../services/plan/makePlan';
 import { routineSource } from '../../services/plan/sources';
-import { minutesOf } from '../../services/routine/facts';
+import { routineMinutes } from '../../services/routine/facts';
 import { changedItem } from '../../services/routine/targets';
 import { shareOn } from '../../services/suggestion/coverage';
 import { automaticRange } from '../../services/suggestion/dose';
@@ -152,7 +152,7 @@ describe('the collection', () => {
 
   test('unwinds without strength work, and ends that with breathing', () => {
     for (const { items } of builtinRoutines.filter(({ focus }) => focus === 'unwind')) {
-      const kinds = items.map((item) => movementOf(item).kind);
+      const kinds = items.map((item) => itemMovement(item).kind);
       expect(kinds).not.toContain('strength');
       expect(kinds.at(-1)).toBe('breathing');
     }
@@ -164,13 +164,13 @@ test.each(builtinRoutines.map((routine) => [routine.title, routine]))(
   (title, routine) => {
     const { items, areas, plannedMinutes, cover } = routine;
     const plan = planOf(routine);
-    const played = items.map(movementOf);
+    const played = items.map(itemMovement);
     expect(title.length).toBeLessThanOrEqual(MAX_TITLE_LENGTH);
     expect(idsOf(plan.items)).toEqual(idsOf(items));
     expect(plan.place).toBe(
       routine.place ?? (routine.needsFloor ? 'anywhere' : 'no_floor')
     );
-    expect(minutesOf(plan.items)).toBe(plannedMinutes);
+    expect(routineMinutes(plan.items)).toBe(plannedMinutes);
     expect(['mobility', 'breathing']).toContain(played[0].kind);
     expect(teachingFaults(plan.items)).toEqual([]);
     expect(repeatsIn(idsOf(items))).toEqual([]);
@@ -180,7 +180,7 @@ test.each(builtinRoutines.map((routine) => [routine.title, routine]))(
       expect(working.length).toBeGreaterThanOrEqual(plannedMinutes === 5 ? 1 : 2);
     }
     for (const item of items) {
-      const { min, max } = automaticRange(movementOf(item));
+      const { min, max } = automaticRange(itemMovement(item));
       expect(item).toEqual(
         changedItem(item, { target: Math.min(max, Math.max(min, item.target)) })
       );

@@ -5,7 +5,7 @@ import type { MovementTarget, RoutineItem } from '../../types/records';
 import { movementById } from '../movements';
 import { isKnownMovement } from '../movements/facts';
 
-export const movementOf = (item: MovementTarget): Movement =>
+export const itemMovement = (item: MovementTarget): Movement =>
   movementById(item.movementId);
 
 /** Stored items can name a movement that this version lacks. */
@@ -32,7 +32,7 @@ export const numberedItems = (
   }));
 
 export const needsFloor = (items: readonly MovementTarget[]): boolean =>
-  items.some((item) => movementOf(item).needsFloor);
+  items.some((item) => itemMovement(item).needsFloor);
 
 /** It takes two items to really work an area, or one in a routine of about 5 minutes. */
 export const itemsPerArea = (minutes: number): number => (minutes < 7.5 ? 1 : 2);
@@ -51,7 +51,7 @@ export function areaOverlap(one: readonly Area[], other: readonly Area[]): numbe
 export function areasOf(items: readonly MovementTarget[], leastItems = 1): Area[] {
   const counts: Partial<Record<Area, number>> = {};
   for (const item of items) {
-    for (const area of workedAreas(movementOf(item))) {
+    for (const area of workedAreas(itemMovement(item))) {
       counts[area] = (counts[area] ?? 0) + 1;
     }
   }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/device/useAnnouncement';
 import { ToastContext } from '../../hooks/ui/useToast';
-import { radii, spacing, touch } from '../../theme';
+import { corners, spacing, targetSize } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 import { Text } from '../ui';
 
@@ -44,14 +44,14 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     left: spacing.xl,
     right: spacing.xl,
-    bottom: touch.main + 3 * spacing.md,
+    bottom: targetSize.main + 3 * spacing.md,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
     backgroundColor: colors.text,
   },
 }));

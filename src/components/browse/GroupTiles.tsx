@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { SituationGroup } from '../../catalog/routines/situations';
 import type { Filters } from '../../services/search/filters';
-import { cardShadow, radii, spacing } from '../../theme';
+import { cardShadow, corners, spacing } from '../../theme';
 import { themedStyles, useTextScale } from '../../theme/useTheme';
 import { Still } from '../figure/Still';
 import { Stage, Text, Touchable } from '../ui';
@@ -57,9 +57,9 @@ const useStyles = themedStyles((colors) => ({
     gap: spacing.xs,
     padding: 6,
     paddingBottom: spacing.sm,
-    borderRadius: radii.lg,
+    borderRadius: corners.lg,
     backgroundColor: colors.surface,
     boxShadow: cardShadow,
   },
-  picture: { height: 72, borderRadius: radii.md },
+  picture: { height: 72, borderRadius: corners.md },
 }));

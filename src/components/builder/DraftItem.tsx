@@ -9,10 +9,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { movementOf } from '../../catalog';
+import { itemMovement } from '../../catalog';
 import type { DragScroll } from '../../hooks/builder/useListScroll';
 import { markText } from '../../services/plan/wording';
-import { spacing, touch } from '../../theme';
+import { spacing, targetSize } from '../../theme';
 import type { ItemChange, PlanItem } from '../../types/plan';
 import { ItemCard } from '../routine/ItemCard';
 import { Icon, IconButton, Row } from '../ui';
@@ -52,7 +52,7 @@ export function DraftItem({
   ...handlers
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { name } = movementOf(item);
+  const { name } = itemMovement(item);
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -133,8 +133,8 @@ export function DraftItem({
 const styles = StyleSheet.create({
   item: { paddingVertical: spacing.md / 2 },
   handle: {
-    width: touch.min,
-    height: touch.main,
+    width: targetSize.min,
+    height: targetSize.main,
     alignItems: 'center',
     justifyContent: 'center',
   },

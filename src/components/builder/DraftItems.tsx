@@ -14,7 +14,7 @@ import { dottedLine } from '../../i18n/format/lists';
 import { repeated } from '../../services/builder/draft';
 import { dropIndex, moved } from '../../services/builder/order';
 import { planItems } from '../../services/plan/makePlan';
-import { minutesOf } from '../../services/routine/facts';
+import { routineMinutes } from '../../services/routine/facts';
 import { changedItem } from '../../services/routine/targets';
 import { selectLimits } from '../../store/selectors/plans';
 import type { RoutineItem } from '../../types/records';
@@ -52,7 +52,7 @@ export function DraftItems({ items, scroll, onChange }: Props): ReactElement {
       <Text preset="label" tone="textSecondary">
         {dottedLine([
           t('builder.count', { count: items.length }),
-          t('common.minutes', { count: minutesOf(items, restSeconds) }),
+          t('common.minutes', { count: routineMinutes(items, restSeconds) }),
         ])}
       </Text>
       <View role="list">

@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store/useStore';
 import { careQuestionDue } from '../../services/care/question';
 import { careDismissed } from '../../store/slices/careSlice';
 import { answerCare } from '../../store/thunks/care';
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 import { Icon, IconButton, Row, RowText, Touchable } from '../ui';
 
@@ -58,7 +58,7 @@ export function CareOffer(): ReactElement {
 const useStyles = themedStyles((colors) => ({
   offer: {
     paddingLeft: spacing.md,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
     backgroundColor: colors.primarySoft,
   },
   question: {

@@ -8,7 +8,7 @@ import { bodyMapShapes, type Facing, MAP_BOX, tapRows } from '../../figure/bodyM
 import { GLOW } from '../../figure/drawing/colour';
 import { useDevice } from '../../hooks/device/useDevice';
 import { singleTap } from '../../services/taps/singleTap';
-import { radii } from '../../theme';
+import { corners } from '../../theme';
 import type { Area } from '../../types/movement';
 
 interface Props {
@@ -46,6 +46,6 @@ export function BodyMapSide({ facing, areas, onToggle, width }: Props): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  place: { flex: 1, borderRadius: radii.md },
+  place: { flex: 1, borderRadius: corners.md },
   pressed: { backgroundColor: GLOW.gold, opacity: 0.3 },
 });

@@ -1,7 +1,7 @@
 /** How she feels, from 1 to 5, in faces and words. A second tap takes the answer back. */
 import type { ReactElement } from 'react';
 
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 import type { Feeling } from '../../types/records';
 import { FEELING_ICONS, feelingText, feelingWord } from '../history/sessionLook';
@@ -52,7 +52,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
     borderWidth: 1,
     backgroundColor: colors.surface,
     borderColor: colors.divider,

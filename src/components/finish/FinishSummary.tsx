@@ -7,7 +7,7 @@ import { useToday } from '../../hooks/device/useClock';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { selectStreak } from '../../store/selectors/sessions';
 import { selectGuide } from '../../store/slices/guideSlice';
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 import type { Session } from '../../types/records';
 import { GuidePortrait } from '../guide/GuidePortrait';
@@ -68,7 +68,7 @@ const useStyles = themedStyles((colors) => ({
   top: { alignItems: 'center', paddingTop: spacing.xl },
   picture: {
     marginBottom: spacing.md,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.primarySoft,
   },
   totals: {

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { knownItems, movementOf } from '../../catalog';
+import { knownItems, itemMovement } from '../../catalog';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { dottedLine } from '../../i18n/format/lists';
 import { targetLabel } from '../../services/routine/labels';
@@ -31,7 +31,7 @@ export function SessionMovements({ items, place }: Props): ReactElement {
     <View role="group" aria-label={t('history.detail.items')} style={styles.movements}>
       {(folded ? known.slice(0, SHOWN_AT_FIRST) : known).map((item, index) => {
         const { movementId, side, target, targetType, outcome } = item;
-        const { name, sided } = movementOf(item);
+        const { name, sided } = itemMovement(item);
         return (
           <PictureRow
             key={index}

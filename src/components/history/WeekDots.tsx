@@ -8,7 +8,7 @@ import { useAppSelector } from '../../hooks/store/useStore';
 import { formatDay } from '../../i18n/format/dates';
 import { weekStartOf } from '../../services/time/days';
 import { selectWeekMarks } from '../../store/selectors/sessions';
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 import type { LocalDay } from '../../types/records';
 import { Text, Icon, Row } from '../ui';
@@ -59,7 +59,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     borderColor: colors.outline,
   },
   today: { borderWidth: 2.5, borderColor: colors.text },

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useDevice, useSignal } from '../../hooks/device/useDevice';
 import { useDemonstration } from '../../hooks/figure/useDemonstration';
-import { radii } from '../../theme';
+import { corners } from '../../theme';
 import type { EitherBase } from '../../types/figure';
 import type { Movement, Variant } from '../../types/movement';
 import { Figure } from '../figure/Figure';
@@ -61,6 +61,6 @@ export function MovementDemonstration({
 }
 
 const styles = StyleSheet.create({
-  stage: { borderRadius: radii.lg },
+  stage: { borderRadius: corners.lg },
   name: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store/useStore';
 import { premiumRoutinesFor } from '../../services/billing/offer';
-import { coverOf, minutesOf } from '../../services/routine/facts';
+import { coverOf, routineMinutes } from '../../services/routine/facts';
 import { selectLimits } from '../../store/selectors/plans';
 import { selectAllRoutines } from '../../store/selectors/routines';
 import { useIsCramped, useTextScale } from '../../theme/useTheme';
@@ -43,7 +43,9 @@ export function Benefits({ wantedId }: { wantedId?: string }): ReactElement {
           )}
           <RowText
             title={routine.title}
-            detail={t('common.minutes', { count: minutesOf(routine.items, restSeconds) })}
+            detail={t('common.minutes', {
+              count: routineMinutes(routine.items, restSeconds),
+            })}
           />
         </Row>
       ))}

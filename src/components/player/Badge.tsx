@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, radii, spacing } from '../../theme';
+import { type ColorName, corners, spacing } from '../../theme';
 import { useColors, useScheme } from '../../theme/useTheme';
 import { Text } from '../ui';
 
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
   },
   small: { paddingHorizontal: spacing.sm },
 });

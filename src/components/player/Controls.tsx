@@ -6,7 +6,7 @@ import type { PlayerAction } from './Pill';
 import { useEasierSwitch } from '../../hooks/player/useEasierSwitch';
 import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
 import { EXTRA_SECONDS, isInReps } from '../../services/player/commands';
-import { radii, spacing, touch } from '../../theme';
+import { corners, spacing, targetSize } from '../../theme';
 import { themedStyles, useScheme } from '../../theme/useTheme';
 import { Icon, Row, Text, Touchable } from '../ui';
 
@@ -70,16 +70,16 @@ const useStyles = themedStyles((colors) => ({
   row: { marginHorizontal: -spacing.sm },
   control: {
     flex: 1,
-    minHeight: touch.main,
+    minHeight: targetSize.main,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.md,
+    borderRadius: corners.md,
   },
   on: { backgroundColor: colors.primarySoft },
   main: {
     flex: 1.5,
     marginHorizontal: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.primary,
   },
 }));

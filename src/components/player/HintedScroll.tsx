@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 import { Icon, Row, Text } from '../ui';
 
@@ -63,7 +63,7 @@ const useStyles = themedStyles((colors) => ({
   hint: {
     height: 20,
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.muted,
   },
 }));

@@ -7,7 +7,7 @@ import { CountRing } from './CountRing';
 import { usePlayerValue } from '../../hooks/player/usePlayer';
 import { dottedLine } from '../../i18n/format/lists';
 import { phaseOf, segmentOf } from '../../services/player/progress';
-import { radii } from '../../theme';
+import { corners } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 import { Row, Text } from '../ui';
 
@@ -62,7 +62,7 @@ const useStyles = themedStyles((colors) => ({
     marginRight: -RIM,
     marginBottom: -RIM,
     padding: RIM,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.ground,
   },
 }));

@@ -1,7 +1,7 @@
 /** An action for the moment, on the stage or above the Player's controls. */
 import type { ReactElement } from 'react';
 
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 import { Icon, type IconName, Text, Touchable } from '../ui';
 import type { TouchableProps } from '../ui/Touchable';
@@ -46,7 +46,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.md,
     gap: spacing.xs,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
     backgroundColor: colors.primarySoft,
   },
   main: { flexGrow: 1, backgroundColor: colors.primary },

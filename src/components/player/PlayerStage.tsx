@@ -10,7 +10,7 @@ import { SwapButton } from './SwapButton';
 import { usePlayer, usePlayerValue } from '../../hooks/player/usePlayer';
 import { statusOf } from '../../services/player/display';
 import { isResting, segmentOf } from '../../services/player/progress';
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { Row, Stage } from '../ui';
 
 interface Props {
@@ -52,7 +52,7 @@ export function PlayerStage({ narrow, hidden }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, borderRadius: radii.lg },
+  stage: { flex: 1, borderRadius: corners.lg },
   hidden: { display: 'none' },
   top: { alignItems: 'flex-start', padding: spacing.sm },
   badges: { alignItems: 'flex-start' },

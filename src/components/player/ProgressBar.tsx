@@ -8,7 +8,7 @@ import { usePlayerValue } from '../../hooks/player/usePlayer';
 import { itemShare } from '../../services/player/display';
 import { segmentOf } from '../../services/player/progress';
 import { itemCount } from '../../services/player/timeline';
-import { radii } from '../../theme';
+import { corners } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
 export function ProgressBar(): ReactElement {
@@ -46,7 +46,7 @@ const useStyles = themedStyles((colors) => ({
   segment: {
     flex: 1,
     overflow: 'hidden',
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.divider,
   },
   fill: { height: '100%', backgroundColor: colors.primary },

@@ -7,7 +7,7 @@ import Svg from 'react-native-svg';
 import { pointInBox } from '../../services/posture/geometry';
 import { ENDS_OF, MEASURES_OF } from '../../services/posture/measures';
 import { formatAngle } from '../../services/posture/words';
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import type { PostureView, Reading } from '../../types/posture';
 import { Text } from '../ui';
 import { AngleMark } from './AngleMark';
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     height: LABEL_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
-    borderRadius: radii.sm,
+    borderRadius: corners.sm,
     backgroundColor: ink.dark,
   },
   angle: { color: ink.mark },

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ItemControls } from './ItemControls';
 import { Mark } from './Mark';
-import { movementOf } from '../../catalog';
+import { itemMovement } from '../../catalog';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { spacing } from '../../theme';
 import { useTextScale } from '../../theme/useTheme';
@@ -38,7 +38,7 @@ export function ItemCard({
 }: Props): ReactElement {
   const navigation = useAppNavigation();
   const roomy = useWindowDimensions().width / useTextScale() >= ROOMY_WIDTH;
-  const { id: movementId, name } = movementOf(item);
+  const { id: movementId, name } = itemMovement(item);
   const { gentler, place } = item;
   const variant: Variant = {
     side: item.side === 'right' ? 'right' : 'left',

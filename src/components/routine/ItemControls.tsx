@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIDES, TARGET_LIMITS } from '../../../contract/values';
-import { movementOf } from '../../catalog';
+import { itemMovement } from '../../catalog';
 import { targetLabel } from '../../services/routine/labels';
 import type { ItemChange } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
@@ -17,7 +17,7 @@ interface Props {
 
 export function ItemControls({ item, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { name, sided, kind } = movementOf(item);
+  const { name, sided, kind } = itemMovement(item);
   const side = t(`routine.side.${item.side}`);
   const nextSide = SIDES[(SIDES.indexOf(item.side) + 1) % SIDES.length];
   return (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ItemCard } from './ItemCard';
 import { SwapSheet } from './SwapSheet';
-import { movementOf } from '../../catalog';
+import { itemMovement } from '../../catalog';
 import { useAppDispatch } from '../../hooks/store/useStore';
 import { itemNote, markText } from '../../services/plan/wording';
 import { changeItem, leaveOut, swapItem } from '../../store/thunks/adjustments';
@@ -37,7 +37,7 @@ export function RoutineItems({ routine, plan }: Props): ReactElement {
             action={
               <IconButton
                 icon="swap-horizontal"
-                label={t('routine.swap.title', { name: movementOf(item).name })}
+                label={t('routine.swap.title', { name: itemMovement(item).name })}
                 onPress={() => setSwapping(item)}
               />
             }

@@ -6,7 +6,7 @@ import { PlaceTag } from './PlaceTag';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { areasLabel } from '../../i18n/format/areas';
 import { commaList } from '../../i18n/format/lists';
-import { listedAreas, minutesOf, propsOf } from '../../services/routine/facts';
+import { listedAreas, routineMinutes, propsOf } from '../../services/routine/facts';
 import { aidNames, needsLabel } from '../../services/routine/labels';
 import type { Area } from '../../types/movement';
 import type { Plan } from '../../types/plan';
@@ -33,7 +33,7 @@ export function RoutineTags({
     <Row wrap>
       <Tag
         icon="clock-outline"
-        label={t('common.minutes', { count: minutesOf(plan.items, restSeconds) })}
+        label={t('common.minutes', { count: routineMinutes(plan.items, restSeconds) })}
       />
       <PlaceTag plan={plan} />
       {needs !== '' && (

@@ -2,7 +2,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { movementOf } from '../../catalog';
+import { itemMovement } from '../../catalog';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { isPlayedGentler } from '../../services/plan/limits';
 import { builtinOf, limitsWithin } from '../../services/plan/makePlan';
@@ -40,7 +40,7 @@ export function SwapSheet({
 
   return (
     <Sheet
-      title={t('routine.swap.title', { name: movementOf(item).name })}
+      title={t('routine.swap.title', { name: itemMovement(item).name })}
       onClose={onClose}
     >
       {offered.length === 0 && <Text tone="textSecondary">{t('routine.swap.none')}</Text>}

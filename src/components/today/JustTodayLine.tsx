@@ -10,7 +10,7 @@ import { isBedtime } from '../../services/suggestion/justToday';
 import { justTodayText } from '../../services/suggestion/wording';
 import { selectSuggestionPlace } from '../../store/selectors/suggestion';
 import { changeJustToday } from '../../store/thunks/suggestion';
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 import { Button, Row, Text } from '../ui';
 
@@ -62,7 +62,7 @@ const useStyles = themedStyles((colors) => ({
   line: {
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
     backgroundColor: colors.primarySoft,
   },
   words: { flex: 1, paddingVertical: spacing.xs },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { movementOf } from '../../catalog';
+import { itemMovement } from '../../catalog';
 import { useGuide } from '../../hooks/figure/useGuide';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { coverFor } from '../../services/suggestion/heading';
@@ -23,7 +23,7 @@ interface Props {
 
 export function SuggestionHeading({ plan, areas, done, large }: Props): ReactElement {
   const { t } = useTranslation();
-  const guide = useGuide(plan.items.map(movementOf), plan.place);
+  const guide = useGuide(plan.items.map(itemMovement), plan.place);
   const chosen = useAppSelector((state) => state.suggestion?.cover);
   const cover = coverFor(plan.items, areas, { chosen });
   const item = plan.items.find(({ movementId }) => movementId === cover) ?? plan.items[0];
@@ -37,7 +37,7 @@ export function SuggestionHeading({ plan, areas, done, large }: Props): ReactEle
     <>
       <Stage aria-hidden style={styles.stage}>
         <Figure
-          movement={movementOf(item)}
+          movement={itemMovement(item)}
           base={item.bodyPosition === 'chair' ? 'chair' : 'standing'}
           guide={guide}
           {...variant}

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import { type ColorName, radii, spacing, touch } from '../../theme';
+import { type ColorName, corners, spacing, targetSize } from '../../theme';
 import { themedStyles, useColors } from '../../theme/useTheme';
 
 const INKS = {
@@ -70,10 +70,10 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
   },
   large: {
-    minHeight: touch.main,
+    minHeight: targetSize.main,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

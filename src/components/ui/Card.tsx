@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { cardShadow, radii, spacing } from '../../theme';
+import { cardShadow, corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
 export function Card({ style, ...rest }: ViewProps): ReactElement {
@@ -13,7 +13,7 @@ const useStyles = themedStyles((colors) => ({
   card: {
     gap: spacing.md,
     padding: spacing.lg,
-    borderRadius: radii.lg,
+    borderRadius: corners.lg,
     backgroundColor: colors.surface,
     boxShadow: cardShadow,
   },

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
 interface Props extends Pick<TouchableProps, 'style' | 'aria-label'> {
@@ -49,7 +49,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
@@ -60,7 +60,7 @@ const useStyles = themedStyles((colors) => ({
     top: -1,
     right: -1,
     padding: 1,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.primary,
   },
   label: { flexShrink: 1 },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
 interface Props {
@@ -44,7 +44,7 @@ const useStyles = themedStyles((colors) => ({
   badge: {
     alignSelf: 'center',
     padding: spacing.xl,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.primarySoft,
   },
 }));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import { type ColorName, radii } from '../../theme';
+import { type ColorName, corners } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
 interface Props extends Pick<TouchableProps, 'disabled' | 'repeatable'> {
@@ -34,6 +34,6 @@ export function IconButton({
 }
 
 const useStyles = themedStyles((colors) => ({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: corners.md },
   filled: { backgroundColor: colors.primarySoft },
 }));

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from '../../hooks/device/useAnnouncement';
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
 interface Props {
@@ -41,7 +41,7 @@ const useStyles = themedStyles((colors) => ({
   notice: {
     gap: spacing.xs,
     padding: spacing.md,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
     backgroundColor: colors.primarySoft,
   },
   error: { backgroundColor: colors.dangerSoft },

@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { RowText } from './RowText';
 import { Stage } from './Stage';
 import { Touchable, type TouchableProps } from './Touchable';
-import { cardShadow, radii, spacing } from '../../theme';
+import { cardShadow, corners, spacing } from '../../theme';
 import { useIsCramped, themedStyles } from '../../theme/useTheme';
 
 interface Props extends Pick<
@@ -70,7 +70,7 @@ const useStyles = themedStyles((colors) => ({
     gap: spacing.md,
     padding: spacing.sm,
     borderWidth: 2,
-    borderRadius: radii.lg,
+    borderRadius: corners.lg,
     borderColor: colors.surface,
     backgroundColor: colors.surface,
     boxShadow: cardShadow,

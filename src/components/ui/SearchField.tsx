@@ -5,7 +5,7 @@ import { TextInput, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { cardShadow, radii, spacing, touch } from '../../theme';
+import { cardShadow, corners, spacing, targetSize } from '../../theme';
 import {
   themedStyles,
   useColors,
@@ -63,14 +63,14 @@ const useStyles = themedStyles((colors) => ({
   box: { justifyContent: 'center' },
   input: {
     minHeight: 52,
-    paddingLeft: touch.min,
+    paddingLeft: targetSize.min,
     paddingVertical: spacing.sm,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
     backgroundColor: colors.surface,
     color: colors.text,
     boxShadow: cardShadow,
   },
-  clearable: { paddingRight: touch.min },
+  clearable: { paddingRight: targetSize.min },
   glass: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useSingleTap } from '../../hooks/ui/useSingleTap';
-import { COLUMN_WIDTH, radii, spacing } from '../../theme';
+import { COLUMN_WIDTH, corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
 interface Props {
@@ -73,8 +73,8 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     maxHeight: '88%',
-    borderTopLeftRadius: radii.lg,
-    borderTopRightRadius: radii.lg,
+    borderTopLeftRadius: corners.lg,
+    borderTopRightRadius: corners.lg,
     backgroundColor: colors.ground,
   },
   header: {

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { radii } from '../../theme';
+import { corners } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
 interface Props extends ViewProps {
@@ -17,5 +17,5 @@ export function Stage({ size, style, ...rest }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: { overflow: 'hidden', borderRadius: radii.md, backgroundColor: colors.stage },
+  stage: { overflow: 'hidden', borderRadius: corners.md, backgroundColor: colors.stage },
 }));

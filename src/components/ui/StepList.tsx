@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Row } from './Row';
 import { Text } from './Text';
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
 interface Props {
@@ -58,7 +58,7 @@ const useStyles = themedStyles((colors) => ({
   step: {
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.xs,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
   },
   litStep: { backgroundColor: colors.primarySoft },
   number: {
@@ -66,7 +66,7 @@ const useStyles = themedStyles((colors) => ({
     height: 28,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.primarySoft,
   },
   litNumber: { backgroundColor: colors.primary },

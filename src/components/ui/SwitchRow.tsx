@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ActionRow } from './ActionRow';
 import { Icon, type IconName } from './Icon';
-import { radii } from '../../theme';
+import { corners } from '../../theme';
 import { themedStyles } from '../../theme/useTheme';
 
 interface Props {
@@ -38,7 +38,7 @@ const useStyles = themedStyles((colors) => ({
   track: {
     width: 52,
     padding: 3,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.outline,
   },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
@@ -47,7 +47,7 @@ const useStyles = themedStyles((colors) => ({
     height: 26,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.surface,
   },
 }));

@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Text } from './Text';
 import { useAnnouncement } from '../../hooks/device/useAnnouncement';
-import { radii, spacing } from '../../theme';
+import { corners, spacing } from '../../theme';
 import { themedStyles, useColors, useTypeStyle } from '../../theme/useTheme';
 
 interface Props extends Omit<TextInputProps, 'style'> {
@@ -57,7 +57,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderWidth: 1,
-    borderRadius: radii.md,
+    borderRadius: corners.md,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
     color: colors.text,

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import { useSingleTap } from '../../hooks/ui/useSingleTap';
-import { touch } from '../../theme';
+import { targetSize } from '../../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
@@ -43,7 +43,7 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: touch.min, minWidth: touch.min },
+  target: { minHeight: targetSize.min, minWidth: targetSize.min },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.4 },
 });

@@ -1,7 +1,7 @@
 /** Gives the Player's parts the running session. */
 import { createContext, useContext } from 'react';
 
-import { type PlayerState } from '../../services/player/machine';
+import { type MachineState } from '../../services/player/machine';
 import type { Player } from '../../services/player/player';
 import { useSignalInTransition } from '../device/useSignalInTransition';
 
@@ -16,5 +16,5 @@ export function usePlayer(): Player {
 }
 
 /** A part renders only when what it reads has changed. `read` must depend on the state alone. */
-export const usePlayerValue = <Value>(read: (state: PlayerState) => Value): Value =>
+export const usePlayerValue = <Value>(read: (state: MachineState) => Value): Value =>
   useSignalInTransition(usePlayer().state, read);

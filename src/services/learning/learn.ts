@@ -3,7 +3,7 @@ import uniq from 'lodash-es/uniq';
 
 import { levelAfter, type LevelReached } from './level';
 import { restedAfter, type RestedMovement } from './skipping';
-import { knownItems, movementOf } from '../../catalog';
+import { knownItems, itemMovement } from '../../catalog';
 import type { Movement } from '../../types/movement';
 import type { DateTime, LocalDay, Session } from '../../types/records';
 
@@ -45,5 +45,5 @@ export const movementsTried = ({ items = [] }: Session): Movement[] =>
   uniq(
     knownItems(items)
       .filter(({ outcome }) => outcome !== 'not_reached')
-      .map(movementOf)
+      .map(itemMovement)
   );

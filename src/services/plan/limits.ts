@@ -1,6 +1,6 @@
 /** What she has ruled out. A new kind of limit is one more line in `objectionsTo`. */
 import { PLACES } from '../../../contract/values';
-import { movementOf, movements, needsFloor } from '../../catalog';
+import { itemMovement, movements, needsFloor } from '../../catalog';
 import type { Concern } from '../../types/care';
 import type { Movement, Place } from '../../types/movement';
 import type { Limits, Objection } from '../../types/plan';
@@ -27,7 +27,7 @@ export function fitsPlace(movement: Movement, place: Place): boolean {
 }
 
 export const allFitPlace = (items: readonly MovementTarget[], place: Place): boolean =>
-  items.every((item) => fitsPlace(movementOf(item), place));
+  items.every((item) => fitsPlace(itemMovement(item), place));
 
 /** A bed is not the floor. */
 export const usesFloor = ({

@@ -5,7 +5,7 @@ import { adaptedFor, isPlayedGentler, objectionsTo, offeredPlace } from './limit
 import { positionsOf, regrouped } from './positions';
 import { replaceRuledOut } from './replacements';
 import type { PlanSource } from './sources';
-import { type CatalogRoutine, findBuiltin, movementOf } from '../../catalog';
+import { type CatalogRoutine, findBuiltin, itemMovement } from '../../catalog';
 import type { Place } from '../../types/movement';
 import type {
   Limits,
@@ -49,7 +49,7 @@ export function planItems(
 ): PlanItem[] {
   const positions = positionsOf(items, limits);
   return items.map((item, index) => {
-    const movement = movementOf(item);
+    const movement = itemMovement(item);
     return {
       id: item.id,
       movementId: item.movementId,

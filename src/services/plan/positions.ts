@@ -3,7 +3,7 @@ import range from 'lodash-es/range';
 import sortBy from 'lodash-es/sortBy';
 
 import { NO_LIMITS } from './limits';
-import { movementOf } from '../../catalog';
+import { itemMovement } from '../../catalog';
 import type { Movement, Position } from '../../types/movement';
 import type { Limits } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
@@ -53,7 +53,7 @@ export function positionsOf(
   items: readonly MovementTarget[],
   setting: Setting = NO_LIMITS
 ): Position[] {
-  const given = items.map((item) => positionOf(movementOf(item), setting));
+  const given = items.map((item) => positionOf(itemMovement(item), setting));
   let current: Position | undefined;
   return given.map((position, index) => {
     if (position !== 'either') {

@@ -2,7 +2,7 @@
 import { keptOffFloor, objectionsTo } from './limits';
 import type { PlanSource } from './sources';
 import { isCalm, substitutesFor } from './substitution';
-import { knownItems, movementOf } from '../../catalog';
+import { knownItems, itemMovement } from '../../catalog';
 import type { Movement } from '../../types/movement';
 import type { Limits, Replacement, SourceItem } from '../../types/plan';
 import { swappedItem } from '../routine/targets';
@@ -16,7 +16,7 @@ export function replaceRuledOut(
     (objection !== 'place' || source.place === 'anywhere') &&
     source.accepts(objection, item);
   const ruledOut = source.items.flatMap((item) => {
-    const movement = movementOf(item);
+    const movement = itemMovement(item);
     const objections = objectionsTo(movement, limits);
     const reason = objections.find((objection) => !isAccepted(objection, item));
     const counterpart = objections.includes('place') ? movement.withoutFloor : undefined;

@@ -3,7 +3,7 @@ import sortBy from 'lodash-es/sortBy';
 
 import { allowedMovements } from './limits';
 import { isDown, positionOf, positionsFitting, positionsOf } from './positions';
-import { areaOverlap, areasOf, movementOf, workedAreas } from '../../catalog';
+import { areaOverlap, areasOf, itemMovement, workedAreas } from '../../catalog';
 import type { Area, Movement } from '../../types/movement';
 import type { Limits } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
@@ -52,7 +52,7 @@ export function substitutesFor(
   limits: Limits,
   keptAreas: readonly Area[] = []
 ): Movement[] {
-  const present = items.map(movementOf);
+  const present = items.map(itemMovement);
   const original = present[index];
   const fitting = positionsFitting(positionsOf(items, limits), index);
   const endsCalmly = index === items.length - 1 && isCalm(original);

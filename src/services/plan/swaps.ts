@@ -6,7 +6,7 @@ import { keptOffFloor } from './limits';
 import { limitsWithin } from './makePlan';
 import type { PlanSource } from './sources';
 import { substitutesFor } from './substitution';
-import { movementOf } from '../../catalog';
+import { itemMovement } from '../../catalog';
 import type { Movement } from '../../types/movement';
 import type { Limits, Plan, PlanItem } from '../../types/plan';
 import { swappedItem } from '../routine/targets';
@@ -31,7 +31,7 @@ export function swapsFor(plan: Plan, seen: SeenItem, limits: Limits): Movement[]
         plan.items,
         index,
         keptOffFloor(limitsWithin(plan, limits), plan.items),
-        plan.items.map((item) => movementOf(item).areas[0])
+        plan.items.map((item) => itemMovement(item).areas[0])
       );
 }
 

@@ -1,6 +1,6 @@
 /** Plays a session's voice cues, chimes and haptics. */
 import { closingWords } from './cues';
-import { type PlayerState, withGapFor } from './machine';
+import { type MachineState, withGapFor } from './machine';
 import { createNarrator, type VoiceSettings } from './narrator';
 import { isSwitching, phaseOf } from './progress';
 import { i18n } from '../../i18n';
@@ -22,17 +22,17 @@ type Voice = 'speech' | 'screenReader';
 
 interface Announcer {
   /** To be called on every tick. The state comes back with a gap long enough for what is said. */
-  follow(state: PlayerState): PlayerState;
-  replan(state: PlayerState): void;
+  follow(state: MachineState): MachineState;
+  replan(state: MachineState): void;
   /** Falls silent, so that whatever comes next is introduced afresh. */
   silence(): void;
   /** For a pause that she did not ask for. */
   sayPaused(): void;
-  finish(state: PlayerState): void;
+  finish(state: MachineState): void;
 }
 
 /** A hold's rest is marked as its count ends, which is when she should come out. */
-function changeKindOf(state: PlayerState): ChangeKind {
+function changeKindOf(state: MachineState): ChangeKind {
   const phase = phaseOf(state);
   if (phase === 'easeIn' || phase === 'counting') {
     return 'start';

@@ -5,7 +5,7 @@ import {
   jump,
   LEAD_IN_SECONDS,
   passLastSegment,
-  type PlayerState,
+  type MachineState,
   withGapFor,
   withGapLeft,
   withLongerGap,
@@ -27,11 +27,11 @@ const BACK_RESTARTS_AFTER = 3 * SECOND;
 export const EXTRA_SECONDS = 10;
 
 /** From the first rep on, "Done" applies and more time does not. */
-export const isInReps = (state: PlayerState): boolean =>
+export const isInReps = (state: MachineState): boolean =>
   isReps(state) && !isResting(state);
 
 /** Gives her a moment to get back to what she was doing. */
-function leadIn(state: PlayerState): PlayerState {
+function leadIn(state: MachineState): MachineState {
   const { worked } = state.progress;
   const gap = gapOf('resume', LEAD_IN_SECONDS);
   switch (phaseOf(state)) {
@@ -89,11 +89,11 @@ const COMMANDS = {
     confirming: false,
   }),
   end: (state) => ({ ...state, confirming: false, outcome: 'ended_early' }),
-} satisfies Record<string, (state: PlayerState) => PlayerState>;
+} satisfies Record<string, (state: MachineState) => MachineState>;
 
 export type Command = keyof typeof COMMANDS;
 
-export function applyCommand(state: PlayerState, command: Command): PlayerState {
+export function applyCommand(state: MachineState, command: Command): MachineState {
   const isAnswer = command === 'keepGoing' || command === 'end';
   const applies = command === 'pause' || isAnswer === state.confirming;
   return applies && !state.outcome ? COMMANDS[command](state) : state;

@@ -19,7 +19,7 @@ import { MINUTE, SECOND } from '../time/units';
 export const LEAD_IN_SECONDS = 3;
 const LONGEST_WAIT = 2 * MINUTE;
 
-export interface PlayerState extends Playhead {
+export interface MachineState extends Playhead {
   paused: boolean;
   /** She is being asked whether to end. */
   confirming: boolean;
@@ -27,37 +27,40 @@ export interface PlayerState extends Playhead {
   outcome: Outcome | null;
 }
 
-export const playingFrom = (at: Playhead): PlayerState => ({
+export const playingFrom = (at: Playhead): MachineState => ({
   ...at,
   paused: false,
   confirming: false,
   outcome: null,
 });
 
-export const isRunning = ({ paused, confirming, outcome }: PlayerState): boolean =>
+export const isRunning = ({ paused, confirming, outcome }: MachineState): boolean =>
   !paused && !confirming && !outcome;
 
-export const change = (state: PlayerState, changes: Partial<Progress>): PlayerState => ({
+export const change = (
+  state: MachineState,
+  changes: Partial<Progress>
+): MachineState => ({
   ...state,
   progress: { ...state.progress, ...changes },
 });
 
 const enter = (
-  state: PlayerState,
+  state: MachineState,
   segmentIndex: number,
   gap: Progress['gap']
-): PlayerState => change(state, { segmentIndex, gap, worked: 0, added: 0, waited: 0 });
+): MachineState => change(state, { segmentIndex, gap, worked: 0, added: 0, waited: 0 });
 
 /**
  * Goes to any segment of `timeline`, with time to get there from where her body is. Late in a
  * long gap she may have moved already or not, so she gets the time if either would need it.
  */
 export function jump(
-  state: PlayerState,
+  state: MachineState,
   segmentIndex: number,
   seconds = LEAD_IN_SECONDS,
   timeline = state.timeline
-): PlayerState {
+): MachineState {
   const { gap, position: last } = state.progress;
   const [shown, target] = [segmentOf(state).position, timeline[segmentIndex]];
   const mayHaveMoved = gap.length - gap.left >= FLOOR_CHANGE_SECONDS * SECOND;
@@ -69,7 +72,7 @@ export function jump(
   );
 }
 
-export function passLastSegment(state: PlayerState): PlayerState {
+export function passLastSegment(state: MachineState): MachineState {
   if (completedItems(state).length > 0) {
     return { ...state, outcome: 'completed' };
   }
@@ -78,12 +81,12 @@ export function passLastSegment(state: PlayerState): PlayerState {
     : { ...jump(state, state.progress.segmentIndex), confirming: true };
 }
 
-function withSegmentDone(state: PlayerState): PlayerState {
+function withSegmentDone(state: MachineState): MachineState {
   const { done, segmentIndex } = state.progress;
   return change(state, { done: union(done, [segmentIndex]) });
 }
 
-export function finishSegment(state: PlayerState): PlayerState {
+export function finishSegment(state: MachineState): MachineState {
   const finished = withSegmentDone(state);
   const nextIndex = state.progress.segmentIndex + 1;
   const next = state.timeline[nextIndex];
@@ -93,7 +96,7 @@ export function finishSegment(state: PlayerState): PlayerState {
 }
 
 /** When a gap is over she is in the segment's position. */
-export function withGapLeft(state: PlayerState, left: number): PlayerState {
+export function withGapLeft(state: MachineState, left: number): MachineState {
   const { gap, position } = state.progress;
   return change(state, {
     gap: { ...gap, left },
@@ -101,7 +104,7 @@ export function withGapLeft(state: PlayerState, left: number): PlayerState {
   });
 }
 
-export function withLongerGap(state: PlayerState, extra: number): PlayerState {
+export function withLongerGap(state: MachineState, extra: number): MachineState {
   const { gap } = state.progress;
   return change(state, {
     gap: { ...gap, length: gap.length + extra, left: gap.left + extra },
@@ -109,13 +112,13 @@ export function withLongerGap(state: PlayerState, extra: number): PlayerState {
 }
 
 /** Lengthens the gap, by whole seconds, until this many are left of it. */
-export function withGapFor(state: PlayerState, seconds: number): PlayerState {
+export function withGapFor(state: MachineState, seconds: number): MachineState {
   const lacking = Math.ceil(seconds) - Math.round(state.progress.gap.left / SECOND);
   return lacking > 0 ? withLongerGap(state, lacking * SECOND) : state;
 }
 
 /** Spends time on the gap or the work, up to its end. */
-function spend(state: PlayerState, available: number): PlayerState {
+function spend(state: MachineState, available: number): MachineState {
   const { gap, worked, active } = state.progress;
   const { targetMet, workEnd } = marksOf(state);
   const spent = Math.min(available, gap.left || workEnd - worked);
@@ -127,17 +130,17 @@ function spend(state: PlayerState, available: number): PlayerState {
 }
 
 /** Waiting is not exercise, so it adds nothing to her active time. */
-function wait(state: PlayerState, elapsed: number): PlayerState {
+function wait(state: MachineState, elapsed: number): MachineState {
   const waited = state.progress.waited + elapsed;
   return { ...change(state, { waited }), paused: waited >= LONGEST_WAIT };
 }
 
 /** Lets whole milliseconds pass. What a phase has no room for runs on into the next. */
 export function advance(
-  state: PlayerState,
+  state: MachineState,
   elapsed: number,
   waitAfterReps: boolean
-): PlayerState {
+): MachineState {
   const until = state.progress.active + elapsed;
   let current = state;
   while (isRunning(current)) {
@@ -158,9 +161,9 @@ export function advance(
 
 /** Moves to a revised timeline. She keeps her place, unless its movement has gone. */
 export function withTimeline(
-  state: PlayerState,
+  state: MachineState,
   timeline: readonly Segment[]
-): PlayerState {
+): MachineState {
   const { timeline: old, progress } = state;
   const indexOfSame = ({ item, movement, side }: Segment): number =>
     timeline.findIndex(
@@ -182,7 +185,7 @@ export function withTimeline(
   }
   const ahead = old.slice(progress.segmentIndex).map(({ item }) => item.id);
   const next = timeline.findIndex(({ item }) => ahead.includes(item.id));
-  const restBefore = (index: number): PlayerState =>
+  const restBefore = (index: number): MachineState =>
     jump(change(state, { done }), index, REST_SECONDS.default, timeline);
   return next < 0 ? passLastSegment(restBefore(timeline.length - 1)) : restBefore(next);
 }

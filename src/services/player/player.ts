@@ -8,7 +8,7 @@ import { figureSeconds } from './figureClock';
 import {
   advance,
   isRunning,
-  type PlayerState,
+  type MachineState,
   playingFrom,
   withTimeline,
 } from './machine';
@@ -44,7 +44,7 @@ export interface Player {
   /** Dark and quiet. Fixed on opening, so that a revised plan cannot brighten the screen. */
   night: boolean;
   plan(): Plan;
-  state: Signal<PlayerState>;
+  state: Signal<MachineState>;
   /** The figure's clock. */
   seconds: Signal<number>;
   send(command: Command): void;
@@ -55,7 +55,7 @@ export interface Player {
 }
 
 /** The figure shows the nearest frame. A tick just as that changes may run late and lose none. */
-const untilNextFrame = (state: PlayerState): number =>
+const untilNextFrame = (state: MachineState): number =>
   Math.ceil(
     Math.min(
       FRAME - ((elapsedOf(state) + FRAME / 2) % FRAME),
@@ -112,7 +112,7 @@ export function createPlayer(
     }
   }
 
-  function moveTo(reached: PlayerState): void {
+  function moveTo(reached: MachineState): void {
     const running = attached && isRunning(reached);
     const next = running ? announcer.follow(reached) : reached;
     const { progress, outcome } = next;
@@ -136,7 +136,7 @@ export function createPlayer(
   }
 
   /** Adds up the clock's differences, never ticks: timers run late. */
-  function caughtUp(): PlayerState {
+  function caughtUp(): MachineState {
     if (timer === null) {
       return state.get();
     }
@@ -157,7 +157,7 @@ export function createPlayer(
   }
 
   /** Applies a tap or a revision at this very moment, unless the session has just ended. */
-  function apply(update: (before: PlayerState) => PlayerState): void {
+  function apply(update: (before: MachineState) => MachineState): void {
     if (!state.get().outcome) {
       const before = caughtUp();
       moveTo(before.outcome ? before : update(before));
@@ -176,7 +176,7 @@ export function createPlayer(
       return after;
     });
 
-  function withRevision(before: PlayerState, revised: Plan | Refusal): PlayerState {
+  function withRevision(before: MachineState, revised: Plan | Refusal): MachineState {
     if (revised.refused) {
       return { ...before, outcome: 'ended_early' };
     }

@@ -7,7 +7,7 @@ import {
   builtinRoutines,
   findBuiltin,
   itemsPerArea,
-  movementOf,
+  itemMovement,
   needsFloor,
 } from '../../catalog';
 import { aidsFor, propFor } from '../../catalog/movements';
@@ -23,7 +23,7 @@ const propsOfItem = (item: AnyItem): (Prop | undefined)[] =>
   item.place === 'desk'
     ? []
     : [
-        propFor(movementOf(item), { gentler: item.gentler, place: item.place }),
+        propFor(itemMovement(item), { gentler: item.gentler, place: item.place }),
         item.bodyPosition === 'chair' ? 'chair' : undefined,
       ];
 
@@ -35,7 +35,7 @@ const AIDS: Aid[] = ['cushion', 'pillow', 'towel'];
 /** Of each aid, the most that any one item needs. */
 export function aidsOf(items: readonly AnyItem[]): { aid: Aid; count: number }[] {
   const needs = items.map((item) =>
-    aidsFor(movementOf(item), { gentler: item.gentler, place: item.place })
+    aidsFor(itemMovement(item), { gentler: item.gentler, place: item.place })
   );
   return AIDS.map((aid) => ({
     aid,
@@ -47,7 +47,7 @@ export const wholeMinutes = (seconds: number): number =>
   Math.max(1, Math.round(seconds / 60));
 
 /** The length that she is shown. */
-export const minutesOf = (
+export const routineMinutes = (
   items: readonly MovementTarget[],
   restSeconds?: number
 ): number => wholeMinutes(routineSeconds(items, restSeconds));
@@ -72,7 +72,7 @@ export function coverChoices(
   items: readonly MovementTarget[],
   { chosen, areas = [] }: CoverWishes
 ): string[] {
-  const shown = uniq(items.map(movementOf));
+  const shown = uniq(items.map(itemMovement));
   // Any number that changes with the movements will do, so that like routines look apart.
   const spread = shown.map(({ id }) => id).join('').length;
   return sortBy(shown, [
@@ -92,7 +92,7 @@ export const coverOf = (
 export const listedAreas = (
   items: readonly MovementTarget[],
   kind: Routine['kind']
-): Area[] => areasOf(items, kind === 'custom' ? 1 : itemsPerArea(minutesOf(items)));
+): Area[] => areasOf(items, kind === 'custom' ? 1 : itemsPerArea(routineMinutes(items)));
 
 /** Those of `wanted` that the items work, head to toe. */
 export const areasAmong = (

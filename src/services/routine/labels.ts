@@ -4,7 +4,7 @@ import sortBy from 'lodash-es/sortBy';
 
 import { aidsOf, propsOf } from './facts';
 import { AREAS } from '../../../contract/values';
-import { defaultItem, movementOf, workedAreas } from '../../catalog';
+import { defaultItem, itemMovement, workedAreas } from '../../catalog';
 import { i18n } from '../../i18n';
 import { areasLabel } from '../../i18n/format/areas';
 import { commaList, dottedLine } from '../../i18n/format/lists';
@@ -52,7 +52,7 @@ function briefAreasLabel(areas: readonly Area[], items: readonly AnyItem[]): str
   if (areas.length <= MOST_AREAS_NAMED || areas.length === AREAS.length) {
     return areasLabel(areas);
   }
-  const mainCounts = countBy(items, (item) => workedAreas(movementOf(item))[0]);
+  const mainCounts = countBy(items, (item) => workedAreas(itemMovement(item))[0]);
   const main = sortBy(areas, (area) => mainCounts[area] ?? 0).slice(-2);
   return i18n.t('browse.mainAreas', { areas: areasLabel(main.reverse()) });
 }

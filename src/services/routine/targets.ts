@@ -2,7 +2,7 @@
 import clamp from 'lodash-es/clamp';
 
 import { TARGET_LIMITS } from '../../../contract/values';
-import { defaultItem, movementOf } from '../../catalog';
+import { defaultItem, itemMovement } from '../../catalog';
 import type { Movement } from '../../types/movement';
 import type { ItemChange, SourceItem } from '../../types/plan';
 import type { MovementTarget } from '../../types/records';
@@ -24,7 +24,7 @@ export function changedItem<Item extends MovementTarget>(
   return {
     ...item,
     target: clamp(Math.round(target / step) * step, min, max),
-    side: movementOf(item).sided ? side : 'both',
+    side: itemMovement(item).sided ? side : 'both',
   };
 }
 

@@ -8,7 +8,7 @@ import {
   builtinRoutines,
   findBuiltin,
   isForOccasion,
-  movementOf,
+  itemMovement,
   workedAreas,
 } from '../../catalog';
 import { MUSCLES } from '../../catalog/searchWords/muscles';
@@ -104,7 +104,7 @@ export function movementRelevance(movement: Movement): Relevance {
 }
 
 export function routineRelevance(routine: FindableRoutine): Relevance {
-  const played = routine.items.map(movementOf);
+  const played = routine.items.map(itemMovement);
   const props = propsOf(routine.items);
   const builtin = findBuiltin(routine.id);
   const situations = builtin?.situations ?? [];

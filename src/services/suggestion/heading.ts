@@ -8,7 +8,7 @@ import { routinesSince } from './recent';
 import { INCIDENTAL } from './traits';
 import type { RecentRoutine, Wishes } from './types';
 import { MAX_TITLE_LENGTH } from '../../../contract/values';
-import { areasOf, type CatalogRoutine, isForOccasion, movementOf } from '../../catalog';
+import { areasOf, type CatalogRoutine, isForOccasion, itemMovement } from '../../catalog';
 import { i18n } from '../../i18n';
 import { sentenceList } from '../../i18n/format/lists';
 import type { Area } from '../../types/movement';
@@ -30,7 +30,7 @@ function isTitleTrue(
   items: readonly MovementTarget[],
   wishes: Wishes
 ): boolean {
-  const [before, now] = [source.items.map(movementOf), items.map(movementOf)];
+  const [before, now] = [source.items.map(itemMovement), items.map(itemMovement)];
   const kept = now.filter((movement) => before.includes(movement)).length;
   return (
     !isForOccasion(source) &&
@@ -77,7 +77,7 @@ export function titleFor(
   }
   const worked = areasOf(items);
   const hers = worked.filter((area) => wishes.areas.includes(area));
-  const kinds = items.map((item) => movementOf(item).kind);
+  const kinds = items.map((item) => itemMovement(item).kind);
   const style =
     wishes.focus === 'posture' && !kinds.includes('strength')
       ? 'ease_stiffness'
@@ -103,7 +103,7 @@ export function coverFor(
   const bestPictures = coverChoices(items, { areas });
   const wasShown = (id: string, days: number): boolean =>
     recent.some(({ daysAgo, cover }) => daysAgo <= days && cover === id);
-  return sortBy(items.map(movementOf), [
+  return sortBy(items.map(itemMovement), [
     ({ id }) => id !== chosen,
     (movement) => !worksAny(movement, areas),
     ({ id }) => id === recent.find(({ cover }) => cover)?.cover,

@@ -4,7 +4,7 @@ import minBy from 'lodash-es/minBy';
 import { followsLevel, rangeFor } from './dose';
 import type { SuggestedItem, Wishes } from './types';
 import { TARGET_LIMITS } from '../../../contract/values';
-import { movementOf } from '../../catalog';
+import { itemMovement } from '../../catalog';
 import { planItems } from '../plan/makePlan';
 import { routineSeconds, secondsOf, timelineOf, type Segment } from '../player/timeline';
 
@@ -27,7 +27,7 @@ export const timelineFor = (
 /** The seconds that longer easy movement and breathing could add. */
 export function addableSeconds(items: readonly SuggestedItem[], wishes: Wishes): number {
   const longest = items.map((item) => {
-    const movement = movementOf(item);
+    const movement = itemMovement(item);
     return followsLevel(movement)
       ? item
       : { ...item, target: rangeFor(movement, wishes).max };
@@ -45,7 +45,7 @@ export function fitLength(
   }
   const direction = Math.sign(secondsToFill);
   const entries = original.map((item) => {
-    const movement = movementOf(item);
+    const movement = itemMovement(item);
     const step = direction * TARGET_LIMITS[item.targetType].step;
     return {
       item: { ...item },

@@ -2,7 +2,7 @@
 import { dosedItem } from './dose';
 import type { JustToday } from './justToday';
 import type { Wishes } from './types';
-import { movementById, movementOf } from '../../catalog';
+import { movementById, itemMovement } from '../../catalog';
 import { i18n } from '../../i18n';
 import { areasText } from '../../i18n/format/areas';
 import { formatDay } from '../../i18n/format/dates';
@@ -52,7 +52,7 @@ export function learntText(
   }
   const targetsAt = (at: number): string =>
     items
-      .map((item) => dosedItem(movementOf(item), { ...wishes, level: at }).target)
+      .map((item) => dosedItem(itemMovement(item), { ...wishes, level: at }).target)
       .join();
   if (change && targetsAt(change.from) !== targetsAt(level)) {
     return i18n.t(`today.learnt.${change.cause}`, {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { PLACES } from '../../../contract/values';
 import { createPlanStore, TODAYS } from '../../../dev/testing/plans';
-import { builtinRoutines, findBuiltin, movementOf } from '../../catalog';
+import { builtinRoutines, findBuiltin, itemMovement } from '../../catalog';
 import { swapsFor } from '../../services/plan/swaps';
 import { CONCERNS } from '../../types/care';
 import { selectLimits } from '../selectors/plans';
@@ -23,7 +23,7 @@ function faultsOf(plan, { care, profile, entitlement }) {
   const hers = (concerns) => concerns.some((concern) => care.concerns.includes(concern));
   const isLocked = findBuiltin(plan.origin.routineId)?.premium && !entitlement?.premium;
   const ofItems = plan.items.flatMap((item) => {
-    const { id, avoid, adapt, needsFloor, places, position } = movementOf(item);
+    const { id, avoid, adapt, needsFloor, places, position } = itemMovement(item);
     const fits = {
       anywhere: true,
       no_floor: !needsFloor,
@@ -43,7 +43,7 @@ function faultsOf(plan, { care, profile, entitlement }) {
 }
 
 const isOnFloor = ({ place, items }) =>
-  place !== 'bed' && items.some((item) => movementOf(item).needsFloor);
+  place !== 'bed' && items.some((item) => itemMovement(item).needsFloor);
 
 function anySwap(app, plan, number) {
   const seen = pick(plan.items, number);

@@ -3,11 +3,11 @@ import { FOCUSES } from '../../../contract/values';
 import { createPlanStore, idsOf, TODAYS } from '../../../dev/testing/plans';
 import { sessionOn } from '../../../dev/testing/sessions';
 import { ALL_PROFILES } from '../../../dev/testing/suggestion/sweep';
-import { areasOf, findBuiltin, movementOf } from '../../catalog';
+import { areasOf, findBuiltin, itemMovement } from '../../catalog';
 import { today } from '../../i18n/en/today';
 import { swapsFor } from '../../services/plan/swaps';
 import { withDefaults } from '../../services/profile/answers';
-import { minutesOf } from '../../services/routine/facts';
+import { routineMinutes } from '../../services/routine/facts';
 import { learntText } from '../../services/suggestion/wording';
 import { selectLimits } from '../selectors/plans';
 import {
@@ -123,7 +123,7 @@ describe('just for today', () => {
   });
 
   test.each([2, 5, 15, 20])('she can have %i minutes', (minutes) => {
-    expect(minutesOf(run(changeJustToday({ minutes })).items)).toBe(minutes);
+    expect(routineMinutes(run(changeJustToday({ minutes })).items)).toBe(minutes);
   });
 
   test('her areas and place change, her profile does not, and undoing it restores her swap', () => {
@@ -147,7 +147,7 @@ describe('just for today', () => {
     run(changeJustToday({ place: 'anywhere' }));
     const offers = [app.plan(), run(tryAnother()), run(tryAnother())];
     expect(
-      offers.flatMap(({ items }) => items).some((item) => movementOf(item).needsFloor)
+      offers.flatMap(({ items }) => items).some((item) => itemMovement(item).needsFloor)
     ).toBe(true);
   });
 
@@ -155,7 +155,7 @@ describe('just for today', () => {
     jest.setSystemTime(new Date(`${THURSDAY}T22:30:00Z`));
     const { place, items } = run(changeJustToday({ place: 'bed' }));
     expect(place).toBe('bed');
-    expect(items.filter((item) => movementOf(item).isStrength)).toEqual([]);
+    expect(items.filter((item) => itemMovement(item).isStrength)).toEqual([]);
     jest.setSystemTime(new Date('2027-01-08T00:00:00Z'));
     expect(run().place).toBe('anywhere');
   });
@@ -173,7 +173,7 @@ test.each([5, 20, 30])(
   (restSeconds) => {
     const before = swapSecond();
     const after = run(preferencesChanged({ restSeconds }));
-    expect(minutesOf(after.items, restSeconds)).toBe(10);
+    expect(routineMinutes(after.items, restSeconds)).toBe(10);
     expect(after.title).toBe(before.title);
     expect(idsOf(after.items)).toContain(before.items[1].movementId);
     expect(sharedBy(after, before)).toHaveLength(
@@ -201,7 +201,7 @@ test('after a session it offers something short and different, until she deletes
   const items = done.items.map((item) => ({ ...item, outcome: 'done' }));
   const session = sessionOn(THURSDAY, { routineTitle: done.title, items });
   const more = run(sessionStored(session));
-  expect(minutesOf(more.items)).toBe(5);
+  expect(routineMinutes(more.items)).toBe(5);
   expect(more.title).not.toBe(done.title);
   expect(sharedBy(more, done).length).toBeLessThanOrEqual(1);
   expect(run(deleteSession(session.id))).toEqual(done);
@@ -236,7 +236,7 @@ describe('what she said on Finish', () => {
     expect(added).toHaveLength(2);
     for (const item of added) {
       expect(item.gentler).toBe(true);
-      expect(item.target).toBeLessThan(movementOf(item).defaultTarget);
+      expect(item.target).toBeLessThan(itemMovement(item).defaultTarget);
     }
   });
 
@@ -247,7 +247,7 @@ describe('what she said on Finish', () => {
     const raised = ({ items }) =>
       items.filter(
         (item) =>
-          movementOf(item).isStrength && item.target > movementOf(item).defaultTarget
+          itemMovement(item).isStrength && item.target > itemMovement(item).defaultTarget
       );
     const session = sessionOn('2027-01-06', { effort: 'easy' });
     expect(raised(run(sessionStored(session)))).not.toEqual([]);

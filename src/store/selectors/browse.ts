@@ -3,13 +3,13 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectAllRoutines } from './routines';
 import type { Listed } from '../../services/plan/listing';
-import { minutesOf } from '../../services/routine/facts';
+import { routineMinutes } from '../../services/routine/facts';
 import type { FindableRoutine } from '../../services/search/relevance';
 import type { RootState } from '../types';
 
 const timed = weakMapMemoize((routine: Listed, restSeconds: number): FindableRoutine => ({
   ...routine,
-  minutes: minutesOf(routine.items, restSeconds),
+  minutes: routineMinutes(routine.items, restSeconds),
 }));
 
 export const selectFindableRoutines = createSelector(

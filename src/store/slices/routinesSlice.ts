@@ -2,7 +2,7 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import pick from 'lodash-es/pick';
 
-import { versionsOf, withVersion } from '../../../contract/merging/versions';
+import { versionsOf, addVersion } from '../../../contract/merging/versions';
 import { routineItemSchema } from '../../../contract/records/routine';
 import type { CustomRoutine, DateTime, RoutineItem } from '../../types/records';
 import { editMarks } from '../edits';
@@ -46,7 +46,7 @@ export const routinesSlice = createSlice({
             ),
             ...pick(item, ITEM_FIELDS),
           })),
-          versions: withVersion(previous ? versionsOf(previous) : [], version),
+          versions: addVersion(previous ? versionsOf(previous) : [], version),
           ...editMarks(previous, at),
         };
       },

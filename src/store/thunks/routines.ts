@@ -1,7 +1,7 @@
 /** Saves a routine of her own. */
 import { v4 as uuid } from 'uuid';
 
-import { areasOf, movementOf, needsFloor } from '../../catalog';
+import { areasOf, itemMovement, needsFloor } from '../../catalog';
 import { tidyTitle } from '../../services/builder/draft';
 import { areAlike } from '../../services/sync/keptCopy';
 import { timestamp } from '../../services/time/clock';
@@ -35,7 +35,7 @@ export const saveRoutine =
       ...(isDeleted && { copyOf: draftId }),
       title: tidyTitle(title),
       // A record needs an area, also when it holds nothing but breathing.
-      areas: worked.length > 0 ? worked : movementOf(items[0]).areas,
+      areas: worked.length > 0 ? worked : itemMovement(items[0]).areas,
       needsFloor: needsFloor(items),
       items: items.map((item, position) => ({ ...item, routineId: id, position })),
     };

@@ -21,7 +21,7 @@ import {
   type LabelSide,
   STALK_LENGTH,
 } from '../../../services/posture/labels';
-import { radii, touch } from '../../../theme';
+import { corners, targetSize } from '../../../theme';
 import type { Landmark, Landmarks, Point, Size } from '../../../types/posture';
 import { Text, Touchable } from '../../ui';
 import { ink } from '../ink';
@@ -31,8 +31,12 @@ const GAP = DOT_SIZE / 2 + STALK_LENGTH;
 
 /** Each puts the middle of the dot at the handle's origin. */
 const LAYOUTS = {
-  left: { direction: 'row-reverse', top: -touch.min / 2, left: -GAP - LABEL_SIZE.width },
-  right: { direction: 'row', top: -touch.min / 2, left: -DOT_SIZE / 2 },
+  left: {
+    direction: 'row-reverse',
+    top: -targetSize.min / 2,
+    left: -GAP - LABEL_SIZE.width,
+  },
+  right: { direction: 'row', top: -targetSize.min / 2, left: -DOT_SIZE / 2 },
   above: {
     direction: 'column-reverse',
     top: -GAP - LABEL_SIZE.height,
@@ -137,7 +141,7 @@ const styles = StyleSheet.create({
     width: DOT_SIZE,
     height: DOT_SIZE,
     borderWidth: 3,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     boxShadow: `${EDGE}, inset ${EDGE}`,
   },
   stalk: { width: STALK_LENGTH, height: 2, boxShadow: EDGE },
@@ -146,7 +150,7 @@ const styles = StyleSheet.create({
     ...LABEL_SIZE,
     justifyContent: 'center',
     padding: 2,
-    borderRadius: radii.sm,
+    borderRadius: corners.sm,
     backgroundColor: ink.dark,
     boxShadow: EDGE,
   },

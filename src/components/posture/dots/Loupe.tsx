@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { placeWithin } from '../../../services/posture/geometry';
-import { radii } from '../../../theme';
+import { corners } from '../../../theme';
 import type { Photo } from '../../../types/device';
 import type { Landmark, Landmarks } from '../../../types/posture';
 import { ink } from '../ink';
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     width: SIZE,
     height: SIZE,
     overflow: 'hidden',
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: ink.dark,
   },
   photo: { position: 'absolute', top: 0, left: 0 },
@@ -58,14 +58,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 3,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     borderColor: ink.highlight,
   },
   spot: {
     width: 8,
     height: 8,
     borderWidth: 1.5,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     borderColor: ink.dark,
     backgroundColor: ink.highlight,
   },

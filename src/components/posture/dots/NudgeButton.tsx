@@ -2,7 +2,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { radii } from '../../../theme';
+import { corners } from '../../../theme';
 import { themedStyles } from '../../../theme/useTheme';
 import type { Point } from '../../../types/posture';
 import { Icon, Touchable } from '../../ui';
@@ -54,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
   key: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.md,
+    borderRadius: corners.md,
     backgroundColor: colors.primarySoft,
   },
 }));

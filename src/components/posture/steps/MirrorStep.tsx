@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing } from '../../../theme';
+import { corners, spacing } from '../../../theme';
 import type { Photo } from '../../../types/device';
 import { Button, Row, Screen, Text } from '../../ui';
 import { ink } from '../ink';
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   side: {
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
-    borderRadius: radii.sm,
+    borderRadius: corners.sm,
     color: ink.mark,
     backgroundColor: ink.dark,
   },

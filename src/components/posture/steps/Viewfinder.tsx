@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/device/useAnnouncement';
 import { useDevice, useSignal } from '../../../hooks/device/useDevice';
 import { OUTLINE_FRAME } from '../../../services/posture/dots';
-import { radii, spacing } from '../../../theme';
+import { corners, spacing } from '../../../theme';
 import type { CameraViewProps } from '../../../types/device';
 import type { PostureView } from '../../../types/posture';
 import { Text } from '../../ui';
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     margin: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: ink.dark,
   },
   count: { color: ink.mark },

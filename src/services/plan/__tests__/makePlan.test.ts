@@ -1,6 +1,6 @@
 import { PLACES } from '../../../../contract/values';
 import { idsOf, itemsOf } from '../../../../dev/testing/plans';
-import { builtinRoutines, movementOf, movements } from '../../../catalog';
+import { builtinRoutines, itemMovement, movements } from '../../../catalog';
 import { CONCERNS } from '../../../types/care';
 import { FULL_ACCESS } from '../../billing/locks';
 import { NO_LIMITS } from '../limits';
@@ -121,11 +121,11 @@ describe('every built-in routine', () => {
     const faults = plan.refused
       ? [plan.refused]
       : [
-          plan.items.some((item) => hers(movementOf(item).avoid)) && 'avoided',
-          plan.items.some((item) => hers(movementOf(item).adapt) && !item.gentler) &&
+          plan.items.some((item) => hers(itemMovement(item).avoid)) && 'avoided',
+          plan.items.some((item) => hers(itemMovement(item).adapt) && !item.gentler) &&
             'not gentler',
           place === 'no_floor' &&
-            plan.items.some((item) => movementOf(item).needsFloor) &&
+            plan.items.some((item) => itemMovement(item).needsFloor) &&
             'floor',
           !staysDown(plan.items, { place: plan.place, concerns }) && 'gets up again',
         ];
@@ -166,7 +166,7 @@ describe('every built-in routine', () => {
         routine.title,
         routine.items.length,
       ]);
-      expect(['stretch', 'breathing']).toContain(movementOf(items.at(-1)).kind);
+      expect(['stretch', 'breathing']).toContain(itemMovement(items.at(-1)).kind);
     }
   });
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { planOf } from '../../../../dev/samplePlan';
 import { idsOf, itemsOf } from '../../../../dev/testing/plans';
-import { builtinRoutines, movementOf, movements } from '../../../catalog';
+import { builtinRoutines, itemMovement, movements } from '../../../catalog';
 import { NO_LIMITS } from '../limits';
 import { substitutesFor } from '../substitution';
 import { swapsFor } from '../swaps';
@@ -71,7 +71,7 @@ test('a substitute shares an area or is breathing for breathing, is new, and kee
       fc.subarray(ALL_IDS),
       (ids, at, place, leftOut) => {
         const items = itemsOf(ids.join(' '));
-        const original = movementOf(items[at % items.length]);
+        const original = itemMovement(items[at % items.length]);
         const wrong = substitutesFor(items, at % items.length, {
           ...NO_LIMITS,
           place,

@@ -1,6 +1,6 @@
 import { defaultItemsOf } from '../../../../dev/testing/suggestion/plans';
 import { builtinRoutines, movementById } from '../../../catalog';
-import { coverOf, minutesOf, propsOf, withItems } from '../facts';
+import { coverOf, routineMinutes, propsOf, withItems } from '../facts';
 import { changedItem, swappedItem } from '../targets';
 
 const [builtin] = builtinRoutines;
@@ -15,8 +15,8 @@ test('a routine says which of chair and wall it needs', () => {
 
 test('its minutes follow her rests, and are never zero', () => {
   const seven = builtin.items.slice(0, 7);
-  expect(minutesOf(seven, 30)).toBe(minutesOf(seven) + 2);
-  expect(minutesOf([{ ...defaultItemsOf('self-hug')[0], target: 10 }])).toBe(1);
+  expect(routineMinutes(seven, 30)).toBe(routineMinutes(seven) + 2);
+  expect(routineMinutes([{ ...defaultItemsOf('self-hug')[0], target: 10 }])).toBe(1);
 });
 
 test('its cover is always one of its movements, on the floor if any is', () => {

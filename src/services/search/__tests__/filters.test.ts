@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { AREAS, LENGTHS, PLACES } from '../../../../contract/values';
 import { findable, ownRoutine, ROUTINES } from '../../../../dev/testing/findable';
-import { builtinRoutines, movementOf, movements } from '../../../catalog';
+import { builtinRoutines, itemMovement, movements } from '../../../catalog';
 import { SITUATION_GROUPS } from '../../../catalog/routines/situations';
 import { fitsPlace } from '../../plan/limits';
 import { applyFilters, isNoFloor, NO_FILTERS } from '../filters';
@@ -31,7 +31,7 @@ test('exactly the routines that pass every filter are listed', () => {
       (areas, place, minutes) => {
         const wanted = builtinRoutines.filter(
           (routine) =>
-            routine.items.every((item) => fitsPlace(movementOf(item), place)) &&
+            routine.items.every((item) => fitsPlace(itemMovement(item), place)) &&
             (areas.length === 0 || areas.some((area) => routine.areas.includes(area))) &&
             (minutes ?? routine.plannedMinutes) === routine.plannedMinutes
         );
@@ -49,7 +49,7 @@ test.each(PLACES.filter(isNoFloor))(
   (place) => {
     for (const text of ['', 'bed', 'mat', 'sleep']) {
       const items = found({ place, text }).flatMap((routine) => routine.items);
-      expect(items.filter((item) => movementOf(item).needsFloor)).toEqual([]);
+      expect(items.filter((item) => itemMovement(item).needsFloor)).toEqual([]);
     }
   }
 );

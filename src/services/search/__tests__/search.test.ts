@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { AREAS, LENGTHS } from '../../../../contract/values';
 import { ownRoutine, ROUTINES } from '../../../../dev/testing/findable';
-import { movementOf, movements } from '../../../catalog';
+import { itemMovement, movements } from '../../../catalog';
 import { MUSCLE_WORDS } from '../../../catalog/searchWords/body';
 import { MUSCLES } from '../../../catalog/searchWords/muscles';
 import { OTHER_NAMES } from '../../../catalog/searchWords/otherNames';
@@ -25,7 +25,7 @@ const keysWith = (table, phrase) =>
 /** Whether at least half of its movements, breathing aside, work the area. */
 function isMostlyFor(routine, area) {
   const working = routine.items
-    .map(movementOf)
+    .map(itemMovement)
     .filter(({ kind }) => kind !== 'breathing');
   return 2 * working.filter(({ areas }) => areas.includes(area)).length >= working.length;
 }
@@ -320,7 +320,7 @@ test.each([
   [
     'chair',
     ({ items }) =>
-      items.some((item) => movementOf(item).prop === 'chair' && item.place !== 'bed'),
+      items.some((item) => itemMovement(item).prop === 'chair' && item.place !== 'bed'),
   ],
   ['In bed', ({ place }) => place === 'bed'],
   ['At my desk', ({ place }) => place === 'desk'],

@@ -7,7 +7,7 @@ import {
   builtinRoutines,
   findBuiltin,
   isForOccasion,
-  movementOf,
+  itemMovement,
   movements,
 } from '../../../catalog';
 import { CONCERNS } from '../../../types/care';
@@ -55,7 +55,7 @@ const holds = (...property) =>
 test('to unwind it has no strength, and ends with breathing', () => {
   holds(anyWishes, anyDay, (wishes, day) => {
     const kinds = itemsFor({ ...wishes, focus: 'unwind' }, day).map(
-      (item) => movementOf(item).kind
+      (item) => itemMovement(item).kind
     );
     expect(kinds.at(-1)).toBe('breathing');
     expect(kinds).not.toContain('strength');
@@ -65,7 +65,7 @@ test('to unwind it has no strength, and ends with breathing', () => {
 test('targets keep to the dose, and an adapted movement never rises', () => {
   holds(anyWishes, fc.subarray([...CONCERNS]), (wishes, concerns) => {
     for (const item of itemsFor({ ...wishes, limits: { ...NO_LIMITS, concerns } })) {
-      const movement = movementOf(item);
+      const movement = itemMovement(item);
       const { min, max } = automaticRange(movement);
       const isAdapted = adaptedFor(movement, concerns).length > 0;
       expect(changedItem(item, {})).toEqual(item);

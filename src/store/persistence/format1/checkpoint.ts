@@ -3,7 +3,7 @@ import union from 'lodash-es/union';
 import * as z from 'zod/mini';
 
 import { instant, movementTargetSchema } from '../../../../contract/records/fields';
-import { findBuiltin, knownItems, movementOf } from '../../../catalog';
+import { findBuiltin, knownItems, itemMovement } from '../../../catalog';
 import { withCurrentMovement } from '../../../catalog/movements/retired';
 import { easeInSeconds } from '../../../figure/beats';
 import { NO_LIMITS } from '../../../services/plan/limits';
@@ -64,7 +64,7 @@ const itemsByTurn = (items: MovementTarget[]): number[] =>
   items.flatMap((item, index) =>
     item.side === 'both' &&
     item.movementId !== HAD_NO_SIDES &&
-    movementOf(withCurrentMovement(item)).sided
+    itemMovement(withCurrentMovement(item)).sided
       ? [index, index]
       : [index]
   );
