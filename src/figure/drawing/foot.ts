@@ -1,7 +1,7 @@
 /** Draws a bare ankle and foot. */
 import type { Camera } from './camera';
 import { type Shaded, stroke } from './contours';
-import { capsule, type Disc, gap, heading, hull, strand } from './outlines';
+import { capsule, circle, type Disc, gap, heading, hull, strand } from './outlines';
 import type { Posed } from './patches';
 import { closed, open } from './path';
 import { type BoneView, keptWhileStill, viewOf } from './views';
@@ -45,8 +45,12 @@ const hindfoot = keptWhileStill(
     const top = shin.at(0, -28.5, 0, 2.7 + added);
     const heel = foot.at(0, HEEL.y - 0.2, HEEL.z + 0.3, 2.9);
     const instep = foot.at(0, -4, 7, 2.4);
+    // A shin that points at the viewer shows the mouth of its legging, which the ankle must fill.
+    const cuff =
+      shin.near.y < -0.6 ? closed(circle(shin.at(0, -30.2, 0, 2.65 + added))) : '';
     return {
       fill:
+        cuff +
         fromShin(top, shin.at(0, -37.5, 0, 2.15 + added * 0.6), heel) +
         fromShin(top, foot.at(0, -0.8, 0.5, 2.75 + added * 0.6), instep),
       shade: ankleBone(shin),

@@ -17,8 +17,8 @@ function gapFromLine(point: Point, from: Point, to: Point): number {
   return gap(point, partWay(from, to, clamp(share, 0, 1)));
 }
 
-/** How far from its bone a part can hide some of a joint. */
-const REACH = { trunk: 14, head: 11, leg: 9, arm: 4 };
+/** How far from its bone a part can hide some of a joint, on the fullest build. */
+const REACH = { trunk: 21, head: 11, leg: 9, arm: 4 };
 
 function hides(part: PartName, joint: Point, views: Views): boolean {
   const limb = LIMB_NAMES.find((name) => part.startsWith(name));

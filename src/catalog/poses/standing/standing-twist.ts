@@ -2,8 +2,8 @@
 import type { ArmPose, Pose, Scene } from '../../../types/figure';
 
 const LOOSE: ArmPose = { raise: 22, toward: 80, bend: 44 };
-const IN_FRONT: ArmPose = { raise: 40, toward: 34, bend: 78, twist: -50 };
-const BEHIND: ArmPose = { raise: 30, toward: 88, bend: 24, twist: -20 };
+const IN_FRONT: ArmPose = { raise: 40, toward: 40, bend: 76, twist: -50 };
+const BEHIND: ArmPose = { raise: 38, toward: 88, bend: 24, twist: -20 };
 
 function shouldersTurned(turn: number): Pose {
   return { chest: { turn }, head: { turn } };
