@@ -174,7 +174,7 @@ function printJoints({ drawing, variant }: Subject): void {
 }
 
 async function main(): Promise<void> {
-  const drawings = await drawingsFor(names);
+  const drawings = drawingsFor(names);
   const chosen = drawings.flatMap((drawing) =>
     variantsOf(drawing)
       .filter(isWanted)

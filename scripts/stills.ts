@@ -36,7 +36,7 @@ function listSource(group: string, stills: Still[]): string {
 }
 
 async function renewGroup(group: string): Promise<void> {
-  const stills = (await drawingsFor([group])).flatMap(stillsOf);
+  const stills = drawingsFor([group]).flatMap(stillsOf);
   const saved = savedFingerprints(group);
   const fresh = fingerprintsOf(stills);
   for (const { name, svg } of stills) {
@@ -53,7 +53,7 @@ async function renewGroup(group: string): Promise<void> {
 }
 
 async function main(): Promise<void> {
-  const drawings = await drawingsFor(process.argv.slice(2));
+  const drawings = drawingsFor(process.argv.slice(2));
   for (const group of new Set(drawings.map((drawing) => drawing.group))) {
     await renewGroup(group);
   }

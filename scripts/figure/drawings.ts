@@ -2,9 +2,9 @@
 import compact from 'lodash-es/compact';
 
 import { movementById } from '../../src/catalog/movements';
-import { GROUPS, loadScene } from '../../src/catalog/poses';
+import { GROUPS, sceneOf } from '../../src/catalog/poses';
 import type { StepMoment } from '../../src/figure/beats';
-import { sceneIn, setupFor, type Showing } from '../../src/figure/form';
+import { setupFor, type Showing } from '../../src/figure/form';
 import type { Scene } from '../../src/types/figure';
 import type { Movement } from '../../src/types/movement';
 
@@ -15,7 +15,7 @@ export interface Drawing {
 }
 
 /** `names` are movement ids and group names. None means every movement. */
-export async function drawingsFor(names: string[]): Promise<Drawing[]> {
+export function drawingsFor(names: string[]): Drawing[] {
   names
     .filter((name) => !GROUPS.some((group) => group.name === name))
     .forEach(movementById);
@@ -23,7 +23,7 @@ export async function drawingsFor(names: string[]): Promise<Drawing[]> {
   for (const { name: group, members } of GROUPS) {
     for (const { id } of members) {
       if (!names.length || names.includes(group) || names.includes(id)) {
-        drawings.push({ movement: movementById(id), group, scene: await loadScene(id) });
+        drawings.push({ movement: movementById(id), group, scene: sceneOf(id) });
       }
     }
   }
@@ -41,11 +41,8 @@ function placesOf({ movement, scene }: Drawing, gentler: boolean): Showing['plac
 
 /** Each form, in each place where it looks different. */
 export function variantsOf(drawing: Drawing): Showing[] {
-  const { scene } = drawing;
   return [false, true].flatMap((gentler) =>
-    placesOf(drawing, gentler)
-      .filter((place) => !gentler || sceneIn(scene, place).gentler)
-      .map((place) => ({ gentler, place }))
+    placesOf(drawing, gentler).map((place) => ({ gentler, place }))
   );
 }
 

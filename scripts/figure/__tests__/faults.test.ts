@@ -2,8 +2,8 @@ import { BASES } from '../../../src/catalog/poses/bases';
 import { drawingsFor } from '../drawings';
 import { faultsOf } from '../faults';
 
-async function faultsWith(id, change) {
-  const [drawing] = await drawingsFor([id]);
+function faultsWith(id, change) {
+  const [drawing] = drawingsFor([id]);
   return faultsOf({ ...drawing, scene: { ...drawing.scene, ...change } }, [{}]).join(
     '\n'
   );
@@ -41,12 +41,12 @@ test.each([
   [/has no cushion/, 'bridge', { cushion: 'underHead' }],
   [/has a gap of/, 'bridge', { foldedTowel: 'underKnees' }],
   [/needs 2 entries/, 'bridge', { steps: [{}] }],
-])('finds %s', async (fault, id, change) => {
-  expect(await faultsWith(id, change)).toMatch(fault);
+])('finds %s', (fault, id, change) => {
+  expect(faultsWith(id, change)).toMatch(fault);
 });
 
-test('looks at the gentler form, and at each place', async () => {
-  const [drawing] = await drawingsFor(['bridge']);
+test('looks at the gentler form, and at each place', () => {
+  const [drawing] = drawingsFor(['bridge']);
   const gentler = { adjust: { 2: { head: { turn: 120 } } } };
   const labels = faultsOf({ ...drawing, scene: { ...drawing.scene, gentler } })
     .filter((fault) => fault.includes('head turn'))
@@ -54,6 +54,6 @@ test('looks at the gentler form, and at each place', async () => {
   expect(labels).toEqual(['bridge gentler', 'bridge gentler bed']);
 });
 
-test.each(Object.keys(BASES))('the base %s is a sound pose', async (base) => {
-  expect(await faultsWith('bridge', { base, ...going({}) })).not.toMatch(/step \d at/);
+test.each(Object.keys(BASES))('the base %s is a sound pose', (base) => {
+  expect(faultsWith('bridge', { base, ...going({}) })).not.toMatch(/step \d at/);
 });

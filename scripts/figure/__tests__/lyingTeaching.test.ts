@@ -10,8 +10,8 @@ const bendBetween = (one, other) =>
   angleBetween(rotate(one.turn, 0, 1, 0), rotate(other.turn, 0, 1, 0));
 
 describe.each(['full', 'gentler'])('the %s form', (formName) => {
-  async function drawn(id) {
-    const [{ scene }] = await drawingsFor([id]);
+  function drawn(id) {
+    const [{ scene }] = drawingsFor([id]);
     const { form, track } = animationFor(scene, { gentler: formName === 'gentler' });
     const frames = range(1, track.length).flatMap((step) =>
       range(25).map((frame) =>
@@ -21,8 +21,8 @@ describe.each(['full', 'gentler'])('the %s form', (formName) => {
     return { form, frames, key: skeletonAt(track, keyMoment(form)) };
   }
 
-  test('of both knees hug lifts and lowers one foot at a time', async () => {
-    const { frames } = await drawn('both-knees-hug');
+  test('of both knees hug lifts and lowers one foot at a time', () => {
+    const { frames } = drawn('both-knees-hug');
     const feetUp = frames
       .map(
         (body) => [body.leftLeg, body.rightLeg].filter(({ end }) => end.at.y > 10).length
@@ -31,20 +31,20 @@ describe.each(['full', 'gentler'])('the %s form', (formName) => {
     expect(feetUp).toEqual([0, 1, 2, 1, 0]);
   });
 
-  test('of the lying hamstring stretch leaves the knee well bent', async () => {
-    const { key } = await drawn('lying-hamstring');
+  test('of the lying hamstring stretch leaves the knee well bent', () => {
+    const { key } = drawn('lying-hamstring');
     expect(bendBetween(key.leftLeg.upper, key.leftLeg.lower)).toBeGreaterThan(35);
   });
 
-  test('of the lying head roll glows on the neck muscles, clear of the throat', async () => {
-    const { form } = await drawn('lying-head-roll');
+  test('of the lying head roll glows on the neck muscles, clear of the throat', () => {
+    const { form } = drawn('lying-head-roll');
     expect(form.glow).toEqual(['leftNeck', 'rightNeck']);
   });
 
   test.each(['clamshell', 'open-book'])(
     'of %s keeps the head on its pillow and the top wrist easy',
-    async (id) => {
-      const { frames } = await drawn(id);
+    (id) => {
+      const { frames } = drawn(id);
       const heights = frames.map(
         (body) =>
           (landmarkAt(body, 'leftTemple').y + landmarkAt(body, 'rightTemple').y) / 2
@@ -55,8 +55,8 @@ describe.each(['full', 'gentler'])('the %s form', (formName) => {
     }
   );
 
-  test('of legs up the wall ends on her side', async () => {
-    const { frames } = await drawn('legs-up-the-wall');
+  test('of legs up the wall ends on her side', () => {
+    const { frames } = drawn('legs-up-the-wall');
     const { leftArm, rightArm } = frames.at(-1);
     expect(rightArm.upper.at.y - leftArm.upper.at.y).toBeGreaterThan(25);
   });

@@ -8,13 +8,13 @@ test('every movement is in one group', () => {
   expect(idsOf(GROUPS.flatMap(({ members }) => members))).toEqual(idsOf(movements));
 });
 
-describe.each(GROUPS)('$name', ({ name: group, members, load }) => {
-  test('has a scene for each of its movements, and no other', async () => {
-    expect(Object.keys((await load()).scenes).sort()).toEqual(idsOf(members));
+describe.each(GROUPS)('$name', ({ name: group, members, scenes }) => {
+  test('has a scene for each of its movements, and no other', () => {
+    expect(Object.keys(scenes()).sort()).toEqual(idsOf(members));
   });
 
-  test.each(idsOf(members))('%s is sound in every form, place and build', async (id) => {
-    const scene = (await load()).scenes[id];
+  test.each(idsOf(members))('%s is sound in every form, place and build', (id) => {
+    const scene = scenes()[id];
     expect(faultsOf({ movement: movementById(id), group, scene })).toEqual([]);
   });
 });

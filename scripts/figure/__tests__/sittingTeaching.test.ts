@@ -1,4 +1,4 @@
-import { loadScene } from '../../../src/catalog/poses';
+import { sceneOf } from '../../../src/catalog/poses';
 import { animationFor, skeletonAt } from '../../../src/figure/animation';
 import { landmarkAt, landmarkFacing } from '../../../src/figure/body/landmarks';
 import { rotate } from '../../../src/figure/body/rotation';
@@ -8,8 +8,8 @@ import { drawingsFor } from '../drawings';
 const GROUPS = ['chair', 'kneeling', 'floorSeated'];
 
 /** `at` takes the number of a written step, and gives its end unless told otherwise. */
-async function shown(id, gentler = false) {
-  const animation = animationFor(await loadScene(id), { gentler });
+function shown(id, gentler = false) {
+  const animation = animationFor(sceneOf(id), { gentler });
   const at = (number, progress = 1) =>
     skeletonAt(animation.track, { step: number - 1, progress, round: 0 });
   return { ...animation, at };
@@ -24,15 +24,12 @@ describe.each([
   ['full', false],
   ['gentler', true],
 ])('the %s form', (_, gentler) => {
-  test.each(['low-lunge', 'bird-dog', 'sit-to-stand'])(
-    'of %s has open eyes',
-    async (id) => {
-      expect((await shown(id, gentler)).form.eyesOpen).toBe(true);
-    }
-  );
+  test.each(['low-lunge', 'bird-dog', 'sit-to-stand'])('of %s has open eyes', (id) => {
+    expect(shown(id, gentler).form.eyesOpen).toBe(true);
+  });
 
-  test('of every hold has a way out in stages', async () => {
-    const holds = (await drawingsFor(GROUPS)).filter(
+  test('of every hold has a way out in stages', () => {
+    const holds = drawingsFor(GROUPS).filter(
       ({ movement }) => movement.rhythm === 'hold'
     );
     const abrupt = holds.filter(
@@ -41,14 +38,14 @@ describe.each([
     expect(abrupt.map(({ movement }) => movement.id)).toEqual([]);
   });
 
-  test('of seated cat-cow arches under a level head', async () => {
-    const { chest, head } = (await shown('seated-cat-cow', gentler)).at(2);
+  test('of seated cat-cow arches under a level head', () => {
+    const { chest, head } = shown('seated-cat-cow', gentler).at(2);
     expect(forwardTilt(chest)).toBeLessThan(-5);
     expect(Math.abs(forwardTilt(head))).toBeLessThan(2);
   });
 
-  test('of thread the needle lights the lowered shoulder blade, on the side in view', async () => {
-    const { at, camera, form } = await shown('thread-the-needle', gentler);
+  test('of thread the needle lights the lowered shoulder blade, on the side in view', () => {
+    const { at, camera, form } = shown('thread-the-needle', gentler);
     expect(form.glow).toEqual(['leftBlade']);
     expect(landmarkAt(at(3), 'leftBlade').y).toBeLessThan(
       landmarkAt(at(3), 'rightBlade').y
@@ -56,32 +53,32 @@ describe.each([
     expect(dot(landmarkFacing(at(3), 'leftBlade'), camera.near)).toBeGreaterThan(-0.2);
   });
 
-  test('of seated figure four shows the crossed thigh from its side', async () => {
-    const { at, camera } = await shown('seated-figure-four', gentler);
+  test('of seated figure four shows the crossed thigh from its side', () => {
+    const { at, camera } = shown('seated-figure-four', gentler);
     const thigh = rotate(at(3).leftLeg.upper.turn, 0, -1, 0);
     expect(dot(thigh, camera.near)).toBeLessThan(0.65);
   });
 
-  test('of butterfly keeps the feet well forwards and the knees well off the floor', async () => {
-    const { lower, end } = (await shown('butterfly', gentler)).at(3).leftLeg;
+  test('of butterfly keeps the feet well forwards and the knees well off the floor', () => {
+    const { lower, end } = shown('butterfly', gentler).at(3).leftLeg;
     expect(end.at.z).toBeGreaterThan(40);
     expect(lower.at.y).toBeGreaterThan(18);
   });
 });
 
-test('seated figure four has no arrow that pushes the knee', async () => {
-  const { form } = await shown('seated-figure-four');
+test('seated figure four has no arrow that pushes the knee', () => {
+  const { form } = shown('seated-figure-four');
   expect(form.arrows.map(({ follow }) => follow)).toEqual(['forehead']);
 });
 
-test('the seated fold rolls up head last', async () => {
-  const { chest, head } = (await shown('seated-fold')).at(5, 0.75);
+test('the seated fold rolls up head last', () => {
+  const { chest, head } = shown('seated-fold').at(5, 0.75);
   expect(forwardTilt(chest)).toBeLessThan(10);
   expect(forwardTilt(head)).toBeGreaterThan(35);
 });
 
-test('a gentler form for balance or dizziness has open eyes', async () => {
-  const shut = (await drawingsFor(GROUPS)).filter(
+test('a gentler form for balance or dizziness has open eyes', () => {
+  const shut = drawingsFor(GROUPS).filter(
     ({ movement, scene }) =>
       movement.adapt.some((concern) => ['balance', 'dizziness'].includes(concern)) &&
       !animationFor(scene, { gentler: true }).form.eyesOpen
@@ -91,8 +88,8 @@ test('a gentler form for balance or dizziness has open eyes', async () => {
 
 test.each(['sit-to-stand', 'seated-march', 'seated-hamstring', 'seated-inner-thigh'])(
   'the gentler %s keeps the knee no higher than a replaced hip',
-  async (id) => {
-    const { at, track } = await shown(id, true);
+  (id) => {
+    const { at, track } = shown(id, true);
     const rises = track
       .map((_, index) => at(index + 1).leftLeg)
       .map(({ upper, lower }) => lower.at.y - upper.at.y);

@@ -3,7 +3,7 @@ import range from 'lodash-es/range';
 import { standing } from '../../../src/catalog/movements/standing';
 import { supported } from '../../../src/catalog/movements/supported';
 import { wall } from '../../../src/catalog/movements/wall';
-import { loadScene } from '../../../src/catalog/poses';
+import { sceneOf } from '../../../src/catalog/poses';
 import { animationFor, skeletonAt } from '../../../src/figure/animation';
 import { rotate } from '../../../src/figure/body/rotation';
 import { ANKLE_HEIGHT, BALL, pointOn } from '../../../src/figure/body/skeleton';
@@ -19,8 +19,8 @@ const footLift = (leg) =>
 const idsAdaptedFor = (concern, movements = MOVEMENTS) =>
   movements.filter(({ adapt }) => adapt.includes(concern)).map(({ id }) => id);
 
-async function filmOf(id, gentler) {
-  const animation = animationFor(await loadScene(id), { gentler });
+function filmOf(id, gentler) {
+  const animation = animationFor(sceneOf(id), { gentler });
   const steps = animation.track.map((_, step) =>
     range(13).map((frame) =>
       skeletonAt(animation.track, { step, progress: frame / 12, round: 0 })
@@ -34,20 +34,20 @@ describe.each([
   ['full', false],
   ['gentler', true],
 ])('the %s form', (_, gentler) => {
-  test.each(MOVEMENTS.map(({ id }) => id))('of %s stands with open eyes', async (id) => {
-    expect(animationFor(await loadScene(id), { gentler }).form.eyesOpen).toBe(true);
+  test.each(MOVEMENTS.map(({ id }) => id))('of %s stands with open eyes', (id) => {
+    expect(animationFor(sceneOf(id), { gentler }).form.eyesOpen).toBe(true);
   });
 
-  test('of the back leg lift goes only a little way', async () => {
-    const { most } = await filmOf('hip-extension', gentler);
+  test('of the back leg lift goes only a little way', () => {
+    const { most } = filmOf('hip-extension', gentler);
     expect(most((body) => tiltOf(body.leftLeg.upper))).toBeLessThan(24);
   });
 
   test.each([
     ['hip-abduction', 'leftOuterHip'],
     ['bent-knee-calf', 'leftLowCalf'],
-  ])('of %s glows on %s', async (id, landmark) => {
-    expect((await filmOf(id, gentler)).form.glow).toEqual([landmark]);
+  ])('of %s glows on %s', (id, landmark) => {
+    expect(filmOf(id, gentler).form.glow).toEqual([landmark]);
   });
 
   test.each([
@@ -57,16 +57,16 @@ describe.each([
     ['outer-hip-stretch', 'leftLeg'],
     ['wall-calf-stretch', 'leftLeg'],
     ['bent-knee-calf', 'leftLeg'],
-  ])('of %s eases off before the %s leaves its place', async (id, limb) => {
-    const { wayOut } = await filmOf(id, gentler);
+  ])('of %s eases off before the %s leaves its place', (id, limb) => {
+    const { wayOut } = filmOf(id, gentler);
     const [held, eased] = [wayOut[0][limb], wayOut[4][limb]];
     expect(distance(held.upper.at, eased.upper.at)).toBeGreaterThan(1);
     expect(held.end.at.x).toBeCloseTo(eased.end.at.x, 0);
     expect(Math.abs(held.end.at.z - eased.end.at.z)).toBeLessThan(3);
   });
 
-  test('of the long back stretch moves one foot at a time', async () => {
-    const { most } = await filmOf('long-back-stretch', gentler);
+  test('of the long back stretch moves one foot at a time', () => {
+    const { most } = filmOf('long-back-stretch', gentler);
     expect(
       most(({ leftLeg, rightLeg }) => Math.min(footLift(leftLeg), footLift(rightLeg)))
     ).toBeLessThan(0.5);
@@ -80,25 +80,22 @@ describe('the gentler form', () => {
     'leg-swings',
     'slow-march',
     'one-leg-balance',
-  ])('of %s keeps both feet on the floor', async (id) => {
-    const { most } = await filmOf(id, true);
+  ])('of %s keeps both feet on the floor', (id) => {
+    const { most } = filmOf(id, true);
     expect(
       most(({ leftLeg, rightLeg }) => Math.max(footLift(leftLeg), footLift(rightLeg)))
     ).toBeLessThan(0.5);
   });
 
-  test.each(idsAdaptedFor('wrists', wall))(
-    'of %s holds with a straight wrist',
-    async (id) => {
-      const [{ leftArm }] = (await filmOf(id, true)).wayOut;
-      expect(angleBetween(lineOf(leftArm.lower), lineOf(leftArm.end))).toBeLessThan(20);
-    }
-  );
+  test.each(idsAdaptedFor('wrists', wall))('of %s holds with a straight wrist', (id) => {
+    const [{ leftArm }] = filmOf(id, true).wayOut;
+    expect(angleBetween(lineOf(leftArm.lower), lineOf(leftArm.end))).toBeLessThan(20);
+  });
 
   test.each(['long-back-stretch', 'wall-calf-stretch', 'bent-knee-calf'])(
     'of %s keeps the elbows on the wall',
-    async (id) => {
-      const { most, props } = await filmOf(id, true);
+    (id) => {
+      const { most, props } = filmOf(id, true);
       expect(
         most(({ leftArm }) => props.wall.distance - leftArm.lower.at.z)
       ).toBeLessThan(5);
@@ -107,8 +104,8 @@ describe('the gentler form', () => {
 
   test.each(idsAdaptedFor('shoulders'))(
     'of %s keeps the hands below the shoulders',
-    async (id) => {
-      const { most } = await filmOf(id, true);
+    (id) => {
+      const { most } = filmOf(id, true);
       for (const arm of ['leftArm', 'rightArm']) {
         expect(most((body) => body[arm].end.at.y - body[arm].upper.at.y)).toBeLessThan(0);
       }

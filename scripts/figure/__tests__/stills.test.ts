@@ -10,8 +10,8 @@ import { fingerprintsOf, savedFingerprints, stillBytes, stillsOf } from '../stil
 
 const groups = GROUPS.map(({ name }) => name);
 
-test.each(groups)('%s has fresh stills (npm run stills renews them)', async (group) => {
-  const drawn = (await drawingsFor([group])).flatMap(stillsOf);
+test.each(groups)('%s has fresh stills (npm run stills renews them)', (group) => {
+  const drawn = drawingsFor([group]).flatMap(stillsOf);
   expect(savedFingerprints(group)).toEqual(fingerprintsOf(drawn));
 });
 

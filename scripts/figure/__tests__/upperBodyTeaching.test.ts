@@ -17,8 +17,8 @@ const adaptedFor = (...concerns) =>
 const bendBetween = (one, other) =>
   angleBetween(rotate(one.turn, 0, 1, 0), rotate(other.turn, 0, 1, 0));
 
-async function drawn(id, gentler = false) {
-  const [{ scene }] = await drawingsFor([id]);
+function drawn(id, gentler = false) {
+  const [{ scene }] = drawingsFor([id]);
   const { form, track } = animationFor(scene, { gentler });
   const steps = range(1, track.length).map((step) =>
     range(13).map((frame) => skeletonAt(track, { step, progress: frame / 12, round: 0 }))
@@ -31,19 +31,19 @@ async function drawn(id, gentler = false) {
 describe('the full form', () => {
   test.each(['side-reach', 'front-neck-stretch', 'neck-half-circles'])(
     'of %s has open eyes',
-    async (id) => {
-      expect((await drawn(id)).form.eyesOpen).toBe(true);
+    (id) => {
+      expect(drawn(id).form.eyesOpen).toBe(true);
     }
   );
 
-  test('of side reach is upright before the arm comes down', async () => {
-    const { wayOut } = await drawn('side-reach');
+  test('of side reach is upright before the arm comes down', () => {
+    const { wayOut } = drawn('side-reach');
     const upright = wayOut.find((body) => bendBetween(body.pelvis, body.chest) < 1);
     expect(upright.leftArm.lower.at.y).toBeGreaterThan(upright.head.at.y);
   });
 
-  test('of the diagonal neck stretch lowers the hand before the head lifts', async () => {
-    const { wayOut } = await drawn('diagonal-neck-stretch');
+  test('of the diagonal neck stretch lowers the hand before the head lifts', () => {
+    const { wayOut } = drawn('diagonal-neck-stretch');
     const handDown = wayOut.find((body) => body.rightArm.end.at.y < body.waist.at.y);
     expect(bendBetween(handDown.chest, handDown.head)).toBeGreaterThan(30);
   });
@@ -52,8 +52,8 @@ describe('the full form', () => {
 describe('the gentler form', () => {
   test.each(adaptedFor('balance', 'dizziness'))(
     'of %s has open eyes and a head that is nearly level',
-    async (id) => {
-      const { form, frames } = await drawn(id, true);
+    (id) => {
+      const { form, frames } = drawn(id, true);
       expect(form.eyesOpen).toBe(true);
       expect(
         Math.max(...frames.map(({ pelvis, head }) => bendBetween(pelvis, head)))
@@ -63,16 +63,16 @@ describe('the gentler form', () => {
 
   test.each(adaptedFor('shoulders'))(
     'of %s keeps the elbows below the shoulders',
-    async (id) => {
-      const { arms } = await drawn(id, true);
+    (id) => {
+      const { arms } = drawn(id, true);
       expect(
         Math.min(...arms.map(({ upper, lower }) => upper.at.y - lower.at.y))
       ).toBeGreaterThan(8);
     }
   );
 
-  test.each(adaptedFor('bones'))('of %s keeps the back long', async (id) => {
-    const { frames } = await drawn(id, true);
+  test.each(adaptedFor('bones'))('of %s keeps the back long', (id) => {
+    const { frames } = drawn(id, true);
     expect(
       Math.max(...frames.map(({ pelvis, chest }) => bendBetween(pelvis, chest)))
     ).toBeLessThan(12);
@@ -80,8 +80,8 @@ describe('the gentler form', () => {
 
   test.each(adaptedFor('wrists').filter((id) => id !== 'wrist-stretch'))(
     'of %s keeps the wrists straight',
-    async (id) => {
-      const { arms } = await drawn(id, true);
+    (id) => {
+      const { arms } = drawn(id, true);
       expect(
         Math.max(...arms.map(({ lower, end }) => bendBetween(lower, end)))
       ).toBeLessThan(20);

@@ -1,4 +1,4 @@
-/** Loads the scenes of one group of movements at a time, when the first is needed. */
+/** Every movement's scene. A group's scenes are evaluated when the first of them is needed. */
 import type { Scene } from '../../types/figure';
 import { chair } from '../movements/chair';
 import { floorSeated } from '../movements/floorSeated';
@@ -13,31 +13,29 @@ import { wall } from '../movements/wall';
 interface Group {
   name: string;
   members: { id: string }[];
-  load: () => Promise<{ scenes: Record<string, Scene> }>;
+  scenes: () => Record<string, Scene>;
 }
 
 export const GROUPS: Group[] = [
-  { name: 'neck', members: neck, load: () => import('./neck') },
-  { name: 'upperBody', members: upperBody, load: () => import('./upperBody') },
-  { name: 'standing', members: standing, load: () => import('./standing') },
-  { name: 'wall', members: wall, load: () => import('./wall') },
-  { name: 'supported', members: supported, load: () => import('./supported') },
-  { name: 'chair', members: chair, load: () => import('./chair') },
-  { name: 'kneeling', members: kneeling, load: () => import('./kneeling') },
-  { name: 'floorSeated', members: floorSeated, load: () => import('./floorSeated') },
-  { name: 'lying', members: lying, load: () => import('./lying') },
+  { name: 'neck', members: neck, scenes: () => require('./neck').scenes },
+  { name: 'upperBody', members: upperBody, scenes: () => require('./upperBody').scenes },
+  { name: 'standing', members: standing, scenes: () => require('./standing').scenes },
+  { name: 'wall', members: wall, scenes: () => require('./wall').scenes },
+  { name: 'supported', members: supported, scenes: () => require('./supported').scenes },
+  { name: 'chair', members: chair, scenes: () => require('./chair').scenes },
+  { name: 'kneeling', members: kneeling, scenes: () => require('./kneeling').scenes },
+  {
+    name: 'floorSeated',
+    members: floorSeated,
+    scenes: () => require('./floorSeated').scenes,
+  },
+  { name: 'lying', members: lying, scenes: () => require('./lying').scenes },
 ];
 
-const loaded: Record<string, Scene | undefined> = {};
-
-export const loadedScene = (movementId: string): Scene | undefined => loaded[movementId];
-
-export async function loadScene(movementId: string): Promise<Scene> {
+export function sceneOf(movementId: string): Scene {
   const group = GROUPS.find(({ members }) => members.some(({ id }) => id === movementId));
   if (!group) {
     throw new Error(`No movement has the id "${movementId}"`);
   }
-  const { scenes } = await group.load();
-  Object.assign(loaded, scenes);
-  return scenes[movementId];
+  return group.scenes()[movementId];
 }

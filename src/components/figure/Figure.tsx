@@ -4,13 +4,12 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { KeyPose } from './KeyPose';
 import { MovingFigure } from './MovingFigure';
-import { Still } from './Still';
 import { wordsFor } from '../../catalog/movements';
 import { specialPlace } from '../../catalog/movements/needs';
+import { sceneOf } from '../../catalog/poses';
 import { animationFor, isMirrored } from '../../figure/animation';
 import { useDevice, useSignal } from '../../hooks/device/useDevice';
 import { useGuide } from '../../hooks/figure/useGuide';
-import { useScene } from '../../hooks/figure/useScene';
 import type { Signal } from '../../types/device';
 import type { EitherBase, GuideId } from '../../types/figure';
 import type { Movement, Variant } from '../../types/movement';
@@ -39,10 +38,9 @@ export function Figure({
   const reducedMotion = useSignal(useDevice().reducedMotion);
   const place = specialPlace(movement, wanted.place);
   const guide = useGuide([movement], place, wanted.guide);
-  const { scene, isLoading } = useScene(movement.id);
   const animation = useMemo(
-    () => scene && animationFor(scene, { gentler, place, base, guide }),
-    [scene, gentler, place, base, guide]
+    () => animationFor(sceneOf(movement.id), { gentler, place, base, guide }),
+    [movement, gentler, place, base, guide]
   );
   const variant = { side, gentler, place };
   return (
@@ -52,22 +50,15 @@ export function Figure({
       aria-label={wordsFor(movement.id, variant).description}
       style={style}
     >
-      {animation ? (
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            isMirrored(animation, side) && styles.mirrored,
-          ]}
-        >
-          {seconds && !reducedMotion ? (
-            <MovingFigure animation={animation} timing={movement} seconds={seconds} />
-          ) : (
-            <KeyPose animation={animation} />
-          )}
-        </View>
-      ) : (
-        !isLoading && <Still movementId={movement.id} {...variant} />
-      )}
+      <View
+        style={[StyleSheet.absoluteFill, isMirrored(animation, side) && styles.mirrored]}
+      >
+        {seconds && !reducedMotion ? (
+          <MovingFigure animation={animation} timing={movement} seconds={seconds} />
+        ) : (
+          <KeyPose animation={animation} />
+        )}
+      </View>
     </View>
   );
 }

@@ -7,7 +7,6 @@ import { JustTodayLine } from './JustTodayLine';
 import { SuggestionActions } from './SuggestionActions';
 import { SuggestionHeading } from './SuggestionHeading';
 import { useToday } from '../../hooks/device/useClock';
-import { useScenePreload } from '../../hooks/player/useScenePreload';
 import { usePlan } from '../../hooks/routine/usePlan';
 import { useAppSelector } from '../../hooks/store/useStore';
 import { useWishes } from '../../hooks/today/useWishes';
@@ -31,7 +30,6 @@ const HEIGHT_AROUND = 384;
 export function SuggestionCard({ done }: { done: boolean }): ReactElement {
   const today = useToday();
   const plan = usePlan({ routineId: SUGGESTED_ROUTINE_ID });
-  useScenePreload(plan.refused ? undefined : plan.items[0].movementId);
   const wishes = useWishes();
   const learnt = useAppSelector((state) => selectLearnt(state, today));
   const { height } = useWindowDimensions();

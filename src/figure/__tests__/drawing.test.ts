@@ -1,4 +1,4 @@
-import { loadScene } from '../../catalog/poses';
+import { sceneOf } from '../../catalog/poses';
 import { animationFor, frameAt, skeletonAt } from '../animation';
 import { layerOrder } from '../drawing/layers';
 
@@ -77,8 +77,8 @@ test.each([
   'toe-lifts',
   'sit-to-stand',
   'bird-dog',
-])('a frame of %s is the same whatever was drawn before it', async (id) => {
-  const scene = await loadScene(id);
+])('a frame of %s is the same whatever was drawn before it', (id) => {
+  const scene = sceneOf(id);
   const moments = scene.steps.flatMap((_, index) =>
     [0.01, 0.37, 0.38, 0.99].map((progress) => ({ step: index + 1, progress, round: 0 }))
   );
@@ -88,8 +88,8 @@ test.each([
   );
 });
 
-test('only the bones that move are viewed afresh', async () => {
-  const animation = animationFor(await loadScene('sit-to-stand'));
+test('only the bones that move are viewed afresh', () => {
+  const animation = animationFor(sceneOf('sit-to-stand'));
   const [before, after] = [0.3, 0.6].map((progress) => {
     frameAt(animation, { step: 1, progress, round: 0 });
     return animation.views;

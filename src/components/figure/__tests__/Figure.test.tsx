@@ -21,7 +21,7 @@ function wrapperWith(reducedMotion = false) {
   );
 }
 
-async function show({ id = 'side-reach', reducedMotion = false, ...props } = {}) {
+function show({ id = 'side-reach', reducedMotion = false, ...props } = {}) {
   const seconds = createSignal(0);
   const onRender = jest.fn();
   render(
@@ -30,19 +30,18 @@ async function show({ id = 'side-reach', reducedMotion = false, ...props } = {})
     </Profiler>,
     { wrapper: wrapperWith(reducedMotion) }
   );
-  await act(async () => {});
   return { goTo: (time) => act(() => seconds.set(time)), onRender };
 }
 
-async function drawn(props) {
-  await show(props);
+function drawn(props) {
+  show(props);
   return outlines();
 }
 
 const outlines = () => screen.UNSAFE_queryAllByType(Path).map(({ props }) => props.d);
 
-test('she moves with the clock, and is not redrawn while she holds', async () => {
-  const { goTo, onRender } = await show();
+test('she moves with the clock, and is not redrawn while she holds', () => {
+  const { goTo, onRender } = show();
   const atStart = outlines();
   const arrival = easeInSeconds(movementById('side-reach'));
   goTo(arrival + 0.2);
@@ -52,49 +51,42 @@ test('she moves with the clock, and is not redrawn while she holds', async () =>
   expect(onRender).not.toHaveBeenCalled();
 });
 
-test('the right side is mirrored, and described as the right', async () => {
-  await show({ side: 'right' });
+test('the right side is mirrored, and described as the right', () => {
+  show({ side: 'right' });
   const name = wordsFor('side-reach', { side: 'right' }).description;
   const [sheet] = screen.getByRole('img', { name }).children;
   expect(StyleSheet.flatten(sheet.props.style).transform).toEqual([{ scaleX: -1 }]);
 });
 
-test('reduced motion shows the key pose, as a figure with no clock does', async () => {
-  const keyPose = await drawn({ seconds: undefined });
-  expect(keyPose).not.toEqual(await drawn());
-  const { goTo } = await show({ reducedMotion: true });
+test('reduced motion shows the key pose, as a figure with no clock does', () => {
+  const keyPose = drawn({ seconds: undefined });
+  expect(keyPose).not.toEqual(drawn());
+  const { goTo } = show({ reducedMotion: true });
   goTo(3);
   expect(outlines()).toEqual(keyPose);
 });
 
 test.each([{ gentler: true }, { place: 'bed' }, { guide: 'pregnant' }])(
   '%j changes the picture',
-  async (props) => {
-    expect(await drawn({ id: 'clamshell', ...props })).not.toEqual(
-      await drawn({ id: 'clamshell' })
-    );
+  (props) => {
+    expect(drawn({ id: 'clamshell', ...props })).not.toEqual(drawn({ id: 'clamshell' }));
   }
 );
 
-test('the pregnant guide is not drawn in a movement avoided in pregnancy', async () => {
-  expect(await drawn({ id: 'bridge', guide: 'pregnant' })).toEqual(
-    await drawn({ id: 'bridge' })
-  );
+test('the pregnant guide is not drawn in a movement avoided in pregnancy', () => {
+  expect(drawn({ id: 'bridge', guide: 'pregnant' })).toEqual(drawn({ id: 'bridge' }));
 });
 
-test('a movement with no bed version stays on the floor, as its words do', async () => {
-  expect(await drawn({ id: 'cat-cow', place: 'bed' })).toEqual(
-    await drawn({ id: 'cat-cow' })
-  );
+test('a movement with no bed version stays on the floor, as its words do', () => {
+  expect(drawn({ id: 'cat-cow', place: 'bed' })).toEqual(drawn({ id: 'cat-cow' }));
 });
 
-test('a movement with fewer steps can take over while the clock is on a late one', async () => {
+test('a movement with fewer steps can take over while the clock is on a late one', () => {
   const [long, short] = ['side-reach', 'blade-squeeze'].map(movementById);
   expect(long.steps.length).toBeGreaterThan(short.steps.length);
   const seconds = createSignal(13);
   const figure = (movement) => <Figure movement={movement} seconds={seconds} />;
   render(figure(long), { wrapper: wrapperWith() });
-  await act(async () => {});
 
   screen.rerender(figure(short));
   const takenOver = outlines();
