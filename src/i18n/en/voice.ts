@@ -80,5 +80,5 @@ export const voice = {
   tapDone: 'Tap Done when you’re ready.',
   paused: 'Paused. Tap Resume when you’re ready.',
   finished: 'That’s your routine finished. Well done.',
-  finishedInBed: 'That’s all. Rest now.',
+  finishedInBed: 'That’s all. Stay as long as you like.',
 };

@@ -197,6 +197,6 @@ test('in bed she gets each step once, and no counts, tips or praise', () => {
     `First: Bridge. ${steps[0]}`,
     ...steps.slice(1),
     'Carry on, softly.',
-    'That’s all. Rest now.',
+    'That’s all. Stay as long as you like.',
   ]);
 });
