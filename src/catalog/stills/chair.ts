@@ -9,7 +9,6 @@ export const chair: Record<string, StillImage> = {
   'seated-march': { source: require('../../../assets/stills/seated-march.webp') },
   'seated-march-gentler': {
     source: require('../../../assets/stills/seated-march-gentler.webp'),
-    cutEdge: 'top',
   },
   'seated-cat-cow': {
     source: require('../../../assets/stills/seated-cat-cow.webp'),
@@ -83,7 +82,7 @@ export const chair: Record<string, StillImage> = {
   },
   'ankle-circles': {
     source: require('../../../assets/stills/ankle-circles.webp'),
-    cutEdge: 'top right',
+    cutEdge: 'top',
   },
   'ankle-circles-bed': {
     source: require('../../../assets/stills/ankle-circles-bed.webp'),
@@ -91,7 +90,7 @@ export const chair: Record<string, StillImage> = {
   },
   'ankle-circles-gentler': {
     source: require('../../../assets/stills/ankle-circles-gentler.webp'),
-    cutEdge: 'top right',
+    cutEdge: 'top',
   },
   'ankle-circles-gentler-bed': {
     source: require('../../../assets/stills/ankle-circles-gentler-bed.webp'),

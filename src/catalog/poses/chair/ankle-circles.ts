@@ -19,7 +19,7 @@ const SMALL_CIRCLES = circlesEachWay(-8, 24, 17);
 
 export const ankleCircles: Scene = {
   base: 'chair',
-  camera: { turn: -30, tilt: 6, crop: 'feet' },
+  camera: { turn: -38, tilt: 6, crop: 'legs' },
   start: { leftLeg: { at: [14, 23, 63], point: 42 } },
   steps: CIRCLES,
   keyStep: 2,

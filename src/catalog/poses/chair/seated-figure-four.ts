@@ -4,7 +4,7 @@ import { HOLDING_SEAT_BEHIND, SITTING_TALL, UPRIGHT } from '../sitting';
 
 const FOOT_LIFTED: Pose = {
   leftLeg: { raise: 122, toward: 20, bend: 85, twist: 58 },
-  leftArm: { on: 'leftKnee' },
+  leftArm: { on: 'leftShin' },
   rightArm: { ...HOLDING_SEAT_BEHIND, offset: [-1, 1, -4] },
 };
 
@@ -27,10 +27,10 @@ export const seatedFigureFour: Scene = {
           sole: [-0.76, -0.38, -0.45],
         },
         leftArm: {
-          on: 'leftKnee',
+          on: 'leftShin',
           palm: 'down',
-          offset: [-2, 3.5, 3],
-          elbow: [0.7, -0.7, -0.7],
+          offset: [-3, 1, 0],
+          elbow: [1, 0.1, -0.4],
         },
       },
     ],

@@ -6,7 +6,7 @@ const FOOT_IN: LegPose = { floor: [13, 41], knee: [0.1, 0.7, 0.7] };
 
 export const seatedInnerThigh: Scene = {
   base: 'chairEdge',
-  camera: { turn: 8, tilt: 12 },
+  camera: { turn: 2, tilt: 18 },
   start: {
     pelvis: { bend: 4 },
     legs: FOOT_IN,
@@ -39,12 +39,12 @@ export const seatedInnerThigh: Scene = {
   ],
   gentler: {
     eyesOpen: true,
-    camera: { turn: 12, tilt: 13 },
+    camera: { turn: 2, tilt: 24 },
     start: { legs: FOOT_IN, arms: { on: 'leftThigh', offset: [8, -1, 8] } },
     steps: [
       [
-        { leftLeg: { floor: [24, 39], knee: [0.1, 0.7, 0.7] } },
-        { rightLeg: { floor: [-24, 39], knee: [-0.1, 0.7, 0.7] } },
+        { leftLeg: { floor: [26, 39], knee: [0.1, 0.7, 0.7] } },
+        { rightLeg: { floor: [-26, 39], knee: [-0.1, 0.7, 0.7] } },
       ],
       { ...SITTING_TALL, legs: { knee: [0.3, 0.7, 0.7] } },
       {},

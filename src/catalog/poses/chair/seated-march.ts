@@ -7,7 +7,7 @@ export const seatedMarch: Scene = {
   base: 'chair',
   chair: { at: [0, -3] },
   camera: { turn: 72 },
-  start: { arms: HOLDING_SEAT },
+  start: { arms: { ...HOLDING_SEAT, offset: [1, 1, -2] } },
   steps: [
     { leftLeg: { at: [11, 28, 50], point: 12 } },
     'start',
@@ -21,7 +21,7 @@ export const seatedMarch: Scene = {
     { follow: 'rightKnee', toward: 'up', steps: [4], shift: [16, 6] },
   ],
   gentler: {
-    camera: { turn: 62, crop: 'legs' },
+    camera: { turn: 60 },
     steps: { 2: { leftLeg: { heelUp: 21 } }, 4: { rightLeg: { heelUp: 21 } } },
     glow: ['leftCalf', 'rightCalf'],
     arrows: [

@@ -9,9 +9,9 @@ export const seatedPelvicRock: Scene = {
     arms: {
       on: 'leftHip',
       elbow: [1, 0, -0.7],
-      fingers: [-0.4, -0.5, 0.8],
-      palm: [-0.8, -0.4, -0.4],
-      offset: [0, 3, 2],
+      fingers: [0, -0.7, 0.7],
+      palm: [-1, -0.2, 0],
+      offset: [1, 4, -4],
     },
   },
   steps: [

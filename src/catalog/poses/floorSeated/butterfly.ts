@@ -24,10 +24,10 @@ const ON_THIGH: ArmPose = {
 
 export const butterfly: Scene = {
   base: 'longSitting',
-  camera: { turn: 4, tilt: 26 },
+  camera: { turn: 4, tilt: 28 },
   start: {
-    pelvis: { bend: -4 },
-    waist: { bend: 10 },
+    pelvis: { bend: -10 },
+    waist: { bend: 16 },
     chest: { bend: 6 },
     head: { bend: -10 },
     legs: KNEE_UP,
@@ -36,8 +36,8 @@ export const butterfly: Scene = {
   steps: [
     {
       legs: {
-        at: [7.2, 6.5, 48],
-        knee: [1, 0.82, 0],
+        at: [7.2, 6.5, 50],
+        knee: [1, 0.62, 0],
         toes: [0.02, 0, 1],
         sole: [-1, -0.5, 0],
       },
@@ -48,11 +48,11 @@ export const butterfly: Scene = {
       },
     },
     {
-      pelvis: { bend: 6 },
-      waist: { bend: 4 },
+      pelvis: { bend: -5 },
+      waist: { bend: 16 },
       chest: { bend: -2 },
       head: { bend: -17 },
-      legs: { knee: [1, 0.7, 0] },
+      legs: { knee: [1, 0.48, 0] },
     },
     {},
     [

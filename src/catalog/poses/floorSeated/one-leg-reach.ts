@@ -14,7 +14,7 @@ const HANDS_ON_LEFT_THIGH: Pose = {
 
 export const oneLegReach: Scene = {
   base: 'longSitting',
-  camera: { turn: -52, tilt: 24 },
+  camera: { turn: -29, tilt: 24 },
   start: { legs: { point: 0 }, leftLeg: { at: [18, 6, 79.2], point: 0 } },
   steps: [
     [
@@ -45,17 +45,22 @@ export const oneLegReach: Scene = {
   arrows: [{ follow: 'forehead' }],
   gentler: {
     eyesOpen: true,
-    camera: { turn: 46, tilt: 14 },
+    camera: { turn: 70, tilt: 25 },
     cushion: 'underHips',
     start: { hips: HIPS_ON_CUSHION, legs: { at: [17, 6, 78.5], point: 5 } },
     steps: [
-      { rightLeg: { floor: [-28, 67] }, leftLeg: { at: [17, 6.5, 76], point: 5 } },
+      { rightLeg: { floor: [-30, 62] }, leftLeg: { at: [17, 6.5, 76], point: 5 } },
       {
         pelvis: { bend: 11 },
         chest: { turn: 9 },
         head: { bend: -11 },
-        leftArm: { on: 'leftThigh', offset: [4, -3, 12] },
-        rightArm: { on: 'leftThigh', offset: [-3, 0, 13], elbow: [-1, 0.1, -0.1] },
+        leftArm: { on: 'leftThigh', offset: [6, -1, 6] },
+        rightArm: {
+          on: 'leftThigh',
+          offset: [0, 2, 18],
+          palm: 'down',
+          elbow: [-1, -0.3, -0.3],
+        },
       },
       {},
       [{ ...UPRIGHT, arms: { on: 'leftThigh' } }, 'start'],

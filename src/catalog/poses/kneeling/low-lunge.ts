@@ -44,8 +44,8 @@ export const lowLunge: Scene = {
   glow: ['leftHipFront'],
   arrows: [{ follow: 'tailbone', toward: 'forward', shift: [-26, 2] }],
   gentler: {
-    camera: { turn: 68 },
-    chair: { at: [-64, 44], turn: -90 },
+    camera: { turn: 56, tilt: 12 },
+    chair: { at: [-66, 50], turn: -90 },
     cushion: 'underKnees',
     start: {
       rightArm: {

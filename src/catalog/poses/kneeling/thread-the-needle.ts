@@ -39,7 +39,7 @@ const BEHIND_WRIST: Pose = {
 
 export const threadTheNeedle: Scene = {
   base: 'allFours',
-  camera: { turn: 22, tilt: 26 },
+  camera: { turn: -12, tilt: 19 },
   start: {
     pelvis: { bend: 82 },
     head: { bend: -18 },
@@ -61,7 +61,7 @@ export const threadTheNeedle: Scene = {
   keyStep: 3,
   glow: ['leftBlade'],
   arrows: [
-    { follow: 'leftHand', toward: 'right', steps: [2, 3], length: 18, shift: [10, 12] },
+    { follow: 'leftHand', toward: 'right', steps: [2, 3], length: 18, shift: [4, 12] },
   ],
   gentler: {
     eyesOpen: true,

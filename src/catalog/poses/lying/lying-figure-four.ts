@@ -32,7 +32,7 @@ const ON_SHIN: Pose = {
 
 export const lyingFigureFour: Scene = {
   base: 'backLying',
-  camera: { turn: 56, tilt: 24 },
+  camera: { turn: 64, tilt: 24 },
   steps: [
     [CROSSING, CROSSED],
     [
@@ -40,7 +40,7 @@ export const lyingFigureFour: Scene = {
       REACHING,
       {
         rightLeg: { raise: 92, toward: -4, bend: 100, point: 20 },
-        leftLeg: { knee: [1, 0.2, 0] },
+        leftLeg: { offset: [-3, -5, -2.4], knee: [1, 0.2, 0] },
         pelvis: { bend: -94 },
         waist: { bend: 4 },
         shoulders: { forward: 3 },

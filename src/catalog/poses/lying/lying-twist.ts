@@ -7,7 +7,7 @@ const TIPPED_LEG: LegPose = { knee: [-1.2, 1, 0], toes: 'forward', sole: [0.4, -
 
 export const lyingTwist: Scene = {
   base: 'backLying',
-  camera: { turn: -68, tilt: 46 },
+  camera: { turn: -36, tilt: 56 },
   start: {
     neckAt: [0, 9, -50],
     arms: { at: [69, 4, -31], palm: 'up', elbow: 'down', grip: 0.1 },
@@ -18,8 +18,8 @@ export const lyingTwist: Scene = {
       pelvis: { turn: -62, bend: -97 },
       waist: { turn: 22 },
       chest: { turn: 40 },
-      leftLeg: { at: [-12, 14, 44], knee: [-1, 0, 0], point: 20 },
-      rightLeg: { at: [-14, 6, 42], knee: [-1, 0, 0], point: 20 },
+      leftLeg: { at: [-9, 14, 39], knee: [-1, 0, 0], point: 20 },
+      rightLeg: { at: [-17, 6, 43], knee: [-1, 0, 0], point: 20 },
     },
     { head: { turn: 40, bend: 3, lean: -6 } },
     {},
@@ -42,9 +42,9 @@ export const lyingTwist: Scene = {
       follow: 'leftKnee',
       toward: 'right',
       bow: 50,
-      length: 28,
+      length: 22,
       steps: [2, 3],
-      shift: [15, -18],
+      shift: [24, -18],
     },
   ],
   gentler: {

@@ -36,8 +36,8 @@ export const openBook: Scene = {
     rightArm: lowerArm(-55),
     leftShoulder: { forward: 5 },
     leftArm: { raise: 84, toward: -27, grip: 0.08 },
-    leftLeg: { at: [-33, 13, 48], knee: [-1, -0.15, -0.7], point: 15 },
-    rightLeg: { at: [-33, 5, 48], knee: [-1, -0.03, -0.7], point: 15 },
+    leftLeg: { at: [-27, 14, 52], knee: [-1, -0.15, -0.7], point: 15 },
+    rightLeg: { at: [-36, 5, 45], knee: [-1, -0.03, -0.7], point: 15 },
   },
   steps: [
     [

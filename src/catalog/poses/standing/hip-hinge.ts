@@ -4,7 +4,7 @@ import type { Scene } from '../../../types/figure';
 export const hipHinge: Scene = {
   base: 'standing',
   eyesOpen: true,
-  camera: { turn: 76, tilt: 5 },
+  camera: { turn: 64, tilt: 5 },
   start: {
     hips: { y: 86.3 },
     legs: { floor: [11, 0] },

@@ -1,15 +1,15 @@
 /** Tall beside the chair, the figure lets its left leg swing forwards and back. */
 import type { Scene } from '../../../types/figure';
-import { LEFT_HAND_ON_WAIST } from '../bases';
+import { HANGING, LEFT_HAND_ON_WAIST } from '../bases';
 
 export const legSwings: Scene = {
   eyesOpen: true,
   base: 'besideChair',
-  chair: { at: [-44, -2], turn: 180 },
-  camera: { turn: 80, tilt: 6 },
+  chair: { at: [-69, -24], turn: -90 },
+  camera: { turn: -54, tilt: 6 },
   start: {
     hips: { x: -4 },
-    leftArm: LEFT_HAND_ON_WAIST,
+    leftArm: { ...HANGING, raise: 24, toward: 50 },
   },
   steps: [
     { leftLeg: { raise: 32, toward: 0, bend: 6, point: 22 } },
@@ -21,15 +21,24 @@ export const legSwings: Scene = {
     'start',
   ],
   keyStep: 2,
-  glow: ['leftOuterHip'],
+  glow: ['leftHipFront'],
   arrows: [
-    { follow: 'leftToes', toward: [0, 0.6, 1], bow: -35, length: 28, shift: [6, -6] },
-    { follow: 'leftHeel', toward: 'back up', steps: [3] },
+    { follow: 'leftToes', toward: [0, 0.6, 1], bow: 35, length: 22, shift: [-14, 0] },
+    {
+      follow: 'leftHeel',
+      toward: 'back',
+      bow: -30,
+      length: 20,
+      steps: [3],
+      shift: [-12, -25],
+    },
   ],
   gentler: {
     support: 'worktop',
     chair: { at: [-64, -4], turn: -90 },
     camera: { turn: 80 },
+    start: { hips: { x: -4 }, leftArm: LEFT_HAND_ON_WAIST },
+    glow: ['leftOuterHip'],
     adjust: {
       1: { legs: { turnOut: 0, slide: true }, rightArm: { offset: [0, 0, 16] } },
     },

@@ -5,7 +5,7 @@ export const sideLungeStretch: Scene = {
   eyesOpen: true,
   base: 'behindChair',
   chair: { at: [-10, 60] },
-  camera: { turn: 15, tilt: 5 },
+  camera: { turn: -5, tilt: 7 },
   start: {
     legs: { floor: [43, 0], turnOut: 22 },
     leftArm: { at: [3, 88, 36], palm: 'down', fingers: 'forward', grip: 0.5 },

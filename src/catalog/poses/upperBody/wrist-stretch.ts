@@ -18,10 +18,10 @@ export const wristStretch: Scene = {
 
       rightArm: {
         on: 'leftHand',
-        offset: [-5, 5, 2],
-        palm: 'back',
-        fingers: 'left',
-        grip: 0.4,
+        offset: [-2, 9, 0],
+        palm: [0, -1, -0.3],
+        fingers: [0.4, -0.1, 1],
+        grip: 0.5,
         elbow: 'down out',
       },
     },
@@ -29,7 +29,7 @@ export const wristStretch: Scene = {
     [
       {
         leftArm: { palm: 'down', fingers: 'forward' },
-        rightArm: { offset: [-17, 3, -2], grip: 0.2 },
+        rightArm: { offset: [-17, 3, -2], palm: 'back', fingers: 'left', grip: 0.2 },
       },
       {
         leftArm: { palm: [0, -0.2, -1], fingers: [0, -1, 0.2], grip: 0.15 },
