@@ -33,7 +33,7 @@ export function TodayScreen(): ReactElement {
   const sessions = useAppSelector((state) => selectSessionsOfDay(state, today));
   const done = sessions.some(({ status }) => status === 'completed');
   const isWide = useWindowDimensions().width / useTextScale() >= WIDTH_FOR_DATE_AND_FOCUS;
-  useFreshSuggestion();
+  const isFresh = useFreshSuggestion();
 
   const date = formatDay(today, 'long');
   const changeFocus = (
@@ -56,7 +56,7 @@ export function TodayScreen(): ReactElement {
       <ResumeCard />
       <DataNotices otherwise={<CareOffer />} />
       {done && <DoneCard sessions={sessions} />}
-      <SuggestionCard done={done} />
+      {isFresh && <SuggestionCard done={done} />}
       <UnservedAreasNotice />
       {!isWide && changeFocus}
       <StreakCard />

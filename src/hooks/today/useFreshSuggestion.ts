@@ -6,7 +6,8 @@ import { usePremium } from '../billing/usePremium';
 import { useToday } from '../device/useClock';
 import { useAppDispatch, useAppSelector } from '../store/useStore';
 
-export function useFreshSuggestion(): void {
+/** False for the one render in which the kept suggestion is still another day's. */
+export function useFreshSuggestion(): boolean {
   const dispatch = useAppDispatch();
   const day = useToday();
   const premium = usePremium();
@@ -18,4 +19,5 @@ export function useFreshSuggestion(): void {
   useLayoutEffect(() => {
     dispatch(refreshSuggestion({ day, premium }));
   }, [dispatch, day, premium, profile, concerns, sessions, restSeconds]);
+  return useAppSelector((state) => state.suggestion?.day === day);
 }
