@@ -1,6 +1,6 @@
 /** Movements that an earlier release had, and those that took their places. */
-import type { MovementTarget } from '../../types/records';
 import { movementFacts } from './facts';
+import type { MovementTarget } from '../../types/records';
 
 const SUCCESSORS = new Map([
   ['kneeling-hamstring', 'one-leg-reach'],
