@@ -1,10 +1,10 @@
 /** Saves her work on a routine when another phone changed or deleted it without seeing that work. */
 import isEqual from 'lodash-es/isEqual';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { v5 as uuidOf } from 'uuid';
 
 import { builtOn, latestVersion } from '../../../contract/merging/versions';
 import { isMarker, type Marker } from '../../../contract/ranking';
+import { firstCharacters } from '../../../contract/text';
 import { MAX_TITLE_LENGTH } from '../../../contract/values';
 import type { CustomRoutine } from '../../types/records';
 
@@ -27,9 +27,7 @@ export function wouldBeLost(
 
 function unusedTitle(title: string, others: CustomRoutine[], number = 1): string {
   const suffix = number === 1 ? '' : ` (${number})`;
-  const candidate =
-    [...splitGraphemes(title)].slice(0, MAX_TITLE_LENGTH - suffix.length).join('') +
-    suffix;
+  const candidate = firstCharacters(title, MAX_TITLE_LENGTH - suffix.length) + suffix;
   return others.some((other) => other.title === candidate)
     ? unusedTitle(title, others, number + 1)
     : candidate;
