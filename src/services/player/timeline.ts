@@ -1,5 +1,6 @@
 /** Lays a routine's items out in time: what the Player does when she never touches it. */
 import findLast from 'lodash-es/findLast';
+import once from 'lodash-es/once';
 
 import { REST_SECONDS } from './rests';
 import { movementById, propFor, wordsFor } from '../../catalog/movements';
@@ -105,12 +106,13 @@ export function timelineOf<Item extends AnyItem>(
   items: readonly Item[],
   restSeconds: number = REST_SECONDS.default
 ): Segment<Item>[] {
-  const positions = positionsOf(items);
+  // A plan's items already know their positions.
+  const positions = once(() => positionsOf(items));
   const isUnhurried = items.some(({ cautions }) => cautions?.length);
   const segments: Segment<Item>[] = [];
   items.forEach((item, itemIndex) => {
     const movement = movementById(item.movementId);
-    const position = item.bodyPosition ?? positions[itemIndex];
+    const position = item.bodyPosition ?? positions()[itemIndex];
     const opening = itemIndex === 0 ? 'ready' : 'rest';
     const placed = { item, movement, position };
     const movesTo = isUnhurried ? newSpot(segments, placed) : null;

@@ -1,5 +1,6 @@
 /** The movements that she could be given today, each rated on its own merits. */
 import memoize from 'lodash-es/memoize';
+import sum from 'lodash-es/sum';
 import sumBy from 'lodash-es/sumBy';
 
 import { areasUnserved, distanceFrom, worksAny } from './coverage';
@@ -199,7 +200,7 @@ export function candidatesFor(wishes: Wishes, background: Background): Candidate
   const served = byArea.map((group) =>
     sumBy(group, ({ movement }) => timesLastWeek(movement.id))
   );
-  const total = sumBy(served, (times) => times);
+  const total = sum(served);
   byArea.forEach((group, at) => {
     const excess = total > 0 ? served[at] / total - 1 / areas.length : 0;
     group.forEach((candidate) => (candidate.appeal += WEIGHTS.areaServedLately * excess));
